@@ -1,0 +1,49 @@
+const transformedPackages = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  'standard-navigation',
+  '@gorhom',
+  '@shopify/flash-list',
+  'react-freeze',
+  'react-redux',
+  '@reduxjs/toolkit',
+  'immer',
+  'supercluster',
+  'kdbush',
+  'd3-[^/]*',
+  'internmap',
+];
+
+const sharedConfig = {
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${transformedPackages.join('|')})/)`,
+  ],
+};
+
+// *.test.ts: code without React Native imports, run once.
+const logicProject = {
+  ...sharedConfig,
+  displayName: 'logic',
+  testMatch: ['<rootDir>/test/**/*.test.ts'],
+};
+
+// *.test.tsx: screens and device adapters, run once for each platform.
+const createPlatformProject = platform => ({
+  ...sharedConfig,
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+  resolver: '<rootDir>/test/resolver.js',
+  testMatch: ['<rootDir>/test/**/*.test.tsx'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+});
+
+// Workers inherit the time zone, so formatted times are equal on every machine.
+process.env.TZ = 'UTC';
+
+module.exports = {
+  projects: [logicProject, ...['ios', 'android'].map(createPlatformProject)],
+  testTimeout: 120_000,
+};

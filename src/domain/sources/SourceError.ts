@@ -1,0 +1,18 @@
+import type { SourceErrorCode } from '../../types/sourceStatus.types';
+
+/** A failed request. Screens translate `code`; `message` goes to the local log. */
+export class SourceError extends Error {
+  readonly code: SourceErrorCode;
+  readonly httpStatus: number | null;
+
+  constructor(
+    code: SourceErrorCode,
+    message: string,
+    httpStatus: number | null = null,
+  ) {
+    super(message);
+    this.name = 'SourceError';
+    this.code = code;
+    this.httpStatus = httpStatus;
+  }
+}

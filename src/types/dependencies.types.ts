@@ -1,0 +1,60 @@
+import type { ComponentType } from 'react';
+import type { MapViewProps } from './mapView.types';
+import type { EventSource, Source } from './source.types';
+
+type Unsubscribe = () => void;
+
+/** The subset of AsyncStorage that the app uses. */
+export interface KeyValueStorage {
+  getAllKeys(): Promise<string[]>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+}
+
+export interface Clock {
+  getNow(): number;
+}
+
+export interface Connectivity {
+  fetchIsOnline(): Promise<boolean>;
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+export interface AppLifecycle {
+  subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
+}
+
+export interface ShareContent {
+  title: string;
+  message: string;
+}
+
+export interface Links {
+  openUrl(url: string): Promise<void>;
+  /** Resolves when the reader cancels, too. */
+  shareText(content: ShareContent): Promise<void>;
+  /** Shares `message` as a text file, since Android limits the size of shared text. */
+  shareTextFile(content: ShareContent & { fileName: string }): Promise<void>;
+}
+
+export interface DeviceLocale {
+  /** BCP 47 tags, most preferred first. */
+  getLanguageTags(): string[];
+  uses24HourClock(): boolean;
+}
+
+/** Everything that the app needs from the device and the network. */
+export interface Dependencies {
+  sources: Source[];
+  createFeedSource(feed: { id: string; url: string }): EventSource;
+  userStorage: KeyValueStorage;
+  cacheStorage: KeyValueStorage;
+  clock: Clock;
+  connectivity: Connectivity;
+  appLifecycle: AppLifecycle;
+  links: Links;
+  deviceLocale: DeviceLocale;
+  /** Null in an Android build that has no Google Maps key. */
+  TileMap: ComponentType<MapViewProps> | null;
+}

@@ -1,0 +1,20 @@
+export type InstrumentGroup = 'index' | 'commodity' | 'crypto' | 'sector';
+
+export type HistoryRange = '1D' | '1W' | '1M';
+
+/** `t` is the time in epoch milliseconds and `v` the price. */
+export interface PricePoint {
+  t: number;
+  v: number;
+}
+
+export interface Quote {
+  symbol: string;
+  price: number;
+  /** Null when the provider's response does not determine the change. */
+  changePct: number | null;
+  /** Oldest first. */
+  history: PricePoint[];
+  /** The provider's quote time, never the fetch time. */
+  updatedAt: number;
+}

@@ -1,0 +1,46 @@
+import type { FeedFilters, WorldEvent } from './event.types';
+import type { MapLayer } from './map.types';
+
+export interface Bookmark {
+  id: string;
+  eventId: string;
+  eventSnapshot: WorldEvent;
+  note: string;
+  createdAt: number;
+  updatedAt: number;
+}
+
+export interface SavedSearch extends FeedFilters {
+  id: string;
+  name: string;
+  createdAt: number;
+  lastOpenedAt: number;
+}
+
+export interface Pin {
+  id: string;
+  kind: 'theater' | 'instrument';
+  /** A theater id or an instrument symbol. */
+  refId: string;
+  createdAt: number;
+}
+
+/** An RSS or Atom feed that the reader added. `id` is its source id. */
+export interface CustomFeed {
+  id: string;
+  url: string;
+  name: string;
+}
+
+export type Language = 'en' | 'es' | 'fr' | 'de' | 'zh';
+
+export type RefreshMinutes = 1 | 5 | 15;
+
+export interface Preferences {
+  mapLayers: MapLayer[];
+  refreshMinutes: RefreshMinutes;
+  language: Language | 'system';
+  appearance: 'light' | 'dark' | 'system';
+  disabledSourceIds: string[];
+  customFeeds: CustomFeed[];
+}

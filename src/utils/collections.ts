@@ -1,0 +1,23 @@
+/** Groups `items` by key. Groups and their items keep the input order. */
+export const groupBy = <Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> => {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) {
+      group.push(item);
+    } else {
+      groups.set(key, [item]);
+    }
+  }
+  return groups;
+};
+
+/** Returns a copy of `items` without `item` if it is present, and with it otherwise. */
+export const toggleItem = <Item>(items: readonly Item[], item: Item): Item[] =>
+  items.includes(item)
+    ? items.filter(other => other !== item)
+    : [...items, item];

@@ -1,0 +1,36 @@
+const NON_ASCII_PATTERN = /[^ -~]/;
+
+// Letters and punctuation that Unicode normalization does not decompose.
+const ASCII_EQUIVALENTS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  đ: 'd',
+  ł: 'l',
+  ı: 'i',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+  '‐': '-',
+  '–': '-',
+  '—': '-',
+};
+
+/** Returns `text` in lower case, without diacritics or typographic punctuation. */
+export const foldText = (text: string): string => {
+  if (!NON_ASCII_PATTERN.test(text)) {
+    return text.toLowerCase();
+  }
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(
+      /[\u0300-\u036f]|[ßæœøđłı‘’“”‐–—]/g,
+      character => ASCII_EQUIVALENTS[character] ?? '',
+    );
+};
+
+export const collapseWhitespace = (text: string): string =>
+  text.replace(/\s+/g, ' ').trim();

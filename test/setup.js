@@ -1,0 +1,36 @@
+/* eslint-env jest */
+require('react-native-gesture-handler/jestSetup');
+require('@shopify/flash-list/jestSetup');
+require('react-native-reanimated').setUpTests();
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+
+// Bottom sheet and swipeable pass dependency arrays, which Reanimated 4.7 warns about.
+const {
+  configureReanimatedLogger,
+  ReanimatedLogLevel,
+} = require('react-native-reanimated');
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+
+// Match the phone runtime where Node offers more.
+// eslint-disable-next-line @react-native/no-deep-imports
+const { URL, URLSearchParams } = require('react-native/Libraries/Blob/URL');
+Object.assign(global, { URL, URLSearchParams });
+for (const name of [
+  'PluralRules',
+  'RelativeTimeFormat',
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+]) {
+  delete Intl[name];
+}

@@ -1,0 +1,8 @@
+/** About ten times the largest response of a built-in source. */
+export const MAX_RESPONSE_LENGTH = 4_000_000;
+
+/** Per response. A week of USGS earthquakes has about 400 records. */
+export const MAX_RECORD_COUNT = 5000;
+
+/** The newest items of a longer feed are kept. The longest built-in feed has about 140. */
+export const MAX_FEED_ITEM_COUNT = 1000;

@@ -1,0 +1,44 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+
+const TRANSLATED_LANGUAGES = ['es', 'fr', 'de', 'zh'];
+const LICENSE =
+  'Derived from mledoze/countries, ODbL 1.0. Translated names are from Unicode CLDR.';
+
+const readJson = path =>
+  JSON.parse(readFileSync(new URL(path, import.meta.url), 'utf8'));
+
+const overrides = readJson('data/countryOverrides.json');
+
+// The package's own translations lack accents and mix Traditional with Simplified Chinese.
+const translateName = (countryCode, language) =>
+  overrides.names[countryCode]?.[language] ??
+  new Intl.DisplayNames(language, { type: 'region' }).of(countryCode);
+
+const buildCountry = ({ cca2, name, latlng, demonyms }) => {
+  const [lat, lon] = (overrides.points[cca2] ?? latlng).map(degrees =>
+    Number(degrees.toFixed(2)),
+  );
+  const translations = TRANSLATED_LANGUAGES.map(language => [
+    language,
+    translateName(cca2, language),
+  ]);
+  return {
+    lat,
+    lon,
+    names: { en: name.common, ...Object.fromEntries(translations) },
+    aliases: overrides.aliases[cca2] ?? [],
+    demonyms: overrides.demonyms[cca2] ?? [demonyms.eng.m].filter(Boolean),
+  };
+};
+
+const countries = Object.fromEntries(
+  readJson('node_modules/world-countries/countries.json').map(country => [
+    country.cca2,
+    buildCountry(country),
+  ]),
+);
+
+writeFileSync(
+  new URL('../../src/assets/geo/countries.json', import.meta.url),
+  `${JSON.stringify({ license: LICENSE, countries })}\n`,
+);

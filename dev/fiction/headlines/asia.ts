@@ -1,0 +1,53 @@
+import type { ReportRow } from '../outlets';
+
+// prettier-ignore
+export const ASIA_REPORTS: ReportRow[] = [
+  // South Asia
+  [8.8, 'france24-asia-pacific', 'Roadside bomb kills 6 police officers near Quetta', 'The officers were escorting a vaccination team.'],
+  [10.5, 'cna', 'Six police officers killed by roadside bomb near Quetta'],
+  [24.5, 'dw', 'Troops exchange fire across the border in Kashmir', 'Villagers spent the night in shelters. No casualties were reported.'],
+  [40, 'cna', 'Garment workers clash with police in Dhaka wage protest', 'About 60 factories have suspended production.'],
+  [62, 'france24-asia-pacific', 'Militants attack army post in North Waziristan, killing 4'],
+  [90, 'un-news', 'Earthquake destroys hundreds of homes near Herat', 'Families are sleeping outdoors in freezing weather.'],
+  [126, 'gdelt', 'Curfew imposed in Kathmandu after protests turn violent'],
+
+  // Southeast Asia
+  [27.5, 'dvb', 'Air strike on village school in Sagaing kills 13', 'Residents said a single jet dropped two bombs during morning lessons.'],
+  [29.2, 'france24-asia-pacific', 'Thirteen killed in air strike on Sagaing village school'],
+  [34, 'dvb', 'Resistance fighters ambush convoy on road to Mandalay', 'The highway was closed for most of the day.'],
+  [45, 'dvb', 'Shelling displaces 5,000 around Sittwe', 'Monasteries are sheltering most of the new arrivals.'],
+  [76, 'cna', 'Bomb wounds four rangers in Narathiwat'],
+  [101, 'dvb', 'Heavy fighting closes border crossing at Myawaddy', 'Hundreds of lorries are stranded on both sides.'],
+  [148, 'cna', 'Thousands protest in Bangkok to demand early election'],
+
+  // South China Sea
+  [18.5, 'cna', 'Coast guard ship rams supply boat near Second Thomas Shoal', 'Each government blames the other for the collision. Two sailors were hurt.'],
+  [20.5, 'usni', 'Supply boat rammed by coast guard ship at Second Thomas Shoal'],
+  [67, 'twz', 'Fighter jet fires flares near patrol plane over South China Sea', 'The aircraft passed within 30 metres of each other.'],
+  [121, 'france24-asia-pacific', 'Fishing crews protest outside consulate in Manila'],
+
+  // Taiwan Strait
+  [0.35, 'cna', 'Strong earthquake shakes Hualien, halting trains on east coast', 'Buildings swayed in the capital for about a minute. No tsunami warning was issued.'],
+  [0.45, 'france24-asia-pacific', 'Trains halted as strong earthquake strikes off Hualien', 'Rockfalls have closed the coastal highway.'],
+  [0.55, 'npr', 'Strong earthquake off Hualien injures 12 and halts trains'],
+  [12.5, 'defense-news', 'Live-fire drills close shipping lanes in Taiwan Strait', 'Three exclusion zones are in force until Monday.'],
+  [42, 'cna', 'Taiwan scrambles jets as 34 warplanes cross median line', 'It is the highest daily count in two months.'],
+  [86, 'naval-news', 'Warships enter restricted waters off Kinmen'],
+  [133, 'gdelt', 'Thousands protest in Taipei over defence budget freeze'],
+
+  // Korean Peninsula
+  [44, 'yonhap', 'North Korea fires two ballistic missiles from Wonsan', 'Both flew about 350 kilometres before falling into the sea.'],
+  [45.5, 'dw', 'Two ballistic missiles fired from Wonsan by North Korea'],
+  [78, 'yonhap', 'Troops fire warning shots after soldiers cross border near Paju', 'The group returned north within minutes.'],
+  [109, 'yonhap', 'Medical staff protest in Seoul against hospital reform'],
+  [156, 'yonhap', 'Wildfire near Gangneung forces 800 to evacuate', 'Dry winds pushed the fire towards the coast.'],
+
+  // Outside the theaters
+  [2.6, 'cna', 'Bushfire destroys 40 homes west of Melbourne', 'Temperatures reached 44 degrees. Three towns have been told to leave.'],
+  [4.9, 'npr', 'Towns evacuated as bushfire destroys homes west of Melbourne'],
+  [44.5, 'france24-asia-pacific', 'Floods displace 41,000 around Semarang', 'A river embankment failed in two places.'],
+  [80, 'cna', 'Moderate earthquake rattles Sendai, no damage reported'],
+  [110, 'france24-asia-pacific', 'Earthquake kills 7 and damages hospital in Palu', 'Patients are being treated in tents in the car park.'],
+  [111.5, 'un-news', 'Seven dead, hospital damaged after Palu earthquake'],
+  [138, 'npr', 'Riots break out in Port Moresby after payroll error'],
+];

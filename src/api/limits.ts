@@ -6,3 +6,6 @@ export const MAX_RECORD_COUNT = 5000;
 
 /** The newest items of a longer feed are kept. The longest built-in feed has about 140. */
 export const MAX_FEED_ITEM_COUNT = 1000;
+
+/** Markup past this length is not read, since only a summary's start is stored. */
+export const MAX_SUMMARY_HTML_LENGTH = 8000;

@@ -9,3 +9,6 @@ export const MAX_FEED_ITEM_COUNT = 1000;
 
 /** Markup past this length is not read, since only a summary's start is stored. */
 export const MAX_SUMMARY_HTML_LENGTH = 8000;
+
+/** A map record with a longer name is skipped. A drought in 29 countries has about 330. */
+export const MAX_NAME_LENGTH = 450;

@@ -1,13 +1,31 @@
-import { ValidationError, type Schema } from 'yup';
+import { number, string, ValidationError, type Schema } from 'yup';
 import { parseCoordinates } from '../../domain/geo/parseCoordinates';
 import { SourceError } from '../../domain/sources/SourceError';
 import type { Coordinates } from '../../types/geo.types';
+import { SECOND_MS } from '../../utils/time';
+import { parseWebUrl } from '../../utils/url';
 import { MAX_RECORD_COUNT } from '../limits';
 import { getExcerpt } from './createBodyError';
 import { parseDate } from './parseDate';
 
 // Without strict mode, yup converts values such as "5" to the declared type.
 const VALIDATION_OPTIONS = { strict: true, disableStackTrace: true };
+
+// The range also rejects seconds in a millisecond field, and the reverse.
+const MIN_TIME = Date.UTC(2000, 0);
+const MAX_TIME = Date.UTC(2100, 0);
+
+export const epochMsSchema = number().min(MIN_TIME).max(MAX_TIME);
+
+export const epochSecondsSchema = number()
+  .min(MIN_TIME / SECOND_MS)
+  .max(MAX_TIME / SECOND_MS);
+
+export const webUrlSchema = string().test({
+  message: ({ path }) => `${path} must be an http or https URL`,
+  skipAbsent: true,
+  test: url => parseWebUrl(url ?? '') !== null,
+});
 
 const describeValidationError = (error: unknown): string => {
   if (ValidationError.isError(error)) {

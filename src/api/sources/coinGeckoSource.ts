@@ -1,0 +1,103 @@
+import { array, number, object, string, type InferType } from 'yup';
+import { API_SOURCES } from '../../config/sources';
+import { SourceError } from '../../domain/sources/SourceError';
+import type { HttpClient } from '../../types/http.types';
+import type { HistoryRange, Quote } from '../../types/market.types';
+import type { MarketSource } from '../../types/source.types';
+import { HOUR_MS } from '../../utils/time';
+import { buildUrl } from '../buildUrl';
+import { createPricePoints, createRangeHistory } from '../markets/priceHistory';
+import { parseJson } from '../parsing/parseJson';
+import {
+  mapRecords,
+  requireDate,
+  validateEnvelope,
+} from '../parsing/validation';
+
+const { coingecko } = API_SOURCES;
+
+const COIN_IDS: Record<string, string> = {
+  'BTC-USD': 'bitcoin',
+  'ETH-USD': 'ethereum',
+  'SOL-USD': 'solana',
+  'XRP-USD': 'ripple',
+  'BNB-USD': 'binancecoin',
+};
+
+const DAY_COUNTS: Record<HistoryRange, number> = { '1D': 1, '1W': 7, '1M': 30 };
+
+const MARKETS_URL = buildUrl(`${coingecko.url}/coins/markets`, {
+  vs_currency: 'usd',
+  ids: Object.values(COIN_IDS).join(','),
+  sparkline: 'true',
+  // The default rounds a price near 1 USD to whole cents.
+  precision: 4,
+});
+
+const coinSchema = object({
+  id: string().required(),
+  current_price: number().positive().required(),
+  price_change_percentage_24h: number().nullable(),
+  last_updated: string().required(),
+  sparkline_in_7d: object({ price: array().nullable() })
+    .default(undefined)
+    .nullable(),
+}).required();
+
+const chartSchema = object({ prices: array(array().required()).required() });
+
+const mapCoin = (coin: InferType<typeof coinSchema>): Quote | null => {
+  const symbol = Object.keys(COIN_IDS).find(key => COIN_IDS[key] === coin.id);
+  if (!symbol) {
+    return null;
+  }
+  const updatedAt = requireDate(coin.last_updated, 'last_updated');
+  // The sparkline is hourly and has no timestamps. It ends at about the quote's hour.
+  const prices = coin.sparkline_in_7d?.price ?? [];
+  const lastHour = updatedAt - (updatedAt % HOUR_MS);
+  return {
+    symbol,
+    price: coin.current_price,
+    changePct: coin.price_change_percentage_24h ?? null,
+    history: createPricePoints(
+      prices.map((price, index) => ({
+        t: lastHour - (prices.length - 1 - index) * HOUR_MS,
+        v: price,
+      })),
+    ),
+    updatedAt,
+  };
+};
+
+export const createCoinGeckoSource = (
+  httpClient: HttpClient,
+): MarketSource => ({
+  kind: 'market',
+  id: coingecko.id,
+
+  async fetchQuotes({ signal }) {
+    const { body } = await httpClient.fetchText({ url: MARKETS_URL, signal });
+    const coins = validateEnvelope(parseJson(body), array().required());
+    const { records, skipReasons } = mapRecords(coins, coinSchema, mapCoin);
+    if (records.length === 0) {
+      throw new SourceError(
+        'noValidRecords',
+        'Response has no valid quote for a requested coin',
+      );
+    }
+    return { quotes: records, skipReasons };
+  },
+
+  async fetchHistory({ symbol, range, signal }) {
+    const url = buildUrl(
+      `${coingecko.url}/coins/${COIN_IDS[symbol]}/market_chart`,
+      { vs_currency: 'usd', days: DAY_COUNTS[range] },
+    );
+    const { body } = await httpClient.fetchText({ url, signal });
+    const { prices } = validateEnvelope(parseJson(body), chartSchema);
+    return createRangeHistory(
+      createPricePoints(prices.map(([t, v]) => ({ t, v }))),
+      range,
+    );
+  },
+});

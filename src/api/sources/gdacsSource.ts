@@ -1,0 +1,83 @@
+import { array, object } from 'yup';
+import { EVENT_RETENTION_MS } from '../../config/events';
+import { API_SOURCES } from '../../config/sources';
+import type { HttpClient } from '../../types/http.types';
+import type { MapSource, SourceRequest } from '../../types/source.types';
+import { DAY_MS } from '../../utils/time';
+import { buildUrl } from '../buildUrl';
+import {
+  FEED_ONLY_TYPES,
+  gdacsEventSchema,
+  mapGdacsEvent,
+  WILDFIRE_TYPE,
+} from '../hazards/mapGdacsEvent';
+import { parseJson } from '../parsing/parseJson';
+import { mapRecords, validateEnvelope } from '../parsing/validation';
+
+const PAGE_SIZE = 100;
+const MAX_PAGE_COUNT = 4;
+
+// Fires have a search of their own, since they fill several pages.
+const SEARCHES = [
+  { eventlist: WILDFIRE_TYPE, alertlevel: 'Green;Orange;Red' },
+  { eventlist: FEED_ONLY_TYPES.join(';'), alertlevel: 'Orange;Red' },
+];
+
+const envelopeSchema = object({ features: array().required() });
+
+const formatIsoDay = (time: number): string =>
+  new Date(time).toISOString().slice(0, 10);
+
+const fetchAllPages = async (
+  httpClient: HttpClient,
+  search: Record<string, string>,
+  { now, signal }: SourceRequest,
+): Promise<unknown[]> => {
+  const pages: unknown[][] = [];
+  for (let pageNumber = 1; pageNumber <= MAX_PAGE_COUNT; pageNumber += 1) {
+    const url = buildUrl(API_SOURCES.gdacs.url, {
+      ...search,
+      fromDate: formatIsoDay(now - EVENT_RETENTION_MS),
+      toDate: formatIsoDay(now + DAY_MS),
+      pagenumber: pageNumber,
+    });
+    const { status, body } = await httpClient.fetchText({ url, signal });
+    // GDACS answers 204 when nothing matches, and past the last page.
+    const page =
+      status === 204
+        ? []
+        : validateEnvelope(parseJson(body), envelopeSchema).features;
+    pages.push(page);
+    if (page.length < PAGE_SIZE) {
+      break;
+    }
+  }
+  return pages.flat();
+};
+
+/** Fires share their sort key, so one fire can be on two pages. */
+const removeDuplicates = (values: unknown[]): unknown[] =>
+  Array.from(
+    new Map(values.map(value => [JSON.stringify(value), value])).values(),
+  );
+
+export const createGdacsSource = (httpClient: HttpClient): MapSource => ({
+  kind: 'map',
+  id: API_SOURCES.gdacs.id,
+  async fetchFeatures(request) {
+    const results = await Promise.all(
+      SEARCHES.map(search => fetchAllPages(httpClient, search, request)),
+    );
+    const { records, skipReasons } = mapRecords(
+      removeDuplicates(results.flat()),
+      gdacsEventSchema,
+      event => mapGdacsEvent(event, request.now),
+    );
+    return {
+      features: records.flatMap(record => record.feature ?? []),
+      hazards: records.flatMap(record => record.hazard ?? []),
+      completeSince: null,
+      skipReasons,
+    };
+  },
+});

@@ -1,0 +1,77 @@
+import { object, string, type InferType } from 'yup';
+import { API_SOURCES } from '../../config/sources';
+import { analyzeHeadline } from '../../domain/headlines/analyzeHeadline';
+import type { HttpClient } from '../../types/http.types';
+import type { EventSource, NewsRecord } from '../../types/source.types';
+import { groupBy } from '../../utils/collections';
+import { getDomain } from '../../utils/url';
+import { parseArticleList } from '../gdelt/parseArticleList';
+import { planQuery, type GdeltQuery } from '../gdelt/planQuery';
+import { repairTitle } from '../gdelt/repairTitle';
+import { mapRecords, requireDate, webUrlSchema } from '../parsing/validation';
+
+type DatedRecord = NewsRecord & { publishedAt: number };
+
+/** All 250 articles of each response would saturate the theater scores. */
+const MAX_ARTICLE_COUNT = 25;
+
+// `sourcecountry` is not read: it is the publisher's country, not a location.
+const articleSchema = object({
+  url: webUrlSchema.required(),
+  title: string().required(),
+  seendate: string().required(),
+  language: string().nullable(),
+}).required();
+
+const mapArticle = (
+  { url, title, seendate, language }: InferType<typeof articleSchema>,
+  query: GdeltQuery,
+): DatedRecord | null =>
+  language && language !== 'English'
+    ? null
+    : {
+        url,
+        title: repairTitle(title, getDomain(url)),
+        summary: '',
+        publishedAt: requireDate(seendate, 'seendate'),
+        queriedCategory: query.category,
+        queriedTone: query.maxTone,
+      };
+
+/**
+ * Returns the earliest copy of each of the most syndicated headlines. GDELT
+ * matches on the article's body, so most headlines have no category.
+ */
+const selectMostSyndicated = (records: DatedRecord[]): DatedRecord[] => {
+  const oldestFirst = [...records].sort(
+    (a, b) => a.publishedAt - b.publishedAt,
+  );
+  const groups = groupBy(oldestFirst, record => record.title.toLowerCase());
+  return Array.from(groups.values())
+    .filter(([record]) => analyzeHeadline(record).category !== 'breaking')
+    .sort((a, b) => b.length - a.length || b[0].publishedAt - a[0].publishedAt)
+    .slice(0, MAX_ARTICLE_COUNT)
+    .map(([record]) => record);
+};
+
+export const createGdeltSource = (httpClient: HttpClient): EventSource => ({
+  kind: 'event',
+  id: API_SOURCES.gdelt.id,
+  async fetchEvents(request) {
+    const { query, url, nextCursor } = planQuery(request);
+    const { body } = await httpClient.fetchText({
+      url,
+      signal: request.signal,
+    });
+    const { records, skipReasons } = mapRecords(
+      parseArticleList(body),
+      articleSchema,
+      article => mapArticle(article, query),
+    );
+    return {
+      records: selectMostSyndicated(records),
+      skipReasons,
+      cursor: nextCursor,
+    };
+  },
+});

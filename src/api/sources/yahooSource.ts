@@ -1,0 +1,138 @@
+import {
+  INSTRUMENTS,
+  type InstrumentDefinition,
+} from '../../config/instruments';
+import { API_SOURCES } from '../../config/sources';
+import { SourceError } from '../../domain/sources/SourceError';
+import type { HttpClient } from '../../types/http.types';
+import type { HistoryRange } from '../../types/market.types';
+import type { MarketSource, QuoteResponse } from '../../types/source.types';
+import { buildUrl } from '../buildUrl';
+import { createRangeHistory } from '../markets/priceHistory';
+import {
+  parseSeriesList,
+  readPricePoints,
+  readQuote,
+  seriesSchema,
+} from '../markets/yahooSeries';
+import { mapRecords, validateEnvelope } from '../parsing/validation';
+
+interface QuoteRequest {
+  url: string;
+  instruments: InstrumentDefinition[];
+}
+
+type QuoteResult = QuoteResponse & { error: SourceError | null };
+
+const { yahoo } = API_SOURCES;
+const MAX_SPARK_SYMBOL_COUNT = 20;
+
+// A one-day series can be empty or under an hour long, so 1D comes from this too.
+const WEEK_PARAMETERS = { range: '5d', interval: '15m' };
+const MONTH_PARAMETERS = { range: '1mo', interval: '1d' };
+
+const buildChartUrl = (symbol: string, range: HistoryRange): string =>
+  buildUrl(
+    `${yahoo.url}/v8/finance/chart/${encodeURIComponent(symbol)}`,
+    range === '1M' ? MONTH_PARAMETERS : WEEK_PARAMETERS,
+  );
+
+const createSparkRequests = (): QuoteRequest[] => {
+  const remaining = INSTRUMENTS.filter(({ sourceId }) => sourceId === yahoo.id);
+  const requests: QuoteRequest[] = [];
+  while (remaining.length > 0) {
+    const instruments = remaining.splice(0, MAX_SPARK_SYMBOL_COUNT);
+    const url = buildUrl(`${yahoo.url}/v7/finance/spark`, {
+      symbols: instruments.map(({ symbol }) => symbol).join(','),
+      ...WEEK_PARAMETERS,
+    });
+    requests.push({ url, instruments });
+  }
+  return requests;
+};
+
+/** Resolves with a failure too, so that it does not discard other results. */
+const fetchQuoteResult = async (
+  httpClient: HttpClient,
+  { url, instruments }: QuoteRequest,
+  signal: AbortSignal,
+): Promise<QuoteResult> => {
+  try {
+    const { body } = await httpClient.fetchText({ url, signal });
+    // Results are not in request order, and omit unknown symbols.
+    const { records, skipReasons } = mapRecords(
+      parseSeriesList(body),
+      seriesSchema,
+      series => {
+        const instrument = instruments.find(
+          ({ symbol }) => symbol === series.meta.symbol,
+        );
+        return instrument ? readQuote(series, instrument) : null;
+      },
+    );
+    return { quotes: records, skipReasons, error: null };
+  } catch (error) {
+    if (!(error instanceof SourceError)) {
+      throw error;
+    }
+    const symbols = instruments.map(({ symbol }) => symbol).join(', ');
+    const skipReason = `${error.message} (symbols: ${symbols})`;
+    return { quotes: [], skipReasons: [skipReason], error };
+  }
+};
+
+/** If Yahoo refuses a spark request, the chart endpoint supplies its conflict signals. */
+const fetchWithFallback = async (
+  httpClient: HttpClient,
+  request: QuoteRequest,
+  signal: AbortSignal,
+): Promise<QuoteResult[]> => {
+  const result = await fetchQuoteResult(httpClient, request, signal);
+  const code = result.error?.code;
+  if (code !== 'httpStatus' && code !== 'invalidResponse') {
+    return [result];
+  }
+  const chartResults = request.instruments
+    .filter(instrument => instrument.isConflictSignal)
+    .map(instrument => ({
+      url: buildChartUrl(instrument.symbol, '1W'),
+      instruments: [instrument],
+    }))
+    .map(chartRequest => fetchQuoteResult(httpClient, chartRequest, signal));
+  return [result, ...(await Promise.all(chartResults))];
+};
+
+export const createYahooSource = (httpClient: HttpClient): MarketSource => ({
+  kind: 'market',
+  id: yahoo.id,
+
+  async fetchQuotes({ signal }) {
+    const batches = await Promise.all(
+      createSparkRequests().map(request =>
+        fetchWithFallback(httpClient, request, signal),
+      ),
+    );
+    const results = batches.flat();
+    const quotes = results.flatMap(result => result.quotes);
+    if (quotes.length === 0) {
+      throw (
+        results.find(result => result.error)?.error ??
+        new SourceError(
+          'noValidRecords',
+          'Response has no valid quote for a requested symbol',
+        )
+      );
+    }
+    return {
+      quotes,
+      skipReasons: results.flatMap(result => result.skipReasons),
+    };
+  },
+
+  async fetchHistory({ symbol, range, signal }) {
+    const url = buildChartUrl(symbol, range);
+    const { body } = await httpClient.fetchText({ url, signal });
+    const series = validateEnvelope(parseSeriesList(body)[0], seriesSchema);
+    return createRangeHistory(readPricePoints(series), range);
+  },
+});

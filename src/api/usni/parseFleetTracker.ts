@@ -1,0 +1,84 @@
+import { locateText } from '../../domain/headlines/locateText';
+import { findTheaterId } from '../../domain/theaters/findTheaterId';
+import type { Deployment, TheaterId } from '../../types/theater.types';
+import { groupBy } from '../../utils/collections';
+import { convertHtmlToText } from '../feeds/markup';
+import { findShips } from './findShips';
+
+interface TrackerSection {
+  /** The heading without "In the", such as "Red Sea". */
+  areaName: string;
+  html: string;
+}
+
+// These seas border a theater, but their label points lie outside its bounds.
+const ADJACENT_THEATERS: [seaName: string, theaterId: TheaterId][] = [
+  ['Arabian Sea', 'persian-gulf'],
+  ['Mediterranean', 'levant'],
+  ['Philippine Sea', 'taiwan-strait'],
+];
+
+const HEADING_PATTERN = /^(?:In|Near|Off) (?:the )?(.{1,80})$/i;
+// A caption names the ship in a photograph, which can be weeks old.
+const FIGURE_PATTERN =
+  /<figure\b[^]*?(?:<\/figure>|$)|wp-caption-text[^]*?(?:<\/p>|$)/gi;
+
+const splitSections = (html: string): TrackerSection[] =>
+  html
+    .split(/<h2\b[^<>]*>/i)
+    .slice(1)
+    .flatMap(sectionHtml => {
+      const [headingHtml, bodyHtml = ''] = sectionHtml.split(/<\/h2>/i);
+      const heading = HEADING_PATTERN.exec(convertHtmlToText(headingHtml));
+      return heading ? [{ areaName: heading[1], html: bodyHtml }] : [];
+    });
+
+const locateArea = (areaName: string) => {
+  const adjacentTheater = ADJACENT_THEATERS.find(([seaName]) =>
+    areaName.includes(seaName),
+  );
+  const location = locateText(areaName);
+  const theaterId =
+    location && (adjacentTheater?.[1] ?? findTheaterId(location));
+  if (!theaterId) {
+    return null;
+  }
+  const { lat, lon, countryCode } = location;
+  return { theaterId, lat, lon, countryCode, locationName: areaName };
+};
+
+/**
+ * Returns a deployment for each ship that a tracker reports in a theater, or
+ * null if `html` has no area heading.
+ */
+export const parseFleetTracker = (
+  html: string,
+  report: Pick<Deployment, 'reportedAt' | 'sourceUrl'>,
+): Deployment[] | null => {
+  const sections = splitSections(html.replace(FIGURE_PATTERN, '</p>'));
+  if (sections.length === 0) {
+    return null;
+  }
+  const mentions = sections.flatMap((section): Deployment[] => {
+    const area = locateArea(section.areaName);
+    if (!area) {
+      return [];
+    }
+    return section.html
+      .split(/<\/(?:p|li|h\d)>/i)
+      .map(convertHtmlToText)
+      .flatMap(findShips)
+      .map(({ name, hullNumber, assetType }) => ({
+        id: `usni:${hullNumber}`,
+        origin: 'fleetTracker',
+        assetType,
+        unitName: `${name} (${hullNumber})`,
+        ...area,
+        ...report,
+      }));
+  });
+  return Array.from(
+    groupBy(mentions, mention => mention.id).values(),
+    ([firstMention]) => firstMention,
+  );
+};

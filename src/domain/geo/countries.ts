@@ -2,7 +2,7 @@ import countryData from '../../assets/geo/countries.json';
 import type { Coordinates } from '../../types/geo.types';
 import type { Language } from '../../types/user.types';
 
-interface Country extends Coordinates {
+export interface Country extends Coordinates {
   names: Record<Language, string>;
   /** Other English names, such as "UK" and "Burma". */
   aliases: string[];

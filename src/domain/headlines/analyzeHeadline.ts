@@ -1,23 +1,33 @@
 import type { EventCategory, Severity } from '../../types/event.types';
 import type { ResolvedLocation } from '../../types/geo.types';
 import type { NewsRecord } from '../../types/source.types';
-import type { AssetType } from '../../types/theater.types';
-import { locateText } from './locateText';
-import { tokenize } from './tokenize';
+import { categorizeHeadline } from './category/categorizeHeadline';
+import {
+  detectDeployment,
+  type ReportedDeployment,
+} from './deployment/detectDeployment';
+import { findMentions } from './location/findMentions';
+import { locateHeadline } from './location/locateHeadline';
+import { computeSeverity } from './severity/computeSeverity';
+import { estimateTone, TONES } from './severity/estimateTone';
+import { tokenize } from './text/tokenize';
 
 export interface HeadlineAnalysis {
+  /** `breaking` when no other category matches. */
   category: EventCategory;
   location: ResolvedLocation | null;
   severity: Severity;
-  deployment: { assetType: AssetType; location: ResolvedLocation } | null;
+  deployment: ReportedDeployment | null;
 }
 
-const KEYWORDS: [EventCategory, string[]][] = [
-  ['cyber', ['ransomware', 'malware', 'hackers', 'cyberattack']],
-  ['disaster', ['earthquake', 'flood', 'floods', 'wildfire', 'cyclone']],
-  ['unrest', ['protest', 'protests', 'protesters', 'riots']],
-  ['conflict', ['war', 'drone', 'missile', 'shelling', 'rockets', 'artillery']],
-];
+/** GDELT's tone describes the whole article, so it applies only if the headline reports an incident. */
+const chooseTone = (
+  estimatedTone: number,
+  queriedTone = estimatedTone,
+): number =>
+  estimatedTone <= TONES.incident
+    ? queriedTone
+    : Math.max(estimatedTone, queriedTone);
 
 export const analyzeHeadline = (
   record: Pick<
@@ -25,15 +35,21 @@ export const analyzeHeadline = (
     'title' | 'summary' | 'queriedCategory' | 'queriedTone'
   >,
 ): HeadlineAnalysis => {
-  const { words } = tokenize(record.title);
-  const category =
-    KEYWORDS.find(([, keywords]) =>
-      keywords.some(keyword => words.includes(keyword)),
-    )?.[0] ?? 'breaking';
+  const tokens = tokenize(record.title);
+  const { words } = tokens;
+  const mentions = findMentions(tokens);
+  const tone = estimateTone(words);
+  const topic = categorizeHeadline(words, mentions, record.queriedCategory);
+  const deployment =
+    tone === TONES.commentary || topic === 'cyber'
+      ? null
+      : detectDeployment(words, mentions);
+  // A military move is conflict news even when it has no word of violence.
+  const category = deployment && topic === 'breaking' ? 'conflict' : topic;
   return {
     category,
-    location: locateText(record.title) ?? locateText(record.summary),
-    severity: category === 'breaking' ? 1 : 3,
-    deployment: null,
+    location: locateHeadline(words, mentions, category, record.summary),
+    severity: computeSeverity(chooseTone(tone, record.queriedTone), category),
+    deployment,
   };
 };

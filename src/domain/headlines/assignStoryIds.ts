@@ -1,19 +1,46 @@
 import type { WorldEvent } from '../../types/event.types';
+import {
+  createReportIndex,
+  MAX_STORY_GAP_MS,
+} from './stories/createReportIndex';
+import { findReportedEarthquake } from './stories/findReportedEarthquake';
 
-/** Returns `newEvents`, each with the `storyId` of the story that it joins. */
+const isHazard = (event: WorldEvent): boolean =>
+  event.locationPrecision === 'exact';
+
+const selectContemporaries = (
+  newEvents: readonly WorldEvent[],
+  storedEvents: readonly WorldEvent[],
+): WorldEvent[] => {
+  const times = newEvents.map(event => event.publishedAt);
+  const minTime = Math.min(...times) - MAX_STORY_GAP_MS;
+  const maxTime = Math.max(...times) + MAX_STORY_GAP_MS;
+  return storedEvents.filter(
+    ({ publishedAt }) => publishedAt >= minTime && publishedAt <= maxTime,
+  );
+};
+
+/**
+ * Returns `newEvents` in order, each with the `storyId` of the stored or earlier
+ * event whose story it tells. A hazard always keeps a story of its own.
+ */
 export const assignStoryIds = (
   newEvents: readonly WorldEvent[],
   storedEvents: readonly WorldEvent[],
 ): WorldEvent[] => {
-  const storyIdsByTitle = new Map(
-    storedEvents.map(event => [event.title, event.storyId]),
-  );
-  return newEvents.map(event =>
-    event.locationPrecision === 'exact'
-      ? event
-      : {
-          ...event,
-          storyId: storyIdsByTitle.get(event.title) ?? event.storyId,
-        },
-  );
+  const reportIndex = createReportIndex();
+  const hazards: WorldEvent[] = [];
+  const addEvent = (event: WorldEvent) =>
+    isHazard(event) ? hazards.push(event) : reportIndex.addReport(event);
+
+  selectContemporaries(newEvents, storedEvents).forEach(addEvent);
+  return newEvents.map(event => {
+    const match = isHazard(event)
+      ? null
+      : (findReportedEarthquake(event, hazards) ??
+        reportIndex.findMatch(event));
+    const groupedEvent = match ? { ...event, storyId: match.storyId } : event;
+    addEvent(groupedEvent);
+    return groupedEvent;
+  });
 };

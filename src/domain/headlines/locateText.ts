@@ -1,21 +1,10 @@
 import type { ResolvedLocation } from '../../types/geo.types';
-import { COUNTRIES } from '../geo/countries';
-import { addPhrase, createPhraseIndex, findPhrases } from './phraseIndex';
-import { tokenize } from './tokenize';
+import { chooseLocation } from './location/chooseLocation';
+import { findMentions } from './location/findMentions';
+import { tokenize } from './text/tokenize';
 
-const index = createPhraseIndex<ResolvedLocation>();
-COUNTRIES.forEach(({ lat, lon, names, aliases }, countryCode) => {
-  for (const name of [names.en, ...aliases]) {
-    addPhrase(index, tokenize(name).words.join(' '), {
-      name: names.en,
-      lat,
-      lon,
-      countryCode,
-      precision: 'country',
-    });
-  }
-});
-
-/** Returns the location that `text` names, or null if it names none. */
-export const locateText = (text: string): ResolvedLocation | null =>
-  findPhrases(index, tokenize(text).words).pop()?.value ?? null;
+/** Returns the location that `text` names, or null if it names none with confidence. */
+export const locateText = (text: string): ResolvedLocation | null => {
+  const tokens = tokenize(text);
+  return chooseLocation(findMentions(tokens), tokens.words);
+};

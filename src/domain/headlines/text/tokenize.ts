@@ -1,4 +1,4 @@
-import { foldText } from '../../utils/text';
+import { foldText } from '../../../utils/text';
 
 /** Parallel arrays with one element for each word, number, `'s` or clause mark. */
 export interface Tokens {

@@ -1,0 +1,69 @@
+import type { ResolvedLocation } from '../../../types/geo.types';
+import type { AssetType } from '../../../types/theater.types';
+import type { TermList } from '../text/termList';
+
+export const ASSET_TERMS: Record<AssetType, TermList> = {
+  carrier: 'carrier+, aircraft carrier+, supercarrier+, carrier strike group+',
+  amphibious: 'amphibious, assault/landing ship+, helicopter carrier+',
+  warship: `warship+, destroyer+, frigate+, corvette+, cruiser+, minesweeper+, minehunter+, uss, hms, armada
+    navy/naval/military/patrol/guard ship+/vessel+/boat+, naval group/force+/flotilla/task`,
+  submarine: 'submarine+',
+  fighter: `jets, fighter jet+/aircraft/plane+, stealth fighter+, warplane+, f 15/16/18/22/35, su 27/30/34/35/57, mig 29/31, j 10/16/20
+    rafale+, eurofighter+, gripen+`,
+  bomber: 'bombers, stealth/strategic bomber, b 1/2/21/52, tu 22/95/160, h 6',
+  aircraft: `aircraft+, awacs, p 8, kc 46/135, c 17/130, a 10
+    military/patrol/spy/surveillance/transport/tanker/reconnaissance plane+`,
+  helicopter: 'helicopter+, gunship+, apaches, chinook+',
+  drone:
+    'reaper+, mq 4/9, global hawk+, military/surveillance/combat/naval/reconnaissance drone+',
+  airDefence: `air/missile defense+/defence+, patriot+, thaad, nasams, iron dome, s 300/400, samp t, surface to air, anti aircraft/drone`,
+  missile:
+    'missile+, himars, iskander+, oreshnik, typhon, nmesis, tomahawk+, launcher+, nuclear weapons',
+  armour:
+    'tanks, armour, armor, armoured, armored, military vehicle+, artillery, howitzer+',
+  troops: `troops, soldiers, marines, paratroopers, commandos, peacekeepers, forces, reinforcements, brigade+, battalion+, battlegroup+
+    national guard, military personnel/advisers/unit+/contingent, mercenaries`,
+};
+
+export const MOVEMENT_TERMS = {
+  movement: `
+    deploy*, redeploy*, send, sends, sending, sent, dispatch*, arrive*, reach*, enter*, station*, position*, move*, mass, masses, massing, amass*
+    land, lands, landed, dock*, sail*, transit*, head/heads/heading/headed to/for/toward/towards, en route, return* to, rotate*, bring+, surge*, rush*
+    patrol*, operate*, visit*, port call/visit, exercise*, drill+, train, trains, reinforce*, cross* into
+  `,
+  /** Plans, sales, withdrawals and attacks. Any of them in the main clause rules a deployment out. */
+  exclusion: `
+    to deploy/send/station/dispatch/move/hold/host/arrive/visit/join/be/base/get/receive/train/conduct/stage, will, would, could, may, might, should, if, not, no, won't
+    plan+, planning, consider*, mull*, weigh*, prepare*, ready, readies, propose*, offer*, pledge*, vow*, promise*, threaten*, urge*, ask*, want*, seek*, call/calls for/on
+    approve*, authorise*, authorize*, deny*, refuse*, reject*, rule* out, delay*, cancel+, possible, rehearse*, need*
+    buy+, sale+, sell+, purchase*, contract+, order+, deliver*, delivery, receive*, unveil*, showcase*, test*, trial+, built, build+, service, production
+    withdraw*, withdrawal, withdrew, leave+, leaving, depart*, departure, pull*, home
+    kill*, dead, die*, wound*, injure*, hit, hits, attack, attacked, struck, strikes, shot, crash*, fire*, raid*, storm*, capture*, intercept*, airspace
+    police, security forces
+  `,
+} satisfies Record<string, TermList>;
+
+const createArea = (
+  name: string,
+  lat: number,
+  lon: number,
+): ResolvedLocation => ({
+  name,
+  lat,
+  lon,
+  countryCode: null,
+  precision: 'region',
+});
+
+/** Operating areas that are too large to locate an incident, keyed by term. */
+export const OPERATING_AREAS: Record<string, ResolvedLocation> = {
+  'middle east, mideast': createArea('Middle East', 26, 52),
+  gulf: createArea('Gulf', 27, 51.5),
+  caribbean: createArea('Caribbean', 15, -73),
+  'baltic+': createArea('Baltic', 57, 22),
+  'eastern flank/europe': createArea('Eastern Europe', 51, 23),
+  'arctic, high north': createArea('Arctic', 75, 15),
+  'indo/western pacific': createArea('Western Pacific', 15, 140),
+  'indian ocean': createArea('Indian Ocean', -5, 75),
+  'north atlantic': createArea('North Atlantic', 55, -25),
+};

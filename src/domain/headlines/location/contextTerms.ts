@@ -1,0 +1,92 @@
+import type { TermList } from '../text/termList';
+
+const ATTACK_VERBS: TermList = `
+  hits, hitting, strike, strikes, striking, attack, attacks, attacking, targets, targeting
+  bombs, shells, pound, pounds, batters, pummels, hammers, invade+, raids, kill, kills, killing
+  seizes, captures, enter, enters, storms, violate*, breaches, hacks
+`;
+
+/** Classes of the single word before a name. */
+export const PRECEDING_TERMS = {
+  /** Skipped, to reach the word that governs the name. */
+  modifier: `
+    the, a, an, 's, north, south, east, west, northern, southern, eastern, western, central
+    northeast, northwest, southeast, southwest, northeastern, northwestern, southeastern
+    southwestern, occupied, annexed, held, controlled, besieged, disputed, restive, remote, rural
+    coastal, downtown, greater, neighbouring, neighboring, major, key, capital, city, town, port
+    village, island, coast, part+, torn, several, more, two, three, four, five, of, far, upstate
+  `,
+  site: 'in, near, across, off, inside, outside, around, throughout, at, into, along',
+  target: `
+    ${ATTACK_VERBS}
+    hit, struck, attacked, target, targeted, bomb, bombed, batter, rock*, shake+, jolt*, lash*
+    sweep+, ravage*, devastate*, grip+, slam, engulf*, reach*, threaten, invasion, siege, retake+
+    recapture*, seize, capture, wound*, injure*, flee+, fleeing, evacuate*, approach*, blanket*
+  `,
+  destination:
+    'on, to, toward, towards, against, over, visit*, defend*, protect*',
+  origin: 'from, by, pro, anti, blame*, accuse*',
+} satisfies Record<string, TermList>;
+
+/** Classes of the single word after a name. */
+export const FOLLOWING_TERMS = {
+  /** Skipped, to reach the word that the name governs. */
+  modifier: `
+    's, reportedly, again, has, have, is, was, new, latest, deadly, massive, mass, overnight, air
+    ballistic, cruise, glide, state, cyber, spy, fighter, may, could, will, still, long, range
+  `,
+  /** "Iran-backed", "Russian-made". */
+  affiliation: `
+    backed, linked, made, led, aligned, sponsored, brokered, occupied, flagged, bound, allied
+    funded, installed, style, affiliated, nexus, speaking, supplied, built, owned, born, friendly
+    embassy, consulate, ambassador, envoy+, national, nationals, citizen+, tourist+
+  `,
+  aggression: `
+    ${ATTACK_VERBS}
+    airstrike+, drone+, missile+, rocket+, bomb, shelling, bombing+, bombardment, invasion, raid
+    aggression, offensive, assault, barrage, occupation, blockade, forces, troops, soldiers, jet+
+    warplane+, warship+, bomber+, aircraft, submarine+, settler+, hacker+, spies, sabotage
+    threat+, launch*, fires, fired, carries, sends, sent, deploys, threatens, steps, intensifies
+    projectile+, apt, hybrid, incursion+, gunfire, mercenaries, espionage
+  `,
+  speech: `
+    say+, said, warn+, condemn+, urge+, call+, vow+, slams, hails, denies, claims, sanctions
+    pledges, offers, backs, welcomes, rejects, demands, tells, announces, seeks, summons
+  `,
+  /** The name is the scene or the victim: "Kharkiv hit", "Kenya floods", "Poland intercepts". */
+  scene: `
+    hit, struck, attacked, targeted, bombed, shelled, rocked, hacked, under, braces, reels, mourns
+    suffers, faces, reports, confirms, declares, intercepts, downs, shoots, scrambles, evacuates
+    accuses, protest+, protesters, riot+, unrest, clashes, fighting, violence, war, conflict
+    ceasefire, truce, peace, crisis, flood+, flooding, quake, earthquake, wildfire+, landslide
+    blast, explosion, shooting, crash, airspace, airport, coast, waters, front, frontline
+    civilians, children, families, residents
+  `,
+  region:
+    'oblast+, region, province, governorate, prefecture, krai, district, county',
+} satisfies Record<string, TermList>;
+
+/** Names that match only in capitals, because they are also common words. */
+export const ACRONYMS = new Set([
+  'us',
+  'car',
+  'la',
+  'ca',
+  'bc',
+  'ice',
+  'pla',
+  'bla',
+  'nug',
+  'png',
+  'gru',
+]);
+
+/** Country names that are also personal names. */
+export const PERSONAL_NAMES = new Set(['jordan', 'chad', 'georgia']);
+
+/** Words beside a personal name that show it to be the country, in addition to the classes above. */
+export const NON_NAME_TERMS: TermList = `
+  and, or, as, after, amid, for, with, that, why, how, army, military, police, government, king
+  president, pm, minister, border, official+, authorities, opposition, rebels, security, election+
+  close*, open*, arrest*, ban+, expel+, host*, join*, sign*, agree*, foil*, suspend*, recall*
+`;

@@ -1,0 +1,13 @@
+const toCodeSet = (countryCodes: string): ReadonlySet<string | null> =>
+  new Set(countryCodes.split(' '));
+
+/** Countries on whose territory a war or an insurgency is being fought. */
+export const WAR_ZONE_COUNTRIES = toCodeSet(
+  'AF BF CD CF ET HT IQ IR LB LY ML MM NE NG PK PS SD SO SS SY UA YE',
+);
+
+/** Other parties to a war or a military standoff. */
+export const BELLIGERENT_COUNTRIES = toCodeSet('IL KP RU TW');
+
+/** Countries that headlines name mostly for what they do or say abroad. */
+export const FOREIGN_ACTOR_COUNTRIES = toCodeSet('CN IL RU US');

@@ -1,0 +1,113 @@
+import type { PhraseMatch } from '../text/phraseIndex';
+import type { Tokens } from '../text/tokenize';
+import { ACRONYMS, PERSONAL_NAMES } from './contextTerms';
+import { findNames, type Referent } from './toponymIndex';
+import {
+  findFollowingClass,
+  findPrecedingClass,
+  isCommonWord,
+  type FollowingClass,
+  type PrecedingClass,
+} from './wordContext';
+
+/** A name in a text, resolved to one referent, with the classes of its neighbours. */
+export interface Mention extends Referent {
+  start: number;
+  end: number;
+  preceding: PrecedingClass | undefined;
+  following: FollowingClass | undefined;
+}
+
+type Name = PhraseMatch<Referent[]>;
+
+const isCapitalized = (text: string): boolean =>
+  text[0] !== text[0].toLowerCase();
+
+const isUpperCase = (text: string): boolean => text === text.toUpperCase();
+
+const isProperNoun = (
+  { texts, words }: Tokens,
+  { start, end }: Name,
+): boolean => {
+  if (end - start === 1 && ACRONYMS.has(words[start])) {
+    // In an all-capitals headline, only "US" is more often the acronym than the word.
+    return (
+      isUpperCase(texts[start]) &&
+      (words[start] === 'us' || !texts.every(isUpperCase))
+    );
+  }
+  return isCapitalized(texts[start]) || isCapitalized(texts[end - 1]);
+};
+
+/** "Jordan Smith" and "Michael Jordan", but not "Jordan Says" or "Syria-Jordan". */
+const isPartOfPersonalName = (
+  { texts, words }: Tokens,
+  name: Name,
+  names: Name[],
+): boolean =>
+  PERSONAL_NAMES.has(words[name.start]) &&
+  findPrecedingClass(words, name.start) !== 'site' &&
+  [name.start - 1, name.end].some(
+    index =>
+      index in texts &&
+      isCapitalized(texts[index]) &&
+      !isCommonWord(words[index]) &&
+      !names.some(other => other.start <= index && index < other.end),
+  );
+
+/** Returns the referent of `name` whose country another name confirms. */
+const findConfirmedReferent = (
+  name: Name,
+  names: Name[],
+): Referent | undefined =>
+  name.value.find(({ location }) =>
+    names.some(
+      other =>
+        other !== name &&
+        other.value[0].kind !== 'actor' &&
+        other.value[0].location.countryCode === location.countryCode,
+    ),
+  );
+
+const resolveName = (
+  words: string[],
+  name: Name,
+  names: Name[],
+): Referent | undefined => {
+  const defaultReferent = name.value[0];
+  if (name.value.length === 1 && defaultReferent.kind !== 'ambiguous') {
+    return defaultReferent;
+  }
+  const isDefaultReliable =
+    defaultReferent.kind === 'ambiguous'
+      ? findPrecedingClass(words, name.start) === 'site' ||
+        findFollowingClass(words, name.end) === 'region'
+      : defaultReferent.kind !== 'country';
+  return (
+    findConfirmedReferent(name, names) ??
+    (isDefaultReliable ? defaultReferent : undefined)
+  );
+};
+
+/** Returns the names in a text that refer to a location, and omits the doubtful ones. */
+export const findMentions = (tokens: Tokens): Mention[] => {
+  const { words } = tokens;
+  const names = findNames(words).filter(
+    name => name.value.length > 0 && isProperNoun(tokens, name),
+  );
+  const mentions: Mention[] = [];
+  names.forEach(name => {
+    const referent = resolveName(words, name, names);
+    if (referent && !isPartOfPersonalName(tokens, name, names)) {
+      mentions.push({
+        kind: referent.kind,
+        location: referent.location,
+        start: name.start,
+        end: name.end,
+        preceding: findPrecedingClass(words, name.start),
+        following: findFollowingClass(words, name.end),
+      });
+    }
+  });
+  return mentions;
+};

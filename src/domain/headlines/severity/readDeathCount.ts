@@ -1,0 +1,49 @@
+import type { PhraseMatch } from '../text/phraseIndex';
+import { parseNumber } from '../text/parseNumber';
+
+const MAX_COUNT_DISTANCE = 6;
+
+/** A count is never read across one of these. */
+const BOUNDARY_WORDS = new Set(
+  ', : ; and as after amid injured injuring injures injure wounded wounding wounds wound missing hurt displaced displaces'.split(
+    ' ',
+  ),
+);
+
+/** A number before one of these is an age, a duration or another measure. */
+const UNIT_WORDS = new Set(
+  'year years month months week weeks day days hour hours km miles magnitude % percent drones missiles injured wounded missing homes'.split(
+    ' ',
+  ),
+);
+
+const findCount = (
+  words: readonly string[],
+  firstIndex: number,
+  step: 1 | -1,
+): number | null => {
+  for (let distance = 0; distance < MAX_COUNT_DISTANCE; distance++) {
+    const index = firstIndex + distance * step;
+    if (!(index in words) || BOUNDARY_WORDS.has(words[index])) {
+      return null;
+    }
+    const count = parseNumber(words[index]);
+    if (
+      count !== null &&
+      Number.isInteger(count) &&
+      !UNIT_WORDS.has(words[index + 1])
+    ) {
+      return count;
+    }
+  }
+  return null;
+};
+
+/** Returns the number of dead that a `killing` or `death` term reports, or null if it gives none. */
+export const readDeathCount = (
+  words: readonly string[],
+  { value, start, end }: PhraseMatch<string>,
+): number | null =>
+  value === 'death'
+    ? (findCount(words, start - 1, -1) ?? findCount(words, end, 1))
+    : findCount(words, end, 1);

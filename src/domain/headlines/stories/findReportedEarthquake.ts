@@ -1,0 +1,43 @@
+import type { WorldEvent } from '../../../types/event.types';
+import { MAX_STORY_GAP_MS } from './createReportIndex';
+import { getStoryProfile } from './getStoryProfile';
+
+/** Agencies publish slightly different magnitudes for one earthquake. */
+const MAGNITUDE_TOLERANCE = 0.35;
+
+const mentionsEarthquake = (event: WorldEvent): boolean =>
+  getStoryProfile(event).terms.includes('quake');
+
+/** A report without a magnitude is not about a minor earthquake. A hazard's title starts with its magnitude. */
+const matchesMagnitude = (report: WorldEvent, hazard: WorldEvent): boolean => {
+  const reportedMagnitude = getStoryProfile(report).numbers.find(
+    number => !Number.isInteger(number),
+  );
+  return reportedMagnitude === undefined
+    ? hazard.severity > 1
+    : Math.abs(reportedMagnitude - getStoryProfile(hazard).numbers[0]) <
+        MAGNITUDE_TOLERANCE;
+};
+
+/** Returns the measured earthquake that `report` describes, unless several could be meant. */
+export const findReportedEarthquake = (
+  report: WorldEvent,
+  hazards: readonly WorldEvent[],
+): WorldEvent | null => {
+  if (
+    report.category !== 'disaster' ||
+    report.countryCode === null ||
+    !mentionsEarthquake(report)
+  ) {
+    return null;
+  }
+  const candidates = hazards.filter(
+    hazard =>
+      hazard.countryCode === report.countryCode &&
+      hazard.publishedAt <= report.publishedAt &&
+      report.publishedAt - hazard.publishedAt <= MAX_STORY_GAP_MS &&
+      mentionsEarthquake(hazard) &&
+      matchesMagnitude(report, hazard),
+  );
+  return candidates.length === 1 ? candidates[0] : null;
+};

@@ -17,7 +17,7 @@ export interface Clock {
 }
 
 export interface Connectivity {
-  fetchIsOnline(): Promise<boolean>;
+  /** Calls `listener` with the current state, and then on each change. */
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
 }
 

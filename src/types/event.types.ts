@@ -1,6 +1,6 @@
 import type { LocationPrecision } from './geo.types';
 import type { MapLayer } from './map.types';
-import type { TheaterId } from './theater.types';
+import type { Deployment, PrunedEvent, TheaterId } from './theater.types';
 
 export type EventCategory =
   'conflict' | 'unrest' | 'cyber' | 'disaster' | 'breaking';
@@ -33,10 +33,19 @@ export interface WorldEvent {
   layer: MapLayer | null;
 }
 
+export interface EventCache {
+  /** Newest first. */
+  items: WorldEvent[];
+  prunedItems: PrunedEvent[];
+  deployments: Deployment[];
+}
+
 export interface FeedFilters {
   query: string;
   /** An empty list matches every category. */
   categories: EventCategory[];
   regionId: TheaterId | null;
   window: TimeWindow;
+  /** Limits the feed to high-severity events. */
+  isSeriousOnly: boolean;
 }

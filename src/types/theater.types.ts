@@ -1,4 +1,4 @@
-import type { Severity } from './event.types';
+import type { EventCategory, Severity } from './event.types';
 import type { Bounds, Coordinates } from './geo.types';
 
 export type TheaterId =
@@ -26,9 +26,10 @@ export interface TheaterDefinition {
   bounds: Bounds;
 }
 
-/** What the trend needs of an event that has been pruned from the cache. */
+/** What scores and trends need of an event that has been pruned from the cache. */
 export interface PrunedEvent {
   publishedAt: number;
+  category: EventCategory;
   severity: Severity;
   regionId: TheaterId;
 }

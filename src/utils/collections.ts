@@ -21,3 +21,19 @@ export const toggleItem = <Item>(items: readonly Item[], item: Item): Item[] =>
   items.includes(item)
     ? items.filter(other => other !== item)
     : [...items, item];
+
+/** Like `filter`, but returns `items` itself when nothing is removed, which keeps memoized results valid. */
+export const filterStable = <Item>(
+  items: Item[],
+  predicate: (item: Item) => boolean,
+): Item[] => {
+  const matches = items.filter(predicate);
+  return matches.length === items.length ? items : matches;
+};
+
+/** Compares the fields of two objects of one shape by identity. */
+export const hasEqualFields = <Value extends object>(
+  a: Value,
+  b: Value,
+): boolean =>
+  (Object.keys(a) as (keyof Value)[]).every(key => a[key] === b[key]);

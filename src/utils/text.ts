@@ -34,3 +34,13 @@ export const foldText = (text: string): string => {
 
 export const collapseWhitespace = (text: string): string =>
   text.replace(/\s+/g, ' ').trim();
+
+/** Returns `index`, or the index before it when `index` would split a surrogate pair. */
+export const alignToCodePoint = (text: string, index: number): number =>
+  (text.codePointAt(index - 1) ?? 0) > 0xffff ? index - 1 : index;
+
+/** Shortens `text` to at most `maxLength` UTF-16 code units, the ellipsis included. */
+export const truncateText = (text: string, maxLength: number): string =>
+  text.length <= maxLength
+    ? text
+    : `${text.slice(0, alignToCodePoint(text, maxLength - 1)).trimEnd()}…`;

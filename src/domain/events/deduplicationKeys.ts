@@ -1,0 +1,41 @@
+import { foldText } from '../../utils/text';
+import { parseWebUrl } from '../../utils/url';
+
+const TRACKING_PARAMETER_PATTERN =
+  /^(utm_\w+|at_\w+|maca|traffic_source|xtor|fbclid|gclid)(=|$)/i;
+const DEFAULT_PORTS = ['', '80', '443'];
+
+// The largest prime below 2^45, so that every intermediate value is a safe integer.
+const HASH_MODULUS = 2 ** 45 - 55;
+const HASH_BASE = 251;
+
+const normalizeUrl = (url: string): string => {
+  const parts = parseWebUrl(url);
+  if (!parts) {
+    return url;
+  }
+  const host = parts.host.replace(/^www\./, '');
+  const port = DEFAULT_PORTS.includes(parts.port) ? '' : `:${parts.port}`;
+  const query = parts.query
+    .split('&')
+    .filter(pair => pair !== '' && !TRACKING_PARAMETER_PATTERN.test(pair))
+    .sort()
+    .join('&');
+  return `${host}${port}${parts.path.replace(/\/$/, '')}?${query}`;
+};
+
+const hashText = (text: string): string => {
+  let hash = 0;
+  for (let index = 0; index < text.length; index++) {
+    hash = (hash * HASH_BASE + text.charCodeAt(index)) % HASH_MODULUS;
+  }
+  return hash.toString(36);
+};
+
+/** Returns one id for all spellings of an article's URL. Bookmarks store it, so it must not change. */
+export const computeArticleId = (url: string): string =>
+  hashText(normalizeUrl(url));
+
+/** Drops whitespace and possessive endings as well as punctuation, because GDELT alters both. */
+export const computeTitleKey = (title: string): string =>
+  foldText(title).replace(/'s\b|[^\p{L}\p{N}\p{M}]/gu, '');

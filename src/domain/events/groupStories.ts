@@ -1,0 +1,37 @@
+import type { WorldEvent } from '../../types/event.types';
+
+export interface Story {
+  /** The report that represents the story: the newest of its most severe. */
+  lead: WorldEvent;
+  /** Every report, `lead` included, newest first. */
+  reports: WorldEvent[];
+}
+
+/** Groups `events`, which is newest first, into stories ordered by the time of their lead. */
+export const groupStories = (events: readonly WorldEvent[]): Story[] => {
+  const storiesById = new Map<string, Story>();
+  events.forEach(event => {
+    const story = storiesById.get(event.storyId);
+    if (!story) {
+      storiesById.set(event.storyId, { lead: event, reports: [event] });
+      return;
+    }
+    story.reports.push(event);
+    if (event.severity > story.lead.severity) {
+      story.lead = event;
+      // A Map iterates in insertion order, so this moves the story to its new lead's position.
+      storiesById.delete(event.storyId);
+      storiesById.set(event.storyId, story);
+    }
+  });
+  return Array.from(storiesById.values());
+};
+
+export const countOtherOutlets = ({ reports }: Story): number =>
+  new Set(reports.map(event => event.sourceDomain)).size - 1;
+
+/** Orders by severity, then by report count, then by time, each descending. */
+export const compareStoryImportance = (a: Story, b: Story): number =>
+  b.lead.severity - a.lead.severity ||
+  b.reports.length - a.reports.length ||
+  b.lead.publishedAt - a.lead.publishedAt;

@@ -1,0 +1,87 @@
+import type { EventCache, WorldEvent } from '../../types/event.types';
+import type { HazardRecord, MapResponse } from '../../types/source.types';
+import { filterStable, hasEqualFields } from '../../utils/collections';
+import { getDomain } from '../../utils/url';
+import { parseCoordinates } from '../geo/parseCoordinates';
+import { assignStoryIds } from '../headlines/assignStoryIds';
+import { validateEach } from '../sources/validateEach';
+import { findTheaterId } from '../theaters/findTheaterId';
+import type { IngestContext } from './createNewsEvent';
+import { insertEvents, isRetainable, type IngestResult } from './eventCache';
+import { validateRecord } from './validateRecord';
+
+const createHazardEvent = (
+  hazard: HazardRecord,
+  { source, now }: IngestContext,
+): WorldEvent => {
+  if (!parseCoordinates(hazard.lon, hazard.lat)) {
+    throw new Error(`lat or lon is missing or out of range: ${hazard.id}`);
+  }
+  return {
+    ...validateRecord(hazard, now),
+    storyId: hazard.id,
+    sourceId: source.id,
+    category: 'disaster',
+    sourceDomain: getDomain(hazard.url),
+    fetchedAt: now,
+    locationPrecision: 'exact',
+    regionId: findTheaterId(hazard),
+  };
+};
+
+/** Takes the provider's revised values, and keeps the first time and the story. */
+const reviseHazard = (stored: WorldEvent, incoming: WorldEvent): WorldEvent => {
+  const { storyId, publishedAt, fetchedAt } = stored;
+  const revised = { ...incoming, storyId, publishedAt, fetchedAt };
+  return hasEqualFields(stored, revised) ? stored : revised;
+};
+
+/**
+ * Replaces the source's events in the period that `response` covers, since
+ * providers withdraw and renumber hazards without notice.
+ */
+export const ingestHazards = (
+  cache: EventCache,
+  { hazards, completeSince }: Pick<MapResponse, 'hazards' | 'completeSince'>,
+  context: IngestContext,
+): IngestResult => {
+  const { validRecords, skipReasons } = validateEach(hazards, hazard =>
+    createHazardEvent(hazard, context),
+  );
+  const incomingById = new Map(validRecords.map(event => [event.id, event]));
+  const obsoleteEvents = new Set<WorldEvent>();
+  const revisedEvents: WorldEvent[] = [];
+
+  for (const stored of cache.items.filter(
+    event => event.sourceId === context.source.id,
+  )) {
+    const incoming = incomingById.get(stored.id);
+    const revised = incoming && reviseHazard(stored, incoming);
+    if (revised && revised !== stored) {
+      obsoleteEvents.add(stored);
+      revisedEvents.push(revised);
+    } else if (!revised && stored.publishedAt >= (completeSince ?? 0)) {
+      obsoleteEvents.add(stored);
+    }
+    incomingById.delete(stored.id);
+  }
+
+  const storedEvents = insertEvents(
+    filterStable(cache.items, event => !obsoleteEvents.has(event)),
+    revisedEvents,
+  );
+  const newEvents = [...incomingById.values()].filter(event =>
+    isRetainable(cache, event.publishedAt, context.now),
+  );
+  return {
+    cache: {
+      ...cache,
+      items: insertEvents(
+        storedEvents,
+        assignStoryIds(newEvents, storedEvents),
+      ),
+    },
+    validCount: validRecords.length,
+    skipReasons,
+  };
+};

@@ -1,0 +1,122 @@
+import type { EventCache, WorldEvent } from '../../types/event.types';
+import type { EventResponse, NewsRecord } from '../../types/source.types';
+import { assignStoryIds } from '../headlines/assignStoryIds';
+import { validateEach } from '../sources/validateEach';
+import {
+  createNewsEvent,
+  type AnalyzedRecord,
+  type IngestContext,
+} from './createNewsEvent';
+import { insertEvents, isRetainable, type IngestResult } from './eventCache';
+import { addHeadlineDeployment, replaceFleetTracker } from './mergeDeployments';
+import { createTitleIndex } from './titleIndex';
+import {
+  isValidTime,
+  validateRecord,
+  type DatedRecord,
+} from './validateRecord';
+
+/** Keeps the first id and time, and takes the higher severity of `duplicate`. */
+const raiseSeverity = (
+  original: WorldEvent,
+  duplicate: WorldEvent,
+): WorldEvent => {
+  if (
+    duplicate.sourceId !== original.sourceId &&
+    duplicate.category === original.category
+  ) {
+    return { ...original, severity: duplicate.severity };
+  }
+  // The headline was revised, and only the revision explains the new severity.
+  const { id, storyId, publishedAt, fetchedAt } = original;
+  return { ...duplicate, id, storyId, publishedAt, fetchedAt };
+};
+
+const analyzeRecords = (
+  cache: EventCache,
+  records: DatedRecord<NewsRecord>[],
+  context: IngestContext,
+): AnalyzedRecord[] =>
+  records
+    .filter(record => isRetainable(cache, record.publishedAt, context.now))
+    .sort((a, b) => a.publishedAt - b.publishedAt)
+    .flatMap(record => createNewsEvent(record, context) ?? []);
+
+/** Adds each candidate to `cache`, or merges it into the event that it duplicates. `candidates` is oldest first. */
+const mergeCandidates = (
+  cache: EventCache,
+  candidates: AnalyzedRecord[],
+): EventCache => {
+  const candidateIds = new Set(candidates.map(({ event }) => event.id));
+  const eventsById = new Map(
+    cache.items
+      .filter(({ id }) => candidateIds.has(id))
+      .map(event => [event.id, event]),
+  );
+  const oldestUnknown = candidates.find(
+    ({ event }) => !eventsById.has(event.id),
+  );
+  const titleIndex = createTitleIndex(
+    cache.items,
+    oldestUnknown?.event.publishedAt ?? Infinity,
+  );
+  const revisionsById = new Map<string, WorldEvent>();
+  const applyRevision = (event: WorldEvent) =>
+    revisionsById.get(event.id) ?? event;
+  const newEvents: WorldEvent[] = [];
+  let { deployments } = cache;
+
+  for (const { event, deployment } of candidates) {
+    const original =
+      eventsById.get(event.id) ?? titleIndex.findDuplicate(event);
+    if (!original) {
+      newEvents.push(event);
+      eventsById.set(event.id, event);
+      titleIndex.addEvent(event);
+      deployments = deployment
+        ? addHeadlineDeployment(deployments, deployment)
+        : deployments;
+    } else if (event.severity > applyRevision(original).severity) {
+      revisionsById.set(original.id, raiseSeverity(original, event));
+    }
+  }
+
+  const storedEvents =
+    revisionsById.size > 0 ? cache.items.map(applyRevision) : cache.items;
+  const groupedEvents = assignStoryIds(
+    newEvents.map(applyRevision),
+    storedEvents,
+  );
+  return {
+    ...cache,
+    items: insertEvents(storedEvents, groupedEvents),
+    deployments,
+  };
+};
+
+/** Validates, analyzes and deduplicates a news response. Unchanged lists keep their identity. */
+export const ingestNews = (
+  cache: EventCache,
+  response: Pick<EventResponse, 'records' | 'deployments'>,
+  context: IngestContext,
+): IngestResult => {
+  const { validRecords, skipReasons } = validateEach(response.records, record =>
+    validateRecord(record, context.now),
+  );
+  const merged = mergeCandidates(
+    cache,
+    analyzeRecords(cache, validRecords, context),
+  );
+  const trackerRows = (response.deployments ?? []).filter(row =>
+    isValidTime(row.reportedAt, context.now),
+  );
+
+  return {
+    cache: {
+      ...merged,
+      deployments: replaceFleetTracker(merged.deployments, trackerRows),
+    },
+    validCount: validRecords.length,
+    skipReasons,
+  };
+};

@@ -1,0 +1,74 @@
+import type { KeyValueStorage } from '../../types/dependencies.types';
+import { alignToCodePoint } from '../../utils/text';
+
+// Android cannot read a value above 2 MB. A UTF-16 code unit takes at most
+// 3 bytes in UTF-8, so a chunk stays within 500 KB.
+const MAX_CHUNK_LENGTH = Math.floor(500_000 / 3);
+
+/** The stored bytes were read, but they are not a complete, valid value. */
+export class CorruptValueError extends Error {}
+
+const splitIntoChunks = (value: string): string[] => {
+  const chunks: string[] = [];
+  for (let start = 0; start < value.length;) {
+    const end = alignToCodePoint(value, start + MAX_CHUNK_LENGTH);
+    chunks.push(value.slice(start, end));
+    start = end;
+  }
+  return chunks;
+};
+
+// A chunk's key is `<key>/<generation>/<index>`. The entry at `<key>` is the
+// manifest, which lists the current chunk keys, one on each line.
+const fetchChunkKeys = async (
+  database: KeyValueStorage,
+  key: string,
+): Promise<string[]> =>
+  (await database.getAllKeys()).filter(other => other.startsWith(`${key}/`));
+
+const parseGeneration = (chunkKey: string): number =>
+  Number(chunkKey.split('/')[1]);
+
+export const readChunkedValue = async (
+  database: KeyValueStorage,
+  key: string,
+): Promise<string | null> => {
+  const manifest = (await database.getMany([key]))[key];
+  if (typeof manifest !== 'string') {
+    return null;
+  }
+  const chunkKeys = manifest.split('\n');
+  const chunks = await database.getMany(chunkKeys);
+  if (chunkKeys.some(chunkKey => typeof chunks[chunkKey] !== 'string')) {
+    throw new CorruptValueError(
+      `The manifest of "${key}" lists a missing chunk`,
+    );
+  }
+  return chunkKeys.map(chunkKey => chunks[chunkKey]).join('');
+};
+
+/** Writes a new generation before switching the manifest, so an interrupted write keeps the old value. */
+export const writeChunkedValue = async (
+  database: KeyValueStorage,
+  key: string,
+  value: string,
+): Promise<void> => {
+  const oldChunkKeys = await fetchChunkKeys(database, key);
+  const generation = Math.max(0, ...oldChunkKeys.map(parseGeneration)) + 1;
+  const chunks = Object.fromEntries(
+    splitIntoChunks(value).map((chunk, index) => [
+      `${key}/${generation}/${index}`,
+      chunk,
+    ]),
+  );
+
+  await database.setMany(chunks);
+  await database.setMany({ [key]: Object.keys(chunks).join('\n') });
+  await database.removeMany(oldChunkKeys);
+};
+
+export const removeChunkedValue = async (
+  database: KeyValueStorage,
+  key: string,
+): Promise<void> =>
+  database.removeMany([key, ...(await fetchChunkKeys(database, key))]);

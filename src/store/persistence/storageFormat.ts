@@ -1,0 +1,47 @@
+import { CorruptValueError } from './chunkedStorage';
+
+export const STORAGE_VERSION = 1;
+
+/** A later release wrote the value, so this release must not read or replace it. */
+export class NewerVersionError extends Error {}
+
+const getJsonType = (value: unknown): string =>
+  Object.prototype.toString.call(value);
+
+const parseEnvelope = (
+  text: string,
+): { version?: unknown; state?: Record<string, unknown> } => {
+  try {
+    return JSON.parse(text) ?? {};
+  } catch {
+    // The parser's message can quote a private note, so it is not logged.
+    throw new CorruptValueError('The stored value is not valid JSON');
+  }
+};
+
+export const encodeSlice = (state: object): string =>
+  JSON.stringify({ version: STORAGE_VERSION, state });
+
+/** Checks the top-level fields against `initialState`. Records were validated before they were stored. */
+export const decodeSlice = <State extends object>(
+  text: string,
+  initialState: State,
+): State => {
+  const { version, state } = parseEnvelope(text);
+  if (typeof version === 'number' && version > STORAGE_VERSION) {
+    throw new NewerVersionError(
+      `The stored version ${version} is newer than ${STORAGE_VERSION}`,
+    );
+  }
+  const hasExpectedFields = Object.entries(initialState).every(
+    ([field, initialValue]) =>
+      initialValue === null ||
+      getJsonType(state?.[field]) === getJsonType(initialValue),
+  );
+  if (version !== STORAGE_VERSION || !hasExpectedFields) {
+    throw new CorruptValueError(
+      `The stored value does not have the fields of version ${STORAGE_VERSION}`,
+    );
+  }
+  return { ...initialState, ...state };
+};

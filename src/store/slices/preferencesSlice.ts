@@ -1,0 +1,47 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { DEFAULT_MAP_LAYERS } from '../../config/mapLayers';
+import type { CustomFeed, Preferences } from '../../types/user.types';
+import { toggleItem } from '../../utils/collections';
+import { allDataDeleted, customFeedRemoved } from '../actions';
+
+const initialState: Preferences = {
+  mapLayers: [...DEFAULT_MAP_LAYERS],
+  refreshMinutes: 5,
+  language: 'system',
+  appearance: 'system',
+  disabledSourceIds: [],
+  customFeeds: [],
+};
+
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState,
+  reducers: {
+    preferencesChanged: (
+      state,
+      { payload }: PayloadAction<Partial<Preferences>>,
+    ) => {
+      Object.assign(state, payload);
+    },
+    sourceToggled: (state, { payload: sourceId }: PayloadAction<string>) => {
+      state.disabledSourceIds = toggleItem(state.disabledSourceIds, sourceId);
+    },
+    customFeedAdded: (state, { payload: feed }: PayloadAction<CustomFeed>) => {
+      state.customFeeds.push(feed);
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(customFeedRemoved, (state, { payload: sourceId }) => {
+        state.customFeeds = state.customFeeds.filter(
+          ({ id }) => id !== sourceId,
+        );
+        state.disabledSourceIds = state.disabledSourceIds.filter(
+          id => id !== sourceId,
+        );
+      })
+      .addCase(allDataDeleted, () => initialState),
+});
+
+export const { preferencesChanged, sourceToggled, customFeedAdded } =
+  preferencesSlice.actions;

@@ -1,0 +1,97 @@
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { allDataDeleted, sourceFailed, sourceSucceeded } from '../actions';
+import type { StorageFailure } from '../persistence/sliceStorage';
+
+/** State that lasts until the app exits. */
+interface RuntimeState {
+  /** The clock's last reading, for selectors and relative times. */
+  now: number;
+  /** False until connectivity is known and the first refresh has been scheduled. */
+  hasStarted: boolean;
+  isOnline: boolean;
+  pendingSourceIds: string[];
+  /** Set by "Delete all my data", so that the cache stays empty until a manual refresh. */
+  isAutoRefreshSuspended: boolean;
+  storageFailures: Partial<Record<string, StorageFailure>>;
+}
+
+const initialState: RuntimeState = {
+  now: 0,
+  hasStarted: false,
+  isOnline: true,
+  pendingSourceIds: [],
+  isAutoRefreshSuspended: false,
+  storageFailures: {},
+};
+
+export const runtimeSlice = createSlice({
+  name: 'runtime',
+  initialState,
+  reducers: {
+    clockTicked: (state, { payload: now }: PayloadAction<number>) => {
+      state.now = now;
+    },
+    connectivityChanged: (
+      state,
+      { payload: isOnline }: PayloadAction<boolean>,
+    ) => {
+      state.isOnline = isOnline;
+      state.hasStarted = true;
+    },
+    requestsStarted: (
+      state,
+      { payload: sourceIds }: PayloadAction<string[]>,
+    ) => {
+      state.pendingSourceIds.push(...sourceIds);
+    },
+    requestsCancelled: (
+      state,
+      { payload: sourceIds }: PayloadAction<string[]>,
+    ) => {
+      state.pendingSourceIds = state.pendingSourceIds.filter(
+        id => !sourceIds.includes(id),
+      );
+    },
+    autoRefreshResumed: state => {
+      state.isAutoRefreshSuspended = false;
+    },
+    storageFailed: (
+      state,
+      {
+        payload,
+      }: PayloadAction<{ sliceName: string; failure: StorageFailure }>,
+    ) => {
+      state.storageFailures[payload.sliceName] = payload.failure;
+    },
+    storageRecovered: (
+      state,
+      { payload: sliceName }: PayloadAction<string>,
+    ) => {
+      delete state.storageFailures[sliceName];
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(allDataDeleted, state => {
+        state.isAutoRefreshSuspended = true;
+      })
+      .addMatcher(
+        isAnyOf(sourceSucceeded, sourceFailed),
+        (state, { payload }) => {
+          state.now = payload.now;
+          state.pendingSourceIds = state.pendingSourceIds.filter(
+            id => id !== payload.source.id,
+          );
+        },
+      ),
+});
+
+export const {
+  clockTicked,
+  connectivityChanged,
+  requestsStarted,
+  requestsCancelled,
+  autoRefreshResumed,
+  storageFailed,
+  storageRecovered,
+} = runtimeSlice.actions;

@@ -1,0 +1,92 @@
+import { createSlice } from '@reduxjs/toolkit';
+import {
+  applyFailure,
+  createSourceStatus,
+} from '../../domain/sources/sourceStatus';
+import type { SourceCursor } from '../../types/source.types';
+import type { SourceStatus } from '../../types/sourceStatus.types';
+import { DAY_MS } from '../../utils/time';
+import {
+  customFeedRemoved,
+  isCacheReset,
+  sourceFailed,
+  sourceSucceeded,
+} from '../actions';
+
+/** Most feeds reach back two days at most, so a longer gap cannot be filled. */
+const MAX_COLLECTION_GAP_MS = 2 * DAY_MS;
+
+interface SourcesState {
+  statuses: Partial<Record<string, SourceStatus>>;
+  cursors: Partial<Record<string, SourceCursor>>;
+  /** The time of the last successful news refresh, at which scores are evaluated. */
+  evaluatedAt: number | null;
+  /** The start of the current uninterrupted period of news collection. */
+  collectionStartedAt: number | null;
+}
+
+const initialState: SourcesState = {
+  statuses: {},
+  cursors: {},
+  evaluatedAt: null,
+  collectionStartedAt: null,
+};
+
+const advanceEvaluationTime = (
+  state: SourcesState,
+  evaluatedAt: number,
+): void => {
+  const gapMs = Math.abs(evaluatedAt - (state.evaluatedAt ?? evaluatedAt));
+  state.collectionStartedAt =
+    gapMs > MAX_COLLECTION_GAP_MS
+      ? evaluatedAt
+      : Math.min(state.collectionStartedAt ?? evaluatedAt, evaluatedAt);
+  state.evaluatedAt = evaluatedAt;
+};
+
+export const sourcesSlice = createSlice({
+  name: 'sources',
+  initialState,
+  reducers: {
+    /** Without events, a stored evaluation time would score every theater 0, and a stored ETag would keep it so. */
+    eventCacheLost: state =>
+      state.evaluatedAt === null ? state : initialState,
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(sourceSucceeded, (state, { payload }) => {
+        const { id } = payload.source;
+        state.statuses[id] = {
+          ...createSourceStatus(id),
+          lastAttemptAt: payload.requestedAt,
+          lastSuccessAt: payload.now,
+          recordCount:
+            payload.recordCount ?? state.statuses[id]?.recordCount ?? 0,
+          skippedCount: payload.skipReasons.length,
+        };
+        if (payload.cursor) {
+          state.cursors[id] = payload.cursor;
+        }
+        if (payload.evaluatedAt !== undefined) {
+          advanceEvaluationTime(state, payload.evaluatedAt);
+        }
+      })
+      .addCase(
+        sourceFailed,
+        (state, { payload: { source, failure, requestedAt, now } }) => {
+          const status =
+            state.statuses[source.id] ?? createSourceStatus(source.id);
+          state.statuses[source.id] = {
+            ...applyFailure(source, status, failure, now),
+            lastAttemptAt: requestedAt,
+          };
+        },
+      )
+      .addCase(customFeedRemoved, (state, { payload: sourceId }) => {
+        delete state.statuses[sourceId];
+        delete state.cursors[sourceId];
+      })
+      .addMatcher(isCacheReset, () => initialState),
+});
+
+export const { eventCacheLost } = sourcesSlice.actions;

@@ -1,0 +1,80 @@
+import { SourceError } from '../../domain/sources/SourceError';
+import type { Source, SourceRequest } from '../../types/source.types';
+import type {
+  SourceDefinition,
+  SourceFailure,
+} from '../../types/sourceStatus.types';
+import { getErrorMessage } from '../../utils/errors';
+import { sourceFailed, sourceSucceeded, type SourceUpdate } from '../actions';
+import { RequestCancelledError } from '../requestRunner';
+import type { AppThunk } from '../store.types';
+import {
+  createMapUpdate,
+  createNewsUpdate,
+  createQuoteUpdate,
+} from './sourceUpdates';
+
+export const toSourceFailure = (error: unknown): SourceFailure =>
+  error instanceof SourceError
+    ? { code: error.code, httpStatus: error.httpStatus }
+    : { code: 'invalidResponse', httpStatus: null };
+
+/** Requests one source and stores the outcome. A failure changes only the source's status. */
+export const fetchSource =
+  (definition: SourceDefinition, source: Source): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { clock, runRequest }) => {
+    const requestedAt = clock.getNow();
+    const { statuses, cursors } = getState().sources;
+    const createRequest = (signal: AbortSignal): SourceRequest => ({
+      now: requestedAt,
+      signal,
+      lastSuccessAt: statuses[source.id]?.lastSuccessAt ?? null,
+      cursor: cursors[source.id] ?? {},
+    });
+    const createContext = () => ({
+      source: definition,
+      requestedAt,
+      now: clock.getNow(),
+    });
+
+    // An update is built from the current state, so nothing may be awaited before it is stored.
+    const storeUpdate = (update: SourceUpdate) => {
+      const { recordCount, skipReasons } = update;
+      if (recordCount === 0 && skipReasons.length > 0) {
+        throw new SourceError(
+          'noValidRecords',
+          `All ${skipReasons.length} records are invalid. First: ${skipReasons[0]}`,
+        );
+      }
+      dispatch(sourceSucceeded({ ...createContext(), ...update }));
+    };
+
+    try {
+      if (source.kind === 'event') {
+        const response = await runRequest(definition, signal =>
+          source.fetchEvents(createRequest(signal)),
+        );
+        storeUpdate(createNewsUpdate(getState(), response, createContext()));
+      } else if (source.kind === 'map') {
+        const response = await runRequest(definition, signal =>
+          source.fetchFeatures(createRequest(signal)),
+        );
+        storeUpdate(createMapUpdate(getState(), response, createContext()));
+      } else {
+        const response = await runRequest(definition, signal =>
+          source.fetchQuotes(createRequest(signal)),
+        );
+        storeUpdate(createQuoteUpdate(response, clock.getNow()));
+      }
+    } catch (error) {
+      if (!(error instanceof RequestCancelledError)) {
+        dispatch(
+          sourceFailed({
+            ...createContext(),
+            failure: toSourceFailure(error),
+            message: getErrorMessage(error),
+          }),
+        );
+      }
+    }
+  };

@@ -1,0 +1,96 @@
+import { EVENT_RETENTION_MS } from '../../config/events';
+import type { IngestContext } from '../../domain/events/createNewsEvent';
+import { pruneEventCache } from '../../domain/events/eventCache';
+import { ingestHazards } from '../../domain/events/ingestHazards';
+import { ingestNews } from '../../domain/events/ingestNews';
+import { ingestFeatures } from '../../domain/map/ingestFeatures';
+import { validateQuote } from '../../domain/markets/validateQuote';
+import { isScoringSource } from '../../domain/sources/sourceStatus';
+import { validateEach } from '../../domain/sources/validateEach';
+import type {
+  EventResponse,
+  MapResponse,
+  QuoteResponse,
+} from '../../types/source.types';
+import type { SourceUpdate } from '../actions';
+import { selectEvaluatedAt } from '../selectors/sourceSelectors';
+import type { RootState } from '../store.types';
+
+export const createNewsUpdate = (
+  state: RootState,
+  response: EventResponse,
+  context: IngestContext,
+): SourceUpdate => {
+  const { source, now } = context;
+  const { cache, validCount, skipReasons } = ingestNews(
+    state.events,
+    response,
+    context,
+  );
+  // A week without any event means a wrong clock or a dead feed, not a score of 0.
+  const hasCurrentEvents = cache.items.some(
+    event => Math.abs(now - event.publishedAt) <= EVENT_RETENTION_MS,
+  );
+  const evaluatedAt =
+    isScoringSource(source) && hasCurrentEvents ? now : undefined;
+
+  return {
+    recordCount: response.isNotModified ? undefined : validCount,
+    skipReasons: [...response.skipReasons, ...skipReasons],
+    cursor: response.cursor,
+    eventCache: pruneEventCache(
+      cache,
+      evaluatedAt ?? selectEvaluatedAt(state) ?? now,
+    ),
+    evaluatedAt,
+  };
+};
+
+export const createMapUpdate = (
+  state: RootState,
+  response: MapResponse,
+  context: IngestContext,
+): SourceUpdate => {
+  const { source, now } = context;
+  const featureResult = ingestFeatures(
+    state.mapFeatures.bySourceId[source.id] ?? [],
+    response,
+    now,
+  );
+  const hazardResult = ingestHazards(state.events, response, context);
+  // A hazard on a layer is also a feature, and counts as one record.
+  const feedOnlyCount = Math.min(
+    hazardResult.validCount,
+    response.hazards.filter(hazard => hazard.layer === null).length,
+  );
+
+  return {
+    recordCount: featureResult.validCount + feedOnlyCount,
+    skipReasons: [
+      ...response.skipReasons,
+      ...featureResult.skipReasons,
+      ...hazardResult.skipReasons,
+    ],
+    cursor: response.cursor,
+    eventCache: pruneEventCache(
+      hazardResult.cache,
+      selectEvaluatedAt(state) ?? now,
+    ),
+    features: featureResult.features,
+  };
+};
+
+export const createQuoteUpdate = (
+  response: QuoteResponse,
+  now: number,
+): SourceUpdate => {
+  const { validRecords, skipReasons } = validateEach(response.quotes, quote =>
+    validateQuote(quote, now),
+  );
+  return {
+    recordCount: validRecords.length,
+    skipReasons: [...response.skipReasons, ...skipReasons],
+    cursor: response.cursor,
+    quotes: validRecords,
+  };
+};

@@ -1,0 +1,69 @@
+import { SECOND_MS } from '../../utils/time';
+import { selectStorageFailure } from '../selectors/runtimeSelectors';
+import { clockTicked, connectivityChanged } from '../slices/runtimeSlice';
+import type { AppThunk } from '../store.types';
+import { cancelRefresh, refreshDueSources } from './refreshSources';
+import { endVisit, startVisit } from './visitThunks';
+
+export const TICK_INTERVAL_MS = 30 * SECOND_MS;
+
+/** Advances the clock and refreshes due sources while the app is in the foreground. Returns a function that stops it. */
+export const startScheduler =
+  (): AppThunk<() => void> =>
+  (dispatch, getState, { appLifecycle, clock, connectivity, flushStorage }) => {
+    // Null while the app is in the background.
+    let timer: ReturnType<typeof setInterval> | null = null;
+
+    const runTick = () => {
+      dispatch(clockTicked(clock.getNow()));
+      if (getState().runtime.hasStarted) {
+        dispatch(refreshDueSources());
+      }
+      if (selectStorageFailure(getState()) !== null) {
+        flushStorage();
+      }
+    };
+
+    const enterForeground = () => {
+      if (timer === null) {
+        timer = setInterval(runTick, TICK_INTERVAL_MS);
+        dispatch(startVisit());
+        runTick();
+      }
+    };
+
+    const leaveForeground = () => {
+      if (timer !== null) {
+        clearInterval(timer);
+        timer = null;
+        // The system suspends background requests, which would then count as timeouts.
+        dispatch(cancelRefresh());
+        dispatch(endVisit());
+        flushStorage();
+      }
+    };
+
+    const handleConnectivityChange = (isOnline: boolean) => {
+      dispatch(connectivityChanged(isOnline));
+      if (!isOnline) {
+        // Being offline is not an error of any source.
+        dispatch(cancelRefresh());
+      } else if (timer !== null) {
+        runTick();
+      }
+    };
+
+    enterForeground();
+    const unsubscribeConnectivity = connectivity.subscribe(
+      handleConnectivityChange,
+    );
+    const unsubscribeLifecycle = appLifecycle.subscribe(isForeground =>
+      isForeground ? enterForeground() : leaveForeground(),
+    );
+
+    return () => {
+      unsubscribeConnectivity();
+      unsubscribeLifecycle();
+      leaveForeground();
+    };
+  };

@@ -29,7 +29,7 @@ const WORLD_CITIES = [
 // prettier-ignore
 const INCIDENT_TYPES = [
   { cities: CONFLICT_CITIES, phrases: ['Drone strike hits', 'Shelling damages', 'Missile attack destroys', 'Air strike hits'] },
-  { cities: CONFLICT_CITIES, phrases: ['Gunmen attack', 'Car bomb explodes at', 'Rocket fire hits', 'Militants storm'] },
+  { cities: CONFLICT_CITIES, phrases: ['Gunmen attack', 'Car bomb explodes at', 'Rocket attack hits', 'Militants storm'] },
   { cities: WORLD_CITIES, phrases: ['Protesters block', 'Riots spread to', 'Police fire tear gas at protest near', 'Demonstrators occupy'] },
   { cities: WORLD_CITIES, phrases: ['Ransomware attack disrupts', 'Hackers breach', 'Cyberattack shuts down', 'Malware infects'] },
   { cities: WORLD_CITIES, phrases: ['Flash floods swamp', 'Earthquake damages', 'Landslide buries', 'Wildfire threatens'] },
@@ -52,6 +52,8 @@ const CONSEQUENCES: ((count: number) => string)[] = [
   count => `services halted for ${count} hours`,
   count => `repairs to take ${count} days`,
   count => `${count} schools shut`,
+  count => `injuring ${count}`,
+  count => `killing ${count}`,
 ];
 
 // prettier-ignore
@@ -63,13 +65,6 @@ const SUMMARY_FINDINGS = [
   'several neighbourhoods remained cut off',
   'it was the second such incident this month',
   'staff had been moved to a temporary site',
-];
-
-const SUMMARY_ENDINGS = [
-  'An update is expected later in the day.',
-  'The account could not be verified.',
-  'An investigation has been opened.',
-  'People were asked to avoid the area.',
 ];
 
 // prettier-ignore
@@ -85,7 +80,7 @@ const generateRecord = (random: Random, publishedAt: number): NewsRecord => {
   return {
     url: buildArticleUrl(pickItem(DOMAINS), title),
     title,
-    summary: `${pickItem(SUMMARY_SUBJECTS)} said ${pickItem(SUMMARY_FINDINGS)}. ${pickItem(SUMMARY_ENDINGS)}`,
+    summary: `${pickItem(SUMMARY_SUBJECTS)} said ${pickItem(SUMMARY_FINDINGS)}.`,
     publishedAt,
   };
 };

@@ -1,3 +1,4 @@
+import { createPointFeature } from '../../../src/api/hazards/createPointFeature';
 import type { Severity } from '../../../src/types/event.types';
 import type { MapFeature } from '../../../src/types/map.types';
 import type { HazardRecord } from '../../../src/types/source.types';
@@ -13,6 +14,8 @@ interface Earthquake {
   distanceKm: number;
   direction: string;
   depthKm: number;
+  /** Defaults to 1, the severity of every earthquake below M5.5. */
+  severity?: Severity;
 }
 
 const KM_PER_DEGREE = 111;
@@ -56,12 +59,12 @@ const SEISMIC_TOPONYMS: Toponym[] = [
 
 // prettier-ignore
 const NOTABLE_EARTHQUAKES: Earthquake[] = [
-  { toponym: HUALIEN, magnitude: 6.4, ageHours: 0.7, distanceKm: 48, direction: 'E', depthKm: 22 },
+  { toponym: HUALIEN, magnitude: 6.4, ageHours: 0.7, distanceKm: 48, direction: 'E', depthKm: 22, severity: 4 },
   { toponym: HUALIEN, magnitude: 4.9, ageHours: 0.5, distanceKm: 41, direction: 'SE', depthKm: 18 },
   { toponym: HUALIEN, magnitude: 4.2, ageHours: 0.3, distanceKm: 55, direction: 'NE', depthKm: 25 },
   { toponym: ['Maragheh, Iran', 'IR', 37.39, 46.24], magnitude: 5.3, ageHours: 3.4, distanceKm: 21, direction: 'S', depthKm: 10 },
-  { toponym: ['Arequipa, Peru', 'PE', -16.41, -71.54], magnitude: 5.9, ageHours: 53, distanceKm: 74, direction: 'SW', depthKm: 46 },
-  { toponym: ['Palu, Indonesia', 'ID', -0.9, 119.87], magnitude: 6.1, ageHours: 112, distanceKm: 33, direction: 'N', depthKm: 12 },
+  { toponym: ['Arequipa, Peru', 'PE', -16.41, -71.54], magnitude: 5.9, ageHours: 53, distanceKm: 74, direction: 'SW', depthKm: 46, severity: 2 },
+  { toponym: ['Palu, Indonesia', 'ID', -0.9, 119.87], magnitude: 6.1, ageHours: 112, distanceKm: 33, direction: 'N', depthKm: 12, severity: 3 },
 ];
 
 const generateBackgroundEarthquakes = (): Earthquake[] => {
@@ -88,13 +91,6 @@ const computeEpicentre = ({ toponym, direction, distanceKm }: Earthquake) => {
   };
 };
 
-const computeSeverity = (magnitude: number): Severity => {
-  if (magnitude < 5.5) {
-    return 1;
-  }
-  return magnitude < 6 ? 3 : 4;
-};
-
 export const buildEarthquakes = (now: number) => {
   const features: MapFeature[] = [];
   const hazards: HazardRecord[] = [];
@@ -111,28 +107,31 @@ export const buildEarthquakes = (now: number) => {
     const title = `M ${magnitude.toFixed(1)} earthquake, ${distanceKm} km ${direction} of ${toponymName}`;
     const observedAt = subtractHours(now, earthquake.ageHours);
     const isInFeed = magnitude >= MIN_FEED_MAGNITUDE;
-    features.push({
-      id,
-      layer: 'earthquakes',
-      geometryType: 'point',
-      coordinates: [[lon, lat]],
-      name: title,
-      magnitude,
-      observedAt,
-      source: 'USGS',
-      url,
-      countryCode,
-      eventId: isInFeed ? id : null,
-      details: { kind: 'earthquake', depthKm },
-    });
+    features.push(
+      createPointFeature(
+        { lat, lon },
+        {
+          id,
+          layer: 'earthquakes',
+          name: title,
+          magnitude,
+          observedAt,
+          source: 'USGS',
+          url,
+          countryCode,
+          eventId: isInFeed ? id : null,
+          details: { kind: 'earthquake', depthKm },
+        },
+      ),
+    );
     if (isInFeed) {
       hazards.push({
         id,
         url,
         title,
-        summary: `Magnitude ${magnitude.toFixed(1)} at a depth of ${depthKm} km.`,
+        summary: `Depth ${depthKm} km.`,
         publishedAt: observedAt,
-        severity: computeSeverity(magnitude),
+        severity: earthquake.severity ?? 1,
         lat,
         lon,
         locationName: toponymName.split(',')[0],

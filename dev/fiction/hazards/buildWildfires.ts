@@ -1,3 +1,4 @@
+import { createPointFeature } from '../../../src/api/hazards/createPointFeature';
 import { API_SOURCES } from '../../../src/config/sources';
 import type { MapFeature } from '../../../src/types/map.types';
 import { subtractHours } from '../subtractHours';
@@ -47,23 +48,23 @@ export const buildWildfires = (
   now: number,
 ): MapFeature[] =>
   WILDFIRES[sourceId].map(
-    ([name, countryCode, lat, lon, areaHectares, ageHours], index) => ({
-      id: `${sourceId}:WF${index + 1}`,
-      layer: 'wildfires',
-      geometryType: 'point',
-      coordinates: [[lon, lat]],
-      name,
-      magnitude: null,
-      observedAt: subtractHours(now, ageHours),
-      source: API_SOURCES[sourceId].name,
-      url: `https://alerts.example/${sourceId}/wildfire/${index + 1}`,
-      countryCode,
-      eventId: null,
-      details: {
-        kind: 'wildfire',
-        areaHectares,
-        alertLevel: sourceId === 'gdacs' ? 'green' : null,
-        startedAt: subtractHours(now, ageHours + BURN_DURATION_HOURS),
-      },
-    }),
+    ([name, countryCode, lat, lon, areaHectares, ageHours], index) =>
+      createPointFeature(
+        { lat, lon },
+        {
+          id: `${sourceId}:WF${index + 1}`,
+          layer: 'wildfires',
+          name,
+          observedAt: subtractHours(now, ageHours),
+          source: API_SOURCES[sourceId].name,
+          url: `https://alerts.example/${sourceId}/wildfire/${index + 1}`,
+          countryCode,
+          details: {
+            kind: 'wildfire',
+            areaHectares,
+            alertLevel: sourceId === 'gdacs' ? 'green' : null,
+            startedAt: subtractHours(now, ageHours + BURN_DURATION_HOURS),
+          },
+        },
+      ),
   );

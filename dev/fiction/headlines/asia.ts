@@ -6,7 +6,9 @@ export const ASIA_REPORTS: ReportRow[] = [
   [8.8, 'france24-asia-pacific', 'Roadside bomb kills 6 police officers near Quetta', 'The officers were escorting a vaccination team.'],
   [10.5, 'cna', 'Six police officers killed by roadside bomb near Quetta'],
   [24.5, 'dw', 'Troops exchange fire across the border in Kashmir', 'Villagers spent the night in shelters. No casualties were reported.'],
+  [30.2, 'npr', 'Suicide bombing at Peshawar checkpoint kills 5', 'Guards stopped the attacker outside a court complex.'],
   [40, 'cna', 'Garment workers clash with police in Dhaka wage protest', 'About 60 factories have suspended production.'],
+  [48.5, 'france24-asia-pacific', 'Gunmen kill three villagers in Manipur', 'Mobile internet has been suspended in two districts.'],
   [62, 'france24-asia-pacific', 'Militants attack army post in North Waziristan, killing 4'],
   [90, 'un-news', 'Earthquake destroys hundreds of homes near Herat', 'Families are sleeping outdoors in freezing weather.'],
   [126, 'gdelt', 'Curfew imposed in Kathmandu after protests turn violent'],
@@ -23,6 +25,8 @@ export const ASIA_REPORTS: ReportRow[] = [
   // South China Sea
   [18.5, 'cna', 'Coast guard ship rams supply boat near Second Thomas Shoal', 'Each government blames the other for the collision. Two sailors were hurt.'],
   [20.5, 'usni', 'Supply boat rammed by coast guard ship at Second Thomas Shoal'],
+  [36.8, 'naval-news', 'Warship fires warning shots near Scarborough Shoal', 'Fishing boats left the area, and no one was hurt.'],
+  [55.5, 'defense-news', 'Four navies begin live-fire drills in South China Sea', 'Eleven ships are taking part over six days.'],
   [67, 'twz', 'Fighter jet fires flares near patrol plane over South China Sea', 'The aircraft passed within 30 metres of each other.'],
   [121, 'france24-asia-pacific', 'Fishing crews protest outside consulate in Manila'],
 
@@ -31,6 +35,8 @@ export const ASIA_REPORTS: ReportRow[] = [
   [0.45, 'france24-asia-pacific', 'Trains halted as strong earthquake strikes off Hualien', 'Rockfalls have closed the coastal highway.'],
   [0.55, 'npr', 'Strong earthquake off Hualien injures 12 and halts trains'],
   [12.5, 'defense-news', 'Live-fire drills close shipping lanes in Taiwan Strait', 'Three exclusion zones are in force until Monday.'],
+  [26.6, 'twz', 'Troops shoot down surveillance drone over Kinmen', 'The drone had circled a radar site for 20 minutes.'],
+  [34.8, 'usni', 'Warships stage blockade drills south of Kaohsiung', 'Merchant ships were told to keep 30 nautical miles away.'],
   [42, 'cna', 'Taiwan scrambles jets as 34 warplanes cross median line', 'It is the highest daily count in two months.'],
   [86, 'naval-news', 'Warships enter restricted waters off Kinmen'],
   [133, 'gdelt', 'Thousands protest in Taipei over defence budget freeze'],

@@ -48,6 +48,11 @@ const readTitle = (element: XmlElement): string => {
   return isHtml ? convertHtmlToText(decodeXml(xml)) : readPlainTitle(xml);
 };
 
+const readDate = (item: XmlElement): number | null =>
+  DATE_FIELDS.filter(name => name in item)
+    .map(name => parseDate(decodeEntities(findText(item, [name]))))
+    .find(time => time !== null) ?? null;
+
 const findAtomLink = (item: XmlElement): string | undefined =>
   item.link
     ?.map(link => link['#attributes'] ?? {})
@@ -90,7 +95,7 @@ export const parseFeed = (body: string, feedUrl: string): Feed => {
   const items = (channel.item ?? root.item ?? root.entry ?? [])
     .map(item => ({
       item,
-      publishedAt: parseDate(findText(item, DATE_FIELDS)),
+      publishedAt: readDate(item),
     }))
     .sort((a, b) => (b.publishedAt ?? 0) - (a.publishedAt ?? 0))
     .slice(0, MAX_FEED_ITEM_COUNT)

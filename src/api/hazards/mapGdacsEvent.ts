@@ -1,7 +1,6 @@
 import { array, number, object, string, type InferType } from 'yup';
 import { EVENT_RETENTION_MS } from '../../config/events';
 import { API_SOURCES } from '../../config/sources';
-import { locateText } from '../../domain/headlines/locateText';
 import type { MapFeature } from '../../types/map.types';
 import type { HazardRecord } from '../../types/source.types';
 import { collapseWhitespace } from '../../utils/text';
@@ -13,6 +12,7 @@ import {
   webUrlSchema,
 } from '../parsing/validation';
 import { createPointFeature } from './createPointFeature';
+import { parseLocationLabel } from './parseLocationLabel';
 
 export const WILDFIRE_TYPE = 'WF';
 /** Cyclones, floods and eruptions. Earthquakes come from the USGS. */
@@ -106,7 +106,7 @@ export const mapGdacsEvent = (
   const countryNames = splitList(properties.country ?? '');
   const countryCode =
     countryNames.length === 1
-      ? (locateText(countryNames[0])?.countryCode ?? null)
+      ? parseLocationLabel(countryNames[0], coordinates).countryCode
       : null;
   const isLongRunning = now - startedAt > EVENT_RETENTION_MS;
   const summarySentences = [

@@ -15,6 +15,9 @@ const findCountry = (suffix: string, { lon }: Coordinates) => {
   if (/^[A-Z]{2}$/.test(suffix) || (suffix === 'Georgia' && lon < 0)) {
     return { countryCode: 'US', isCountryName: false };
   }
+  if (suffix === 'Georgia') {
+    return { countryCode: 'GE', isCountryName: true };
+  }
   // "south of Panama" and "West Chile Rise" are in the open ocean.
   if (/^[a-z]+ of |\b(?:Ridge|Rise|Sea|Ocean)\b/.test(suffix)) {
     return { countryCode: null, isCountryName: false };
@@ -26,7 +29,7 @@ const findCountry = (suffix: string, { lon }: Coordinates) => {
   };
 };
 
-/** Parses a US agency's label, which ends in a country, a US state or a sea area. */
+/** Parses a provider's label, which ends in a country, a US state or a sea area. */
 export const parseLocationLabel = (
   label: string,
   coordinates: Coordinates,

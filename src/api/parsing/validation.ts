@@ -74,7 +74,7 @@ export const mapRecords = <Input, Output>(
         records.push(record);
       }
     } catch (error) {
-      skipReasons.push(`Record ${index}: ${describeValidationError(error)}`);
+      skipReasons.push(`At index ${index}, ${describeValidationError(error)}`);
     }
   });
   return { records, skipReasons };

@@ -40,18 +40,26 @@ const mapArticle = (
 
 /**
  * Returns the earliest copy of each of the most syndicated headlines. GDELT
- * matches on the article's body, so most headlines have no category.
+ * matches on an article's body, so headlines that have a category rank first.
  */
 const selectMostSyndicated = (records: DatedRecord[]): DatedRecord[] => {
   const oldestFirst = [...records].sort(
     (a, b) => a.publishedAt - b.publishedAt,
   );
   const groups = groupBy(oldestFirst, record => record.title.toLowerCase());
-  return Array.from(groups.values())
-    .filter(([record]) => analyzeHeadline(record).category !== 'breaking')
-    .sort((a, b) => b.length - a.length || b[0].publishedAt - a[0].publishedAt)
+  return Array.from(groups.values(), copies => ({
+    record: copies[0],
+    copyCount: copies.length,
+    hasCategory: analyzeHeadline(copies[0]).category !== 'breaking',
+  }))
+    .sort(
+      (a, b) =>
+        Number(b.hasCategory) - Number(a.hasCategory) ||
+        b.copyCount - a.copyCount ||
+        b.record.publishedAt - a.record.publishedAt,
+    )
     .slice(0, MAX_ARTICLE_COUNT)
-    .map(([record]) => record);
+    .map(({ record }) => record);
 };
 
 export const createGdeltSource = (httpClient: HttpClient): EventSource => ({

@@ -15,7 +15,7 @@ import {
   readQuote,
   seriesSchema,
 } from '../markets/yahooSeries';
-import { mapRecords, validateEnvelope } from '../parsing/validation';
+import { mapRecords } from '../parsing/validation';
 
 interface QuoteRequest {
   url: string;
@@ -123,16 +123,25 @@ export const createYahooSource = (httpClient: HttpClient): MarketSource => ({
         )
       );
     }
-    return {
-      quotes,
-      skipReasons: results.flatMap(result => result.skipReasons),
-    };
+    const skipReasons = new Set(results.flatMap(result => result.skipReasons));
+    return { quotes, skipReasons: Array.from(skipReasons) };
   },
 
   async fetchHistory({ symbol, range, signal }) {
     const url = buildChartUrl(symbol, range);
     const { body } = await httpClient.fetchText({ url, signal });
-    const series = validateEnvelope(parseSeriesList(body)[0], seriesSchema);
-    return createRangeHistory(readPricePoints(series), range);
+    const { records } = mapRecords(
+      parseSeriesList(body),
+      seriesSchema,
+      series =>
+        series.meta.symbol === symbol ? readPricePoints(series) : null,
+    );
+    if (records.length === 0) {
+      throw new SourceError(
+        'noValidRecords',
+        `Response has no valid series for ${symbol}`,
+      );
+    }
+    return createRangeHistory(records[0], range);
   },
 });

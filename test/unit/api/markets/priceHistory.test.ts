@@ -1,0 +1,57 @@
+import {
+  createPricePoints,
+  createQuoteHistory,
+  createRangeHistory,
+} from '../../../../src/api/markets/priceHistory';
+import { DAY_MS, MINUTE_MS } from '../../../../src/utils/time';
+import { NOW } from '../../../builders';
+
+/** Five days of 15-minute points that end at `NOW`. */
+const POINTS = Array.from({ length: 5 * 96 + 1 }, (_, index) => ({
+  t: NOW - 5 * DAY_MS + index * 15 * MINUTE_MS,
+  v: index,
+}));
+
+describe('createPricePoints', () => {
+  it('drops a point without a numeric time or price', () => {
+    const candidates = [
+      { t: 1, v: null },
+      { t: null, v: 2 },
+      { t: 3, v: '4' },
+      { t: 5, v: 6 },
+    ];
+
+    expect(createPricePoints(candidates)).toEqual([{ t: 5, v: 6 }]);
+  });
+
+  it('removes float32 noise', () => {
+    expect(createPricePoints([{ t: 1, v: 4168.39990234375 }])).toEqual([
+      { t: 1, v: 4168.4 },
+    ]);
+  });
+
+  it('orders points oldest first', () => {
+    expect(createPricePoints([...POINTS].reverse())).toEqual(POINTS);
+  });
+});
+
+describe('createQuoteHistory', () => {
+  it('keeps every point of the last day, and one an hour before it', () => {
+    const history = createQuoteHistory(POINTS);
+
+    expect(history.slice(4 * 24)).toEqual(POINTS.slice(4 * 96));
+  });
+});
+
+describe('createRangeHistory', () => {
+  it('returns the 24 hours before the last point for 1D', () => {
+    expect(createRangeHistory(POINTS, '1D')).toEqual(POINTS.slice(4 * 96));
+  });
+
+  it('keeps the last point of each hour for 1W', () => {
+    const history = createRangeHistory(POINTS, '1W');
+
+    expect(history).toHaveLength(5 * 24 + 1);
+    expect(history.slice(0, 2)).toEqual([POINTS[3], POINTS[7]]);
+  });
+});

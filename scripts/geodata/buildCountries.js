@@ -7,6 +7,8 @@ const LICENSE =
 const readJson = path =>
   JSON.parse(readFileSync(new URL(path, import.meta.url), 'utf8'));
 
+const sourceRows = readJson('node_modules/world-countries/countries.json');
+const codesByAlpha3 = new Map(sourceRows.map(row => [row.cca3, row.cca2]));
 const overrides = readJson('data/countryOverrides.json');
 
 // The package's own translations lack accents and mix Traditional with Simplified Chinese.
@@ -14,7 +16,7 @@ const translateName = (countryCode, language) =>
   overrides.names[countryCode]?.[language] ??
   new Intl.DisplayNames(language, { type: 'region' }).of(countryCode);
 
-const buildCountry = ({ cca2, name, latlng, demonyms }) => {
+const buildCountry = ({ cca2, name, latlng, demonyms, borders }) => {
   const [lat, lon] = (overrides.points[cca2] ?? latlng).map(degrees =>
     Number(degrees.toFixed(2)),
   );
@@ -28,14 +30,12 @@ const buildCountry = ({ cca2, name, latlng, demonyms }) => {
     names: { en: name.common, ...Object.fromEntries(translations) },
     aliases: overrides.aliases[cca2] ?? [],
     demonyms: overrides.demonyms[cca2] ?? [demonyms.eng.m].filter(Boolean),
+    neighborCodes: borders.map(alpha3 => codesByAlpha3.get(alpha3)),
   };
 };
 
 const countries = Object.fromEntries(
-  readJson('node_modules/world-countries/countries.json').map(country => [
-    country.cca2,
-    buildCountry(country),
-  ]),
+  sourceRows.map(country => [country.cca2, buildCountry(country)]),
 );
 
 writeFileSync(

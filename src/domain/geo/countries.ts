@@ -7,6 +7,8 @@ export interface Country extends Coordinates {
   /** Other English names, such as "UK" and "Burma". */
   aliases: string[];
   demonyms: string[];
+  /** The countries that share a land border with this one. */
+  neighborCodes: string[];
 }
 
 /** Keyed by ISO 3166-1 alpha-2 code, with `XK` for Kosovo. */

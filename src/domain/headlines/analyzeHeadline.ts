@@ -38,8 +38,9 @@ export const analyzeHeadline = (
   const tokens = tokenize(record.title);
   const { words } = tokens;
   const mentions = findMentions(tokens);
-  const tone = estimateTone(words);
+
   const topic = categorizeHeadline(words, mentions, record.queriedCategory);
+  const tone = estimateTone(words, topic);
   const deployment =
     tone === TONES.commentary || topic === 'cyber'
       ? null
@@ -48,7 +49,9 @@ export const analyzeHeadline = (
   const category = deployment && topic === 'breaking' ? 'conflict' : topic;
   return {
     category,
-    location: locateHeadline(words, mentions, category, record.summary),
+    location:
+      deployment?.location ??
+      locateHeadline(words, mentions, category, record.summary),
     severity: computeSeverity(chooseTone(tone, record.queriedTone), category),
     deployment,
   };

@@ -1,6 +1,7 @@
 import type { EventCategory } from '../../../types/event.types';
 import {
   BELLIGERENT_COUNTRIES,
+  MAJOR_WAR_COUNTRIES,
   WAR_ZONE_COUNTRIES,
 } from '../location/countryGroups';
 import type { Mention } from '../location/findMentions';
@@ -35,8 +36,9 @@ const WEIGHTS: [keyof CategoryTerms, number][] = [
   ['contrary', -1.5],
 ];
 const OFF_TOPIC_WEIGHT = -2;
+/** Naming a country at war counts as a weak or, for a major war, almost a moderate term. */
 const BELLIGERENT_WEIGHT = 0.9;
-const MAX_BELLIGERENT_COUNT = 2;
+const MAJOR_WAR_WEIGHT = 1.95;
 
 /** A moderate and a weak term reach this score; three weak terms do not. */
 const MIN_SCORE = 2.8;
@@ -73,16 +75,24 @@ const getIndex = createLazyGetter(() => {
   return index;
 });
 
-const countBelligerents = (mentions: readonly Mention[]): number =>
-  new Set(
-    mentions
-      .map(mention => mention.location.countryCode)
-      .filter(
-        countryCode =>
-          WAR_ZONE_COUNTRIES.has(countryCode) ||
-          BELLIGERENT_COUNTRIES.has(countryCode),
-      ),
-  ).size;
+const weighCountry = (countryCode: string | null): number => {
+  if (MAJOR_WAR_COUNTRIES.has(countryCode)) {
+    return MAJOR_WAR_WEIGHT;
+  }
+  return WAR_ZONE_COUNTRIES.has(countryCode) ||
+    BELLIGERENT_COUNTRIES.has(countryCode)
+    ? BELLIGERENT_WEIGHT
+    : 0;
+};
+
+const weighBelligerents = (mentions: readonly Mention[]): number =>
+  mentions
+    .map(mention => mention.location.countryCode)
+    .filter(
+      (countryCode, index, countryCodes) =>
+        countryCodes.indexOf(countryCode) === index,
+    )
+    .reduce((sum, countryCode) => sum + weighCountry(countryCode), 0);
 
 const scoreTopics = (
   words: readonly string[],
@@ -96,9 +106,7 @@ const scoreTopics = (
     scores.disaster += weights.disaster;
   });
   if (scores.conflict > 0) {
-    scores.conflict +=
-      BELLIGERENT_WEIGHT *
-      Math.min(countBelligerents(mentions), MAX_BELLIGERENT_COUNT);
+    scores.conflict += weighBelligerents(mentions);
   }
   return scores;
 };

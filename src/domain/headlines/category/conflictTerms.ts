@@ -2,7 +2,7 @@ import type { CategoryTerms } from './categoryTerms.types';
 
 export const CONFLICT_TERMS: CategoryTerms = {
   decisive: `
-    airstrike+, air strike+/raid+, shelling, bombardment+
+    airstrike+, air strike+, shelling, bombardment+
     drone/missile/rocket/artillery/mortar/bomb/aerial strike+/attack+/barrage+
     suicide bomb+/bomber+/bombing+/attack+/blast+, car/truck/roadside bomb+/bombing+
     terror/terrorist/militant/jihadist/rebel/insurgent attack+/plot+/raid+
@@ -12,19 +12,22 @@ export const CONFLICT_TERMS: CategoryTerms = {
     civil war, war crime+/zone+/torn/effort/live/latest/briefing/games, warzone+, armed conflict+/group+/men/attack+/clashes/gang+/drone+
     prisoner+ of war, pow+, prisoner/hostage swap+/exchange+/deal, hostilities, ethnic cleansing
     coup, coups, putsch, mutiny, mutineers, insurgency, insurgent+, militant+, militia+, militiamen
-    jihadist+, jihadi+, guerrilla+, paramilitary, paramilitaries, gunmen, warlord+, peacekeeper+
+    jihadist+, jihadi+, guerrilla+, paramilitary, paramilitaries, warlord+, peacekeeper+
     counteroffensive, counter offensive, counterattack+, ground offensive/operation+/assault/invasion
     military operation+/offensive/action/strike+/attack+/intervention/buildup/escalation/campaign/threat+/response/option+/pressure/presence/aid
-    military build up, military/naval/joint/nuclear/army/air/combat drill+/exercise+/manoeuvres/maneuvers, live fire
+    military build up, military/naval/joint/nuclear/army/air/combat/nato drill+/exercise+/manoeuvres/maneuvers, live fire
     shelled, artillery fire, firefight+, gunfight+, gun battle+, gunbattle+, ied+, warplane+
     ballistic missile+, icbm+, missile test+/launch/launches/threat+, nuclear test+/threat+/strike+/war/attack
-    fire*/launch*/intercept*/downs/downed missile+/rockets/drone+/projectile+, test fire*, glide/cluster bomb+
+    fire*/launch*/intercept*/downs/downed missile+/rockets/drone+/projectile+, glide/cluster bomb+
     airspace violation+/incursion+, violate* airspace, scramble* jets/fighter+, drone incursion+/sighting+
     exchange*/trade* fire/strikes, exchange of fire, border clash/clashes/fighting/skirmish+, warning shots
     settler+ attack*/violence/raid*/rampage, naval blockade, no fly zone, chemical weapon+/attack+
     houthi+, huthi+, hezbollah, islamic state/jihad, isis, isil, daesh, iswap, qaeda, qaida, shabaab
     shabab, boko haram, jnim, m23, rapid support forces, tplf, fano, arakan army, ttp, farc, eln, pkk
     codeco, africa corps, wagner group/mercenaries, shahed+, oreshnik, iskander+, kinzhal+, atacms
+    arms race/embargo, military talks/tension+/standoff/deployment+, troop deployment+/withdrawal/buildup
+    combat deployment, boat strike+, strike+ on boat+/vessel+, rescue* hostages, hostage release, international stabilisation/stabilization force
+    air raid+
   `,
   moderate: `
     war, wars, wartime, warfare, warring, conflict+, truce+, fighting, invasion, invade*, offensive, incursion+
@@ -38,6 +41,10 @@ export const CONFLICT_TERMS: CategoryTerms = {
     warship+, fighter jet+, aircraft carrier+, carrier strike group, nuclear weapon+/arsenal/deterrence/deterrent/talks/warhead+
     military base+, airbase+, air base+, airspace, mobilization, mobilisation, provocation+, gunfire, grenade+
     hybrid attack+/war/warfare/threat+, gang violence/war/attack+, cartel violence, explosive device+, assassination+, assassinate*
+    gunmen, clashes, skirmish+, test fire*, occupied, captivity, conscription, conscript+, recruits, demining, buffer zone, security guarantees
+    car explosion/blast, war damage, humanitarian crisis/situation/corridor+/pause, uranium enrichment, enriched uranium, nuclear site+/facility+/programme/program
+    tigray, darfur, kordofan, donbas
+    claim*/take+/seize*/regain* control
   `,
   weak: `
     military, army, armies, forces, navy, naval, marines, air force, coast guard, nato, junta, regime, commander+, general staff
@@ -45,9 +52,11 @@ export const CONFLICT_TERMS: CategoryTerms = {
     hit, hits, struck, target*, pound*, raid*, clash*, battle*, assault*, capture*, seize*, destroy*, repel+, advance+
     blast+, explosion+, explode*, explosive+, shooting+, gunman, shot, open* fire, attacker+, assailant+, abduct*, kidnapped, kidnapping+
     peace, talks, negotiations, negotiator+, envoy+, escalate*, escalation, tension+, threat+, threaten*, retaliate*, retaliation, retaliatory
-    displace*, displacement, refugee+, flee, flees, fleeing, humanitarian, aid, occupied, border, violence, plot+
+    displace*, displacement, refugee+, flee, flees, fleeing, humanitarian, aid, border, violence, plot+
     deploy*, deployment+, drill+, exercise+, jets, tank+, submarine+, weapon+, arms, armed, nuclear, combat, defend*, patriot
     refinery+, tanker+, convoy+, checkpoint+, hormuz, withdrawal, aggression, captivity, captive+, rubble, blackout+, gang+, cartel+
+    defense+, defence+, intelligence, losses, ruins, damage*, ablaze, evacuation+, evacuee+, hunger, starving, starvation, swap, standoff, stronghold+
+    security forces/officials/personnel/officers, commandos, security council, hostile, enemy, intrusion+, mediator+, shadow fleet, undersea cable+
   `,
   contrary: `
     contract+, procure*, procurement, acquisition, acquire*, purchase*, buy, buys, sale+, sell+, export+, order for
@@ -55,5 +64,8 @@ export const CONFLICT_TERMS: CategoryTerms = {
     shipyard+, shipbuilding, keel, commission*, sea trials, modernization, modernisation, upgrade*, program, demonstrator
     budget, audit, earnings, stocks, shares, inflation, mortgage+, investor+, economy
     murder+, rape, sexual, robbery, burglary, lawsuit, midterm+, campaign ad+, crash*, accident+
+    select+, picks, taps, award*, concept, variant, design+, integrate*, demo, demonstrate*, capability+, tested, testing, successful, successfully, built, partners with
+    lockheed, raytheon, northrop, boeing, anduril, general atomics/dynamics, rheinmetall, mbda, saab, hanwha, thales, bae, naval group, darpa
+    road accident/crash, traffic, coach, overturn*, plunge*, ravine, drown*, collide*, collision, capsize*, homicide+, violent crime
   `,
 };

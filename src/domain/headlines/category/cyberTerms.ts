@@ -19,6 +19,8 @@ export const CYBER_TERMS: CategoryTerms = {
     crypto/cryptocurrency heist+/theft+, malicious package+/extension+/app+/code/npm/update+/ads/plugin+
     lockbit, shinyhunters, scattered spider, lazarus group, clop, cl0p, qilin, akira, sandworm, turla, kimsuky, apt28, apt29, apt41, fancy bear, nso group
     cut/cuts/shut/shuts/block*/restrict* internet, shut/shuts down internet, internet outage+/cut/restrictions/disruption+
+    cybersecurity incident+/breach/failings/failures, disclose*/confirm* breach/breaches, website+ defaced, defacement, hijacked email/accounts
+    steal*/hijack* accounts/logins/secrets/tokens/crypto, laptop farm+, bulletproof hosting, extortion gang+/group+, exploit kit+/chain+/code
   `,
   moderate: `
     breach*, exploit*, exploitation, vulnerability+, flaw+, patch*, cybersecurity, cisa, ncsc, malicious, compromised
@@ -30,6 +32,10 @@ export const CYBER_TERMS: CategoryTerms = {
     server+, router+, firewall+, vpn+, software, plugin+, firmware, password+, accounts, database+, website+, email+, online, devices, systems, network+, token+, records
     crypto, cryptocurrency, customer+, users, admins, critical, encrypt*, windows, linux, android, ios, macos, chrome, wordpress, github
     microsoft, cisco, fortinet, ivanti, citrix, sonicwall, vmware, oracle, sap, sharepoint, salesforce
+    logins, secrets, mfa, oauth, api, cloud, browser+, wallet+, impersonate*, implant+, disclose*, offline, ai agent+, devs, fake, app+
   `,
-  contrary: 'webinar, feature+, rolls/rolling out, life hack+, phone hacking',
+  contrary: `
+    webinar, feature+, rolls/rolling out, life hack+, phone hacking
+    testing, end of support
+  `,
 };

@@ -17,6 +17,8 @@ export const DISASTER_TERMS: CategoryTerms = {
     building/bridge/mine/dam/roof/tunnel/school/wall/landfill/crane/glacier collapse/collapses, dam burst+/breach/failure
     capsize*, shipwreck+, boat/ferry sinks/sank/sinking/accident/disaster/tragedy, stampede+, crowd crush
     gas/mine/factory/fireworks/chemical explosion+/blast+, oil/chemical/toxic spill+, radiation leak+, natural disaster+
+    catch/catches/caught fire, house/hospital/hotel/nightclub/factory/apartment/building/market/school/mall fire, fire kills/guts/razes, dead/killed/injured/die/dies in fire
+    thunderstorms, storm hit/hits/batters/lashes, storms hit/batter/lash/cause, winter rains, toxic haze/smog/gas, road accident/crash
   `,
   moderate: `
     storm, storms, fire, fires, blaze+, inferno, outbreak+, disaster+, magnitude, monsoon+, el nino, haze, smog, deluge, inundate*
@@ -28,9 +30,11 @@ export const DISASTER_TERMS: CategoryTerms = {
     evacuate*, evacuation+, rescue*, emergency, relief, damage*, destroy*, devastate*, devastating, homes, batter*, lash*, engulf*, burn*
     collapse*, explosion+, blast+, plunge*, overturn*, erupt*, rain, snow, winds, weather, heat, smoke, acres, hectares, power outage+, without power
     cases, infection+, disease+, vaccine+, vaccination+, quarantine*, spread*, unhealthy, bus, ferry, boat, mine, miners, passengers
+    havoc, clean up, shelter+, stranded, blanket*, submerge*, forecast+, travel chaos, patients, epicentre, epicenter
   `,
   contrary: `
     election+, vote+, voters, poll+, victory, win, wins, stocks, shares, bitcoin, cop31, cop32, emissions, fossil
     murder+, shooting, gunman, drone+, missile+
+    earnings, prices, fans, exercise, inquest
   `,
 };

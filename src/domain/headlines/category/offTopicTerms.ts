@@ -18,6 +18,7 @@ export const IDIOM_TERMS: TermList = `
   breach* of, hacked to death, drone show+/delivery/deliveries/footage, delivery drone+, home/pitch invasion, salvation army
   nobel peace, peace prize, party/tory/labour/republican/gop/backbench rebel+/revolt, pr/major/marketing/transfer coup, cyber monday
   immigration/fraud/corruption/drug/smuggling/tax/visa crackdown, foo fighters
+  fighting for his/her/their, death threat+, sexual/domestic/gun/gender violence, fire ant+, bug bounty, private jet+
 `;
 
 /** History, sport and entertainment, which count against every category. */
@@ -28,4 +29,5 @@ export const OFF_TOPIC_TERMS: TermList = `
   world cup, premier/champions/nations/europa league, olympic+, championship+, tournament, playoff+, semifinal+, semi final+, quarterback, striker, midfielder, hat trick
   film+, movie+, documentary, netflix, box office, trailer, actor, actress, singer, rapper, album, song+, opera, novel, novelist, memoir
   exhibition, artist+, comedy, comedian, oscar+, grammy+, video game+, gaming, recipe+, fashion, horoscope, quiz
+  on this day, formula one/1, footballer+, musician+
 `;

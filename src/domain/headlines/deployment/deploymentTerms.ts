@@ -3,7 +3,10 @@ import type { AssetType } from '../../../types/theater.types';
 import type { TermList } from '../text/termList';
 
 export const ASSET_TERMS: Record<AssetType, TermList> = {
-  carrier: 'carrier+, aircraft carrier+, supercarrier+, carrier strike group+',
+  carrier: `
+    carrier+, aircraft carrier+, supercarrier+, carrier strike group+
+    uss nimitz/eisenhower/dwight/carl/theodore/abraham/george/harry/ronald/gerald, hms queen/prince
+  `,
   amphibious: 'amphibious, assault/landing ship+, helicopter carrier+',
   warship: `warship+, destroyer+, frigate+, corvette+, cruiser+, minesweeper+, minehunter+, uss, hms, armada
     navy/naval/military/patrol/guard ship+/vessel+/boat+, naval group/force+/flotilla/task`,
@@ -30,15 +33,21 @@ export const MOVEMENT_TERMS = {
     deploy*, redeploy*, send, sends, sending, sent, dispatch*, arrive*, reach*, enter*, station*, position*, move*, mass, masses, massing, amass*
     land, lands, landed, dock*, sail*, transit*, head/heads/heading/headed to/for/toward/towards, en route, return* to, rotate*, bring+, surge*, rush*
     patrol*, operate*, visit*, port call/visit, exercise*, drill+, train, trains, reinforce*, cross* into
+    spotted, detect+, tracks, manoeuvres, maneuvers, war games, fly/flies/flew near/over, set/sets up
   `,
-  /** Plans, sales, withdrawals and attacks. Any of them in the main clause rules a deployment out. */
+  /** Before the movement, it makes the headline a plan. */
+  intention: `
+    to deploy/send/station/dispatch/move/hold/host/arrive/visit/join/be/base/get/train/conduct/stage/patrol/sail/reinforce
+    will, would, could, may, might, should, if, not, no, won't, possible, expected
+    plan+, planning, consider*, mull*, weigh*, prepare*, ready, readies, propose*, offer*, pledge*, vow*, promise*, threaten*
+    urge*, ask*, want*, seek*, need*, call/calls for/on, approve*, authorise*, authorize*, deny*, refuse*, reject*, block*, rule* out, delay*, cancel+
+  `,
+  /** Sales, deliveries, withdrawals and attacks, anywhere in the main clause. */
   exclusion: `
-    to deploy/send/station/dispatch/move/hold/host/arrive/visit/join/be/base/get/receive/train/conduct/stage, will, would, could, may, might, should, if, not, no, won't
-    plan+, planning, consider*, mull*, weigh*, prepare*, ready, readies, propose*, offer*, pledge*, vow*, promise*, threaten*, urge*, ask*, want*, seek*, call/calls for/on
-    approve*, authorise*, authorize*, deny*, refuse*, reject*, rule* out, delay*, cancel+, possible, rehearse*, need*
-    buy+, sale+, sell+, purchase*, contract+, order+, deliver*, delivery, receive*, unveil*, showcase*, test*, trial+, built, build+, service, production
-    withdraw*, withdrawal, withdrew, leave+, leaving, depart*, departure, pull*, home
-    kill*, dead, die*, wound*, injure*, hit, hits, attack, attacked, struck, strikes, shot, crash*, fire*, raid*, storm*, capture*, intercept*, airspace
+    buy+, sale+, sell+, purchase*, contract+, deliver*, delivery, receive*, unveil*, showcase*, test*, trial+, built, build+, service, production, invest*
+    class, 's first/second/third/fourth/fifth/newest, ammo, ammunition, private jets, rehearse*
+    withdraw*, withdrawal, withdrew, leave+, leaving, depart*, departure, pull*, home, visit* troops/soldiers
+    kill*, dead, die*, wound*, injure*, hit, hits, attack, attacked, struck, strikes, shot, crash*, fires, fired, raid*, storm*, capture*, intercept*, airspace
     police, security forces
   `,
 } satisfies Record<string, TermList>;

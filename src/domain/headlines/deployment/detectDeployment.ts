@@ -1,5 +1,6 @@
 import type { ResolvedLocation } from '../../../types/geo.types';
 import type { AssetType } from '../../../types/theater.types';
+import { COUNTRIES } from '../../geo/countries';
 import { chooseLocation } from '../location/chooseLocation';
 import type { Mention } from '../location/findMentions';
 import {
@@ -7,7 +8,7 @@ import {
   type PrecedingClass,
 } from '../location/wordContext';
 import { createLazyGetter } from '../text/createLazyGetter';
-import { findMainClauseEnd } from '../text/findMainClauseEnd';
+import { findMainClauseEnd } from '../text/mainClause';
 import { addPhrase, createPhraseIndex, findPhrases } from '../text/phraseIndex';
 import { expandTermList, indexTermLists } from '../text/termList';
 import {
@@ -33,38 +34,69 @@ const getAreaIndex = createLazyGetter(() => {
 
 const reportsMovement = (clause: readonly string[]): boolean => {
   const terms = findPhrases(getMovementIndex(), clause);
-  return terms.length > 0 && terms.every(term => term.value === 'movement');
+  return (
+    terms[0]?.value === 'movement' &&
+    terms.every(term => term.value !== 'exclusion')
+  );
 };
 
 const marksDestination = (preceding: PrecedingClass | undefined): boolean =>
   preceding === 'site' || preceding === 'target' || preceding === 'destination';
 
-/** The sender is never the location: "France sends frigate" has none. */
+const isDestination = ({
+  kind,
+  location,
+  preceding,
+  following,
+}: Mention): boolean =>
+  kind !== 'actor' &&
+  following !== 'affiliation' &&
+  following !== 'border' &&
+  (marksDestination(preceding) || location.precision === 'sea');
+
+/** The first destination is where the unit goes; a later one is its purpose: "to Poland to protect Ukraine". */
 const findDestination = (
   clause: readonly string[],
   mentions: readonly Mention[],
 ): ResolvedLocation | null => {
-  const destinations = mentions.filter(
-    ({ start, preceding, location }) =>
-      start < clause.length &&
-      (marksDestination(preceding) || location.precision === 'sea'),
+  const destination = mentions.find(
+    mention => mention.start < clause.length && isDestination(mention),
   );
   const area = findPhrases(getAreaIndex(), clause).find(({ start }) =>
     marksDestination(findPrecedingClass(clause, start)),
   );
-  // The first destination is where the unit goes. A later one is its purpose: "to Poland to protect Ukraine".
-  if (area && !destinations.some(({ start }) => start <= area.start)) {
-    return area.value;
+  if (!destination || (area && area.start < destination.start)) {
+    return area?.value ?? null;
   }
   return chooseLocation(
     mentions.filter(
       ({ start, location }) =>
-        destinations.length > 0 &&
-        start >= destinations[0].start &&
-        location.countryCode === destinations[0].location.countryCode,
+        start >= destination.start &&
+        location.countryCode === destination.location.countryCode,
     ),
     clause,
   );
+};
+
+/** "Poland sends troops to Belarus border" happens in Poland, because the two are neighbours. */
+const findOwnBorderCountry = (
+  clause: readonly string[],
+  [sender, ...others]: readonly Mention[],
+): ResolvedLocation | null => {
+  if (
+    !clause.includes('border') ||
+    sender?.start !== 0 ||
+    sender.location.precision !== 'country'
+  ) {
+    return null;
+  }
+  const neighborCodes: (string | null)[] =
+    COUNTRIES.get(sender.location.countryCode ?? '')?.neighborCodes ?? [];
+  const isOwnBorder = others.every(
+    ({ start, location }) =>
+      start >= clause.length || neighborCodes.includes(location.countryCode),
+  );
+  return isOwnBorder ? sender.location : null;
 };
 
 /** Returns the military asset that a headline reports as sent to, or present in, a named location. */
@@ -77,6 +109,7 @@ export const detectDeployment = (
   if (assets.length === 0 || !reportsMovement(clause)) {
     return null;
   }
-  const location = findDestination(clause, mentions);
+  const location =
+    findDestination(clause, mentions) ?? findOwnBorderCountry(clause, mentions);
   return location && { assetType: assets[0].value, location };
 };

@@ -16,15 +16,20 @@ export const PRECEDING_TERMS = {
     coastal, downtown, greater, neighbouring, neighboring, major, key, capital, city, town, port
     village, island, coast, part+, torn, several, more, two, three, four, five, of, far, upstate
   `,
-  site: 'in, near, across, off, inside, outside, around, throughout, at, into, along',
+  site: `
+    in, near, across, off, inside, outside, around, throughout, at, along
+  `,
   target: `
     ${ATTACK_VERBS}
     hit, struck, attacked, target, targeted, bomb, bombed, batter, rock*, shake+, jolt*, lash*
     sweep+, ravage*, devastate*, grip+, slam, engulf*, reach*, threaten, invasion, siege, retake+
     recapture*, seize, capture, wound*, injure*, flee+, fleeing, evacuate*, approach*, blanket*
+    airstrike+, assault+, raid, bombing+, offensive, war, cyberattack+
   `,
   destination:
-    'on, to, toward, towards, against, over, visit*, defend*, protect*',
+    'to, into, toward, towards, visit*, defend*, protect*, patrol*, transit*',
+  /** Marks a target after an attack word, as in "strike on", and otherwise only a topic. */
+  topic: 'on, against, over',
   origin: 'from, by, pro, anti, blame*, accuse*',
 } satisfies Record<string, TermList>;
 
@@ -40,15 +45,24 @@ export const FOLLOWING_TERMS = {
     backed, linked, made, led, aligned, sponsored, brokered, occupied, flagged, bound, allied
     funded, installed, style, affiliated, nexus, speaking, supplied, built, owned, born, friendly
     embassy, consulate, ambassador, envoy+, national, nationals, citizen+, tourist+
+    man, men, woman, journalist+, diplomat+, operative+, agent+, suspect+, pilgrims, sailor+
   `,
   aggression: `
     ${ATTACK_VERBS}
     airstrike+, drone+, missile+, rocket+, bomb, shelling, bombing+, bombardment, invasion, raid
-    aggression, offensive, assault, barrage, occupation, blockade, forces, troops, soldiers, jet+
-    warplane+, warship+, bomber+, aircraft, submarine+, settler+, hacker+, spies, sabotage
+    aggression, offensive, assault, barrage, occupation, blockade
+    hacker+, spies, sabotage
     threat+, launch*, fires, fired, carries, sends, sent, deploys, threatens, steps, intensifies
-    projectile+, apt, hybrid, incursion+, gunfire, mercenaries, espionage
+    projectile+, apt, hybrid, incursion+, gunfire, espionage
+    hacking, hacktivists
   `,
+  /** Units that often operate abroad. */
+  military: `
+    forces, troops, soldier+, mercenaries, settler+, unit, base+
+    jet+, warplane+, bomber+, aircraft, warship+, submarine+
+  `,
+  /** "Near the Russian border" is outside Russia. */
+  border: 'border, frontier',
   speech: `
     say+, said, warn+, condemn+, urge+, call+, vow+, slams, hails, denies, claims, sanctions
     pledges, offers, backs, welcomes, rejects, demands, tells, announces, seeks, summons
@@ -81,12 +95,28 @@ export const ACRONYMS = new Set([
   'gru',
 ]);
 
+/** The word after one of these names a storm or a ship. */
+export const NAME_PREFIXES = new Set([
+  'hurricane',
+  'typhoon',
+  'cyclone',
+  'uss',
+  'hms',
+]);
+
+/** Capitals that stand for a government, unless the context makes them the scene. */
+export const METONYMS = new Set(
+  'Ankara Beijing Islamabad Kyiv Manila Moscow Pyongyang Seoul Taipei Tehran Tokyo Washington'.split(
+    ' ',
+  ),
+);
+
 /** Country names that are also personal names. */
 export const PERSONAL_NAMES = new Set(['jordan', 'chad', 'georgia']);
 
 /** Words beside a personal name that show it to be the country, in addition to the classes above. */
 export const NON_NAME_TERMS: TermList = `
   and, or, as, after, amid, for, with, that, why, how, army, military, police, government, king
-  president, pm, minister, border, official+, authorities, opposition, rebels, security, election+
+  president, pm, minister, official+, authorities, opposition, rebels, security, election+
   close*, open*, arrest*, ban+, expel+, host*, join*, sign*, agree*, foil*, suspend*, recall*
 `;

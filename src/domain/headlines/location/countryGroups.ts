@@ -6,8 +6,8 @@ export const WAR_ZONE_COUNTRIES = toCodeSet(
   'AF BF CD CF ET HT IQ IR LB LY ML MM NE NG PK PS SD SO SS SY UA YE',
 );
 
+/** War zones of which most international news is about the war. */
+export const MAJOR_WAR_COUNTRIES = toCodeSet('PS SD UA YE');
+
 /** Other parties to a war or a military standoff. */
 export const BELLIGERENT_COUNTRIES = toCodeSet('IL KP RU TW');
-
-/** Countries that headlines name mostly for what they do or say abroad. */
-export const FOREIGN_ACTOR_COUNTRIES = toCodeSet('CN IL RU US');

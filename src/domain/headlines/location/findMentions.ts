@@ -1,21 +1,19 @@
 import type { PhraseMatch } from '../text/phraseIndex';
 import type { Tokens } from '../text/tokenize';
-import { ACRONYMS, PERSONAL_NAMES } from './contextTerms';
+import { ACRONYMS, NAME_PREFIXES, PERSONAL_NAMES } from './contextTerms';
 import { findNames, type Referent } from './toponymIndex';
 import {
-  findFollowingClass,
+  findContext,
   findPrecedingClass,
   isCommonWord,
-  type FollowingClass,
-  type PrecedingClass,
+  isScene,
+  type WordContext,
 } from './wordContext';
 
 /** A name in a text, resolved to one referent, with the classes of its neighbours. */
-export interface Mention extends Referent {
+export interface Mention extends Referent, WordContext {
   start: number;
   end: number;
-  preceding: PrecedingClass | undefined;
-  following: FollowingClass | undefined;
 }
 
 type Name = PhraseMatch<Referent[]>;
@@ -80,8 +78,7 @@ const resolveName = (
   }
   const isDefaultReliable =
     defaultReferent.kind === 'ambiguous'
-      ? findPrecedingClass(words, name.start) === 'site' ||
-        findFollowingClass(words, name.end) === 'region'
+      ? isScene(findContext(words, name))
       : defaultReferent.kind !== 'country';
   return (
     findConfirmedReferent(name, names) ??
@@ -93,19 +90,24 @@ const resolveName = (
 export const findMentions = (tokens: Tokens): Mention[] => {
   const { words } = tokens;
   const names = findNames(words).filter(
-    name => name.value.length > 0 && isProperNoun(tokens, name),
+    name =>
+      name.value.length > 0 &&
+      isProperNoun(tokens, name) &&
+      !NAME_PREFIXES.has(words[name.start - 1]),
   );
   const mentions: Mention[] = [];
   names.forEach(name => {
     const referent = resolveName(words, name, names);
     if (referent && !isPartOfPersonalName(tokens, name, names)) {
+      const { kind, location } = referent;
+      const { preceding, following } = findContext(words, name);
       mentions.push({
-        kind: referent.kind,
-        location: referent.location,
+        kind,
+        location,
         start: name.start,
         end: name.end,
-        preceding: findPrecedingClass(words, name.start),
-        following: findFollowingClass(words, name.end),
+        preceding,
+        following,
       });
     }
   });

@@ -9,6 +9,11 @@ import {
 export type PrecedingClass = keyof typeof PRECEDING_TERMS;
 export type FollowingClass = keyof typeof FOLLOWING_TERMS;
 
+export interface WordContext {
+  preceding: PrecedingClass | undefined;
+  following: FollowingClass | undefined;
+}
+
 const getPrecedingClasses = createLazyGetter(
   () => indexTermLists(PRECEDING_TERMS).values,
 );
@@ -19,32 +24,47 @@ const getNonNameWords = createLazyGetter(
   () => new Set(expandTermList(NON_NAME_TERMS)),
 );
 
-const findClass = <WordClass extends string>(
-  classes: Map<string, WordClass>,
-  words: readonly string[],
-  firstIndex: number,
-  step: 1 | -1,
-): WordClass | undefined => {
-  let index = firstIndex;
-  while (classes.get(words[index]) === 'modifier') {
-    index += step;
-  }
-  return classes.get(words[index]);
-};
-
 /** Returns the class of the nearest word before `start` that is not a modifier. */
 export const findPrecedingClass = (
   words: readonly string[],
   start: number,
-): PrecedingClass | undefined =>
-  findClass(getPrecedingClasses(), words, start - 1, -1);
+): PrecedingClass | undefined => {
+  const classes = getPrecedingClasses();
+  const wordClass = classes.get(words[start - 1]);
+  if (wordClass === 'modifier') {
+    return findPrecedingClass(words, start - 1);
+  }
+  return wordClass === 'topic' && classes.get(words[start - 2]) === 'target'
+    ? 'target'
+    : wordClass;
+};
 
 /** Returns the class of the nearest word from `end` on that is not a modifier. */
-export const findFollowingClass = (
+const findFollowingClass = (
   words: readonly string[],
   end: number,
-): FollowingClass | undefined =>
-  findClass(getFollowingClasses(), words, end, 1);
+): FollowingClass | undefined => {
+  const wordClass = getFollowingClasses().get(words[end]);
+  return wordClass === 'modifier'
+    ? findFollowingClass(words, end + 1)
+    : wordClass;
+};
+
+export const findContext = (
+  words: readonly string[],
+  { start, end }: { start: number; end: number },
+): WordContext => ({
+  preceding: findPrecedingClass(words, start),
+  following: findFollowingClass(words, end),
+});
+
+/** True if the context marks a name as where something happens. */
+export const isScene = ({ preceding, following }: WordContext): boolean =>
+  following !== 'affiliation' &&
+  (preceding === 'site' ||
+    preceding === 'target' ||
+    following === 'scene' ||
+    following === 'region');
 
 export const isCommonWord = (word: string): boolean =>
   getPrecedingClasses().has(word) ||

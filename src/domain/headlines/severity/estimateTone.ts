@@ -1,5 +1,5 @@
+import type { EventCategory } from '../../../types/event.types';
 import { createLazyGetter } from '../text/createLazyGetter';
-import { findMainClauseEnd } from '../text/findMainClauseEnd';
 import { findPhrases, type PhraseMatch } from '../text/phraseIndex';
 import { indexTermLists } from '../text/termList';
 import { readDeathCount } from './readDeathCount';
@@ -8,7 +8,7 @@ import { COMMENTARY_OPENERS, TONE_TERMS } from './toneTerms';
 type TermClass = keyof typeof TONE_TERMS;
 type Term = PhraseMatch<TermClass>;
 
-/** On GDELT's scale, where lower is more negative. Each is the upper bound of a severity. */
+/** On GDELT's scale, where lower is more negative. */
 export const TONES = {
   massCasualty: -7,
   deadly: -5,
@@ -18,76 +18,87 @@ export const TONES = {
 };
 
 const MIN_MASS_CASUALTY_COUNT = 10;
-/** A larger count is the toll of a whole war, not of one incident. */
-const MAX_INCIDENT_DEATH_COUNT = 999;
+const MIN_WAR_TOLL = 1000;
+
+const TERM_TONES: Partial<Record<TermClass, number>> = {
+  escalation: TONES.massCasualty,
+  killing: TONES.deadly,
+  death: TONES.deadly,
+  deadly: TONES.deadly,
+  damage: TONES.deadly,
+  incident: TONES.incident,
+};
 
 const getIndex = createLazyGetter(() => indexTermLists(TONE_TERMS));
 
-const hasClass = (terms: Term[], termClass: TermClass): boolean =>
-  terms.some(term => term.value === termClass);
+const countDeaths = (words: readonly string[], term: Term): number =>
+  term.value === 'killing' || term.value === 'death'
+    ? (readDeathCount(words, term) ?? 0)
+    : 0;
 
-const isDeathTerm = ({ value }: Term): boolean =>
-  value === 'killing' || value === 'death';
-
-const isCommentary = (words: readonly string[], terms: Term[]): boolean =>
-  words.includes('?') ||
-  hasClass(terms, 'commentary') ||
-  (!terms.some(isDeathTerm) &&
-    (COMMENTARY_OPENERS.has(words[0]) ||
-      COMMENTARY_OPENERS.has(words[words.indexOf(':') + 1])));
-
-/** Returns the terms that report news: "Strike kills 3", but not "UN condemns strike that killed 3". */
-const selectReportingTerms = (
+const isCommentary = (
   words: readonly string[],
-  terms: Term[],
-): Term[] => {
-  const framingIndex = terms.findIndex(
-    ({ value }) => value === 'reaction' || value === 'hypothetical',
+  termClasses: TermClass[],
+): boolean => {
+  const hasOpener =
+    COMMENTARY_OPENERS.has(words[0]) ||
+    COMMENTARY_OPENERS.has(words[words.indexOf(':') + 1]);
+  return (
+    termClasses.includes('commentary') ||
+    (hasOpener &&
+      !termClasses.includes('killing') &&
+      !termClasses.includes('death'))
   );
-  const unframedTerms =
-    framingIndex === -1 ? terms : terms.slice(0, framingIndex);
-  const mainClauseEnd = findMainClauseEnd(words);
-  // "As" introduces a simultaneous event; the other subordinators, an earlier one.
-  return words[mainClauseEnd] === 'as'
-    ? unframedTerms
-    : unframedTerms.filter(term => term.start < mainClauseEnd);
 };
 
-const estimateDeathTone = (
-  words: readonly string[],
-  deathTerms: Term[],
-  terms: Term[],
-): number => {
-  const deathCount = Math.max(
-    ...deathTerms.map(term => readDeathCount(words, term) ?? 1),
-  );
-  if (deathCount < MIN_MASS_CASUALTY_COUNT) {
-    return TONES.deadly;
-  }
-  const isRunningTally =
-    hasClass(terms, 'epidemic') || deathCount > MAX_INCIDENT_DEATH_COUNT;
-  return isRunningTally ? TONES.commentary : TONES.massCasualty;
+/** The toll of an epidemic or a whole war is cumulative even when the headline does not say so. */
+const isRunningTally = (
+  termClasses: TermClass[],
+  deathCount: number,
+  category: EventCategory,
+): boolean =>
+  (termClasses.includes('tally') && !termClasses.includes('record')) ||
+  (termClasses.includes('epidemic') && deathCount >= MIN_MASS_CASUALTY_COUNT) ||
+  (category !== 'disaster' && deathCount >= MIN_WAR_TOLL);
+
+/**
+ * Returns the tone of the gravest term that reports news. "UN condemns strike
+ * that killed 30" is a reaction, but "UN meets as strike kills 30" is an incident.
+ */
+const findGravestTone = (words: readonly string[], terms: Term[]): number => {
+  let tone = TONES.development;
+  let minTone = TONES.massCasualty;
+  terms.forEach(term => {
+    if (term.value === 'newClause') {
+      minTone = TONES.massCasualty;
+    } else if (term.value === 'background') {
+      minTone = Math.max(minTone, TONES.incident);
+    } else if (term.value === 'reaction' || term.value === 'hypothetical') {
+      minTone = tone === TONES.development ? TONES.development : minTone;
+    } else {
+      const termTone =
+        countDeaths(words, term) >= MIN_MASS_CASUALTY_COUNT
+          ? TONES.massCasualty
+          : TERM_TONES[term.value];
+      tone = Math.min(tone, Math.max(termTone ?? tone, minTone));
+    }
+  });
+  return tone;
 };
 
 /** Estimates the tone of a headline from its incident words and casualty counts. */
-export const estimateTone = (words: readonly string[]): number => {
+export const estimateTone = (
+  words: readonly string[],
+  category: EventCategory,
+): number => {
   const terms = findPhrases(getIndex(), words);
-  if (isCommentary(words, terms) || hasClass(terms, 'tally')) {
-    return TONES.commentary;
-  }
-  const reportingTerms = selectReportingTerms(words, terms);
-  if (hasClass(reportingTerms, 'escalation')) {
-    return TONES.massCasualty;
-  }
-  const deathTerms = reportingTerms.filter(isDeathTerm);
-  if (deathTerms.length > 0) {
-    return estimateDeathTone(words, deathTerms, terms);
-  }
-  if (!hasClass(reportingTerms, 'incident')) {
-    return TONES.development;
-  }
-  return hasClass(reportingTerms, 'damage') ||
-    hasClass(reportingTerms, 'deadly')
-    ? TONES.deadly
-    : TONES.incident;
+  const termClasses = terms.map(term => term.value);
+  const deathCount = terms.reduce(
+    (maxCount, term) => Math.max(maxCount, countDeaths(words, term)),
+    0,
+  );
+  return isCommentary(words, termClasses) ||
+    isRunningTally(termClasses, deathCount, category)
+    ? TONES.commentary
+    : findGravestTone(words, terms);
 };

@@ -39,11 +39,22 @@ const findCount = (
   return null;
 };
 
+/** "Toll from strike on market rises to 53" has its count far from the term. */
+const findTollCount = (
+  words: readonly string[],
+  end: number,
+): number | null => {
+  const prepositionIndex = words.indexOf('to', end);
+  return prepositionIndex === -1
+    ? null
+    : findCount(words, prepositionIndex + 1, 1);
+};
+
 /** Returns the number of dead that a `killing` or `death` term reports, or null if it gives none. */
 export const readDeathCount = (
   words: readonly string[],
   { value, start, end }: PhraseMatch<string>,
 ): number | null =>
-  value === 'death'
-    ? (findCount(words, start - 1, -1) ?? findCount(words, end, 1))
-    : findCount(words, end, 1);
+  (value === 'death' ? findCount(words, start - 1, -1) : null) ??
+  (words[start] === 'toll' ? findTollCount(words, end) : null) ??
+  findCount(words, end, 1);

@@ -6,11 +6,13 @@ import { GENERIC_TERMS } from './storyTerms';
 
 export const MAX_STORY_GAP_MS = 24 * HOUR_MS;
 
-const MIN_SIMILARITY = 0.4;
+const MIN_SIMILARITY = 0.38;
 /** Subtracted in proportion to the time between two reports, in full at `MAX_STORY_GAP_MS`. */
 const MAX_GAP_PENALTY = 0.12;
 /** A publisher rarely reports one story twice, but often reuses its own phrasing. */
 const SAME_PUBLISHER_PENALTY = 0.1;
+/** For each level of difference. A reaction or an explainer is less severe than its incident. */
+const SEVERITY_PENALTY = 0.05;
 const GENERIC_TERM_FACTOR = 0.7;
 /** A term in this many reports has a sixth of the weight of a term in two. */
 const COMMON_TERM_FREQUENCY = 130;
@@ -29,6 +31,7 @@ const computePenalty = (first: WorldEvent, second: WorldEvent): number => {
   }
   return (
     gapRatio * MAX_GAP_PENALTY +
+    Math.abs(first.severity - second.severity) * SEVERITY_PENALTY +
     (first.sourceDomain === second.sourceDomain ? SAME_PUBLISHER_PENALTY : 0)
   );
 };

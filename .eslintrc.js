@@ -134,7 +134,7 @@ module.exports = {
       env: { node: true, es2021: true },
     },
     {
-      files: ['scripts/**', 'dev/startPreview.js'],
+      files: ['scripts/**'],
       rules: { 'no-console': 'off' },
     },
     { files: ['test/**'], env: { jest: true } },

@@ -1,9 +1,10 @@
-/**
- * @format
- */
-
 import { AppRegistry } from 'react-native';
-import App from './App';
 import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createDependencies } from './src/createDependencies';
 
-AppRegistry.registerComponent(appName, () => App);
+const dependencies = createDependencies();
+
+AppRegistry.registerComponent(appName, () => () => (
+  <App dependencies={dependencies} />
+));

@@ -4,6 +4,8 @@ const defaultConfig = getDefaultConfig(__dirname);
 
 module.exports = mergeConfig(defaultConfig, {
   resolver: {
+    // The geodata generators install 300 MB of packages that no bundle imports.
+    blockList: [/scripts[/\\]geodata[/\\]/],
     platforms: [...defaultConfig.resolver.platforms, 'web'],
     resolveRequest(context, moduleName, platform) {
       if (platform !== 'web') {

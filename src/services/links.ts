@@ -1,5 +1,5 @@
 import { encode as encodeBase64 } from 'js-base64';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import Share from 'react-native-share';
 import type { Links } from '../types/dependencies.types';
 
@@ -8,13 +8,14 @@ export const links: Links = {
   shareText: async ({ title, message }) => {
     await Share.open({ title, subject: title, message, failOnCancel: false });
   },
-  shareTextFile: async ({ title, message, fileName }) => {
+  shareTextFile: async ({ title, message, baseName }) => {
     await Share.open({
       title,
       subject: title,
       url: `data:text/plain;base64,${encodeBase64(message)}`,
       type: 'text/plain',
-      filename: fileName,
+      // Android appends the extension itself.
+      filename: Platform.OS === 'ios' ? `${baseName}.txt` : baseName,
       useInternalStorage: true,
       failOnCancel: false,
     });

@@ -34,8 +34,8 @@ export interface Links {
   openUrl(url: string): Promise<void>;
   /** Resolves when the reader cancels, too. */
   shareText(content: ShareContent): Promise<void>;
-  /** Shares `message` as a text file, since Android limits the size of shared text. */
-  shareTextFile(content: ShareContent & { fileName: string }): Promise<void>;
+  /** Shares `message` as `<baseName>.txt`, since Android limits the size of shared text. */
+  shareTextFile(content: ShareContent & { baseName: string }): Promise<void>;
 }
 
 export interface DeviceLocale {

@@ -59,7 +59,7 @@ export interface SourceStatus {
 export interface LogEntry {
   loggedAt: number;
   level: 'warning' | 'error';
-  /** A source id, or a subsystem such as `storage`. */
+  /** A source id, or `app` for a rendering error. */
   scope: string;
   message: string;
 }

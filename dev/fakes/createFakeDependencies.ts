@@ -1,0 +1,30 @@
+import type { Dependencies } from '../../src/types/dependencies.types';
+import { createFakeConnectivity, createFakeLifecycle } from './fakeDevice';
+import { createFakeEventSource } from './fakeSources';
+import { createMemoryStorage } from './memoryStorage';
+
+const ignoreCall = async () => {};
+
+/** An online, English phone with empty storage and no sources. */
+export const createFakeDependencies = (
+  overrides: Partial<Dependencies> = {},
+): Dependencies => ({
+  sources: [],
+  createFeedSource: ({ id }) => createFakeEventSource(id),
+  userStorage: createMemoryStorage(),
+  cacheStorage: createMemoryStorage(),
+  clock: { getNow: () => Date.now() },
+  connectivity: createFakeConnectivity(),
+  appLifecycle: createFakeLifecycle(),
+  links: {
+    openUrl: ignoreCall,
+    shareText: ignoreCall,
+    shareTextFile: ignoreCall,
+  },
+  deviceLocale: {
+    getLanguageTags: () => ['en-GB'],
+    uses24HourClock: () => true,
+  },
+  TileMap: null,
+  ...overrides,
+});

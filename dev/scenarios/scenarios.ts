@@ -1,0 +1,102 @@
+import { MAX_EVENT_COUNT } from '../../src/config/events';
+import type {
+  Dependencies,
+  KeyValueStorage,
+} from '../../src/types/dependencies.types';
+import { createFakeDependencies } from '../fakes/createFakeDependencies';
+import { createFakeConnectivity } from '../fakes/fakeDevice';
+import { createFakeEventSource, type FakeBehavior } from '../fakes/fakeSources';
+import { buildNewsResponse } from '../fiction/buildNewsResponse';
+import { generateNewsRecords } from '../fiction/generateNewsRecords';
+import descriptions from './descriptions.json';
+import { createFictionalSources } from './fictionalSources';
+import { loadRecordings } from './recordedSources';
+import { simulateVisits } from './simulateVisits';
+
+/** What the phone entry and the preview entry each supply. */
+export interface ScenarioHost {
+  device: Partial<Dependencies>;
+  /** Survives a reload, unlike the scenarios' memory storage. */
+  persistentStorage: KeyValueStorage;
+  devServerUrl: string;
+}
+
+interface Scenario {
+  /** Starts from the storage of a week of earlier visits. */
+  hasHistory?: boolean;
+  getBehavior?(sourceId: string, index: number): FakeBehavior;
+  createOverrides?(
+    host: ScenarioHost,
+  ): Partial<Dependencies> | Promise<Partial<Dependencies>>;
+}
+
+const DEGRADED_STATUSES: Record<string, number> = {
+  gdelt: 429,
+  ioda: 503,
+  dw: 500,
+  yahoo: 429,
+};
+
+const createOfflineOverrides = () => ({
+  connectivity: createFakeConnectivity(false),
+});
+
+const createLargeSources = () => {
+  const now = Date.now();
+  const records = generateNewsRecords({ count: MAX_EVENT_COUNT, now, seed: 1 });
+  return createFictionalSources({ now }).map(source =>
+    source.id === 'dw' ? createFakeEventSource('dw', { records }) : source,
+  );
+};
+
+const SCENARIOS: Record<keyof typeof descriptions, Scenario> = {
+  default: {
+    hasHistory: true,
+    createOverrides: host => ({ userStorage: host.persistentStorage }),
+  },
+  'first-launch': {
+    getBehavior: (_id, index) => ({ delayMs: 300 + index * 60 }),
+  },
+  slow: { getBehavior: (_id, index) => ({ delayMs: 6000 + index * 130 }) },
+  offline: { hasHistory: true, createOverrides: createOfflineOverrides },
+  'offline-first-launch': { createOverrides: createOfflineOverrides },
+  degraded: {
+    hasHistory: true,
+    getBehavior: id => ({ status: DEGRADED_STATUSES[id] }),
+  },
+  stale: { hasHistory: true, getBehavior: () => ({ status: 503 }) },
+  failing: { getBehavior: () => ({ status: 503 }) },
+  'tile-failure': { createOverrides: () => ({ TileMap: () => null }) },
+  large: { createOverrides: () => ({ sources: createLargeSources() }) },
+  recorded: { createOverrides: host => loadRecordings(host.devServerUrl) },
+};
+
+const isScenarioName = (name: string): name is keyof typeof SCENARIOS =>
+  name in SCENARIOS;
+
+export const createScenarioDependencies = async (
+  name: string,
+  host: ScenarioHost,
+): Promise<Dependencies> => {
+  if (!isScenarioName(name)) {
+    throw new Error(
+      `Unknown scenario "${name}". Expected one of: ${Object.keys(descriptions).join(', ')}`,
+    );
+  }
+  const { hasHistory, getBehavior, createOverrides } = SCENARIOS[name];
+  const now = Date.now();
+  const dependencies = createFakeDependencies({
+    sources: createFictionalSources({ now, getBehavior }),
+    createFeedSource: ({ id }) =>
+      createFakeEventSource(id, {
+        ...buildNewsResponse(id, now),
+        delayMs: 400,
+      }),
+    ...host.device,
+    ...(await createOverrides?.(host)),
+  });
+  if (hasHistory) {
+    await simulateVisits(dependencies);
+  }
+  return dependencies;
+};

@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { spacing } from '../../theme/metrics';
+import type { IconSymbol } from '../../theme/symbols';
+import type { ColorName } from '../../theme/themes';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps extends AccessibilityProps {
+  title: string;
+  titleColor?: ColorName;
+  /** A string is set as a caption. */
+  subtitle?: ReactNode;
+  symbol?: IconSymbol;
+  /** Defaults to a chevron if the row can be pressed. */
+  trailing?: ReactNode;
+  onPress?(): void;
+}
+
+export const ListRow = ({
+  title,
+  titleColor,
+  subtitle,
+  symbol,
+  onPress,
+  trailing = onPress && <Icon name="chevron-right" />,
+  ...accessibilityProps
+}: ListRowProps) => {
+  const content = (
+    <>
+      {symbol && <IconTile {...symbol} />}
+      <View style={styles.text}>
+        <AppText variant="headline" weight="medium" color={titleColor}>
+          {title}
+        </AppText>
+        {typeof subtitle === 'string' ? (
+          <AppText variant="caption" color="secondaryText">
+            {subtitle}
+          </AppText>
+        ) : (
+          subtitle
+        )}
+      </View>
+      {trailing}
+    </>
+  );
+  return onPress ? (
+    <Touchable {...accessibilityProps} onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View {...accessibilityProps} style={styles.row}>
+      {content}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 48,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1, gap: 1 },
+});

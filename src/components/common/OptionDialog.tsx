@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { Dialog } from './Dialog';
+import { FilledButton } from './FilledButton';
+import { Icon } from './Icon';
+import { ListRow } from './ListRow';
+import { RowGroup } from './RowGroup';
+import type { Option } from './SegmentedControl';
+
+interface OptionDialogProps<Value> {
+  title: string;
+  options: readonly Option<Value>[];
+  selectedValue: Value;
+  onSelect(value: Value): void;
+  /** Also called after a selection. */
+  onDismiss(): void;
+}
+
+export const OptionDialog = <Value,>({
+  title,
+  options,
+  selectedValue,
+  onSelect,
+  onDismiss,
+}: OptionDialogProps<Value>) => {
+  const { t } = useTranslation();
+  const handleSelect = (value: Value) => {
+    onSelect(value);
+    onDismiss();
+  };
+  return (
+    <Dialog
+      title={title}
+      onDismiss={onDismiss}
+      buttons={
+        <FilledButton
+          label={t('common.cancel')}
+          variant="neutral"
+          onPress={onDismiss}
+        />
+      }
+    >
+      <RowGroup>
+        {options.map(({ value, label }) => (
+          <ListRow
+            key={label}
+            title={label}
+            role="radio"
+            aria-checked={value === selectedValue}
+            trailing={
+              value === selectedValue ? (
+                <Icon name="radiobox-marked" color="accent" />
+              ) : (
+                <Icon name="radiobox-blank" />
+              )
+            }
+            onPress={() => handleSelect(value)}
+          />
+        ))}
+      </RowGroup>
+    </Dialog>
+  );
+};

@@ -1,0 +1,57 @@
+import { StyleSheet, type AccessibilityProps } from 'react-native';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
+import type { IconName } from '../../theme/symbols';
+import type { ColorName } from '../../theme/themes';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface TextButtonProps extends AccessibilityProps {
+  label: string;
+  color?: ColorName;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  isDisabled?: boolean;
+  onPress(): void;
+}
+
+export const TextButton = ({
+  label,
+  color = 'accent',
+  icon,
+  trailingIcon,
+  isDisabled,
+  onPress,
+  ...accessibilityProps
+}: TextButtonProps) => (
+  <Touchable
+    {...accessibilityProps}
+    disabled={isDisabled}
+    onPress={onPress}
+    style={styles.button}
+  >
+    {icon && <Icon name={icon} size={16} color={color} />}
+    <AppText
+      variant="secondary"
+      weight="semiBold"
+      color={color}
+      style={styles.label}
+    >
+      {label}
+    </AppText>
+    {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
+  </Touchable>
+);
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    flexShrink: 1,
+    gap: spacing.xs,
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+  },
+  label: { flexShrink: 1 },
+});

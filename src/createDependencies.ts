@@ -1,0 +1,25 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { createSources } from './api/createSources';
+import { createHttpClient } from './api/httpClient';
+import { createFeedSource } from './api/sources/feedSource';
+import { appLifecycle } from './services/appLifecycle';
+import { createConnectivity } from './services/connectivity';
+import { deviceLocale } from './services/deviceLocale';
+import { links } from './services/links';
+import type { Dependencies } from './types/dependencies.types';
+
+export const createDependencies = (): Dependencies => {
+  const httpClient = createHttpClient();
+  return {
+    sources: createSources(httpClient),
+    createFeedSource: feed => createFeedSource(httpClient, feed),
+    userStorage: createAsyncStorage('terrabrief-user'),
+    cacheStorage: createAsyncStorage('terrabrief-cache'),
+    clock: { getNow: () => Date.now() },
+    connectivity: createConnectivity(),
+    appLifecycle,
+    links,
+    deviceLocale,
+    TileMap: null,
+  };
+};

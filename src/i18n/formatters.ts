@@ -1,0 +1,50 @@
+import type { TFunction } from 'i18next';
+import { getCountryName } from '../domain/geo/countries';
+import type { Language } from '../types/user.types';
+import { createDateFormatters } from './dateFormatters';
+
+export const createFormatters = (
+  t: TFunction,
+  language: Language,
+  uses24HourClock: boolean,
+) => {
+  // Constructing an Intl.NumberFormat is a slow native call on Hermes.
+  const numberFormats: Intl.NumberFormat[] = [];
+
+  const formatNumber = (value: number, fractionDigits = 0): string => {
+    numberFormats[fractionDigits] ??= new Intl.NumberFormat(language, {
+      minimumFractionDigits: fractionDigits,
+      maximumFractionDigits: fractionDigits,
+    });
+    return numberFormats[fractionDigits].format(value);
+  };
+
+  /** "+2.31" or "−0.62". A value that rounds to zero has no sign. */
+  const formatSignedNumber = (value: number, fractionDigits = 0): string => {
+    const magnitude = formatNumber(Math.abs(value), fractionDigits);
+    if (Number(value.toFixed(fractionDigits)) === 0) {
+      return magnitude;
+    }
+    return `${value > 0 ? '+' : '−'}${magnitude}`;
+  };
+
+  /** "Odesa, Kharkiv and Sumy" */
+  const formatList = (items: readonly string[]): string =>
+    items.length < 2
+      ? items.join('')
+      : t('common.listEnd', {
+          first: items.slice(0, -1).join(t('common.listSeparator')),
+          last: items[items.length - 1],
+        });
+
+  return {
+    ...createDateFormatters(t, language, uses24HourClock),
+    formatNumber,
+    formatSignedNumber,
+    formatList,
+    formatCountry: (countryCode: string) =>
+      getCountryName(countryCode, language),
+  };
+};
+
+export type Formatters = ReturnType<typeof createFormatters>;

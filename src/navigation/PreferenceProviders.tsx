@@ -1,0 +1,50 @@
+import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { useColorScheme } from 'react-native';
+import { useDependencies } from '../contexts/DependenciesContext';
+import { FormattersContext } from '../contexts/FormattersContext';
+import { ThemeContext } from '../contexts/ThemeContext';
+import { useAppSelector } from '../hooks/useAppStore';
+import { createI18n } from '../i18n/createI18n';
+import { createFormatters } from '../i18n/formatters';
+import { resolveLanguage } from '../i18n/languages';
+import { selectPreferences } from '../store/selectors/userSelectors';
+import { DARK_THEME, LIGHT_THEME } from '../theme/themes';
+
+/** Provides the theme, translations and formatters that follow from the reader's preferences. */
+export const PreferenceProviders = ({ children }: { children: ReactNode }) => {
+  const { deviceLocale } = useDependencies();
+  const preferences = useAppSelector(selectPreferences);
+  const systemScheme = useColorScheme();
+  const scheme =
+    preferences.appearance === 'system' ? systemScheme : preferences.appearance;
+  const language = resolveLanguage(
+    preferences.language,
+    deviceLocale.getLanguageTags(),
+  );
+
+  const [i18n] = useState(() => createI18n(language));
+  useLayoutEffect(() => {
+    if (i18n.language !== language) {
+      i18n.changeLanguage(language);
+    }
+  }, [i18n, language]);
+
+  const formatters = useMemo(
+    () =>
+      createFormatters(
+        i18n.getFixedT(language),
+        language,
+        deviceLocale.uses24HourClock(),
+      ),
+    [i18n, language, deviceLocale],
+  );
+
+  return (
+    <ThemeContext value={scheme === 'dark' ? DARK_THEME : LIGHT_THEME}>
+      <I18nextProvider i18n={i18n}>
+        <FormattersContext value={formatters}>{children}</FormattersContext>
+      </I18nextProvider>
+    </ThemeContext>
+  );
+};

@@ -1,0 +1,5 @@
+import { ScreenLayout } from '../common/ScreenLayout';
+
+export const BriefScreen = () => (
+  <ScreenLayout title="Brief">{null}</ScreenLayout>
+);

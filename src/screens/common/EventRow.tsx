@@ -1,0 +1,35 @@
+import { memo, type ReactNode } from 'react';
+import { EventSummary } from '../../components/events/EventSummary';
+import { useFormatters } from '../../contexts/FormattersContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useTimeLabel } from '../../hooks/useTimeLabel';
+import { selectIsSourceStale } from '../../store/selectors/sourceSelectors';
+import type { WorldEvent } from '../../types/event.types';
+
+interface EventRowProps {
+  event: WorldEvent;
+  otherOutletCount?: number;
+  leading?: ReactNode;
+}
+
+/** An event with its current age and staleness, which opens Item detail. */
+export const EventRow = memo(
+  ({ event, otherOutletCount = 0, leading }: EventRowProps) => {
+    const navigation = useAppNavigation();
+    const ageLabel = useTimeLabel(event.publishedAt, useFormatters().formatAge);
+    const isStale = useAppSelector(state =>
+      selectIsSourceStale(state, event.sourceId),
+    );
+    return (
+      <EventSummary
+        event={event}
+        ageLabel={ageLabel}
+        otherOutletCount={otherOutletCount}
+        isStale={isStale}
+        leading={leading}
+        onPress={() => navigation.navigate('ItemDetail', { eventId: event.id })}
+      />
+    );
+  },
+);

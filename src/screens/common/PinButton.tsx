@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/common/IconButton';
+import { useDependencies } from '../../contexts/DependenciesContext';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { selectIsPinned } from '../../store/selectors/userSelectors';
+import { pinToggled } from '../../store/slices/pinsSlice';
+import type { ColorName } from '../../theme/themes';
+import type { Pin } from '../../types/user.types';
+
+interface PinButtonProps extends Pick<Pin, 'kind' | 'refId'> {
+  name: string;
+  color?: ColorName;
+}
+
+export const PinButton = ({ kind, refId, name, color }: PinButtonProps) => {
+  const { t } = useTranslation();
+  const { clock } = useDependencies();
+  const dispatch = useAppDispatch();
+  const isPinned = useAppSelector(state => selectIsPinned(state, kind, refId));
+  return (
+    <IconButton
+      icon={isPinned ? 'star' : 'star-outline'}
+      label={t(isPinned ? 'common.unpin' : 'common.pin', { name })}
+      color={color ?? (isPinned ? 'accent' : 'secondaryText')}
+      onPress={() =>
+        dispatch(pinToggled({ kind, refId, createdAt: clock.getNow() }))
+      }
+    />
+  );
+};

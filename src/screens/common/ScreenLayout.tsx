@@ -1,0 +1,80 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useContext, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/common/IconButton';
+import { TopBar } from '../../components/common/TopBar';
+import { useAppTheme } from '../../contexts/ThemeContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { OfflineBanner, StorageBanner } from './StatusBanners';
+
+interface ScreenLayoutProps {
+  title: string;
+  /** At most two icon buttons. On a hero screen, give them `color="onHero"`. */
+  actions?: ReactNode;
+  /** Controls that stay below the title. */
+  toolbar?: ReactNode;
+  isHero?: boolean;
+  /** For a screen that shows no downloaded data. */
+  hidesOfflineBanner?: boolean;
+  children: ReactNode;
+}
+
+export const useIsTabScreen = (): boolean =>
+  useContext(BottomTabBarHeightContext) !== undefined;
+
+/** The frame of every screen: a top bar with the gear on a tab and Back elsewhere, then the banners. */
+export const ScreenLayout = ({
+  title,
+  actions,
+  toolbar,
+  isHero,
+  hidesOfflineBanner,
+  children,
+}: ScreenLayoutProps) => {
+  const { t } = useTranslation();
+  const { isDark } = useAppTheme();
+  const navigation = useAppNavigation();
+  const isTabScreen = useIsTabScreen();
+  const color = isHero ? 'onHero' : 'text';
+
+  useFocusEffect(
+    useCallback(
+      () =>
+        StatusBar.setBarStyle(
+          isHero || isDark ? 'light-content' : 'dark-content',
+        ),
+      [isHero, isDark],
+    ),
+  );
+
+  const leading = isTabScreen ? (
+    <IconButton
+      icon="cog-outline"
+      label={t('common.settings')}
+      color={color}
+      onPress={() => navigation.navigate('Settings')}
+    />
+  ) : (
+    <IconButton
+      icon="arrow-left"
+      label={t('common.back')}
+      color={color}
+      onPress={() => navigation.goBack()}
+    />
+  );
+
+  return (
+    <View style={styles.screen}>
+      <TopBar title={title} leading={leading} actions={actions} isHero={isHero}>
+        {toolbar}
+      </TopBar>
+      <StorageBanner />
+      {!hidesOfflineBanner && <OfflineBanner />}
+      {children}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

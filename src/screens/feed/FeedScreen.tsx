@@ -1,0 +1,5 @@
+import { ScreenLayout } from '../common/ScreenLayout';
+
+export const FeedScreen = () => (
+  <ScreenLayout title="Feed">{null}</ScreenLayout>
+);

@@ -1,0 +1,5 @@
+import { ScreenLayout } from '../common/ScreenLayout';
+
+export const NoteEditorScreen = () => (
+  <ScreenLayout title="NoteEditor">{null}</ScreenLayout>
+);

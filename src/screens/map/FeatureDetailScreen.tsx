@@ -1,0 +1,5 @@
+import { ScreenLayout } from '../common/ScreenLayout';
+
+export const FeatureDetailScreen = () => (
+  <ScreenLayout title="FeatureDetail">{null}</ScreenLayout>
+);

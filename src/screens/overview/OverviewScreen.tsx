@@ -1,0 +1,5 @@
+import { ScreenLayout } from '../common/ScreenLayout';
+
+export const OverviewScreen = () => (
+  <ScreenLayout title="Overview">{null}</ScreenLayout>
+);

@@ -1,0 +1,5 @@
+import { ScreenLayout } from '../common/ScreenLayout';
+
+export const AddFeedScreen = () => (
+  <ScreenLayout title="AddFeed">{null}</ScreenLayout>
+);

@@ -1,0 +1,5 @@
+import { ScreenLayout } from '../common/ScreenLayout';
+
+export const DefaultLayersScreen = () => (
+  <ScreenLayout title="DefaultLayers">{null}</ScreenLayout>
+);

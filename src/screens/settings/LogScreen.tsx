@@ -1,0 +1,3 @@
+import { ScreenLayout } from '../common/ScreenLayout';
+
+export const LogScreen = () => <ScreenLayout title="Log">{null}</ScreenLayout>;

@@ -1,0 +1,5 @@
+import { ScreenLayout } from '../common/ScreenLayout';
+
+export const SettingsScreen = () => (
+  <ScreenLayout title="Settings">{null}</ScreenLayout>
+);

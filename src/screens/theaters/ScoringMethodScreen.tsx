@@ -1,0 +1,5 @@
+import { ScreenLayout } from '../common/ScreenLayout';
+
+export const ScoringMethodScreen = () => (
+  <ScreenLayout title="ScoringMethod">{null}</ScreenLayout>
+);

@@ -1,0 +1,5 @@
+import { ScreenLayout } from '../common/ScreenLayout';
+
+export const TheaterDetailScreen = () => (
+  <ScreenLayout title="TheaterDetail">{null}</ScreenLayout>
+);

@@ -1,0 +1,5 @@
+import { ScreenLayout } from '../common/ScreenLayout';
+
+export const TheatersScreen = () => (
+  <ScreenLayout title="Theaters">{null}</ScreenLayout>
+);

@@ -1,0 +1,18 @@
+export const spacing = {
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 24,
+  xxl: 32,
+} as const;
+
+export const radius = {
+  tile: 10,
+  control: 12,
+  card: 16,
+  sheet: 24,
+  pill: 999,
+} as const;
+
+export const MIN_TOUCH_SIZE = 44;

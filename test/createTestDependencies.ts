@@ -1,0 +1,100 @@
+import { createFakeDependencies } from '../dev/fakes/createFakeDependencies';
+import {
+  createFakeConnectivity,
+  createFakeLifecycle,
+} from '../dev/fakes/fakeDevice';
+import {
+  createMemoryStorage,
+  type MemoryStorage,
+} from '../dev/fakes/memoryStorage';
+import { writeChunkedValue } from '../src/store/persistence/chunkedStorage';
+import { encodeSlice } from '../src/store/persistence/storageFormat';
+import { eventsSlice } from '../src/store/slices/eventsSlice';
+import { sourcesSlice } from '../src/store/slices/sourcesSlice';
+import type {
+  Dependencies,
+  KeyValueStorage,
+} from '../src/types/dependencies.types';
+import type { EventCache } from '../src/types/event.types';
+import { DAY_MS } from '../src/utils/time';
+import { NOW } from './builders';
+
+const MAX_READABLE_VALUE_BYTES = 2_000_000;
+
+/** Like Android's SQLite driver, accepts a value above 2 MB and then fails to read it. */
+const createTestStorage = (): MemoryStorage => {
+  const storage = createMemoryStorage();
+  return {
+    ...storage,
+    getMany: async keys => {
+      const oversizedKey = keys.find(
+        key =>
+          Buffer.byteLength(storage.entries.get(key) ?? '') >
+          MAX_READABLE_VALUE_BYTES,
+      );
+      if (oversizedKey) {
+        throw new Error(
+          `The value of "${oversizedKey}" exceeds ${MAX_READABLE_VALUE_BYTES} bytes`,
+        );
+      }
+      return storage.getMany(keys);
+    },
+  };
+};
+
+/** Starts fake timers at NOW, which the clock follows, and returns controllable dependencies. */
+export const createTestDependencies = (
+  overrides: Partial<Dependencies> = {},
+) => {
+  jest.useFakeTimers({ now: NOW });
+  const controllable = {
+    userStorage: createTestStorage(),
+    cacheStorage: createTestStorage(),
+    connectivity: createFakeConnectivity(),
+    appLifecycle: createFakeLifecycle(),
+    links: {
+      openUrl: jest.fn().mockResolvedValue(undefined),
+      shareText: jest.fn().mockResolvedValue(undefined),
+      shareTextFile: jest.fn().mockResolvedValue(undefined),
+    },
+  };
+  return createFakeDependencies({
+    ...controllable,
+    ...overrides,
+  }) as Dependencies & typeof controllable;
+};
+
+/** Stores a slice's state as an earlier launch would have. */
+export const storeSlice = <State extends object>(
+  storage: KeyValueStorage,
+  slice: { name: string; getInitialState(): State },
+  state: Partial<State>,
+) =>
+  writeChunkedValue(
+    storage,
+    slice.name,
+    encodeSlice({ ...slice.getInitialState(), ...state }),
+  );
+
+/** Stores an event cache that was last refreshed at `evaluatedAt`, after more than a week of collection. */
+export const storeEvents = async (
+  { cacheStorage }: Dependencies,
+  {
+    items = [],
+    evaluatedAt = NOW,
+    collectionStartedAt = evaluatedAt - 8 * DAY_MS,
+    ...cache
+  }: Partial<EventCache> & {
+    evaluatedAt?: number;
+    collectionStartedAt?: number;
+  },
+) => {
+  await storeSlice(cacheStorage, eventsSlice, {
+    ...cache,
+    items: [...items].sort((a, b) => b.publishedAt - a.publishedAt),
+  });
+  await storeSlice(cacheStorage, sourcesSlice, {
+    evaluatedAt,
+    collectionStartedAt,
+  });
+};

@@ -1,0 +1,56 @@
+import {
+  act,
+  fireEvent,
+  isHiddenFromAccessibility,
+  render,
+  screen,
+} from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+import { App } from '../src/App';
+import type { Dependencies } from '../src/types/dependencies.types';
+
+/** Long enough for writes of user records and for animations to finish. */
+const SETTLE_TIME_MS = 1000;
+
+export const advanceTime = (durationMs = SETTLE_TIME_MS) =>
+  act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+/** Launches the whole app, and waits for stored state and for sources without a delay. */
+export const renderApp = async (dependencies: Dependencies) => {
+  render(<App dependencies={dependencies} />);
+  await advanceTime(0);
+  await advanceTime(0);
+};
+
+/** Launches a new store over the same storage. */
+export const restartApp = async (dependencies: Dependencies) => {
+  screen.unmount();
+  await advanceTime(0);
+  await renderApp(dependencies);
+};
+
+export const pressByRole = async (role: string, name: string | RegExp) => {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
+};
+
+export const pressButton = (name: string | RegExp) =>
+  pressByRole('button', name);
+
+export const openTab = (name: string) => pressByRole('tab', name);
+
+export const typeText = async (label: string | RegExp, text: string) => {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime();
+};
+
+/** Pulls the refresh control of the visible screen. */
+export const pullToRefresh = async () => {
+  const refreshControl = screen
+    .UNSAFE_getAllByType(RefreshControl)
+    .find(control => !isHiddenFromAccessibility(control));
+  await act(async () => {
+    refreshControl.props.onRefresh();
+  });
+  await advanceTime();
+};

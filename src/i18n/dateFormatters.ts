@@ -102,6 +102,9 @@ export const createDateFormatters = (
     formatTimestamp,
     formatAge,
     formatTimeAgo,
+    /** "2027-01-08 14:32 UTC", for text that is read in other time zones. */
+    formatUtcTimestamp: (time: number) =>
+      `${new Date(time).toISOString().slice(0, 16).replace('T', ' ')} UTC`,
     formatWeekday: (time: number) => formatPattern(time, 'EEE'),
     formatMonth: (time: number) => formatPattern(time, monthYear),
   };

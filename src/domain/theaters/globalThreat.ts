@@ -1,0 +1,30 @@
+import type { Posture, Theater, TheaterId } from '../../types/theater.types';
+import { getPosture } from './posture';
+
+const MAX_DRIVER_SCORE_GAP = 10;
+const MIN_ACTIVE_CONFLICT_EVENT_COUNT = 3;
+
+export interface GlobalThreat {
+  level: Posture;
+  maxScore: number;
+  /** The theaters that have that level and a score within 10 of the maximum. */
+  driverIds: TheaterId[];
+}
+
+export const computeGlobalThreat = (
+  theaters: readonly Theater[],
+): GlobalThreat => {
+  const maxScore = Math.max(...theaters.map(({ riskScore }) => riskScore));
+  // Posture is monotonic in the score, so no theater near the maximum has a higher one.
+  const level = getPosture(maxScore);
+  const drivers = theaters.filter(
+    ({ posture, riskScore }) =>
+      posture === level &&
+      riskScore > 0 &&
+      maxScore - riskScore <= MAX_DRIVER_SCORE_GAP,
+  );
+  return { level, maxScore, driverIds: drivers.map(({ id }) => id) };
+};
+
+export const hasActiveConflict = ({ conflictCount72h }: Theater): boolean =>
+  conflictCount72h >= MIN_ACTIVE_CONFLICT_EVENT_COUNT;

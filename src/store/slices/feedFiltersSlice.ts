@@ -14,6 +14,13 @@ export const feedFiltersSlice = createSlice({
   name: 'feedFilters',
   initialState,
   reducers: {
+    /** Sets the given filters and keeps the others. */
+    filtersChanged: (
+      state,
+      { payload }: PayloadAction<Partial<FeedFilters>>,
+    ) => {
+      Object.assign(state, payload);
+    },
     /** Sets the given filters and resets the others. */
     filtersReplaced: (
       _state,
@@ -23,4 +30,4 @@ export const feedFiltersSlice = createSlice({
   extraReducers: builder => builder.addCase(allDataDeleted, () => initialState),
 });
 
-export const { filtersReplaced } = feedFiltersSlice.actions;
+export const { filtersChanged, filtersReplaced } = feedFiltersSlice.actions;

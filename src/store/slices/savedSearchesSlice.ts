@@ -1,12 +1,32 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { insertByCreationTime } from '../../domain/feed/insertByCreationTime';
 import type { SavedSearch } from '../../types/user.types';
 import { allDataDeleted } from '../actions';
+
+type SearchUpdate = Pick<SavedSearch, 'id'> &
+  Partial<Pick<SavedSearch, 'name' | 'lastOpenedAt'>>;
 
 const initialState: { items: SavedSearch[] } = { items: [] };
 
 export const savedSearchesSlice = createSlice({
   name: 'savedSearches',
   initialState,
-  reducers: {},
+  reducers: {
+    searchAdded: (state, { payload }: PayloadAction<SavedSearch>) => {
+      state.items = insertByCreationTime(state.items, payload);
+    },
+    searchUpdated: (state, { payload }: PayloadAction<SearchUpdate>) => {
+      const search = state.items.find(({ id }) => id === payload.id);
+      if (search) {
+        Object.assign(search, payload);
+      }
+    },
+    searchDeleted: (state, { payload: searchId }: PayloadAction<string>) => {
+      state.items = state.items.filter(({ id }) => id !== searchId);
+    },
+  },
   extraReducers: builder => builder.addCase(allDataDeleted, () => initialState),
 });
+
+export const { searchAdded, searchUpdated, searchDeleted } =
+  savedSearchesSlice.actions;

@@ -1,0 +1,26 @@
+import { MIN_HIGH_SEVERITY } from '../../config/events';
+import type { FeedFilters, WorldEvent } from '../../types/event.types';
+
+/** Counts the leading events of `events`, which is newest first, published at or after `startTime`. */
+export const countEventsSince = (
+  events: readonly WorldEvent[],
+  startTime: number,
+): number => {
+  const index = events.findIndex(event => event.publishedAt < startTime);
+  return index === -1 ? events.length : index;
+};
+
+export const filterByAttributes = (
+  events: readonly WorldEvent[],
+  {
+    categories,
+    regionId,
+    isSeriousOnly,
+  }: Omit<FeedFilters, 'query' | 'window'>,
+): WorldEvent[] =>
+  events.filter(
+    event =>
+      (categories.length === 0 || categories.includes(event.category)) &&
+      (regionId === null || event.regionId === regionId) &&
+      (!isSeriousOnly || event.severity >= MIN_HIGH_SEVERITY),
+  );

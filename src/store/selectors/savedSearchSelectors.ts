@@ -1,0 +1,23 @@
+import { countNewMatches } from '../../domain/feed/countNewMatches';
+import type { SavedSearch } from '../../types/user.types';
+import type { RootState } from '../store.types';
+import { createAppSelector } from './createAppSelector';
+import { selectEventsByWindow } from './feedSelectors';
+
+export interface SavedSearchSummary {
+  search: SavedSearch;
+  newMatchCount: number;
+}
+
+/** Newest first. */
+export const selectSavedSearches = (state: RootState) =>
+  state.savedSearches.items;
+
+export const selectSavedSearchSummaries = createAppSelector(
+  [selectSavedSearches, selectEventsByWindow],
+  (searches, eventsByWindow): SavedSearchSummary[] =>
+    searches.map(search => ({
+      search,
+      newMatchCount: countNewMatches(eventsByWindow[search.window], search),
+    })),
+);

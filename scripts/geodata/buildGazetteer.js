@@ -6,6 +6,7 @@ const MIN_FRONT_LINE_TOWN_POPULATION = 4_000;
 // Shorter names of small towns are too often English words, such as Bar and Hit.
 const MIN_TOWN_NAME_LENGTH = 6;
 const MIN_PROMINENT_POPULATION = 400_000;
+const MIN_NAMESAKE_RATIO = 3;
 const SUBURB_FEATURE_CODE = 'PPLX';
 const LICENSE =
   'Derived from GeoNames, CC BY 4.0, and Natural Earth, public domain.';
@@ -139,8 +140,29 @@ const isProminentCity = settlement =>
     ? MIN_CITY_POPULATION
     : MIN_PROMINENT_POPULATION);
 
+/** Drops a name that a country has twice at a similar size, since a headline could mean either. */
+const removeNamesakes = settlements => {
+  const getKey = ({ names, countryCode }) => `${countryCode} ${names[0]}`;
+  const populationsByKey = new Map();
+  for (const settlement of settlements) {
+    populationsByKey.set(getKey(settlement), [
+      ...(populationsByKey.get(getKey(settlement)) ?? []),
+      settlement.population,
+    ]);
+  }
+  return settlements.filter(settlement => {
+    const [largest, secondLargest = 0] = populationsByKey.get(
+      getKey(settlement),
+    );
+    return (
+      isProminentCity(settlement) ||
+      largest >= secondLargest * MIN_NAMESAKE_RATIO
+    );
+  });
+};
+
 const selectCities = settlements =>
-  settlements
+  removeNamesakes(settlements)
     .filter(({ featureCode }) => featureCode !== SUBURB_FEATURE_CODE)
     .filter(
       settlement =>

@@ -6,11 +6,10 @@ import {
   detectDeployment,
   type ReportedDeployment,
 } from './deployment/detectDeployment';
-import { findMentions } from './location/findMentions';
 import { locateHeadline } from './location/locateHeadline';
+import { parseHeadline } from './parseHeadline';
 import { computeSeverity } from './severity/computeSeverity';
 import { estimateTone, TONES } from './severity/estimateTone';
-import { tokenize } from './text/tokenize';
 
 export interface HeadlineAnalysis {
   /** `breaking` when no other category matches. */
@@ -35,23 +34,21 @@ export const analyzeHeadline = (
     'title' | 'summary' | 'queriedCategory' | 'queriedTone'
   >,
 ): HeadlineAnalysis => {
-  const tokens = tokenize(record.title);
-  const { words } = tokens;
-  const mentions = findMentions(tokens);
+  const headline = parseHeadline(record.title);
 
-  const topic = categorizeHeadline(words, mentions, record.queriedCategory);
-  const tone = estimateTone(words, topic);
+  const topic = categorizeHeadline(headline, record.queriedCategory);
+  const tone = estimateTone(headline, topic);
   const deployment =
     tone === TONES.commentary || topic === 'cyber'
       ? null
-      : detectDeployment(words, mentions);
+      : detectDeployment(headline);
   // A military move is conflict news even when it has no word of violence.
   const category = deployment && topic === 'breaking' ? 'conflict' : topic;
   return {
     category,
     location:
       deployment?.location ??
-      locateHeadline(words, mentions, category, record.summary),
+      locateHeadline(headline, category, record.summary),
     severity: computeSeverity(chooseTone(tone, record.queriedTone), category),
     deployment,
   };

@@ -5,83 +5,30 @@ import {
   WAR_ZONE_COUNTRIES,
 } from '../location/countryGroups';
 import type { Mention } from '../location/findMentions';
-import { createLazyGetter } from '../text/createLazyGetter';
-import { addPhrase, createPhraseIndex, findPhrases } from '../text/phraseIndex';
-import { expandTermList, type TermList } from '../text/termList';
-import type { CategoryTerms } from './categoryTerms.types';
-import { CONFLICT_TERMS } from './conflictTerms';
-import { CYBER_TERMS } from './cyberTerms';
-import { DISASTER_TERMS } from './disasterTerms';
-import { IDIOM_TERMS, OFF_TOPIC_TERMS } from './offTopicTerms';
-import { UNREST_TERMS } from './unrestTerms';
-
-type Topic = Exclude<EventCategory, 'breaking'>;
-type Scores = Record<Topic, number>;
+import type { Headline } from '../parseHeadline';
+import {
+  sumTermWeights,
+  WEIGHTS,
+  type Scores,
+  type Topic,
+} from './sumTermWeights';
 
 /** The earlier topic wins a tie. */
 const TOPICS: readonly Topic[] = ['cyber', 'conflict', 'unrest', 'disaster'];
 
-const TOPIC_TERMS: Record<Topic, CategoryTerms> = {
-  conflict: CONFLICT_TERMS,
-  unrest: UNREST_TERMS,
-  cyber: CYBER_TERMS,
-  disaster: DISASTER_TERMS,
-};
+const MIN_SCORE = WEIGHTS.moderate + WEIGHTS.weak;
+const MIN_QUERIED_SCORE = WEIGHTS.moderate;
 
-const WEIGHTS: [keyof CategoryTerms, number][] = [
-  ['decisive', 5],
-  ['strong', 3.5],
-  ['moderate', 2],
-  ['weak', 0.9],
-  ['contrary', -1.5],
-];
-const OFF_TOPIC_WEIGHT = -2;
-/** Naming a country at war counts as a weak or, for a major war, almost a moderate term. */
-const BELLIGERENT_WEIGHT = 0.9;
-const MAJOR_WAR_WEIGHT = 1.95;
-
-/** A moderate and a weak term reach this score; three weak terms do not. */
-const MIN_SCORE = 2.8;
-/** One moderate term or two weak terms. */
-const MIN_QUERIED_SCORE = 1.7;
-
-const createScores = (): Scores => ({
-  conflict: 0,
-  unrest: 0,
-  cyber: 0,
-  disaster: 0,
-});
-
-const getIndex = createLazyGetter(() => {
-  const index = createPhraseIndex<Scores>();
-  const addTerms = (
-    terms: TermList,
-    topics: readonly Topic[],
-    weight: number,
-  ) =>
-    expandTermList(terms).forEach(phrase => {
-      const weights = index.values.get(phrase) ?? createScores();
-      topics.forEach(topic => (weights[topic] = weight));
-      addPhrase(index, phrase, weights);
-    });
-
-  addTerms(IDIOM_TERMS, [], 0);
-  addTerms(OFF_TOPIC_TERMS, TOPICS, OFF_TOPIC_WEIGHT);
-  for (const topic of TOPICS) {
-    WEIGHTS.forEach(([strength, weight]) =>
-      addTerms(TOPIC_TERMS[topic][strength], [topic], weight),
-    );
-  }
-  return index;
-});
+/** Fewer deaths are as often a crime or an ordinary accident. */
+const MIN_NOTABLE_DEATH_COUNT = 3;
 
 const weighCountry = (countryCode: string | null): number => {
   if (MAJOR_WAR_COUNTRIES.has(countryCode)) {
-    return MAJOR_WAR_WEIGHT;
+    return WEIGHTS.moderate;
   }
   return WAR_ZONE_COUNTRIES.has(countryCode) ||
     BELLIGERENT_COUNTRIES.has(countryCode)
-    ? BELLIGERENT_WEIGHT
+    ? WEIGHTS.weak
     : 0;
 };
 
@@ -94,20 +41,18 @@ const weighBelligerents = (mentions: readonly Mention[]): number =>
     )
     .reduce((sum, countryCode) => sum + weighCountry(countryCode), 0);
 
-const scoreTopics = (
-  words: readonly string[],
-  mentions: readonly Mention[],
-): Scores => {
-  const scores = createScores();
-  findPhrases(getIndex(), words).forEach(({ value: weights }) => {
-    scores.conflict += weights.conflict;
-    scores.unrest += weights.unrest;
-    scores.cyber += weights.cyber;
-    scores.disaster += weights.disaster;
-  });
-  if (scores.conflict > 0) {
+/** Adds the context to the terms: countries at war, and casualties. */
+const scoreTopics = ({ words, mentions, deathCount }: Headline): Scores => {
+  const scores = sumTermWeights(words);
+  const casualtyWeight =
+    deathCount >= MIN_NOTABLE_DEATH_COUNT
+      ? WEIGHTS.moderate
+      : Math.min(scores.casualty, WEIGHTS.weak);
+  if (scores.conflict > 0 || (scores.conflict === 0 && casualtyWeight > 0)) {
     scores.conflict += weighBelligerents(mentions);
   }
+  scores.conflict += scores.conflict > 0 ? casualtyWeight : 0;
+  scores.disaster += scores.disaster > 0 ? casualtyWeight : 0;
   return scores;
 };
 
@@ -116,11 +61,10 @@ const scoreTopics = (
  * `queriedCategory` wins a tie and needs less evidence, but never none.
  */
 export const categorizeHeadline = (
-  words: readonly string[],
-  mentions: readonly Mention[],
+  headline: Headline,
   queriedCategory: EventCategory = 'breaking',
 ): EventCategory => {
-  const scores = scoreTopics(words, mentions);
+  const scores = scoreTopics(headline);
   const topTopic = TOPICS.reduce((top, topic) =>
     scores[topic] > scores[top] ? topic : top,
   );

@@ -16,7 +16,7 @@ export const CONFLICT_TERMS: CategoryTerms = {
     counteroffensive, counter offensive, counterattack+, ground offensive/operation+/assault/invasion
     military operation+/offensive/action/strike+/attack+/intervention/buildup/escalation/campaign/threat+/response/option+/pressure/presence/aid
     military build up, military/naval/joint/nuclear/army/air/combat/nato drill+/exercise+/manoeuvres/maneuvers, live fire
-    shelled, artillery fire, firefight+, gunfight+, gun battle+, gunbattle+, ied+, warplane+
+    shelled, firefight+, gunfight+, gun battle+, gunbattle+, ied+, warplane+
     ballistic missile+, icbm+, missile test+/launch/launches/threat+, nuclear test+/threat+/strike+/war/attack
     fire*/launch*/intercept*/downs/downed missile+/rockets/drone+/projectile+, glide/cluster bomb+
     airspace violation+/incursion+, violate* airspace, scramble* jets/fighter+, drone incursion+/sighting+
@@ -28,6 +28,9 @@ export const CONFLICT_TERMS: CategoryTerms = {
     arms race/embargo, military talks/tension+/standoff/deployment+, troop deployment+/withdrawal/buildup
     combat deployment, boat strike+, strike+ on boat+/vessel+, rescue* hostages, hostage release, international stabilisation/stabilization force
     air raid+
+    artillery/tank/rocket/mortar/sniper/army/israeli/missile/drone/enemy/border fire, drones spotted/sighted, military takeover/assault
+    terror/terrorism probe/charge+/investigation/offence+/suspect+, act of terror/terrorism/war, terrorist act
+    seize*/board*/hijack* tanker, seize* oil tanker, military force
   `,
   moderate: `
     war, wars, wartime, warfare, warring, conflict+, truce+, fighting, invasion, invade*, offensive, incursion+
@@ -45,18 +48,25 @@ export const CONFLICT_TERMS: CategoryTerms = {
     car explosion/blast, war damage, humanitarian crisis/situation/corridor+/pause, uranium enrichment, enriched uranium, nuclear site+/facility+/programme/program
     tigray, darfur, kordofan, donbas
     claim*/take+/seize*/regain* control
+    maoist+, naxal+, gunboat+, seize* power, explosions heard/rock/reported
+    guard ship+/vessel+, shot/shoot/shoots dead, shrapnel, loitering munition+, naval/sea mine+, air raid alert+, martial law
+    seize*/board*/hijack* ship/vessel, chinese/russian aircraft/jets/ships/vessels
+    china/chinese coast guard
   `,
   weak: `
-    military, army, armies, forces, navy, naval, marines, air force, coast guard, nato, junta, regime, commander+, general staff
-    kill*, killings, dead, deadly, death+, die, dies, died, wound*, injure*, casualties, civilian+, toll
-    hit, hits, struck, target*, pound*, raid*, clash*, battle*, assault*, capture*, seize*, destroy*, repel+, advance+
-    blast+, explosion+, explode*, explosive+, shooting+, gunman, shot, open* fire, attacker+, assailant+, abduct*, kidnapped, kidnapping+
-    peace, talks, negotiations, negotiator+, envoy+, escalate*, escalation, tension+, threat+, threaten*, retaliate*, retaliation, retaliatory
+    military, army, armies, forces, navy, naval, marines, air force, nato, junta, regime, commander+, general staff
+    civilian+
+    hit, hits, struck, target*, pound*, raid*, clash, clashed, battle*, assault*, capture*, seize*, destroy*, repel+, advance+
+    blast+, explosion+, explode*, explosive+, shot, open* fire, attacker+, assailant+, abduct*, kidnapped, kidnapping+
+    peace, negotiations, negotiator+, envoy+, escalate*, escalation, tension+, threat+, threaten*, retaliate*, retaliation, retaliatory
     displace*, displacement, refugee+, flee, flees, fleeing, humanitarian, aid, border, violence, plot+
     deploy*, deployment+, drill+, exercise+, jets, tank+, submarine+, weapon+, arms, armed, nuclear, combat, defend*, patriot
-    refinery+, tanker+, convoy+, checkpoint+, hormuz, withdrawal, aggression, captivity, captive+, rubble, blackout+, gang+, cartel+
-    defense+, defence+, intelligence, losses, ruins, damage*, ablaze, evacuation+, evacuee+, hunger, starving, starvation, swap, standoff, stronghold+
+    refinery+, tanker+, convoy+, checkpoint+, hormuz, withdrawal, aggression, captive+, rubble, blackout+, gang+, cartel+
+    losses, ruins, damage*, ablaze, evacuation+, evacuee+, hunger, starving, swap, standoff, stronghold+
     security forces/officials/personnel/officers, commandos, security council, hostile, enemy, intrusion+, mediator+, shadow fleet, undersea cable+
+    outpost+, garrison+, barracks, resistance, sirens, shells, ram, rams, rammed, ramming, stabbing, demolish*, vessel+, disputed, shoal, radar, aircraft
+    defense/defence minister/ministry/pact/treaty, defenses, defences, intelligence sharing, takeover, launch from, talks, negotiating
+    coast guard, neutralise*, neutralize*
   `,
   contrary: `
     contract+, procure*, procurement, acquisition, acquire*, purchase*, buy, buys, sale+, sell+, export+, order for
@@ -67,5 +77,6 @@ export const CONFLICT_TERMS: CategoryTerms = {
     select+, picks, taps, award*, concept, variant, design+, integrate*, demo, demonstrate*, capability+, tested, testing, successful, successfully, built, partners with
     lockheed, raytheon, northrop, boeing, anduril, general atomics/dynamics, rheinmetall, mbda, saab, hanwha, thales, bae, naval group, darpa
     road accident/crash, traffic, coach, overturn*, plunge*, ravine, drown*, collide*, collision, capsize*, homicide+, violent crime
+    fuel tanker, gas cylinder/leak, impeach*, drug lord
   `,
 };

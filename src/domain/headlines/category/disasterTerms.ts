@@ -5,9 +5,10 @@ export const DISASTER_TERMS: CategoryTerms = {
     earthquake+, quake+, aftershock+, wildfire+, bushfire+, hurricane+, cyclone+, mudslide+, ebola
     earthquake+/quake+/tremor+/storm+/tornado/lightning/typhoon/cyclone/hurricane/tsunami/disaster strike/strikes/struck
     flash flood*, tropical storm+/depression, super typhoon, tsunami warning+/alert+/advisory
+    bomb cyclone
   `,
   strong: `
-    floods, flooding, flooded, flood, floodwater+, landslide+, landslip+, rockslide+, avalanche+, tsunami+, tremor+, temblor
+    flood*, floodwater+, landslide+, landslip+, rockslide+, avalanche+, tsunami+, tremor+, temblor
     typhoon+, tornado, tornadoes, tornados, twister+, blizzard+, snowstorm+, hailstorm+, sandstorm+, cloudburst+, nor'easter
     winter/ice/dust/severe/deadly/powerful storm+, storm surge+, torrential, heavy rain+/rainfall/snow/snowfall, atmospheric river
     extreme/severe weather/heat/cold, heatwave+, heat wave+, cold wave/snap, drought+, famine
@@ -19,18 +20,23 @@ export const DISASTER_TERMS: CategoryTerms = {
     gas/mine/factory/fireworks/chemical explosion+/blast+, oil/chemical/toxic spill+, radiation leak+, natural disaster+
     catch/catches/caught fire, house/hospital/hotel/nightclub/factory/apartment/building/market/school/mall fire, fire kills/guts/razes, dead/killed/injured/die/dies in fire
     thunderstorms, storm hit/hits/batters/lashes, storms hit/batter/lash/cause, winter rains, toxic haze/smog/gas, road accident/crash
+    arctic blast, polar vortex, freezing rain, snow and ice, weather warning+
+    buildings collapse, migrants drown*, tanker explosion
   `,
   moderate: `
     storm, storms, fire, fires, blaze+, inferno, outbreak+, disaster+, magnitude, monsoon+, el nino, haze, smog, deluge, inundate*
     crash*, collision+, collide*, accident+, drown*, sinks, sank, sinking, derail*, sinkhole+, lightning, rains, downpour+
     plague, pandemic, polio, malaria, meningitis, virus, gas leak, poisoning, swept away, landfall, air quality, firefighter+, rescuers
+    ash, etna, kilauea, semeru, merapi, lewotobi, mayon, kanlaon, sakurajima, popocatepetl
   `,
   weak: `
-    kill*, dead, deadly, deadliest, death+, die, dies, died, toll, injure*, missing, trapped, buried, survivor+, victims, bodies
-    evacuate*, evacuation+, rescue*, emergency, relief, damage*, destroy*, devastate*, devastating, homes, batter*, lash*, engulf*, burn*
+    missing, trapped, buried
+    evacuate*, evacuation+, rescue*, emergency, relief, damage*, destroy*, devastate*, homes, batter*, lash*, engulf*, burn*
     collapse*, explosion+, blast+, plunge*, overturn*, erupt*, rain, snow, winds, weather, heat, smoke, acres, hectares, power outage+, without power
     cases, infection+, disease+, vaccine+, vaccination+, quarantine*, spread*, unhealthy, bus, ferry, boat, mine, miners, passengers
     havoc, clean up, shelter+, stranded, blanket*, submerge*, forecast+, travel chaos, patients, epicentre, epicenter
+    train+, truck, lorry, minibus, plane, crane, ravine, highway, factory, chemical, fuel tanker, gas cylinder, migrants
+    warning+, alert+, river+, dam, levee+, villagers, fog, hail, freezing, frigid, met office
   `,
   contrary: `
     election+, vote+, voters, poll+, victory, win, wins, stocks, shares, bitcoin, cop31, cop32, emissions, fossil

@@ -34,6 +34,7 @@ export const MOVEMENT_TERMS = {
     land, lands, landed, dock*, sail*, transit*, head/heads/heading/headed to/for/toward/towards, en route, return* to, rotate*, bring+, surge*, rush*
     patrol*, operate*, visit*, port call/visit, exercise*, drill+, train, trains, reinforce*, cross* into
     spotted, detect+, tracks, manoeuvres, maneuvers, war games, fly/flies/flew near/over, set/sets up
+    now in, air policing, order* second/third/more/additional
   `,
   /** Before the movement, it makes the headline a plan. */
   intention: `
@@ -47,8 +48,9 @@ export const MOVEMENT_TERMS = {
     buy+, sale+, sell+, purchase*, contract+, deliver*, delivery, receive*, unveil*, showcase*, test*, trial+, built, build+, service, production, invest*
     class, 's first/second/third/fourth/fifth/newest, ammo, ammunition, private jets, rehearse*
     withdraw*, withdrawal, withdrew, leave+, leaving, depart*, departure, pull*, home, visit* troops/soldiers
-    kill*, dead, die*, wound*, injure*, hit, hits, attack, attacked, struck, strikes, shot, crash*, fires, fired, raid*, storm*, capture*, intercept*, airspace
+    kill*, dead, die*, wound*, injure*, hit, hits, attacked, struck, strikes, shot, crash*, fires, fired, raid*, storm*, capture*, intercept*, airspace
     police, security forces
+    attack on
   `,
 } satisfies Record<string, TermList>;
 

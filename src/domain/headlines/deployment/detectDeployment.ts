@@ -7,6 +7,7 @@ import {
   findPrecedingClass,
   type PrecedingClass,
 } from '../location/wordContext';
+import type { Headline } from '../parseHeadline';
 import { createLazyGetter } from '../text/createLazyGetter';
 import { findMainClauseEnd } from '../text/mainClause';
 import { addPhrase, createPhraseIndex, findPhrases } from '../text/phraseIndex';
@@ -100,10 +101,10 @@ const findOwnBorderCountry = (
 };
 
 /** Returns the military asset that a headline reports as sent to, or present in, a named location. */
-export const detectDeployment = (
-  words: readonly string[],
-  mentions: readonly Mention[],
-): ReportedDeployment | null => {
+export const detectDeployment = ({
+  words,
+  mentions,
+}: Headline): ReportedDeployment | null => {
   const clause = words.slice(0, findMainClauseEnd(words));
   const assets = findPhrases(getAssetIndex(), clause);
   if (assets.length === 0 || !reportsMovement(clause)) {

@@ -97,4 +97,5 @@ export const NON_LOCATION_TERMS: TermList = `
   vienna convention, ottawa treaty, turkey dinner, lake victoria, west nile, congo basin/river
   dutch oven, russian roulette, palestine action, bank of america, palo alto, air france
   hpe aruba, aruba networking/networks, manchester united/city, real/atletico madrid, bayern munich
+  greenland sea, chile rise
 `;

@@ -7,7 +7,7 @@ import { METONYMS } from './contextTerms';
 import type { Mention } from './findMentions';
 import { scoreMention } from './scoreMention';
 import { getCountryLocation } from './toponymIndex';
-import { isScene } from './wordContext';
+import { isLocative } from './wordContext';
 
 const BACKGROUND_PENALTY = 3;
 
@@ -20,9 +20,7 @@ const PRECISION_RANKS: Record<LocationPrecision, number> = {
 };
 
 const isGovernment = (mention: Mention): boolean =>
-  METONYMS.has(mention.location.name) &&
-  !isScene(mention) &&
-  mention.preceding !== 'destination';
+  METONYMS.has(mention.location.name) && !isLocative(mention);
 
 /** Narrows "in Russia's Belgorod" from the country to the city. */
 const narrowMention = (

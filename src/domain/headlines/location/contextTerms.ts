@@ -25,12 +25,13 @@ export const PRECEDING_TERMS = {
     sweep+, ravage*, devastate*, grip+, slam, engulf*, reach*, threaten, invasion, siege, retake+
     recapture*, seize, capture, wound*, injure*, flee+, fleeing, evacuate*, approach*, blanket*
     airstrike+, assault+, raid, bombing+, offensive, war, cyberattack+
+    nears
   `,
   destination:
     'to, into, toward, towards, visit*, defend*, protect*, patrol*, transit*',
   /** Marks a target after an attack word, as in "strike on", and otherwise only a topic. */
   topic: 'on, against, over',
-  origin: 'from, by, pro, anti, blame*, accuse*',
+  origin: 'from, by, with, pro, anti, blame*, accuse*',
 } satisfies Record<string, TermList>;
 
 /** Classes of the single word after a name. */
@@ -75,6 +76,8 @@ export const FOLLOWING_TERMS = {
     ceasefire, truce, peace, crisis, flood+, flooding, quake, earthquake, wildfire+, landslide
     blast, explosion, shooting, crash, airspace, airport, coast, waters, front, frontline
     civilians, children, families, residents
+    capital, city, town, village+, port, harbour, harbor, hospital, school, market, church, mosque
+    oil, refinery+, depot, plant, factory, hills, suburb+, neighbourhood, neighborhood
   `,
   region:
     'oblast+, region, province, governorate, prefecture, krai, district, county',
@@ -102,6 +105,7 @@ export const NAME_PREFIXES = new Set([
   'cyclone',
   'uss',
   'hms',
+  'carrier',
 ]);
 
 /** Capitals that stand for a government, unless the context makes them the scene. */
@@ -111,8 +115,14 @@ export const METONYMS = new Set(
   ),
 );
 
-/** Country names that are also personal names. */
-export const PERSONAL_NAMES = new Set(['jordan', 'chad', 'georgia']);
+/** Country names that are also part of other proper names. */
+export const PERSONAL_NAMES = new Set([
+  'jordan',
+  'chad',
+  'georgia',
+  'jersey',
+  'reunion',
+]);
 
 /** Words beside a personal name that show it to be the country, in addition to the classes above. */
 export const NON_NAME_TERMS: TermList = `

@@ -6,7 +6,7 @@ import {
   findContext,
   findPrecedingClass,
   isCommonWord,
-  isScene,
+  isLocative,
   type WordContext,
 } from './wordContext';
 
@@ -78,7 +78,7 @@ const resolveName = (
   }
   const isDefaultReliable =
     defaultReferent.kind === 'ambiguous'
-      ? isScene(findContext(words, name))
+      ? isLocative(findContext(words, name))
       : defaultReferent.kind !== 'country';
   return (
     findConfirmedReferent(name, names) ??

@@ -1,5 +1,6 @@
 import type { EventCategory } from '../../../types/event.types';
 import type { ResolvedLocation } from '../../../types/geo.types';
+import type { Headline } from '../parseHeadline';
 import { tokenize } from '../text/tokenize';
 import { chooseLocation } from './chooseLocation';
 import { findMentions, type Mention } from './findMentions';
@@ -48,8 +49,7 @@ const locateSummary = (
 
 /** Locates a headline by its `mentions`, and by `summary` if they give no location. */
 export const locateHeadline = (
-  words: readonly string[],
-  mentions: readonly Mention[],
+  { words, mentions }: Headline,
   category: EventCategory,
   summary: string,
 ): ResolvedLocation | null =>

@@ -58,11 +58,12 @@ export const findContext = (
   following: findFollowingClass(words, end),
 });
 
-/** True if the context marks a name as where something happens. */
-export const isScene = ({ preceding, following }: WordContext): boolean =>
+/** True if the context marks a name as where something happens or goes. */
+export const isLocative = ({ preceding, following }: WordContext): boolean =>
   following !== 'affiliation' &&
   (preceding === 'site' ||
     preceding === 'target' ||
+    preceding === 'destination' ||
     following === 'scene' ||
     following === 'region');
 

@@ -1,12 +1,7 @@
 import type { EventCategory } from '../../../types/event.types';
-import { createLazyGetter } from '../text/createLazyGetter';
-import { findPhrases, type PhraseMatch } from '../text/phraseIndex';
-import { indexTermLists } from '../text/termList';
-import { readDeathCount } from './readDeathCount';
-import { COMMENTARY_OPENERS, TONE_TERMS } from './toneTerms';
-
-type TermClass = keyof typeof TONE_TERMS;
-type Term = PhraseMatch<TermClass>;
+import type { Headline } from '../parseHeadline';
+import type { ToneClass, ToneTerm } from './findToneTerms';
+import { COMMENTARY_OPENERS } from './toneTerms';
 
 /** On GDELT's scale, where lower is more negative. */
 export const TONES = {
@@ -20,7 +15,7 @@ export const TONES = {
 const MIN_MASS_CASUALTY_COUNT = 10;
 const MIN_WAR_TOLL = 1000;
 
-const TERM_TONES: Partial<Record<TermClass, number>> = {
+const CLASS_TONES: Partial<Record<ToneClass, number>> = {
   escalation: TONES.massCasualty,
   killing: TONES.deadly,
   death: TONES.deadly,
@@ -29,57 +24,59 @@ const TERM_TONES: Partial<Record<TermClass, number>> = {
   incident: TONES.incident,
 };
 
-const getIndex = createLazyGetter(() => indexTermLists(TONE_TERMS));
-
-const countDeaths = (words: readonly string[], term: Term): number =>
-  term.value === 'killing' || term.value === 'death'
-    ? (readDeathCount(words, term) ?? 0)
-    : 0;
-
 const isCommentary = (
   words: readonly string[],
-  termClasses: TermClass[],
+  classes: ToneClass[],
 ): boolean => {
   const hasOpener =
     COMMENTARY_OPENERS.has(words[0]) ||
     COMMENTARY_OPENERS.has(words[words.indexOf(':') + 1]);
   return (
-    termClasses.includes('commentary') ||
-    (hasOpener &&
-      !termClasses.includes('killing') &&
-      !termClasses.includes('death'))
+    classes.includes('commentary') ||
+    (hasOpener && !classes.includes('killing') && !classes.includes('death'))
   );
 };
 
 /** The toll of an epidemic or a whole war is cumulative even when the headline does not say so. */
 const isRunningTally = (
-  termClasses: TermClass[],
+  classes: ToneClass[],
   deathCount: number,
   category: EventCategory,
 ): boolean =>
-  (termClasses.includes('tally') && !termClasses.includes('record')) ||
-  (termClasses.includes('epidemic') && deathCount >= MIN_MASS_CASUALTY_COUNT) ||
+  (classes.includes('tally') && !classes.includes('record')) ||
+  (classes.includes('epidemic') && deathCount >= MIN_MASS_CASUALTY_COUNT) ||
   (category !== 'disaster' && deathCount >= MIN_WAR_TOLL);
+
+/** The deaths in "after deadly strike" and "protest over killing" are not the news. */
+const startsBackground = (
+  toneClass: ToneClass,
+  category: EventCategory,
+): boolean =>
+  toneClass === 'background' ||
+  (toneClass === 'grievance' && category === 'unrest');
 
 /**
  * Returns the tone of the gravest term that reports news. "UN condemns strike
  * that killed 30" is a reaction, but "UN meets as strike kills 30" is an incident.
  */
-const findGravestTone = (words: readonly string[], terms: Term[]): number => {
+const findGravestTone = (
+  terms: ToneTerm[],
+  category: EventCategory,
+): number => {
   let tone = TONES.development;
   let minTone = TONES.massCasualty;
-  terms.forEach(term => {
-    if (term.value === 'newClause') {
+  terms.forEach(({ toneClass, deathCount }) => {
+    if (toneClass === 'newClause') {
       minTone = TONES.massCasualty;
-    } else if (term.value === 'background') {
+    } else if (startsBackground(toneClass, category)) {
       minTone = Math.max(minTone, TONES.incident);
-    } else if (term.value === 'reaction' || term.value === 'hypothetical') {
+    } else if (toneClass === 'reaction' || toneClass === 'hypothetical') {
       minTone = tone === TONES.development ? TONES.development : minTone;
     } else {
       const termTone =
-        countDeaths(words, term) >= MIN_MASS_CASUALTY_COUNT
+        deathCount >= MIN_MASS_CASUALTY_COUNT
           ? TONES.massCasualty
-          : TERM_TONES[term.value];
+          : CLASS_TONES[toneClass];
       tone = Math.min(tone, Math.max(termTone ?? tone, minTone));
     }
   });
@@ -88,17 +85,12 @@ const findGravestTone = (words: readonly string[], terms: Term[]): number => {
 
 /** Estimates the tone of a headline from its incident words and casualty counts. */
 export const estimateTone = (
-  words: readonly string[],
+  { words, toneTerms, deathCount }: Headline,
   category: EventCategory,
 ): number => {
-  const terms = findPhrases(getIndex(), words);
-  const termClasses = terms.map(term => term.value);
-  const deathCount = terms.reduce(
-    (maxCount, term) => Math.max(maxCount, countDeaths(words, term)),
-    0,
-  );
-  return isCommentary(words, termClasses) ||
-    isRunningTally(termClasses, deathCount, category)
+  const classes = toneTerms.map(term => term.toneClass);
+  return isCommentary(words, classes) ||
+    isRunningTally(classes, deathCount, category)
     ? TONES.commentary
-    : findGravestTone(words, terms);
+    : findGravestTone(toneTerms, category);
 };

@@ -12,10 +12,11 @@ export const TONE_TERMS = {
     earthquake+, quake+, flood*, landslide+, mudslide+, avalanche, wildfire+, eruption, tornado, landfall, batter*, lash*, crash*, collapse*, capsize*, derail*
     evacuate*, evacuation+, flee, flees, missing, trapped, rescued, outbreak, confirms, declare* emergency
     flames, defaced, strand*, submerge*, inundate*, sweep+, rock*, jolt*, shake+
+    ram, rams, rammed, abduction, stabbing, spotted
   `,
   /** Serious damage to infrastructure or to a nation's services. */
   damage: `
-    without power/electricity/water/heat/heating, power outage+/cut+, cut/cuts/knock*/knocks power/electricity, knock* out
+    without power/electricity/water/heat/heating, power outage+/cut+, cut/cuts/knock* power/electricity, knock* out
     cripple*, devastate*, internet shutdown/blackout
     raze*, sinks, bridge collapses, hundreds/thousands of homes
     blackout, mass/nationwide/widespread blackouts
@@ -24,6 +25,7 @@ export const TONE_TERMS = {
     invades, launch*/begin+ invasion, launch*/begin+ ground/major offensive/invasion/operation/assault
     seize* power, stage* coup, mass/massive missile/air/aerial attack/strike/assault, declares war
     mass attack/strike, mass drone attack/strike, seize*/capture* capital
+    military takeover
   `,
   /** The count follows: "kills 12". */
   killing:
@@ -31,6 +33,7 @@ export const TONE_TERMS = {
   /** The count precedes, as in "12 dead", or follows, as in "killed 12". */
   death: `
     killed, dead, die, dies, died, death, deaths, fatalities, bodies, drown, drowns, drowned, slain, massacred, beheaded, perish*, gunned down
+    feared dead/killed/drowned, martyred
   `,
   deadly: 'deadly, fatal, killings',
   /** A reaction to an incident or its aftermath. It counts only before the incident. */
@@ -38,7 +41,7 @@ export const TONE_TERMS = {
     condemn*, denounce*, decry*, slam+, mourn*, funeral+, tribute+, vigil, honour*, honor*, remember*, bury, buries, grief, grieve*, condolences
     urge*, call/calls/called for/on, vow*, pledge*, promise*, appeal*, deny*, defend*, reject*, apologise*, apologize*, hail*, praise*, react*, respond*, discuss*
     arrest*, detain*, charge*, sentence*, jail*, convict*, indict*, plead*, trial, court, sue*, extradite*, probe*, investigate*, investigation, inquiry, inquest, sanction*
-    recount*, recall*, rebuild*, recovery, aftermath, compensation, identified, visit*, talks, curfew+, ban, bans, patch*, fixes
+    recount*, recall*, rebuild*, recovery, aftermath, compensation, visit*, talks, curfew+, ban, bans, patch*, fixes
     criticize*, criticise*, identify*, guilty, survivors, families of, relatives, justice, resign*, blame*
   `,
   /** Something that has not happened. It counts only before the incident. */
@@ -47,12 +50,14 @@ export const TONE_TERMS = {
     possible, potential, consider*, weigh*, mull*, prevent*, avert*, foil*, thwart*, halt*, stop, end, pause*, suspend*, protect*, ahead of
     to strike/attack/hit/kill/protest/march/target/deploy/invade
     can, predict*, attempt* to, fake, false
+    want+
   `,
   /** Ends the scope of a reaction, a hypothetical or the background. */
   newClause: 'as, :, ;',
   /** Introduces an earlier incident, whose deaths are not the news. */
-  background:
-    'after, amid, following, despite, over deadly/killing/death/deaths',
+  background: 'after, amid, following, despite',
+  /** Introduces the cause of a protest. */
+  grievance: 'over, against',
   tally: `
     since, so far, this/last/a/per year, has/have lost, in total, cumulative, surpass*, yearly, annual, monthly, on average
     in a month/decade, last/this month, in 2023/2024/2025/2026/2027/2028/2029/2030

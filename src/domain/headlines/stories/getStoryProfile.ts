@@ -1,10 +1,9 @@
 import type { WorldEvent } from '../../../types/event.types';
 import { memoizeByObject } from '../../../utils/memoizeByObject';
-import { findMentions } from '../location/findMentions';
+import { parseHeadline } from '../parseHeadline';
 import { createLazyGetter } from '../text/createLazyGetter';
 import { parseNumber } from '../text/parseNumber';
 import { expandTermList, indexTermLists } from '../text/termList';
-import { tokenize } from '../text/tokenize';
 import { STOP_WORDS, SYNONYMS } from './storyTerms';
 
 export interface StoryProfile {
@@ -29,13 +28,12 @@ const stemWord = (word: string): string =>
 /** Reduces a title to terms that do not depend on a publisher's wording. */
 export const getStoryProfile = memoizeByObject(
   (event: WorldEvent): StoryProfile => {
-    const tokens = tokenize(event.title);
-    const mentions = findMentions(tokens);
+    const { words, mentions } = parseHeadline(event.title);
     const toponyms = mentions.filter(({ kind }) => kind !== 'actor');
     const terms = new Set(toponyms.map(({ location }) => location.name));
     const numbers: number[] = [];
 
-    tokens.words.forEach((word, index) => {
+    words.forEach((word, index) => {
       if (
         getStopWords().has(word) ||
         toponyms.some(({ start, end }) => start <= index && index < end)

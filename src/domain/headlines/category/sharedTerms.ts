@@ -7,7 +7,7 @@ export const IDIOM_TERMS: TermList = `
   heart/panic/anxiety/asthma/shark/dog/bear/crocodile/elephant/tiger/lion/acid/personal/verbal/racist/sex/scathing attack+, attack ad+
   strike*/struck deal+/agreement/gold/balance/chord/down/tone/partnership, strike*/struck a/an deal/agreement/balance/chord/blow/nerve
   strike*/struck trade/new deal, bird strike+, three strikes, charm offensive, battle+/battling/fighting cancer/corruption/crime/inflation/poverty
-  fighting for life/survival, legal/court/custody/cancer/uphill/political/leadership/budget battle+, time bomb, photo bomb, bomb cyclone
+  fighting for life/survival, legal/court/custody/cancer/uphill/political/leadership/budget battle+, time bomb, photo bomb
   under fire, draw*/drew fire, fire* back/up, fire sale, fires coach/manager/ceo/staff/workers/employees/minister/chief/director/head/top
   political/media/perfect/diplomatic storm/earthquake/tsunami/firestorm, by storm, storm* to/into/out/off/back/past, like wildfire
   landslide win/victory/election/defeat/majority/reelection, win/wins/won landslide, by/in landslide win/victory, by a landslide
@@ -30,4 +30,11 @@ export const OFF_TOPIC_TERMS: TermList = `
   film+, movie+, documentary, netflix, box office, trailer, actor, actress, singer, rapper, album, song+, opera, novel, novelist, memoir
   exhibition, artist+, comedy, comedian, oscar+, grammy+, video game+, gaming, recipe+, fashion, horoscope, quiz
   on this day, formula one/1, footballer+, musician+
+  beat, beats, overtime, innings, goalkeeper, touchdown+
+`;
+
+/** Supports other evidence of a conflict or a disaster, and is none by itself. */
+export const CASUALTY_TERMS: TermList = `
+  kill*, killings, dead, deadly, deadliest, death+, die, dies, died, toll, bodies, martyred
+  wound*, injure*, casualties, victims, survivor+
 `;

@@ -1,5 +1,67 @@
+import type { Ref } from 'react';
+import type { MapFeature, MapLayer } from './map.types';
+
+/**
+ * In world units unless stated otherwise: Web Mercator scaled to a unit square,
+ * with the origin in the north-west. `x` repeats with a period of 1.
+ */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Box {
+  minX: number;
+  minY: number;
+  maxX: number;
+  maxY: number;
+}
+
+/** In density-independent pixels. */
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** The centre of the view. At zoom 0 the world is 256 pixels wide. */
+export interface Camera extends Point {
+  zoom: number;
+}
+
+export interface Viewport extends Camera, Size {}
+
+/** One point feature, or a cluster of one layer. */
+export interface MapMarker extends Point {
+  id: string;
+  layer: MapLayer;
+  /** The members that are in view. */
+  features: MapFeature[];
+  /** The zoom at which a cluster splits. Null for a single feature. */
+  expansionZoom: number | null;
+}
+
+export interface MapOverlays {
+  markers: MapMarker[];
+  /** Polygons and lines, in drawing order. */
+  shapes: MapFeature[];
+}
+
+export interface MapViewHandle {
+  animateCamera(camera: Camera): void;
+}
+
 /** The props of both `TileMap` and `OutlineMap`. */
 export interface MapViewProps {
-  /** Called when the base map has loaded. The Map screen falls back after a timeout. */
+  ref?: Ref<MapViewHandle>;
+  /** The view for which `overlays` was built. A map starts at its camera. */
+  viewport: Viewport;
+  overlays: MapOverlays;
+  selectedFeatureId: string | null;
+  /** Called when the camera stops moving. */
+  onCameraChange(camera: Camera): void;
+  onMarkerPress(marker: MapMarker): void;
+  /** Called for a tap outside every marker. */
+  onMapPress(point: Point): void;
+  /** Called when the tiles have loaded. The Map screen falls back after a timeout. */
   onBaseMapLoad(): void;
 }

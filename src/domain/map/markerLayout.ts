@@ -1,0 +1,77 @@
+import type { MapMarker, Point, Viewport } from '../../types/mapView.types';
+import { isWithinDistance } from './geometry';
+import { toScreenPoint, toWorldPoint } from './projection';
+
+const MIN_SEPARATION_PX = 28;
+const MERGE_DISTANCE_PX = 36;
+const MAX_SHIFT_PX = 30;
+const SHIFT_DIRECTION_COUNT = 8;
+
+/** The shifts that a covered marker tries, shortest first. */
+const SHIFTS_PX = [MAX_SHIFT_PX / 2, MAX_SHIFT_PX].flatMap(distance =>
+  Array.from({ length: SHIFT_DIRECTION_COUNT }, (_, index) => {
+    const angle = (2 * Math.PI * index) / SHIFT_DIRECTION_COUNT;
+    return { x: distance * Math.cos(angle), y: distance * Math.sin(angle) };
+  }),
+);
+
+const findFreePoint = (
+  origin: Point,
+  occupiedPoints: readonly Point[],
+  { width, height }: Viewport,
+): Point => {
+  const neighbors = occupiedPoints.filter(other =>
+    isWithinDistance(origin, other, MIN_SEPARATION_PX + MAX_SHIFT_PX),
+  );
+  const isFree = (point: Point) =>
+    !neighbors.some(other => isWithinDistance(point, other, MIN_SEPARATION_PX));
+  const isOnScreen = ({ x, y }: Point) =>
+    x >= 0 && y >= 0 && x <= width && y <= height;
+  if (isFree(origin)) {
+    return origin;
+  }
+  return (
+    SHIFTS_PX.map(({ x, y }) => ({ x: origin.x + x, y: origin.y + y })).find(
+      point => isOnScreen(point) && isFree(point),
+    ) ?? origin
+  );
+};
+
+/** Shifts markers that would hide one another. Clusters move first, since their position is only an average. */
+export const separateMarkers = (
+  markers: readonly MapMarker[],
+  viewport: Viewport,
+): MapMarker[] => {
+  const occupiedPoints: Point[] = [];
+  return [
+    ...markers.filter(marker => marker.features.length === 1),
+    ...markers.filter(marker => marker.features.length > 1),
+  ].map(marker => {
+    const origin = toScreenPoint(marker, viewport);
+    const point = findFreePoint(origin, occupiedPoints, viewport);
+    occupiedPoints.push(point);
+    return point === origin
+      ? marker
+      : { ...marker, ...toWorldPoint(point, viewport) };
+  });
+};
+
+/** Adds the count of each marker to the largest marker that it overlaps. */
+export const mergeMarkers = <Marker extends Point & { count: number }>(
+  markers: readonly Marker[],
+  viewport: Viewport,
+): Marker[] => {
+  const groups: { marker: Marker; point: Point; count: number }[] = [];
+  for (const marker of [...markers].sort((a, b) => b.count - a.count)) {
+    const point = toScreenPoint(marker, viewport);
+    const group = groups.find(other =>
+      isWithinDistance(point, other.point, MERGE_DISTANCE_PX),
+    );
+    if (group) {
+      group.count += marker.count;
+    } else {
+      groups.push({ marker, point, count: marker.count });
+    }
+  }
+  return groups.map(({ marker, count }) => ({ ...marker, count }));
+};

@@ -1,116 +1,80 @@
 import type { ResolvedLocation } from '../../../types/geo.types';
 import type { AssetType } from '../../../types/theater.types';
-import { COUNTRIES } from '../../geo/countries';
-import { chooseLocation } from '../location/chooseLocation';
-import type { Mention } from '../location/findMentions';
-import {
-  findPrecedingClass,
-  type PrecedingClass,
-} from '../location/wordContext';
 import type { Headline } from '../parseHeadline';
 import { createLazyGetter } from '../text/createLazyGetter';
 import { findMainClauseEnd } from '../text/mainClause';
-import { addPhrase, createPhraseIndex, findPhrases } from '../text/phraseIndex';
-import { expandTermList, indexTermLists } from '../text/termList';
-import {
-  ASSET_TERMS,
-  MOVEMENT_TERMS,
-  OPERATING_AREAS,
-} from './deploymentTerms';
+import { findPhrases } from '../text/phraseIndex';
+import { indexTermLists } from '../text/termList';
+import { ASSET_TERMS, MOVEMENT_TERMS } from './deploymentTerms';
+import { findDestination } from './findDestination';
 
 export interface ReportedDeployment {
   assetType: AssetType;
   location: ResolvedLocation;
 }
 
+/** The most words between an asset and its movement. */
+const MAX_ASSET_DISTANCE = 5;
+
 const getAssetIndex = createLazyGetter(() => indexTermLists(ASSET_TERMS));
 const getMovementIndex = createLazyGetter(() => indexTermLists(MOVEMENT_TERMS));
-const getAreaIndex = createLazyGetter(() => {
-  const index = createPhraseIndex<ResolvedLocation>();
-  for (const [terms, area] of Object.entries(OPERATING_AREAS)) {
-    expandTermList(terms).forEach(phrase => addPhrase(index, phrase, area));
+
+/** Returns the asset of a clause that reports a movement as done or under way. */
+const findMovedAsset = (clause: readonly string[]): AssetType | null => {
+  const assets = findPhrases(getAssetIndex(), clause);
+  if (assets.length === 0) {
+    return null;
   }
-  return index;
-});
-
-const reportsMovement = (clause: readonly string[]): boolean => {
-  const terms = findPhrases(getMovementIndex(), clause);
-  return (
-    terms[0]?.value === 'movement' &&
-    terms.every(term => term.value !== 'exclusion')
+  const terms = findPhrases(getMovementIndex(), clause).filter(
+    term => term.value !== 'neutral',
   );
-};
-
-const marksDestination = (preceding: PrecedingClass | undefined): boolean =>
-  preceding === 'site' || preceding === 'target' || preceding === 'destination';
-
-const isDestination = ({
-  kind,
-  location,
-  preceding,
-  following,
-}: Mention): boolean =>
-  kind !== 'actor' &&
-  following !== 'affiliation' &&
-  following !== 'border' &&
-  (marksDestination(preceding) || location.precision === 'sea');
-
-/** The first destination is where the unit goes; a later one is its purpose: "to Poland to protect Ukraine". */
-const findDestination = (
-  clause: readonly string[],
-  mentions: readonly Mention[],
-): ResolvedLocation | null => {
-  const destination = mentions.find(
-    mention => mention.start < clause.length && isDestination(mention),
-  );
-  const area = findPhrases(getAreaIndex(), clause).find(({ start }) =>
-    marksDestination(findPrecedingClass(clause, start)),
-  );
-  if (!destination || (area && area.start < destination.start)) {
-    return area?.value ?? null;
-  }
-  return chooseLocation(
-    mentions.filter(
-      ({ start, location }) =>
-        start >= destination.start &&
-        location.countryCode === destination.location.countryCode,
-    ),
-    clause,
-  );
-};
-
-/** "Poland sends troops to Belarus border" happens in Poland, because the two are neighbours. */
-const findOwnBorderCountry = (
-  clause: readonly string[],
-  [sender, ...others]: readonly Mention[],
-): ResolvedLocation | null => {
+  const movement = terms[0];
   if (
-    !clause.includes('border') ||
-    sender?.start !== 0 ||
-    sender.location.precision !== 'country'
+    movement?.value !== 'movement' ||
+    terms.some(term => term.value === 'exclusion')
   ) {
     return null;
   }
-  const neighborCodes: (string | null)[] =
-    COUNTRIES.get(sender.location.countryCode ?? '')?.neighborCodes ?? [];
-  const isOwnBorder = others.every(
-    ({ start, location }) =>
-      start >= clause.length || neighborCodes.includes(location.countryCode),
+  const movedAssets = assets.filter(
+    asset =>
+      Math.max(asset.start - movement.end, movement.start - asset.end) <=
+      MAX_ASSET_DISTANCE,
   );
-  return isOwnBorder ? sender.location : null;
+  // In "Army sends Patriots", the equipment is the asset and the army only its owner.
+  return (
+    (movedAssets.find(asset => asset.value !== 'troops') ?? movedAssets[0])
+      ?.value ?? null
+  );
+};
+
+const detectInClause = (
+  { words, mentions }: Headline,
+  start: number,
+  end: number,
+): ReportedDeployment | null => {
+  const clause = words.slice(start, end);
+  const assetType = findMovedAsset(clause);
+  if (!assetType) {
+    return null;
+  }
+  const clauseMentions = mentions
+    .filter(mention => mention.start >= start && mention.end <= end)
+    .map(mention => ({
+      ...mention,
+      start: mention.start - start,
+      end: mention.end - start,
+    }));
+  const location = findDestination(clause, clauseMentions);
+  return location && { assetType, location };
 };
 
 /** Returns the military asset that a headline reports as sent to, or present in, a named location. */
-export const detectDeployment = ({
-  words,
-  mentions,
-}: Headline): ReportedDeployment | null => {
-  const clause = words.slice(0, findMainClauseEnd(words));
-  const assets = findPhrases(getAssetIndex(), clause);
-  if (assets.length === 0 || !reportsMovement(clause)) {
-    return null;
-  }
-  const location =
-    findDestination(clause, mentions) ?? findOwnBorderCountry(clause, mentions);
-  return location && { assetType: assets[0].value, location };
+export const detectDeployment = (
+  headline: Headline,
+): ReportedDeployment | null => {
+  const mainClauseEnd = findMainClauseEnd(headline.words);
+  return (
+    detectInClause(headline, 0, mainClauseEnd) ??
+    detectInClause(headline, mainClauseEnd + 1, headline.words.length)
+  );
 };

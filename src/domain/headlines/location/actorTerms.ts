@@ -98,4 +98,5 @@ export const NON_LOCATION_TERMS: TermList = `
   dutch oven, russian roulette, palestine action, bank of america, palo alto, air france
   hpe aruba, aruba networking/networks, manchester united/city, real/atletico madrid, bayern munich
   greenland sea, chile rise
+  africa cdc
 `;

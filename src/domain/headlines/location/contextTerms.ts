@@ -22,7 +22,7 @@ export const PRECEDING_TERMS = {
   target: `
     ${ATTACK_VERBS}
     hit, struck, attacked, target, targeted, bomb, bombed, batter, rock*, shake+, jolt*, lash*
-    sweep+, ravage*, devastate*, grip+, slam, engulf*, reach*, threaten, invasion, siege, retake+
+    sweep+, ravage*, devastate*, grip+, slam, engulf*, reach*, threaten+, pelt+, invasion, siege, retake+
     recapture*, seize, capture, wound*, injure*, flee+, fleeing, evacuate*, approach*, blanket*
     airstrike+, assault+, raid, bombing+, offensive, war, cyberattack+
     nears
@@ -78,6 +78,7 @@ export const FOLLOWING_TERMS = {
     civilians, children, families, residents
     capital, city, town, village+, port, harbour, harbor, hospital, school, market, church, mosque
     oil, refinery+, depot, plant, factory, hills, suburb+, neighbourhood, neighborhood
+    gang+, rebels, militants
   `,
   region:
     'oblast+, region, province, governorate, prefecture, krai, district, county',
@@ -127,6 +128,6 @@ export const PERSONAL_NAMES = new Set([
 /** Words beside a personal name that show it to be the country, in addition to the classes above. */
 export const NON_NAME_TERMS: TermList = `
   and, or, as, after, amid, for, with, that, why, how, army, military, police, government, king
-  president, pm, minister, official+, authorities, opposition, rebels, security, election+
+  president, pm, minister, official+, authorities, opposition, security, election+
   close*, open*, arrest*, ban+, expel+, host*, join*, sign*, agree*, foil*, suspend*, recall*
 `;

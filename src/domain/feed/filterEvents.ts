@@ -1,6 +1,21 @@
 import { MIN_HIGH_SEVERITY } from '../../config/events';
 import type { FeedFilters, WorldEvent } from '../../types/event.types';
 
+export const DEFAULT_FILTERS: FeedFilters = {
+  query: '',
+  categories: [],
+  regionId: null,
+  window: '7d',
+  isSeriousOnly: false,
+};
+
+export const hasActiveFilter = (filters: FeedFilters): boolean =>
+  filters.query.trim() !== '' ||
+  filters.categories.length > 0 ||
+  filters.regionId !== null ||
+  filters.window !== DEFAULT_FILTERS.window ||
+  filters.isSeriousOnly;
+
 /** Counts the leading events of `events`, which is newest first, published at or after `startTime`. */
 export const countEventsSince = (
   events: readonly WorldEvent[],

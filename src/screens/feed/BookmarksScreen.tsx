@@ -1,5 +1,79 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../../components/common/IconButton';
+import { StatusMessage } from '../../components/common/StatusMessage';
+import { ListHeading } from '../../components/events/ListHeading';
+import { useFormatters } from '../../contexts/FormattersContext';
+import { useOpenTab } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { selectBookmarks } from '../../store/selectors/bookmarkSelectors';
+import { spacing } from '../../theme/metrics';
+import type { Bookmark } from '../../types/user.types';
 import { ScreenLayout } from '../common/ScreenLayout';
+import { ScrollContent } from '../common/ScrollContent';
+import { BookmarkCard } from './bookmarks/BookmarkCard';
+import { useExportBookmarks } from './bookmarks/useExportBookmarks';
 
-export const BookmarksScreen = () => (
-  <ScreenLayout title="Bookmarks">{null}</ScreenLayout>
+const getBookmarkKey = (bookmark: Bookmark) => bookmark.eventId;
+
+const renderBookmark = ({ item }: { item: Bookmark }) => (
+  <BookmarkCard bookmark={item} />
 );
+
+export const BookmarksScreen = () => {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const insets = useSafeAreaInsets();
+  const openTab = useOpenTab();
+  const exportBookmarks = useExportBookmarks();
+  const bookmarks = useAppSelector(selectBookmarks);
+  const count = bookmarks.length;
+
+  return (
+    <ScreenLayout
+      title={t('feed.bookmarks.title')}
+      hidesOfflineBanner
+      actions={
+        count > 0 && (
+          <IconButton
+            icon="share-variant-outline"
+            label={t('feed.bookmarks.export')}
+            onPress={() => exportBookmarks(bookmarks)}
+          />
+        )
+      }
+    >
+      {count === 0 ? (
+        <ScrollContent>
+          <StatusMessage
+            icon="bookmark-outline"
+            title={t('feed.bookmarks.emptyTitle')}
+            message={t('feed.bookmarks.emptyMessage')}
+            action={{
+              label: t('feed.openFeed'),
+              onPress: () => openTab('Feed'),
+            }}
+          />
+        </ScrollContent>
+      ) : (
+        <FlashList
+          data={bookmarks}
+          keyExtractor={getBookmarkKey}
+          renderItem={renderBookmark}
+          ListHeaderComponent={
+            <ListHeading
+              title={t('feed.bookmarks.count', {
+                count,
+                value: formatNumber(count),
+              })}
+            />
+          }
+          // Anchoring would restore the first bookmark above the viewport.
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingBottom: insets.bottom + spacing.sm }}
+        />
+      )}
+    </ScreenLayout>
+  );
+};

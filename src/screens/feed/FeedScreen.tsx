@@ -1,5 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/common/IconButton';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { ScreenLayout } from '../common/ScreenLayout';
+import { FeedList } from './list/FeedList';
+import { FeedToolbar } from './list/FeedToolbar';
+import { NewsUnavailableBanner } from './list/NewsUnavailableBanner';
 
-export const FeedScreen = () => (
-  <ScreenLayout title="Feed">{null}</ScreenLayout>
-);
+export const FeedScreen = () => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <ScreenLayout
+      title={t('common.tabs.Feed')}
+      actions={
+        <>
+          <IconButton
+            icon="text-box-search-outline"
+            label={t('feed.savedSearches.title')}
+            onPress={() => navigation.navigate('SavedSearches')}
+          />
+          <IconButton
+            icon="bookmark-outline"
+            label={t('feed.bookmarks.title')}
+            onPress={() => navigation.navigate('Bookmarks')}
+          />
+        </>
+      }
+      toolbar={<FeedToolbar />}
+    >
+      <NewsUnavailableBanner />
+      <FeedList />
+    </ScreenLayout>
+  );
+};

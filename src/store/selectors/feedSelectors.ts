@@ -1,5 +1,4 @@
 import { TIME_WINDOW_MS } from '../../config/events';
-import { groupStories } from '../../domain/events/groupStories';
 import {
   countEventsSince,
   filterByAttributes,
@@ -57,11 +56,6 @@ const selectSearchCandidates = createAppSelector(
 export const selectFeedEvents = createAppSelector(
   [selectSearchCandidates, state => state.feedFilters.query],
   searchEvents,
-);
-
-export const selectFeedStories = createAppSelector(
-  [selectFeedEvents],
-  groupStories,
 );
 
 /** True if the last request of every enabled news source that was tried has failed. */

@@ -1,33 +1,26 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { DEFAULT_FILTERS } from '../../domain/feed/filterEvents';
 import type { FeedFilters } from '../../types/event.types';
 import { allDataDeleted } from '../actions';
 
-const initialState: FeedFilters = {
-  query: '',
-  categories: [],
-  regionId: null,
-  window: '7d',
-  isSeriousOnly: false,
-};
+type FiltersAction = PayloadAction<Partial<FeedFilters>>;
 
 export const feedFiltersSlice = createSlice({
   name: 'feedFilters',
-  initialState,
+  initialState: DEFAULT_FILTERS,
   reducers: {
     /** Sets the given filters and keeps the others. */
-    filtersChanged: (
-      state,
-      { payload }: PayloadAction<Partial<FeedFilters>>,
-    ) => {
+    filtersChanged: (state, { payload }: FiltersAction) => {
       Object.assign(state, payload);
     },
     /** Sets the given filters and resets the others. */
-    filtersReplaced: (
-      _state,
-      { payload }: PayloadAction<Partial<FeedFilters>>,
-    ) => ({ ...initialState, ...payload }),
+    filtersReplaced: (_state, { payload }: FiltersAction) => ({
+      ...DEFAULT_FILTERS,
+      ...payload,
+    }),
   },
-  extraReducers: builder => builder.addCase(allDataDeleted, () => initialState),
+  extraReducers: builder =>
+    builder.addCase(allDataDeleted, () => DEFAULT_FILTERS),
 });
 
 export const { filtersChanged, filtersReplaced } = feedFiltersSlice.actions;

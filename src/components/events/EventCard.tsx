@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { MIN_HIGH_SEVERITY } from '../../config/events';
+import { spacing } from '../../theme/metrics';
+import { SEVERITY_HUES } from '../../theme/symbols';
+import type { Severity } from '../../types/event.types';
+import { Surface } from '../common/Surface';
+
+interface EventCardProps {
+  severity: Severity;
+  children: ReactNode;
+}
+
+/** The card of one event in a list, with a colored edge at high severity. */
+export const EventCard = ({ severity, children }: EventCardProps) => (
+  <Surface
+    edgeHue={
+      severity >= MIN_HIGH_SEVERITY ? SEVERITY_HUES[severity] : undefined
+    }
+    style={styles.card}
+  >
+    {children}
+  </Surface>
+);
+
+const styles = StyleSheet.create({
+  card: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+});

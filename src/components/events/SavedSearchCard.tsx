@@ -1,0 +1,111 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/metrics';
+import { CATEGORY_SYMBOLS, type IconSymbol } from '../../theme/symbols';
+import type { SavedSearch } from '../../types/user.types';
+import { Badge } from '../common/Badge';
+import { Icon } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
+import { ListRow } from '../common/ListRow';
+import { Surface } from '../common/Surface';
+import { describeFilters } from './describeFilters';
+import { SwipeableRow } from './SwipeableRow';
+
+interface SavedSearchCardProps {
+  search: SavedSearch;
+  newMatchCount: number;
+  /** Shows the swipe actions as buttons. */
+  isEditing: boolean;
+  onApply(): void;
+  onRename(): void;
+  onDelete(): void;
+}
+
+const getSearchSymbol = ({ categories }: SavedSearch): IconSymbol =>
+  categories.length === 1
+    ? CATEGORY_SYMBOLS[categories[0]]
+    : { icon: 'magnify', hue: 'blue' };
+
+export const SavedSearchCard = ({
+  search,
+  newMatchCount,
+  isEditing,
+  onApply,
+  onRename,
+  onDelete,
+}: SavedSearchCardProps) => {
+  const { t } = useTranslation();
+  const { name } = search;
+  const rowProps = {
+    title: name,
+    subtitle: describeFilters(t, search),
+    symbol: getSearchSymbol(search),
+  };
+
+  if (isEditing) {
+    const buttons = (
+      <View style={styles.buttons}>
+        <IconButton
+          icon="pencil-outline"
+          label={t('feed.savedSearches.renameNamed', { name })}
+          color="accent"
+          onPress={onRename}
+        />
+        <IconButton
+          icon="trash-can-outline"
+          label={t('feed.savedSearches.deleteNamed', { name })}
+          color="red"
+          onPress={onDelete}
+        />
+      </View>
+    );
+    return (
+      <Surface>
+        <ListRow {...rowProps} trailing={buttons} />
+      </Surface>
+    );
+  }
+
+  const trailing =
+    newMatchCount > 0 ? (
+      <Badge
+        label={t('feed.savedSearches.newMatches', { count: newMatchCount })}
+        hue="blue"
+      />
+    ) : (
+      <Icon name="chevron-right" />
+    );
+  return (
+    <Surface>
+      <SwipeableRow
+        actions={[
+          {
+            name: 'rename',
+            label: t('feed.savedSearches.rename'),
+            icon: 'pencil-outline',
+            onPress: onRename,
+          },
+          {
+            name: 'delete',
+            label: t('common.delete'),
+            icon: 'trash-can-outline',
+            isDestructive: true,
+            onPress: onDelete,
+          },
+        ]}
+        onPress={onApply}
+      >
+        <ListRow {...rowProps} trailing={trailing} />
+      </SwipeableRow>
+    </Surface>
+  );
+};
+
+const styles = StyleSheet.create({
+  // The negative margins give the row the same height in both modes.
+  buttons: {
+    flexDirection: 'row',
+    marginVertical: -spacing.xs,
+    marginRight: -spacing.sm,
+  },
+});

@@ -1,0 +1,103 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  countCharacters,
+  createSearchNameSchema,
+  MAX_SEARCH_NAME_LENGTH,
+  normalizeSearchName,
+} from '../../domain/feed/formSchemas';
+import type { FeedFilters } from '../../types/event.types';
+import type { SavedSearch } from '../../types/user.types';
+import { AppText } from '../common/AppText';
+import { Dialog } from '../common/Dialog';
+import { FilledButton } from '../common/FilledButton';
+import { TextField } from '../common/TextField';
+import { showToast } from '../common/ToastHost';
+import { describeFilters } from './describeFilters';
+
+interface SearchNameDialogProps {
+  title: string;
+  filters: FeedFilters;
+  initialName?: string;
+  /** The searches whose names are not available. */
+  otherSearches: readonly SavedSearch[];
+  onSubmit(name: string): void;
+  onCancel(): void;
+}
+
+export const SearchNameDialog = ({
+  title,
+  filters,
+  initialName = '',
+  otherSearches,
+  onSubmit,
+  onCancel,
+}: SearchNameDialogProps) => {
+  const { t } = useTranslation();
+  const schema = createSearchNameSchema(otherSearches, {
+    required: t('feed.savedSearches.nameRequired'),
+    tooLong: t('feed.savedSearches.nameTooLong', {
+      max: MAX_SEARCH_NAME_LENGTH,
+    }),
+    duplicate: t('feed.savedSearches.chooseAnotherName'),
+  });
+  const { control, handleSubmit } = useForm({
+    defaultValues: { name: initialName },
+    resolver: yupResolver(schema),
+  });
+  const { field, fieldState } = useController({ control, name: 'name' });
+  const characterCount = countCharacters(normalizeSearchName(field.value));
+
+  const submitForm = handleSubmit(
+    ({ name }) => onSubmit(name),
+    errors => {
+      if (errors.name?.type === 'unique') {
+        showToast({
+          message: t('feed.savedSearches.nameExists'),
+          position: 'top',
+        });
+      }
+    },
+  );
+
+  return (
+    <Dialog
+      title={title}
+      hasToastHost
+      ignoresBackdropPress
+      onDismiss={onCancel}
+      buttons={
+        <>
+          <FilledButton label={t('common.save')} onPress={submitForm} />
+          <FilledButton
+            label={t('common.cancel')}
+            variant="neutral"
+            onPress={onCancel}
+          />
+        </>
+      }
+    >
+      <AppText
+        variant="secondary"
+        color="secondaryText"
+        isCentered
+        numberOfLines={2}
+      >
+        {describeFilters(t, filters)}
+      </AppText>
+      <TextField
+        label={t('feed.savedSearches.name')}
+        counter={`${characterCount} / ${MAX_SEARCH_NAME_LENGTH}`}
+        errorMessage={fieldState.error?.message}
+        value={field.value}
+        autoFocus
+        autoComplete="off"
+        enterKeyHint="done"
+        submitBehavior="submit"
+        onChangeText={field.onChange}
+        onSubmitEditing={() => submitForm()}
+      />
+    </Dialog>
+  );
+};

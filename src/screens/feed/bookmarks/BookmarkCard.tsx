@@ -1,0 +1,68 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { Divider } from '../../../components/common/Divider';
+import { TextButton } from '../../../components/common/TextButton';
+import { EventCard } from '../../../components/events/EventCard';
+import { useThemedStyles } from '../../../contexts/ThemeContext';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { radius, spacing } from '../../../theme/metrics';
+import type { Theme } from '../../../theme/themes';
+import type { Bookmark } from '../../../types/user.types';
+import { EventRow } from '../../common/EventRow';
+import { useDeleteBookmark } from './useDeleteBookmark';
+
+export const BookmarkCard = memo(({ bookmark }: { bookmark: Bookmark }) => {
+  const { t } = useTranslation();
+  const styles = useThemedStyles(createStyles);
+  const navigation = useAppNavigation();
+  const deleteBookmark = useDeleteBookmark();
+  const { eventSnapshot: event, note } = bookmark;
+  const hasNote = note !== '';
+
+  return (
+    <EventCard severity={event.severity}>
+      <EventRow event={event} />
+      {hasNote && (
+        <View style={styles.note}>
+          <AppText numberOfLines={5}>{note}</AppText>
+        </View>
+      )}
+      <Divider />
+      <View style={styles.actions}>
+        <TextButton
+          label={t(hasNote ? 'feed.note.edit' : 'feed.note.add')}
+          accessibilityHint={event.title}
+          icon="pencil-outline"
+          onPress={() => navigation.navigate('NoteEditor', { event })}
+        />
+        <TextButton
+          label={t('common.delete')}
+          accessibilityHint={event.title}
+          icon="trash-can-outline"
+          color="secondaryText"
+          onPress={() => deleteBookmark(bookmark)}
+        />
+      </View>
+    </EventCard>
+  );
+});
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    note: {
+      marginHorizontal: spacing.lg,
+      marginBottom: 14,
+      paddingHorizontal: spacing.md,
+      paddingVertical: 10,
+      borderRadius: radius.tile,
+      backgroundColor: colors.control,
+    },
+    actions: {
+      flexDirection: 'row',
+      justifyContent: 'space-between',
+      gap: spacing.lg,
+      paddingHorizontal: spacing.lg,
+    },
+  });

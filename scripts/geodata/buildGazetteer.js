@@ -35,7 +35,7 @@ const removeDiacritics = text => text.normalize('NFKD').replace(/\p{M}/gu, '');
 const toPhrase = name =>
   removeDiacritics(name)
     .toLowerCase()
-    .match(/[a-z]+(?:'(?!s\b)[a-z]+)?|\d+|'s\b/g)
+    .match(/[a-z]+(?:'(?!s\b)[a-z]+)?|\d+|\b's\b/g)
     .join(' ');
 
 const splitAliases = aliases => (aliases ? aliases.split(';') : []);

@@ -1,8 +1,6 @@
 import type { WorldEvent } from '../../types/event.types';
-import {
-  createReportIndex,
-  MAX_STORY_GAP_MS,
-} from './stories/createReportIndex';
+import { MAX_STORY_GAP_MS } from './stories/adjustSimilarity';
+import { createReportIndex } from './stories/createReportIndex';
 import { findReportedEarthquake } from './stories/findReportedEarthquake';
 
 const isHazard = (event: WorldEvent): boolean =>

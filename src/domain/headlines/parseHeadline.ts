@@ -11,6 +11,8 @@ export interface Headline {
   deathCount: number;
 }
 
+const MAX_LEAD_LENGTH = 200;
+
 /** GDELT's titles are page titles, which often end in "| Stockton Times". */
 const removeSiteName = (title: string): string => {
   const separatorIndex = title.lastIndexOf(' | ');
@@ -31,4 +33,16 @@ export const parseHeadline = (title: string): Headline => {
       0,
     ),
   };
+};
+
+/** Reads only the lead of `summary`, because later sentences give background. */
+export const parseSummary = (
+  summary: string,
+): Pick<Headline, 'words' | 'mentions'> => {
+  const tokens = tokenize(
+    summary.length > MAX_LEAD_LENGTH
+      ? summary.slice(0, summary.lastIndexOf(' ', MAX_LEAD_LENGTH) + 1)
+      : summary,
+  );
+  return { words: tokens.words, mentions: findMentions(tokens) };
 };

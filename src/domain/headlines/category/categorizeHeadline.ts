@@ -16,7 +16,8 @@ import {
 /** The earlier topic wins a tie. */
 const TOPICS: readonly Topic[] = ['cyber', 'conflict', 'unrest', 'disaster'];
 
-const MIN_SCORE = WEIGHTS.moderate + WEIGHTS.weak;
+/** A strong term, a moderate term with any support, or two weak terms with context. */
+const MIN_SCORE = 3;
 const MIN_QUERIED_SCORE = WEIGHTS.moderate;
 
 /** Fewer deaths are as often a crime or an ordinary accident. */

@@ -24,9 +24,9 @@ const STRENGTHS = [
 export const WEIGHTS: Record<keyof CategoryTerms, number> = {
   decisive: 5.5,
   strong: 4,
-  moderate: 2,
+  moderate: 2.25,
   weak: 1,
-  contrary: -1.5,
+  contrary: -1.75,
 };
 const OFF_TOPIC_WEIGHT = -2;
 /** Weak terms are everyday words, so no number of them is sufficient. */

@@ -31,7 +31,9 @@ export const ACTOR_TERMS: Record<string, TermList> = {
   ET: 'abiy, tplf, fano, tigrayan+',
   FI: 'stubb',
   FR: 'macron, le pen, bardella, lecornu, elysee',
-  GB: 'starmer, burnham, farage, raf, royal navy, downing street, nhs, mi5, mi6, gchq, met police',
+  GB: `
+    starmer, burnham, farage, raf, royal navy, downing street, nhs, mi5, mi6, gchq, met police
+  `,
   GE: 'georgian dream, kobakhidze, ivanishvili',
   GR: 'mitsotakis, hellenic',
   HT: 'viv ansanm',
@@ -77,7 +79,10 @@ export const ACTOR_TERMS: Record<string, TermList> = {
   TW: 'lai ching te',
   UA: 'zelensky, zelenskyy, zelenskiy, syrskyi, sbu, ukrenergo, naftogaz',
   UG: 'museveni, bobi wine',
-  US: 'trump, vance, rubio, hegseth, witkoff, biden, pentagon, white house, fbi, cia, nsa, cisa, doj, dhs, cdc, fema, ice, nypd, centcom, republicans, medicare, medicaid',
+  US: `
+    trump, vance, rubio, hegseth, witkoff, biden, pentagon, white house, fbi, cia, nsa, cisa, doj
+    dhs, cdc, fema, ice, nypd, centcom, republicans, medicare, medicaid
+  `,
   VE: 'maduro, delcy rodriguez, tren de aragua',
   XK: 'kurti, kfor',
   YE: 'houthi+, huthi+, ansar allah',
@@ -87,16 +92,15 @@ export const ACTOR_TERMS: Record<string, TermList> = {
 
 /** Publishers, ships and idioms that contain a toponym and do not refer to it. */
 export const NON_LOCATION_TERMS: TermList = `
-  times of israel/india, new york times/post, washington post/times/examiner
-  jerusalem post/daily, kyiv independent/post, moscow times, japan times, korea herald/times
-  los angeles times, south china morning post, france 24, voice of america, india today
-  bangkok post, sudan tribune, tehran times, iran international, usa today
-  george washington, latin/south/central/north america/american/americans, indian ocean
-  new world, french open/fries, spanish flu, guinea pig+, paris agreement/accord/olympics
-  geneva convention+, rome statute, oslo accords, minsk agreement+, budapest memorandum
-  vienna convention, ottawa treaty, turkey dinner, lake victoria, west nile, congo basin/river
-  dutch oven, russian roulette, palestine action, bank of america, palo alto, air france
-  hpe aruba, aruba networking/networks, manchester united/city, real/atletico madrid, bayern munich
-  greenland sea, chile rise
-  africa cdc
+  times of israel/india, new york times/post, washington post/times/examiner, jerusalem post/daily
+  kyiv independent/post, moscow times, japan times, korea herald/times, los angeles times
+  south china morning post, france 24, voice of america, india today, bangkok post, sudan tribune
+  tehran times, iran international, usa today, george washington
+  latin/south/central/north america/american/americans, indian ocean, new world, french open/fries
+  spanish flu, guinea pig+, paris agreement/accord/olympics, geneva convention+, rome statute
+  oslo accords, minsk agreement+, budapest memorandum, vienna convention, ottawa treaty
+  turkey dinner, lake victoria, west nile, congo basin/river, dutch oven, russian roulette
+  palestine action, bank of america, palo alto, air france, hpe aruba
+  aruba networking/networks/operating, manchester united/city, real/atletico madrid, bayern munich
+  greenland sea, chile rise, africa cdc
 `;

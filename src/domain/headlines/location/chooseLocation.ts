@@ -9,7 +9,7 @@ import { scoreMention } from './scoreMention';
 import { getCountryLocation } from './toponymIndex';
 import { isLocative } from './wordContext';
 
-const BACKGROUND_PENALTY = 3;
+const BACKGROUND_PENALTY = 4.5;
 
 const PRECISION_RANKS: Record<LocationPrecision, number> = {
   country: 0,

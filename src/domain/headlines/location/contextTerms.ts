@@ -1,9 +1,9 @@
-import type { TermList } from '../text/termList';
+import { createWordSet, type TermList } from '../text/termList';
 
 const ATTACK_VERBS: TermList = `
-  hits, hitting, strike, strikes, striking, attack, attacks, attacking, targets, targeting
-  bombs, shells, pound, pounds, batters, pummels, hammers, invade+, raids, kill, kills, killing
-  seizes, captures, enter, enters, storms, violate*, breaches, hacks
+  hits, hitting, strike, strikes, striking, attack, attacks, attacking, targets, targeting, bombs
+  shells, pound, pounds, batters, pummels, hammers, invade+, raids, kill, kills, killing, seizes
+  captures, enter, enters, storms, violate*, breaches, hacks
 `;
 
 /** Classes of the single word before a name. */
@@ -20,12 +20,10 @@ export const PRECEDING_TERMS = {
     in, near, across, off, inside, outside, around, throughout, at, along
   `,
   target: `
-    ${ATTACK_VERBS}
-    hit, struck, attacked, target, targeted, bomb, bombed, batter, rock*, shake+, jolt*, lash*
-    sweep+, ravage*, devastate*, grip+, slam, engulf*, reach*, threaten+, pelt+, invasion, siege, retake+
-    recapture*, seize, capture, wound*, injure*, flee+, fleeing, evacuate*, approach*, blanket*
-    airstrike+, assault+, raid, bombing+, offensive, war, cyberattack+
-    nears
+    ${ATTACK_VERBS}, hit, struck, attacked, target, targeted, bomb, bombed, batter, rock*, shake+
+    jolt*, lash*, sweep+, ravage*, devastate*, grip+, slam, engulf*, reach*, threaten+, pelt+
+    invasion, siege, retake+, recapture*, seize, capture, wound*, injure*, flee+, fleeing, evacuate*
+    approach*, blanket*, airstrike+, assault+, raid, bombing+, offensive, war, cyberattack+, nears
   `,
   destination:
     'to, into, toward, towards, visit*, defend*, protect*, patrol*, transit*',
@@ -45,22 +43,19 @@ export const FOLLOWING_TERMS = {
   affiliation: `
     backed, linked, made, led, aligned, sponsored, brokered, occupied, flagged, bound, allied
     funded, installed, style, affiliated, nexus, speaking, supplied, built, owned, born, friendly
-    embassy, consulate, ambassador, envoy+, national, nationals, citizen+, tourist+
-    man, men, woman, journalist+, diplomat+, operative+, agent+, suspect+, pilgrims, sailor+
+    embassy, consulate, ambassador, envoy+, national, nationals, citizen+, tourist+, man, men, woman
+    journalist+, diplomat+, operative+, agent+, suspect+, pilgrims, sailor+
   `,
   aggression: `
-    ${ATTACK_VERBS}
-    airstrike+, drone+, missile+, rocket+, bomb, shelling, bombing+, bombardment, invasion, raid
-    aggression, offensive, assault, barrage, occupation, blockade
-    hacker+, spies, sabotage
-    threat+, launch*, fires, fired, carries, sends, sent, deploys, threatens, steps, intensifies
-    projectile+, apt, hybrid, incursion+, gunfire, espionage
-    hacking, hacktivists
+    ${ATTACK_VERBS}, airstrike+, drone+, missile+, rocket+, bomb, shelling, bombing+, bombardment
+    invasion, raid, aggression, offensive, assault, barrage, occupation, blockade, hacker+, spies
+    sabotage, threat+, launch*, fires, fired, carries, sends, sent, deploys, threatens, steps
+    intensifies, projectile+, apt, hybrid, incursion+, gunfire, espionage, hacking, hacktivists
   `,
   /** Units that often operate abroad. */
   military: `
-    forces, troops, soldier+, mercenaries, settler+, unit, base+
-    jet+, warplane+, bomber+, aircraft, warship+, submarine+
+    forces, troops, soldier+, mercenaries, settler+, unit, base+, jet+, warplane+, bomber+, aircraft
+    warship+, submarine+
   `,
   /** "Near the Russian border" is outside Russia. */
   border: 'border, frontier',
@@ -74,60 +69,39 @@ export const FOLLOWING_TERMS = {
     suffers, faces, reports, confirms, declares, intercepts, downs, shoots, scrambles, evacuates
     accuses, protest+, protesters, riot+, unrest, clashes, fighting, violence, war, conflict
     ceasefire, truce, peace, crisis, flood+, flooding, quake, earthquake, wildfire+, landslide
-    blast, explosion, shooting, crash, airspace, airport, coast, waters, front, frontline
-    civilians, children, families, residents
-    capital, city, town, village+, port, harbour, harbor, hospital, school, market, church, mosque
-    oil, refinery+, depot, plant, factory, hills, suburb+, neighbourhood, neighborhood
-    gang+, rebels, militants
+    blast, explosion, shooting, crash, airspace, airport, coast, waters, front, frontline, civilians
+    children, families, residents, capital, city, town, village+, port, harbour, harbor, hospital
+    school, market, church, mosque, oil, refinery+, depot, plant, factory, hills, suburb+
+    neighbourhood, neighborhood, gang+, rebels, militants
   `,
   region:
     'oblast+, region, province, governorate, prefecture, krai, district, county',
 } satisfies Record<string, TermList>;
 
 /** Names that match only in capitals, because they are also common words. */
-export const ACRONYMS = new Set([
-  'us',
-  'car',
-  'la',
-  'ca',
-  'bc',
-  'ice',
-  'pla',
-  'bla',
-  'nug',
-  'png',
-  'gru',
-]);
-
-/** The word after one of these names a storm or a ship. */
-export const NAME_PREFIXES = new Set([
-  'hurricane',
-  'typhoon',
-  'cyclone',
-  'uss',
-  'hms',
-  'carrier',
-]);
-
-/** Capitals that stand for a government, unless the context makes them the scene. */
-export const METONYMS = new Set(
-  'Ankara Beijing Islamabad Kyiv Manila Moscow Pyongyang Seoul Taipei Tehran Tokyo Washington'.split(
-    ' ',
-  ),
+export const ACRONYMS = createWordSet(
+  'us car la ca bc ice pla bla nug png gru',
 );
 
+/** The word after one of these names a storm or a ship. */
+export const NAME_PREFIXES = createWordSet(
+  'hurricane typhoon cyclone uss hms carrier',
+);
+
+/** Capitals that stand for a government, unless the context makes them the scene. */
+export const METONYMS = createWordSet(`
+  Ankara Beijing Islamabad Kyiv Manila Moscow Pyongyang Seoul Taipei Tehran
+  Tokyo Washington
+`);
+
 /** Country names that are also part of other proper names. */
-export const PERSONAL_NAMES = new Set([
-  'jordan',
-  'chad',
-  'georgia',
-  'jersey',
-  'reunion',
-]);
+export const PERSONAL_NAMES = createWordSet(
+  'jordan chad georgia jersey reunion',
+);
 
 /** Words beside a personal name that show it to be the country, in addition to the classes above. */
 export const NON_NAME_TERMS: TermList = `
   and, or, as, after, amid, for, with, that, why, how, army, military, police, government, king
-  president, pm, minister, official+, authorities, opposition, security, election+
-  close*, open*, arrest*, ban+, expel+, host*, join*, sign*, agree*, foil*, suspend*, recall*
+  president, pm, minister, official+, authorities, opposition, security, election+, close*, open*
+  arrest*, ban+, expel+, host*, join*, sign*, agree*, foil*, suspend*, recall*
 `;

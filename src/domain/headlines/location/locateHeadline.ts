@@ -1,13 +1,9 @@
 import type { EventCategory } from '../../../types/event.types';
 import type { ResolvedLocation } from '../../../types/geo.types';
-import type { Headline } from '../parseHeadline';
-import { tokenize } from '../text/tokenize';
+import { parseSummary, type Headline } from '../parseHeadline';
 import { chooseLocation } from './chooseLocation';
-import { findMentions, type Mention } from './findMentions';
+import type { Mention } from './findMentions';
 import { isForeignAttacker } from './scoreMention';
-
-/** The lead sentence gives the scene. Later ones give background. */
-const MAX_SUMMARY_LENGTH = 200;
 
 /** "Russian drone" and "Iranian hackers" say nothing about where the victim is. */
 const isAttribution = (mention: Mention, category: EventCategory): boolean => {
@@ -26,14 +22,20 @@ const isAttribution = (mention: Mention, category: EventCategory): boolean => {
   );
 };
 
-/** A summary is trusted only if it names one country, and says that something is in or near it. */
+/**
+ * A summary is trusted only if it names one country besides the title's
+ * `attributions`, and says that something is in or near it.
+ */
 const locateSummary = (
   summary: string,
-  category: EventCategory,
+  attributions: readonly Mention[],
 ): ResolvedLocation | null => {
-  const tokens = tokenize(summary.slice(0, MAX_SUMMARY_LENGTH));
-  const mentions = findMentions(tokens).filter(
-    mention => !isAttribution(mention, category),
+  const lead = parseSummary(summary);
+  const attackerCodes = attributions.map(
+    ({ location }) => location.countryCode,
+  );
+  const mentions = lead.mentions.filter(
+    ({ location }) => !attackerCodes.includes(location.countryCode),
   );
   const isUnambiguous =
     mentions.some(
@@ -44,7 +46,7 @@ const locateSummary = (
       ({ location }) =>
         location.countryCode === mentions[0].location.countryCode,
     );
-  return isUnambiguous ? chooseLocation(mentions, tokens.words) : null;
+  return isUnambiguous ? chooseLocation(mentions, lead.words) : null;
 };
 
 /** Locates a headline by its `mentions`, and by `summary` if they give no location. */
@@ -56,4 +58,4 @@ export const locateHeadline = (
   chooseLocation(
     mentions.filter(mention => !isAttribution(mention, category)),
     words,
-  ) ?? locateSummary(summary, category);
+  ) ?? locateSummary(summary, mentions);

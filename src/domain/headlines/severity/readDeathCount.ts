@@ -1,21 +1,26 @@
 import type { PhraseMatch } from '../text/phraseIndex';
 import { parseNumber } from '../text/parseNumber';
+import { createWordSet } from '../text/termList';
 
 const MAX_COUNT_DISTANCE = 6;
 
 /** A count is never read across one of these. */
-const BOUNDARY_WORDS = new Set(
-  ', : ; and as after amid injured injuring injures injure wounded wounding wounds wound missing hurt displaced displaces'.split(
-    ' ',
-  ),
-);
+const BOUNDARY_WORDS = createWordSet(`
+  , : ; and as after amid injured injuring injures injure wounded wounding
+  wounds wound missing hurt displaced displaces
+`);
 
 /** A number before one of these is an age, a duration or another measure. */
-const UNIT_WORDS = new Set(
-  'year years month months week weeks day days hour hours km miles magnitude % percent drones missiles injured wounded missing homes'.split(
-    ' ',
-  ),
-);
+const UNIT_WORDS = createWordSet(`
+  year years month months week weeks day days hour hours km miles magnitude %
+  percent drones missiles injured wounded missing homes
+`);
+
+/** A number after one of these is a model, a grade or a date: "F-16", "magnitude 7", "October 7". */
+const DESIGNATOR_WORDS = createWordSet(`
+  b c f an il mi mig su tu boeing category magnitude aged january february april
+  june july august september october november december
+`);
 
 const findCount = (
   words: readonly string[],
@@ -31,7 +36,8 @@ const findCount = (
     if (
       count !== null &&
       Number.isInteger(count) &&
-      !UNIT_WORDS.has(words[index + 1])
+      !UNIT_WORDS.has(words[index + 1]) &&
+      !DESIGNATOR_WORDS.has(words[index - 1])
     ) {
       return count;
     }

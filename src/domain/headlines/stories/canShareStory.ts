@@ -1,4 +1,5 @@
 import type { WorldEvent } from '../../../types/event.types';
+import { MAX_STORY_GAP_MS } from './adjustSimilarity';
 import { getStoryProfile } from './getStoryProfile';
 
 const namesCountry = (event: WorldEvent, countryCode: string): boolean =>
@@ -46,8 +47,23 @@ const areSeriesInstalments = (
   );
 };
 
-/** False if two similarly worded reports contradict each other. */
+/** Only location names are capitalized terms, and a location alone does not identify a story. */
+const shareSubject = (first: WorldEvent, second: WorldEvent): boolean => {
+  const firstProfile = getStoryProfile(first);
+  const secondProfile = getStoryProfile(second);
+  return (
+    firstProfile.isComparable &&
+    secondProfile.isComparable &&
+    firstProfile.terms.some(
+      term => term === term.toLowerCase() && secondProfile.terms.includes(term),
+    )
+  );
+};
+
+/** False if two reports cannot be one story, however similar their words. */
 export const canShareStory = (first: WorldEvent, second: WorldEvent): boolean =>
+  Math.abs(first.publishedAt - second.publishedAt) <= MAX_STORY_GAP_MS &&
+  shareSubject(first, second) &&
   !haveDifferentCountries(first, second) &&
   !haveDifferentScenes(first, second) &&
   !areSeriesInstalments(first, second);

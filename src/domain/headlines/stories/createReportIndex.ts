@@ -1,18 +1,14 @@
 import type { WorldEvent } from '../../../types/event.types';
-import { HOUR_MS } from '../../../utils/time';
+import { adjustSimilarity } from './adjustSimilarity';
 import { canShareStory } from './canShareStory';
 import { getStoryProfile } from './getStoryProfile';
 import { GENERIC_TERMS } from './storyTerms';
 
-export const MAX_STORY_GAP_MS = 24 * HOUR_MS;
+const MIN_SIMILARITY = 0.36;
+/** Below this, a report is not examined further. */
+const MIN_TITLE_SIMILARITY = 0.25;
+const MIN_SHARED_WEIGHT_RATIO = 0.18;
 
-const MIN_SIMILARITY = 0.38;
-/** Subtracted in proportion to the time between two reports, in full at `MAX_STORY_GAP_MS`. */
-const MAX_GAP_PENALTY = 0.12;
-/** A publisher rarely reports one story twice, but often reuses its own phrasing. */
-const SAME_PUBLISHER_PENALTY = 0.1;
-/** For each level of difference. A reaction or an explainer is less severe than its incident. */
-const SEVERITY_PENALTY = 0.05;
 const GENERIC_TERM_FACTOR = 0.7;
 /** A term in this many reports has a sixth of the weight of a term in two. */
 const COMMON_TERM_FREQUENCY = 130;
@@ -22,19 +18,6 @@ interface ReportIndex {
   /** Returns the indexed report that is most likely to tell the same story, if any does. */
   findMatch(event: WorldEvent): WorldEvent | null;
 }
-
-const computePenalty = (first: WorldEvent, second: WorldEvent): number => {
-  const gapRatio =
-    Math.abs(first.publishedAt - second.publishedAt) / MAX_STORY_GAP_MS;
-  if (gapRatio > 1) {
-    return Infinity;
-  }
-  return (
-    gapRatio * MAX_GAP_PENALTY +
-    Math.abs(first.severity - second.severity) * SEVERITY_PENALTY +
-    (first.sourceDomain === second.sourceDomain ? SAME_PUBLISHER_PENALTY : 0)
-  );
-};
 
 /** Creates an inverted index. Similarity is the share of term weight that two titles have in common. */
 export const createReportIndex = (): ReportIndex => {
@@ -69,12 +52,9 @@ export const createReportIndex = (): ReportIndex => {
 
   const addReport = (event: WorldEvent): void =>
     getStoryProfile(event).terms.forEach(term => {
-      const reports = reportsByTerm.get(term);
-      if (reports) {
-        reports.push(event);
-      } else {
-        reportsByTerm.set(term, [event]);
-      }
+      const reports = reportsByTerm.get(term) ?? [];
+      reports.push(event);
+      reportsByTerm.set(term, reports);
     });
 
   const findMatch = (event: WorldEvent): WorldEvent | null => {
@@ -82,14 +62,19 @@ export const createReportIndex = (): ReportIndex => {
     let match: WorldEvent | null = null;
     let maxSimilarity = MIN_SIMILARITY;
     sumSharedWeights(event).forEach((sharedWeight, report) => {
-      // The upper bound of the similarity, reached if `report` has no other terms.
-      if (Math.sqrt(sharedWeight / eventWeight) <= maxSimilarity) {
+      if (sharedWeight < eventWeight * MIN_SHARED_WEIGHT_RATIO) {
         return;
       }
-      const similarity =
-        sharedWeight / Math.sqrt(eventWeight * weighReport(report)) -
-        computePenalty(event, report);
-      if (similarity > maxSimilarity && canShareStory(event, report)) {
+      const titleSimilarity =
+        sharedWeight / Math.sqrt(eventWeight * weighReport(report));
+      if (
+        titleSimilarity < MIN_TITLE_SIMILARITY ||
+        !canShareStory(event, report)
+      ) {
+        return;
+      }
+      const similarity = adjustSimilarity(titleSimilarity, event, report);
+      if (similarity > maxSimilarity) {
         match = report;
         maxSimilarity = similarity;
       }

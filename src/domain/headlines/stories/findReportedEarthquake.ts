@@ -1,5 +1,5 @@
 import type { WorldEvent } from '../../../types/event.types';
-import { MAX_STORY_GAP_MS } from './createReportIndex';
+import { MAX_STORY_GAP_MS } from './adjustSimilarity';
 import { getStoryProfile } from './getStoryProfile';
 
 /** Agencies publish slightly different magnitudes for one earthquake. */

@@ -1,22 +1,36 @@
 import type { WorldEvent } from '../../../types/event.types';
 import { memoizeByObject } from '../../../utils/memoizeByObject';
-import { parseHeadline } from '../parseHeadline';
+import { parseHeadline, parseSummary, type Headline } from '../parseHeadline';
+import type { ToneClass } from '../severity/findToneTerms';
 import { createLazyGetter } from '../text/createLazyGetter';
 import { parseNumber } from '../text/parseNumber';
 import { expandTermList, indexTermLists } from '../text/termList';
 import { STOP_WORDS, SYNONYMS } from './storyTerms';
 
-export interface StoryProfile {
-  /** Distinct stems, numbers and location names. Only a location name is capitalized. */
+interface StoryProfile {
+  /** Distinct stems, numbers and location names. */
   terms: string[];
   numbers: number[];
+  /** False for a very short title, and for one in another script, of which only numbers and acronyms are read. */
+  isComparable: boolean;
   countryCodes: (string | null)[];
+  /** True if the title opens with a reaction or a warning, not with an incident. */
+  isReaction: boolean;
 }
 
 const MAX_STEM_LENGTH = 7;
+const MIN_WORD_TERM_COUNT = 3;
+
+const REACTION_CLASSES: ToneClass[] = ['reaction', 'hypothetical'];
+const OPENING_CLASSES: ToneClass[] = [
+  ...REACTION_CLASSES,
+  'incident',
+  'killing',
+  'death',
+];
 
 const getStopWords = createLazyGetter(
-  () => new Set([...expandTermList(STOP_WORDS), ...',:;?|$%']),
+  () => new Set([...expandTermList(STOP_WORDS), ...',:;?|$%'.split('')]),
 );
 const getSynonyms = createLazyGetter(() => indexTermLists(SYNONYMS).values);
 
@@ -25,33 +39,50 @@ const stemWord = (word: string): string =>
     ? word.replace(/(?:ing|ed|es|e|s)$/, '').slice(0, MAX_STEM_LENGTH)
     : word;
 
-/** Reduces a title to terms that do not depend on a publisher's wording. */
+/** Reduces a text to terms that depend little on a publisher's wording. */
+const extractTerms = ({
+  words,
+  mentions,
+}: Pick<Headline, 'words' | 'mentions'>): string[] => {
+  const toponyms = mentions.filter(({ kind }) => kind !== 'actor');
+  const terms = new Set(toponyms.map(({ location }) => location.name));
+  const stopWords = getStopWords();
+  words.forEach((word, index) => {
+    if (
+      !stopWords.has(word) &&
+      !toponyms.some(({ start, end }) => start <= index && index < end)
+    ) {
+      terms.add(
+        getSynonyms().get(word) ??
+          parseNumber(word)?.toString() ??
+          stemWord(word),
+      );
+    }
+  });
+  return Array.from(terms);
+};
+
 export const getStoryProfile = memoizeByObject(
   (event: WorldEvent): StoryProfile => {
-    const { words, mentions } = parseHeadline(event.title);
-    const toponyms = mentions.filter(({ kind }) => kind !== 'actor');
-    const terms = new Set(toponyms.map(({ location }) => location.name));
-    const numbers: number[] = [];
-
-    words.forEach((word, index) => {
-      if (
-        getStopWords().has(word) ||
-        toponyms.some(({ start, end }) => start <= index && index < end)
-      ) {
-        return;
-      }
-      const number = parseNumber(word);
-      if (number === null) {
-        terms.add(getSynonyms().get(word) ?? stemWord(word));
-      } else {
-        terms.add(String(number));
-        numbers.push(number);
-      }
-    });
+    const headline = parseHeadline(event.title);
+    const terms = extractTerms(headline);
+    const numbers = terms.map(Number).filter(Number.isFinite);
+    const opening = headline.toneTerms.find(({ toneClass }) =>
+      OPENING_CLASSES.includes(toneClass),
+    );
     return {
-      terms: Array.from(terms),
+      terms,
       numbers,
-      countryCodes: mentions.map(({ location }) => location.countryCode),
+      isComparable: terms.length - numbers.length >= MIN_WORD_TERM_COUNT,
+      countryCodes: headline.mentions.map(
+        ({ location }) => location.countryCode,
+      ),
+      isReaction:
+        opening !== undefined && REACTION_CLASSES.includes(opening.toneClass),
     };
   },
+);
+
+export const getSummaryTerms = memoizeByObject((event: WorldEvent) =>
+  extractTerms(parseSummary(event.summary)),
 );

@@ -1,17 +1,22 @@
 import type { TermList } from '../text/termList';
 
 export const STOP_WORDS: TermList = `
-  a, an, the, 's, and, or, but, of, in, on, at, to, for, from, by, with, as, into, over, near, off, out, up, after, amid, across, against, about, during, following, ahead, despite
-  is, are, was, were, be, been, has, have, had, will, would, could, may, can, it, its, this, that, his, her, their, he, she, they, we, not, no, than, more, least, some, around, nearly
-  say, says, said, report*, reportedly, official+, authorities, source+, media, live, latest, news, update+, watch, video, breaking, exclusive, happened, briefing, people, other+, new
+  a, an, the, 's, and, or, but, of, in, on, at, to, for, from, by, with, as, into, over, near, off
+  out, up, after, amid, across, against, about, during, following, ahead, despite, is, are, was
+  were, be, been, has, have, had, will, would, could, may, can, it, its, this, that, his, her, their
+  he, she, they, we, not, no, than, more, least, some, around, nearly, say, says, said, report*
+  reportedly, official+, authorities, source+, media, live, latest, news, update+, watch, video
+  breaking, exclusive, happened, briefing, people, other+, new
 `;
 
 /** Words that publishers use interchangeably, keyed by the term that replaces them. */
 export const SYNONYMS: Record<string, TermList> = {
   kill: 'kill*, dead, die, dies, died, death+, deadly, toll, fatal, fatalities',
   injure: 'injure*, injuries, wound*, hurt',
-  attack:
-    'attack*, strike, strikes, struck, airstrike+, hit, hits, bombing+, bombard*, pound*, assault*, barrage, target*',
+  attack: `
+    attack*, strike, strikes, struck, airstrike+, hit, hits, bombing+, bombard*, pound*, assault*
+    barrage, target*
+  `,
   protest:
     'protest*, protester+, demonstration+, demonstrator+, rally*, march*',
   riot: 'riot*, rioter+, unrest, disorder',

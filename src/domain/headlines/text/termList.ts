@@ -61,3 +61,7 @@ export const indexTermLists = <Label extends string>(
   }
   return index;
 };
+
+/** Returns the set of the whitespace-separated tokens of `words`, without expansion. */
+export const createWordSet = (words: string): ReadonlySet<string> =>
+  new Set(words.trim().split(/\s+/));

@@ -1,0 +1,147 @@
+import { CONFLICT_TERMS } from '../../../../src/domain/headlines/category/conflictTerms';
+import { CYBER_TERMS } from '../../../../src/domain/headlines/category/cyberTerms';
+import { DISASTER_TERMS } from '../../../../src/domain/headlines/category/disasterTerms';
+import { UNREST_TERMS } from '../../../../src/domain/headlines/category/unrestTerms';
+import { expandTermList } from '../../../../src/domain/headlines/text/termList';
+import { tokenize } from '../../../../src/domain/headlines/text/tokenize';
+import { analyzeTitle } from './analyzeTitle';
+
+describe.each([
+  [
+    'whole words',
+    [
+      ['Software studio collects design award in Warsaw', 'breaking'],
+      ['Grocer ends coupon scheme after senator complains', 'breaking'],
+      ['Shelling resumes as war enters another winter', 'conflict'],
+    ],
+  ],
+  [
+    'the senses of "strike"',
+    [
+      ['Ferry operator strikes deal for two new boats', 'breaking'],
+      ['Tram drivers begin strike over pay in Lisbon', 'unrest'],
+      ['Nigerian doctors strike for a third week', 'unrest'],
+      ['Earthquake strikes off northern Chile', 'disaster'],
+      ['Drone strike sets fuel depot alight in Odesa', 'conflict'],
+      [
+        'Mayor strikes deal for generators after missile attack on Kharkiv',
+        'conflict',
+      ],
+    ],
+  ],
+  [
+    'the senses of "fire"',
+    [
+      ['Tank fire kills three near Rafah', 'conflict'],
+      ['Hotel fire kills three in Lyon', 'disaster'],
+      ['Police fire on crowd outside parliament', 'unrest'],
+      ['Minister under fire over damaged homes', 'breaking'],
+    ],
+  ],
+  [
+    'commemorations and accidents',
+    [
+      [
+        'Veterans lay wreaths on 80th anniversary of harbour bombing',
+        'breaking',
+      ],
+      ['Four killed as coach leaves mountain road in Lebanon', 'breaking'],
+      ['Bus overturns in Yemen, killing 14', 'disaster'],
+      ['Missiles hit Dnipro on anniversary of invasion, six dead', 'conflict'],
+    ],
+  ],
+  [
+    'figurative uses',
+    [
+      ['Trade war threatens olive growers', 'breaking'],
+      ['Governor wins by a landslide', 'breaking'],
+      ['Chef dies of heart attack', 'breaking'],
+      ['Nurses get pay rise in March', 'breaking'],
+    ],
+  ],
+  [
+    'competing terms',
+    [
+      ['Ransomware attack cripples army payroll', 'cyber'],
+      ['Protesters attack tax office', 'unrest'],
+      [
+        'Shipbuilder wins contract to develop missile boat for navy',
+        'breaking',
+      ],
+    ],
+  ],
+  [
+    'weak terms',
+    [
+      ['Microsoft fixes Windows server bug', 'breaking'],
+      ['Blast near Kandahar market kills nine', 'conflict'],
+      ['Explosion at chemical factory kills nine', 'disaster'],
+    ],
+  ],
+  [
+    'typography',
+    [
+      ['ROCKETS HIT GRAIN DEPOT NEAR KHERSON!', 'conflict'],
+      ['Rivals agree cease - fire , mediators say', 'conflict'],
+      ['‘Cyber-attack’ halts port’s cranes', 'cyber'],
+      [
+        'Bakery opens a second shop on the high street | Hurricane Valley Times',
+        'breaking',
+      ],
+      ['Протест у Львові', 'breaking'],
+      ['', 'breaking'],
+    ],
+  ],
+])('category of %s', (_description, cases) => {
+  it.each(cases)('"%s" is %s', (title, expected) => {
+    expect(analyzeTitle(title).category).toBe(expected);
+  });
+});
+
+describe('queriedCategory', () => {
+  it.each(['conflict', 'unrest'] as const)(
+    'settles an ambiguous headline as %s',
+    queriedCategory => {
+      expect(
+        analyzeTitle('Strike shuts harbour', { queriedCategory }).category,
+      ).toBe(queriedCategory);
+    },
+  );
+
+  it('is ignored unless the headline confirms it', () => {
+    expect(
+      analyzeTitle('Army band visits border school', {
+        queriedCategory: 'conflict',
+      }).category,
+    ).toBe('breaking');
+  });
+
+  it('loses to a clear category of the headline', () => {
+    expect(
+      analyzeTitle('Wildfire forces troops to leave camp', {
+        queriedCategory: 'conflict',
+      }).category,
+    ).toBe('disaster');
+  });
+});
+
+describe.each([
+  ['conflict', CONFLICT_TERMS],
+  ['unrest', UNREST_TERMS],
+  ['cyber', CYBER_TERMS],
+  ['disaster', DISASTER_TERMS],
+])('%s table', (_category, terms) => {
+  const phrases = Object.values(terms).flatMap(expandTermList);
+
+  it('lists no phrase twice, which would double its weight', () => {
+    expect(
+      phrases.filter((phrase, index) => phrases.indexOf(phrase) !== index),
+    ).toEqual([]);
+  });
+
+  it('has only phrases that the tokenizer can produce', () => {
+    expect(
+      phrases.filter(phrase => tokenize(phrase).words.join(' ') !== phrase),
+    ).toEqual([]);
+  });
+});

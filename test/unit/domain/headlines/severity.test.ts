@@ -1,0 +1,90 @@
+import { computeSeverity } from '../../../../src/domain/headlines/severity/computeSeverity';
+import { analyzeTitle } from './analyzeTitle';
+
+describe('computeSeverity', () => {
+  it.each([
+    [-20, 5],
+    [-7, 5],
+    [-6.9, 4],
+    [-5, 4],
+    [-3, 3],
+    [-1, 2],
+    [-0.9, 1],
+    [10, 1],
+  ])('maps a conflict tone of %d to %d', (tone, expected) => {
+    expect(computeSeverity(tone, 'conflict')).toBe(expected);
+  });
+
+  it.each([
+    ['disaster', 5],
+    ['unrest', 4],
+    ['cyber', 4],
+    ['breaking', 1],
+  ] as const)('caps %s at %d', (category, expected) => {
+    expect(computeSeverity(-10, category)).toBe(expected);
+  });
+});
+
+describe.each<[string, [string, number][]]>([
+  [
+    'death counts',
+    [
+      ['Air strike kills 10 at market', 5],
+      ['Air strike kills nine at market', 4],
+      ['Dozens dead in landslide', 5],
+      ['Earthquake kills 1 , 200', 5],
+      ['Toll from shelling of river town on Monday rises to 31', 5],
+      ['Shelling kills two, injures 40', 4],
+      ['40 injured and two dead in shelling', 4],
+      ['Shelling kills 12-year-old', 4],
+      ['F-16 pilot killed in missile attack', 4],
+    ],
+  ],
+  [
+    'incidents without deaths',
+    [
+      ['Drone strike damages bridge', 3],
+      ['Missile attack leaves city without power', 4],
+      ['Army launches ground offensive', 5],
+    ],
+  ],
+  [
+    'reactions and background',
+    [
+      ['Envoy condemns air strike that killed 30', 2],
+      ['Envoy urges calm as air strike kills 30', 5],
+      ['General warns missile attack could kill hundreds', 2],
+      ['Crowds protest after crash that killed 20', 3],
+      ['Crowds protest over power cuts', 3],
+    ],
+  ],
+  [
+    'commentary and tallies',
+    [
+      ['Why the ceasefire failed', 1],
+      ['Is the war spreading to the border?', 1],
+      ['Air strikes have killed 400 since March', 1],
+      ['Cholera deaths reach 300', 1],
+      ['Deadliest air strike since March kills 40', 5],
+    ],
+  ],
+])('severity of %s', (_description, cases) => {
+  it.each(cases)('"%s" is %d', (title, expected) => {
+    expect(analyzeTitle(title).severity).toBe(expected);
+  });
+});
+
+describe('queriedTone', () => {
+  it('sets the severity of an incident', () => {
+    expect(
+      analyzeTitle('Drone strike damages bridge', { queriedTone: -7 }).severity,
+    ).toBe(5);
+  });
+
+  it('leaves a headline without an incident at severity 2', () => {
+    expect(
+      analyzeTitle('Envoys resume ceasefire talks', { queriedTone: -7 })
+        .severity,
+    ).toBe(2);
+  });
+});

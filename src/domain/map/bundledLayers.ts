@@ -1,6 +1,6 @@
 import type { Position } from '../../types/geo.types';
 import type { FeatureDetails, MapFeature } from '../../types/map.types';
-import { createLazyGetter } from '../headlines/text/createLazyGetter';
+import { createLazyGetter } from '../../utils/createLazyGetter';
 
 /** The members of a generated GeoJSON file that the app reads. */
 interface LayerFile<Kind, Geometry, ExtraProperties = unknown> {

@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAppTheme, useThemedStyles } from '../../contexts/ThemeContext';
+import {
+  getPosture,
+  getPostureBand,
+  POSTURES,
+} from '../../domain/theaters/posture';
+import { radius, spacing } from '../../theme/metrics';
+import { POSTURE_HUES } from '../../theme/symbols';
+import type { Theme } from '../../theme/themes';
+import { AppText } from '../common/AppText';
+
+const TRACK_HEIGHT = 5;
+const MARKER_SIZE = 15;
+
+const ScoreMarker = ({ score }: { score: number }) => {
+  const styles = useThemedStyles(createStyles);
+  const { minScore, maxScore } = getPostureBand(getPosture(score));
+  return (
+    <>
+      <View style={{ flexGrow: score - minScore }} />
+      <View style={styles.marker} />
+      <View style={{ flexGrow: maxScore - score }} />
+    </>
+  );
+};
+
+/** The five posture bands, with a marker at `score`. Grey if `score` is null. */
+export const PostureScale = ({ score }: { score: number | null }) => {
+  const { t } = useTranslation();
+  const { hues } = useAppTheme();
+  const styles = useThemedStyles(createStyles);
+  return (
+    <View aria-hidden style={styles.scale}>
+      {POSTURES.map(posture => {
+        const isCurrent = score !== null && getPosture(score) === posture;
+        const backgroundColor = hues[POSTURE_HUES[posture]].fill;
+        return (
+          <View key={posture} style={styles.band}>
+            <View
+              style={[styles.track, score !== null && { backgroundColor }]}
+            />
+            <View style={styles.markerRow}>
+              {isCurrent && <ScoreMarker score={score} />}
+            </View>
+            <AppText
+              variant="caption"
+              weight={isCurrent ? 'semiBold' : 'regular'}
+              color={isCurrent ? 'onHero' : 'onHeroSecondary'}
+              isCentered
+              numberOfLines={1}
+              maxFontSizeMultiplier={1}
+              style={styles.label}
+            >
+              {t(`common.postures.${posture}`)}
+            </AppText>
+          </View>
+        );
+      })}
+    </View>
+  );
+};
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    scale: { flexDirection: 'row', gap: spacing.xs },
+    band: { flex: 1 },
+    track: {
+      position: 'absolute',
+      top: (MARKER_SIZE - TRACK_HEIGHT) / 2,
+      left: 0,
+      right: 0,
+      height: TRACK_HEIGHT,
+      borderRadius: radius.pill,
+      backgroundColor: colors.heroControl,
+    },
+    markerRow: { flexDirection: 'row', height: MARKER_SIZE },
+    marker: {
+      width: MARKER_SIZE,
+      marginHorizontal: -2,
+      borderRadius: radius.pill,
+      borderWidth: 2,
+      borderColor: colors.hero,
+      backgroundColor: colors.onHero,
+    },
+    label: { fontSize: 11 },
+  });

@@ -1,0 +1,121 @@
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { EVENT_CATEGORIES } from '../../config/events';
+import type { EventCategory, WorldEvent } from '../../types/event.types';
+import type { PrunedEvent, Theater } from '../../types/theater.types';
+import { groupBy } from '../../utils/collections';
+import { groupStories, type Story } from '../events/groupStories';
+import { apportionTotal } from './apportionTotal';
+import { computeWeight, SCORE_WINDOW_MS } from './riskScore';
+import { sumValues } from './sumValues';
+
+const MAX_CONTRIBUTION_COUNT = 3;
+
+interface CategoryTotal {
+  category: EventCategory;
+  eventCount: number;
+  /** Unrounded points. */
+  weight: number;
+}
+
+export interface CategoryPart extends CategoryTotal {
+  points: number;
+}
+
+export interface DayPart {
+  /** Midnight in the phone's time zone. */
+  startsAt: number;
+  points: number;
+  weight: number;
+  categories: CategoryTotal[];
+}
+
+/** In each list, `points` adds up to the theater's uncapped score. */
+export interface RiskBreakdown {
+  /** Oldest first. The window begins and ends within a day, so it touches 8. */
+  days: DayPart[];
+  /** Largest first. */
+  categories: CategoryPart[];
+}
+
+export interface Contribution {
+  story: Story;
+  weight: number;
+}
+
+const sumWeights = (
+  events: readonly Pick<WorldEvent, 'severity' | 'publishedAt'>[],
+  evaluatedAt: number,
+): number =>
+  sumValues(
+    events.map(({ severity, publishedAt }) =>
+      computeWeight(severity, evaluatedAt - publishedAt),
+    ),
+  );
+
+const sumByCategory = (
+  events: readonly PrunedEvent[],
+  evaluatedAt: number,
+): CategoryTotal[] => {
+  const eventsByCategory = groupBy(events, event => event.category);
+  return EVENT_CATEGORIES.flatMap(category => {
+    const group = eventsByCategory.get(category);
+    return group
+      ? {
+          category,
+          eventCount: group.length,
+          weight: sumWeights(group, evaluatedAt),
+        }
+      : [];
+  });
+};
+
+const sumByDay = (events: readonly PrunedEvent[], evaluatedAt: number) => {
+  const dayStarts = eachDayOfInterval({
+    start: evaluatedAt - SCORE_WINDOW_MS,
+    end: evaluatedAt,
+  }).map(date => date.getTime());
+  return dayStarts.map((startsAt, index) => {
+    const endsAt = dayStarts[index + 1] ?? Infinity;
+    const categories = sumByCategory(
+      events.filter(
+        ({ publishedAt }) => publishedAt >= startsAt && publishedAt < endsAt,
+      ),
+      evaluatedAt,
+    );
+    const weight = sumValues(categories.map(total => total.weight));
+    return { startsAt, weight, categories };
+  });
+};
+
+const assignPoints = <Part extends { weight: number }>(
+  parts: Part[],
+  total: number,
+) => {
+  const points = apportionTotal(
+    total,
+    parts.map(({ weight }) => weight),
+  );
+  return parts.map((part, index) => ({ ...part, points: points[index] }));
+};
+
+/** `events` must be exactly the events that the theater's score counts. */
+export const computeRiskBreakdown = (
+  { uncappedScore, updatedAt }: Theater,
+  events: readonly PrunedEvent[],
+): RiskBreakdown => ({
+  days: assignPoints(sumByDay(events, updatedAt), uncappedScore),
+  categories: assignPoints(
+    sumByCategory(events, updatedAt).sort((a, b) => b.weight - a.weight),
+    uncappedScore,
+  ),
+});
+
+/** Returns the stories whose reports together add most to the score. */
+export const findLargestContributions = (
+  events: readonly WorldEvent[],
+  evaluatedAt: number,
+): Contribution[] =>
+  groupStories(events)
+    .map(story => ({ story, weight: sumWeights(story.reports, evaluatedAt) }))
+    .sort((a, b) => b.weight - a.weight)
+    .slice(0, MAX_CONTRIBUTION_COUNT);

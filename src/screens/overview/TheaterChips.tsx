@@ -1,0 +1,77 @@
+import { memo, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { Skeleton } from '../../components/common/Skeleton';
+import {
+  TheaterChip,
+  TheaterChipPlaceholder,
+} from '../../components/theaters/TheaterChip';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useTheaterFigures } from '../../hooks/useTheaterFigures';
+import { selectOrderedTheaterIds } from '../../store/selectors/theaterSelectors';
+import { spacing } from '../../theme/metrics';
+import type { TheaterId } from '../../types/theater.types';
+
+const ROW_COUNT = 2;
+
+const ConnectedChip = memo(({ theaterId }: { theaterId: TheaterId }) => {
+  const navigation = useAppNavigation();
+  const theater = useTheaterFigures(theaterId);
+  return (
+    <TheaterChip
+      theaterId={theaterId}
+      theater={theater}
+      onPress={() => navigation.navigate('TheaterDetail', { theaterId })}
+    />
+  );
+});
+
+/** Fills columns from the top, and scrolls sideways from edge to edge of the screen. */
+const ChipGrid = ({ children }: { children: ReactNode[] }) => (
+  <ScrollView
+    horizontal
+    showsHorizontalScrollIndicator={false}
+    style={styles.scroller}
+    contentContainerStyle={styles.grid}
+  >
+    {Array.from(
+      { length: Math.ceil(children.length / ROW_COUNT) },
+      (_, index) => (
+        <View key={index} style={styles.column}>
+          {children.slice(index * ROW_COUNT, (index + 1) * ROW_COUNT)}
+        </View>
+      ),
+    )}
+  </ScrollView>
+);
+
+export const TheaterChips = ({ isLoading }: { isLoading: boolean }) => {
+  const theaterIds = useAppSelector(selectOrderedTheaterIds, shallowEqual);
+  return isLoading ? (
+    <Skeleton>
+      <ChipGrid>
+        {theaterIds.map(id => (
+          <TheaterChipPlaceholder key={id} />
+        ))}
+      </ChipGrid>
+    </Skeleton>
+  ) : (
+    <ChipGrid>
+      {theaterIds.map(id => (
+        <ConnectedChip key={id} theaterId={id} />
+      ))}
+    </ChipGrid>
+  );
+};
+
+const styles = StyleSheet.create({
+  scroller: { marginHorizontal: -spacing.lg },
+  // The bottom padding keeps the scroll view from clipping the shadows.
+  grid: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
+  column: { gap: spacing.sm },
+});

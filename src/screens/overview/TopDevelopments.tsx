@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../components/common/ListRow';
+import { RowGroup } from '../../components/common/RowGroup';
+import { Section } from '../../components/common/Section';
+import { EventListSkeleton } from '../../components/events/EventListSkeleton';
+import { useOpenFeed } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { selectTopStories } from '../../store/selectors/overviewSelectors';
+import { selectEvaluationStatus } from '../../store/selectors/theaterSelectors';
+import { StoryList } from '../common/StoryList';
+
+export const TopDevelopments = () => {
+  const { t } = useTranslation();
+  const openFeed = useOpenFeed();
+  const status = useAppSelector(selectEvaluationStatus);
+  const stories = useAppSelector(selectTopStories);
+  const title = t('overview.topDevelopments');
+
+  // A hazard source can supply stories even if no news source has answered.
+  if (stories.length > 0) {
+    const link = {
+      label: t('common.seeAll'),
+      onPress: () => openFeed({ isSeriousOnly: true }),
+    };
+    return (
+      <Section title={title} link={link}>
+        <StoryList stories={stories} />
+      </Section>
+    );
+  }
+  if (status === 'noData') {
+    return null;
+  }
+  return (
+    <Section title={title}>
+      {status === 'loading' ? (
+        <EventListSkeleton rowCount={3} />
+      ) : (
+        <RowGroup>
+          <ListRow
+            symbol={{ icon: 'newspaper-variant-outline', hue: 'slate' }}
+            title={t('overview.noSeriousStories.title')}
+            subtitle={t('overview.noSeriousStories.message')}
+            onPress={() => openFeed({})}
+          />
+        </RowGroup>
+      )}
+    </Section>
+  );
+};

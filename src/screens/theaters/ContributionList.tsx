@@ -1,0 +1,52 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LabelledGroup } from '../../components/common/GroupLabel';
+import { NumberTile } from '../../components/common/IconTile';
+import { RowGroup } from '../../components/common/RowGroup';
+import { countOtherOutlets } from '../../domain/events/groupStories';
+import type { Contribution } from '../../domain/theaters/riskBreakdown';
+import { CATEGORY_SYMBOLS } from '../../theme/symbols';
+import type { WorldEvent } from '../../types/event.types';
+import { EventRow } from '../common/EventRow';
+
+interface ContributionRowProps {
+  event: WorldEvent;
+  otherOutletCount: number;
+  points: number;
+}
+
+const ContributionRow = memo(
+  ({ points, ...rowProps }: ContributionRowProps) => (
+    <EventRow
+      {...rowProps}
+      leading={
+        <NumberTile
+          value={points === 0 ? '<1' : String(points)}
+          hue={CATEGORY_SYMBOLS[rowProps.event.category].hue}
+        />
+      }
+    />
+  ),
+);
+
+interface ContributionListProps {
+  contributions: readonly Contribution[];
+}
+
+export const ContributionList = ({ contributions }: ContributionListProps) => {
+  const { t } = useTranslation();
+  return (
+    <LabelledGroup title={t('theaters.contributions')}>
+      <RowGroup>
+        {contributions.map(({ story, weight }) => (
+          <ContributionRow
+            key={story.lead.storyId}
+            event={story.lead}
+            otherOutletCount={countOtherOutlets(story)}
+            points={Math.round(weight)}
+          />
+        ))}
+      </RowGroup>
+    </LabelledGroup>
+  );
+};

@@ -1,0 +1,56 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
+import { LabelledGroup } from '../../components/common/GroupLabel';
+import { TheaterCard } from '../../components/theaters/TheaterCard';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useTheaterFigures } from '../../hooks/useTheaterFigures';
+import { selectOrderedTheaterIds } from '../../store/selectors/theaterSelectors';
+import { selectPinnedTheaterIds } from '../../store/selectors/userSelectors';
+import type { TheaterId } from '../../types/theater.types';
+import { PinButton } from '../common/PinButton';
+
+const TheaterRow = memo(({ theaterId }: { theaterId: TheaterId }) => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const theater = useTheaterFigures(theaterId);
+  const name = t(`common.theaters.${theaterId}`);
+  return (
+    theater && (
+      <TheaterCard
+        theater={theater}
+        pinButton={<PinButton kind="theater" refId={theaterId} name={name} />}
+        onPress={() => navigation.navigate('TheaterDetail', { theaterId })}
+      />
+    )
+  );
+});
+
+const renderRows = (theaterIds: TheaterId[]) =>
+  theaterIds.map(id => <TheaterRow key={id} theaterId={id} />);
+
+export const TheaterList = () => {
+  const { t } = useTranslation();
+  const theaterIds = useAppSelector(selectOrderedTheaterIds, shallowEqual);
+  const pinnedIds = useAppSelector(selectPinnedTheaterIds);
+  const pinnedCount = theaterIds.filter(id => pinnedIds.includes(id)).length;
+  const periodLabel = t('theaters.lastSevenDays');
+  return (
+    <>
+      {pinnedCount > 0 && (
+        <LabelledGroup title={t('theaters.pinned')} detail={periodLabel}>
+          {renderRows(theaterIds.slice(0, pinnedCount))}
+        </LabelledGroup>
+      )}
+      {pinnedCount < theaterIds.length && (
+        <LabelledGroup
+          title={t('theaters.byRisk')}
+          detail={pinnedCount === 0 ? periodLabel : undefined}
+        >
+          {renderRows(theaterIds.slice(pinnedCount))}
+        </LabelledGroup>
+      )}
+    </>
+  );
+};

@@ -1,0 +1,71 @@
+import { MIN_HIGH_SEVERITY, TIME_WINDOW_MS } from '../../config/events';
+import { DEFAULT_TIMEOUT_MS } from '../../config/sources';
+import { groupStories } from '../../domain/events/groupStories';
+import { hasActiveConflict } from '../../domain/theaters/globalThreat';
+import { isInWindow } from '../../domain/theaters/riskScore';
+import { createAppSelector } from './createAppSelector';
+import { selectEvents } from './eventSelectors';
+import { selectPendingSourceIds } from './runtimeSelectors';
+import { selectAllSourceHealth, selectEvaluatedAt } from './sourceSelectors';
+import { selectTheaters } from './theaterSelectors';
+
+const TOP_STORY_COUNT = 5;
+
+const selectSeriousEvents = createAppSelector([selectEvents], events =>
+  events.filter(({ severity }) => severity >= MIN_HIGH_SEVERITY),
+);
+
+/** The newest high-severity stories. */
+export const selectTopStories = createAppSelector(
+  [selectSeriousEvents],
+  events => groupStories(events).slice(0, TOP_STORY_COUNT),
+);
+
+/** The stories with a high-severity report in the 24 h before the evaluation. */
+export const selectSeriousStoryCount = createAppSelector(
+  [selectSeriousEvents, selectEvaluatedAt],
+  (events, evaluatedAt): number | null => {
+    if (evaluatedAt === null) {
+      return null;
+    }
+    const recentEvents = events.filter(({ publishedAt }) =>
+      isInWindow(evaluatedAt - publishedAt, TIME_WINDOW_MS['24h']),
+    );
+    return new Set(recentEvents.map(({ storyId }) => storyId)).size;
+  },
+);
+
+export const selectActiveConflictCount = createAppSelector(
+  [selectTheaters],
+  theaters => theaters && theaters.filter(hasActiveConflict).length,
+);
+
+/** Null until trends are known. */
+export const selectRisingTheaterCount = createAppSelector(
+  [selectTheaters],
+  (theaters): number | null =>
+    theaters?.every(({ scoreChange }) => scoreChange !== null)
+      ? theaters.filter(({ trend }) => trend === 'up').length
+      : null,
+);
+
+export const selectSourceProgress = createAppSelector(
+  [selectAllSourceHealth, selectPendingSourceIds],
+  (allHealth, pendingIds) => {
+    const enabledSources = allHealth.filter(({ isEnabled }) => isEnabled);
+    const pendingSources = enabledSources.filter(({ definition }) =>
+      pendingIds.includes(definition.id),
+    );
+    return {
+      enabledCount: enabledSources.length,
+      okCount: enabledSources.filter(({ state }) => state === 'ok').length,
+      completedCount: enabledSources.filter(
+        health => health.state !== null && !pendingSources.includes(health),
+      ).length,
+      /** Like the refresh indicator, ignores a source with an extended timeout. */
+      isChecking: pendingSources.some(
+        ({ definition }) => definition.timeoutMs <= DEFAULT_TIMEOUT_MS,
+      ),
+    };
+  },
+);

@@ -1,11 +1,8 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { readJson, writeAsset } from './files.js';
 
 const TRANSLATED_LANGUAGES = ['es', 'fr', 'de', 'zh'];
 const LICENSE =
   'Derived from mledoze/countries, ODbL 1.0. Translated names are from Unicode CLDR.';
-
-const readJson = path =>
-  JSON.parse(readFileSync(new URL(path, import.meta.url), 'utf8'));
 
 const sourceRows = readJson('node_modules/world-countries/countries.json');
 const codesByAlpha3 = new Map(sourceRows.map(row => [row.cca3, row.cca2]));
@@ -38,7 +35,4 @@ const countries = Object.fromEntries(
   sourceRows.map(country => [country.cca2, buildCountry(country)]),
 );
 
-writeFileSync(
-  new URL('../../src/assets/geo/countries.json', import.meta.url),
-  `${JSON.stringify({ license: LICENSE, countries })}\n`,
-);
+writeAsset('countries.json', { license: LICENSE, countries });

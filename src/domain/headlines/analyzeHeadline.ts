@@ -37,19 +37,16 @@ export const analyzeHeadline = (
   const headline = parseHeadline(record.title);
 
   const topic = categorizeHeadline(headline, record.queriedCategory);
-  const tone = estimateTone(headline, topic);
-  const deployment =
-    tone === TONES.commentary || topic === 'cyber'
-      ? null
-      : detectDeployment(headline);
+  const deployment = topic === 'cyber' ? null : detectDeployment(headline);
   // A military move is conflict news even when it has no word of violence.
   const category = deployment && topic === 'breaking' ? 'conflict' : topic;
+  const tone = chooseTone(estimateTone(headline, category), record.queriedTone);
   return {
     category,
     location:
       deployment?.location ??
       locateHeadline(headline, category, record.summary),
-    severity: computeSeverity(chooseTone(tone, record.queriedTone), category),
+    severity: computeSeverity(tone, category),
     deployment,
   };
 };

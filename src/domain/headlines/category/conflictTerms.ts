@@ -64,6 +64,7 @@ export const CONFLICT_TERMS: CategoryTerms = {
     loitering munition+, naval/sea mine+, air raid alert+, martial law
     seize*/board*/hijack* ship/vessel, chinese/russian aircraft/jets/ships/vessels
     china/chinese coast guard
+    strike missile+/drone+, attack drone+/submarine+/helicopter+
   `,
   weak: `
     military, army, armies, forces, navy, naval, marines, air force, nato, junta, regime, commander+

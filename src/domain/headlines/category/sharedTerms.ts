@@ -30,6 +30,7 @@ export const IDIOM_TERMS: TermList = `
   bug bounty, private jet+, in/on/by/until/since/from/for/next/last/early/late/mid march
   national/trump/election rally, rally* supporters/allies/support
   offensive comment+/remark+/post+/language/coordinator
+  range/deep/precision strike capability/weapons
 `;
 
 /** History, sport and entertainment, which count against every category. */

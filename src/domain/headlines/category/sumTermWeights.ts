@@ -1,5 +1,5 @@
 import type { EventCategory } from '../../../types/event.types';
-import { createLazyGetter } from '../text/createLazyGetter';
+import { createLazyGetter } from '../../../utils/createLazyGetter';
 import { addPhrase, createPhraseIndex, findPhrases } from '../text/phraseIndex';
 import { expandTermList, type TermList } from '../text/termList';
 import type { CategoryTerms } from './categoryTerms.types';

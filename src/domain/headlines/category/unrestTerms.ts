@@ -30,6 +30,7 @@ export const UNREST_TERMS: CategoryTerms = {
     police brutality/violence, gen z, student/youth movement, youth/student led, clashes, scuffles
     chant*, agitation, torch*, rally, rallies, march, marches, striking
     students/workers/farmers/teachers/thousands demand, mass movement
+    protest movement
   `,
   weak: `
     clash, clashed, police, student+, activist+, opposition, dissent, crowd+, thousands, union+
@@ -42,5 +43,6 @@ export const UNREST_TERMS: CategoryTerms = {
   contrary: `
     ambassador, summon*, diplomatic, stocks, shares, bitcoin, concede*, suspects, trafficking
     smuggling, campaign, candidate+, midterm+, celebrate*, market+, gold, oil, dollar, wall street
+    votes, election win/victory/defeat, win+/lose+ election
   `,
 };

@@ -51,29 +51,32 @@ export const MOVEMENT_TERMS = {
     rush*, patrol*, operate*, visit*, port call/visit, exercise*, drill+, train, trains, reinforce*
     cross* into, spotted, detect+, tracks, manoeuvres, maneuvers, war games
     fly/flies/flew near/over, set/sets up, now in, air policing, order* second/third/more/additional
-    begin+/start*/confirm*/extend*/expand* deployment, deployment begins/starts/extended
     confirm*/acknowledge* troop+/soldiers
     boost*/bolster*/increase*/expand* military/naval/troop presence, are in, present/based in
     back in/on, take+ up positions, take+ part, pour*/roll* into, gather*, converge*
+    deployment+, arrival+, airlift*, flown, fly/flies/flew to, steam*, anchor*, welcome+, hosts
   `,
-  /** Before the movement, it makes the headline a plan. */
-  intention: `
+  /** Before the movement, it makes the headline a plan, a denial or an attack. */
+  framing: `
     to deploy/send/station/dispatch/move/hold/host/arrive/visit/join/be/base/get/train/conduct/stage/patrol/sail/reinforce
     will, would, could, may, might, should, if, not, no, won't, possible, expected, plan+, planning
     consider*, mull*, weigh*, prepare*, ready, readies, propose*, offer*, pledge*, vow*, promise*
     threaten*, urge*, ask*, want*, seek*, need*, call/calls for/on, approve*, authorise*, authorize*
     deny*, refuse*, reject*, block*, rule* out, delay*, cancel+
     to begin/start/take/boost/bolster/increase/expand/return/enter/land
+    order*, announce* deployment, agree*, discuss*, debate*, vote*, request*, oppose*, end, ends, against
+    attack, strikes, fires, fired, raid*, capture*, intercept*, scramble*
   `,
-  /** Sales, deliveries, withdrawals and attacks, anywhere in the main clause. */
+  /** Sales, deliveries, withdrawals and losses, anywhere in the clause. */
   exclusion: `
     buy+, sale+, sell+, purchase*, contract+, deliver*, delivery, receive*, unveil*, showcase*
-    test*, trial+, built, build+, production, invest*, 's first/second/third/fourth/fifth/newest
+    trial+, built, build+, production, invest*, 's first/second/third/fourth/fifth/newest
     ammo, ammunition, private jets, rehearse*, withdraw*, withdrawal, withdrew, leave+, leaving
     depart*, departure, pull*, home, visit* troops/soldiers, kill*, dead, die*, wound*, injure*, hit
-    hits, attacked, struck, strikes, shot, crash*, fires, fired, raid*, capture*, intercept*
-    enter* service/active, violate*, security forces, riot police, attack, strike on, scramble*
+    hits, attacked, struck, shot, crash*
+    enter* service/active, violate*, security forces, riot police, strike on
     shipyard+
+    test*
   `,
   /** Hides the shorter terms inside it. */
   neutral: `
@@ -85,9 +88,14 @@ export const MOVEMENT_TERMS = {
 /** After a name, these make it a destination: "Haiti mission". */
 export const MISSION_WORDS = createWordSet('deployment mission patrol patrols');
 
+/** Before a name, these make it a destination: "to help Niger". */
+export const SUPPORT_WORDS = createWordSet(
+  'assist bolster guard help join reinforce secure support',
+);
+
 /** These locate a deployment in the sender's own country. */
 export const DOMESTIC_WORDS = createWordSet(
-  'border borders capital cities nationwide provinces streets',
+  'border borders capital cities nationwide provinces soil streets territory',
 );
 
 const createArea = (
@@ -112,5 +120,7 @@ export const OPERATING_AREAS: Record<string, ResolvedLocation> = {
   'arctic, high north': createArea('Arctic', 75, 15),
   'indo/western pacific': createArea('Western Pacific', 15, 140),
   'indian ocean': createArea('Indian Ocean', -5, 75),
-  'north atlantic': createArea('North Atlantic', 55, -25),
+  atlantic: createArea('Atlantic', 45, -30),
+  pacific: createArea('Pacific', 15, -170),
+  europe: createArea('Europe', 50, 10),
 };

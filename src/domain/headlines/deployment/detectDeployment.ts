@@ -1,12 +1,12 @@
 import type { ResolvedLocation } from '../../../types/geo.types';
 import type { AssetType } from '../../../types/theater.types';
+import { createLazyGetter } from '../../../utils/createLazyGetter';
 import type { Headline } from '../parseHeadline';
-import { createLazyGetter } from '../text/createLazyGetter';
 import { findMainClauseEnd } from '../text/mainClause';
-import { findPhrases } from '../text/phraseIndex';
-import { indexTermLists } from '../text/termList';
+import { findPhrases, type PhraseMatch } from '../text/phraseIndex';
+import { createWordSet, indexTermLists } from '../text/termList';
 import { ASSET_TERMS, MOVEMENT_TERMS } from './deploymentTerms';
-import { findDestination } from './findDestination';
+import { findDestination, findDomesticScene } from './findDestination';
 
 export interface ReportedDeployment {
   assetType: AssetType;
@@ -16,8 +16,21 @@ export interface ReportedDeployment {
 /** The most words between an asset and its movement. */
 const MAX_ASSET_DISTANCE = 5;
 
+const PUNCTUATION = createWordSet(', : ;');
+
 const getAssetIndex = createLazyGetter(() => indexTermLists(ASSET_TERMS));
 const getMovementIndex = createLazyGetter(() => indexTermLists(MOVEMENT_TERMS));
+
+/** Punctuation ends the scope of a framing term: "Peru rejects talks, sends troops". */
+const negatesMovement = (
+  clause: readonly string[],
+  { value, end }: PhraseMatch<string>,
+  movementStart: number,
+): boolean =>
+  value === 'exclusion' ||
+  (value === 'framing' &&
+    end <= movementStart &&
+    !clause.slice(end, movementStart).some(word => PUNCTUATION.has(word)));
 
 /** Returns the asset of a clause that reports a movement as done or under way. */
 const findMovedAsset = (clause: readonly string[]): AssetType | null => {
@@ -28,10 +41,10 @@ const findMovedAsset = (clause: readonly string[]): AssetType | null => {
   const terms = findPhrases(getMovementIndex(), clause).filter(
     term => term.value !== 'neutral',
   );
-  const movement = terms[0];
+  const movement = terms.find(term => term.value === 'movement');
   if (
-    movement?.value !== 'movement' ||
-    terms.some(term => term.value === 'exclusion')
+    !movement ||
+    terms.some(term => negatesMovement(clause, term, movement.start))
   ) {
     return null;
   }
@@ -64,7 +77,9 @@ const detectInClause = (
       start: mention.start - start,
       end: mention.end - start,
     }));
-  const location = findDestination(clause, clauseMentions);
+  const location =
+    findDestination(clause, clauseMentions) ??
+    (assetType === 'troops' ? findDomesticScene(mentions) : null);
   return location && { assetType, location };
 };
 
@@ -72,6 +87,10 @@ const detectInClause = (
 export const detectDeployment = (
   headline: Headline,
 ): ReportedDeployment | null => {
+  // "Why" takes the movement as a fact. Any other question leaves it open.
+  if (headline.words.includes('?') && !headline.words.includes('why')) {
+    return null;
+  }
   const mainClauseEnd = findMainClauseEnd(headline.words);
   return (
     detectInClause(headline, 0, mainClauseEnd) ??

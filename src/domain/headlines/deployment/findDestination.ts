@@ -1,18 +1,25 @@
 import type { ResolvedLocation } from '../../../types/geo.types';
+import { createLazyGetter } from '../../../utils/createLazyGetter';
 import { COUNTRIES } from '../../geo/countries';
 import { chooseLocation } from '../location/chooseLocation';
 import type { Mention } from '../location/findMentions';
-import { findPrecedingClass } from '../location/wordContext';
-import { createLazyGetter } from '../text/createLazyGetter';
+import { findPrecedingClass, isLocative } from '../location/wordContext';
 import { addPhrase, createPhraseIndex, findPhrases } from '../text/phraseIndex';
 import { expandTermList } from '../text/termList';
 import {
   DOMESTIC_WORDS,
   MISSION_WORDS,
   OPERATING_AREAS,
+  SUPPORT_WORDS,
 } from './deploymentTerms';
 
 const MAX_MISSION_WORD_DISTANCE = 3;
+
+const NON_DESTINATION_CLASSES = new Set<Mention['following']>([
+  'affiliation',
+  'aggression',
+  'border',
+]);
 
 const getAreaIndex = createLazyGetter(() => {
   const index = createPhraseIndex<ResolvedLocation>();
@@ -28,6 +35,9 @@ const isMarkedAsDestination = (
   start: number,
   end: number,
 ): boolean => {
+  if (SUPPORT_WORDS.has(words[start - 1]) && words[start - 2] === 'to') {
+    return true;
+  }
   const preceding = findPrecedingClass(words, start);
   if (preceding) {
     return (
@@ -46,19 +56,24 @@ const isMarkedAsDestination = (
 
 const isDestination = (
   words: readonly string[],
-  { kind, location, start, end, following }: Mention,
+  { kind, location, start, end, preceding, following }: Mention,
 ): boolean => {
+  const isIncursion =
+    words[end] === 'airspace' &&
+    (preceding === 'target' || words[start - 1] === 'into');
   if (
     kind === 'actor' ||
-    following === 'affiliation' ||
-    following === 'border' ||
-    following === 'aggression'
+    isIncursion ||
+    NON_DESTINATION_CLASSES.has(following)
   ) {
     return false;
   }
   const isDateline = start === 0 && words[end] === ':';
+  const isLocalAdjective =
+    start > 0 && kind === 'demonym' && !preceding && following === 'scene';
   return (
     isDateline ||
+    isLocalAdjective ||
     location.precision === 'sea' ||
     isMarkedAsDestination(words, start, end)
   );
@@ -108,4 +123,20 @@ export const findDestination = (
     ),
     words,
   );
+};
+
+/** "Italy sends troops after Milan riots" names its destination only as the scene of the cause. */
+export const findDomesticScene = ([
+  sender,
+  ...others
+]: readonly Mention[]): ResolvedLocation | null => {
+  const scene = others.find(
+    mention => mention.location.precision !== 'country' && isLocative(mention),
+  );
+  return scene &&
+    others.every(
+      ({ location }) => location.countryCode === sender.location.countryCode,
+    )
+    ? scene.location
+    : null;
 };

@@ -3,8 +3,8 @@ import type {
   LocationPrecision,
   ResolvedLocation,
 } from '../../../types/geo.types';
+import { createLazyGetter } from '../../../utils/createLazyGetter';
 import { COUNTRIES, type Country } from '../../geo/countries';
-import { createLazyGetter } from '../text/createLazyGetter';
 import {
   addPhrase,
   createPhraseIndex,

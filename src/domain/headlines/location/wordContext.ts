@@ -1,4 +1,4 @@
-import { createLazyGetter } from '../text/createLazyGetter';
+import { createLazyGetter } from '../../../utils/createLazyGetter';
 import { expandTermList, indexTermLists } from '../text/termList';
 import {
   FOLLOWING_TERMS,

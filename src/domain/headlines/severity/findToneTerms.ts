@@ -1,4 +1,4 @@
-import { createLazyGetter } from '../text/createLazyGetter';
+import { createLazyGetter } from '../../../utils/createLazyGetter';
 import { findPhrases } from '../text/phraseIndex';
 import { indexTermLists } from '../text/termList';
 import { readDeathCount } from './readDeathCount';

@@ -1,5 +1,5 @@
-import type { PhraseMatch } from '../text/phraseIndex';
 import { parseNumber } from '../text/parseNumber';
+import type { PhraseMatch } from '../text/phraseIndex';
 import { createWordSet } from '../text/termList';
 
 const MAX_COUNT_DISTANCE = 6;

@@ -1,8 +1,8 @@
 import type { WorldEvent } from '../../../types/event.types';
+import { createLazyGetter } from '../../../utils/createLazyGetter';
 import { memoizeByObject } from '../../../utils/memoizeByObject';
 import { parseHeadline, parseSummary, type Headline } from '../parseHeadline';
 import type { ToneClass } from '../severity/findToneTerms';
-import { createLazyGetter } from '../text/createLazyGetter';
 import { parseNumber } from '../text/parseNumber';
 import { expandTermList, indexTermLists } from '../text/termList';
 import { STOP_WORDS, SYNONYMS } from './storyTerms';

@@ -17,6 +17,8 @@ describe('deployment', () => {
     ],
     ['Talks stall as marines land in Haiti', 'troops', 'Haiti'],
     ['Somalia: Egyptian troops arrive', 'troops', 'Somalia'],
+    ['Peru sends troops after Arequipa riots', 'troops', 'Arequipa'],
+    ['Chad rejects talks, sends tanks to help Niger', 'armour', 'Niger'],
     ['Latvia sends soldiers to Belarus border', 'troops', 'Latvia'],
   ])('"%s" reports %s in %s', (title, assetType, name) => {
     expect(analyzeTitle(title).deployment).toMatchObject({
@@ -36,6 +38,7 @@ describe('deployment', () => {
       "a border that is not the sender's",
       'Canada sends soldiers to Belarus border',
     ],
+    ['an incursion', 'Warplanes cross into Estonian airspace'],
     ['a question', 'Is Spain sending troops to Mali?'],
     ['police', 'Riot police deployed in Lyon'],
   ])('is null for %s', (_description, title) => {

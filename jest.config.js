@@ -17,6 +17,7 @@ const transformedPackages = [
 
 const sharedConfig = {
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+  transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!(${transformedPackages.join('|')})/)`,
   ],

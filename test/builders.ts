@@ -6,6 +6,7 @@ import type {
   NewsRecord,
   SourceRequest,
 } from '../src/types/source.types';
+import type { Bookmark, SavedSearch } from '../src/types/user.types';
 import { HOUR_MS } from '../src/utils/time';
 
 export const NOW = Date.UTC(2027, 0, 8, 12);
@@ -108,5 +109,33 @@ export const buildSourceRequest = (
   signal: new AbortController().signal,
   lastSuccessAt: null,
   cursor: {},
+  ...overrides,
+});
+
+export const buildBookmark = ({
+  eventSnapshot = buildEvent(),
+  ...overrides
+}: Partial<Bookmark> = {}): Bookmark => ({
+  id: `bookmark-${eventSnapshot.id}`,
+  eventId: eventSnapshot.id,
+  eventSnapshot,
+  note: '',
+  createdAt: NOW,
+  updatedAt: NOW,
+  ...overrides,
+});
+
+export const buildSavedSearch = (
+  overrides: Partial<SavedSearch> = {},
+): SavedSearch => ({
+  id: `search-${++sequenceNumber}`,
+  name: `Search ${sequenceNumber}`,
+  query: '',
+  categories: [],
+  regionId: null,
+  window: '7d',
+  isSeriousOnly: false,
+  createdAt: NOW,
+  lastOpenedAt: NOW,
   ...overrides,
 });

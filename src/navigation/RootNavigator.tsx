@@ -16,6 +16,7 @@ import { InstrumentDetailScreen } from '../screens/markets/InstrumentDetailScree
 import { AddFeedScreen } from '../screens/settings/AddFeedScreen';
 import { CreditsScreen } from '../screens/settings/CreditsScreen';
 import { DefaultLayersScreen } from '../screens/settings/DefaultLayersScreen';
+import { LicensesScreen } from '../screens/settings/LicensesScreen';
 import { LogScreen } from '../screens/settings/LogScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SourceDetailScreen } from '../screens/settings/SourceDetailScreen';
@@ -52,10 +53,13 @@ export const RootNavigator = () => {
         <Stack.Screen
           name="InstrumentDetail"
           component={InstrumentDetailScreen}
+          // On iOS 26, a back swipe from anywhere would take over scrubbing on the chart.
+          options={{ fullScreenGestureEnabled: false }}
         />
         <Stack.Screen name="AddFeed" component={AddFeedScreen} />
         <Stack.Screen name="Credits" component={CreditsScreen} />
         <Stack.Screen name="DefaultLayers" component={DefaultLayersScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
         <Stack.Screen name="Log" component={LogScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="SourceDetail" component={SourceDetailScreen} />

@@ -3,6 +3,7 @@ import type { createPersistence } from './persistence/createPersistence';
 import { bookmarksSlice } from './slices/bookmarksSlice';
 import { eventsSlice } from './slices/eventsSlice';
 import { feedFiltersSlice } from './slices/feedFiltersSlice';
+import { historyRequestsSlice } from './slices/historyRequestsSlice';
 import { logSlice } from './slices/logSlice';
 import { mapFeaturesSlice } from './slices/mapFeaturesSlice';
 import { pinsSlice } from './slices/pinsSlice';
@@ -30,5 +31,6 @@ export const createRootReducer = ({
     log: persistSlice(logSlice, 'cacheStorage'),
 
     feedFilters: feedFiltersSlice.reducer,
+    historyRequests: historyRequestsSlice.reducer,
     runtime: runtimeSlice.reducer,
   });

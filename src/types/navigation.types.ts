@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { WorldEvent } from './event.types';
 import type { TheaterId } from './theater.types';
 
 export type TabParamList = {
@@ -15,7 +16,7 @@ export type RootStackParamList = {
   Brief: undefined;
   ItemDetail: { eventId: string };
   FeatureDetail: { featureId: string };
-  NoteEditor: { eventId: string };
+  NoteEditor: { event: WorldEvent };
   Bookmarks: undefined;
   SavedSearches: undefined;
   TheaterDetail: { theaterId: TheaterId };
@@ -28,6 +29,7 @@ export type RootStackParamList = {
   AddFeed: undefined;
   Log: undefined;
   Credits: undefined;
+  Licenses: undefined;
 };
 
 export type RootScreenProps<RouteName extends keyof RootStackParamList> =

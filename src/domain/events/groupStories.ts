@@ -1,5 +1,7 @@
 import type { WorldEvent } from '../../types/event.types';
 
+const MAX_SEVERITY = 5;
+
 export interface Story {
   /** The report that represents the story: the newest of its most severe. */
   lead: WorldEvent;
@@ -35,3 +37,21 @@ export const compareStoryImportance = (a: Story, b: Story): number =>
   b.lead.severity - a.lead.severity ||
   b.reports.length - a.reports.length ||
   b.lead.publishedAt - a.lead.publishedAt;
+
+/** Returns the `count` most important stories, without sorting those of a lower severity. */
+export const findTopStories = (
+  stories: readonly Story[],
+  count: number,
+): Story[] => {
+  const candidates: Story[] = [];
+  for (
+    let severity = MAX_SEVERITY;
+    severity > 0 && candidates.length < count;
+    severity--
+  ) {
+    candidates.push(
+      ...stories.filter(story => story.lead.severity === severity),
+    );
+  }
+  return candidates.sort(compareStoryImportance).slice(0, count);
+};

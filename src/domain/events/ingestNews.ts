@@ -42,6 +42,16 @@ const analyzeRecords = (
     .sort((a, b) => a.publishedAt - b.publishedAt)
     .flatMap(record => createNewsEvent(record, context) ?? []);
 
+/** Merges the records of one response that share a URL, as the updates of a live blog do. */
+const mergeEqualUrls = (candidates: AnalyzedRecord[]): AnalyzedRecord[] =>
+  Array.from(groupBy(candidates, ({ event }) => event.id).values(), group =>
+    group.reduce((first, { event }) =>
+      event.severity > first.event.severity
+        ? { ...first, event: raiseSeverity(first.event, event) }
+        : first,
+    ),
+  );
+
 /** Adds each candidate to `cache`, or merges it into the event that it duplicates. `candidates` is oldest first. */
 const mergeCandidates = (
   cache: EventCache,
@@ -71,7 +81,6 @@ const mergeCandidates = (
       eventsById.get(event.id) ?? titleIndex.findDuplicate(event);
     if (!original) {
       newEvents.push(event);
-      eventsById.set(event.id, event);
       titleIndex.addEvent(event);
       deployments = deployment
         ? addHeadlineDeployment(deployments, deployment)
@@ -105,7 +114,7 @@ export const ingestNews = (
   );
   const merged = mergeCandidates(
     cache,
-    analyzeRecords(cache, validRecords, context),
+    mergeEqualUrls(analyzeRecords(cache, validRecords, context)),
   );
   const trackerRows = (response.deployments ?? []).filter(row =>
     isValidTime(row.reportedAt, context.now),

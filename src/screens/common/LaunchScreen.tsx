@@ -6,8 +6,8 @@ export const LaunchScreen = () => {
   const colors = useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
   return (
     <ActivityIndicator
-      color={colors.onHeroSecondary}
-      style={[styles.screen, { backgroundColor: colors.hero }]}
+      color={colors.secondaryText}
+      style={[styles.screen, { backgroundColor: colors.background }]}
     />
   );
 };

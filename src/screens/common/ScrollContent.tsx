@@ -73,7 +73,8 @@ const createStyles = ({ colors }: Theme) =>
     hero: { paddingHorizontal: spacing.lg, backgroundColor: colors.hero },
     heroExtension: {
       position: 'absolute',
-      top: 0,
+      // Covers the hairline that a fractional hero height leaves.
+      top: -1,
       left: 0,
       right: 0,
       backgroundColor: colors.hero,

@@ -5,7 +5,7 @@ import { createAppSelector } from './createAppSelector';
 export const selectPreferences = (state: RootState) => state.preferences;
 
 export const selectPreviousVisitEndedAt = (state: RootState) =>
-  state.visit.previousVisitEndedAt;
+  state.visit.previous?.endedAt ?? null;
 
 const selectPins = (state: RootState) => state.pins.items;
 

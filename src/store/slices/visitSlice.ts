@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { VisitSnapshot } from '../../domain/brief/findPostureChanges';
 import { MINUTE_MS } from '../../utils/time';
 import { allDataDeleted } from '../actions';
 
@@ -6,31 +7,26 @@ import { allDataDeleted } from '../actions';
 const VISIT_TIMEOUT_MS = 30 * MINUTE_MS;
 
 interface VisitState {
-  lastActiveAt: number | null;
+  /** The current visit as of the last time that the app left the foreground. */
+  current: VisitSnapshot | null;
   /** Null during the first visit. */
-  previousVisitEndedAt: number | null;
+  previous: VisitSnapshot | null;
 }
 
-const initialState: VisitState = {
-  lastActiveAt: null,
-  previousVisitEndedAt: null,
-};
+const initialState: VisitState = { current: null, previous: null };
 
 export const visitSlice = createSlice({
   name: 'visit',
   initialState,
   reducers: {
     appOpened: (state, { payload: now }: PayloadAction<number>) => {
-      if (
-        state.lastActiveAt !== null &&
-        now - state.lastActiveAt > VISIT_TIMEOUT_MS
-      ) {
-        state.previousVisitEndedAt = state.lastActiveAt;
+      if (state.current && now - state.current.endedAt > VISIT_TIMEOUT_MS) {
+        state.previous = state.current;
+        state.current = null;
       }
-      state.lastActiveAt = now;
     },
-    appClosed: (state, { payload: now }: PayloadAction<number>) => {
-      state.lastActiveAt = now;
+    appClosed: (state, { payload }: PayloadAction<VisitSnapshot>) => {
+      state.current = payload;
     },
   },
   extraReducers: builder => builder.addCase(allDataDeleted, () => initialState),

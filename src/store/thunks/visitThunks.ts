@@ -1,3 +1,4 @@
+import { selectTheaters } from '../selectors/theaterSelectors';
 import { appClosed, appOpened } from '../slices/visitSlice';
 import type { AppThunk } from '../store.types';
 
@@ -7,8 +8,15 @@ export const startVisit =
     dispatch(appOpened(clock.getNow()));
   };
 
+/** Records what the reader has seen. A visit without any data does not count. */
 export const endVisit =
   (): AppThunk =>
-  (dispatch, _getState, { clock }) => {
-    dispatch(appClosed(clock.getNow()));
+  (dispatch, getState, { clock }) => {
+    const theaters = selectTheaters(getState());
+    if (theaters) {
+      const postures = Object.fromEntries(
+        theaters.map(({ id, posture }) => [id, posture]),
+      );
+      dispatch(appClosed({ endedAt: clock.getNow(), postures }));
+    }
   };

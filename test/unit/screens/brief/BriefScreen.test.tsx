@@ -1,0 +1,157 @@
+import { act, screen } from '@testing-library/react-native';
+import { createFakeEventSource } from '../../../../dev/fakes/fakeSources';
+import { bookmarksSlice } from '../../../../src/store/slices/bookmarksSlice';
+import { savedSearchesSlice } from '../../../../src/store/slices/savedSearchesSlice';
+import { HOUR_MS, MINUTE_MS } from '../../../../src/utils/time';
+import {
+  buildBookmark,
+  buildEvent,
+  buildNewsRecord,
+  buildSavedSearch,
+  NOW,
+} from '../../../builders';
+import {
+  createTestDependencies,
+  storeEvents,
+  storeSlice,
+} from '../../../createTestDependencies';
+import { advanceTime, pressButton, renderApp } from '../../../renderApp';
+
+const CACHED_EVENT = buildEvent({
+  title: 'Shelling damages bridge in Odesa',
+  publishedAt: NOW - HOUR_MS,
+});
+
+const NEW_RECORD = buildNewsRecord({
+  title: 'Air strike kills 20 in Khartoum',
+  publishedAt: NOW + 10 * MINUTE_MS,
+});
+
+const launchApp = async ({
+  items = [CACHED_EVENT],
+  searches = [],
+  bookmarks = [],
+} = {}) => {
+  const reply = { records: [] };
+  const dependencies = createTestDependencies({
+    sources: [createFakeEventSource('dw', reply)],
+  });
+  await storeEvents(dependencies, { items });
+  await storeSlice(dependencies.userStorage, savedSearchesSlice, {
+    items: searches,
+  });
+  await storeSlice(dependencies.userStorage, bookmarksSlice, {
+    items: bookmarks,
+  });
+  await renderApp(dependencies);
+
+  const returnAfter = async (absenceMs: number, records = []) => {
+    act(() => dependencies.appLifecycle.setForeground(false));
+    jest.setSystemTime(Date.now() + absenceMs);
+    reply.records = records;
+    act(() => dependencies.appLifecycle.setForeground(true));
+    await advanceTime();
+  };
+  return { ...dependencies, returnAfter };
+};
+
+const openBrief = () => pressButton(/Your brief/);
+
+it('covers the last 24 hours on the first visit', async () => {
+  await launchApp({
+    items: [CACHED_EVENT, buildEvent({ publishedAt: NOW - 25 * HOUR_MS })],
+  });
+
+  await openBrief();
+
+  expect(screen.getByText('1 new story, nothing serious.')).toBeVisible();
+});
+
+it('lists only the stories since the previous visit', async () => {
+  const { returnAfter } = await launchApp();
+  await returnAfter(HOUR_MS, [NEW_RECORD]);
+
+  await openBrief();
+
+  expect(screen.getByText('Since you last looked · 12:00')).toBeVisible();
+  expect(screen.getByTestId('event-row')).toHaveTextContent(
+    /Air strike kills 20/,
+  );
+});
+
+it('treats a return within 30 minutes as the same visit', async () => {
+  const { returnAfter } = await launchApp();
+  await returnAfter(29 * MINUTE_MS);
+
+  await openBrief();
+
+  expect(screen.getByText('The last 24 hours')).toBeVisible();
+});
+
+it('reports a posture that has risen since the previous visit', async () => {
+  const items = Array.from({ length: 4 }, () =>
+    buildEvent({ regionId: 'sudan', severity: 4 }),
+  );
+  const { returnAfter } = await launchApp({ items });
+  await returnAfter(HOUR_MS, [NEW_RECORD]);
+
+  await openBrief();
+
+  expect(
+    screen.getByRole('button', { name: 'Sudan rose to Guarded.' }),
+  ).toBeVisible();
+});
+
+it('says that nothing is new after a refresh without new stories', async () => {
+  const { returnAfter } = await launchApp();
+  await returnAfter(HOUR_MS);
+
+  await openBrief();
+
+  expect(screen.getByText('You’re up to date')).toBeVisible();
+});
+
+it('does not claim that nothing is new while offline', async () => {
+  const { returnAfter, connectivity } = await launchApp();
+  act(() => connectivity.setOnline(false));
+  await returnAfter(HOUR_MS);
+
+  await openBrief();
+
+  expect(screen.getByText('No update since your last visit.')).toBeVisible();
+});
+
+it('opens the Feed from a saved search that has new matches', async () => {
+  const { returnAfter } = await launchApp({
+    searches: [buildSavedSearch({ name: 'Capital', query: 'khartoum' })],
+  });
+  await returnAfter(HOUR_MS, [NEW_RECORD]);
+  await openBrief();
+
+  await pressButton(/Capital/);
+
+  expect(screen.getByDisplayValue('khartoum')).toBeVisible();
+});
+
+describe('sharing', () => {
+  const shareBrief = async () => {
+    const { links } = await launchApp({
+      bookmarks: [
+        buildBookmark({ eventSnapshot: CACHED_EVENT, note: 'Private remark' }),
+      ],
+    });
+    await openBrief();
+    await pressButton('Share');
+    return links.shareText.mock.calls[0][0].message;
+  };
+
+  it('gives each story its UTC time and its link', async () => {
+    expect(await shareBrief()).toContain(
+      `wire.example, 2027-01-08 11:00 UTC\n  ${CACHED_EVENT.url}`,
+    );
+  });
+
+  it('omits notes', async () => {
+    expect(await shareBrief()).not.toContain('Private remark');
+  });
+});

@@ -1,0 +1,55 @@
+import NetInfo from '@react-native-community/netinfo';
+import Share from 'react-native-share';
+import { createConnectivity } from '../../../src/services/connectivity';
+import { links } from '../../../src/services/links';
+
+jest.mock('react-native-share', () => ({
+  __esModule: true,
+  default: { open: jest.fn() },
+}));
+
+describe('connectivity', () => {
+  it('disables the reachability request', () => {
+    createConnectivity();
+
+    expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(
+      false,
+    );
+  });
+
+  it.each([
+    [true, true],
+    [null, true],
+    [false, false],
+  ])('maps isConnected %p to isOnline %p', (isConnected, expectedIsOnline) => {
+    const listener = jest.fn();
+    createConnectivity().subscribe(listener);
+
+    NetInfo.addEventListener.mock.lastCall[0]({
+      isConnected,
+      isInternetReachable: false,
+    });
+
+    expect(listener).toHaveBeenCalledWith(expectedIsOnline);
+  });
+});
+
+describe('links', () => {
+  it('does not treat a cancelled share as a failure', async () => {
+    await links.shareText({ title: 'Title', message: 'Text' });
+
+    expect(Share.open.mock.lastCall[0].failOnCancel).toBe(false);
+  });
+
+  it('encodes a shared file as UTF-8', async () => {
+    await links.shareTextFile({
+      title: 'Title',
+      message: 'Kyïv 🌋',
+      baseName: 'bookmarks',
+    });
+
+    expect(Share.open.mock.lastCall[0].url).toBe(
+      `data:text/plain;base64,${Buffer.from('Kyïv 🌋').toString('base64')}`,
+    );
+  });
+});

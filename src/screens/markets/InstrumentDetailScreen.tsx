@@ -1,5 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { QuoteDetailSkeleton } from '../../components/markets/QuoteDetailSkeleton';
+import { SampleChart } from '../../components/markets/SampleChart';
+import { getInstrument } from '../../domain/markets/instrumentLists';
+import { useQuoteState } from '../../hooks/useQuoteState';
+import type { RootScreenProps } from '../../types/navigation.types';
+import { PinButton } from '../common/PinButton';
 import { ScreenLayout } from '../common/ScreenLayout';
+import { ScrollContent } from '../common/ScrollContent';
+import { QuoteDetail } from './QuoteDetail';
+import { QuoteProblemNotice } from './QuoteProblemNotice';
 
-export const InstrumentDetailScreen = () => (
-  <ScreenLayout title="InstrumentDetail">{null}</ScreenLayout>
-);
+export const InstrumentDetailScreen = ({
+  route,
+}: RootScreenProps<'InstrumentDetail'>) => {
+  const { t } = useTranslation();
+  const instrument = getInstrument(route.params.symbol);
+  const state = useQuoteState(instrument);
+  const name = t(`markets.instruments.${instrument.id}`);
+
+  return (
+    <ScreenLayout
+      title={name}
+      actions={
+        <PinButton kind="instrument" refId={instrument.symbol} name={name} />
+      }
+    >
+      <ScrollContent isRefreshable>
+        <QuoteProblemNotice instruments={[instrument]} />
+        {state.status === 'loading' && <QuoteDetailSkeleton />}
+        {state.status === 'sample' && <SampleChart instrument={instrument} />}
+        {state.status === 'quoted' && (
+          <QuoteDetail instrument={instrument} state={state} />
+        )}
+      </ScrollContent>
+    </ScreenLayout>
+  );
+};

@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { InstrumentDefinition } from '../../config/instruments';
+import type { QuoteState } from '../../domain/markets/quoteState';
+import { spacing } from '../../theme/metrics';
+import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
+import { SkeletonBlock } from '../common/Skeleton';
+import { ChangePercent } from './ChangePercent';
+import { QuoteSparkline } from './QuoteSparkline';
+import { useMarketFormatters } from './useMarketFormatters';
+
+const SPARKLINE_SIZE = { width: 56, height: 28 };
+const COMPACT_SPARKLINE_SIZE = { width: 30, height: 16 };
+/** In a narrower window, the sparkline moves below the price to leave room for the name. */
+const MIN_REGULAR_WIDTH = 360;
+
+interface QuoteFiguresProps {
+  instrument: InstrumentDefinition;
+  state: QuoteState;
+}
+
+/** The sparkline, price and change at the right of a row. */
+export const QuoteFigures = ({ instrument, state }: QuoteFiguresProps) => {
+  const { t } = useTranslation();
+  const { formatPrice } = useMarketFormatters(instrument);
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width < MIN_REGULAR_WIDTH * fontScale;
+
+  if (state.status === 'loading') {
+    return (
+      <View style={[styles.values, styles.skeleton]}>
+        <SkeletonBlock width={72} height={14} />
+        <SkeletonBlock width={44} height={10} />
+      </View>
+    );
+  }
+
+  const sparkline = (
+    <QuoteSparkline
+      instrument={instrument}
+      state={state}
+      {...(isCompact ? COMPACT_SPARKLINE_SIZE : SPARKLINE_SIZE)}
+    />
+  );
+  return (
+    <View style={styles.row}>
+      {!isCompact && sparkline}
+      <View style={styles.values}>
+        {state.status === 'quoted' ? (
+          <AppText variant="headline" isNumeric>
+            {formatPrice(state.quote.price)}
+          </AppText>
+        ) : (
+          <Badge label={t('markets.sample.label')} hue="slate" />
+        )}
+        <View style={styles.row}>
+          {isCompact && sparkline}
+          {state.status === 'quoted' && (
+            <ChangePercent
+              instrument={instrument}
+              changePct={state.quote.changePct}
+            />
+          )}
+        </View>
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  values: { alignItems: 'flex-end', gap: 1, minWidth: 88 },
+  skeleton: { gap: spacing.sm },
+});

@@ -1,0 +1,62 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { InstrumentDefinition } from '../../config/instruments';
+import type { QuoteState } from '../../domain/markets/quoteState';
+import { spacing } from '../../theme/metrics';
+import { AppText } from '../common/AppText';
+import { Touchable } from '../common/Touchable';
+import { DelayMark } from './DelayMark';
+import { QuoteFigures } from './QuoteFigures';
+import { useMarketFormatters } from './useMarketFormatters';
+
+/** With less room for the name, as with large text, the figures wrap to a line of their own. */
+const MIN_NAME_WIDTH = 96;
+
+interface QuoteSummaryProps {
+  instrument: InstrumentDefinition;
+  state: QuoteState;
+  onPress(): void;
+}
+
+export const QuoteSummary = ({
+  instrument,
+  state,
+  onPress,
+}: QuoteSummaryProps) => {
+  const { fontScale } = useWindowDimensions();
+  const { name, formatAccessibilityLabel, formatSubtitle } =
+    useMarketFormatters(instrument);
+  return (
+    <Touchable
+      aria-label={formatAccessibilityLabel(state)}
+      testID="instrument-row"
+      onPress={onPress}
+      style={styles.row}
+    >
+      <View style={[styles.names, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
+        <AppText variant="headline">{name}</AppText>
+        <View style={styles.subtitle}>
+          <AppText variant="caption" color="secondaryText">
+            {formatSubtitle()}
+          </AppText>
+          <DelayMark state={state} />
+        </View>
+      </View>
+      <QuoteFigures instrument={instrument} state={state} />
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  names: { flexGrow: 1, flexShrink: 1, gap: 1 },
+  subtitle: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+});

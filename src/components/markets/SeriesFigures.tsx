@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import type { InstrumentDefinition } from '../../config/instruments';
+import type { PricePoint } from '../../types/market.types';
+import { FigureRow } from '../common/FigureRow';
+import { Surface } from '../common/Surface';
+import { useMarketFormatters } from './useMarketFormatters';
+
+interface SeriesFiguresProps {
+  instrument: InstrumentDefinition;
+  series: readonly PricePoint[];
+}
+
+/** The labels name the chart, because its points can miss the period's true low and high. */
+export const SeriesFigures = ({ instrument, series }: SeriesFiguresProps) => {
+  const { t } = useTranslation();
+  const { formatPrice } = useMarketFormatters(instrument);
+  const prices = series.map(({ v }) => v);
+  return (
+    <Surface>
+      <FigureRow
+        isCompact
+        figures={[
+          { label: t('markets.chart.start'), value: formatPrice(prices[0]) },
+          {
+            label: t('markets.chart.low'),
+            value: formatPrice(Math.min(...prices)),
+          },
+          {
+            label: t('markets.chart.high'),
+            value: formatPrice(Math.max(...prices)),
+          },
+        ]}
+      />
+    </Surface>
+  );
+};

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../contexts/FormattersContext';
+import { isDailySeries, toTradingDate } from '../../domain/markets/timeScale';
+import type { HistoryRange, PricePoint } from '../../types/market.types';
+
+/** Formats the times of `points`. A daily bar has a date only, since its price is the day's close. */
+export const useChartTimeFormatters = (
+  points: readonly PricePoint[],
+  range: HistoryRange,
+) => {
+  const { t } = useTranslation();
+  const { formatDate, formatTime, formatWeekday } = useFormatters();
+  const isDaily = isDailySeries(points);
+
+  const formatPointDate = (time: number) =>
+    formatDate(isDaily ? toTradingDate(time) : time, time);
+
+  return {
+    formatTickTime: {
+      '1D': formatTime,
+      '1W': formatWeekday,
+      '1M': formatPointDate,
+    }[range],
+    formatPointTime: (time: number): string =>
+      isDaily
+        ? formatPointDate(time)
+        : t('common.time.dayAndTime', {
+            day: formatPointDate(time),
+            time: formatTime(time),
+          }),
+  };
+};

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
+import { API_SOURCES } from '../config/sources';
+import { useFormatters } from '../contexts/FormattersContext';
+import { createMarketFormatters } from '../i18n/marketFormatters';
+import {
+  selectKeyInstruments,
+  selectQuote,
+} from '../store/selectors/marketSelectors';
+import { useAppSelector } from './useAppStore';
+
+/** Returns a line of plain text for each conflict signal and pinned instrument that has a quote. */
+export const useIndicatorShareLines = (): string[] => {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const instruments = useAppSelector(selectKeyInstruments);
+  const quotes = useAppSelector(
+    state => instruments.map(({ symbol }) => selectQuote(state, symbol)),
+    shallowEqual,
+  );
+
+  return instruments.flatMap((instrument, index) => {
+    const quote = quotes[index];
+    if (!quote) {
+      return [];
+    }
+    const { name, formatBarePrice, formatDayChange, formatUnit } =
+      createMarketFormatters(t, formatters, instrument);
+    return t('markets.shareLine', {
+      name,
+      price: formatBarePrice(quote.price),
+      unit: formatUnit(),
+      change: formatDayChange(quote),
+      source: API_SOURCES[instrument.sourceId].name,
+      time: formatters.formatUtcTimestamp(quote.updatedAt),
+    });
+  });
+};

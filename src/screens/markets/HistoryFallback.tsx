@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { Skeleton, SkeletonBlock } from '../../components/common/Skeleton';
+import { TextButton } from '../../components/common/TextButton';
+import { ChartMessage } from '../../components/markets/ChartMessage';
+import { Footnote } from '../../components/markets/Footnote';
+import { CHART_HEIGHT } from '../../components/markets/PriceChart';
+import type { HistoryStatus } from '../../store/selectors/marketSelectors';
+import type { IconName } from '../../theme/symbols';
+
+const PROBLEM_ICONS = {
+  disabled: 'toggle-switch-off-outline',
+  offline: 'cloud-off-outline',
+  rateLimited: 'timer-sand',
+  failed: 'alert-circle-outline',
+} satisfies Partial<Record<HistoryStatus, IconName>>;
+
+const isProblem = (
+  status: HistoryStatus,
+): status is keyof typeof PROBLEM_ICONS => status in PROBLEM_ICONS;
+
+interface HistoryStatusProps {
+  status: HistoryStatus;
+  sourceName: string;
+  onRetry(): void;
+}
+
+/** Replaces a chart that has no series. */
+export const HistoryFallback = ({
+  status,
+  sourceName,
+  onRetry,
+}: HistoryStatusProps) => {
+  const { t } = useTranslation();
+  if (isProblem(status)) {
+    return (
+      <ChartMessage
+        symbol={{ icon: PROBLEM_ICONS[status], hue: 'amber' }}
+        title={t('markets.history.unavailable')}
+        message={t(`markets.problems.${status}`, { source: sourceName })}
+        onRetry={status === 'failed' ? onRetry : undefined}
+      />
+    );
+  }
+  return status === 'current' ? (
+    <ChartMessage
+      symbol={{ icon: 'chart-line-variant', hue: 'slate' }}
+      title={t('markets.history.empty')}
+      message={t('markets.history.tooFewPrices', { source: sourceName })}
+    />
+  ) : (
+    <Skeleton>
+      <SkeletonBlock height={CHART_HEIGHT} />
+    </Skeleton>
+  );
+};
+
+/** Accompanies a cached series that could not be updated. */
+export const OutdatedHistoryNote = ({
+  status,
+  sourceName,
+  onRetry,
+}: HistoryStatusProps) => {
+  const { t } = useTranslation();
+  if (!isProblem(status)) {
+    return null;
+  }
+  const explanation = t(`markets.problems.${status}`, { source: sourceName });
+  return (
+    <>
+      <Footnote
+        icon="clock-outline"
+        text={t('markets.history.outdated', { explanation })}
+      />
+      {status === 'failed' && (
+        <TextButton label={t('common.retry')} onPress={onRetry} />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,107 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getChangeHue } from '../../components/markets/changeColors';
+import { ChartCard } from '../../components/markets/ChartCard';
+import { Footnote } from '../../components/markets/Footnote';
+import { PriceChart } from '../../components/markets/PriceChart';
+import { QuoteHeader } from '../../components/markets/QuoteHeader';
+import { SeriesFigures } from '../../components/markets/SeriesFigures';
+import { useRangeChange } from '../../components/markets/useRangeChange';
+import type { InstrumentDefinition } from '../../config/instruments';
+import { API_SOURCES } from '../../config/sources';
+import { useFormatters } from '../../contexts/FormattersContext';
+import { findLinkedStories } from '../../domain/markets/linkedStories';
+import {
+  estimateBasisPrice,
+  getChangeBasis,
+} from '../../domain/markets/priceChange';
+import { MIN_CHART_POINT_COUNT } from '../../domain/markets/priceSeries';
+import type { QuotedState } from '../../domain/markets/quoteState';
+import { hasGaps } from '../../domain/markets/timeScale';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { usePriceHistory } from '../../hooks/usePriceHistory';
+import { useTimeLabel } from '../../hooks/useTimeLabel';
+import { selectEvents } from '../../store/selectors/eventSelectors';
+import type { HistoryRange } from '../../types/market.types';
+import { HistoryFallback, OutdatedHistoryNote } from './HistoryFallback';
+import { LinkedNews } from './LinkedNews';
+import { ProviderCredit } from './ProviderCredit';
+
+interface QuoteDetailProps {
+  instrument: InstrumentDefinition;
+  state: QuotedState;
+}
+
+export const QuoteDetail = ({ instrument, state }: QuoteDetailProps) => {
+  const { quote } = state;
+  const { t } = useTranslation();
+  const [range, setRange] = useState<HistoryRange>('1D');
+  const { series, status, requestHistory } = usePriceHistory(
+    instrument,
+    quote,
+    range,
+  );
+  const change = useRangeChange({ instrument, quote, series, range });
+  const timeLabel = useTimeLabel(
+    quote.updatedAt,
+    useFormatters().formatTimestamp,
+  );
+  const events = useAppSelector(selectEvents);
+  const stories = useMemo(
+    () => findLinkedStories(events, series),
+    [events, series],
+  );
+
+  const hasChart = series.length >= MIN_CHART_POINT_COUNT;
+  const baselinePrice = range === '1D' ? estimateBasisPrice(quote) : null;
+  const statusProps = {
+    status,
+    sourceName: API_SOURCES[instrument.sourceId].name,
+    onRetry: requestHistory,
+  };
+  const chartNotes = hasChart && (
+    <>
+      {baselinePrice !== null && (
+        <Footnote
+          icon="dots-horizontal"
+          text={t(`markets.chart.baselines.${getChangeBasis(instrument)}`)}
+        />
+      )}
+      {hasGaps(series) && (
+        <Footnote
+          icon="arrow-collapse-horizontal"
+          text={t('markets.chart.gaps')}
+        />
+      )}
+      <OutdatedHistoryNote {...statusProps} />
+    </>
+  );
+
+  return (
+    <>
+      <QuoteHeader
+        instrument={instrument}
+        state={state}
+        change={change}
+        timeLabel={timeLabel}
+      />
+      <ChartCard range={range} footer={chartNotes} onSelectRange={setRange}>
+        {hasChart ? (
+          <PriceChart
+            instrument={instrument}
+            series={series}
+            range={range}
+            hue={getChangeHue(change.changePct)}
+            baselinePrice={baselinePrice}
+            markTimes={stories.map(({ lead }) => lead.publishedAt)}
+          />
+        ) : (
+          <HistoryFallback {...statusProps} />
+        )}
+      </ChartCard>
+      {hasChart && <SeriesFigures instrument={instrument} series={series} />}
+      {hasChart && <LinkedNews stories={stories} startTime={series[0].t} />}
+      <ProviderCredit sourceId={instrument.sourceId} />
+    </>
+  );
+};

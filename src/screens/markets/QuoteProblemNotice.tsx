@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../components/common/ListRow';
+import { Surface } from '../../components/common/Surface';
+import type { InstrumentDefinition } from '../../config/instruments';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useQuoteProblems } from '../../hooks/useQuoteProblems';
+
+interface QuoteProblemNoticeProps {
+  instruments: readonly InstrumentDefinition[];
+}
+
+/** Says why prices are absent or not updating, and leads to Sources. */
+export const QuoteProblemNotice = ({
+  instruments,
+}: QuoteProblemNoticeProps) => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { explanation, sampleCount } = useQuoteProblems(instruments);
+  if (explanation === '') {
+    return null;
+  }
+  const handlePress = () => navigation.navigate('Sources');
+  const extent = sampleCount === instruments.length ? 'noPrices' : 'somePrices';
+  return (
+    <Surface edgeHue="amber">
+      {sampleCount === 0 ? (
+        <ListRow
+          symbol={{ icon: 'clock-outline', hue: 'amber' }}
+          title={t('markets.notices.notUpdating')}
+          subtitle={explanation}
+          onPress={handlePress}
+        />
+      ) : (
+        <ListRow
+          symbol={{ icon: 'chart-line-variant', hue: 'amber' }}
+          title={t(`markets.notices.${extent}`)}
+          subtitle={t('markets.sample.listNotice', { explanation })}
+          onPress={handlePress}
+        />
+      )}
+    </Surface>
+  );
+};

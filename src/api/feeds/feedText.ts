@@ -10,6 +10,9 @@ const LINE_BREAK_PATTERN = /<br ?\/?>/gi;
 // bracket that is escaped twice belongs to a headline about markup.
 const DOUBLE_ESCAPED_PATTERN = /&(?![lg]t;)#?\w{2,8};/g;
 
+// A dateline names the reporter's city, which must not become the event's location.
+const DATELINE_PATTERN =
+  /^[^()]{0,60}\((?:Yonhap|Reuters|AP|AFP)\) ?[-–—]{1,2} ?/;
 const READ_MORE_PATTERN =
   /(?:Continue [Rr]eading|Read [Mm]ore|Follow DW[\w ]*|DW has (?:more|the latest))[ .…»→]*$/;
 const TRUNCATION_MARK_PATTERN = / ?\[(?:\.\.\.|…)\]$/;
@@ -55,7 +58,10 @@ const replaceTruncationMark = (text: string): string => {
 export const readSummary = (xml: string, title: string): string => {
   const text = convertHtmlToText(truncateHtml(decodeXml(xml)));
   const summary = replaceTruncationMark(
-    removeAttribution(text, title).replace(READ_MORE_PATTERN, '').trim(),
+    removeAttribution(text, title)
+      .replace(DATELINE_PATTERN, '')
+      .replace(READ_MORE_PATTERN, '')
+      .trim(),
   );
   return summary === title ? '' : summary;
 };

@@ -6,7 +6,7 @@ import type { FeedItem } from '../feeds/parseFeed';
 import { parseFleetTracker } from '../usni/parseFleetTracker';
 import { createFeedSource } from './feedSource';
 
-const TRACKER_TITLE_PATTERN = /^USNI News Fleet and Marine Tracker\b/i;
+const TRACKER_TITLE_PATTERN = /^USNI (?:News )?Fleet and Marine Tracker\b/i;
 
 /** A result without `deployments` keeps the cached tracker. */
 const readNewestTracker = (items: FeedItem[]) => {

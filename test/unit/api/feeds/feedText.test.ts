@@ -83,6 +83,12 @@ describe('readSummary', () => {
     expect(readSummary(`Ships wait. ${tail}`, TITLE)).toBe('Ships wait.');
   });
 
+  it('removes the dateline of a news agency', () => {
+    expect(
+      readSummary('WASHINGTON, Jan. 8 (Yonhap) -- Ships wait.', TITLE),
+    ).toBe('Ships wait.');
+  });
+
   it('keeps a sentence that only starts like an attribution', () => {
     const text = 'Ships wait. The post office is shut.';
 

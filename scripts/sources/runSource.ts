@@ -1,0 +1,36 @@
+import { createFakeDependencies } from '../../dev/fakes/createFakeDependencies';
+import { createSources } from '../../src/api/createSources';
+import { createFeedSource } from '../../src/api/sources/feedSource';
+import { createAppStore } from '../../src/store/createAppStore';
+import { fetchSource } from '../../src/store/thunks/fetchSource';
+import type { HttpClient } from '../../src/types/http.types';
+import type { SourceDefinition } from '../../src/types/sourceStatus.types';
+
+/** Refreshes one source in an empty store, as on the app's first launch. */
+export const runSource = async (
+  definition: SourceDefinition,
+  httpClient: HttpClient,
+  now: number,
+) => {
+  const source =
+    createSources(httpClient).find(({ id }) => id === definition.id) ??
+    createFeedSource(httpClient, definition);
+  const { store, rehydration, flushStorage } = createAppStore(
+    createFakeDependencies({ clock: { getNow: () => now } }),
+  );
+  await rehydration;
+  await store.dispatch(fetchSource(definition, source));
+  // A throttled write would keep the process alive.
+  await flushStorage();
+
+  const state = store.getState();
+  const status = state.sources.statuses[definition.id];
+  return {
+    state,
+    recordCount: status?.recordCount ?? 0,
+    skippedCount: status?.skippedCount ?? 0,
+    error: status?.lastError
+      ? `${status.lastError.code}: ${state.log.entries[0].message}`
+      : null,
+  };
+};

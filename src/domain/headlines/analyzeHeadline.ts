@@ -11,7 +11,7 @@ import { parseHeadline } from './parseHeadline';
 import { computeSeverity } from './severity/computeSeverity';
 import { estimateTone, TONES } from './severity/estimateTone';
 
-export interface HeadlineAnalysis {
+interface HeadlineAnalysis {
   /** `breaking` when no other category matches. */
   category: EventCategory;
   location: ResolvedLocation | null;

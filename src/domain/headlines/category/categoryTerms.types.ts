@@ -8,6 +8,7 @@ export interface CategoryTerms {
   strong: TermList;
   /** Needs one more term, or the category of the query that returned the headline. */
   moderate: TermList;
+  /** An everyday word of the field. At most two count. */
   weak: TermList;
   /** Evidence against the category. */
   contrary: TermList;

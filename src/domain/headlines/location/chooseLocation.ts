@@ -68,8 +68,8 @@ export const chooseLocation = (
       (isInMainClause(mention) ? 0 : BACKGROUND_PENALTY),
   );
   const topMention = mentions[scores.indexOf(Math.max(...scores))];
-  const neighbours = mentions.filter(
+  const clauseMentions = mentions.filter(
     mention => isInMainClause(mention) || !isInMainClause(topMention),
   );
-  return toLocation(narrowMention(topMention, neighbours));
+  return toLocation(narrowMention(topMention, clauseMentions));
 };

@@ -41,7 +41,7 @@ export const FOLLOWING_TERMS = {
   `,
   /** "Iran-backed", "Russian-made". */
   affiliation: `
-    backed, linked, made, led, aligned, sponsored, brokered, occupied, flagged, bound, allied
+    backed, based, linked, made, led, aligned, sponsored, brokered, occupied, flagged, bound, allied
     funded, installed, style, affiliated, nexus, speaking, supplied, built, owned, born, friendly
     embassy, consulate, ambassador, envoy+, national, nationals, citizen+, tourist+, man, men, woman
     journalist+, diplomat+, operative+, agent+, suspect+, pilgrims, sailor+

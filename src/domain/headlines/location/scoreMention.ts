@@ -53,10 +53,11 @@ export const isForeignAttacker = ({
 /** Scores where something happens, or who is hit, above who acts or speaks. */
 export const scoreMention = (mention: Mention): number => {
   const { kind, location, preceding, following } = mention;
-  // In "in Russian strike" and "near Russian border", the preposition governs the next noun.
+  // In "near Russian border", "hit Spanish journalist" and "in Russian strike", the first word governs the last.
   const hasPrecedingScore =
     preceding &&
     following !== 'border' &&
+    following !== 'affiliation' &&
     !(preceding === 'site' && isForeignAttacker(mention));
   return (
     (location.precision === 'sea' ? SEA_SCORE : KIND_SCORES[kind]) +

@@ -69,6 +69,7 @@ export const TONE_TERMS = {
     since, so far, this/last/a/per year, has/have lost, in total, cumulative, surpass*, yearly
     annual, monthly, on average, in a month/decade, last/this month
     in 2023/2024/2025/2026/2027/2028/2029/2030, daily/troop/combat losses, year+/months into
+    in two/three/four/five/six/nine weeks/months
   `,
   /** "The deadliest attack since 2022" is one incident, not a tally. */
   record:

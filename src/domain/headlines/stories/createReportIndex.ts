@@ -7,6 +7,7 @@ import { GENERIC_TERMS } from './storyTerms';
 const MIN_SIMILARITY = 0.36;
 /** Below this, a report is not examined further. */
 const MIN_TITLE_SIMILARITY = 0.25;
+/** A cheap first filter, which rejects most reports that share only a country. */
 const MIN_SHARED_WEIGHT_RATIO = 0.18;
 
 const GENERIC_TERM_FACTOR = 0.7;

@@ -1,5 +1,6 @@
 import type { EventCache, WorldEvent } from '../../types/event.types';
 import type { EventResponse, NewsRecord } from '../../types/source.types';
+import { groupBy } from '../../utils/collections';
 import { assignStoryIds } from '../headlines/assignStoryIds';
 import { validateEach } from '../sources/validateEach';
 import {

@@ -2,10 +2,12 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { createSources } from './api/createSources';
 import { createHttpClient } from './api/httpClient';
 import { createFeedSource } from './api/sources/feedSource';
+import { TileMap } from './components/maps/TileMap';
 import { appLifecycle } from './services/appLifecycle';
 import { createConnectivity } from './services/connectivity';
 import { deviceLocale } from './services/deviceLocale';
 import { links } from './services/links';
+import { isTileMapSupported } from './services/tileMapSupport';
 import type { Dependencies } from './types/dependencies.types';
 
 export const createDependencies = (): Dependencies => {
@@ -20,6 +22,6 @@ export const createDependencies = (): Dependencies => {
     appLifecycle,
     links,
     deviceLocale,
-    TileMap: null,
+    TileMap: isTileMapSupported() ? TileMap : null,
   };
 };

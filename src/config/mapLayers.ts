@@ -16,3 +16,9 @@ export const DEFAULT_MAP_LAYERS: readonly MapLayer[] = [
   'wildfires',
   'outages',
 ];
+
+/** The `asOf` month of the bundled layers. The middle of the month is in it in every time zone. */
+export const BUNDLED_LAYERS_MONTH = Date.UTC(2026, 11, 15);
+
+/** From the Sahel to South Asia, which holds most theaters and conflict zones. */
+export const INITIAL_MAP_VIEW = { lat: 28, lon: 37, lonSpan: 68 };

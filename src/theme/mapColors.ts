@@ -12,10 +12,10 @@ export interface BaseMapColors {
 
 const LIGHT_BASE = {
   themed: {
-    sea: '#D3E2F4',
-    land: '#FBFCFE',
+    sea: '#CCDDF2',
+    land: '#F6F8FB',
     border: '#B4C2D6',
-    label: '#5B6B82',
+    label: '#52627A',
   },
   grey: {
     sea: '#D4D7DC',
@@ -59,7 +59,7 @@ export const getShapeStyle = (
   const { fill, text } = hues[LAYER_SYMBOLS[layer].hue];
   return {
     fillColor: applyOpacity(fill, isSelected ? 0.36 : 0.2),
-    strokeColor: isSelected ? text : fill,
-    strokeWidth: (geometryType === 'line' ? 1.75 : 1) * (isSelected ? 2 : 1),
+    strokeColor: isSelected ? text : applyOpacity(fill, 0.75),
+    strokeWidth: (geometryType === 'line' ? 1.6 : 1) * (isSelected ? 2 : 1),
   };
 };

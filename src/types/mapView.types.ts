@@ -24,11 +24,11 @@ export interface Size {
 }
 
 /** The centre of the view. At zoom 0 the world is 256 pixels wide. */
-export interface Camera extends Point {
-  zoom: number;
-}
+export type Camera = { x: number; y: number; zoom: number };
 
 export interface Viewport extends Camera, Size {}
+
+export type FeaturesByLayer = Record<MapLayer, readonly MapFeature[]>;
 
 /** One point feature, or a cluster of one layer. */
 export interface MapMarker extends Point {

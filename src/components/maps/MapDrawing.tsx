@@ -21,7 +21,7 @@ const BORDER_WIDTH_PX = 0.7;
 interface MapDrawingProps {
   viewport: Viewport;
   colors: BaseMapColors;
-  shapes: readonly MapFeature[];
+  shapes?: readonly MapFeature[];
   selectedFeatureId?: string | null;
   /** The factor by which the parent enlarges the drawing. Strokes compensate for it. */
   magnification?: number;
@@ -32,7 +32,7 @@ export const MapDrawing = memo(
   ({
     viewport,
     colors,
-    shapes,
+    shapes = [],
     selectedFeatureId,
     magnification = 1,
   }: MapDrawingProps) => {

@@ -12,64 +12,70 @@ export const MARKER_SIZE = MIN_TOUCH_SIZE;
 
 interface MarkerSymbolProps extends IconSymbol {
   count: number;
+  /** The disc of a single earthquake grows with its magnitude. */
+  magnitude?: number | null;
   isHighlighted?: boolean;
 }
 
-const getDiscSize = (count: number, isHighlighted?: boolean): number => {
+const getDiscSize = ({
+  count,
+  magnitude,
+  isHighlighted,
+}: MarkerSymbolProps): number => {
   if (count >= 100) {
     return 36;
   }
-  return count > 1 || isHighlighted ? 32 : 25;
+  if (count > 1 || isHighlighted) {
+    return 32;
+  }
+  return magnitude ? Math.min(Math.round(14 + 2.8 * magnitude), 32) : 25;
 };
 
 /** A disc with an icon and, for a cluster, its count. */
-export const MarkerSymbol = memo(
-  ({ icon, hue, count, isHighlighted }: MarkerSymbolProps) => {
-    const { background, foreground } = getMarkerColors(hue);
-    const isCluster = count > 1;
-    const discSize = getDiscSize(count, isHighlighted);
-    const haloSize = isHighlighted
-      ? MARKER_SIZE
-      : discSize + (isCluster ? 7 : 2);
-    const haloColor = applyOpacity(HUES[hue].fill, isHighlighted ? 0.45 : 0.26);
-    return (
-      <View aria-hidden style={[styles.circle, styles.frame]}>
+export const MarkerSymbol = memo((props: MarkerSymbolProps) => {
+  const { icon, hue, count, isHighlighted } = props;
+  const { background, foreground } = getMarkerColors(hue);
+  const isCluster = count > 1;
+  const discSize = getDiscSize(props);
+  const haloSize = isHighlighted ? MARKER_SIZE : discSize + (isCluster ? 7 : 2);
+  const haloColor = applyOpacity(HUES[hue].fill, isHighlighted ? 0.45 : 0.26);
+  return (
+    <View aria-hidden collapsable={false} style={[styles.circle, styles.frame]}>
+      <View
+        style={[
+          styles.circle,
+          { width: haloSize, height: haloSize, backgroundColor: haloColor },
+        ]}
+      >
         <View
           style={[
             styles.circle,
-            { width: haloSize, height: haloSize, backgroundColor: haloColor },
+            styles.disc,
+            {
+              width: discSize,
+              height: discSize,
+              backgroundColor: background,
+            },
           ]}
         >
-          <View
-            style={[
-              styles.circle,
-              styles.disc,
-              {
-                width: discSize,
-                height: discSize,
-                backgroundColor: background,
-              },
-            ]}
-          >
-            <MaterialDesignIcons
-              name={icon}
-              size={isCluster ? 11 : Math.round(discSize * 0.58)}
-              color={foreground}
-            />
-            {isCluster && (
-              <Text
-                allowFontScaling={false}
-                style={[styles.count, { color: foreground }]}
-              >
-                {count}
-              </Text>
-            )}
-          </View>
+          <MaterialDesignIcons
+            name={icon}
+            size={isCluster ? 11 : Math.round(discSize * 0.58)}
+            color={foreground}
+          />
+          {isCluster && (
+            <Text
+              allowFontScaling={false}
+              style={[styles.count, { color: foreground }]}
+            >
+              {count}
+            </Text>
+          )}
         </View>
       </View>
-    );
-  },
-);
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({
   circle: {

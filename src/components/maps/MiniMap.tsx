@@ -10,12 +10,10 @@ import { spacing } from '../../theme/metrics';
 import type { IconSymbol } from '../../theme/symbols';
 import type { Bounds, Coordinates } from '../../types/geo.types';
 import type { MapFeature } from '../../types/map.types';
-import { CountryLabels } from './CountryLabels';
 import { MapDrawing } from './MapDrawing';
+import { MapLabels } from './MapLabels';
 import { MARKER_SIZE, MarkerSymbol } from './MarkerSymbol';
 import { useLayoutSize } from './useLayoutSize';
-
-const NO_SHAPES: MapFeature[] = [];
 
 interface MiniMapMarker extends Coordinates {
   id: string;
@@ -38,7 +36,7 @@ interface MiniMapProps {
 export const MiniMap = ({
   bounds: { minLat, minLon, maxLat, maxLon },
   markers,
-  shapes = NO_SHAPES,
+  shapes,
   showsConflictZones,
   height,
   label,
@@ -83,11 +81,7 @@ export const MiniMap = ({
           shapes={showsConflictZones ? getConflictZones() : shapes}
         />
       </View>
-      <CountryLabels
-        viewport={viewport}
-        markers={mergedMarkers}
-        color={colors.label}
-      />
+      <MapLabels viewport={viewport} markers={mergedMarkers} colors={colors} />
       {mergedMarkers.map(marker => {
         const { x, y } = toScreenPoint(marker, viewport);
         return (

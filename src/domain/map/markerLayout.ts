@@ -6,6 +6,8 @@ const MIN_SEPARATION_PX = 28;
 const MERGE_DISTANCE_PX = 36;
 const MAX_SHIFT_PX = 30;
 const SHIFT_DIRECTION_COUNT = 8;
+/** Markers that are further apart cannot collide, even after a shift. */
+const NEIGHBOR_DISTANCE_PX = MIN_SEPARATION_PX + MAX_SHIFT_PX;
 
 /** The shifts that a covered marker tries, shortest first. */
 const SHIFTS_PX = [MAX_SHIFT_PX / 2, MAX_SHIFT_PX].flatMap(distance =>
@@ -21,7 +23,7 @@ const findFreePoint = (
   { width, height }: Viewport,
 ): Point => {
   const neighbors = occupiedPoints.filter(other =>
-    isWithinDistance(origin, other, MIN_SEPARATION_PX + MAX_SHIFT_PX),
+    isWithinDistance(origin, other, NEIGHBOR_DISTANCE_PX),
   );
   const isFree = (point: Point) =>
     !neighbors.some(other => isWithinDistance(point, other, MIN_SEPARATION_PX));
@@ -42,14 +44,25 @@ export const separateMarkers = (
   markers: readonly MapMarker[],
   viewport: Viewport,
 ): MapMarker[] => {
-  const occupiedPoints: Point[] = [];
+  const pointsByRow = new Map<number, Point[]>();
+  const getRowIndex = ({ y }: Point) => Math.floor(y / NEIGHBOR_DISTANCE_PX);
+  const getRow = (rowIndex: number) => pointsByRow.get(rowIndex) ?? [];
+
   return [
     ...markers.filter(marker => marker.features.length === 1),
     ...markers.filter(marker => marker.features.length > 1),
   ].map(marker => {
     const origin = toScreenPoint(marker, viewport);
+    const rowIndex = getRowIndex(origin);
+    const occupiedPoints = getRow(rowIndex).concat(
+      getRow(rowIndex - 1),
+      getRow(rowIndex + 1),
+    );
     const point = findFreePoint(origin, occupiedPoints, viewport);
-    occupiedPoints.push(point);
+    pointsByRow.set(
+      getRowIndex(point),
+      getRow(getRowIndex(point)).concat(point),
+    );
     return point === origin
       ? marker
       : { ...marker, ...toWorldPoint(point, viewport) };

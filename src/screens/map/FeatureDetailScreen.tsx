@@ -1,5 +1,107 @@
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/common/AppText';
+import { Badge } from '../../components/common/Badge';
+import { BottomAction } from '../../components/common/BottomAction';
+import { FilledButton } from '../../components/common/FilledButton';
+import { IconButton } from '../../components/common/IconButton';
+import { RowGroup } from '../../components/common/RowGroup';
+import { Section } from '../../components/common/Section';
+import { StatusMessage } from '../../components/common/StatusMessage';
+import { DetailHeader } from '../../components/events/DetailHeader';
+import { ValueRow } from '../../components/settings/ValueRow';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useLinks } from '../../hooks/useLinks';
+import { selectMapFeature } from '../../store/selectors/mapSelectors';
+import { LAYER_SYMBOLS } from '../../theme/symbols';
+import type { MapFeature } from '../../types/map.types';
+import type { RootScreenProps } from '../../types/navigation.types';
 import { ScreenLayout } from '../common/ScreenLayout';
+import { ScrollContent } from '../common/ScrollContent';
+import { FeatureLocation } from './FeatureLocation';
+import { useFeatureDescription } from './useFeatureDescription';
 
-export const FeatureDetailScreen = () => (
-  <ScreenLayout title="FeatureDetail">{null}</ScreenLayout>
-);
+const FeatureDetail = ({ feature }: { feature: MapFeature }) => {
+  const { t } = useTranslation();
+  const { openUrl, shareText } = useLinks();
+  const { title, byline, note, facts, caveats, buildShareMessage } =
+    useFeatureDescription(feature);
+  const { layer, url } = feature;
+
+  return (
+    <ScreenLayout
+      title={t('map.detail.title')}
+      actions={
+        <IconButton
+          icon="share-variant-outline"
+          label={t('common.share')}
+          onPress={() => shareText({ title, message: buildShareMessage() })}
+        />
+      }
+    >
+      <ScrollContent>
+        <DetailHeader
+          badges={
+            <Badge
+              {...LAYER_SYMBOLS[layer]}
+              label={t(`common.layers.${layer}`)}
+            />
+          }
+          title={title}
+          byline={byline}
+          summary={note}
+        />
+        <FeatureLocation feature={feature} />
+        {facts.length > 0 && (
+          <RowGroup>
+            {facts.map(fact => (
+              <ValueRow key={fact.label} {...fact} />
+            ))}
+          </RowGroup>
+        )}
+        <Section title={t('map.detail.about')}>
+          {caveats.map(caveat => (
+            <AppText key={caveat} variant="secondary" color="secondaryText">
+              {caveat}
+            </AppText>
+          ))}
+        </Section>
+      </ScrollContent>
+      {url !== null && (
+        <BottomAction>
+          <FilledButton
+            label={t('map.detail.openSource')}
+            trailingIcon="open-in-new"
+            onPress={() => openUrl(url)}
+          />
+        </BottomAction>
+      )}
+    </ScreenLayout>
+  );
+};
+
+/** The details of a map feature that has no feed item. */
+export const FeatureDetailScreen = ({
+  route,
+  navigation,
+}: RootScreenProps<'FeatureDetail'>) => {
+  const { t } = useTranslation();
+  const feature = useAppSelector(state =>
+    selectMapFeature(state, route.params.featureId),
+  );
+
+  return feature ? (
+    <FeatureDetail feature={feature} />
+  ) : (
+    <ScreenLayout title={t('map.detail.title')}>
+      <StatusMessage
+        icon="map-marker-off-outline"
+        title={t('map.detail.missingTitle')}
+        message={t('map.detail.missingMessage')}
+        action={{
+          label: t('map.detail.backToMap'),
+          onPress: () => navigation.goBack(),
+        }}
+      />
+    </ScreenLayout>
+  );
+};

@@ -1,0 +1,136 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BUNDLED_LAYERS_MONTH } from '../../config/mapLayers';
+import { useFormatters } from '../../contexts/FormattersContext';
+import type { LayerStatus } from '../../domain/map/layerStatus';
+import { spacing } from '../../theme/metrics';
+import { LAYER_SYMBOLS } from '../../theme/symbols';
+import type { MapLayer } from '../../types/map.types';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { SwitchRow } from '../common/SwitchRow';
+
+export const LAYER_WARNING_ICONS = {
+  failed: 'alert-outline',
+  stale: 'clock-outline',
+} as const;
+
+interface LayerRowProps {
+  layer: MapLayer;
+  status: LayerStatus;
+  featureCount: number;
+  isActive: boolean;
+  now: number;
+  onToggle(): void;
+}
+
+const useStatusText = (
+  layer: MapLayer,
+  status: LayerStatus,
+  now: number,
+): string => {
+  const { t } = useTranslation();
+  const { formatList, formatMonth, formatTimeAgo, formatTimestamp } =
+    useFormatters();
+  const { state, sources, isPartial, updatedAt } = status;
+
+  const appendDataTime = (text: string) =>
+    updatedAt === null
+      ? text
+      : `${text} · ${t('map.layers.dataFrom', { time: formatTimestamp(updatedAt, now) })}`;
+
+  switch (state) {
+    case 'bundled':
+      return t(
+        layer === 'pipelines' ? 'map.layers.schematic' : 'map.layers.reference',
+        {
+          month: formatMonth(BUNDLED_LAYERS_MONTH),
+        },
+      );
+    case 'ok': {
+      const names = new Set(
+        sources.map(({ group, name }) =>
+          group === 'cyber' ? t('map.layers.newsReports') : name,
+        ),
+      );
+      const nameList = Array.from(names).join(t('common.listSeparator'));
+      return `${nameList} · ${formatTimeAgo(updatedAt ?? now, now)}`;
+    }
+    case 'failed':
+      return appendDataTime(
+        isPartial
+          ? t('map.layers.failedSources', {
+              sources: formatList(sources.map(source => source.name)),
+            })
+          : t('map.layers.failed'),
+      );
+    case 'loading':
+      return t('common.loading');
+    default:
+      return appendDataTime(t(`map.layers.${state}`));
+  }
+};
+
+export const LayerRow = ({
+  layer,
+  status,
+  featureCount,
+  isActive,
+  now,
+  onToggle,
+}: LayerRowProps) => {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const statusText = useStatusText(layer, status, now);
+  const { state, hasData } = status;
+  const hasWarning = state === 'failed' || state === 'stale';
+  const isCountKnown = hasData || featureCount > 0;
+
+  return (
+    <SwitchRow
+      title={t(`common.layers.${layer}`)}
+      symbol={LAYER_SYMBOLS[layer]}
+      subtitle={
+        <View style={styles.status}>
+          {hasWarning && (
+            <Icon
+              name={LAYER_WARNING_ICONS[state]}
+              size={15}
+              color="amber"
+              label={t('map.layers.warning')}
+            />
+          )}
+          <AppText
+            variant="caption"
+            color={hasWarning ? 'amber' : 'secondaryText'}
+            style={styles.statusText}
+          >
+            {statusText}
+          </AppText>
+        </View>
+      }
+      trailing={
+        <AppText
+          variant="secondary"
+          weight="semiBold"
+          color="secondaryText"
+          isNumeric
+          aria-label={
+            isCountKnown
+              ? t('map.layers.count', { value: featureCount })
+              : t('common.noData')
+          }
+        >
+          {isCountKnown ? formatNumber(featureCount) : '–'}
+        </AppText>
+      }
+      isOn={isActive}
+      onToggle={onToggle}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  status: { flexDirection: 'row', gap: spacing.xs },
+  statusText: { flex: 1 },
+});

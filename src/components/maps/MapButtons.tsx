@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/metrics';
+import { Divider } from '../common/Divider';
+import { IconButton } from '../common/IconButton';
+import { FloatingPanel } from './FloatingPanel';
+
+const ICON_SIZE = 22;
+
+interface MapButtonsProps {
+  onZoom(zoomDelta: number): void;
+  onShowList(): void;
+}
+
+/** The alternatives to pinching the map and to tapping a shape. */
+export const MapButtons = ({ onZoom, onShowList }: MapButtonsProps) => {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.column}>
+      <FloatingPanel>
+        <IconButton
+          icon="plus"
+          size={ICON_SIZE}
+          label={t('map.zoomIn')}
+          onPress={() => onZoom(1)}
+        />
+        <Divider />
+        <IconButton
+          icon="minus"
+          size={ICON_SIZE}
+          label={t('map.zoomOut')}
+          onPress={() => onZoom(-1)}
+        />
+      </FloatingPanel>
+      <FloatingPanel>
+        <IconButton
+          icon="format-list-bulleted"
+          size={ICON_SIZE}
+          label={t('map.listInView')}
+          onPress={onShowList}
+        />
+      </FloatingPanel>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  column: { alignSelf: 'flex-end', gap: spacing.sm },
+});

@@ -1,0 +1,119 @@
+import { useCallback, useEffect, useImperativeHandle, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { scheduleOnUI } from 'react-native-worklets';
+import { useAppTheme } from '../../contexts/ThemeContext';
+import { containsFeature } from '../../domain/map/buildOverlays';
+import { MAX_ZOOM } from '../../domain/map/camera';
+import { getBaseMapColors } from '../../theme/mapColors';
+import type { MapMarker, MapViewProps } from '../../types/mapView.types';
+import { CameraLayer } from './CameraLayer';
+import { MapDrawing } from './MapDrawing';
+import { MapLabels } from './MapLabels';
+import { OutlineMarker } from './OutlineMarker';
+import { useCameraGestures } from './useCameraGestures';
+
+// Android renders each SVG into a bitmap of its full size. So the sharp drawing
+// has only a small margin, and a magnified backdrop covers longer gestures.
+const OVERSCAN_PX = 96;
+const BACKDROP_MAGNIFICATION = 5;
+
+interface OutlineMapProps extends MapViewProps {
+  /** Marks the map as the substitute for tiles that failed. */
+  isGrey?: boolean;
+}
+
+/** An interactive map of the bundled country outlines, which needs no network. */
+export const OutlineMap = ({
+  ref,
+  viewport,
+  overlays,
+  selectedFeatureId,
+  isGrey,
+  onCameraChange,
+  onMarkerPress,
+  onMapPress,
+}: OutlineMapProps) => {
+  const colors = getBaseMapColors(useAppTheme(), isGrey);
+  const { camera, isMoving, animateCamera, moveGesture, tapGesture } =
+    useCameraGestures({ viewport, onCameraChange, onMapPress });
+
+  useImperativeHandle(ref, () => ({
+    animateCamera: target => scheduleOnUI(animateCamera, target),
+  }));
+
+  // The tile map that this map replaces can zoom in further.
+  useEffect(() => {
+    if (viewport.zoom > MAX_ZOOM) {
+      scheduleOnUI(animateCamera, viewport);
+    }
+  }, [animateCamera, viewport]);
+
+  const [backdropViewport, drawingViewport] = useMemo(
+    () => [
+      { ...viewport, zoom: viewport.zoom - Math.log2(BACKDROP_MAGNIFICATION) },
+      {
+        ...viewport,
+        width: viewport.width + 2 * OVERSCAN_PX,
+        height: viewport.height + 2 * OVERSCAN_PX,
+      },
+    ],
+    [viewport],
+  );
+
+  const handleMarkerPress = useCallback(
+    (marker: MapMarker) => {
+      // A touch that drags the map or stops a fling selects nothing.
+      if (!isMoving.get()) {
+        onMarkerPress(marker);
+      }
+    },
+    [isMoving, onMarkerPress],
+  );
+
+  return (
+    <GestureDetector gesture={moveGesture}>
+      <View style={[styles.map, { backgroundColor: colors.sea }]}>
+        <GestureDetector gesture={tapGesture}>
+          <View aria-hidden style={StyleSheet.absoluteFill}>
+            <CameraLayer viewport={backdropViewport} camera={camera}>
+              <MapDrawing
+                viewport={backdropViewport}
+                colors={colors}
+                magnification={BACKDROP_MAGNIFICATION}
+              />
+            </CameraLayer>
+            <CameraLayer viewport={drawingViewport} camera={camera}>
+              <MapDrawing
+                viewport={drawingViewport}
+                colors={colors}
+                shapes={overlays.shapes}
+                selectedFeatureId={selectedFeatureId}
+              />
+            </CameraLayer>
+            <CameraLayer viewport={viewport} camera={camera}>
+              <MapLabels
+                viewport={viewport}
+                markers={overlays.markers}
+                colors={colors}
+              />
+            </CameraLayer>
+          </View>
+        </GestureDetector>
+        {overlays.markers.map(marker => (
+          <OutlineMarker
+            key={marker.id}
+            marker={marker}
+            camera={camera}
+            width={viewport.width}
+            height={viewport.height}
+            isSelected={containsFeature(marker, selectedFeatureId)}
+            onPress={handleMarkerPress}
+          />
+        ))}
+      </View>
+    </GestureDetector>
+  );
+};
+
+const styles = StyleSheet.create({ map: { flex: 1, overflow: 'hidden' } });

@@ -1,0 +1,89 @@
+import { useImperativeHandle, useRef, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import MapView, { type MapPressEvent } from 'react-native-maps';
+import { useAppTheme } from '../../contexts/ThemeContext';
+import { containsFeature } from '../../domain/map/buildOverlays';
+import { projectPosition } from '../../domain/map/projection';
+import type { MapViewProps } from '../../types/mapView.types';
+import { TileMarker, TileShape } from './TileOverlays';
+import { toCamera, toRegion } from './tileRegion';
+
+const MOVE_DURATION_MS = 280;
+
+const NativeMap = ({
+  ref,
+  viewport,
+  overlays,
+  selectedFeatureId,
+  onCameraChange,
+  onMarkerPress,
+  onMapPress,
+  onBaseMapLoad,
+}: MapViewProps) => {
+  const { isDark } = useAppTheme();
+  const mapRef = useRef<MapView>(null);
+  const [initialRegion] = useState(() => toRegion(viewport));
+
+  useImperativeHandle(ref, () => ({
+    animateCamera: camera =>
+      mapRef.current?.animateToRegion(
+        toRegion({ ...viewport, ...camera }),
+        MOVE_DURATION_MS,
+      ),
+  }));
+
+  const handlePress = ({ nativeEvent: { coordinate } }: MapPressEvent) =>
+    onMapPress(projectPosition([coordinate.longitude, coordinate.latitude]));
+
+  return (
+    <MapView
+      ref={mapRef}
+      style={styles.map}
+      initialRegion={initialRegion}
+      userInterfaceStyle={isDark ? 'dark' : 'light'}
+      mapType={Platform.OS === 'ios' ? 'mutedStandard' : 'standard'}
+      // The overlays are computed for a flat view with north up.
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      poiClickEnabled={false}
+      showsPointsOfInterests={false}
+      // Apple Maps never emits `onMapLoaded`.
+      onMapReady={Platform.OS === 'ios' ? onBaseMapLoad : undefined}
+      onMapLoaded={onBaseMapLoad}
+      onRegionChangeComplete={region =>
+        onCameraChange(toCamera(region, viewport.width))
+      }
+      onPress={handlePress}
+    >
+      {overlays.shapes.map(shape => (
+        <TileShape
+          key={shape.id}
+          shape={shape}
+          isSelected={shape.id === selectedFeatureId}
+        />
+      ))}
+      {overlays.markers.map(marker => (
+        <TileMarker
+          key={marker.id}
+          marker={marker}
+          isSelected={containsFeature(marker, selectedFeatureId)}
+          onPress={onMarkerPress}
+        />
+      ))}
+    </MapView>
+  );
+};
+
+/**
+ * Apple Maps on iOS and Google Maps on Android. Only `createDependencies` may
+ * import it, because Google Maps crashes in a build without an API key.
+ */
+export const TileMap = (props: MapViewProps) => {
+  const { isDark } = useAppTheme();
+  // Android reads `userInterfaceStyle` only when it creates the map.
+  return <NativeMap key={String(isDark)} {...props} />;
+};
+
+const styles = StyleSheet.create({ map: { flex: 1 } });

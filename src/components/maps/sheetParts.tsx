@@ -1,0 +1,117 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useThemedStyles } from '../../contexts/ThemeContext';
+import { radius, spacing } from '../../theme/metrics';
+import type { Theme } from '../../theme/themes';
+import { AppText } from '../common/AppText';
+import { IconButton } from '../common/IconButton';
+
+// The library's own background, handle and backdrop have English accessibility labels.
+
+const SheetBackground = ({ style }: BottomSheetBackgroundProps) => (
+  <View style={[style, useThemedStyles(createStyles).background]} />
+);
+
+const SheetHandle = () => <View style={useThemedStyles(createStyles).handle} />;
+
+export const SHEET_PROPS = {
+  // An accessible sheet would be one element for VoiceOver, which hides its controls.
+  accessible: false,
+  accessibilityRole: null,
+  accessibilityLabel: null,
+  enablePanDownToClose: true,
+  backgroundComponent: SheetBackground,
+  handleComponent: SheetHandle,
+};
+
+export const SheetBackdrop = (props: BottomSheetBackdropProps) => (
+  <BottomSheetBackdrop
+    {...props}
+    accessible={false}
+    accessibilityRole="none"
+    accessibilityLabel=""
+    accessibilityHint=""
+    appearsOnIndex={0}
+    disappearsOnIndex={-1}
+    opacity={0.35}
+  />
+);
+
+interface SheetHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** A control before the close button. */
+  action?: ReactNode;
+  onClose(): void;
+}
+
+export const SheetHeader = ({
+  title,
+  subtitle,
+  action,
+  onClose,
+}: SheetHeaderProps) => {
+  const { t } = useTranslation();
+  const styles = useThemedStyles(createStyles);
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <AppText variant="section" role="heading">
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="caption" color="secondaryText">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {action}
+      <IconButton
+        icon="close"
+        size={22}
+        color="secondaryText"
+        label={t('common.close')}
+        onPress={onClose}
+      />
+    </View>
+  );
+};
+
+const createStyles = ({ colors, shadows }: Theme) =>
+  StyleSheet.create({
+    background: {
+      borderTopLeftRadius: radius.sheet,
+      borderTopRightRadius: radius.sheet,
+      backgroundColor: colors.surface,
+      boxShadow: `0 -1px 0 ${colors.border}, ${shadows.floating}`,
+      pointerEvents: 'none',
+    },
+    handle: {
+      alignSelf: 'center',
+      width: 36,
+      height: 4,
+      marginTop: spacing.sm,
+      marginBottom: spacing.xs,
+      borderRadius: radius.pill,
+      backgroundColor: colors.switchTrack,
+      opacity: 0.6,
+    },
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.xs,
+      paddingLeft: spacing.lg,
+      paddingRight: spacing.xs,
+      paddingBottom: spacing.sm,
+      borderBottomWidth: 1,
+      borderBottomColor: colors.border,
+      backgroundColor: colors.surface,
+    },
+    titles: { flex: 1 },
+  });

@@ -1,0 +1,101 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/common/AppText';
+import { FilledButton } from '../../components/common/FilledButton';
+import { IconButton } from '../../components/common/IconButton';
+import { IconTile } from '../../components/common/IconTile';
+import { SHEET_PROPS } from '../../components/maps/sheetParts';
+import { useFeatureTitle } from '../../components/maps/useFeatureTitle';
+import { spacing } from '../../theme/metrics';
+import { LAYER_SYMBOLS } from '../../theme/symbols';
+import type { MapFeature } from '../../types/map.types';
+import { useBackButton } from './useBackButton';
+import { useFeatureByline } from './useFeatureByline';
+import { useOpenFeature } from './useOpenFeature';
+
+interface FeatureCardProps {
+  feature: MapFeature;
+  maxHeight: number;
+  /** Called for each new feature too. */
+  onHeightChange(height: number): void;
+  onClose(): void;
+}
+
+export const FeatureCard = ({
+  feature,
+  maxHeight,
+  onHeightChange,
+  onClose,
+}: FeatureCardProps) => {
+  const { t } = useTranslation();
+  const title = useFeatureTitle(feature);
+  const byline = useFeatureByline(feature);
+  const openFeature = useOpenFeature();
+  const symbol = LAYER_SYMBOLS[feature.layer];
+  const { kind } = feature.details;
+  const hasCaveat =
+    kind === 'conflictZone' || kind === 'pipeline' || kind === 'scanOrigin';
+
+  useBackButton(onClose);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+
+  return (
+    <BottomSheet
+      {...SHEET_PROPS}
+      maxDynamicContentSize={maxHeight}
+      onClose={onClose}
+    >
+      <BottomSheetScrollView>
+        <View
+          key={feature.id}
+          onLayout={({ nativeEvent: { layout } }) =>
+            onHeightChange(Math.min(layout.height, maxHeight))
+          }
+          style={styles.content}
+        >
+          <View style={styles.summary}>
+            <IconTile {...symbol} />
+            <View style={styles.text}>
+              <AppText variant="label" color={symbol.hue}>
+                {t(`common.layers.${feature.layer}`)}
+              </AppText>
+              <AppText variant="section" role="heading" numberOfLines={3}>
+                {title}
+              </AppText>
+              <AppText variant="secondary" color="secondaryText">
+                {byline}
+              </AppText>
+              {hasCaveat && (
+                <AppText variant="secondary" color="secondaryText">
+                  {t(`map.shortCaveats.${kind}`)}
+                </AppText>
+              )}
+            </View>
+            <View style={styles.closeButton}>
+              <IconButton
+                icon="close"
+                size={22}
+                color="secondaryText"
+                label={t('common.close')}
+                onPress={onClose}
+              />
+            </View>
+          </View>
+          <FilledButton
+            label={t('map.viewDetails')}
+            onPress={() => openFeature(feature)}
+          />
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.md },
+  summary: { flexDirection: 'row', gap: spacing.md },
+  text: { flex: 1, gap: 2 },
+  closeButton: { marginTop: -spacing.md, marginHorizontal: -spacing.md },
+});

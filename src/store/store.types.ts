@@ -17,7 +17,8 @@ export interface ThunkExtra
   extends StoreDependencies, ReturnType<typeof createRequestRunner> {
   /** Writes pending changes without their throttle, and retries failed writes. */
   flushStorage(): Promise<void>;
-  eraseDatabase(databaseName: DatabaseName): Promise<void>;
+  /** Resolves to the names of the slices that the database holds. */
+  eraseDatabase(databaseName: DatabaseName): Promise<string[]>;
 }
 
 export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;

@@ -21,20 +21,40 @@ export const isInBackoff = (status: SourceStatus, now: number): boolean =>
   now < status.backoffUntil &&
   !isClockSetBack(status, now);
 
+const computeDueAt = (
+  source: SourceDefinition,
+  { lastAttemptAt, lastError }: SourceStatus,
+  refreshMinutes: number,
+): number => {
+  if (lastAttemptAt === null) {
+    return -Infinity;
+  }
+  const minIntervalMs = lastError
+    ? Math.min(source.minIntervalMs, RETRY_INTERVAL_MS)
+    : source.minIntervalMs;
+  return (
+    lastAttemptAt +
+    computeIntervalMs({ ...source, minIntervalMs }, refreshMinutes)
+  );
+};
+
 export const isRefreshDue = (
   source: SourceDefinition,
   status: SourceStatus,
   { now, refreshMinutes }: RefreshTiming,
-): boolean => {
-  if (status.lastAttemptAt === null || isClockSetBack(status, now)) {
-    return true;
-  }
-  const minIntervalMs = status.lastError
-    ? Math.min(source.minIntervalMs, RETRY_INTERVAL_MS)
-    : source.minIntervalMs;
-  const intervalMs = computeIntervalMs(
-    { ...source, minIntervalMs },
-    refreshMinutes,
-  );
-  return now - status.lastAttemptAt >= intervalMs - DUE_TOLERANCE_MS;
-};
+): boolean =>
+  isClockSetBack(status, now) ||
+  now >= computeDueAt(source, status, refreshMinutes) - DUE_TOLERANCE_MS;
+
+/** Returns the time of the automatic request that follows a backoff, or null without a backoff. */
+export const computeRetryAt = (
+  source: SourceDefinition,
+  status: SourceStatus,
+  refreshMinutes: number,
+): number | null =>
+  status.backoffUntil === null
+    ? null
+    : Math.max(
+        status.backoffUntil,
+        computeDueAt(source, status, refreshMinutes),
+      );

@@ -1,5 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/common/AppText';
+import { RowGroup } from '../../components/common/RowGroup';
+import { SwitchRow } from '../../components/common/SwitchRow';
+import { MAP_LAYERS } from '../../config/mapLayers';
+import { usePreference } from '../../hooks/usePreference';
+import { LAYER_SYMBOLS } from '../../theme/symbols';
+import { toggleItem } from '../../utils/collections';
 import { ScreenLayout } from '../common/ScreenLayout';
+import { ScrollContent } from '../common/ScrollContent';
 
-export const DefaultLayersScreen = () => (
-  <ScreenLayout title="DefaultLayers">{null}</ScreenLayout>
-);
+export const DefaultLayersScreen = () => {
+  const { t } = useTranslation();
+  const [mapLayers, setMapLayers] = usePreference('mapLayers');
+  return (
+    <ScreenLayout title={t('settings.layers.title')} hidesOfflineBanner>
+      <ScrollContent>
+        <AppText variant="secondary" color="secondaryText">
+          {t('settings.layers.hint')}
+        </AppText>
+        <RowGroup>
+          {MAP_LAYERS.map(layer => (
+            <SwitchRow
+              key={layer}
+              title={t(`common.layers.${layer}`)}
+              symbol={LAYER_SYMBOLS[layer]}
+              isOn={mapLayers.includes(layer)}
+              onToggle={() => setMapLayers(toggleItem(mapLayers, layer))}
+            />
+          ))}
+        </RowGroup>
+      </ScrollContent>
+    </ScreenLayout>
+  );
+};

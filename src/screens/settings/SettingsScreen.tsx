@@ -1,5 +1,19 @@
+import { useTranslation } from 'react-i18next';
 import { ScreenLayout } from '../common/ScreenLayout';
+import { ScrollContent } from '../common/ScrollContent';
+import { AboutSection } from './AboutSection';
+import { DataSection } from './DataSection';
+import { GeneralSection } from './GeneralSection';
 
-export const SettingsScreen = () => (
-  <ScreenLayout title="Settings">{null}</ScreenLayout>
-);
+export const SettingsScreen = () => {
+  const { t } = useTranslation();
+  return (
+    <ScreenLayout title={t('common.settings')} hidesOfflineBanner>
+      <ScrollContent>
+        <GeneralSection />
+        <DataSection />
+        <AboutSection />
+      </ScrollContent>
+    </ScreenLayout>
+  );
+};

@@ -1,5 +1,100 @@
+import { useTranslation } from 'react-i18next';
+import { LabelledGroup } from '../../components/common/GroupLabel';
+import { IconButton } from '../../components/common/IconButton';
+import { RowGroup } from '../../components/common/RowGroup';
+import { SwitchRow } from '../../components/common/SwitchRow';
+import { showToast } from '../../components/common/ToastHost';
+import { ConfirmRow } from '../../components/settings/ConfirmRow';
+import { SourceFigures } from '../../components/settings/SourceFigures';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppDispatch } from '../../hooks/useAppStore';
+import { useSourceSummary } from '../../hooks/useSourceSummary';
+import { removeCustomFeed } from '../../store/thunks/customFeedThunks';
+import { refreshSource } from '../../store/thunks/refreshSources';
+import { toggleSource } from '../../store/thunks/toggleSource';
+import type { RootScreenProps } from '../../types/navigation.types';
+import type { CustomFeed } from '../../types/user.types';
 import { ScreenLayout } from '../common/ScreenLayout';
+import { ScrollContent } from '../common/ScrollContent';
+import { SourceConnection } from './SourceConnection';
+import { SourceLog } from './SourceLog';
+import { SourceStatusRow } from './SourceStatusRow';
 
-export const SourceDetailScreen = () => (
-  <ScreenLayout title="SourceDetail">{null}</ScreenLayout>
-);
+const RemoveFeedRow = ({ feed: { id, name } }: { feed: CustomFeed }) => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+
+  const handleConfirm = () => {
+    navigation.goBack();
+    dispatch(removeCustomFeed(id));
+    showToast({ message: t('settings.sourceDetail.removed', { name }) });
+  };
+
+  return (
+    <ConfirmRow
+      title={t('settings.sourceDetail.remove')}
+      titleColor="red"
+      symbol={{ icon: 'trash-can-outline', hue: 'red' }}
+      confirmation={{
+        title: t('settings.sourceDetail.removeTitle'),
+        message: t('settings.sourceDetail.removeMessage', { name }),
+        confirmLabel: t('settings.sourceDetail.removeConfirm'),
+      }}
+      onConfirm={handleConfirm}
+    />
+  );
+};
+
+export const SourceDetailScreen = ({
+  route,
+}: RootScreenProps<'SourceDetail'>) => {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { sourceId } = route.params;
+  const source = useSourceSummary(sourceId);
+  if (!source) {
+    return null;
+  }
+  const { definition, displayState, canRefresh } = source;
+
+  return (
+    <ScreenLayout
+      title={definition.name}
+      actions={
+        <IconButton
+          icon="refresh"
+          label={t('settings.sourceDetail.checkNow')}
+          isDisabled={!canRefresh}
+          onPress={() => dispatch(refreshSource(sourceId))}
+        />
+      }
+    >
+      <ScrollContent>
+        <LabelledGroup title={t('settings.sourceDetail.status')}>
+          <RowGroup>
+            <SourceStatusRow
+              title={t(`settings.sources.sections.${definition.group}`)}
+              source={source}
+            />
+            <SourceFigures status={source} />
+          </RowGroup>
+          <RowGroup>
+            <SwitchRow
+              title={t('settings.sourceDetail.switch')}
+              subtitle={t('settings.sourceDetail.switchHint')}
+              symbol={{ icon: 'power', hue: 'blue' }}
+              isOn={displayState !== 'off'}
+              onToggle={() => dispatch(toggleSource(sourceId))}
+            />
+            {definition.group === 'custom' && (
+              <RemoveFeedRow feed={definition} />
+            )}
+          </RowGroup>
+        </LabelledGroup>
+        <SourceConnection source={source} />
+        <SourceLog sourceId={sourceId} />
+      </ScrollContent>
+    </ScreenLayout>
+  );
+};

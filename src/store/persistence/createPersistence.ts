@@ -20,6 +20,7 @@ interface PersistableSlice<State> {
 }
 
 interface RegisteredStorage {
+  sliceName: string;
   databaseName: DatabaseName;
   retryWrite(): Promise<void>;
   eraseState(): Promise<void>;
@@ -45,7 +46,7 @@ export const createPersistence = (
         dispatch(storageFailed({ sliceName: slice.name, failure })),
       onRecovery: () => dispatch(storageRecovered(slice.name)),
     });
-    storages.push({ databaseName, ...storage });
+    storages.push({ sliceName: slice.name, databaseName, ...storage });
 
     return persistReducer<State>(
       {
@@ -76,12 +77,12 @@ export const createPersistence = (
     retryWrites: async (): Promise<void> => {
       await Promise.all(storages.map(storage => storage.retryWrite()));
     },
-    eraseDatabase: async (databaseName: DatabaseName): Promise<void> => {
-      await Promise.all(
-        storages
-          .filter(storage => storage.databaseName === databaseName)
-          .map(storage => storage.eraseState()),
+    eraseDatabase: async (databaseName: DatabaseName): Promise<string[]> => {
+      const targets = storages.filter(
+        storage => storage.databaseName === databaseName,
       );
+      await Promise.all(targets.map(storage => storage.eraseState()));
+      return targets.map(storage => storage.sliceName);
     },
   };
 };

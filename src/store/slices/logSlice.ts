@@ -1,7 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { LogEntry } from '../../types/sourceStatus.types';
 import { truncateText } from '../../utils/text';
-import { allDataDeleted, sourceFailed, sourceSucceeded } from '../actions';
+import {
+  allDataDeleted,
+  customFeedRemoved,
+  sourceFailed,
+  sourceSucceeded,
+} from '../actions';
 
 export const MAX_LOG_ENTRY_COUNT = 200;
 const MAX_MESSAGE_LENGTH = 300;
@@ -59,6 +64,9 @@ export const logSlice = createSlice({
           message,
         }),
       )
+      .addCase(customFeedRemoved, (state, { payload: sourceId }) => {
+        state.entries = state.entries.filter(({ scope }) => scope !== sourceId);
+      })
       .addCase(allDataDeleted, () => initialState),
 });
 

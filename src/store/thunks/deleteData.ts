@@ -14,8 +14,12 @@ const resetData =
     dispatch(cancelRefresh());
     dispatch(resetAction);
     // The flush is queued behind the erasure, and stores again whatever `resetAction` has kept.
-    await Promise.all([...databaseNames.map(eraseDatabase), flushStorage()]);
-    return !Object.values(getState().runtime.storageFailures).includes('write');
+    const [sliceNames] = await Promise.all([
+      Promise.all(databaseNames.map(eraseDatabase)),
+      flushStorage(),
+    ]);
+    const { storageFailures } = getState().runtime;
+    return sliceNames.flat().every(name => storageFailures[name] !== 'write');
   };
 
 export const clearCache = () => resetData(cacheCleared(), ['cacheStorage']);

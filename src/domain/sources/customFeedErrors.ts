@@ -1,0 +1,60 @@
+import type { NewsRecord } from '../../types/source.types';
+import type {
+  SourceErrorCode,
+  SourceFailure,
+} from '../../types/sourceStatus.types';
+import { classifyHttpStatus } from './classifyHttpStatus';
+
+/** Why a feed cannot be added. Screens translate it. */
+export type FeedErrorCode =
+  | 'missingUrl'
+  | 'invalidUrl'
+  | 'notHttps'
+  | 'hasCredentials'
+  | 'duplicate'
+  | 'builtIn'
+  | 'limitReached'
+  | 'offline'
+  | 'cancelled'
+  | 'timeout'
+  | 'unreachable'
+  | 'rateLimited'
+  | 'notFound'
+  | 'forbidden'
+  | 'httpError'
+  | 'webPage'
+  | 'notFeed'
+  | 'tooLarge'
+  | 'noItems'
+  | 'noDatedItems'
+  | 'noValidItems';
+
+const CODES_BY_SOURCE_ERROR: Record<SourceErrorCode, FeedErrorCode> = {
+  timeout: 'timeout',
+  network: 'unreachable',
+  rateLimited: 'rateLimited',
+  httpStatus: 'httpError',
+  htmlResponse: 'webPage',
+  invalidResponse: 'notFeed',
+  queryRejected: 'forbidden',
+  responseTooLarge: 'tooLarge',
+  noValidRecords: 'noValidItems',
+};
+
+export const classifyFeedFailure = ({
+  code,
+  httpStatus,
+}: SourceFailure): FeedErrorCode =>
+  classifyHttpStatus(httpStatus) ?? CODES_BY_SOURCE_ERROR[code];
+
+/** Returns the cause for a feed in which none of `records` is valid. */
+export const classifyInvalidRecords = (
+  records: readonly NewsRecord[],
+): FeedErrorCode => {
+  if (records.length === 0) {
+    return 'noItems';
+  }
+  return records.every(({ publishedAt }) => publishedAt === null)
+    ? 'noDatedItems'
+    : 'noValidItems';
+};

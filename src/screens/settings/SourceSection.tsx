@@ -1,0 +1,88 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
+import { LabelledGroup } from '../../components/common/GroupLabel';
+import { ListRow } from '../../components/common/ListRow';
+import { RowGroup } from '../../components/common/RowGroup';
+import { Touchable } from '../../components/common/Touchable';
+import { MAX_CUSTOM_FEED_COUNT } from '../../domain/sources/customFeedSchema';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useSourceSummary } from '../../hooks/useSourceSummary';
+import {
+  selectCustomFeeds,
+  selectSectionSourceIds,
+} from '../../store/selectors/settingsSelectors';
+import type { SourceSectionId } from '../../types/sourceSummary.types';
+import { SourceStatusRow } from './SourceStatusRow';
+
+const SourceLink = memo(({ sourceId }: { sourceId: string }) => {
+  const navigation = useAppNavigation();
+  const source = useSourceSummary(sourceId);
+  return (
+    source && (
+      <Touchable
+        onPress={() => navigation.navigate('SourceDetail', { sourceId })}
+      >
+        <SourceStatusRow title={source.definition.name} source={source} />
+      </Touchable>
+    )
+  );
+});
+
+const AddFeedRow = () => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const feedCount = useAppSelector(selectCustomFeeds).length;
+  const max = MAX_CUSTOM_FEED_COUNT;
+
+  if (feedCount >= max) {
+    return (
+      <ListRow
+        title={t('settings.addFeed.title')}
+        titleColor="secondaryText"
+        subtitle={t('settings.addFeed.errors.limitReached', { max })}
+        symbol={{ icon: 'plus', hue: 'slate' }}
+      />
+    );
+  }
+  return (
+    <ListRow
+      title={t('settings.addFeed.title')}
+      titleColor="accent"
+      subtitle={
+        feedCount === 0
+          ? t('settings.addFeed.summary')
+          : t('settings.addFeed.usage', { used: feedCount, max })
+      }
+      symbol={{ icon: 'plus', hue: 'blue' }}
+      onPress={() => navigation.navigate('AddFeed')}
+    />
+  );
+};
+
+export const SourceSection = ({
+  sectionId,
+}: {
+  sectionId: SourceSectionId;
+}) => {
+  const { t } = useTranslation();
+  const sourceIds = useAppSelector(
+    state => selectSectionSourceIds(state, sectionId),
+    shallowEqual,
+  );
+  const isCustom = sectionId === 'custom';
+  if (sourceIds.length === 0 && !isCustom) {
+    return null;
+  }
+  return (
+    <LabelledGroup title={t(`settings.sources.sections.${sectionId}`)}>
+      <RowGroup>
+        {sourceIds.map(sourceId => (
+          <SourceLink key={sourceId} sourceId={sourceId} />
+        ))}
+        {isCustom && <AddFeedRow />}
+      </RowGroup>
+    </LabelledGroup>
+  );
+};

@@ -1,0 +1,128 @@
+import {
+  computeRetryAt,
+  isInBackoff,
+} from '../../domain/sources/refreshSchedule';
+import type {
+  SourceDisplayState,
+  SourceSectionId,
+  SourceSummary,
+} from '../../types/sourceSummary.types';
+import type { RootState } from '../store.types';
+import { createAppSelector } from './createAppSelector';
+import { selectEvents } from './eventSelectors';
+import {
+  selectIsOnline,
+  selectNow,
+  selectPendingSourceIds,
+} from './runtimeSelectors';
+import {
+  selectAllSourceHealth,
+  selectSourceHealth,
+  type SourceHealth,
+} from './sourceSelectors';
+
+const getDisplayState = ({
+  isEnabled,
+  state,
+}: SourceHealth): SourceDisplayState =>
+  isEnabled ? (state ?? 'unchecked') : 'off';
+
+const getSectionId = (health: SourceHealth): SourceSectionId => {
+  const displayState = getDisplayState(health);
+  return displayState === 'stale' || displayState === 'failing'
+    ? 'attention'
+    : health.definition.group;
+};
+
+export const selectCustomFeeds = (state: RootState) =>
+  state.preferences.customFeeds;
+
+/** Newest first. */
+export const selectLogEntries = (state: RootState) => state.log.entries;
+
+export const selectSourceCount = (
+  state: RootState,
+  displayState: SourceDisplayState,
+): number =>
+  selectAllSourceHealth(state).filter(
+    health => getDisplayState(health) === displayState,
+  ).length;
+
+/** Lists failing sources first. Compare the result with `shallowEqual`. */
+export const selectSectionSourceIds = (
+  state: RootState,
+  sectionId: SourceSectionId,
+): string[] => {
+  const getRank = (health: SourceHealth) =>
+    getDisplayState(health) === 'failing' ? 0 : 1;
+  return selectAllSourceHealth(state)
+    .filter(health => getSectionId(health) === sectionId)
+    .sort((a, b) => getRank(a) - getRank(b))
+    .map(({ definition }) => definition.id);
+};
+
+/** Null for a removed feed. Compare the result with `shallowEqual`. */
+export const selectSourceSummary = (
+  state: RootState,
+  sourceId: string,
+): SourceSummary | null => {
+  const health = selectSourceHealth(state, sourceId);
+  if (!health) {
+    return null;
+  }
+  const { definition, status, isEnabled } = health;
+  const isActive = isEnabled && selectIsOnline(state);
+  const isPending = selectPendingSourceIds(state).includes(sourceId);
+  const hasBackoff = isInBackoff(status, selectNow(state));
+  return {
+    ...status,
+    definition,
+    displayState: getDisplayState(health),
+    isPending,
+    canRefresh: isActive && !isPending && !hasBackoff,
+    nextAttemptAt:
+      isActive && hasBackoff
+        ? computeRetryAt(definition, status, state.preferences.refreshMinutes)
+        : null,
+  };
+};
+
+/** A map feature that has a feed event counts once. */
+export const selectCachedItemCount = createAppSelector(
+  [
+    selectEvents,
+    state => state.mapFeatures.bySourceId,
+    state => state.quotes.bySymbol,
+  ],
+  (events, featuresBySourceId, quotesBySymbol) => {
+    const mapOnlyFeatures = Object.values(featuresBySourceId)
+      .flatMap(features => features ?? [])
+      .filter(feature => feature.eventId === null);
+    return (
+      events.length +
+      mapOnlyFeatures.length +
+      Object.keys(quotesBySymbol).length
+    );
+  },
+);
+
+/** Omits each kind of which the reader has no record. */
+export const selectUserRecordCounts = createAppSelector(
+  [
+    state => state.bookmarks.items,
+    state => state.savedSearches.items,
+    state => state.pins.items,
+    selectCustomFeeds,
+  ],
+  (bookmarks, savedSearches, pins, customFeeds) => {
+    const noteCount = bookmarks.filter(({ note }) => note !== '').length;
+    const counts = [
+      { kind: 'bookmarks', count: bookmarks.length },
+      { kind: 'notes', count: noteCount },
+      { kind: 'savedSearches', count: savedSearches.length },
+      { kind: 'pins', count: pins.length },
+      { kind: 'feeds', count: customFeeds.length },
+    ] as const;
+    return counts.filter(({ count }) => count > 0);
+  },
+);

@@ -1,0 +1,30 @@
+import { de } from '../../../src/i18n/locales/de';
+import { en } from '../../../src/i18n/locales/en';
+import { es } from '../../../src/i18n/locales/es';
+import { fr } from '../../../src/i18n/locales/fr';
+import { zh } from '../../../src/i18n/locales/zh';
+import type { Language } from '../../../src/types/user.types';
+import { findTranslationErrors, type Resource } from './findTranslationErrors';
+
+const RESOURCES: Record<Language, Record<string, Resource>> = {
+  en,
+  es,
+  fr,
+  de,
+  zh,
+};
+
+describe.each(Object.entries(RESOURCES))('%s', (language, resource) => {
+  it('has the same areas as English', () => {
+    expect(Object.keys(resource).sort()).toEqual(Object.keys(en).sort());
+  });
+
+  it.each(Object.entries(en))(
+    'has every key, plural form and placeholder of %s',
+    (area, reference) => {
+      expect(
+        findTranslationErrors(reference, resource[area], language),
+      ).toEqual([]);
+    },
+  );
+});

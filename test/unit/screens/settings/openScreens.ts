@@ -1,0 +1,12 @@
+import type { Dependencies } from '../../../../src/types/dependencies.types';
+import { pressButton, renderApp } from '../../../renderApp';
+
+export const openSettings = async (dependencies: Dependencies) => {
+  await renderApp(dependencies);
+  await pressButton('Settings');
+};
+
+export const openSources = async (dependencies: Dependencies) => {
+  await openSettings(dependencies);
+  await pressButton('Sources');
+};

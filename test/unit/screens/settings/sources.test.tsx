@@ -1,0 +1,127 @@
+import { screen } from '@testing-library/react-native';
+import { createFakeEventSource } from '../../../../dev/fakes/fakeSources';
+import type { Source } from '../../../../src/types/source.types';
+import { MINUTE_MS, SECOND_MS } from '../../../../src/utils/time';
+import { buildNewsRecord } from '../../../builders';
+import { createTestDependencies } from '../../../createTestDependencies';
+import { advanceTime, pressButton } from '../../../renderApp';
+import { storePreferences } from '../../../settingsFixtures';
+import { openSettings, openSources } from './openScreens';
+
+const openSourcesWith = (...sources: Source[]) =>
+  openSources(createTestDependencies({ sources }));
+
+const getRow = (name: string) => screen.getByRole('button', { name });
+
+it('summarizes the sources in Settings', async () => {
+  const dependencies = createTestDependencies({
+    sources: [
+      createFakeEventSource('dw'),
+      createFakeEventSource('npr', { status: 503 }),
+    ],
+  });
+  await storePreferences(dependencies, { disabledSourceIds: ['cna'] });
+
+  await openSettings(dependencies);
+
+  expect(getRow('Sources')).toHaveTextContent(
+    /1 working, 1 needs attention, 1 off/,
+  );
+});
+
+it('shows the record and skipped counts of a working source', async () => {
+  const records = [buildNewsRecord(), buildNewsRecord({ publishedAt: null })];
+
+  await openSourcesWith(createFakeEventSource('dw', { records }));
+
+  expect(getRow('DW')).toHaveTextContent(/1 record, 1 skipped · just now/);
+});
+
+it('does not count an unchecked source as working', async () => {
+  const dependencies = createTestDependencies({
+    sources: [createFakeEventSource('dw')],
+  });
+  dependencies.connectivity.setOnline(false);
+
+  await openSources(dependencies);
+
+  expect(getRow('DW')).toHaveTextContent(/Not checked yet/);
+  expect(screen.getByLabelText('Working: 0')).toBeVisible();
+});
+
+it('lists a source that needs attention first', async () => {
+  await openSourcesWith(
+    createFakeEventSource('dw'),
+    createFakeEventSource('twz', { status: 503 }),
+  );
+
+  const [firstRow] = screen.getAllByRole('button', { name: /^(DW|TWZ)$/ });
+
+  expect(firstRow).toHaveTextContent(/TWZ.*Stale.*Service error 503/);
+});
+
+it('describes a timeout in plain words', async () => {
+  await openSourcesWith(createFakeEventSource('dw', { delayMs: Infinity }));
+  expect(getRow('DW')).toHaveTextContent(/Checking…/);
+
+  await advanceTime(10 * SECOND_MS);
+
+  expect(getRow('DW')).toHaveTextContent(/No answer in 10 s$/);
+});
+
+it('gives the time of the data that a failed source last delivered', async () => {
+  const reply = { status: 200 };
+  await openSourcesWith(createFakeEventSource('dw', reply));
+
+  reply.status = 403;
+  await advanceTime(5 * MINUTE_MS);
+
+  expect(getRow('DW')).toHaveTextContent(/Access refused · data from 12:00/);
+});
+
+it.each([
+  [1, '12:05'],
+  [15, '12:15'],
+] as const)(
+  'with refreshMinutes %d, announces the retry of a busy source for %s',
+  async (refreshMinutes, expectedTime) => {
+    const dependencies = createTestDependencies({
+      sources: [createFakeEventSource('dw', { status: 429 })],
+    });
+    await storePreferences(dependencies, { refreshMinutes });
+
+    await openSources(dependencies);
+
+    expect(
+      screen.getByText(`Busy · next try at ${expectedTime}`),
+    ).toBeVisible();
+  },
+);
+
+it('counts a source as failing after three errors', async () => {
+  await openSourcesWith(createFakeEventSource('dw', { status: 503 }));
+
+  await pressButton('Refresh');
+  await pressButton('Refresh');
+
+  expect(screen.getByLabelText('Failing: 1')).toBeVisible();
+});
+
+describe('Log', () => {
+  it('lists an error under the name of its source', async () => {
+    await openSourcesWith(createFakeEventSource('npr', { status: 503 }));
+
+    await pressButton('Log');
+
+    expect(screen.getByText('NPR World')).toBeVisible();
+    expect(screen.getByText('HTTP status 503')).toBeVisible();
+  });
+
+  it('has an empty state', async () => {
+    await openSourcesWith(createFakeEventSource('npr'));
+
+    await pressButton('Log');
+
+    expect(screen.getByText('Nothing logged')).toBeVisible();
+  });
+});

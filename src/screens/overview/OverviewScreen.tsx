@@ -9,9 +9,11 @@ import { useAppNavigation, useOpenTab } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useCollectionMessage } from '../../hooks/useCollectionMessage';
 import { selectEvaluationStatus } from '../../store/selectors/theaterSelectors';
+import { BriefTeaser } from '../brief/BriefTeaser';
 import { NoDataMessage } from '../common/NoDataMessage';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { ScrollContent } from '../common/ScrollContent';
+import { KeyIndicators } from '../markets/KeyIndicators';
 import { OverviewFigures } from './OverviewFigures';
 import { OverviewHero } from './OverviewHero';
 import { TheaterChips } from './TheaterChips';
@@ -46,6 +48,7 @@ export const OverviewScreen = () => {
           {isLoading && <FigureRowSkeleton />}
           {status === 'noData' && <NoDataMessage />}
           {status === 'ready' && <OverviewFigures />}
+          {status === 'ready' && <BriefTeaser />}
         </RowGroup>
         <Section
           title={t('overview.theaterPosture')}
@@ -68,7 +71,7 @@ export const OverviewScreen = () => {
             onPress: () => openTab('Markets'),
           }}
         >
-          {null}
+          <KeyIndicators />
         </Section>
         <TopDevelopments />
       </ScrollContent>

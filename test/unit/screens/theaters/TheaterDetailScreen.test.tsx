@@ -1,0 +1,130 @@
+import { screen } from '@testing-library/react-native';
+import { DAY_MS } from '../../../../src/utils/time';
+import { NOW } from '../../../builders';
+import { createTestDependencies } from '../../../createTestDependencies';
+import { pressButton, pressByRole, renderApp } from '../../../renderApp';
+import {
+  buildDeployment,
+  buildEvents,
+  buildSustainedCrisis,
+  IN_KHARTOUM,
+} from '../../../theaterBuilders';
+import { renderWithEvents, type StoredEvents } from './renderWithEvents';
+
+const openEasternEurope = async (storedEvents: StoredEvents) => {
+  const dependencies = await renderWithEvents(storedEvents);
+  await pressButton(/^Eastern Europe\./);
+  return dependencies;
+};
+
+it('breaks the score down by category, pruned events included', async () => {
+  await openEasternEurope({
+    items: buildEvents(4, { severity: 5 }),
+    prunedItems: [
+      {
+        publishedAt: NOW - 3 * DAY_MS,
+        category: 'cyber',
+        severity: 4,
+        regionId: 'eastern-europe',
+      },
+    ],
+  });
+
+  expect(screen.getByLabelText('Conflict: 20 points. 4 events')).toBeVisible();
+  expect(screen.getByLabelText('Cyber: 2 points. 1 event')).toBeVisible();
+  expect(screen.getByLabelText('Risk score: 22')).toBeVisible();
+  expect(screen.queryByText('Over the cap of 100')).toBeNull();
+});
+
+it('subtracts the points over the cap', async () => {
+  await openEasternEurope({ items: buildEvents(25, { severity: 5 }) });
+
+  expect(screen.getByText('Over the cap of 100')).toBeVisible();
+  expect(screen.getByText('−25')).toBeVisible();
+});
+
+describe('sustained-crisis-score', () => {
+  it('reports no increase at a constant event rate', async () => {
+    await openEasternEurope({ items: buildSustainedCrisis() });
+
+    expect(screen.getByText(/the score is 167, little changed/)).toBeVisible();
+  });
+
+  it('reports a surge above the cap', async () => {
+    await openEasternEurope({
+      items: [
+        ...buildSustainedCrisis(),
+        ...buildEvents(40, { severity: 4, ageHours: 1 }),
+      ],
+    });
+
+    expect(screen.getByText(/the score rose from 167 to 325/)).toBeVisible();
+  });
+});
+
+it('shows the change as unknown on the first day', async () => {
+  await openEasternEurope({ items: buildEvents(5), collectionStartedAt: NOW });
+
+  expect(screen.getByLabelText('In 24 h: –')).toBeVisible();
+});
+
+it('opens the source of a deployment', async () => {
+  const { links } = await openEasternEurope({
+    items: buildEvents(1),
+    deployments: [buildDeployment()],
+  });
+
+  await pressByRole('link', /Lviv, Ukraine · \d Jan · defence\.example/);
+
+  expect(links.openUrl).toHaveBeenCalledWith('https://defence.example/battery');
+});
+
+it('omits the deployments of other theaters', async () => {
+  await openEasternEurope({
+    items: buildEvents(1),
+    deployments: [buildDeployment({ theaterId: 'baltic' })],
+  });
+
+  expect(screen.getByText('No deployments reported')).toBeVisible();
+});
+
+it('leads to the Feed filtered to its region', async () => {
+  await openEasternEurope({
+    items: [
+      ...buildEvents(1, { title: 'Shelling closes port' }),
+      ...buildEvents(1, IN_KHARTOUM),
+    ],
+  });
+
+  await pressButton('See all: Latest');
+
+  expect(screen.getByRole('tab', { name: 'Feed' })).toBeSelected();
+  expect(screen.getByTestId('event-row')).toHaveAccessibleName(
+    /^Shelling closes port/,
+  );
+});
+
+it('shares the assessment with its caveat and UTC time', async () => {
+  const { links } = await openEasternEurope({
+    items: buildEvents(10),
+    collectionStartedAt: NOW - 2 * DAY_MS,
+  });
+
+  await pressButton('Share');
+
+  expect(links.shareText).toHaveBeenCalledWith({
+    title: 'Eastern Europe: Guarded, risk score 30 of 100',
+    message: expect.stringMatching(
+      /All 10 reports.*2 of 7 days collected.*2027-01-08 12:00 UTC/s,
+    ),
+  });
+});
+
+it('has no posture and nothing to share without data', async () => {
+  await renderApp(createTestDependencies());
+
+  await pressButton('Eastern Europe. No data');
+
+  expect(screen.getByLabelText('Posture: No data')).toBeVisible();
+  expect(screen.queryByLabelText('Share')).toBeNull();
+});

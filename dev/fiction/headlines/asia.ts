@@ -23,8 +23,8 @@ export const ASIA_REPORTS: ReportRow[] = [
   [148, 'cna', 'Thousands protest in Bangkok to demand early election'],
 
   // South China Sea
-  [18.5, 'cna', 'Coast guard ship rams supply boat near Second Thomas Shoal', 'Each government blames the other for the collision. Two sailors were hurt.'],
-  [20.5, 'usni', 'Supply boat rammed by coast guard ship at Second Thomas Shoal'],
+  [18.5, 'cna', 'Two sailors wounded in naval clash near Second Thomas Shoal', 'Each government blames the other for a collision during a supply run.'],
+  [20.5, 'usni', 'Naval clash at Second Thomas Shoal leaves two sailors wounded'],
   [36.8, 'naval-news', 'Warship fires warning shots near Scarborough Shoal', 'Fishing boats left the area, and no one was hurt.'],
   [55.5, 'defense-news', 'Four navies begin live-fire drills in South China Sea', 'Eleven ships are taking part over six days.'],
   [67, 'twz', 'Fighter jet fires flares near patrol plane over South China Sea', 'The aircraft passed within 30 metres of each other.'],

@@ -23,7 +23,6 @@ export const EUROPE_REPORTS: ReportRow[] = [
   [37.5, 'dw', 'Shelling kills five at aid distribution point in Kostiantynivka', 'About 4,000 residents remain in the town without gas or mains water.'],
   [38.5, 'twz', 'Drone strike destroys ammunition depot near Voronezh', 'Satellite pictures show six of the nine bunkers burned out.'],
   [41, 'un-news', 'Shelling forces evacuation of border villages in Sumy', 'About 2,300 people have registered at transit centres since the weekend.'],
-  [46.5, 'gdelt', 'Two killed by cross-border shelling in Kursk'],
   [49, 'kyiv-independent', 'Air defences shoot down 38 drones over Kyiv', 'Falling debris started fires in two districts.'],
   [56, 'dw', 'Police fire tear gas at student protest in Belgrade', 'Organisers said 30 people were detained near the law faculty.'],
   [59.5, 'kyiv-independent', 'Air strike on Izium post office kills four', 'Pensioners were queuing for their monthly payments.'],
@@ -42,10 +41,10 @@ export const EUROPE_REPORTS: ReportRow[] = [
 
   // Baltic
   [30, 'dw', 'Sabotage suspected after undersea cable is cut in Gulf of Finland', 'Coast guards boarded a freighter that had slowed over the cable route.'],
-  [32, 'naval-news', 'Freighter boarded over suspected sabotage of Gulf of Finland cable'],
+  [32, 'naval-news', 'Navy boards freighter after undersea cable sabotage in Gulf of Finland'],
   [47.5, 'defense-news', 'Fighter jets scrambled as drones violate Estonia airspace', 'Flights at the main airport were held for 40 minutes.'],
   [69, 'twz', 'Fighter jets intercept two bombers over Baltic Sea', 'The aircraft flew without transponders or a flight plan.'],
-  [116, 'france24', 'Military drone violates Latvia airspace and crashes in forest', 'Engineers removed the wreckage overnight.'],
+  [116, 'france24', 'Air defences shoot down stray drone over eastern Latvia', 'Engineers removed the wreckage overnight.'],
   [139, 'gdelt', 'Teachers protest in Vilnius over delayed pay rise'],
 
   // Outside the theaters

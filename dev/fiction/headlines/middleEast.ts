@@ -48,7 +48,7 @@ export const MIDDLE_EAST_REPORTS: ReportRow[] = [
   [52, 'gdelt', 'Police fire tear gas at water shortage protest in Isfahan'],
   [66, 'al-monitor', 'Drone attack halts output at gas field near Sulaymaniyah', 'Power supply across the region fell by a third.'],
   [85, 'france24-middle-east', 'Gunmen attack police station in Zahedan, killing 5'],
-  [111, 'al-monitor', 'Graduates block oil terminal road in Basra jobs protest', 'The sit-in has entered its second week.'],
+  [111, 'al-monitor', 'Protesters demanding jobs block oil terminal road in Basra', 'The sit-in has entered its second week.'],
   [145, 'cna', 'Flash floods kill six in Oman', 'A year of rain fell in two days in some valleys.'],
 
   // Red Sea and Horn of Africa

@@ -7,6 +7,7 @@ import { ingestFeatures } from '../../domain/map/ingestFeatures';
 import { validateQuote } from '../../domain/markets/validateQuote';
 import { isScoringSource } from '../../domain/sources/sourceStatus';
 import { validateEach } from '../../domain/sources/validateEach';
+import { isInWindow } from '../../domain/theaters/riskScore';
 import type {
   EventResponse,
   MapResponse,
@@ -28,8 +29,8 @@ export const createNewsUpdate = (
     context,
   );
   // A week without any event means a wrong clock or a dead feed, not a score of 0.
-  const hasCurrentEvents = cache.items.some(
-    event => Math.abs(now - event.publishedAt) <= EVENT_RETENTION_MS,
+  const hasCurrentEvents = cache.items.some(({ publishedAt }) =>
+    isInWindow(now - publishedAt, EVENT_RETENTION_MS),
   );
   const evaluatedAt =
     isScoringSource(source) && hasCurrentEvents ? now : undefined;

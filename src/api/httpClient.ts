@@ -40,8 +40,13 @@ const readResponse = ({
 
 export const createHttpClient = (): HttpClient => {
   const instance = axios.create({
-    // Several providers refuse a default or browser-like User-Agent.
-    headers: { 'User-Agent': `${APP_NAME}/${APP_VERSION}`, Accept: '*/*' },
+    headers: {
+      // Several providers refuse a default or browser-like User-Agent.
+      'User-Agent': `${APP_NAME}/${APP_VERSION}`,
+      Accept: '*/*',
+      // Android's HTTP cache would keep responses after "Delete all my data".
+      'Cache-Control': 'no-store',
+    },
     // React Native stores and sends cookies by default.
     withCredentials: false,
     // Providers mislabel their Content-Type, so adapters parse the body.

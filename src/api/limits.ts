@@ -1,4 +1,4 @@
-/** About ten times the largest response of a built-in source. */
+/** The largest recorded response of a built-in source has 255,000 characters. */
 export const MAX_RESPONSE_LENGTH = 4_000_000;
 
 /** Per response. A week of USGS earthquakes has about 400 records. */
@@ -10,5 +10,5 @@ export const MAX_FEED_ITEM_COUNT = 1000;
 /** Markup past this length is not read, since only a summary's start is stored. */
 export const MAX_SUMMARY_HTML_LENGTH = 8000;
 
-/** A map record with a longer name is skipped. A drought in 29 countries has about 330. */
+/** A map record with a longer name is skipped. A list of 29 countries fits. */
 export const MAX_NAME_LENGTH = 450;

@@ -14,7 +14,7 @@ const DOUBLE_ESCAPED_PATTERN = /&(?![lg]t;)#?\w{2,8};/g;
 const DATELINE_PATTERN =
   /^[^()]{0,60}\((?:Yonhap|Reuters|AP|AFP)\) ?[-–—]{1,2} ?/;
 const READ_MORE_PATTERN =
-  /(?:Continue [Rr]eading|Read [Mm]ore|Follow DW[\w ]*|DW has (?:more|the latest))[ .…»→]*$/;
+  /(?:Continue [Rr]eading|Read [Mm]ore|Follow DW[\w ]{0,30}|DW has (?:more|the latest))[ .…»→]*$/;
 const TRUNCATION_MARK_PATTERN = / ?\[(?:\.\.\.|…)\]$/;
 const SENTENCE_END_PATTERN = /[.!?…]["'”’]?$/;
 const ATTRIBUTION_PATTERN = / (?:appeared first|first appeared) on /;

@@ -101,11 +101,13 @@ export const parseFeed = (body: string, feedUrl: string): Feed => {
     .slice(0, MAX_FEED_ITEM_COUNT)
     .map(({ item, publishedAt }) => {
       const title = readTitle(item);
+      const summary = readSummary(findText(item, SUMMARY_FIELDS), title);
       return {
         record: {
           url: readUrl(item, feedUrl),
-          title,
-          summary: readSummary(findText(item, SUMMARY_FIELDS), title),
+          // A decomposed accent would split a toponym into two words.
+          title: title.normalize(),
+          summary: summary.normalize(),
           publishedAt,
           sections: readSections(item),
         },

@@ -27,7 +27,7 @@ const mapArticle = (
   { url, title, seendate, language }: InferType<typeof articleSchema>,
   query: GdeltQuery,
 ): DatedRecord | null =>
-  language && language !== 'English'
+  language && !/english/i.test(language)
     ? null
     : {
         url,

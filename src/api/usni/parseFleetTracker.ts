@@ -11,12 +11,23 @@ interface TrackerSection {
   html: string;
 }
 
-// These seas border a theater, but their label points lie outside its bounds.
-const ADJACENT_THEATERS: [seaName: string, theaterId: TheaterId][] = [
-  ['Arabian Sea', 'persian-gulf'],
-  ['Mediterranean', 'levant'],
-  ['Philippine Sea', 'taiwan-strait'],
-];
+// Headings name parts of these seas, as in "Eastern Mediterranean". The label
+// points of the first three lie outside the theater that they border.
+const TRACKER_SEAS: { keyword: string; name: string; theaterId: TheaterId }[] =
+  [
+    { keyword: 'Arabian Sea', name: 'Arabian Sea', theaterId: 'persian-gulf' },
+    {
+      keyword: 'Mediterranean',
+      name: 'Mediterranean Sea',
+      theaterId: 'levant',
+    },
+    {
+      keyword: 'Philippine Sea',
+      name: 'Philippine Sea',
+      theaterId: 'taiwan-strait',
+    },
+    { keyword: 'Caribbean', name: 'Caribbean Sea', theaterId: 'caribbean' },
+  ];
 
 const HEADING_PATTERN = /^(?:In|Near|Off) (?:the )?(.{1,80})$/i;
 // A caption names the ship in a photograph, which can be weeks old.
@@ -34,12 +45,9 @@ const splitSections = (html: string): TrackerSection[] =>
     });
 
 const locateArea = (areaName: string) => {
-  const adjacentTheater = ADJACENT_THEATERS.find(([seaName]) =>
-    areaName.includes(seaName),
-  );
-  const location = locateText(areaName);
-  const theaterId =
-    location && (adjacentTheater?.[1] ?? findTheaterId(location));
+  const sea = TRACKER_SEAS.find(({ keyword }) => areaName.includes(keyword));
+  const location = locateText(sea?.name ?? areaName);
+  const theaterId = location && (sea?.theaterId ?? findTheaterId(location));
   if (!theaterId) {
     return null;
   }

@@ -37,6 +37,12 @@ describe('createHttpClient', () => {
     expect(JSON.parse(body)['user-agent']).toBe(`Terrabrief/${version}`);
   });
 
+  it('asks the HTTP cache not to store the response', async () => {
+    const { body } = await fetchFromServer(echoHeaders);
+
+    expect(JSON.parse(body)['cache-control']).toBe('no-store');
+  });
+
   it('sends the headers of the request', async () => {
     const { body } = await fetchFromServer(echoHeaders, {
       headers: { 'If-None-Match': '"v1"' },

@@ -71,6 +71,12 @@ describe('parseFeed', () => {
     });
   });
 
+  it('composes a letter and its combining accent', () => {
+    expect(parseItem('<title>Sa\u0303o Paulo</title>').title).toBe(
+      'S\u00e3o Paulo',
+    );
+  });
+
   it('uses the next date field if the first is unreadable', () => {
     const { publishedAt } = parseItem(
       '<pubDate>08/01/2027</pubDate><dc:date>2027-01-08T09:00:00Z</dc:date>',

@@ -60,6 +60,18 @@ describe('createUsniSource', () => {
     expect(deployments.map(row => row.id)).not.toContain(id);
   });
 
+  it.each([
+    ['Eastern Mediterranean', 'levant'],
+    ['Caribbean', 'caribbean'],
+    ['Busan, South Korea', 'korean-peninsula'],
+  ])('assigns the area %s to %s', async (locationName, theaterId) => {
+    const { deployments = [] } = await fetchUsni(
+      FEED_BODY.replace('Philippine Sea', locationName),
+    );
+
+    expect(deployments[0]).toMatchObject({ locationName, theaterId });
+  });
+
   it('returns news and no deployments for a feed without a tracker', async () => {
     const response = await fetchUsni(readFixture('rss.xml'));
 

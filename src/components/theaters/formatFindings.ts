@@ -1,5 +1,8 @@
 import type { TFunction } from 'i18next';
-import type { Finding } from '../../domain/theaters/assessTheater';
+import type {
+  ConflictZone,
+  Finding,
+} from '../../domain/theaters/assessTheater';
 import type { Formatters } from '../../i18n/formatters';
 
 const getCategorySentenceKey = (count: number, totalCount: number) => {
@@ -8,6 +11,9 @@ const getCategorySentenceKey = (count: number, totalCount: number) => {
   }
   return count === 2 ? 'bothReports' : 'allReports';
 };
+
+const formatZoneName = ({ id, name }: ConflictZone, t: TFunction): string =>
+  t(`theaters.zoneNames.${id.replace('zone:', '')}`, { defaultValue: name });
 
 const formatFinding = (
   finding: Finding,
@@ -42,8 +48,10 @@ const formatFinding = (
     }
     case 'conflictZones':
       return t('theaters.assessment.conflictZones', {
-        count: finding.names.length,
-        names: finding.names.join(t('common.listSeparator')),
+        count: finding.zones.length,
+        names: finding.zones
+          .map(zone => formatZoneName(zone, t))
+          .join(t('common.listSeparator')),
       });
     default:
       return t(`theaters.assessment.${finding.kind}`, finding);
@@ -58,4 +66,9 @@ export const formatFindings = (
 ): string =>
   findings
     .map(finding => formatFinding(finding, t, formatters))
-    .join(t('theaters.assessment.sentenceSeparator'));
+    .reduce(
+      (paragraph, sentence) =>
+        t('theaters.assessment.joinSentences', { paragraph, sentence }),
+      '',
+    )
+    .trim();

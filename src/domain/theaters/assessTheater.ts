@@ -1,4 +1,5 @@
 import type { WorldEvent } from '../../types/event.types';
+import type { MapFeature } from '../../types/map.types';
 import type { Theater, Trend } from '../../types/theater.types';
 import { hasActiveConflict } from './globalThreat';
 import {
@@ -10,6 +11,8 @@ import type { CategoryPart } from './riskBreakdown';
 import { getTrend, MAX_RISK_SCORE } from './riskScore';
 
 const MIN_SUFFICIENT_REPORT_COUNT = 5;
+
+export type ConflictZone = Pick<MapFeature, 'id' | 'name'>;
 
 /** One sentence of an assessment, before translation. */
 export type Finding =
@@ -24,7 +27,7 @@ export type Finding =
   | { kind: 'lowDespiteConflict' }
   | { kind: 'activeConflict'; count: number }
   | { kind: 'deployments'; count: number }
-  | { kind: 'conflictZones'; names: string[] };
+  | { kind: 'conflictZones'; zones: ConflictZone[] };
 
 interface AssessmentInput {
   theater: Theater;
@@ -32,7 +35,7 @@ interface AssessmentInput {
   events: readonly WorldEvent[];
   categories: readonly CategoryPart[];
   deploymentCount: number;
-  conflictZoneNames: string[];
+  conflictZones: ConflictZone[];
 }
 
 const assessScore = ({
@@ -69,7 +72,7 @@ const assessReports = ({
   theater: { eventCount7d: totalCount, posture },
   events,
   categories,
-  conflictZoneNames,
+  conflictZones,
 }: AssessmentInput): Finding[] => {
   const part = categories.reduce((largest, other) =>
     other.eventCount > largest.eventCount ? other : largest,
@@ -79,7 +82,7 @@ const assessReports = ({
     return [mainCategory, { kind: 'fewReports' }];
   }
   const findings = [mainCategory, ...assessLocations(events)];
-  if (posture === 'Low' && conflictZoneNames.length > 0) {
+  if (posture === 'Low' && conflictZones.length > 0) {
     findings.push({ kind: 'lowDespiteConflict' });
   }
   return findings;
@@ -93,7 +96,7 @@ const assessSummary = (input: AssessmentInput): Finding[] =>
 const assessContext = ({
   theater,
   deploymentCount,
-  conflictZoneNames,
+  conflictZones,
 }: AssessmentInput): Finding[] => {
   const findings: Finding[] = [];
   if (hasActiveConflict(theater)) {
@@ -102,8 +105,8 @@ const assessContext = ({
   if (deploymentCount > 0) {
     findings.push({ kind: 'deployments', count: deploymentCount });
   }
-  if (conflictZoneNames.length > 0) {
-    findings.push({ kind: 'conflictZones', names: conflictZoneNames });
+  if (conflictZones.length > 0) {
+    findings.push({ kind: 'conflictZones', zones: conflictZones });
   }
   return findings;
 };

@@ -1,8 +1,10 @@
 import type { WorldEvent } from '../../types/event.types';
 import { groupBy } from '../../utils/collections';
+import { sumValues } from './sumValues';
 
 const MAX_LOCATION_COUNT = 3;
 const MIN_LOCATION_EVENT_COUNT = 2;
+const MIN_LOCATIONS_SHARE = 0.5;
 const MIN_LOCALITY_EVENT_COUNT = 3;
 const MIN_LOCALITY_SHARE = 0.25;
 
@@ -30,15 +32,18 @@ const rankByName = (
   return ranking.filter(({ count }) => count > firstOmittedCount);
 };
 
-/** Returns the countries and seas with the most events, largest count first. */
+/** Returns the countries and seas with the most events, largest count first, or none if events are scattered. */
 export const findMainLocations = (
   events: readonly WorldEvent[],
-): LocationCount[] =>
-  rankByName(
+): LocationCount[] => {
+  const locations = rankByName(
     events,
     event => event.countryCode ?? event.locationName,
     MAX_LOCATION_COUNT,
   ).filter(({ count }) => count >= MIN_LOCATION_EVENT_COUNT);
+  const coveredCount = sumValues(locations.map(({ count }) => count));
+  return coveredCount >= MIN_LOCATIONS_SHARE * events.length ? locations : [];
+};
 
 /** Returns the city or region that dominates the events of `country`, if there is one. */
 export const findMainLocality = (

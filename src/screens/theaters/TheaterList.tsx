@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { LabelledGroup } from '../../components/common/GroupLabel';
+import { showToast } from '../../components/common/ToastHost';
 import { TheaterCard } from '../../components/theaters/TheaterCard';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
@@ -16,11 +17,21 @@ const TheaterRow = memo(({ theaterId }: { theaterId: TheaterId }) => {
   const navigation = useAppNavigation();
   const theater = useTheaterFigures(theaterId);
   const name = t(`common.theaters.${theaterId}`);
+  // Pinning can move the row off screen.
+  const handlePin = () =>
+    showToast({ message: t('theaters.pinConfirmation', { name }) });
   return (
     theater && (
       <TheaterCard
         theater={theater}
-        pinButton={<PinButton kind="theater" refId={theaterId} name={name} />}
+        pinButton={
+          <PinButton
+            kind="theater"
+            refId={theaterId}
+            name={name}
+            onPin={handlePin}
+          />
+        }
         onPress={() => navigation.navigate('TheaterDetail', { theaterId })}
       />
     )

@@ -62,9 +62,7 @@ export const selectTheaterDetail = createAppSelector(
         events,
         categories: breakdown.categories,
         deploymentCount: deployments.length,
-        conflictZoneNames: findConflictZones(theater.id).map(
-          ({ name }) => name,
-        ),
+        conflictZones: findConflictZones(theater.id),
       }),
     };
   },

@@ -6,7 +6,7 @@ import {
   type CollectionPeriod,
 } from '../../domain/theaters/evaluateTheaters';
 import { computeGlobalThreat } from '../../domain/theaters/globalThreat';
-import type { Posture, Theater, TheaterId } from '../../types/theater.types';
+import type { Theater, TheaterId } from '../../types/theater.types';
 import type { RootState } from '../store.types';
 import { createAppSelector } from './createAppSelector';
 import { selectEvents } from './eventSelectors';
@@ -54,9 +54,6 @@ export const selectGlobalThreat = createAppSelector(
   [selectTheaters],
   theaters => theaters && computeGlobalThreat(theaters),
 );
-
-export const selectGlobalThreatLevel = (state: RootState): Posture | null =>
-  selectGlobalThreat(state)?.level ?? null;
 
 export const selectCollectedDayCount = (state: RootState): number | null => {
   const period = selectCollectionPeriod(state);

@@ -39,6 +39,15 @@ it('puts a pinned theater first, here and on Overview', async () => {
   );
 });
 
+it('confirms a pin in a toast', async () => {
+  await renderWithEvents({ items: buildEvents(5) });
+  await openTab('Theaters');
+
+  await pressButton('Pin Korea');
+
+  expect(screen.getByText('Korea is pinned to the top')).toBeOnTheScreen();
+});
+
 it('removes the pinned group with its last theater', async () => {
   await renderWithEvents({ items: buildEvents(5) });
   await openTab('Theaters');

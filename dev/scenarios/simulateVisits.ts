@@ -6,7 +6,7 @@ import type { Dependencies } from '../../src/types/dependencies.types';
 import { HOUR_MS } from '../../src/utils/time';
 import { createFictionalSources } from './fictionalSources';
 
-const EARLIER_VISIT_AGES_HOURS = [170, 128, 86, 44];
+const EARLIER_VISIT_AGES_HOURS = [174, 128, 86, 44];
 const LAST_VISIT_AGE_HOURS = 5;
 
 /** Runs the real store once over the scenario's storage, as an earlier launch would have. */

@@ -9,6 +9,7 @@ const DEFAULT_SOURCE_MAP_PATHS = [
   'build/ios/index.bundle.map',
 ];
 const PACKAGE_DIRECTORY_PATTERN = /(?:node_modules\/(?:@[^/]+\/)?[^/]+\/)+/;
+const HORIZONTAL_RULE_PATTERN = /^[-=]{3,}$/gm;
 
 // prettier-ignore
 const LICENSE_FILES = [
@@ -26,6 +27,7 @@ const readJson = (filePath: string) =>
 /** Joins the lines of each paragraph, so that the text wraps at any screen width. */
 const readLicenseText = (filePath: string): string =>
   readFileSync(filePath, 'utf8')
+    .replace(HORIZONTAL_RULE_PATTERN, '')
     .trim()
     .split(/\n\s*\n/)
     .map(paragraph => paragraph.trim().split(/\s+/).join(' '))

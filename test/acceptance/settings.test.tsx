@@ -77,11 +77,12 @@ const deleteAllData = async () => {
   await pressButton('Back');
 };
 
-describe('check 12: Delete all my data', () => {
-  it.each([
-    ['Bookmarks', 'No bookmarks yet'],
-    ['Saved searches', 'No saved searches yet'],
-  ])('empties %s', async (screenTitle, emptyMessage) => {
+it.each([
+  ['Bookmarks', 'No bookmarks yet'],
+  ['Saved searches', 'No saved searches yet'],
+])(
+  'check 12: deleting all data empties %s',
+  async (screenTitle, emptyMessage) => {
     await launchWithData();
 
     await deleteAllData();
@@ -89,52 +90,50 @@ describe('check 12: Delete all my data', () => {
     await openTab('Feed');
     await pressButton(screenTitle);
     expect(screen.getByText(emptyMessage)).toBeVisible();
-  });
+  },
+);
 
-  it('leaves no pin after a restart', async () => {
-    const { dependencies } = await launchWithData();
-    await openTab('Theaters');
-    expect(
-      screen.getByRole('button', { name: 'Unpin Sahel' }),
-    ).toBeOnTheScreen();
+it('check 12: deleting all data leaves no pin after a restart', async () => {
+  const { dependencies } = await launchWithData();
+  await openTab('Theaters');
+  expect(screen.getByRole('button', { name: 'Unpin Sahel' })).toBeOnTheScreen();
 
-    await deleteAllData();
-    await restartApp(dependencies);
-    await advanceTime();
+  await deleteAllData();
+  await restartApp(dependencies);
+  await advanceTime();
 
-    await openTab('Theaters');
-    expect(screen.getByRole('button', { name: 'Pin Sahel' })).toBeOnTheScreen();
-  });
+  await openTab('Theaters');
+  expect(screen.getByRole('button', { name: 'Pin Sahel' })).toBeOnTheScreen();
+});
 
-  it('keeps the cache empty until a pull to refresh', async () => {
-    await launchWithData();
-    await openTab('Feed');
+it('check 12: deleting all data keeps the cache empty until a pull to refresh', async () => {
+  await launchWithData();
+  await openTab('Feed');
 
-    await deleteAllData();
-    await advanceTime(6 * MINUTE_MS);
-    expect(screen.getByText('No data yet. Pull to refresh.')).toBeOnTheScreen();
+  await deleteAllData();
+  await advanceTime(6 * MINUTE_MS);
+  expect(screen.getByText('No data yet. Pull to refresh.')).toBeOnTheScreen();
 
-    await pullToRefresh();
-    expect(screen.getByText(HEADLINE)).toBeOnTheScreen();
-  });
+  await pullToRefresh();
+  expect(screen.getByText(HEADLINE)).toBeOnTheScreen();
+});
 
-  it('removes every kind of data from both databases', async () => {
-    const { findStoredStrings } = await launchWithData();
-    expect(findStoredStrings()).toEqual(STORED_STRINGS);
+it('check 12: deleting all data removes every kind of data from both databases', async () => {
+  const { findStoredStrings } = await launchWithData();
+  expect(findStoredStrings()).toEqual(STORED_STRINGS);
 
-    await deleteAllData();
+  await deleteAllData();
 
-    expect(findStoredStrings()).toEqual([]);
-  });
+  expect(findStoredStrings()).toEqual([]);
+});
 
-  it('aborts a request in flight and does not store its late response', async () => {
-    const { newsSource, findStoredStrings } = await launchWithData(9000);
-    const [{ signal }] = newsSource.fetchEvents.mock.calls[0];
+it('check 12: deleting all data aborts a request in flight and does not store its late response', async () => {
+  const { newsSource, findStoredStrings } = await launchWithData(9000);
+  const [{ signal }] = newsSource.fetchEvents.mock.calls[0];
 
-    await deleteAllData();
-    await advanceTime(MINUTE_MS);
+  await deleteAllData();
+  await advanceTime(MINUTE_MS);
 
-    expect(signal.aborted).toBe(true);
-    expect(findStoredStrings()).toEqual([]);
-  });
+  expect(signal.aborted).toBe(true);
+  expect(findStoredStrings()).toEqual([]);
 });

@@ -6,6 +6,7 @@ import {
   detectDeployment,
   type ReportedDeployment,
 } from './deployment/detectDeployment';
+import { isOperatingArea } from './deployment/operatingAreas';
 import { locateHeadline } from './location/locateHeadline';
 import { parseHeadline } from './parseHeadline';
 import { computeSeverity } from './severity/computeSeverity';
@@ -41,11 +42,13 @@ export const analyzeHeadline = (
   // A military move is conflict news even when it has no word of violence.
   const category = deployment && topic === 'breaking' ? 'conflict' : topic;
   const tone = chooseTone(estimateTone(headline, category), record.queriedTone);
+  const location =
+    deployment?.location ?? locateHeadline(headline, category, record.summary);
   return {
     category,
+    // The nominal point of "Middle East" would add the event to the score of one theater.
     location:
-      deployment?.location ??
-      locateHeadline(headline, category, record.summary),
+      deployment && isOperatingArea(deployment.location) ? null : location,
     severity: computeSeverity(tone, category),
     deployment,
   };

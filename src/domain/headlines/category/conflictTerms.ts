@@ -2,101 +2,133 @@ import type { CategoryTerms } from './categoryTerms.types';
 
 export const CONFLICT_TERMS: CategoryTerms = {
   decisive: `
-    airstrike+, air strike+, shelling, bombardment+
-    drone/missile/rocket/artillery/mortar/bomb/aerial strike+/attack+/barrage+
+    airstrike+, air strike+/attack+, shelling, bombardment+
+    drone/uav/missile/rocket/artillery/mortar/bomb/aerial strike+/attack+/barrage+
     suicide bomb+/bomber+/bombing+/attack+/blast+, car/truck/roadside bomb+/bombing+
-    terror/terrorist/militant/jihadist/rebel/insurgent attack+/plot+/raid+
+    terror/terrorist/militant/jihadist/islamist/rebel/insurgent attack+/plot+/raid+/shooting/act
   `,
   strong: `
-    ceasefire+, cease fire+, armistice
-    peace talks/deal/plan/process/negotiations/agreement/proposal/accord/settlement/efforts/summit/push
-    civil war, war crime+/zone+/torn/effort/live/latest/briefing/games, warzone+
-    armed conflict+/group+/men/attack+/clashes/gang+/drone+, prisoner+ of war, pow+
-    prisoner/hostage swap+/exchange+/deal, hostilities, ethnic cleansing, coup, coups, putsch
-    mutiny, mutineers, insurgency, insurgent+, militant+, militia+, militiamen, jihadist+, jihadi+
-    guerrilla+, paramilitary, paramilitaries, warlord+, peacekeeper+, counteroffensive
-    counter offensive, counterattack+, ground offensive/operation+/assault/invasion
-    military operation+/offensive/action/strike+/attack+/intervention/buildup/escalation/campaign/threat+/response/option+/pressure/presence/aid
-    military build up
+    ceasefire+, cease fire+, armistice, hostilities, civil war, warzone+, armed conflict+
+    peace talks/deal/plan/process/negotiations/agreement/proposal/accord/settlement/treaty/summit/push
+    war crime+/zone+/effort/live/latest/briefing/games/dead/plan+, declare* war, act of war
+    prisoner+ of war, pow+, prisoner/hostage swap+/exchange+/deal/release, ethnic cleansing
+    coup, coups, putsch, mutiny, mutineers, military takeover
+    
+    armed group+/men/attack+/clashes/gang+, insurgency, insurgent+, militant+, militancy, militia+
+    militiamen, jihadist+, jihadi+, guerrilla+, paramilitaries, warlord+, peacekeeper+
+    houthi+, huthi+, hezbollah, islamic state/jihad, isis, isil, daesh, iswap, iskp, qaeda, qaida
+    shabaab, shabab, boko haram, jnim, m23, fdlr, codeco, rapid support forces, splm, tplf, fano
+    arakan army, tnla, mndaa, knla, ttp, farc, eln, pkk, polisario, africa corps
+    wagner group/mercenaries, saudi led, resistance forces/fighters/group+
+    stabilisation/stabilization/suppression force
+    
+    counteroffensive, counter offensive, counterattack+, ground offensive/operation+/assault/invasion
+    military operation+/offensive/action/strike+/attack+/assault/intervention/escalation/campaign
+    russian/ukrainian/israeli/iranian strike+/attack+/raid+/bombing+/offensive/invasion
+    shelled, firefight+, gunfight+, gun battle+, gunbattle+, ied+, air raid+, glide/cluster bomb+
+    artillery/tank/rocket/mortar/sniper/army/israeli/missile/drone/enemy/friendly/border fire
+    fire*/intercept*/down/downs/downed missile+/rockets/drone+/uav+/projectile+
+    exchange*/trade* fire/strikes/attacks, exchange of fire, warning shots, unprovoked firing
+    border clash/clashes/fighting/skirmish+/standoff/firing, heavy/fierce/renewed/intense fighting
+    settler+ attack*/violence/raid*/rampage, chemical weapon+/attack+, boat strike+
+    church/mosque/synagogue/grenade/embassy attack+/shooting/bombing, act of terror/terrorism
+    terror/terrorism probe/investigation, strike+ on boat+/vessel+
+    seize*/board*/hijack* tanker, seize* oil tanker
+    tanker+/ship/vessel/warship+/corvette/frigate attacked/hijacked/torpedoed
+    
+    military buildup/threat+/response/option+/pressure/presence/aid/talks/tension+/standoff
+    military/troop/combat deployment+, troop withdrawal/buildup, military/troop build up
     military/naval/joint/nuclear/army/air/combat/nato drill+/exercise+/manoeuvres/maneuvers
-    live fire, shelled, firefight+, gunfight+, gun battle+, gunbattle+, ied+, warplane+
-    ballistic missile+, icbm+, missile test+/launch/launches/threat+
-    nuclear test+/threat+/strike+/war/attack
-    fire*/launch*/intercept*/downs/downed missile+/rockets/drone+/projectile+, glide/cluster bomb+
-    airspace violation+/incursion+, violate* airspace, scramble* jets/fighter+
-    drone incursion+/sighting+, exchange*/trade* fire/strikes, exchange of fire
-    border clash/clashes/fighting/skirmish+, warning shots, settler+ attack*/violence/raid*/rampage
-    naval blockade, no fly zone, chemical weapon+/attack+, houthi+, huthi+, hezbollah
-    islamic state/jihad, isis, isil, daesh, iswap, qaeda, qaida, shabaab, shabab, boko haram, jnim
-    m23, rapid support forces, tplf, fano, arakan army, ttp, farc, eln, pkk, codeco, africa corps
-    wagner group/mercenaries, shahed+, oreshnik, iskander+, kinzhal+, atacms, arms race/embargo
-    military talks/tension+/standoff/deployment+, troop deployment+/withdrawal/buildup
-    combat deployment, boat strike+, strike+ on boat+/vessel+, rescue* hostages, hostage release
-    international stabilisation/stabilization force, air raid+
-    artillery/tank/rocket/mortar/sniper/army/israeli/missile/drone/enemy/border fire
-    drones spotted/sighted, military takeover/assault
-    terror/terrorism probe/charge+/investigation/offence+/suspect+, act of terror/terrorism/war
-    terrorist act, seize*/board*/hijack* tanker, seize* oil tanker, military force
-    tanker+/warship+/corvette/frigate struck/attacked/sunk, missile/drone alert+
-    church/mosque/synagogue/grenade/embassy attack+
+    live fire, icbm+, missile test+/launch/launches/threat+/alert+, nuclear test+/threat+/strike+/war/attack
+    airspace violation+/incursion+, violate* airspace, scramble* jets/fighter+, jets scrambled
+    drone incursion+/sighting+/alert+/incident+, drones spotted/sighted, naval blockade, no fly zone
+    arms embargo
+    fire*/launch*/test* ballistic/cruise/hypersonic, ballistic missiles
+    tanker+/warship+ struck/sunk, deterrence exercise+
+    is group, conflict zone+
   `,
   moderate: `
-    war, wars, wartime, warfare, warring, conflict+, truce+, fighting, invasion, invade*, offensive
-    incursion+, attack*, strike, strikes, bomb*, bombings, bomber+, missile+, drone+, rockets
-    artillery, mortar+, projectile+, troop+, soldier+, servicemen, service members, rebel+
-    separatist+, mercenary+, fighters, combatant+, terror, terrorism, terrorist+, counterterrorism
-    counter terror/terrorism, extremists, bandit+, pirates, piracy, massacre*, genocide, genocidal
-    atrocity+, siege, besiege*, blockade+, ambush*, hostage+, sabotage, front line+, frontline+
-    battlefield+, air defense+/defence+, interceptor+, patriots, landmine+, land mine+
-    shot/shoot/shoots/shooting down, downed, intercept*, retake+, retaken, recapture*, disarm*
-    disarmament, hamas, rsf, idf, irgc, revolutionary guard+, unifil, peacekeeping, settler+
-    occupation, annexation, warship+, fighter jet+, aircraft carrier+, carrier strike group
-    nuclear weapon+/arsenal/deterrence/deterrent/talks/warhead+, military base+, airbase+, air base+
-    airspace, mobilization, mobilisation, provocation+, gunfire, grenade+
-    hybrid attack+/war/warfare/threat+, gang violence/war/attack+, cartel violence
-    explosive device+, assassination+, assassinate*, gunmen, clashes, skirmish+, test fire*
-    occupied, captivity, conscription, conscript+, recruits, demining, buffer zone
-    security guarantees, car explosion/blast, war damage
-    humanitarian crisis/situation/corridor+/pause, uranium enrichment, enriched uranium
-    nuclear site+/facility+/programme/program, tigray, darfur, kordofan, donbas
-    claim*/take+/seize*/regain* control, maoist+, naxal+, gunboat+, seize* power
-    explosions heard/rock/reported, guard ship+/vessel+, shot/shoot/shoots dead, shrapnel
-    loitering munition+, naval/sea mine+, air raid alert+, martial law
-    seize*/board*/hijack* ship/vessel, chinese/russian aircraft/jets/ships/vessels
-    china/chinese coast guard
-    strike missile+/drone+, attack drone+/submarine+/helicopter+
+    war, wars, wartime, warring, conflict+, truce+, fighting, invasion, invade*, offensive
+    incursion+, attack*, strike, strikes, bomb*, bombings, bombard*, clashes, skirmish+, gunfire
+    massacre*, genocide, genocidal, atrocity+, siege, besiege*, blockade+, ambush*, sabotage
+    retake+, retaken, recapture*, liberate*, encircle*, overrun+, claim*/take+/seize*/regain* control
+    seize* power, shot/shoot/shoots/shooting down, downed, intercept*, test fire*, heavy losses
+    explosions/blasts heard/rock/reported, explosive device+, car explosion/blast, projectile+
+    shrapnel, landmine+, land/naval/sea/limpet mine+, unexploded, demining, assassination+
+    assassinate*, seize*/board*/hijack* ship/vessel, hybrid attack+/war/warfare/threat+
+    gray/grey zone, gang violence/war/attack+, anti gang, cartel violence
+    
+    rebel+, rebellion, separatist+, mercenary+, paramilitary, fighters, combatant+, terror, terrorism
+    terrorist+, counterterrorism, counter terror/terrorism, extremists, islamists, bandit+, banditry
+    pirates, piracy, gunmen, hostage+, captivity, hamas, rsf, idf, irgc, sdf, revolutionary guard+
+    maoist+, naxal+, settler+, unifil, monusco, unmiss, peacekeeping
+    
+    front line+, frontline+, occupation, occupied, annexation, buffer/demilitarized/demilitarised zone
+    dmz, line of control, demarcation/median line, adiz, airspace, provocation+, border tension+
+    mobilization, mobilisation, conscription, conscript+, martial law, disarm*, disarmament
+    security guarantees, humanitarian crisis/situation/corridor+/pause/access, air raid alert+
+    nuclear talks/deal/site+/facility+/programme/program, uranium enrichment, enriched uranium
+    denuclearization, denuclearisation, arms race, chinese/russian aircraft/jets/ships/vessels
+    china/chinese coast guard, tigray, darfur, kordofan, fasher, donbas, west bank
+    tigrayan
+    taken/took power, overthrow*, overthrew, barrage, firing on/at, exchange* prisoners
+    lock* radar, radar lock, gun/guns/gunned down
   `,
   weak: `
-    military, army, armies, forces, navy, naval, marines, air force, nato, junta, regime, commander+
-    general staff, civilian+, hit, hits, struck, target*, pound*, raid*, clash, clashed, battle*
-    assault*, capture*, seize*, destroy*, repel+, advance+, blast+, explosion+, explode*, explosive+
-    shot, open* fire, attacker+, assailant+, abduct*, kidnapped, kidnapping+, peace, negotiations
-    negotiator+, envoy+, escalate*, escalation, tension+, threat+, threaten*, retaliate*
-    retaliation, retaliatory, displace*, displacement, refugee+, flee, flees, fleeing, humanitarian
-    aid, border, violence, plot+, deploy*, deployment+, drill+, exercise+, jets, tank+, submarine+
-    weapon+, arms, armed, nuclear, combat, defend*, patriot, refinery+, tanker+, convoy+
-    checkpoint+, hormuz, withdrawal, aggression, captive+, rubble, blackout+, gang+, cartel+, losses
-    ruins, damage*, ablaze, evacuation+, evacuee+, hunger, starving, swap, standoff, stronghold+
-    security forces/officials/personnel/officers, commandos, security council, hostile, enemy
-    intrusion+, mediator+, shadow fleet, undersea cable+, outpost+, garrison+, barracks, resistance
-    sirens, shells, ram, rams, rammed, ramming, stabbing, demolish*, vessel+, disputed, shoal, radar
-    aircraft, defense/defence minister/ministry/pact/treaty, defenses, defences
-    intelligence sharing, takeover, launch from, talks, negotiating, coast guard, neutralise*
-    neutralize*, corvette+, frigate+, destroyer+, sank, sinks, regime change, topple*, defector+
-    propaganda, settlements
+    junta, regime, general staff, civilian+, hit, hits, struck, targets, targeting, pound*, raid*
+    clash, clashed, battle*, assault*, capture*, seize*, destroy*, repel+, advance+, advancing
+    retreat+, fall of, blast+, explosion+, explode*, explosive+, shot, open* fire, shells
+    attacker+, assailant+, abduct*, kidnap+, kidnapped, kidnapping+, captive+, behead*, stabbing
+    ram, rams, rammed, ramming, neutralise*, neutralize*, demolish*, demolition+, sank, sinks
+    peace, talks, negotiations, negotiating, negotiator+, envoy+, mediator+, brokered, swap
+    escalate*, escalation, tension+, threat+, threaten*, retaliate*, retaliation, retaliatory
+    aggression, hostile, enemy, standoff, ultimatum, disputed, intrusion+, plot+, violence
+    regime change, topple*, takeover, resistance, propaganda, intelligence sharing, security council
+    deploy*, deployment+, drill+, withdraw*, withdrawal, defend*, border, checkpoint+, convoy+
+    stronghold+, outpost+, garrison+, barracks, settlements, gang+, cartel+, recruits
+    security forces/officials/personnel/officers, displace*, displacement, refugee+, flee, flees, fled
+    fleeing, evacuation+, evacuee+, humanitarian, aid, hunger, starving, rubble, ruins, damage*
+    ablaze, blackout+, sirens, losses, refinery+, tanker+, shadow fleet, undersea/subsea cable+
+    hormuz, shoal, war torn/hit/ravaged
+    target, patriot, gunman, fight, crossfire
+    oust*, depose*, foil*, torched, eliminate*, jamming, prisoners, remains of, without heating/heat, sea cable+
+    water cannon+
+  `,
+  setting: `
+    military, army, armies, forces, navy, naval, marines, air force, coast guard, commandos, nato
+    commander+, defense/defence minister/ministry/pact/treaty, defenses, defences, exercise+, combat
+    jets, aircraft, tank+, submarine+, corvette+, frigate+, destroyer+, vessel+, radar, airfield+
+    weapon+, arms, armed, nuclear
+    fighter, gendarmes, checkpost+
+  `,
+  typicalSetting: `
+    troop+, soldier+, servicemen, service members, missile+, drone+, uav+, rockets, artillery
+    mortar+, grenade+, bomber+, warplane+, fighter jet+, warship+, gunboat+, guard ship+/vessel+
+    aircraft carrier+, carrier strike group, air defense+/defence+, interceptor+, patriots
+    shahed+, oreshnik, iskander+, kinzhal+, atacms, himars, tomahawk+, loitering munition+
+    strike missile+/drone+/fighter+, attack drone+/submarine+/helicopter+/jet+/aircraft/craft
+    nuclear weapon+/arsenal/deterrence/deterrent/warhead+, military base+, airbase+, air base+
+    battlefield+, warfare
   `,
   contrary: `
     contract+, procure*, procurement, acquisition, acquire*, purchase*, buy, buys, sale+, sell+
-    export+, order for, unveil*, showcase*, prototype+, develop*, production, manufacture*
-    manufacturer+, maker+, startup+, industry, shipyard+, shipbuilding, keel, commission*
-    sea trials, modernization, modernisation, upgrade*, program, demonstrator, budget, audit
-    earnings, stocks, shares, inflation, mortgage+, investor+, economy, murder+, rape, sexual
-    robbery, burglary, lawsuit, midterm+, campaign ad+, crash*, accident+, select+, picks, taps
-    award*, concept, variant, design+, integrate*, demo, demonstrate*, capability+, tested, testing
-    successful, successfully, built, partners with, lockheed, raytheon, northrop, boeing, anduril
+    export+, order for, unveil*, showcase*, prototype+, develop*, production
+    manufacture*, manufacturer+, maker+, startup+, industry, shipyard+, shipbuilding, keel
+    commissions, commissioned, sea trials, modernization, modernisation, upgrade*, program
+    demonstrator, selects, picks, taps, award*, concept, variant, design+, integrate*, demo
+    demonstrate*, capability+, tested, testing, successful, successfully, built, partners with
+    introduces, debuts, next gen/generation, low/lower cost, turret+, kit, platforms, payload+, vtol
+    modular, containerized, autonomous, lockheed, raytheon, northrop, boeing, anduril, sikorsky
     general atomics/dynamics, rheinmetall, mbda, saab, hanwha, thales, bae, naval group, darpa
-    road accident/crash, traffic, coach, overturn*, plunge*, ravine, drown*, collide*, collision
-    capsize*, homicide+, violent crime, fuel tanker, gas cylinder/leak, impeach*, drug lord
-    next gen/generation, low/lower cost, introduces, launcher+, turret+, kit
+    kongsberg, aselsan, fincantieri, navantia
+    
+    budget, audit, earnings, stocks, inflation, mortgage+, investor+, economy, turnout, runoff
+    presidential election+, election fraud, campaign ad+, campaigning, democracy, impeach*
+    
+    murder+, rape, sexual, robbery, burglary, theft, lawsuit, homicide+, violent crime, drug lord
+    scam+, fraud, hitman, crash*, accident+, road accident/crash, traffic, coach, overturn*, plunge*
+    ravine, drown*, collide*, collision, capsize*, fuel tanker, gas cylinder/leak
+    midterm+, mass/school shooting+, sheriff, collapses
+    press freedom, reporter+, bullying
   `,
 };

@@ -5,48 +5,68 @@ export const CYBER_TERMS: CategoryTerms = {
     cyberattack+, cyber attack+/incident+/espionage/operation+/warfare/war/threat+/campaign+
     cyberespionage, cyberwar, cyberwarfare, ransomware, malware, spyware, hacker+, hacked
     hacktivist+, phishing, botnet+, ddos, infostealer+, data/security breach/breaches, zero day+
-    supply chain attack+, ransomware/phishing/ddos/malware/wiper attack+
+    supply chain attack+, ransomware/phishing/ddos/malware/wiper attack+, website+ defaced
     salt/volt/flax/silk/linen typhoon, midnight/star/forest blizzard, internet shutdown+/blackout+
   `,
   strong: `
-    cyber, cybercrime+, cybercriminal+, cyberspies, cyberthreat+, cyberscam+, hack, hacking
+    cyber, cybercrime+, cybercriminal+, cyberspies, cyberthreat+, cyberscam+, cyberheist+, cyberfraud
+    hack, hacks, hacking, cybersecurity incident+/breach/failings/failures, threat actor+, defacement
+    disclose*/confirm*/investigate*/report*/suffer* breach/breaches
     data leak+/theft/extortion/stolen/exposed/exposure, stolen data/credentials
-    steal*/stole/leak* data/credentials/passwords, security flaw+/incident/hole+/bug+/vulnerability+
-    critical flaw+/bug+/vulnerability+, severity flaw+/bug+/vulnerability+, cve, rce, code execution
+    steal*/stole/leak+ data/credentials/passwords, steal*/hijack* accounts/logins/secrets/tokens/crypto
+    accounts/records/passwords exposed/leaked/compromised/stolen, account takeover+
+    hijack* servers/devices/routers/browsers/sessions/domains, crypto/cryptocurrency heist+/theft+
+
+    security flaw+/incident/hole+/bug+/vulnerability+/patch+/fix+/advisory, emergency patch+
+    critical/severity flaw+/bug+/vulnerability+, cve, rce, xss, ssrf, code execution, path traversal
     privilege escalation, sql/command/prompt/code injection, auth/authentication/mfa/security bypass
-    sandbox escape, backdoor*, trojan+, trojanized, rootkit+, bootkit+, stealer+, keylogger+
-    webshell+, web shell+, cryptominer+, cryptojacking, skimmer+, smishing, vishing, clickfix
+    sandbox escape, buffer overflow, zero click, patch tuesday, unpatched, pwn2own
+    actively/known exploited, exploited in attacks, exploit kit+/chain+/code
+    exploit/exploitation attempts, let/lets/allow+ attackers
+
+    backdoor*, trojan+, trojanized, rootkit+, bootkit+, stealer+, keylogger+, webshell+, web shell+
+    cryptominer+, cryptojacking, skimmer+, smishing, vishing, clickfix, typosquatting, malvertising
     credential stuffing/theft, password spraying, sim swap+/swapping, denial of service
-    account takeover+, patch tuesday, actively exploited, exploited in attacks, unpatched
-    threat actor+, dark web, darknet, pwn2own, zero click, crypto/cryptocurrency heist+/theft+
-    malicious package+/extension+/app+/code/npm/update+/ads/plugin+, lockbit, shinyhunters
-    scattered spider, lazarus group, clop, cl0p, qilin, akira, sandworm, turla, kimsuky, apt28
-    apt29, apt41, fancy bear, nso group, cut/cuts/shut/shuts/block*/restrict* internet
-    shut/shuts down internet, internet outage+/cut/restrictions/disruption+
-    cybersecurity incident+/breach/failings/failures, disclose*/confirm* breach/breaches
-    website+ defaced, defacement, hijacked email
-    steal*/hijack* accounts/logins/secrets/tokens/crypto, laptop farm+, bulletproof hosting
-    extortion gang+/group+, exploit kit+/chain+/code
-    accounts/records/passwords exposed/leaked/compromised/stolen, let/lets/allow+ attackers
-    exploit/exploitation attempts, hijack* servers/devices/routers/browsers/sessions/domains
+    brute force attack+, malicious package+/extension+/app+/code/npm/update+/ads/plugin+
+    dark web, darknet, laptop farm+, bulletproof hosting, extortion gang+/group+
+
+    lockbit, shinyhunters, scattered spider, lazarus group, clop, cl0p, qilin, akira, black basta
+    blackcat, rhysida, sandworm, turla, kimsuky, gamaredon, muddywater, mustang panda, apt28, apt29
+    apt41, fancy/cozy bear, nso group
+
+    cut/cuts/shut/shuts/block*/restrict* internet, shut/shuts down internet
+    internet outage+/cut/restrictions/disruption+
   `,
   moderate: `
-    breach*, exploit*, exploitation, vulnerability+, flaw+, patch*, cybersecurity, cisa, ncsc
-    malicious, compromised, intrusion+, credential+, wiper+, worm+, apt, npm, pypi, pegasus
-    security update+, scam center+/centre+/compound+, online scam+/fraud
-    unauthorized/unauthorised access, scammer+, root access/privileges, hacks
+    breach*, exploit*, exploitation, vulnerability+, flaw+, patch*
+    malicious, compromised, intrusion+, wiper+, worm+, unauthorized/unauthorised access
+    social engineering, root access/privileges, password reset+, hijack* account/searches/traffic
+    scammer+, scam center+/centre+/compound+, online/crypto/phone scam+/fraud
+    taken/knocked/forced/systems/websites/sites offline, it outage/incident/disruption
   `,
   weak: `
-    attack, attacks, attacker+, bug+, data, leak*, steal*, stole, stolen, theft, hijack*, expose*
-    extortion, bypass*, infect*, abuse*, fix/fixes, scam+, spoof*, server+, router+, firewall+, vpn+
-    software, plugin+, firmware, password+, accounts, database+, website+, email+, online, devices
-    systems, network+, token+, records, crypto, cryptocurrency, customer+, users, admins, critical
-    encrypt*, windows, linux, android, ios, macos, chrome, wordpress, github, microsoft, cisco
-    fortinet, ivanti, citrix, sonicwall, vmware, oracle, sap, sharepoint, salesforce, logins
-    secrets, mfa, oauth, api, cloud, browser+, wallet+, impersonate*, implant+, disclose*, offline
-    ai agent+, devs, fake, app+, internet, code, coding, php, extensions, cloudflare, endpoint+
+    attack, attacks, attacker+, leak*, steal*, stole, stolen, theft, heist, drain*, hijack*, expose*
+    extortion, ransom, bypass*, infect*, abuse*, scam+, spoof*, impersonate*, fake, rogue, implant+
+    encrypts, locked out, disclose*, offline, vulnerable, takeover, take over, revoke*, state backed
+  `,
+  setting: `
+    bug+, fix/fixes, critical, incident, outage+, researchers, data, records, database+, password+
+    account+, logins, secrets, token+, certificate+, mfa, oauth, customer+, users, admin+, devs
+    server+, router+, firewall+, vpn+, gateway+, endpoint+, computer+, devices, systems, network+
+    software, firmware, plugin+, extensions, app+, code, coding, kernel, api, php, ssh, ai agent+
+    website+, email+, online, internet, cloud, browser+, crypto, cryptocurrency, defi, wallet+
+    windows, linux, android, ios, macos, chrome, firefox, wordpress, github, gitlab, docker
+    microsoft, google, adobe, cisco, fortinet, ivanti, citrix, sonicwall, juniper, palo alto, vmware
+    veeam, oracle, sap, okta, sharepoint, salesforce, cloudflare, azure, aws, binance
+    security update+, third party, supplier, vendor, provider
+  `,
+  typicalSetting: `
+    cybersecurity, cisa, ncsc, apt, pegasus, npm, pypi, credential+, private/api/signing key+
+    source code, ca/tls/ssl certificate+, browser/chrome extensions
+    personal/customer/patient/user/employee data/information/records/info
   `,
   contrary: `
-    webinar, feature+, rolls/rolling out, life hack+, phone hacking, testing, end of support, study
+    webinar, feature+, rolls/rolling out, end of support, testing, study, lawsuit, antitrust, shares
+    phone hacking, life/kitchen/travel/beauty/cleaning/money hack+, child/sexual abuse
   `,
 };

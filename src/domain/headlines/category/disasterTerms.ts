@@ -4,53 +4,76 @@ export const DISASTER_TERMS: CategoryTerms = {
   decisive: `
     earthquake+, quake+, aftershock+, wildfire+, bushfire+, hurricane+, cyclone+, mudslide+, ebola
     earthquake+/quake+/tremor+/storm+/tornado/lightning/typhoon/cyclone/hurricane/tsunami/disaster strike/strikes/struck
-    flash flood*, tropical storm+/depression, super typhoon, tsunami warning+/alert+/advisory
-    bomb cyclone
+    flash flood*, tropical storm+/depression, super typhoon, bomb cyclone
+    tsunami warning+/alert+/advisory
   `,
   strong: `
-    flood*, floodwater+, landslide+, landslip+, rockslide+, avalanche+, tsunami+, tremor+, temblor
-    typhoon+, tornado, tornadoes, tornados, twister+, blizzard+, snowstorm+, hailstorm+, sandstorm+
-    cloudburst+, nor'easter, winter/ice/dust/severe/deadly/powerful storm+, storm surge+, torrential
-    heavy rain+/rainfall/snow/snowfall, atmospheric river, extreme/severe weather/heat/cold
-    heatwave+, heat wave+, cold wave/snap, drought+, famine, volcano, volcanoes, volcanic, eruption+
-    lava, ash cloud+/plume+, forest/brush/bush/grass/peat/wild fire+, epidemic+, cholera, mpox
-    marburg, measles, dengue, diphtheria, nipah, hantavirus, chikungunya, lassa, h5n1
-    bird/avian flu, yellow fever
-    plane/helicopter/air/train/bus/jet/aircraft/airliner crash/crashes/crashed
-    train collision/derails/derailed, trains collide, derailment
+    tremor+, temblor, tsunami+, volcano, volcanoes, volcanic, eruption+, lava, lahar+
+    ash cloud+/plume+, landslide+, landslip+, rockslide+, rockfall+, mudflow+, avalanche+
+    natural disaster+, disaster zone/area, state of disaster/calamity/catastrophe
+
+    flood*, floodwater+, glacial lake, dam burst+/breach/failure, burst* banks, burst* its/their banks
+    typhoon+, tornado, tornadoes, tornados, twister+, hailstorm+, sandstorm+, rainstorm+, windstorm+
+    thunderstorms, cloudburst+, torrential, atmospheric river, storm surge+, weather warning+
+    winter/ice/hail/dust/severe/deadly/powerful storm+, storm+ hit+/batter+/lash+/cause+
+    heavy/heaviest/record/intense/incessant/monsoon/winter rain+/rainfall/snow/snowfall
+    blizzard+, snowstorm+, nor'easter, arctic blast/air, polar vortex, deep freeze, wind chill+
+    cold wave/snap/spell, freezing rain, black ice, snow and ice, extreme/severe weather/heat/cold
+    heatwave+, heat wave+/dome/deaths, heatstroke, drought+, famine, locust+
+
+    forest/brush/bush/grass/peat/wild fire+, toxic haze/smog/gas, catch/catches/caught fire
+    house/home/apartment/building/tower/rise/hospital/hotel/nightclub/restaurant/bar/school/dormitory fire/blaze
+    factory/plant/warehouse/market/mall/prison/camp/slum/ferry/ship/bus/train/massive/huge/deadly fire/blaze
+    fire/blaze kills/guts/razes/engulfs/destroys/rips/tears/sweeps, fire breaks/broke out
+    dead/killed/injured/die/dies in fire
+
+    epidemic+, disease/virus outbreak+, human case+/infection+, cholera, mpox, monkeypox, marburg
+    measles, dengue, diphtheria, nipah, hantavirus, chikungunya, lassa, zika, anthrax, mers, h5n1
+    bird/avian flu, yellow fever, whooping cough, legionnaires
+
+    plane/helicopter/air/train/bus/jet/aircraft/airliner crash/crashes/crashed, crash land*
+    train collision/derails/derailed, trains collide, derailment, road accident/crash, pileup
     building/bridge/mine/dam/roof/tunnel/school/wall/landfill/crane/glacier collapse/collapses
-    dam burst+/breach/failure, capsize*, shipwreck+
-    boat/ferry sinks/sank/sinking/accident/disaster/tragedy, stampede+, crowd crush
-    gas/mine/factory/fireworks/chemical explosion+/blast+, oil/chemical/toxic spill+
-    radiation leak+, natural disaster+, catch/catches/caught fire
-    house/hospital/hotel/nightclub/factory/apartment/building/market/school/mall fire
-    fire kills/guts/razes, dead/killed/injured/die/dies in fire, thunderstorms
-    storm hit/hits/batters/lashes, storms hit/batter/lash/cause, winter rains, toxic haze/smog/gas
-    road accident/crash, arctic blast, polar vortex, freezing rain, snow and ice, weather warning+
-    buildings collapse, migrants drown*, tanker explosion, fire breaks/broke out
-    human case+/infection+, chemical/toxic leak, rail/train/mine/air disaster
+    buildings collapse, collapsed building/bridge/mine, miners trapped, feared trapped/drowned/buried
+    capsize*, shipwreck+, boat/ferry sinks/sank/sinking/accident/disaster/tragedy, migrants drown*
+    gas/mine/factory/plant/tank/boiler/cylinder/fireworks/firecracker/chemical explosion+/blast+
+    tanker explosion, rail/train/mine/air disaster/accident, stampede+, crowd crush
+    oil/chemical/toxic spill+, oil slick, chemical/toxic/radiation leak+
+    toxic/bootleg/tainted/spurious liquor/alcohol
   `,
   moderate: `
-    storm, storms, fire, fires, blaze+, inferno, outbreak+, disaster+, magnitude, monsoon+, el nino
-    haze, smog, deluge, inundate*, crash*, collision+, collide*, accident+, drown*, sinks, sank
-    sinking, derail*, sinkhole+, lightning, rains, downpour+, plague, pandemic, polio, malaria
-    meningitis, virus, gas leak, poisoning, swept away, landfall, air quality, firefighter+
-    rescuers, ash, etna, kilauea, semeru, merapi, lewotobi, mayon, kanlaon, sakurajima, popocatepetl
+    disaster+, magnitude, richter, sinkhole+, storm, storms, gale+, gusts, landfall, lightning
+    monsoon+, rains, rainfall, downpour+, deluge, torrent, inundate*, swept/washed away, snowfall
+    freezing/subzero/scorching temperatures/weather, hypothermia, water shortage+/rationing
+    fire, fires, blaze+, inferno, haze, smog, ash, outbreak+, pandemic, plague, polio, malaria
+    meningitis, influenza, hepatitis, typhoid, diarrhea, diarrhoea, salmonella, listeria, norovirus
+    poisoning, gas leak, collision+, collide*, derail*, cave/caves/caved in, drown*, sinks, sank
+    evacuation order+, mass evacuation+, state of emergency
   `,
   weak: `
-    missing, trapped, buried, evacuate*, evacuation+, rescue*, emergency, relief, damage*, destroy*
-    devastate*, homes, batter*, lash*, engulf*, burn*, collapse*, explosion+, blast+, plunge*
-    overturn*, erupt*, rain, snow, winds, weather, heat, smoke, acres, hectares, power outage+
-    without power, cases, infection+, disease+, vaccine+, vaccination+, quarantine*, spread*
-    unhealthy, bus, ferry, boat, mine, miners, passengers, havoc, clean up, shelter+, stranded
-    blanket*, submerge*, forecast+, travel chaos, patients, epicentre, epicenter, train+, truck
-    lorry, minibus, plane, crane, ravine, highway, factory, chemical, fuel tanker, gas cylinder
-    migrants, warning+, alert+, river+, dam, levee+, villagers, fog, hail, freezing, frigid
-    met office, flu, cold, drench*, overflow*, pollution
+    missing, trapped, buried, stranded, strands, evacuate*, evacuation+, rescue*, damage*, destroy*
+    devastate*, havoc, batter*, lash*, drench*, blanket*, submerge*, overflow*, engulf*, burn*, erupt*
+    rage*, collapse*, explosion+, explode*, blast+, crash*, accident+, plunge*, overturn*, skid+
+    sinking, power outage+/cut+, without power, blackout, travel chaos, run dry, hunger, spread*
+    infection+, infected, detected, quarantine*, unhealthy, warning+, alert+, brace*
+  `,
+  setting: `
+    weather, forecast+, met office, rain, snow, ice, hail, fog, winds, heat, cold, freezing, frigid
+    temperatures, smoke, pollution, acres, hectares, river+, reservoir+, dam, levee+, epicentre
+    epicenter, emergency, relief, shelter+, homes, villagers, livestock, rubble, debris, wreckage
+    case+, disease+, patients, health, vaccine+, vaccination+, covid, flu, fever, bus, minibus, truck
+    lorry, fuel tanker, train+, plane, runway, ferry, boat, passengers, migrants, highway, ravine
+    mine, miners, factory, chemical, crane, gas cylinder, power grid
+  `,
+  typicalSetting: `
+    firefighter+, rescuers, search and rescue, evacuees, el nino, la nina, air quality, virus
+    etna, kilauea, semeru, merapi, lewotobi, mayon, kanlaon, sakurajima, popocatepetl
+    flood/quake/earthquake/drought/ebola/cholera hit/stricken/prone/ravaged
   `,
   contrary: `
-    election+, vote+, voters, poll+, victory, win, wins, stocks, shares, bitcoin, cop31, cop32
-    emissions, fossil, murder+, shooting, gunman, drone+, missile+, earnings, prices, fans, exercise
-    inquest
+    election+, vote+, voters, poll+, victory, win, wins, celebrate*, fans, stocks, shares, bitcoin
+    earnings, prices, emissions, fossil, cop31, cop32, microsoft, app+, bots, murder+, drugs, inquest
+    shooting, gunman, gunmen, attack*, airstrike+, bomb*, shelling, drone+, missile+, exercise
+    russian/ukrainian/israeli strike+/attack+
   `,
 };

@@ -2,47 +2,69 @@ import type { CategoryTerms } from './categoryTerms.types';
 
 export const UNREST_TERMS: CategoryTerms = {
   decisive: `
-    protests, protester+, protestor+, demonstrators, riot*, rioter+, unrest, tear gas, teargas
-    water cannon+, general/national/nationwide/labour/labor/wildcat/hunger strike+
-    rail/train/transport/transit/tube/bus/port/dock/airline/postal/union/student/pay strike+
-    workers/teachers/doctors/nurses/drivers/pilots/staff/unions/employees/miners/students/farmers/lawyers/controllers/crew strike
+    protests, protester+, protestor+, demonstrators, riot*, rioter+, unrest, teargas, teargassed
+    tear gas/gassed/gases, general/national/nationwide/labour/labor/wildcat/hunger/indefinite strike+
+    rail/train/transport/transit/tube/metro/bus/taxi/port/dock/airline/postal/union/student/pay strike+
+    workers/teachers/doctors/nurses/drivers/pilots/staff/unions/employees/miners/students strike
+    farmers/lawyers/controllers/crew/truckers/dockers/traders/transporters strike
   `,
   strong: `
-    protest, protested, protesting, demonstrations, uprising+, rubber bullets, looting, looters
-    sit ins, civil disobedience, go/goes/going/went/are/remain on strike, strike action/notice
-    industrial action, walkout+, work stoppage+, picket*, strikers
-    striking workers/teachers/doctors/nurses/staff/miners, call/calls/called off strike
+    protest, protested, protesting, demonstrations, uprising+, civil/mass disobedience, sit ins
+    demonstration/demonstrate+ in/against/outside/over, stage* sit in, march*/rally* against
     take/takes/took/taking to streets, take/takes/took/taking to the streets
     thousands/hundreds/students/farmers/workers/activists/supporters/crowds/people/women/residents march*/rally*/demonstrate*
-    march*/rally* against, mass/opposition rally/rallies/demonstration, anti government/govt
+    thousands/hundreds/students/farmers/workers/activists/truckers/teachers/residents/miners block*/occupy*/storm*/blockade*
+    thousands/students/farmers/workers/teachers demand, students/youth/workers rise up
+    mass/massive/opposition rally/rallies/demonstration, anti government/govt/austerity
+    antigovernment, yellow vest+, storm/storms/stormed parliament/palace/ministry
+    school/road/highway/farmer/fuel blockades
+
+    go/goes/going/went/are/remain on strike, industrial action, walkout+, work stoppage+, picket*
+    strikers, striking workers/teachers/doctors/nurses/staff/miners, call* off/for strike+
+    begin+/end+/suspend+/stage+/extend+/expand*/join*/avert*/call* strike, vote* to strike
+    strike action/notice/disrupts/grounds/looms/bites/ballot/vote/enters/ends, down* tools
+    public sector strike+, hour/day strike, strike over pay/wages/pensions/jobs, walk* off the job
+    bandh, hartal, shutterdown, shutter down, wheel jam
+
     communal/sectarian/ethnic/mob/election/electoral/xenophobic/intercommunal violence/clashes/attacks
-    clash*/scuffle* with police, police clash*/disperse*, lynch*, yellow vest+, curfew+
-    antigovernment, public sector strike+, hour/day strike, strike over pay/wages/pensions/jobs
-    begin+/end+/suspend+/stage+/extend+ strike, students/youth/workers rise up, bandh, hartal
-    vote* to strike, strike disrupts/grounds/looms/bites/ballot/vote/enters/ends
-    expand*/join*/avert* strike, police fire/fires/fired on/at, police open* fire on
-    mob+ attack/torch*/set+/storm*/burn*
+    urban/postelection/immigrant/migrant violence, pogrom+, lynch*, looting, looters
+    mob+ attack/torch*/set+/storm*/burn*, clash*/scuffle* with police, police clash*/disperse*
+    police fire/fires/fired on/at, police open* fire on, open* fire on crowd+/marchers
+    rubber bullets, baton/lathi charge*, police use+/fire+ water, curfew+
   `,
   moderate: `
-    strike, strikes, demonstration, marchers, barricade*, loot, looted, mob+, revolt+, crackdown+
-    crack/cracks down, walk/walks/walked out, walk/walks/walked off
-    block* road+/highway+/school+/traffic/motorway+, roadblock+, disorder, ransack*, pepper spray
-    police brutality/violence, gen z, student/youth movement, youth/student led, clashes, scuffles
-    chant*, agitation, torch*, rally, rallies, march, marches, striking
-    students/workers/farmers/teachers/thousands demand, mass movement
-    protest movement
+    strike, strikes, striking, walk/walks/walked out/off, demonstration, demonstrate, rally, rallies
+    march, marches, marchers, sit in, encampment+, chant*, agitation, revolt+, protest movement
+    barricade*, roadblock+, block* road+/highway+/school+/traffic/motorway+, burn* tyres/tires
+    mob+, loot, looted, ransack*, torch*, rampage, disorder, clashes, scuffles, molotov, petrol bomb+
+    throw*/threw/hurl*/pelt* stones/rocks, stone pelting/throwing, crackdown+, crack/cracks down
+    police brutality/violence, excessive force, water cannon+, pepper spray/balls, stun grenade+
+    batons, police/officers deployed/deployment, deploy* police
   `,
   weak: `
-    clash, clashed, police, student+, activist+, opposition, dissent, crowd+, thousands, union+
-    worker+, teachers, nurses, doctors, drivers, farmers, crews, staff, pay, wage+, pension+
-    austerity, cost of living, demand*, anger, arrests, detain*, violent, violence, streets
-    blockade+, movement, vigil+, boycott*, stormed, arrested, gather*, nationwide, commuters, rail
-    lawyers, pilots, employees, salary+, layoffs, flights, trains, supporters, tractors, arson
-    vandalise*, vandalize*, hundreds, angry, resignation
+    demand*, anger, angry, dissent, boycott*, vigil+, gather*, fill+, occupy*, blockade+, block
+    stormed, standstill, paralyse*, paralyze*, shut shops, clash, clashed, violent, violence, hurl*
+    pelt*, arson, set/sets fire/alight/ablaze, set on fire, vandalise*, vandalize*, arrests, arrested
+    detain*, disperse*, quell*, deploy*, restrictions, state of emergency
+    descend* on
+  `,
+  setting: `
+    police, student+, pupils, youths, activist+, opposition, supporters, crowd+, thousands, hundreds
+    union+, worker+, teachers, nurses, doctors, drivers, farmers, miners, merchants, shopkeepers
+    crews, staff, lawyers, pilots, employees, indigenous, movement, streets, campus, nationwide
+    pay, wage+, salary+, pension+, layoffs, austerity, subsidy+, cost of living, resignation
+    commuters, rail, flights, trains, tractors
+    living costs
+  `,
+  typicalSetting: `
+    gen z, student/youth/social/mass movement, youth/student led, tens of thousands
+    riot/protest/unrest hit
   `,
   contrary: `
-    ambassador, summon*, diplomatic, stocks, shares, bitcoin, concede*, suspects, trafficking
-    smuggling, campaign, candidate+, midterm+, celebrate*, market+, gold, oil, dollar, wall street
-    votes, election win/victory/defeat, win+/lose+ election
+    ambassador, summon*, diplomatic, stocks, shares, equities, bitcoin, market+, gold, oil, dollar
+    wall street, sales, suspects, trafficking, smuggling, campaign, candidate+, midterm+, runoff
+    votes, concede*, endorse*, election win/victory/defeat/eve/rally+, win+/lose+ election
+    celebrate*, celebration+, festival, pilgrims, fans
+    annual
   `,
 };

@@ -1,126 +1,144 @@
-import type { ResolvedLocation } from '../../../types/geo.types';
 import type { AssetType } from '../../../types/theater.types';
 import { createWordSet, type TermList } from '../text/termList';
 
 export const ASSET_TERMS: Record<AssetType, TermList> = {
   carrier: `
-    carrier+, aircraft carrier+, supercarrier+, carrier strike group+
-    uss nimitz/eisenhower/dwight/carl/theodore/abraham/george/harry/ronald/gerald, hms queen/prince
+    carrier+, aircraft carrier+, supercarrier+, strike group+, csg, hms queen/prince
+    uss nimitz/eisenhower/dwight/carl/theodore/abraham/george/harry/ronald/gerald/ford/lincoln/truman
   `,
-  amphibious: 'amphibious, assault/landing ship+, helicopter carrier+',
+  amphibious: 'amphibious, assault/landing ship+, helicopter carrier+, arg',
   warship: `
-    warship+, destroyer+, frigate+, corvette+, cruiser+, minesweeper+, minehunter+, uss, hms, armada
-    navy/naval/military/patrol/guard ship+/vessel+/boat+, naval group/force+/flotilla/task
-    naval drill+/exercise+/presence/fleet, navy holds/conducts/begins/patrols, cutter+
+    warship+, destroyer+, frigate+, corvette+, cruiser+, minesweeper+, minehunter+, gunboat+, cutter+
+    uss, hms, hmas, hmcs, armada, navies, navy/naval/military/patrol/guard/combat/spy ship+/vessel+/boat+
+    naval group/force+/flotilla/task/presence/fleet/buildup/assets/deployment
+    naval/navy/maritime/sea drill+/exercise+/patrol+/deployment, joint patrol+/sail
+    navy holds/conducts/begins/patrols, navy deploy*/send+/dispatch* ship+/vessel+
+    missile destroyer+/cruiser+/frigate+/corvette+, pacific/northern/baltic fleet
   `,
-  submarine: 'submarine+',
+  submarine: 'submarine+, nuclear/attack sub+, missile submarine+, ssn, ssbn',
   fighter: `
-    jets, fighter jet+/aircraft/plane+, stealth fighter+, warplane+, f 15/16/18/22/35
-    su 27/30/34/35/57, mig 29/31, j 10/16/20, rafale+, eurofighter+, gripen+, typhoons
-    fighter squadron+
+    jets, fighter jet+/aircraft/plane+/squadron+, stealth fighter+, warplane+, f 15/16/18/22/35
+    su 27/30/34/35/57, mig 29/31, j 10/16/20, rafale+, eurofighter+, gripen+, typhoons, raptors
+    hornets, growlers, air policing
   `,
-  bomber: 'bombers, stealth/strategic bomber, b 1/2/21/52, tu 22/95/160, h 6',
-  aircraft: `aircraft+, awacs, p 8, kc 46/135, c 17/130, a 10
-    military/patrol/spy/surveillance/transport/tanker/reconnaissance plane+`,
-  helicopter: 'helicopter+, gunship+, apaches, chinook+',
+  bomber:
+    'bombers, stealth/strategic/capable bomber, bomber task, b 1/2/21/52, tu 22/95/160, h 6',
+  aircraft: `
+    aircraft+, awacs, p 8, e 3, kc 46/135, c 17/130, ac 130, a 10, ospreys, air drill+/exercise+
+    military/patrol/spy/surveillance/transport/tanker/reconnaissance/refueling/refuelling plane+
+  `,
+  helicopter:
+    'military/attack/army/navy/combat/naval helicopter+, gunship+, apache+, chinook+, black hawk+',
   drone: `
-    reaper+, mq 4/9, global hawk+, military/surveillance/combat/naval/reconnaissance drone+
-    deploy*/station* drones, armed drone+, drone boat+/squadron/unit+
+    reaper+, mq 4/9, global hawk+, military/surveillance/combat/naval/reconnaissance/armed/spy drone+
+    deploy*/station* drones, drone boat+/squadron/unit+, bayraktar+
   `,
-  airDefence: `air/missile defense+/defence+, patriot+, thaad, nasams, iron dome, s 300/400, samp t, surface to air, anti aircraft/drone`,
+  airDefence: `
+    air/missile defense+/defence+, patriot+, thaad, nasams, iron dome, s 300/400/500, samp t, iris t
+    surface to air, anti aircraft/drone, counter drone
+  `,
   missile: `
     missile+, himars, iskander+, oreshnik, typhon, nmesis, tomahawk+, launcher+, nuclear weapons
   `,
   armour:
     'tanks, armour, armor, armoured, armored, military vehicle+, artillery, howitzer+',
   troops: `
-    troops, soldiers, marines, paratroopers, commandos, peacekeepers, forces, reinforcements
-    brigade+, battalion+, battlegroup+, national guard, military personnel/advisers/unit+/contingent
-    mercenaries, troop, army, servicemen, service members, reservists, contingent, regiment+
-    military convoy/force/presence/exercise+/drill+, deploy*/send+/sent military
-    military deploy*/sends/moves/begins/holds
-    peacekeeping/multinational/stabilisation/stabilization/foreign force
+    troop+, soldiers, marines, paratroopers, commandos, peacekeepers, forces, reinforcements, army
+    brigade+, battalion+, battlegroup+, battle group+, regiment+, contingent, infantry, airborne
+    national guard, guardsmen, mercenaries, servicemen, service members, reservists, africa corps, meu
+    military personnel/advisers/advisors/instructors/trainers/unit+/convoy/force/presence/buildup/build
+    military/joint/nato/combat/fire/scale exercise+/drill+/manoeuvres/maneuvers, war games
+    hold+/launch*/begin+/start+/stage+/conduct+ drills, deploy*/send+/sent military
+    military deploy*/deployment/sends/moves/begins/holds
+    peacekeeping/multinational/stabilisation/stabilization/suppression/foreign/regional force
+    standby/intervention/reaction force
   `,
 };
 
 export const MOVEMENT_TERMS = {
   movement: `
-    deploy*, redeploy*, send, sends, sending, sent, dispatch*, arrive*, reach*, enter*, station*
-    position*, move*, mass, masses, massing, amass*, land, lands, landed, dock*, sail*, transit*
-    head/heads/heading/headed to/for/toward/towards, en route, return* to, rotate*, bring+, surge*
-    rush*, patrol*, operate*, visit*, port call/visit, exercise*, drill+, train, trains, reinforce*
-    cross* into, spotted, detect+, tracks, manoeuvres, maneuvers, war games
-    fly/flies/flew near/over, set/sets up, now in, air policing, order* second/third/more/additional
-    confirm*/acknowledge* troop+/soldiers
-    boost*/bolster*/increase*/expand* military/naval/troop presence, are in, present/based in
-    back in/on, take+ up positions, take+ part, pour*/roll* into, gather*, converge*
-    deployment+, arrival+, airlift*, flown, fly/flies/flew to, steam*, anchor*, welcome+, hosts
+    send, sends, sending, sent, dispatch*, redeploy*, move*, relocate*, reposition*, shift+, rotate*
+    bring+, surge*, rush*, airlift*, divert+, deployment+, arrive*, arrival+, reach*, enter*, land
+    lands, landed, touch* down, dock*, anchor*, berth*, moor+, surfaces, pull* into, sail*, steam*
+    transit*, pass/passes/passed through, cross* into, pour*/roll* into, approach*, nears, en route
+    head/heads/heading/headed to/for/toward/towards, bound for, on way, return* to, returns home to
+    fly/flies/flew/flown/flying near/over/to/off/into/mission+/sorties, visit*, port call/visit
+    call/calls at/in, join/joins/joined, welcome+, hosts, gather*, converge*
+    
+    patrol*, operate*, underway, exercise*, drill+, train, trains, training in, manoeuvres, maneuvers
+    war games, air policing, take+ part, take+ up positions, take+ quarters, set/sets up, guard, guards
+    spotted, detect+/detected, tracks/tracked, now/are/present/based/back/remain+ in, back on
+    confirm*/acknowledge* troop+/soldiers/presence
+    boost*/bolster*/increase*/expand*/strengthen* military/naval/troop presence
+    buildup, build up, take+ up position, guarding, on combat/alert duty, appear+ at/in/off, pour+, places
+    bolsters, launch* mission/patrols
   `,
-  /** Before the movement, it makes the headline a plan, a denial or an attack. */
+  /** A movement that stays in the sender's country unless it names a destination. */
+  stationing: `
+    deploy*, stations, stationed, stationing, positioned, mass, masses, massing, amass*, reinforce*
+    mobilise+, mobilize+, call/calls/called in/out army/troops
+    builds/building up
+  `,
+  /** Before the movement, it makes the headline a plan, a denial, a reaction or an attack. */
   framing: `
-    to deploy/send/station/dispatch/move/hold/host/arrive/visit/join/be/base/get/train/conduct/stage/patrol/sail/reinforce
+    to hold/host/be/base/get/conduct/stage/begin/start/take/launch/make/carry
     will, would, could, may, might, should, if, not, no, won't, possible, expected, plan+, planning
-    consider*, mull*, weigh*, prepare*, ready, readies, propose*, offer*, pledge*, vow*, promise*
+    consider*, mull*, weigh*, eye+, prepare*, ready, readies, propose*, offer*, pledge*, vow*, promise*
     threaten*, urge*, ask*, want*, seek*, need*, call/calls for/on, approve*, authorise*, authorize*
-    deny*, refuse*, reject*, block*, rule* out, delay*, cancel+
-    to begin/start/take/boost/bolster/increase/expand/return/enter/land
-    order*, announce* deployment, agree*, discuss*, debate*, vote*, request*, oppose*, end, ends, against
-    attack, strikes, fires, fired, raid*, capture*, intercept*, scramble*
+    deny*, refuse*, reject*, block*, rule* out, delay*, cancel+, halt+, suspend+, postpone+, end, ends
+    order*, agree*, discuss*, debate*, vote*, request*, oppose*, against, backs, allow+
+    attack, strikes, raid*, capture*, seize*, intercept*, scramble*
+    ambush*
   `,
-  /** Sales, deliveries, withdrawals and losses, anywhere in the clause. */
+  /** Sales, deliveries, withdrawals and losses, anywhere before the purpose. */
   exclusion: `
-    buy+, sale+, sell+, purchase*, contract+, deliver*, delivery, receive*, unveil*, showcase*
-    trial+, built, build+, production, invest*, 's first/second/third/fourth/fifth/newest
-    ammo, ammunition, private jets, rehearse*, withdraw*, withdrawal, withdrew, leave+, leaving
-    depart*, departure, pull*, home, visit* troops/soldiers, kill*, dead, die*, wound*, injure*, hit
-    hits, attacked, struck, shot, crash*
-    enter* service/active, violate*, security forces, riot police, strike on
-    shipyard+
-    test*
+    buy+, sale+, sell+, purchase*, contract+, deliver*, delivery, receive*, donate*, unveil*, showcase*
+    trial+, test*, built, production, invest*, shipyard+, 's first/second/third/fourth/fifth/newest
+    enter* service/active, join* fleet/navy, airshow, air show, repair+, refit, ammo, ammunition
+    private jets, rehearse*, withdraw*, withdrawal, withdrew, pull*, home, visit* troops/soldiers
+    army chief, kill*, dead, die*, bodies, wound*, injure*, hit, hits, attacked, struck, shot, crash*
+    violate*, strike on, security forces, riot police
+    under fire/attack, veteran+, mail/cost/budget/flag/gas/lng/bulk/car/mobile carrier+
+    missile+ land+/landed/reach*/fly/flies/flew/enter*/detected/spotted, quarterback, nfl
+  `,
+  /** What follows is the reason for the movement: "sends troops to rescue wounded hostages". */
+  purpose: `
+    to deter/counter/protect/defend/prevent/fight/help/stop/curb/quell/secure/support/hunt/rescue
   `,
   /** Hides the shorter terms inside it. */
   neutral: `
-    patrol ship+/vessel+/boat+/vehicle+/plane+/aircraft, landing ship+/craft, land forces/mine+
-    train/power/police station+, attack helicopter+/submarine+/aircraft/jet+/drone+
+    patrol ship+/vessel+/boat+/vehicle+/plane+/aircraft, landing ship+/craft, land forces/mine+/based
+    train/power/police/fuel station+, attack helicopter+/submarine+/sub+/aircraft/jet+/drone+
+    national/coast/revolutionary/border guard+, ready group, violence/riot/gang/unrest/flood/quake hit
   `,
 } satisfies Record<string, TermList>;
 
 /** After a name, these make it a destination: "Haiti mission". */
-export const MISSION_WORDS = createWordSet('deployment mission patrol patrols');
-
-/** Before a name, these make it a destination: "to help Niger". */
-export const SUPPORT_WORDS = createWordSet(
-  'assist bolster guard help join reinforce secure support',
+export const MISSION_WORDS = createWordSet(
+  'deployment mission patrol patrols drill drills exercise exercises visit transit',
 );
+
+/** Before a name, these make it a destination: "to help Niger", "sails for Guam". */
+export const SUPPORT_WORDS = createWordSet(
+  `
+  assist bolster bolsters for guard guarding guards help join reinforce
+  reinforces secure support
+`,
+);
+
+/** After the subject, these make it the destination. */
+export const HOST_WORDS = createWordSet('host hosts welcome welcomes');
 
 /** These locate a deployment in the sender's own country. */
-export const DOMESTIC_WORDS = createWordSet(
-  'border borders capital cities nationwide provinces soil streets territory',
-);
+export const DOMESTIC_WORDS = createWordSet(`
+  border borders frontier capital cities nationwide provinces region soil
+  streets territory north south east west northeast northwest island islands
+`);
 
-const createArea = (
-  name: string,
-  lat: number,
-  lon: number,
-): ResolvedLocation => ({
-  name,
-  lat,
-  lon,
-  countryCode: null,
-  precision: 'region',
-});
-
-/** Operating areas that are too large to locate an incident, keyed by term. */
-export const OPERATING_AREAS: Record<string, ResolvedLocation> = {
-  'middle east, mideast': createArea('Middle East', 26, 52),
-  gulf: createArea('Gulf', 27, 51.5),
-  caribbean: createArea('Caribbean', 15, -73),
-  'baltic+': createArea('Baltic', 57, 22),
-  'eastern flank/europe': createArea('Eastern Europe', 51, 23),
-  'arctic, high north': createArea('Arctic', 75, 15),
-  'indo/western pacific': createArea('Western Pacific', 15, 140),
-  'indian ocean': createArea('Indian Ocean', -5, 75),
-  atlantic: createArea('Atlantic', 45, -30),
-  pacific: createArea('Pacific', 15, -170),
-  europe: createArea('Europe', 50, 10),
-};
+/** Assets that a country commonly deploys on its own territory. */
+export const GROUND_ASSETS: ReadonlySet<AssetType> = new Set([
+  'troops',
+  'armour',
+  'airDefence',
+  'missile',
+]);

@@ -1,17 +1,9 @@
 import type { ResolvedLocation } from '../../../types/geo.types';
-import { createLazyGetter } from '../../../utils/createLazyGetter';
-import { COUNTRIES } from '../../geo/countries';
-import { chooseLocation } from '../location/chooseLocation';
+import { chooseLocation, isDateline } from '../location/chooseLocation';
 import type { Mention } from '../location/findMentions';
-import { findPrecedingClass, isLocative } from '../location/wordContext';
-import { addPhrase, createPhraseIndex, findPhrases } from '../text/phraseIndex';
-import { expandTermList } from '../text/termList';
-import {
-  DOMESTIC_WORDS,
-  MISSION_WORDS,
-  OPERATING_AREAS,
-  SUPPORT_WORDS,
-} from './deploymentTerms';
+import { findPrecedingClass } from '../location/wordContext';
+import { MISSION_WORDS, SUPPORT_WORDS } from './deploymentTerms';
+import { findOperatingAreas } from './operatingAreas';
 
 const MAX_MISSION_WORD_DISTANCE = 3;
 
@@ -21,85 +13,51 @@ const NON_DESTINATION_CLASSES = new Set<Mention['following']>([
   'border',
 ]);
 
-const getAreaIndex = createLazyGetter(() => {
-  const index = createPhraseIndex<ResolvedLocation>();
-  for (const [terms, area] of Object.entries(OPERATING_AREAS)) {
-    expandTermList(terms).forEach(phrase => addPhrase(index, phrase, area));
-  }
-  return index;
-});
-
-/** "To Haiti", "in Haiti" and "Haiti security mission", but not "from Haiti". */
+/** "To Haiti", "over Haiti" and "Haiti security mission", but not "from Haiti". */
 const isMarkedAsDestination = (
   words: readonly string[],
-  start: number,
-  end: number,
+  { start, end }: { start: number; end: number },
 ): boolean => {
-  if (SUPPORT_WORDS.has(words[start - 1]) && words[start - 2] === 'to') {
-    return true;
-  }
   const preceding = findPrecedingClass(words, start);
   if (preceding) {
-    return (
-      preceding === 'site' ||
-      preceding === 'target' ||
-      preceding === 'destination'
-    );
+    return preceding === 'topic'
+      ? words[start - 1] !== 'against'
+      : preceding !== 'origin';
   }
   return (
-    start > 0 &&
-    words
-      .slice(end, end + MAX_MISSION_WORD_DISTANCE)
-      .some(word => MISSION_WORDS.has(word))
+    SUPPORT_WORDS.has(words[start - 1]) ||
+    (start > 0 &&
+      words[start - 1] !== ',' &&
+      words
+        .slice(end, end + MAX_MISSION_WORD_DISTANCE)
+        .some(word => MISSION_WORDS.has(word)))
   );
 };
 
-const isDestination = (
-  words: readonly string[],
-  { kind, location, start, end, preceding, following }: Mention,
-): boolean => {
+const isDestination = (words: readonly string[], mention: Mention): boolean => {
+  const { kind, location, start, end, preceding, following } = mention;
   const isIncursion =
     words[end] === 'airspace' &&
     (preceding === 'target' || words[start - 1] === 'into');
+  const isForeignUnit =
+    following === 'military' && !words[end].startsWith('base');
   if (
     kind === 'actor' ||
     isIncursion ||
+    isForeignUnit ||
     NON_DESTINATION_CLASSES.has(following)
   ) {
     return false;
   }
-  const isDateline = start === 0 && words[end] === ':';
-  const isLocalAdjective =
-    start > 0 && kind === 'demonym' && !preceding && following === 'scene';
-  return (
-    isDateline ||
-    isLocalAdjective ||
-    location.precision === 'sea' ||
-    isMarkedAsDestination(words, start, end)
-  );
-};
-
-/** "Poland sends troops to Belarus border" and "Peru deploys army in capital" happen at home. */
-const findDomesticDestination = (
-  words: readonly string[],
-  mentions: readonly Mention[],
-): ResolvedLocation | null => {
-  const sender = mentions.find(
-    ({ start, kind }) => start === 0 && kind !== 'actor',
-  );
-  const senderCode = sender?.location.countryCode;
-  if (!sender || !senderCode || !words.some(word => DOMESTIC_WORDS.has(word))) {
-    return null;
+  // "Guards Polish airspace", but not "joins French exercise".
+  if (kind === 'demonym' && !preceding) {
+    return start > 0 && following === 'scene';
   }
-  const nearbyCodes: (string | null)[] = [
-    senderCode,
-    ...(COUNTRIES.get(senderCode)?.neighborCodes ?? []),
-  ];
-  return mentions.every(({ location }) =>
-    nearbyCodes.includes(location.countryCode),
-  )
-    ? chooseLocation([sender], words)
-    : null;
+  return (
+    isDateline(mention, words) ||
+    location.precision === 'sea' ||
+    isMarkedAsDestination(words, mention)
+  );
 };
 
 /** The first destination is where the unit goes; a later one is its purpose: "to Poland to protect Ukraine". */
@@ -108,11 +66,11 @@ export const findDestination = (
   mentions: readonly Mention[],
 ): ResolvedLocation | null => {
   const destination = mentions.find(mention => isDestination(words, mention));
-  const area = findPhrases(getAreaIndex(), words).find(({ start, end }) =>
-    isMarkedAsDestination(words, start, end),
+  const area = findOperatingAreas(words).find(match =>
+    isMarkedAsDestination(words, match),
   );
   if (!destination || (area && area.start < destination.start)) {
-    return area?.value ?? findDomesticDestination(words, mentions);
+    return area?.value ?? null;
   }
   const { start, location } = destination;
   return chooseLocation(
@@ -123,20 +81,4 @@ export const findDestination = (
     ),
     words,
   );
-};
-
-/** "Italy sends troops after Milan riots" names its destination only as the scene of the cause. */
-export const findDomesticScene = ([
-  sender,
-  ...others
-]: readonly Mention[]): ResolvedLocation | null => {
-  const scene = others.find(
-    mention => mention.location.precision !== 'country' && isLocative(mention),
-  );
-  return scene &&
-    others.every(
-      ({ location }) => location.countryCode === sender.location.countryCode,
-    )
-    ? scene.location
-    : null;
 };

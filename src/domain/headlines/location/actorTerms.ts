@@ -9,15 +9,15 @@ export const ACTOR_TERMS: Record<string, TermList> = {
   AU: 'anthony albanese, asio',
   AZ: 'aliyev',
   BA: 'dodik',
-  BD: 'hasina, awami league',
+  BD: 'hasina, awami league, tarique rahman',
   BF: 'traore',
   BR: 'lula, bolsonaro',
   BY: 'lukashenko, lukashenka',
   CA: 'carney, rcmp',
-  CD: 'tshisekedi, m23, codeco, monusco, wazalendo, adf rebels',
+  CD: 'tshisekedi, m23, codeco, monusco, wazalendo, fardc, adf rebels',
   CM: 'biya, ambazonia',
   CN: 'xi, pla, ccp',
-  CO: 'petro, farc, eln',
+  CO: 'petro, espriella, farc, eln',
   CU: 'diaz canel',
   CZ: 'babis',
   DE: 'merz, bundeswehr, bundestag, afd, pistorius',
@@ -26,7 +26,7 @@ export const ACTOR_TERMS: Record<string, TermList> = {
   EC: 'noboa',
   EG: 'sisi',
   EH: 'polisario',
-  ER: 'isaias, afwerki',
+  ER: 'afwerki',
   ES: 'pedro sanchez',
   ET: 'abiy, tplf, fano, tigrayan+',
   FI: 'stubb',
@@ -44,11 +44,11 @@ export const ACTOR_TERMS: Record<string, TermList> = {
   IQ: 'kataib hezbollah, pmf, peshmerga',
   IR: 'khamenei, pezeshkian, araghchi, ghalibaf, irgc, revolutionary guard+, basij',
   IT: 'meloni',
-  JP: 'takaichi, jsdf, jmsdf',
+  JP: 'takaichi, jsdf, jmsdf, jasdf',
   KE: 'ruto',
   KH: 'hun sen/manet',
   KP: 'kim jong, kim yo jong',
-  KR: 'lee jae myung, jcs',
+  KR: 'lee jae myung, jcs, usfk',
   KZ: 'tokayev',
   LB: 'hezbollah, hizbollah, unifil, aoun',
   LY: 'haftar',
@@ -60,7 +60,7 @@ export const ACTOR_TERMS: Record<string, TermList> = {
   NE: 'tiani, tchiani',
   NG: 'tinubu, boko haram, iswap, ipob',
   PH: 'marcos, duterte, abu sayyaf',
-  PK: 'imran khan, shehbaz, asim munir, ttp, pakistani/pakistan taliban, bla, pti',
+  PK: 'imran khan, shehbaz, asim munir, ttp, pakistani/pakistan taliban, bla, pti, ispr, zardari',
   PL: 'tusk, nawrocki, sikorski',
   PS: 'hamas, islamic jihad, fatah, unrwa, mahmoud abbas',
   RS: 'vucic',
@@ -71,6 +71,7 @@ export const ACTOR_TERMS: Record<string, TermList> = {
   SK: 'fico',
   SO: 'shabaab, shabab',
   SS: 'kiir, machar, unmiss',
+  SV: 'bukele',
   SY: 'sharaa, assad, sdf, hts',
   TD: 'deby',
   TH: 'anutin',
@@ -81,7 +82,7 @@ export const ACTOR_TERMS: Record<string, TermList> = {
   UG: 'museveni, bobi wine',
   US: `
     trump, vance, rubio, hegseth, witkoff, biden, pentagon, white house, fbi, cia, nsa, cisa, doj
-    dhs, cdc, fema, ice, nypd, centcom, republicans, medicare, medicaid
+    dhs, cdc, fema, ice, nypd, centcom, southcom, africom, usaf, usmc, republicans, medicare, medicaid
   `,
   VE: 'maduro, delcy rodriguez, tren de aragua',
   XK: 'kurti, kfor',
@@ -103,4 +104,5 @@ export const NON_LOCATION_TERMS: TermList = `
   palestine action, bank of america, palo alto, air france, hpe aruba
   aruba networking/networks/operating, manchester united/city, real/atletico madrid, bayern munich
   greenland sea, chile rise, africa cdc
+  black/baltic/red/caspian sea port+/resort+/fleet/city, ca certificate+, havana syndrome, lake ontario
 `;

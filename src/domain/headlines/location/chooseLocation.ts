@@ -10,6 +10,7 @@ import { getCountryLocation } from './toponymIndex';
 import { isLocative } from './wordContext';
 
 const BACKGROUND_PENALTY = 4.5;
+const DATELINE_BONUS = 4;
 
 const PRECISION_RANKS: Record<LocationPrecision, number> = {
   country: 0,
@@ -18,6 +19,12 @@ const PRECISION_RANKS: Record<LocationPrecision, number> = {
   city: 2,
   exact: 3,
 };
+
+/** "Greece: Students protest". */
+export const isDateline = (
+  { kind, start, end }: Mention,
+  words: readonly string[],
+): boolean => start === 0 && kind !== 'actor' && words[end] === ':';
 
 const isGovernment = (mention: Mention): boolean =>
   METONYMS.has(mention.location.name) && !isLocative(mention);
@@ -64,12 +71,16 @@ export const chooseLocation = (
     start >= clauseStart && start < clauseEnd;
   const scores = mentions.map(
     mention =>
-      scoreMention(mention) -
+      scoreMention(mention) +
+      (isDateline(mention, words) ? DATELINE_BONUS : 0) -
       (isInMainClause(mention) ? 0 : BACKGROUND_PENALTY),
   );
   const topMention = mentions[scores.indexOf(Math.max(...scores))];
   const clauseMentions = mentions.filter(
-    mention => isInMainClause(mention) || !isInMainClause(topMention),
+    mention =>
+      isInMainClause(mention) ||
+      !isInMainClause(topMention) ||
+      isDateline(topMention, words),
   );
   return toLocation(narrowMention(topMention, clauseMentions));
 };

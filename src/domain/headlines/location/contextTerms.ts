@@ -27,9 +27,9 @@ export const PRECEDING_TERMS = {
   `,
   destination:
     'to, into, toward, towards, visit*, defend*, protect*, patrol*, transit*',
-  /** Marks a target after an attack word, as in "strike on", and otherwise only a topic. */
+  /** Takes the class of a `target` or `origin` word before it. */
   topic: 'on, against, over',
-  origin: 'from, by, with, pro, anti, blame*, accuse*',
+  origin: 'from, by, with, pro, anti, blame*, accuse*, behind, vs',
 } satisfies Record<string, TermList>;
 
 /** Classes of the single word after a name. */
@@ -44,10 +44,11 @@ export const FOLLOWING_TERMS = {
     backed, based, linked, made, led, aligned, sponsored, brokered, occupied, flagged, bound, allied
     funded, installed, style, affiliated, nexus, speaking, supplied, built, owned, born, friendly
     embassy, consulate, ambassador, envoy+, national, nationals, citizen+, tourist+, man, men, woman
-    journalist+, diplomat+, operative+, agent+, suspect+, pilgrims, sailor+
+    journalist+, diplomat+, operative+, agent+, suspect+, pilgrims, sailor+, peacekeeper+, hiker+
+    climber+, migrant+, refugee+, volunteer+, couple, engineer+
   `,
   aggression: `
-    ${ATTACK_VERBS}, airstrike+, drone+, missile+, rocket+, bomb, shelling, bombing+, bombardment
+    ${ATTACK_VERBS}, airstrike+, drone+, uav+, missile+, rocket+, bomb, shelling, bombing+, bombardment
     invasion, raid, aggression, offensive, assault, barrage, occupation, blockade, hacker+, spies
     sabotage, threat+, launch*, fires, fired, carries, sends, sent, deploys, threatens, steps
     intensifies, projectile+, apt, hybrid, incursion+, gunfire, espionage, hacking, hacktivists
@@ -55,7 +56,7 @@ export const FOLLOWING_TERMS = {
   /** Units that often operate abroad. */
   military: `
     forces, troops, soldier+, mercenaries, settler+, unit, base+, jet+, warplane+, bomber+, aircraft
-    warship+, submarine+
+    warship+, submarine+, military
   `,
   /** "Near the Russian border" is outside Russia. */
   border: 'border, frontier',
@@ -69,13 +70,14 @@ export const FOLLOWING_TERMS = {
     suffers, faces, reports, confirms, declares, intercepts, downs, shoots, scrambles, evacuates
     accuses, protest+, protesters, riot+, unrest, clashes, fighting, violence, war, conflict
     ceasefire, truce, peace, crisis, flood+, flooding, quake, earthquake, wildfire+, landslide
-    blast, explosion, shooting, crash, airspace, airport, coast, waters, front, frontline, civilians
+    blast, explosion, shooting, crash, airspace, skies, airport, coast, waters, front, frontline, civilians
     children, families, residents, capital, city, town, village+, port, harbour, harbor, hospital
     school, market, church, mosque, oil, refinery+, depot, plant, factory, hills, suburb+
-    neighbourhood, neighborhood, gang+, rebels, militants
+    neighbourhood, neighborhood, gang+, rebels, militants, reel, mourn, blames, arrests, detains
+    evacuation+, outbreak, storm, fire, blaze, ferry, mine, coup, curfew, blackout, grid, bridge
   `,
   region:
-    'oblast+, region, province, governorate, prefecture, krai, district, county',
+    'oblast+, region+, province+, governorate, prefecture, krai, district, county',
 } satisfies Record<string, TermList>;
 
 /** Names that match only in capitals, because they are also common words. */
@@ -105,3 +107,9 @@ export const NON_NAME_TERMS: TermList = `
   president, pm, minister, official+, authorities, opposition, security, election+, close*, open*
   arrest*, ban+, expel+, host*, join*, sign*, agree*, foil*, suspend*, recall*
 `;
+
+/** Tokens that cannot continue the name of a product. */
+export const PHRASE_BOUNDARIES = createWordSet(`
+  , : ; 's a the on in at to for of by with after as since this last that which
+  who where was were is are has have had it
+`);

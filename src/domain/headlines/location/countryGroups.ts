@@ -10,4 +10,4 @@ export const WAR_ZONE_COUNTRIES = toCodeSet(
 export const MAJOR_WAR_COUNTRIES = toCodeSet('PS SD UA YE');
 
 /** Other parties to a war or a military standoff. */
-export const BELLIGERENT_COUNTRIES = toCodeSet('CU ER IL KP RU TW VE');
+export const BELLIGERENT_COUNTRIES = toCodeSet('CU ER IL KP RU SA TW VE');

@@ -2,6 +2,7 @@ import type { EventCategory } from '../../../types/event.types';
 import type { ResolvedLocation } from '../../../types/geo.types';
 import { parseSummary, type Headline } from '../parseHeadline';
 import { chooseLocation } from './chooseLocation';
+import { PHRASE_BOUNDARIES } from './contextTerms';
 import type { Mention } from './findMentions';
 import { isForeignAttacker } from './scoreMention';
 
@@ -22,6 +23,19 @@ const isAttribution = (mention: Mention, category: EventCategory): boolean => {
   );
 };
 
+const isSite = ({ kind, preceding }: Mention): boolean =>
+  preceding === 'site' && kind !== 'ambiguous' && kind !== 'actor';
+
+/** A brand modifies the next word: "a flaw in Aruba switches", but "a hospital in Aruba was hacked". */
+const mayBeBrand = (
+  { kind, end, following }: Mention,
+  words: readonly string[],
+): boolean =>
+  kind !== 'demonym' &&
+  following === undefined &&
+  end < words.length &&
+  !PHRASE_BOUNDARIES.has(words[end]);
+
 /**
  * A summary is trusted only if it names one country besides the title's
  * `attributions`, and says that something is in or near it.
@@ -29,6 +43,7 @@ const isAttribution = (mention: Mention, category: EventCategory): boolean => {
 const locateSummary = (
   summary: string,
   attributions: readonly Mention[],
+  category: EventCategory,
 ): ResolvedLocation | null => {
   const lead = parseSummary(summary);
   const attackerCodes = attributions.map(
@@ -39,8 +54,9 @@ const locateSummary = (
   );
   const isUnambiguous =
     mentions.some(
-      ({ kind, preceding }) =>
-        preceding === 'site' && kind !== 'ambiguous' && kind !== 'actor',
+      mention =>
+        isSite(mention) &&
+        !(category === 'cyber' && mayBeBrand(mention, lead.words)),
     ) &&
     mentions.every(
       ({ location }) =>
@@ -58,4 +74,4 @@ export const locateHeadline = (
   chooseLocation(
     mentions.filter(mention => !isAttribution(mention, category)),
     words,
-  ) ?? locateSummary(summary, mentions);
+  ) ?? locateSummary(summary, mentions, category);

@@ -53,11 +53,13 @@ export const isForeignAttacker = ({
 /** Scores where something happens, or who is hit, above who acts or speaks. */
 export const scoreMention = (mention: Mention): number => {
   const { kind, location, preceding, following } = mention;
-  // In "near Russian border", "hit Spanish journalist" and "in Russian strike", the first word governs the last.
+  // In "near Russian border", "hit Spanish journalist", "attacks US base" and
+  // "in Russian strike", the first word governs the last.
   const hasPrecedingScore =
     preceding &&
     following !== 'border' &&
     following !== 'affiliation' &&
+    !(following === 'military' && location.countryCode === 'US') &&
     !(preceding === 'site' && isForeignAttacker(mention));
   return (
     (location.precision === 'sea' ? SEA_SCORE : KIND_SCORES[kind]) +

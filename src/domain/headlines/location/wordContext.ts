@@ -34,8 +34,11 @@ export const findPrecedingClass = (
   if (wordClass === 'modifier') {
     return findPrecedingClass(words, start - 1);
   }
-  return wordClass === 'topic' && classes.get(words[start - 2]) === 'target'
-    ? 'target'
+  // "Strike on" marks a target, and "blamed on" an origin.
+  const governingClass =
+    wordClass === 'topic' ? classes.get(words[start - 2]) : undefined;
+  return governingClass === 'target' || governingClass === 'origin'
+    ? governingClass
     : wordClass;
 };
 

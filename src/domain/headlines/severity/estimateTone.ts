@@ -44,8 +44,9 @@ const isRunningTally = (
   category: EventCategory,
 ): boolean =>
   (classes.includes('tally') && !classes.includes('record')) ||
-  (classes.includes('epidemic') && deathCount >= MIN_MASS_CASUALTY_COUNT) ||
-  (category !== 'disaster' && deathCount >= MIN_WAR_TOLL);
+  (category === 'disaster'
+    ? classes.includes('epidemic') && deathCount >= MIN_MASS_CASUALTY_COUNT
+    : deathCount >= MIN_WAR_TOLL);
 
 /** The deaths in "after deadly strike" and "protest over killing" are not the news. */
 const startsBackground = (

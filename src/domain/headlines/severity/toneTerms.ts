@@ -17,23 +17,31 @@ export const TONE_TERMS = {
     flees, missing, trapped, rescued, outbreak, confirms, declare* emergency, flames, defaced
     strand*, submerge*, inundate*, sweep+, rock*, jolt*, shake+, ram, rams, rammed, abduction
     stabbing, spotted
+    blanket*, disperse*, blockade*, scuffles, unrest, offline, outage+, heist
+    missile test+/launch, test fire*, detect*, reports first, records first, spreads
+    set fire/alight, sets fire, firing, hurl*, barrage
   `,
   /** Serious damage to infrastructure or to a nation's services. */
   damage: `
     without power/electricity/water/heat/heating, power outage+/cut+
     cut/cuts/knock* power/electricity, knock* out, cripple*, devastate*, internet shutdown/blackout
     raze*, sinks, bridge collapses, hundreds/thousands of homes, blackout
-    mass/nationwide/widespread blackouts
+    trail of destruction, heavy losses, critically/severely/heavily damage*, flatten*, blackouts
+    halt*/suspend* operations/production/output, disrupt* surgeries/treatment+, lose power
+    shut/shuts down internet, grid collapse+, production halt
   `,
   escalation: `
     invades, launch*/begin+ invasion
     launch*/begin+ ground/major offensive/invasion/operation/assault, seize* power, stage* coup
     mass/massive missile/air/aerial attack/strike/assault, declares war, mass attack/strike
     mass drone attack/strike, seize*/capture* capital, military takeover
+    major/largest/biggest/record drone/missile/air attack/strike/assault, oust* president
+    coup ousts/topples, massive russian/ukrainian/israeli/iranian attack/strike+, massive attack/strike
+    taken power, declare* martial law
   `,
   /** The count follows: "kills 12". */
   killing:
-    'kill, kills, killing, toll, claims lives, claimed lives, massacre, massacres',
+    'kill, kills, killing, toll, claims lives, claimed lives, gun/guns down, behead+, eliminates, eliminated, neutralises, neutralizes, massacre, massacres',
   /** The count precedes, as in "12 dead", or follows, as in "killed 12". */
   death: `
     killed, dead, die, dies, died, death, deaths, fatalities, bodies, drown, drowns, drowned, slain
@@ -50,6 +58,7 @@ export const TONE_TERMS = {
     sanction*, recount*, recall*, rebuild*, recovery, aftermath, compensation, visit*, talks
     curfew+, ban, bans, patch*, fixes, criticize*, criticise*, identify*, guilty, survivors
     families of, relatives, justice, resign*, blame*
+    laid to rest, reveal+
   `,
   /** Something that has not happened. It counts only before the incident. */
   hypothetical: `
@@ -80,6 +89,7 @@ export const TONE_TERMS = {
     here 's, lessons, in pictures/photos/maps/charts/numbers, timeline, the story, human cost
     expert+, analyst+, i, my, your, tips, guide, webinar, reflect+, highlight+, mirror+, haunt*
     life on/in/under, lifeline, legacy, dilemma, ?
+    study, must, should, increasingly, she, her, we, our, means for, bear+ brunt, divided over
   `,
   epidemic: `
     ebola, cholera, measles, mpox, dengue, malaria, diphtheria, covid, flu, epidemic, pandemic
@@ -88,6 +98,7 @@ export const TONE_TERMS = {
   neutral: `
     death penalty/sentence+/row/threat+, sentenced to death, dead end, dead sea
     kill switch/chain/zone/list, under fire, cease fire
+     ebola/cholera/flood/quake/riot/war/drought hit, hit+ back/out
   `,
 } satisfies Record<string, TermList>;
 

@@ -1,0 +1,92 @@
+import {
+  BELLIGERENT_COUNTRIES,
+  MAJOR_WAR_COUNTRIES,
+  WAR_ZONE_COUNTRIES,
+} from '../location/countryGroups';
+import type { Mention } from '../location/findMentions';
+import type { Headline } from '../parseHeadline';
+import type { Evidence, Strength } from './findEvidence';
+
+type Scores = Record<Evidence['topic'], number>;
+
+export const WEIGHTS: Record<Strength, number> = {
+  decisive: 5.5,
+  strong: 4,
+  moderate: 2.25,
+  weak: 1,
+  setting: 1,
+  typicalSetting: 2.25,
+  contrary: -1.75,
+};
+
+/** The limit of all `weak` terms together, and of all setting terms together. */
+const MAX_GROUP_WEIGHT = WEIGHTS.moderate;
+
+/** Fewer deaths are as often a crime or an ordinary accident. */
+const MIN_NOTABLE_DEATH_COUNT = 3;
+
+const createScores = (): Scores => ({
+  conflict: 0,
+  unrest: 0,
+  cyber: 0,
+  disaster: 0,
+  casualty: 0,
+});
+
+const sumWeights = (evidence: readonly Evidence[]): Scores => {
+  const totals = createScores();
+  const settingSums = createScores();
+  const groupSums: Partial<Record<Strength, Scores>> = {
+    weak: createScores(),
+    setting: settingSums,
+    typicalSetting: settingSums,
+  };
+  evidence.forEach(({ topic, strength }) => {
+    const sums = groupSums[strength];
+    let weight = WEIGHTS[strength];
+    if (sums) {
+      weight = Math.min(weight, MAX_GROUP_WEIGHT - sums[topic]);
+      sums[topic] += weight;
+    }
+    totals[topic] += weight;
+  });
+  return totals;
+};
+
+const weighCountry = (countryCode: string | null): number => {
+  if (MAJOR_WAR_COUNTRIES.has(countryCode)) {
+    return WEIGHTS.moderate;
+  }
+  return WAR_ZONE_COUNTRIES.has(countryCode) ||
+    BELLIGERENT_COUNTRIES.has(countryCode)
+    ? WEIGHTS.weak
+    : 0;
+};
+
+const weighBelligerents = (mentions: readonly Mention[]): number =>
+  mentions
+    .map(mention => mention.location.countryCode)
+    .filter(
+      (countryCode, index, countryCodes) =>
+        countryCodes.indexOf(countryCode) === index,
+    )
+    .reduce((sum, countryCode) => sum + weighCountry(countryCode), 0);
+
+/** Sums the terms of each topic, and adds what only supports them: casualties and countries at war. */
+export const scoreTopics = (
+  { mentions, deathCount }: Headline,
+  evidence: readonly Evidence[],
+): Scores => {
+  const scores = sumWeights(evidence);
+  const casualtyWeight =
+    deathCount >= MIN_NOTABLE_DEATH_COUNT
+      ? WEIGHTS.moderate
+      : Math.min(scores.casualty, WEIGHTS.weak);
+  if (scores.conflict > 0 || (scores.conflict === 0 && casualtyWeight > 0)) {
+    scores.conflict += weighBelligerents(mentions);
+  }
+  // With one weak term and no country at war, deaths are a crime: "three shot and killed".
+  scores.conflict += scores.conflict > WEIGHTS.weak ? casualtyWeight : 0;
+  scores.disaster += scores.disaster > 0 ? casualtyWeight : 0;
+  return scores;
+};

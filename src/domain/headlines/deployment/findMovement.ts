@@ -1,0 +1,68 @@
+import type { AssetType } from '../../../types/theater.types';
+import { createLazyGetter } from '../../../utils/createLazyGetter';
+import { findPhrases, type PhraseMatch } from '../text/phraseIndex';
+import { createWordSet, indexTermLists } from '../text/termList';
+import { ASSET_TERMS, MOVEMENT_TERMS } from './deploymentTerms';
+
+export interface Movement {
+  assetType: AssetType;
+
+  isStationing: boolean;
+}
+
+type MovementTerm = PhraseMatch<keyof typeof MOVEMENT_TERMS>;
+
+/** The most words between an asset and its movement. */
+const MAX_ASSET_DISTANCE = 6;
+
+const PUNCTUATION = createWordSet(', : ;');
+
+const getAssetIndex = createLazyGetter(() => indexTermLists(ASSET_TERMS));
+const getMovementIndex = createLazyGetter(() => indexTermLists(MOVEMENT_TERMS));
+
+/** An infinitive is a plan. Punctuation ends the scope of a framing term: "Peru rejects talks, sends troops". */
+const isFramed = (
+  clause: readonly string[],
+  terms: readonly MovementTerm[],
+  { start }: MovementTerm,
+): boolean =>
+  clause[start - 1] === 'to' ||
+  terms.some(
+    ({ value, end }) =>
+      value === 'framing' &&
+      end <= start &&
+      !clause.slice(end, start).some(word => PUNCTUATION.has(word)),
+  );
+
+const isExcluded = (terms: readonly MovementTerm[]): boolean =>
+  terms.find(({ value }) => value === 'exclusion' || value === 'purpose')
+    ?.value === 'exclusion';
+
+/** Returns the movement of a military asset that `clause` reports as done or under way. */
+export const findMovement = (clause: readonly string[]): Movement | null => {
+  const assets = findPhrases(getAssetIndex(), clause);
+  if (assets.length === 0) {
+    return null;
+  }
+  const terms = findPhrases(getMovementIndex(), clause);
+  const verb = terms.find(
+    ({ value }) => value === 'movement' || value === 'stationing',
+  );
+  if (!verb || isFramed(clause, terms, verb) || isExcluded(terms)) {
+    return null;
+  }
+  const nearbyAssets = assets.filter(
+    ({ start, end }) =>
+      Math.max(start - verb.end, verb.start - end) <= MAX_ASSET_DISTANCE,
+  );
+  // In "Army sends Patriots", the equipment is the asset and the army only its owner.
+  const asset =
+    nearbyAssets.find(({ value }) => value !== 'troops') ?? nearbyAssets[0];
+  return asset
+    ? {
+        assetType: asset.value,
+
+        isStationing: verb.value === 'stationing',
+      }
+    : null;
+};

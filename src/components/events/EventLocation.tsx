@@ -5,8 +5,7 @@ import { CATEGORY_SYMBOLS } from '../../theme/symbols';
 import type { WorldEvent } from '../../types/event.types';
 import type { TheaterId } from '../../types/theater.types';
 import { ListRow } from '../common/ListRow';
-import { Surface } from '../common/Surface';
-import { TextButton } from '../common/TextButton';
+import { RowGroup } from '../common/RowGroup';
 import { LocationCard } from '../maps/LocationCard';
 
 interface EventLocationProps {
@@ -61,7 +60,7 @@ export const EventLocation = ({ event, onOpenTheater }: EventLocationProps) => {
     );
   }
   return (
-    <Surface>
+    <RowGroup>
       {title === undefined ? (
         <ListRow
           title={t('feed.location.unknownTitle')}
@@ -73,13 +72,15 @@ export const EventLocation = ({ event, onOpenTheater }: EventLocationProps) => {
           title={title}
           subtitle={t('feed.location.mentioned')}
           symbol={{ icon: 'earth', hue: 'slate' }}
-          trailing={
-            theaterLink && (
-              <TextButton {...theaterLink} trailingIcon="chevron-right" />
-            )
-          }
         />
       )}
-    </Surface>
+      {theaterLink && (
+        <ListRow
+          title={theaterLink.label}
+          symbol={{ icon: 'radar', hue: 'blue' }}
+          onPress={theaterLink.onPress}
+        />
+      )}
+    </RowGroup>
   );
 };

@@ -80,13 +80,11 @@ export const SavedSearchCard = ({
       <SwipeableRow
         actions={[
           {
-            name: 'rename',
             label: t('feed.savedSearches.rename'),
             icon: 'pencil-outline',
             onPress: onRename,
           },
           {
-            name: 'delete',
             label: t('common.delete'),
             icon: 'trash-can-outline',
             isDestructive: true,

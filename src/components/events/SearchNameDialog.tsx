@@ -78,14 +78,6 @@ export const SearchNameDialog = ({
         </>
       }
     >
-      <AppText
-        variant="secondary"
-        color="secondaryText"
-        isCentered
-        numberOfLines={2}
-      >
-        {describeFilters(t, filters)}
-      </AppText>
       <TextField
         label={t('feed.savedSearches.name')}
         counter={`${characterCount} / ${MAX_SEARCH_NAME_LENGTH}`}
@@ -98,6 +90,9 @@ export const SearchNameDialog = ({
         onChangeText={field.onChange}
         onSubmitEditing={() => submitForm()}
       />
+      <AppText variant="secondary" color="secondaryText" numberOfLines={2}>
+        {describeFilters(t, filters)}
+      </AppText>
     </Dialog>
   );
 };

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { RectButton } from 'react-native-gesture-handler';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -16,8 +16,6 @@ import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 
 interface SwipeAction {
-  /** Identifies the action to screen readers. */
-  name: string;
   label: string;
   icon: IconName;
   isDestructive?: boolean;
@@ -71,7 +69,7 @@ const ActionPanel = ({ progress, isOpen, children }: ActionPanelProps) => {
   );
 };
 
-/** A button that reveals `actions` on a swipe to the left, and offers them to screen readers. */
+/** A button that reveals `actions` on a swipe to the left. */
 export const SwipeableRow = ({
   actions,
   children,
@@ -79,13 +77,6 @@ export const SwipeableRow = ({
 }: SwipeableRowProps) => {
   const { colors } = useAppTheme();
   const [isOpen, setIsOpen] = useState(false);
-
-  const handleAccessibilityAction = ({
-    nativeEvent: { actionName },
-  }: AccessibilityActionEvent) =>
-    actionName === 'activate'
-      ? onPress()
-      : actions.find(({ name }) => name === actionName)?.onPress();
 
   const renderActions = (
     progress: SharedValue<number>,
@@ -95,7 +86,7 @@ export const SwipeableRow = ({
     <ActionPanel progress={progress} isOpen={isOpen}>
       {actions.map(action => (
         <ActionButton
-          key={action.name}
+          key={action.label}
           {...action}
           onPress={() => {
             swipeable.close();
@@ -116,23 +107,12 @@ export const SwipeableRow = ({
     >
       {/* Unlike a Pressable, a RectButton is cancelled by the swipe gesture. */}
       <RectButton
-        accessible={false}
-        role="none"
-        importantForAccessibility="no"
+        accessible
+        accessibilityRole="button"
         underlayColor={colors.text}
         onPress={onPress}
       >
-        <View
-          accessible
-          role="button"
-          accessibilityActions={[
-            { name: 'activate' },
-            ...actions.map(({ name, label }) => ({ name, label })),
-          ]}
-          onAccessibilityAction={handleAccessibilityAction}
-        >
-          {children}
-        </View>
+        {children}
       </RectButton>
     </ReanimatedSwipeable>
   );

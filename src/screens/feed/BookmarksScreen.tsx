@@ -13,19 +13,17 @@ import type { Bookmark } from '../../types/user.types';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { ScrollContent } from '../common/ScrollContent';
 import { BookmarkCard } from './bookmarks/BookmarkCard';
+import { useDeleteBookmark } from './bookmarks/useDeleteBookmark';
 import { useExportBookmarks } from './bookmarks/useExportBookmarks';
 
 const getBookmarkKey = (bookmark: Bookmark) => bookmark.eventId;
-
-const renderBookmark = ({ item }: { item: Bookmark }) => (
-  <BookmarkCard bookmark={item} />
-);
 
 export const BookmarksScreen = () => {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const insets = useSafeAreaInsets();
   const openTab = useOpenTab();
+  const deleteBookmark = useDeleteBookmark();
   const exportBookmarks = useExportBookmarks();
   const bookmarks = useAppSelector(selectBookmarks);
   const count = bookmarks.length;
@@ -60,7 +58,9 @@ export const BookmarksScreen = () => {
         <FlashList
           data={bookmarks}
           keyExtractor={getBookmarkKey}
-          renderItem={renderBookmark}
+          renderItem={({ item }) => (
+            <BookmarkCard bookmark={item} onDelete={deleteBookmark} />
+          )}
           ListHeaderComponent={
             <ListHeading
               title={t('feed.bookmarks.count', {

@@ -21,7 +21,7 @@ import { saveBookmark } from '../../store/thunks/bookmarkThunks';
 import { spacing } from '../../theme/metrics';
 import type { RootScreenProps } from '../../types/navigation.types';
 import { ScreenLayout } from '../common/ScreenLayout';
-import { DiscardChangesGuard } from './bookmarks/DiscardChangesGuard';
+import { DiscardChangesGuard } from '../common/DiscardChangesGuard';
 
 export const NoteEditorScreen = ({
   navigation,

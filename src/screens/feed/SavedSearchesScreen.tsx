@@ -18,17 +18,19 @@ import {
   searchDeleted,
   searchUpdated,
 } from '../../store/slices/savedSearchesSlice';
-import { restoreSearch } from '../../store/thunks/savedSearchThunks';
+import { addSearch } from '../../store/thunks/savedSearchThunks';
 import { spacing } from '../../theme/metrics';
 import type { SavedSearch } from '../../types/user.types';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { ScrollContent } from '../common/ScrollContent';
+import { useUndoToast } from './useUndoToast';
 
 export const SavedSearchesScreen = () => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const openTab = useOpenTab();
   const applySearch = useApplySavedSearch();
+  const offerUndo = useUndoToast();
   const searches = useAppSelector(selectSavedSearches);
   const summaries = useAppSelector(selectSavedSearchSummaries);
   const [isEditing, setIsEditing] = useState(false);
@@ -38,16 +40,17 @@ export const SavedSearchesScreen = () => {
   const hasSearches = searches.length > 0;
 
   const handleUndo = (search: SavedSearch) => {
-    if (!dispatch(restoreSearch(search))) {
+    if (!dispatch(addSearch(search))) {
       showToast({ message: t('feed.savedSearches.nameExists') });
     }
   };
 
   const handleDelete = (search: SavedSearch) => {
     dispatch(searchDeleted(search.id));
-    showToast({
-      message: t('feed.savedSearches.deleted'),
-      action: { label: t('common.undo'), onPress: () => handleUndo(search) },
+    offerUndo({
+      recordId: search.id,
+      formatMessage: count => t('feed.savedSearches.deleted', { count }),
+      restoreRecord: () => handleUndo(search),
     });
   };
 

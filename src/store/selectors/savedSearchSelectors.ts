@@ -14,10 +14,18 @@ export const selectSavedSearches = (state: RootState) =>
   state.savedSearches.items;
 
 export const selectSavedSearchSummaries = createAppSelector(
-  [selectSavedSearches, selectEventsByWindow],
-  (searches, eventsByWindow): SavedSearchSummary[] =>
+  [
+    selectSavedSearches,
+    selectEventsByWindow,
+    state => state.sources.collectionStartedAt,
+  ],
+  (searches, eventsByWindow, collectionStartedAt): SavedSearchSummary[] =>
     searches.map(search => ({
       search,
-      newMatchCount: countNewMatches(eventsByWindow[search.window], search),
+      newMatchCount: countNewMatches(
+        eventsByWindow[search.window],
+        search,
+        collectionStartedAt,
+      ),
     })),
 );

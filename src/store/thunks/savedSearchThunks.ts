@@ -7,13 +7,24 @@ import { selectSavedSearches } from '../selectors/savedSearchSelectors';
 import { searchAdded } from '../slices/savedSearchesSlice';
 import type { AppThunk } from '../store.types';
 
+/** Returns false, and adds nothing, if the name of `search` is taken. */
+export const addSearch =
+  (search: SavedSearch): AppThunk<boolean> =>
+  (dispatch, getState) => {
+    if (includesSearchName(selectSavedSearches(getState()), search.name)) {
+      return false;
+    }
+    dispatch(searchAdded(search));
+    return true;
+  };
+
 export const saveCurrentSearch =
   (name: string): AppThunk =>
   (dispatch, getState, { clock }) => {
     const now = clock.getNow();
     const filters = selectFeedFilters(getState());
     dispatch(
-      searchAdded({
+      addSearch({
         ...filters,
         id: nanoid(),
         name,
@@ -22,15 +33,4 @@ export const saveCurrentSearch =
         lastOpenedAt: now,
       }),
     );
-  };
-
-/** Undoes a deletion. Returns false if another search has taken the name since. */
-export const restoreSearch =
-  (search: SavedSearch): AppThunk<boolean> =>
-  (dispatch, getState) => {
-    if (includesSearchName(selectSavedSearches(getState()), search.name)) {
-      return false;
-    }
-    dispatch(searchAdded(search));
-    return true;
   };

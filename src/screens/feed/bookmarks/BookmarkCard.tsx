@@ -11,43 +11,49 @@ import { radius, spacing } from '../../../theme/metrics';
 import type { Theme } from '../../../theme/themes';
 import type { Bookmark } from '../../../types/user.types';
 import { EventRow } from '../../common/EventRow';
-import { useDeleteBookmark } from './useDeleteBookmark';
 
-export const BookmarkCard = memo(({ bookmark }: { bookmark: Bookmark }) => {
-  const { t } = useTranslation();
-  const styles = useThemedStyles(createStyles);
-  const navigation = useAppNavigation();
-  const deleteBookmark = useDeleteBookmark();
-  const { eventSnapshot: event, note } = bookmark;
-  const hasNote = note !== '';
+interface BookmarkCardProps {
+  bookmark: Bookmark;
+  onDelete(bookmark: Bookmark): void;
+}
 
-  return (
-    <EventCard severity={event.severity}>
-      <EventRow event={event} />
-      {hasNote && (
-        <View style={styles.note}>
-          <AppText numberOfLines={5}>{note}</AppText>
+export const BookmarkCard = memo(
+  ({ bookmark, onDelete }: BookmarkCardProps) => {
+    const { t } = useTranslation();
+    const styles = useThemedStyles(createStyles);
+    const navigation = useAppNavigation();
+    const { eventSnapshot: event, note } = bookmark;
+    const hasNote = note !== '';
+    const noteLabel = t(hasNote ? 'feed.note.edit' : 'feed.note.add');
+
+    return (
+      <EventCard severity={event.severity}>
+        <EventRow event={event} />
+        {hasNote && (
+          <View style={styles.note}>
+            <AppText numberOfLines={5}>{note}</AppText>
+          </View>
+        )}
+        <Divider />
+        <View style={styles.actions}>
+          <TextButton
+            label={noteLabel}
+            aria-label={`${noteLabel}: ${event.title}`}
+            icon="pencil-outline"
+            onPress={() => navigation.navigate('NoteEditor', { event })}
+          />
+          <TextButton
+            label={t('common.delete')}
+            aria-label={`${t('common.delete')}: ${event.title}`}
+            icon="trash-can-outline"
+            color="secondaryText"
+            onPress={() => onDelete(bookmark)}
+          />
         </View>
-      )}
-      <Divider />
-      <View style={styles.actions}>
-        <TextButton
-          label={t(hasNote ? 'feed.note.edit' : 'feed.note.add')}
-          accessibilityHint={event.title}
-          icon="pencil-outline"
-          onPress={() => navigation.navigate('NoteEditor', { event })}
-        />
-        <TextButton
-          label={t('common.delete')}
-          accessibilityHint={event.title}
-          icon="trash-can-outline"
-          color="secondaryText"
-          onPress={() => deleteBookmark(bookmark)}
-        />
-      </View>
-    </EventCard>
-  );
-});
+      </EventCard>
+    );
+  },
+);
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({

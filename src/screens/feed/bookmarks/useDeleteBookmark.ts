@@ -1,25 +1,25 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../../components/common/ToastHost';
 import { useAppDispatch } from '../../../hooks/useAppStore';
 import { bookmarkDeleted } from '../../../store/slices/bookmarksSlice';
 import { restoreBookmark } from '../../../store/thunks/bookmarkThunks';
 import type { Bookmark } from '../../../types/user.types';
+import { useUndoToast } from '../useUndoToast';
 
 /** Returns a function that deletes a bookmark and offers to undo that. */
 export const useDeleteBookmark = () => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  return (bookmark: Bookmark) => {
-    dispatch(bookmarkDeleted(bookmark.eventId));
-    showToast({
-      message:
-        bookmark.note === ''
-          ? t('feed.bookmarks.deleted')
-          : t('feed.bookmarks.deletedWithNote'),
-      action: {
-        label: t('common.undo'),
-        onPress: () => dispatch(restoreBookmark(bookmark)),
-      },
-    });
-  };
+  const offerUndo = useUndoToast();
+  return useCallback(
+    (bookmark: Bookmark) => {
+      dispatch(bookmarkDeleted(bookmark.eventId));
+      offerUndo({
+        recordId: bookmark.eventId,
+        formatMessage: count => t('feed.bookmarks.deleted', { count }),
+        restoreRecord: () => dispatch(restoreBookmark(bookmark)),
+      });
+    },
+    [t, dispatch, offerUndo],
+  );
 };

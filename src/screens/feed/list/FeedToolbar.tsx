@@ -15,8 +15,7 @@ const MAX_FONT_SCALE_FOR_ONE_ROW = 1.15;
 export const FeedToolbar = () => {
   const { width, fontScale } = useWindowDimensions();
   const [regionId] = useFeedFilter('regionId');
-  const isCompact =
-    regionId !== null || width / fontScale < MIN_WIDTH_FOR_LONG_LABELS;
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_LONG_LABELS;
   const canWrap = fontScale > MAX_FONT_SCALE_FOR_ONE_ROW;
   return (
     <>
@@ -28,10 +27,10 @@ export const FeedToolbar = () => {
         {/* Only the region's label is shortened when the row is too narrow. */}
         <RegionFilter />
         <View>
-          <WindowFilter isCompact={isCompact} />
+          <WindowFilter isCompact={isNarrow || regionId !== null} />
         </View>
         <View style={styles.saveButton}>
-          <SaveSearchButton />
+          <SaveSearchButton isCompact={isNarrow} />
         </View>
       </View>
     </>

@@ -9,7 +9,7 @@ import { selectFeedFilters } from '../../../store/selectors/feedSelectors';
 import { selectSavedSearches } from '../../../store/selectors/savedSearchSelectors';
 import { saveCurrentSearch } from '../../../store/thunks/savedSearchThunks';
 
-export const SaveSearchButton = () => {
+export const SaveSearchButton = ({ isCompact }: { isCompact: boolean }) => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const filters = useAppSelector(selectFeedFilters);
@@ -38,7 +38,7 @@ export const SaveSearchButton = () => {
   return (
     <>
       <TextButton
-        label={t('feed.savedSearches.saveShort')}
+        label={t(isCompact ? 'common.save' : 'feed.savedSearches.saveShort')}
         aria-label={t('feed.savedSearches.save')}
         icon="plus"
         onPress={handlePress}

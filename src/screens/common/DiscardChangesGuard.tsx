@@ -5,8 +5,8 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { ConfirmDialog } from '../../../components/common/ConfirmDialog';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { ConfirmDialog } from '../../components/common/ConfirmDialog';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 
 /** Asks before a screen with unsaved changes is left by Back, Android's back button or the iOS swipe. */
 export const DiscardChangesGuard = ({

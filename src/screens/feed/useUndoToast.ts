@@ -1,0 +1,48 @@
+import { useCallback, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../components/common/ToastHost';
+import { useDependencies } from '../../contexts/DependenciesContext';
+import { SECOND_MS } from '../../utils/time';
+
+const MAX_BATCH_GAP_MS = 8 * SECOND_MS;
+
+interface Deletion {
+  recordId: string;
+  formatMessage(deletedCount: number): string;
+  restoreRecord(): void;
+}
+
+/**
+ * Returns a function that offers to undo a deletion. A new toast replaces the
+ * previous one, so its Undo also covers the deletions just before it.
+ */
+export const useUndoToast = () => {
+  const { t } = useTranslation();
+  const { clock } = useDependencies();
+  const batchRef = useRef({
+    lastDeletedAt: 0,
+    deletionsById: new Map<string, Deletion>(),
+  });
+
+  return useCallback(
+    (deletion: Deletion) => {
+      const now = clock.getNow();
+      const { lastDeletedAt, deletionsById } = batchRef.current;
+      if (now - lastDeletedAt > MAX_BATCH_GAP_MS) {
+        deletionsById.clear();
+      }
+      deletionsById.set(deletion.recordId, deletion);
+      batchRef.current.lastDeletedAt = now;
+
+      const handleUndo = () => {
+        deletionsById.forEach(({ restoreRecord }) => restoreRecord());
+        deletionsById.clear();
+      };
+      showToast({
+        message: deletion.formatMessage(deletionsById.size),
+        action: { label: t('common.undo'), onPress: handleUndo },
+      });
+    },
+    [t, clock],
+  );
+};

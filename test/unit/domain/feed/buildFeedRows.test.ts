@@ -1,0 +1,59 @@
+import { groupStories } from '../../../../src/domain/events/groupStories';
+import { buildFeedRows } from '../../../../src/domain/feed/buildFeedRows';
+import { HOUR_MS } from '../../../../src/utils/time';
+import { buildEvent, NOW } from '../../../builders';
+
+const buildRows = (
+  agesHours: number[],
+  options: Partial<Parameters<typeof buildFeedRows>[1]> = {},
+) =>
+  buildFeedRows(
+    groupStories(
+      agesHours.map(age => buildEvent({ publishedAt: NOW - age * HOUR_MS })),
+    ),
+    { pageCount: 1, previousVisitEndedAt: null, ...options },
+  );
+
+it('starts each calendar day with a heading and its story count', () => {
+  expect(buildRows([1, 12, 13])).toMatchObject([
+    { type: 'day', startTime: Date.UTC(2027, 0, 8), storyCount: 2 },
+    { type: 'story' },
+    { type: 'story' },
+    { type: 'day', startTime: Date.UTC(2027, 0, 7), storyCount: 1 },
+    { type: 'story' },
+  ]);
+});
+
+it.each([
+  [1, 50],
+  [2, 100],
+  [3, 120],
+])('lists %i pages of 120 stories as %i rows', (pageCount, expectedCount) => {
+  const rows = buildRows(Array(120).fill(1), { pageCount });
+
+  expect(rows.filter(row => row.type === 'story')).toHaveLength(expectedCount);
+});
+
+it('counts the stories of a day beyond the loaded pages', () => {
+  expect(buildRows(Array(120).fill(1))[0]).toMatchObject({ storyCount: 120 });
+});
+
+it.each([
+  ['between newer and older stories', 2, 'day story visit story day story'],
+  [
+    'above the heading of an earlier day',
+    10,
+    'day story story visit day story',
+  ],
+  ['nowhere if no story is newer', 0.5, 'day story story day story'],
+  ['nowhere if no story is older', 30, 'day story story day story'],
+])(
+  'puts the visit divider %s',
+  (_description, visitAgeHours, expectedTypes) => {
+    const rows = buildRows([1, 3, 20], {
+      previousVisitEndedAt: NOW - visitAgeHours * HOUR_MS,
+    });
+
+    expect(rows.map(row => row.type).join(' ')).toBe(expectedTypes);
+  },
+);

@@ -1,0 +1,121 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { HOUR_MS } from '../../../../src/utils/time';
+import { buildEvent, buildSavedSearch, NOW } from '../../../builders';
+import { pressButton, typeText } from '../../../renderApp';
+import {
+  renderFeed,
+  saveSearch,
+  submitSearchName,
+  toggleChip,
+  typeQuery,
+} from '../../../renderFeed';
+
+describe('without saved searches', () => {
+  beforeEach(() => renderFeed());
+
+  it('explains the empty list', async () => {
+    await pressButton('Saved searches');
+
+    expect(screen.getByText('No saved searches yet')).toBeVisible();
+  });
+
+  it('confirms a save after the dialog has closed', async () => {
+    await saveSearch('Everything');
+
+    expect(screen.queryByLabelText('Name')).toBeNull();
+    expect(screen.getByText('Search saved')).toBeOnTheScreen();
+  });
+
+  it('saves one search on a double press of Save', async () => {
+    await pressButton('Save search');
+    await typeText('Name', 'Everything');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await pressButton('Save');
+
+    await pressButton('Saved searches');
+    expect(screen.getAllByText('Everything')).toHaveLength(1);
+  });
+
+  it('asks for a name that is not blank', async () => {
+    await saveSearch('   ');
+
+    expect(screen.getByText('Enter a name')).toBeVisible();
+  });
+
+  it('describes the filters of a new search', async () => {
+    await typeQuery(' port  strike ');
+    await toggleChip('Serious');
+    await toggleChip('Conflict');
+
+    await saveSearch('Ports');
+
+    await pressButton('Saved searches');
+    expect(
+      screen.getByText('“port strike” · Serious · Conflict · 7 d'),
+    ).toBeVisible();
+  });
+});
+
+describe('with two saved searches', () => {
+  const renameQuakes = async (name: string) => {
+    await pressButton('Edit searches');
+    await pressButton('Rename Quakes');
+    await submitSearchName(name);
+  };
+
+  beforeEach(async () => {
+    await renderFeed({
+      events: [buildEvent({ title: 'Earthquake shakes Hualien' })],
+      savedSearches: [
+        buildSavedSearch({
+          name: 'Quakes',
+          query: 'earthquake',
+          lastOpenedAt: NOW - HOUR_MS,
+        }),
+        buildSavedSearch({ name: 'Shipping', query: 'tanker' }),
+      ],
+    });
+    await pressButton('Saved searches');
+  });
+
+  it('counts new matches until the search is applied', async () => {
+    expect(screen.getByText('1 new')).toBeVisible();
+
+    await pressButton(/Quakes/);
+
+    await pressButton('Saved searches');
+    expect(screen.queryByText('1 new')).toBeNull();
+  });
+
+  it('renames a search without the gesture', async () => {
+    await renameQuakes('Tremors');
+
+    expect(screen.getByText('Tremors')).toBeVisible();
+    expect(screen.queryByText('Quakes')).toBeNull();
+  });
+
+  it('lets a search change the case of its own name', async () => {
+    await renameQuakes('QUAKES');
+
+    expect(screen.getByText('QUAKES')).toBeVisible();
+  });
+
+  it('refuses to rename a search to the name of another', async () => {
+    await renameQuakes(' shipping ');
+
+    expect(
+      screen.getByText('A saved search with this name exists'),
+    ).toBeOnTheScreen();
+  });
+
+  it('restores a deleted search on Undo', async () => {
+    await pressButton('Edit searches');
+    await pressButton('Delete Quakes');
+    expect(screen.queryByText('Quakes')).toBeNull();
+
+    await pressButton('Undo');
+
+    expect(screen.getByText('Quakes')).toBeVisible();
+  });
+});

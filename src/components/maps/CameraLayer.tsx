@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   type SharedValue,
@@ -7,48 +7,55 @@ import Animated, {
 import { getWorldSizePx } from '../../domain/map/projection';
 import type { Camera, Viewport } from '../../types/mapView.types';
 
+// Both transforms refer to a fixed zoom, so neither depends on the other. React
+// commits a new drawing together with its position, and nothing jumps.
+const REFERENCE_ZOOM = 4;
+
 interface CameraLayerProps {
-  /** The view that `children` draws. */
-  viewport: Viewport;
   camera: SharedValue<Camera>;
   children: ReactNode;
 }
 
-const TransformedLayer = ({ viewport, camera, children }: CameraLayerProps) => {
-  const { width, height } = viewport;
-  const transformStyle = useAnimatedStyle(() => {
+/** Moves and scales its `ViewportFrame` children with the camera, on the UI thread. */
+export const CameraLayer = ({ camera, children }: CameraLayerProps) => {
+  const cameraStyle = useAnimatedStyle(() => {
     const { x, y, zoom } = camera.get();
     const worldSizePx = getWorldSizePx(zoom);
     return {
       transform: [
-        { translateX: (viewport.x - x) * worldSizePx - width / 2 },
-        { translateY: (viewport.y - y) * worldSizePx - height / 2 },
-        { scale: 2 ** (zoom - viewport.zoom) },
+        { translateX: -x * worldSizePx },
+        { translateY: -y * worldSizePx },
+        { scale: 2 ** (zoom - REFERENCE_ZOOM) },
       ],
     };
   });
   return (
-    <Animated.View style={[styles.layer, { width, height }, transformStyle]}>
+    <Animated.View style={[styles.layer, cameraStyle]}>
       {children}
     </Animated.View>
   );
 };
 
-/**
- * Moves and scales a static drawing to follow the camera on the UI thread.
- *
- * The key remounts the view for each viewport. A mount commits the drawing and
- * its transform together; after an update the transform would lag by a frame.
- */
-export const CameraLayer = (props: CameraLayerProps) => (
-  <TransformedLayer key={Object.values(props.viewport).join()} {...props} />
-);
+interface ViewportFrameProps {
+  viewport: Viewport;
+  children: ReactNode;
+}
+
+/** Positions a static drawing of `viewport` in a `CameraLayer`. */
+export const ViewportFrame = ({ viewport, children }: ViewportFrameProps) => {
+  const { x, y, zoom, width, height } = viewport;
+  const worldSizePx = getWorldSizePx(REFERENCE_ZOOM);
+  const transform = [
+    { translateX: x * worldSizePx - width / 2 },
+    { translateY: y * worldSizePx - height / 2 },
+    { scale: 2 ** (REFERENCE_ZOOM - zoom) },
+  ];
+  return (
+    <View style={[styles.frame, { width, height, transform }]}>{children}</View>
+  );
+};
 
 const styles = StyleSheet.create({
-  layer: {
-    position: 'absolute',
-    left: '50%',
-    top: '50%',
-    pointerEvents: 'none',
-  },
+  layer: { flex: 1, pointerEvents: 'none' },
+  frame: { position: 'absolute', left: '50%', top: '50%' },
 });

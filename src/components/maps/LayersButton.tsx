@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 import { FloatingPanel } from './FloatingPanel';
 import { LAYER_WARNING_ICONS } from './LayerRow';
+
+/** In a narrower window the title does not fit beside the time window control. */
+const MIN_WIDTH_FOR_TITLE = 375;
 
 interface LayersButtonProps {
   activeLayerCount: number;
@@ -20,8 +23,9 @@ export const LayersButton = ({
   onPress,
 }: LayersButtonProps) => {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   return (
-    <FloatingPanel style={styles.shrinkable}>
+    <FloatingPanel>
       <Touchable
         aria-label={t(
           warning ? `map.layers.buttonWarning.${warning}` : 'map.layers.button',
@@ -30,23 +34,16 @@ export const LayersButton = ({
         onPress={onPress}
         style={styles.button}
       >
-        {warning ? (
-          <Icon name={LAYER_WARNING_ICONS[warning]} color="amber" />
-        ) : (
-          <Icon name="layers-outline" color="text" />
+        <Icon name="layers-outline" color="text" />
+        {width / fontScale >= MIN_WIDTH_FOR_TITLE && (
+          <AppText variant="secondary" weight="semiBold">
+            {t('map.layers.title')}
+          </AppText>
         )}
-        <AppText
-          variant="secondary"
-          weight="semiBold"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
-          style={styles.shrinkable}
-        >
-          {t('map.layers.title')}
-        </AppText>
         <Badge
           label={String(activeLayerCount)}
           hue={warning ? 'amber' : 'blue'}
+          icon={warning && LAYER_WARNING_ICONS[warning]}
         />
       </Touchable>
     </FloatingPanel>
@@ -54,12 +51,11 @@ export const LayersButton = ({
 };
 
 const styles = StyleSheet.create({
-  shrinkable: { flexShrink: 1 },
   button: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
     height: MIN_TOUCH_SIZE,
-    paddingHorizontal: spacing.md - 2,
+    paddingHorizontal: 10,
   },
 });

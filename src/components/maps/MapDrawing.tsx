@@ -1,5 +1,5 @@
 import { memo, useMemo } from 'react';
-import Svg, { Path, Rect } from 'react-native-svg';
+import Svg, { Path, Rect, type PathProps } from 'react-native-svg';
 import { useAppTheme } from '../../contexts/ThemeContext';
 import {
   filterByBox,
@@ -43,15 +43,18 @@ export const MapDrawing = memo(
     const worldSizePx = getWorldSizePx(zoom);
     const scale = worldSizePx / PATH_EXTENT;
 
-    const getPathProps = (worldIndex: number, strokeWidthPx: number) => {
+    const getPathProps = (
+      worldIndex: number,
+      strokeWidthPx: number,
+    ): PathProps => {
       const left = (worldIndex - view.minX) * worldSizePx;
       const top = -view.minY * worldSizePx;
       return {
-        transform: `translate(${left.toFixed(2)} ${top.toFixed(2)}) scale(${scale})`,
+        transform: [scale, 0, 0, scale, left, top],
         strokeWidth: strokeWidthPx / scale / magnification,
         strokeLinejoin: 'round',
         strokeLinecap: 'round',
-      } as const;
+      };
     };
 
     const renderShape = (shape: MapFeature) => {

@@ -40,7 +40,7 @@ export const MarkerSymbol = memo((props: MarkerSymbolProps) => {
   const haloSize = isHighlighted ? MARKER_SIZE : discSize + (isCluster ? 7 : 2);
   const haloColor = applyOpacity(HUES[hue].fill, isHighlighted ? 0.45 : 0.26);
   return (
-    <View aria-hidden collapsable={false} style={[styles.circle, styles.frame]}>
+    <View aria-hidden style={[styles.circle, styles.frame]}>
       <View
         style={[
           styles.circle,

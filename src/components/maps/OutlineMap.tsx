@@ -5,9 +5,10 @@ import { scheduleOnUI } from 'react-native-worklets';
 import { useAppTheme } from '../../contexts/ThemeContext';
 import { containsFeature } from '../../domain/map/buildOverlays';
 import { MAX_ZOOM } from '../../domain/map/camera';
+import { wrapX } from '../../domain/map/projection';
 import { getBaseMapColors } from '../../theme/mapColors';
 import type { MapMarker, MapViewProps } from '../../types/mapView.types';
-import { CameraLayer } from './CameraLayer';
+import { CameraLayer, ViewportFrame } from './CameraLayer';
 import { MapDrawing } from './MapDrawing';
 import { MapLabels } from './MapLabels';
 import { OutlineMarker } from './OutlineMarker';
@@ -39,7 +40,11 @@ export const OutlineMap = ({
     useCameraGestures({ viewport, onCameraChange, onMapPress });
 
   useImperativeHandle(ref, () => ({
-    animateCamera: target => scheduleOnUI(animateCamera, target),
+    animateCamera: target =>
+      scheduleOnUI(animateCamera, {
+        ...target,
+        x: wrapX(target.x, viewport.x),
+      }),
   }));
 
   // The tile map that this map replaces can zoom in further.
@@ -76,27 +81,29 @@ export const OutlineMap = ({
       <View style={[styles.map, { backgroundColor: colors.sea }]}>
         <GestureDetector gesture={tapGesture}>
           <View aria-hidden style={StyleSheet.absoluteFill}>
-            <CameraLayer viewport={backdropViewport} camera={camera}>
-              <MapDrawing
-                viewport={backdropViewport}
-                colors={colors}
-                magnification={BACKDROP_MAGNIFICATION}
-              />
-            </CameraLayer>
-            <CameraLayer viewport={drawingViewport} camera={camera}>
-              <MapDrawing
-                viewport={drawingViewport}
-                colors={colors}
-                shapes={overlays.shapes}
-                selectedFeatureId={selectedFeatureId}
-              />
-            </CameraLayer>
-            <CameraLayer viewport={viewport} camera={camera}>
-              <MapLabels
-                viewport={viewport}
-                markers={overlays.markers}
-                colors={colors}
-              />
+            <CameraLayer camera={camera}>
+              <ViewportFrame viewport={backdropViewport}>
+                <MapDrawing
+                  viewport={backdropViewport}
+                  colors={colors}
+                  magnification={BACKDROP_MAGNIFICATION}
+                />
+              </ViewportFrame>
+              <ViewportFrame viewport={drawingViewport}>
+                <MapDrawing
+                  viewport={drawingViewport}
+                  colors={colors}
+                  shapes={overlays.shapes}
+                  selectedFeatureId={selectedFeatureId}
+                />
+              </ViewportFrame>
+              <ViewportFrame viewport={viewport}>
+                <MapLabels
+                  viewport={viewport}
+                  markers={overlays.markers}
+                  colors={colors}
+                />
+              </ViewportFrame>
             </CameraLayer>
           </View>
         </GestureDetector>

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { View } from 'react-native';
 import { Marker, Polygon, Polyline, type LatLng } from 'react-native-maps';
 import { useAppTheme } from '../../contexts/ThemeContext';
 import { getShapeStyle } from '../../theme/mapColors';
@@ -26,8 +27,6 @@ export const TileMarker = memo(
       <Marker
         // Android draws the view into a bitmap, and redraws it only after a layout change.
         key={`${count}:${isSelected}`}
-        accessible
-        accessibilityRole="button"
         accessibilityLabel={label}
         coordinate={toLatLng(marker)}
         anchor={CENTER_ANCHOR}
@@ -35,12 +34,15 @@ export const TileMarker = memo(
         stopPropagation
         onPress={() => onPress(marker)}
       >
-        <MarkerSymbol
-          {...LAYER_SYMBOLS[marker.layer]}
-          count={count}
-          magnitude={marker.features[0].magnitude}
-          isHighlighted={isSelected}
-        />
+        {/* Apple Maps ignores the marker's own label. */}
+        <View accessible role="button" aria-label={label}>
+          <MarkerSymbol
+            {...LAYER_SYMBOLS[marker.layer]}
+            count={count}
+            magnitude={marker.features[0].magnitude}
+            isHighlighted={isSelected}
+          />
+        </View>
       </Marker>
     );
   },

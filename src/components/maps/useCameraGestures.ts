@@ -3,7 +3,7 @@ import { Gesture } from 'react-native-gesture-handler';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { clampCamera, panCamera, zoomCamera } from '../../domain/map/camera';
-import { clampNumber, toWorldPoint, wrapX } from '../../domain/map/projection';
+import { clampNumber, toWorldPoint } from '../../domain/map/projection';
 import type { Camera, MapViewProps } from '../../types/mapView.types';
 import { SECOND_MS } from '../../utils/time';
 
@@ -30,7 +30,7 @@ export const useCameraGestures = ({
 
     const setCamera = (target: Camera) => {
       'worklet';
-      camera.set(clampCamera(target, size));
+      camera.set(clampCamera(target, width));
       isMoving.set(true);
     };
 
@@ -43,15 +43,12 @@ export const useCameraGestures = ({
     // An interrupted animation reports too, so repeated flings keep redrawing.
     const animateCamera = (target: Camera, durationMs?: number) => {
       'worklet';
-      const x = wrapX(target.x, camera.get().x);
       const timing = {
         duration: durationMs ?? MOVE_DURATION_MS,
         easing: Easing.out(Easing.cubic),
       };
       isMoving.set(true);
-      camera.set(
-        withTiming(clampCamera({ ...target, x }, size), timing, reportCamera),
-      );
+      camera.set(withTiming(clampCamera(target, width), timing, reportCamera));
     };
 
     const pan = Gesture.Pan()

@@ -12,8 +12,8 @@ import {
 /** The bundled outlines have no more detail beyond this zoom. */
 export const MAX_ZOOM = 9;
 
-// 84° N and 66° S: the outlines omit Antarctica.
-const MIN_Y = 0.03;
+// 82° N and 66° S: the outlines omit Antarctica.
+const MIN_Y = 0.08;
 const MAX_Y = 0.75;
 const REVEAL_MARGIN_PX = 48;
 
@@ -22,17 +22,10 @@ const clampZoom = (zoom: number, width: number): number => {
   return clampNumber(zoom, computeZoom(1, width), MAX_ZOOM);
 };
 
-/** Limits the zoom, from the whole world to `MAX_ZOOM`, and keeps land in view. */
-export const clampCamera = (camera: Camera, size: Size): Camera => {
+/** Limits the zoom, from the whole world in `width` pixels to `MAX_ZOOM`, and the latitude. */
+export const clampCamera = ({ x, y, zoom }: Camera, width: number): Camera => {
   'worklet';
-  const zoom = clampZoom(camera.zoom, size.width);
-  const halfHeight =
-    Math.min(size.height / getWorldSizePx(zoom), MAX_Y - MIN_Y) / 2;
-  return {
-    x: camera.x,
-    y: clampNumber(camera.y, MIN_Y + halfHeight, MAX_Y - halfHeight),
-    zoom,
-  };
+  return { x, y: clampNumber(y, MIN_Y, MAX_Y), zoom: clampZoom(zoom, width) };
 };
 
 /** Moves the map's content by `offsetPx`. */

@@ -36,6 +36,7 @@ const VERTICAL_OFFSETS_PX = [0, 14, -14, 28, -28, 42, -42];
 /** Keeps the centre of a name inside the ellipse, whose edge is at 0.5. */
 const MAX_OFFSET_RATIO = 0.42;
 const EDGE_MARGIN_PX = 12;
+const LABEL_GAP_PX = 10;
 
 const MIN_CITY_ZOOM = 4.2;
 const SCREEN_AREA_PER_CITY_PX = 110 * 110;
@@ -90,13 +91,13 @@ const listCountryCandidates = (
     )
     .map(y => ({
       text: lines.join('\n'),
-      box: createBox({ x, y }, width, height),
+      box: createBox({ x, y }, width + LABEL_GAP_PX, height),
     }));
 };
 
 const createCityLabel = (city: City, viewport: Viewport): MapLabel => {
   const { x, y } = toScreenPoint(city, viewport);
-  const width = estimateWidthPx(city.name) + EDGE_MARGIN_PX;
+  const width = estimateWidthPx(city.name) + LABEL_GAP_PX;
   return {
     text: city.name,
     box: createBox({ x: x + width / 2, y }, width, CITY_BOX_HEIGHT_PX),

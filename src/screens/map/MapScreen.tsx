@@ -63,7 +63,14 @@ export const MapScreen = () => {
 
   return (
     <ScreenLayout title={t('common.tabs.Map')}>
-      <View style={styles.body} onLayout={handleLayout}>
+      <View
+        collapsable={false}
+        importantForAccessibility={
+          isLayerSheetOpen ? 'no-hide-descendants' : 'auto'
+        }
+        onLayout={handleLayout}
+        style={styles.body}
+      >
         {TileMap ? (
           <TileMap {...mapProps} />
         ) : (

@@ -15,18 +15,34 @@ export const useAsOfLabel = (): string => {
   return t('map.asOf', { month: formatMonth(BUNDLED_LAYERS_MONTH) });
 };
 
+const useFeatureTime = (feature: MapFeature): string => {
+  const { t } = useTranslation();
+  const { details, observedAt } = feature;
+  // The `observedAt` of an ongoing outage is only the time of the last check.
+  const isOngoing = details.kind === 'outage' && details.isOngoing;
+  const time = useTimeLabel(
+    isOngoing ? details.startedAt : observedAt,
+    useFormatters().formatTimeAgo,
+  );
+  const asOfLabel = useAsOfLabel();
+
+  if (details.kind === 'outage') {
+    return t(isOngoing ? 'map.started' : 'map.ended', { time });
+  }
+  return isBundledFeature(feature) ? asOfLabel : time;
+};
+
 /** "Iran · 3 h ago · USGS" */
 export const useFeatureByline = (feature: MapFeature): string => {
-  const { formatCountry, formatTimeAgo } = useFormatters();
-  const { countryCode, observedAt, source } = feature;
-  const timeAgo = useTimeLabel(observedAt, formatTimeAgo);
-  const asOfLabel = useAsOfLabel();
+  const { formatCountry } = useFormatters();
+  const { countryCode, source } = feature;
+  const time = useFeatureTime(feature);
   return [
     // The title of a country feature names the country.
     countryCode !== null &&
       !isCountryFeature(feature) &&
       formatCountry(countryCode),
-    isBundledFeature(feature) ? asOfLabel : timeAgo,
+    time,
     source,
   ]
     .filter(Boolean)

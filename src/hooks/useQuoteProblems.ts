@@ -2,9 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import type { InstrumentDefinition } from '../config/instruments';
 import { API_SOURCES } from '../config/sources';
+import { useFormatters } from '../contexts/FormattersContext';
 import {
   selectQuote,
   selectQuoteProblem,
+  type QuoteProblem,
 } from '../store/selectors/marketSelectors';
 import { useAppSelector } from './useAppStore';
 
@@ -13,6 +15,7 @@ export const useQuoteProblems = (
   instruments: readonly InstrumentDefinition[],
 ) => {
   const { t } = useTranslation();
+  const { formatList } = useFormatters();
   const problems = useAppSelector(
     state =>
       instruments.map(instrument => selectQuoteProblem(state, instrument)),
@@ -24,12 +27,17 @@ export const useQuoteProblems = (
         ({ symbol }, index) => problems[index] && !selectQuote(state, symbol),
       ).length,
   );
-  const sentences = problems.flatMap((problem, index) =>
+
+  const formatSourceNames = (problem: QuoteProblem): string => {
+    const names = instruments
+      .filter((_, index) => problems[index] === problem)
+      .map(({ sourceId }) => API_SOURCES[sourceId].name);
+    return formatList(Array.from(new Set(names)));
+  };
+  const sentences = Array.from(new Set(problems)).flatMap(problem =>
     problem
-      ? t(`markets.problems.${problem}`, {
-          source: API_SOURCES[instruments[index].sourceId].name,
-        })
+      ? t(`markets.problems.${problem}`, { source: formatSourceNames(problem) })
       : [],
   );
-  return { explanation: Array.from(new Set(sentences)).join(' '), sampleCount };
+  return { explanation: sentences.join(' '), sampleCount };
 };

@@ -21,6 +21,8 @@ const DENOMINATIONS = {
   usCentsPerBushel: 'cents',
 } as const satisfies Record<InstrumentUnit, string>;
 
+const MIN_ROUNDED_PRICE = 1000;
+
 /** Below this price, commodities and coins trade in fractions of a cent. */
 const MIN_WHOLE_CENT_PRICE = 10;
 const LOW_PRICE_FRACTION_DIGITS = {
@@ -117,6 +119,9 @@ export const createMarketFormatters = (
   return {
     name,
     formatPrice,
+    /** "$4,318", for a third of the screen's width. */
+    formatShortPrice: (price: number) =>
+      price >= MIN_ROUNDED_PRICE ? formatPrice(price, 0) : formatPrice(price),
     /** "84.12", for text that states the unit. */
     formatBarePrice: (price: number) =>
       formatNumber(price, getFractionDigits(price)),

@@ -9,16 +9,15 @@ export const TIME_AXIS_HEIGHT = 22;
 
 const LABEL_HEIGHT = 16;
 const LABEL_FONT_SIZE = 11;
-const DIGIT_WIDTH = 7;
+const DIGIT_WIDTH = 7.2;
 const FULL_WIDTH_PATTERN = /[\u4e00-\u9fff]/g;
 
-/** Estimates the width of the longest label, with the space beside it. */
+/** Estimates the width of the longest label. */
 export const estimateLabelWidth = (labels: readonly string[]): number =>
-  spacing.sm +
   DIGIT_WIDTH *
-    Math.max(
-      ...labels.map(label => label.replace(FULL_WIDTH_PATTERN, '00').length),
-    );
+  Math.max(
+    ...labels.map(label => label.replace(FULL_WIDTH_PATTERN, '00').length),
+  );
 
 interface ChartAxesProps {
   priceLabels: readonly { text: string; y: number }[];
@@ -64,7 +63,7 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     text: { fontSize: LABEL_FONT_SIZE, lineHeight: LABEL_HEIGHT },
     priceLabel: { position: 'absolute', right: 0 },
-    // The border continues the label's grid line.
+    // The left border is the label's tick.
     timeLabel: {
       position: 'absolute',
       top: PLOT_HEIGHT,

@@ -5,7 +5,6 @@ import { spacing } from '../../theme/metrics';
 import type { HistoryRange } from '../../types/market.types';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Surface } from '../common/Surface';
-import { TOOLTIP_HEIGHT } from './ChartCursor';
 
 const RANGES: readonly HistoryRange[] = ['1D', '1W', '1M'];
 
@@ -42,9 +41,5 @@ export const ChartCard = ({
 };
 
 const styles = StyleSheet.create({
-  card: {
-    gap: 10,
-    padding: spacing.lg,
-    paddingTop: spacing.sm + TOOLTIP_HEIGHT,
-  },
+  card: { gap: 10, padding: spacing.lg },
 });

@@ -6,9 +6,7 @@ import type { Hue } from '../../theme/colors';
 import { radius, spacing } from '../../theme/metrics';
 import type { Theme } from '../../theme/themes';
 import { AppText } from '../common/AppText';
-
-/** The room that the tooltip needs above the plot. */
-export const TOOLTIP_HEIGHT = 26;
+import { LEGEND_HEIGHT } from './ChartLegend';
 
 const DOT_SIZE = 14;
 
@@ -16,25 +14,26 @@ interface ChartCursorProps {
   point: ChartPoint;
   label: string;
   hue: Hue;
-  plotWidth: number;
+  chartWidth: number;
 }
 
 export const ChartCursor = ({
   point: { x, y },
   label,
   hue,
-  plotWidth,
+  chartWidth,
 }: ChartCursorProps) => {
   const { hues } = useAppTheme();
   const styles = useThemedStyles(createStyles);
   const [tooltipWidth, setTooltipWidth] = useState(0);
   const tooltipLeft = Math.max(
     0,
-    Math.min(x - tooltipWidth / 2, plotWidth - tooltipWidth),
+    Math.min(x - tooltipWidth / 2, chartWidth - tooltipWidth),
   );
 
   return (
     <View style={styles.cursor}>
+      <View style={styles.legendCover} />
       <View style={[styles.line, { left: x }]} />
       <View
         style={[
@@ -70,10 +69,18 @@ export const ChartCursor = ({
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     cursor: { flex: 1, pointerEvents: 'none' },
+    legendCover: {
+      position: 'absolute',
+      top: -LEGEND_HEIGHT,
+      width: '100%',
+      height: LEGEND_HEIGHT,
+      backgroundColor: colors.surface,
+    },
     line: {
       position: 'absolute',
+      top: -spacing.xs,
       width: 1,
-      height: PLOT_HEIGHT,
+      height: PLOT_HEIGHT + spacing.xs,
       marginLeft: -0.5,
       backgroundColor: colors.secondaryText,
     },
@@ -88,9 +95,9 @@ const createStyles = ({ colors }: Theme) =>
     },
     tooltip: {
       position: 'absolute',
-      top: -TOOLTIP_HEIGHT,
+      top: -LEGEND_HEIGHT - spacing.xs,
       justifyContent: 'center',
-      height: TOOLTIP_HEIGHT,
+      height: LEGEND_HEIGHT,
       paddingHorizontal: spacing.sm,
       borderRadius: 7,
       backgroundColor: colors.text,

@@ -19,7 +19,6 @@ interface ChartPlotProps {
   points: ChartPoint[];
   width: number;
   hue: Hue;
-  gridXs: readonly number[];
   gridYs: readonly number[];
   baselineY: number | null;
 }
@@ -28,17 +27,13 @@ export const ChartPlot = ({
   points,
   width,
   hue,
-  gridXs,
   gridYs,
   baselineY,
 }: ChartPlotProps) => {
   const { colors, hues } = useAppTheme();
   const gradientId = useId();
   const { fill } = hues[hue];
-  const gridPath = [
-    ...gridYs.map(y => `M0,${y}H${width}`),
-    ...gridXs.map(x => `M${x},0V${PLOT_HEIGHT}`),
-  ].join('');
+  const gridPath = gridYs.map(y => `M0,${y}H${width}`).join('');
 
   return (
     <Svg width={width} height={PLOT_HEIGHT}>

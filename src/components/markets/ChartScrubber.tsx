@@ -31,7 +31,7 @@ const createScrubGesture = (onScrub: (x: number | null) => void) => {
 
 interface ChartScrubberProps {
   points: readonly ChartPoint[];
-  width: number;
+  chartWidth: number;
   hue: Hue;
   label: string;
   formatPoint(point: ChartPoint): string;
@@ -40,7 +40,7 @@ interface ChartScrubberProps {
 /** Holds the selection itself, so that scrubbing does not render the plot again. */
 export const ChartScrubber = ({
   points,
-  width,
+  chartWidth,
   hue,
   label,
   formatPoint,
@@ -73,21 +73,17 @@ export const ChartScrubber = ({
         aria-label={label}
         aria-valuetext={pointLabel}
         onAccessibilityAction={handleAccessibilityAction}
-        style={[styles.target, { width }]}
+        style={StyleSheet.absoluteFill}
       >
         {selectedIndex !== null && (
           <ChartCursor
             point={points[index]}
             label={pointLabel}
             hue={hue}
-            plotWidth={width}
+            chartWidth={chartWidth}
           />
         )}
       </View>
     </GestureDetector>
   );
 };
-
-const styles = StyleSheet.create({
-  target: { position: 'absolute', top: 0, bottom: 0 },
-});

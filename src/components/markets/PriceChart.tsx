@@ -5,25 +5,29 @@ import type { InstrumentDefinition } from '../../config/instruments';
 import {
   computeChartLayout,
   createPriceAxis,
+  MARK_ROW_HEIGHT,
   PLOT_HEIGHT,
 } from '../../domain/markets/chartLayout';
+import { getChangeBasis } from '../../domain/markets/priceChange';
 import { chooseTimeTicks } from '../../domain/markets/timeScale';
 import type { Hue } from '../../theme/colors';
+import { spacing } from '../../theme/metrics';
 import type { HistoryRange, PricePoint } from '../../types/market.types';
 import { ChartAxes, estimateLabelWidth, TIME_AXIS_HEIGHT } from './ChartAxes';
+import { ChartLegend, LEGEND_HEIGHT } from './ChartLegend';
 import { ChartPlot } from './ChartPlot';
 import { ChartScrubber } from './ChartScrubber';
 import { StoryMarks } from './StoryMarks';
 import { useChartTimeFormatters } from './useChartTimeFormatters';
 import { useMarketFormatters } from './useMarketFormatters';
 
-export const CHART_HEIGHT = PLOT_HEIGHT + TIME_AXIS_HEIGHT;
+export const CHART_HEIGHT = LEGEND_HEIGHT + PLOT_HEIGHT + TIME_AXIS_HEIGHT;
 
-/** Extra space between time labels. A week labels every day that has room. */
+/** The space between time labels. A week labels every day that has room. */
 const TIME_LABEL_GAP: Record<HistoryRange, number> = {
-  '1D': 14,
-  '1W': 0,
-  '1M': 10,
+  '1D': 22,
+  '1W': 10,
+  '1M': 18,
 };
 
 interface PriceChartProps {
@@ -54,14 +58,16 @@ const ChartLayers = ({
     range,
   );
 
+  const top = markTimes.length > 0 ? MARK_ROW_HEIGHT : 0;
   const prices = series.map(({ v }) => v).concat(baselinePrice ?? []);
-  const { tickValues, fractionDigits, getY } = createPriceAxis(prices);
+  const { tickValues, fractionDigits, getY } = createPriceAxis(prices, top);
   const priceLabels = tickValues.map(price => ({
     text: formatPrice(price, fractionDigits),
     y: getY(price),
   }));
-  const width =
-    chartWidth - estimateLabelWidth(priceLabels.map(({ text }) => text));
+  const priceAxisWidth =
+    estimateLabelWidth(priceLabels.map(({ text }) => text)) + spacing.sm;
+  const width = chartWidth - priceAxisWidth;
   const { points, marks } = computeChartLayout(series, markTimes, {
     width,
     getY,
@@ -78,16 +84,16 @@ const ChartLayers = ({
         points={points}
         width={width}
         hue={hue}
-        gridXs={timeLabels.map(({ x }) => x)}
+
         gridYs={priceLabels.map(({ y }) => y)}
         baselineY={baselinePrice === null ? null : getY(baselinePrice)}
       />
       <ChartAxes priceLabels={priceLabels} timeLabels={timeLabels} />
-      <StoryMarks marks={marks} />
+      {marks.length > 0 && <StoryMarks marks={marks} />}
       <ChartScrubber
         key={range}
         points={points}
-        width={width}
+        chartWidth={chartWidth}
         hue={hue}
         label={t('markets.chart.label', { name })}
         formatPoint={point =>
@@ -99,16 +105,30 @@ const ChartLayers = ({
 };
 
 export const PriceChart = (props: PriceChartProps) => {
+  const { instrument, series, range, baselinePrice } = props;
+  const { t } = useTranslation();
+  const { formatPeriod } = useChartTimeFormatters(series, range);
   const [width, setWidth] = useState(0);
+  const baselineLabel = t(
+    `markets.chart.baselines.${getChangeBasis(instrument)}`,
+  );
   return (
-    <View
-      testID="price-chart"
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}
-      style={styles.chart}
-    >
-      {width > 0 && <ChartLayers {...props} chartWidth={width} />}
+    <View>
+      <ChartLegend
+        periodLabel={formatPeriod()}
+        baselineLabel={baselinePrice === null ? null : baselineLabel}
+      />
+      <View
+        testID="price-chart"
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+        style={styles.chart}
+      >
+        {width > 0 && <ChartLayers {...props} chartWidth={width} />}
+      </View>
     </View>
   );
 };
 
-const styles = StyleSheet.create({ chart: { height: CHART_HEIGHT } });
+const styles = StyleSheet.create({
+  chart: { height: PLOT_HEIGHT + TIME_AXIS_HEIGHT },
+});

@@ -13,8 +13,6 @@ import { QuoteSparkline } from './QuoteSparkline';
 import { useMarketFormatters } from './useMarketFormatters';
 
 const MIN_TILE_WIDTH = 88;
-/** From this price on, a tile has no room for fraction digits. */
-const MIN_ROUNDED_PRICE = 1000;
 
 interface QuoteTileProps {
   instrument: InstrumentDefinition;
@@ -26,10 +24,8 @@ interface QuoteTileProps {
 export const QuoteTile = ({ instrument, state, onPress }: QuoteTileProps) => {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const { name, formatAccessibilityLabel, formatPrice } =
+  const { name, formatAccessibilityLabel, formatShortPrice } =
     useMarketFormatters(instrument);
-  const formatShortPrice = (price: number) =>
-    price >= MIN_ROUNDED_PRICE ? formatPrice(price, 0) : formatPrice(price);
 
   return (
     <Surface style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}>
@@ -84,7 +80,7 @@ export const QuoteTile = ({ instrument, state, onPress }: QuoteTileProps) => {
 };
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1 },
+  tile: { flexGrow: 1, flexShrink: 1 },
   content: {
     flexGrow: 1,
     gap: 2,

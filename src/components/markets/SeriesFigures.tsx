@@ -13,21 +13,24 @@ interface SeriesFiguresProps {
 /** The labels name the chart, because its points can miss the period's true low and high. */
 export const SeriesFigures = ({ instrument, series }: SeriesFiguresProps) => {
   const { t } = useTranslation();
-  const { formatPrice } = useMarketFormatters(instrument);
+  const { formatShortPrice } = useMarketFormatters(instrument);
   const prices = series.map(({ v }) => v);
   return (
     <Surface>
       <FigureRow
         isCompact
         figures={[
-          { label: t('markets.chart.start'), value: formatPrice(prices[0]) },
+          {
+            label: t('markets.chart.start'),
+            value: formatShortPrice(prices[0]),
+          },
           {
             label: t('markets.chart.low'),
-            value: formatPrice(Math.min(...prices)),
+            value: formatShortPrice(Math.min(...prices)),
           },
           {
             label: t('markets.chart.high'),
-            value: formatPrice(Math.max(...prices)),
+            value: formatShortPrice(Math.max(...prices)),
           },
         ]}
       />

@@ -1,29 +1,48 @@
 import { StyleSheet, View } from 'react-native';
-import { useThemedStyles } from '../../contexts/ThemeContext';
-import { MARK_SIZE, type ChartMark } from '../../domain/markets/chartLayout';
-import { radius } from '../../theme/metrics';
-import type { Theme } from '../../theme/themes';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { useAppTheme } from '../../contexts/ThemeContext';
+import {
+  MARK_ROW_HEIGHT,
+  MARK_SIZE,
+  type ChartMark,
+} from '../../domain/markets/chartLayout';
 import { AppText } from '../common/AppText';
 
-/** Numbers `marks` from 1. A stem joins a moved mark to the price line. */
+const buildLeaderPath = ({ x, y, labelX }: ChartMark): string =>
+  `M${labelX},${MARK_SIZE}L${x},${MARK_ROW_HEIGHT}V${y}`;
+
+/** Numbers `marks` from 1, and joins each number to its time on the price line. */
 export const StoryMarks = ({ marks }: { marks: readonly ChartMark[] }) => {
-  const styles = useThemedStyles(createStyles);
+  const { colors } = useAppTheme();
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      {marks.map(({ x, y, lineY }, index) => (
-        <View
-          key={index}
-          style={[
-            styles.stem,
-            { left: x, top: Math.min(y, lineY), height: Math.abs(y - lineY) },
-          ]}
+      <Svg width="100%" height="100%">
+        <Path
+          d={marks.map(buildLeaderPath).join('')}
+          fill="none"
+          stroke={colors.secondaryText}
+          strokeOpacity={0.45}
         />
-      ))}
-      {marks.map(({ x, y }, index) => (
+        {marks.map(({ x, y, labelX }) => (
+          <Circle
+            key={labelX}
+            cx={x}
+            cy={y}
+            r={3.5}
+            fill={colors.text}
+            stroke={colors.surface}
+            strokeWidth={1.5}
+          />
+        ))}
+      </Svg>
+      {marks.map(({ labelX }, index) => (
         <View
-          key={index}
+          key={labelX}
           testID="story-mark"
-          style={[styles.mark, { left: x, top: y }]}
+          style={[
+            styles.mark,
+            { left: labelX - MARK_SIZE / 2, backgroundColor: colors.danger },
+          ]}
         >
           <AppText
             variant="caption"
@@ -39,24 +58,14 @@ export const StoryMarks = ({ marks }: { marks: readonly ChartMark[] }) => {
   );
 };
 
-const createStyles = ({ colors }: Theme) =>
-  StyleSheet.create({
-    stem: {
-      position: 'absolute',
-      width: 1.5,
-      marginLeft: -0.75,
-      backgroundColor: colors.danger,
-    },
-    mark: {
-      position: 'absolute',
-      alignItems: 'center',
-      justifyContent: 'center',
-      width: MARK_SIZE,
-      height: MARK_SIZE,
-      margin: -MARK_SIZE / 2,
-      borderRadius: radius.pill,
-      borderWidth: 1.5,
-      borderColor: colors.surface,
-      backgroundColor: colors.danger,
-    },
-  });
+const styles = StyleSheet.create({
+  mark: {
+    position: 'absolute',
+    top: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: MARK_SIZE,
+    height: MARK_SIZE,
+    borderRadius: MARK_SIZE / 2,
+  },
+});

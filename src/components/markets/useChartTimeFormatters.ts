@@ -21,6 +21,12 @@ export const useChartTimeFormatters = (
       '1W': formatWeekday,
       '1M': formatPointDate,
     }[range],
+    /** "4 Jan – 8 Jan", or one date. */
+    formatPeriod: (): string => {
+      const start = formatPointDate(points[0].t);
+      const end = formatPointDate(points[points.length - 1].t);
+      return start === end ? start : t('markets.chart.period', { start, end });
+    },
     formatPointTime: (time: number): string =>
       isDaily
         ? formatPointDate(time)

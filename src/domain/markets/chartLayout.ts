@@ -1,15 +1,15 @@
-import { bisector, least, range, ticks, tickStep } from 'd3-array';
+import { bisector, ticks, tickStep } from 'd3-array';
 import type { PricePoint } from '../../types/market.types';
 import { createTimeScale } from './timeScale';
 
-export const PLOT_HEIGHT = 196;
-export const MARK_SIZE = 22;
-/** Four marks block at most 8 × MIN_MARK_DISTANCE of PLOT_HEIGHT, so a fifth always fits. */
-export const MAX_MARK_COUNT = 5;
+export const PLOT_HEIGHT = 208;
+export const MARK_SIZE = 20;
+/** The top of the plot is reserved for the marks, so that they never cover the price line. */
+export const MARK_ROW_HEIGHT = 32;
 
-const MIN_MARK_DISTANCE = MARK_SIZE + 1;
+const MARK_SPACING = MARK_SIZE + 3;
+const PLOT_PADDING = 10;
 const PRICE_TICK_COUNT = 4;
-const PRICE_PADDING_RATIO = 0.08;
 /** The axis spans at least this share of the price, so that noise does not look like a trend. */
 const MIN_PRICE_SPAN_RATIO = 0.002;
 
@@ -20,25 +20,26 @@ interface Position {
 
 export type ChartPoint = PricePoint & Position;
 
+/** `x` and `y` are on the price line. `labelX` is the center of the number in the mark row. */
 export interface ChartMark extends Position {
-  /** Where the price line crosses `x`. Differs from `y` if the mark was moved. */
-  lineY: number;
+  labelX: number;
 }
 
-/** Returns round tick values, and a scale that fits `prices` into PLOT_HEIGHT. */
-export const createPriceAxis = (prices: readonly number[]) => {
+/** Returns round tick values, and a scale that fits `prices` between `top` and PLOT_HEIGHT. */
+export const createPriceAxis = (prices: readonly number[], top: number) => {
   const low = Math.min(...prices);
   const high = Math.max(...prices);
   const span = Math.max(high - low, Math.abs(high) * MIN_PRICE_SPAN_RATIO) || 1;
-  const paddedSpan = span * (1 + 2 * PRICE_PADDING_RATIO);
-  const min = (low + high - paddedSpan) / 2;
-  const max = min + paddedSpan;
+  const min = (low + high - span) / 2;
+  const max = min + span;
   const step = tickStep(min, max, PRICE_TICK_COUNT);
+  const height = PLOT_HEIGHT - top - 2 * PLOT_PADDING;
   return {
     tickValues: ticks(min, max, PRICE_TICK_COUNT),
     // A step of 0.5 still has two digits, as prices do.
     fractionDigits: step >= 1 ? 0 : Math.max(2, -Math.floor(Math.log10(step))),
-    getY: (price: number) => (PLOT_HEIGHT * (max - price)) / paddedSpan,
+    getY: (price: number) =>
+      top + PLOT_PADDING + (height * (max - price)) / span,
   };
 };
 
@@ -55,17 +56,7 @@ const interpolateY = (points: readonly ChartPoint[], x: number): number => {
   return start.y + ((end.y - start.y) * (x - start.x)) / (end.x - start.x || 1);
 };
 
-/** Moves a mark only vertically, so that it still shows the time of its story. */
-const findFreeY = ({ x, y }: Position, marks: readonly Position[]): number => {
-  const freeYs = [y, ...range(PLOT_HEIGHT)].filter(candidateY =>
-    marks.every(
-      mark => Math.hypot(mark.x - x, mark.y - candidateY) >= MIN_MARK_DISTANCE,
-    ),
-  );
-  return least(freeYs, freeY => Math.abs(freeY - y)) ?? y;
-};
-
-/** Positions two or more points, and a mark on their line for each of `markTimes`. */
+/** Positions two or more points, and a mark for each of `markTimes`, which is newest first. */
 export const computeChartLayout = (
   series: readonly PricePoint[],
   markTimes: readonly number[],
@@ -73,10 +64,15 @@ export const computeChartLayout = (
 ) => {
   const getX = createTimeScale(series, width);
   const points = series.map(({ t, v }) => ({ t, v, x: getX(t), y: getY(v) }));
-  const marks: ChartMark[] = [];
-  for (const x of markTimes.map(getX)) {
-    const lineY = interpolateY(points, x);
-    marks.push({ x, y: findFreeY({ x, y: lineY }, marks), lineY });
-  }
+
+  // Each number stays left of the newer one, and leaves room for the older ones.
+  let maxLabelX = width;
+  const marks = markTimes.map(getX).map((x, index): ChartMark => {
+    const olderMarkCount = markTimes.length - 1 - index;
+    const minLabelX = MARK_SIZE / 2 + olderMarkCount * MARK_SPACING;
+    const labelX = Math.max(minLabelX, Math.min(x, maxLabelX));
+    maxLabelX = labelX - MARK_SPACING;
+    return { x, y: interpolateY(points, x), labelX };
+  });
   return { points, marks };
 };

@@ -11,8 +11,9 @@ import {
   groupStories,
   type Story,
 } from '../events/groupStories';
-import { MAX_MARK_COUNT } from './chartLayout';
 import { MIN_CHART_POINT_COUNT } from './priceSeries';
+
+const MAX_STORY_COUNT = 5;
 
 /** A week of prices ends at the last quote, so it starts slightly more than 7 days ago. */
 const RETENTION_TOLERANCE_MS = HOUR_MS;
@@ -33,7 +34,7 @@ export const findLinkedStories = (
       publishedAt >= startTime &&
       publishedAt <= endTime,
   );
-  return findTopStories(groupStories(conflictEvents), MAX_MARK_COUNT).sort(
+  return findTopStories(groupStories(conflictEvents), MAX_STORY_COUNT).sort(
     (a, b) => b.lead.publishedAt - a.lead.publishedAt,
   );
 };

@@ -13,7 +13,10 @@ interface TimeTick {
 
 /** True if the series skips a period, such as a night or a weekend. */
 export const hasGaps = (points: readonly PricePoint[]): boolean => {
-  const minGapMs = MIN_GAP_STEP_COUNT * computeRegularStepMs(points);
+  const minGapMs = Math.max(
+    MIN_GAP_STEP_COUNT * computeRegularStepMs(points),
+    HOUR_MS,
+  );
   return pairs(points).some(([a, b]) => b.t - a.t > minGapMs);
 };
 

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { QuoteDetailSkeleton } from '../../components/markets/QuoteDetailSkeleton';
-import { SampleChart } from '../../components/markets/SampleChart';
 import { getInstrument } from '../../domain/markets/instrumentLists';
 import { useQuoteState } from '../../hooks/useQuoteState';
 import type { RootScreenProps } from '../../types/navigation.types';
@@ -8,7 +7,7 @@ import { PinButton } from '../common/PinButton';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { ScrollContent } from '../common/ScrollContent';
 import { QuoteDetail } from './QuoteDetail';
-import { QuoteProblemNotice } from './QuoteProblemNotice';
+import { SampleDetail } from './SampleDetail';
 
 export const InstrumentDetailScreen = ({
   route,
@@ -26,9 +25,8 @@ export const InstrumentDetailScreen = ({
       }
     >
       <ScrollContent isRefreshable>
-        <QuoteProblemNotice instruments={[instrument]} />
         {state.status === 'loading' && <QuoteDetailSkeleton />}
-        {state.status === 'sample' && <SampleChart instrument={instrument} />}
+        {state.status === 'sample' && <SampleDetail instrument={instrument} />}
         {state.status === 'quoted' && (
           <QuoteDetail instrument={instrument} state={state} />
         )}

@@ -39,7 +39,7 @@ const IndicatorCaption = () => {
     <View>
       {sampleCount < instruments.length && (
         <AppText variant="caption" color="secondaryText">
-          {t(`markets.basis.${hasCrypto ? 'mixed' : 'previousClose'}`)}
+          {t(`markets.caption.${hasCrypto ? 'withCrypto' : 'withoutCrypto'}`)}
         </AppText>
       )}
       {sampleCount > 0 && (
@@ -58,15 +58,13 @@ interface KeyIndicatorsProps {
 /** The conflict signal tiles, with the pinned instruments below them. */
 export const KeyIndicators = ({ hidesEmptyPinnedArea }: KeyIndicatorsProps) => {
   const pinnedInstruments = useAppSelector(selectPinnedInstruments);
+  const hasPins = pinnedInstruments.length > 0;
   return (
     <View style={styles.indicators}>
       <SignalTiles />
-      {pinnedInstruments.length > 0 ? (
-        <InstrumentList instruments={pinnedInstruments} />
-      ) : (
-        !hidesEmptyPinnedArea && <EmptyPinnedArea />
-      )}
+      {hasPins && <InstrumentList instruments={pinnedInstruments} />}
       <IndicatorCaption />
+      {!hasPins && !hidesEmptyPinnedArea && <EmptyPinnedArea />}
     </View>
   );
 };

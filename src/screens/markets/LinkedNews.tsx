@@ -66,22 +66,16 @@ export const LinkedNews = ({ stories, startTime }: LinkedNewsProps) => {
       {stories.length === 0 ? (
         <EmptyNews />
       ) : (
-        <>
-          <Footnote
-            icon="information-outline"
-            text={t('markets.news.causality')}
-          />
-          <RowGroup>
-            {stories.map((story, index) => (
-              <EventRow
-                key={story.lead.storyId}
-                event={story.lead}
-                otherOutletCount={countOtherOutlets(story)}
-                leading={<NumberTile value={String(index + 1)} hue="red" />}
-              />
-            ))}
-          </RowGroup>
-        </>
+        <RowGroup>
+          {stories.map((story, index) => (
+            <EventRow
+              key={story.lead.storyId}
+              event={story.lead}
+              otherOutletCount={countOtherOutlets(story)}
+              leading={<NumberTile value={String(index + 1)} hue="red" />}
+            />
+          ))}
+        </RowGroup>
       )}
     </Section>
   );

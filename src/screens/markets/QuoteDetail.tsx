@@ -11,10 +11,7 @@ import type { InstrumentDefinition } from '../../config/instruments';
 import { API_SOURCES } from '../../config/sources';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { findLinkedStories } from '../../domain/markets/linkedStories';
-import {
-  estimateBasisPrice,
-  getChangeBasis,
-} from '../../domain/markets/priceChange';
+import { estimateBasisPrice } from '../../domain/markets/priceChange';
 import { MIN_CHART_POINT_COUNT } from '../../domain/markets/priceSeries';
 import type { QuotedState } from '../../domain/markets/quoteState';
 import { hasGaps } from '../../domain/markets/timeScale';
@@ -26,6 +23,7 @@ import type { HistoryRange } from '../../types/market.types';
 import { HistoryFallback, OutdatedHistoryNote } from './HistoryFallback';
 import { LinkedNews } from './LinkedNews';
 import { ProviderCredit } from './ProviderCredit';
+import { QuoteProblemNotice } from './QuoteProblemNotice';
 
 interface QuoteDetailProps {
   instrument: InstrumentDefinition;
@@ -53,7 +51,6 @@ export const QuoteDetail = ({ instrument, state }: QuoteDetailProps) => {
   );
 
   const hasChart = series.length >= MIN_CHART_POINT_COUNT;
-  const baselinePrice = range === '1D' ? estimateBasisPrice(quote) : null;
   const statusProps = {
     status,
     sourceName: API_SOURCES[instrument.sourceId].name,
@@ -61,10 +58,10 @@ export const QuoteDetail = ({ instrument, state }: QuoteDetailProps) => {
   };
   const chartNotes = hasChart && (
     <>
-      {baselinePrice !== null && (
+      {stories.length > 0 && (
         <Footnote
-          icon="dots-horizontal"
-          text={t(`markets.chart.baselines.${getChangeBasis(instrument)}`)}
+          icon="numeric-1-circle-outline"
+          text={t('markets.news.causality')}
         />
       )}
       {hasGaps(series) && (
@@ -79,6 +76,7 @@ export const QuoteDetail = ({ instrument, state }: QuoteDetailProps) => {
 
   return (
     <>
+      <QuoteProblemNotice instruments={[instrument]} />
       <QuoteHeader
         instrument={instrument}
         state={state}
@@ -92,7 +90,7 @@ export const QuoteDetail = ({ instrument, state }: QuoteDetailProps) => {
             series={series}
             range={range}
             hue={getChangeHue(change.changePct)}
-            baselinePrice={baselinePrice}
+            baselinePrice={range === '1D' ? estimateBasisPrice(quote) : null}
             markTimes={stories.map(({ lead }) => lead.publishedAt)}
           />
         ) : (

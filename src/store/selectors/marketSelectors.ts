@@ -24,7 +24,8 @@ const MAX_HISTORY_AGE_MS = 6 * HOUR_MS;
 
 type RequestBlocker = 'disabled' | 'offline' | 'rateLimited';
 
-type QuoteProblem = RequestBlocker | 'failed' | 'omitted' | 'notRequested';
+export type QuoteProblem =
+  RequestBlocker | 'failed' | 'omitted' | 'notRequested';
 
 export type HistoryStatus =
   RequestBlocker | 'current' | 'due' | 'pending' | 'failed';

@@ -43,6 +43,19 @@ export const SheetBackdrop = (props: BottomSheetBackdropProps) => (
   />
 );
 
+export const SheetCloseButton = ({ onClose }: { onClose(): void }) => {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      icon="close"
+      size={22}
+      color="secondaryText"
+      label={t('common.close')}
+      onPress={onClose}
+    />
+  );
+};
+
 interface SheetHeaderProps {
   title: string;
   subtitle?: string;
@@ -57,7 +70,6 @@ export const SheetHeader = ({
   action,
   onClose,
 }: SheetHeaderProps) => {
-  const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   return (
     <View style={styles.header}>
@@ -72,13 +84,7 @@ export const SheetHeader = ({
         )}
       </View>
       {action}
-      <IconButton
-        icon="close"
-        size={22}
-        color="secondaryText"
-        label={t('common.close')}
-        onPress={onClose}
-      />
+      <SheetCloseButton onClose={onClose} />
     </View>
   );
 };

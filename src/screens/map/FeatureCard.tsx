@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { FilledButton } from '../../components/common/FilledButton';
-import { IconButton } from '../../components/common/IconButton';
 import { IconTile } from '../../components/common/IconTile';
-import { SHEET_PROPS } from '../../components/maps/sheetParts';
+import {
+  SHEET_PROPS,
+  SheetCloseButton,
+} from '../../components/maps/sheetParts';
 import { useFeatureTitle } from '../../components/maps/useFeatureTitle';
 import { spacing } from '../../theme/metrics';
 import { LAYER_SYMBOLS } from '../../theme/symbols';
@@ -74,13 +76,7 @@ export const FeatureCard = ({
               )}
             </View>
             <View style={styles.closeButton}>
-              <IconButton
-                icon="close"
-                size={22}
-                color="secondaryText"
-                label={t('common.close')}
-                onPress={onClose}
-              />
+              <SheetCloseButton onClose={onClose} />
             </View>
           </View>
           <FilledButton

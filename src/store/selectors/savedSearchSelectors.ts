@@ -4,7 +4,7 @@ import type { RootState } from '../store.types';
 import { createAppSelector } from './createAppSelector';
 import { selectEventsByWindow } from './feedSelectors';
 
-export interface SavedSearchSummary {
+interface SavedSearchSummary {
   search: SavedSearch;
   newMatchCount: number;
 }

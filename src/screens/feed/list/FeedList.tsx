@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { NewItemsButton } from '../../../components/events/NewItemsButton';
 import { useFormatters } from '../../../contexts/FormattersContext';
@@ -37,7 +37,7 @@ export const FeedList = () => {
   );
 
   return (
-    <View style={styles.container}>
+    <KeyboardAvoidingView behavior="padding" style={styles.container}>
       <FlashList
         ref={feed.listRef}
         testID="feed-list"
@@ -64,7 +64,7 @@ export const FeedList = () => {
           onPress={feed.showPendingStories}
         />
       )}
-    </View>
+    </KeyboardAvoidingView>
   );
 };
 

@@ -14,6 +14,11 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
 );
 
+// The test renderer has no native views, so a sheet's scroll view has no handle.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
+  findNodeHandle: () => 1,
+}));
+
 // Bottom sheet and swipeable pass dependency arrays, which Reanimated 4.7 warns about.
 const {
   configureReanimatedLogger,

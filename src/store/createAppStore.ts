@@ -52,5 +52,3 @@ export const createAppStore = (dependencies: StoreDependencies) => {
 
   return { store, rehydration, flushStorage };
 };
-
-export type AppStore = ReturnType<typeof createAppStore>['store'];

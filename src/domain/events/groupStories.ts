@@ -33,7 +33,7 @@ export const countOtherOutlets = ({ reports }: Story): number =>
   new Set(reports.map(event => event.sourceDomain)).size - 1;
 
 /** Orders by severity, then by report count, then by time, each descending. */
-export const compareStoryImportance = (a: Story, b: Story): number =>
+const compareStoryImportance = (a: Story, b: Story): number =>
   b.lead.severity - a.lead.severity ||
   b.reports.length - a.reports.length ||
   b.lead.publishedAt - a.lead.publishedAt;

@@ -8,7 +8,7 @@ import { RowGroup } from '../../components/common/RowGroup';
 import { Section } from '../../components/common/Section';
 import { StatusMessage } from '../../components/common/StatusMessage';
 import { DetailHeader } from '../../components/events/DetailHeader';
-import { ValueRow } from '../../components/settings/ValueRow';
+import { ValueRow } from '../../components/common/ValueRow';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useLinks } from '../../hooks/useLinks';
 import { selectMapFeature } from '../../store/selectors/mapSelectors';

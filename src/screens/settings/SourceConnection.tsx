@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { LabelledGroup } from '../../components/common/GroupLabel';
 import { RowGroup } from '../../components/common/RowGroup';
-import { ValueRow } from '../../components/settings/ValueRow';
+import { ValueRow } from '../../components/common/ValueRow';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { computeIntervalMs } from '../../domain/sources/sourceStatus';
 import { usePreference } from '../../hooks/usePreference';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/metrics';
-import { AppText } from '../common/AppText';
+import { AppText } from './AppText';
 
 /** A label and its value, which moves to a line of its own when it is long. */
 export const ValueRow = ({

@@ -2,10 +2,13 @@ import { findMentions, type Mention } from './location/findMentions';
 import { findToneTerms, type ToneTerm } from './severity/findToneTerms';
 import { tokenize } from './text/tokenize';
 
-/** What every rule reads, computed once for a title. */
-export interface Headline {
+export interface ParsedText {
   words: string[];
   mentions: Mention[];
+}
+
+/** What every rule reads, computed once for a title. */
+export interface Headline extends ParsedText {
   toneTerms: ToneTerm[];
   /** The largest number of dead in the title, or 0 if it gives none. */
   deathCount: number;
@@ -21,28 +24,28 @@ const removeSiteName = (title: string): string => {
     : title;
 };
 
+const parseText = (text: string): ParsedText => {
+  const tokens = tokenize(text);
+  return { words: tokens.words, mentions: findMentions(tokens) };
+};
+
+export const parseTitle = (title: string): ParsedText =>
+  parseText(removeSiteName(title));
+
 export const parseHeadline = (title: string): Headline => {
-  const tokens = tokenize(removeSiteName(title));
-  const toneTerms = findToneTerms(tokens.words);
-  return {
-    words: tokens.words,
-    mentions: findMentions(tokens),
-    toneTerms,
-    deathCount: toneTerms.reduce(
-      (maxCount, term) => Math.max(maxCount, term.deathCount),
-      0,
-    ),
-  };
+  const { words, mentions } = parseTitle(title);
+  const toneTerms = findToneTerms(words);
+  const deathCount = toneTerms.reduce(
+    (maxCount, term) => Math.max(maxCount, term.deathCount),
+    0,
+  );
+  return { words, mentions, toneTerms, deathCount };
 };
 
 /** Reads only the lead of `summary`, because later sentences give background. */
-export const parseSummary = (
-  summary: string,
-): Pick<Headline, 'words' | 'mentions'> => {
-  const tokens = tokenize(
+export const parseSummary = (summary: string): ParsedText =>
+  parseText(
     summary.length > MAX_LEAD_LENGTH
       ? summary.slice(0, summary.lastIndexOf(' ', MAX_LEAD_LENGTH) + 1)
       : summary,
   );
-  return { words: tokens.words, mentions: findMentions(tokens) };
-};

@@ -9,11 +9,12 @@ export const CYBER_TERMS: CategoryTerms = {
     salt/volt/flax/silk/linen typhoon, midnight/star/forest blizzard, internet shutdown+/blackout+
   `,
   strong: `
-    cyber, cybercrime+, cybercriminal+, cyberspies, cyberthreat+, cyberscam+, cyberheist+, cyberfraud
-    hack, hacks, hacking, cybersecurity incident+/breach/failings/failures, threat actor+, defacement
-    disclose*/confirm*/investigate*/report*/suffer* breach/breaches
+    cyber, cybercrime+, cybercriminal+, cyberspies, cyberthreat+, cyberscam+, cyberheist+
+    cyberfraud, hack, hacks, hacking, cybersecurity incident+/breach/failings/failures
+    threat actor+, defacement, disclose*/confirm*/investigate*/report*/suffer* breach/breaches
     data leak+/theft/extortion/stolen/exposed/exposure, stolen data/credentials
-    steal*/stole/leak+ data/credentials/passwords, steal*/hijack* accounts/logins/secrets/tokens/crypto
+    steal*/stole/leak+ data/credentials/passwords
+    steal*/hijack* accounts/logins/secrets/tokens/crypto
     accounts/records/passwords exposed/leaked/compromised/stolen, account takeover+
     hijack* servers/devices/routers/browsers/sessions/domains, crypto/cryptocurrency heist+/theft+
 
@@ -27,8 +28,8 @@ export const CYBER_TERMS: CategoryTerms = {
     backdoor*, trojan+, trojanized, rootkit+, bootkit+, stealer+, keylogger+, webshell+, web shell+
     cryptominer+, cryptojacking, skimmer+, smishing, vishing, clickfix, typosquatting, malvertising
     credential stuffing/theft, password spraying, sim swap+/swapping, denial of service
-    brute force attack+, malicious package+/extension+/app+/code/npm/update+/ads/plugin+
-    dark web, darknet, laptop farm+, bulletproof hosting, extortion gang+/group+
+    brute force attack+, malicious package+/extension+/app+/code/npm/update+/ads/plugin+, dark web
+    darknet, laptop farm+, bulletproof hosting, extortion gang+/group+
 
     lockbit, shinyhunters, scattered spider, lazarus group, clop, cl0p, qilin, akira, black basta
     blackcat, rhysida, sandworm, turla, kimsuky, gamaredon, muddywater, mustang panda, apt28, apt29
@@ -38,16 +39,20 @@ export const CYBER_TERMS: CategoryTerms = {
     internet outage+/cut/restrictions/disruption+
   `,
   moderate: `
-    breach*, exploit*, exploitation, vulnerability+, flaw+, patch*
-    malicious, compromised, intrusion+, wiper+, worm+, unauthorized/unauthorised access
-    social engineering, root access/privileges, password reset+, hijack* account/searches/traffic
-    scammer+, scam center+/centre+/compound+, online/crypto/phone scam+/fraud
+    breach*, exploit*, exploitation, vulnerability+, flaw+, patch*, malicious, compromised
+    intrusion+, wiper+, worm+, unauthorized/unauthorised access, social engineering
+    root access/privileges, password reset+, hijack* account/searches/traffic, scammer+
+    scam center+/centre+/compound+, online/crypto/phone scam+/fraud
     taken/knocked/forced/systems/websites/sites offline, it outage/incident/disruption
+    data/details/information/records/emails/systems accessed, seize* servers/domains
+    supply chain compromise
   `,
   weak: `
     attack, attacks, attacker+, leak*, steal*, stole, stolen, theft, heist, drain*, hijack*, expose*
     extortion, ransom, bypass*, infect*, abuse*, scam+, spoof*, impersonate*, fake, rogue, implant+
     encrypts, locked out, disclose*, offline, vulnerable, takeover, take over, revoke*, state backed
+    compromise, compromises, infiltrate*, dismantle*, takedown, spy on, espionage, lure+, accessed
+    notify*
   `,
   setting: `
     bug+, fix/fixes, critical, incident, outage+, researchers, data, records, database+, password+
@@ -58,7 +63,8 @@ export const CYBER_TERMS: CategoryTerms = {
     windows, linux, android, ios, macos, chrome, firefox, wordpress, github, gitlab, docker
     microsoft, google, adobe, cisco, fortinet, ivanti, citrix, sonicwall, juniper, palo alto, vmware
     veeam, oracle, sap, okta, sharepoint, salesforce, cloudflare, azure, aws, binance
-    security update+, third party, supplier, vendor, provider
+    security update+, third party, supplier, vendor, provider, extension, telco+, telecom+
+    bluetooth, iphone+, phones, domains, repository+, packages, saas, iot, ics
   `,
   typicalSetting: `
     cybersecurity, cisa, ncsc, apt, pegasus, npm, pypi, credential+, private/api/signing key+

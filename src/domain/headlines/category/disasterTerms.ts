@@ -3,27 +3,30 @@ import type { CategoryTerms } from './categoryTerms.types';
 export const DISASTER_TERMS: CategoryTerms = {
   decisive: `
     earthquake+, quake+, aftershock+, wildfire+, bushfire+, hurricane+, cyclone+, mudslide+, ebola
-    earthquake+/quake+/tremor+/storm+/tornado/lightning/typhoon/cyclone/hurricane/tsunami/disaster strike/strikes/struck
-    flash flood*, tropical storm+/depression, super typhoon, bomb cyclone
-    tsunami warning+/alert+/advisory
+    earthquake+/quake+/tremor+/storm+/tornado strike/strikes/struck
+    lightning/typhoon/cyclone/hurricane/tsunami/disaster strike/strikes/struck, flash flood*
+    tropical storm+/depression, super typhoon, bomb cyclone, tsunami warning+/alert+/advisory
   `,
   strong: `
     tremor+, temblor, tsunami+, volcano, volcanoes, volcanic, eruption+, lava, lahar+
     ash cloud+/plume+, landslide+, landslip+, rockslide+, rockfall+, mudflow+, avalanche+
     natural disaster+, disaster zone/area, state of disaster/calamity/catastrophe
 
-    flood*, floodwater+, glacial lake, dam burst+/breach/failure, burst* banks, burst* its/their banks
-    typhoon+, tornado, tornadoes, tornados, twister+, hailstorm+, sandstorm+, rainstorm+, windstorm+
-    thunderstorms, cloudburst+, torrential, atmospheric river, storm surge+, weather warning+
-    winter/ice/hail/dust/severe/deadly/powerful storm+, storm+ hit+/batter+/lash+/cause+
-    heavy/heaviest/record/intense/incessant/monsoon/winter rain+/rainfall/snow/snowfall
-    blizzard+, snowstorm+, nor'easter, arctic blast/air, polar vortex, deep freeze, wind chill+
+    flood*, floodwater+, glacial lake, dam burst/breach/failure, burst* banks
+    burst* its/their banks, typhoon+, tornado, tornadoes, tornados, twister+, hailstorm+, sandstorm+
+    rainstorm+, windstorm+, thunderstorms, cloudburst+, torrential, atmospheric river, storm surge+
+    weather warning+, winter/ice/hail/dust/severe/deadly/powerful storm+
+    storm+ hit+/batter+/lash+/cause+
+    heavy/heaviest/record/intense/incessant/monsoon/winter rain+/rainfall/snow/snowfall, blizzard+
+    snowstorm+, nor'easter, arctic blast/air, polar vortex, deep freeze, wind chill+
     cold wave/snap/spell, freezing rain, black ice, snow and ice, extreme/severe weather/heat/cold
     heatwave+, heat wave+/dome/deaths, heatstroke, drought+, famine, locust+
 
     forest/brush/bush/grass/peat/wild fire+, toxic haze/smog/gas, catch/catches/caught fire
-    house/home/apartment/building/tower/rise/hospital/hotel/nightclub/restaurant/bar/school/dormitory fire/blaze
-    factory/plant/warehouse/market/mall/prison/camp/slum/ferry/ship/bus/train/massive/huge/deadly fire/blaze
+    house/home/apartment/building/tower/rise fire/blaze
+    hospital/hotel/nightclub/restaurant/bar/school/dormitory fire/blaze
+    factory/plant/warehouse/market/mall/prison/camp fire/blaze
+    slum/ferry/ship/bus/train/massive/huge/deadly fire/blaze
     fire/blaze kills/guts/razes/engulfs/destroys/rips/tears/sweeps, fire breaks/broke out
     dead/killed/injured/die/dies in fire
 
@@ -34,46 +37,57 @@ export const DISASTER_TERMS: CategoryTerms = {
     plane/helicopter/air/train/bus/jet/aircraft/airliner crash/crashes/crashed, crash land*
     train collision/derails/derailed, trains collide, derailment, road accident/crash, pileup
     building/bridge/mine/dam/roof/tunnel/school/wall/landfill/crane/glacier collapse/collapses
-    buildings collapse, collapsed building/bridge/mine, miners trapped, feared trapped/drowned/buried
-    capsize*, shipwreck+, boat/ferry sinks/sank/sinking/accident/disaster/tragedy, migrants drown*
+    buildings collapse, collapsed building/bridge/mine, miners trapped
+    feared trapped/drowned/buried, capsize*, shipwreck+
+    boat/ferry sinks/sank/sinking/accident/disaster/tragedy, migrants drown*
     gas/mine/factory/plant/tank/boiler/cylinder/fireworks/firecracker/chemical explosion+/blast+
     tanker explosion, rail/train/mine/air disaster/accident, stampede+, crowd crush
     oil/chemical/toxic spill+, oil slick, chemical/toxic/radiation leak+
     toxic/bootleg/tainted/spurious liquor/alcohol
+    levee/dam/dyke/dike/embankment fails/breaks/bursts/breaches/breached
+    river+ swell+/overflow*/burst+, contaminated water, mass poisoning, snow chaos
+    snow/ice/rain/wind/heat warning+/alert+, high/strong/fierce winds, seismic activity/swarm
+    swollen river+, rising waters, mass drowning, plane goes/went down, missing plane/boat/ferry
+    snowfall, glacial outburst+, megaquake+
   `,
   moderate: `
     disaster+, magnitude, richter, sinkhole+, storm, storms, gale+, gusts, landfall, lightning
-    monsoon+, rains, rainfall, downpour+, deluge, torrent, inundate*, swept/washed away, snowfall
-    freezing/subzero/scorching temperatures/weather, hypothermia, water shortage+/rationing
-    fire, fires, blaze+, inferno, haze, smog, ash, outbreak+, pandemic, plague, polio, malaria
-    meningitis, influenza, hepatitis, typhoid, diarrhea, diarrhoea, salmonella, listeria, norovirus
-    poisoning, gas leak, collision+, collide*, derail*, cave/caves/caved in, drown*, sinks, sank
-    evacuation order+, mass evacuation+, state of emergency
+    monsoon+, rains, rainfall, downpour+, deluge, torrent, inundate*, swept/washed away
+    freezing/subzero/scorching temperatures/weather, hypothermia, water shortage+/rationing, fire
+    fires, blaze+, inferno, haze, smog, ash, outbreak+, pandemic, plague, meningitis, influenza
+    hepatitis, typhoid, diarrhea, diarrhoea, salmonella, listeria, norovirus, poisoning, gas leak
+    collision+, collide*, derail*, cave/caves/caved in, drown*, sinks, sank, evacuation order+
+    mass evacuation+, state of emergency
   `,
   weak: `
     missing, trapped, buried, stranded, strands, evacuate*, evacuation+, rescue*, damage*, destroy*
-    devastate*, havoc, batter*, lash*, drench*, blanket*, submerge*, overflow*, engulf*, burn*, erupt*
-    rage*, collapse*, explosion+, explode*, blast+, crash*, accident+, plunge*, overturn*, skid+
-    sinking, power outage+/cut+, without power, blackout, travel chaos, run dry, hunger, spread*
-    infection+, infected, detected, quarantine*, unhealthy, warning+, alert+, brace*
+    devastate*, havoc, batter*, lash*, drench*, blanket*, submerge*, overflow*, engulf*, burn*
+    erupt*, rage*, collapse*, explosion+, explode*, blast+, crash*, accident+, plunge*, overturn*
+    skid+, sinking, power outage+/cut+, without power, blackout, travel chaos, run dry, hunger
+    spread*, infection+, infected, detected, quarantine*, unhealthy, warning+, alert+, brace*
+    sweeps, bury, buries, scorch*, ravage*, pummel+, flights cancelled/canceled, cancel+ flights
+    hospitalised, hospitalized, hospitalisations, hospitalizations, sicken*, paralyse*, paralyze*
+    cut off, displace*, hazardous, choke*
   `,
   setting: `
-    weather, forecast+, met office, rain, snow, ice, hail, fog, winds, heat, cold, freezing, frigid
+    weather, forecast+, met office, rain, ice, hail, fog, winds, heat, cold, freezing, frigid
     temperatures, smoke, pollution, acres, hectares, river+, reservoir+, dam, levee+, epicentre
     epicenter, emergency, relief, shelter+, homes, villagers, livestock, rubble, debris, wreckage
-    case+, disease+, patients, health, vaccine+, vaccination+, covid, flu, fever, bus, minibus, truck
+    case+, disease+, patients, health, vaccine+, vaccination+, covid, fever, bus, minibus, truck
     lorry, fuel tanker, train+, plane, runway, ferry, boat, passengers, migrants, highway, ravine
-    mine, miners, factory, chemical, crane, gas cylinder, power grid
+    mine, miners, factory, chemical, crane, gas cylinder, power grid, canoe, dinghy, helicopter
+    building
   `,
   typicalSetting: `
-    firefighter+, rescuers, search and rescue, evacuees, el nino, la nina, air quality, virus
-    etna, kilauea, semeru, merapi, lewotobi, mayon, kanlaon, sakurajima, popocatepetl
-    flood/quake/earthquake/drought/ebola/cholera hit/stricken/prone/ravaged
+    firefighter+, rescuers, search and rescue, evacuees, el nino, la nina, air quality, virus, etna
+    kilauea, semeru, merapi, lewotobi, mayon, kanlaon, sakurajima, popocatepetl
+    flood/quake/earthquake/drought/ebola/cholera hit/stricken/prone/ravaged, snow, flu, polio
+    malaria, air pollution
   `,
   contrary: `
     election+, vote+, voters, poll+, victory, win, wins, celebrate*, fans, stocks, shares, bitcoin
-    earnings, prices, emissions, fossil, cop31, cop32, microsoft, app+, bots, murder+, drugs, inquest
-    shooting, gunman, gunmen, attack*, airstrike+, bomb*, shelling, drone+, missile+, exercise
-    russian/ukrainian/israeli strike+/attack+
+    earnings, prices, emissions, fossil, cop31, cop32, microsoft, app+, bots, murder+, drugs
+    inquest, shooting, gunman, gunmen, attack*, airstrike+, bomb*, shelling, drone+, missile+
+    exercise, russian/ukrainian/israeli strike+/attack+, shot
   `,
 };

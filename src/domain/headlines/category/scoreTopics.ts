@@ -82,11 +82,14 @@ export const scoreTopics = (
     deathCount >= MIN_NOTABLE_DEATH_COUNT
       ? WEIGHTS.moderate
       : Math.min(scores.casualty, WEIGHTS.weak);
-  if (scores.conflict > 0 || (scores.conflict === 0 && casualtyWeight > 0)) {
-    scores.conflict += weighBelligerents(mentions);
-  }
+  const countryWeight =
+    scores.conflict > 0 || (scores.conflict === 0 && casualtyWeight > 0)
+      ? weighBelligerents(mentions)
+      : 0;
   // With one weak term and no country at war, deaths are a crime: "three shot and killed".
-  scores.conflict += scores.conflict > WEIGHTS.weak ? casualtyWeight : 0;
+  if (countryWeight > 0 || scores.conflict > WEIGHTS.weak) {
+    scores.conflict += countryWeight + casualtyWeight;
+  }
   scores.disaster += scores.disaster > 0 ? casualtyWeight : 0;
   return scores;
 };

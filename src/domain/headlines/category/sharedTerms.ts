@@ -2,11 +2,12 @@ import type { TermList } from '../text/termList';
 
 /** Figurative and civilian senses. Each hides the shorter category terms inside it. */
 export const IDIOM_TERMS: TermList = `
-  trade/tariff/price/culture/bidding/legal/talent/chip/tech/currency/streaming/turf/class/ai/star/console/redistricting war+/truce
-  war of words, war chest, tug of war, war on drugs/woke/waste/cancer/poverty/science
-  conflict+ of interest
-  heart/panic/anxiety/asthma/shark/dog/bear/crocodile/elephant/tiger/lion/acid/personal/verbal/racist/sex/scathing attack+
-  attack ad+, strike*/struck deal+/agreement/gold/balance/chord/down/tone/partnership
+  trade/tariff/price/culture/bidding/legal/talent/chip war+/truce
+  tech/currency/streaming/turf/class/ai/star/console/redistricting war+/truce, war of words
+  war chest, tug of war, war on drugs/woke/waste/cancer/poverty/science, conflict+ of interest
+  heart/panic/anxiety/asthma/shark/dog/bear/crocodile attack+
+  elephant/tiger/lion/acid/personal/verbal/racist/sex/scathing attack+, attack ad+
+  strike*/struck deal+/agreement/gold/balance/chord/down/tone/partnership
   strike*/struck a/an deal/agreement/balance/chord/blow/nerve, strike*/struck trade/new deal
   bird strike+, three strikes, charm offensive
   battle+/battling/fighting cancer/corruption/crime/inflation/poverty
@@ -25,21 +26,20 @@ export const IDIOM_TERMS: TermList = `
   drone show+/delivery/deliveries/footage, delivery drone+, home/pitch invasion, salvation army
   nobel peace, peace prize, party/tory/labour/republican/gop/backbench rebel+/revolt
   pr/major/marketing/transfer coup, cyber monday
-  immigration/fraud/corruption/drug/smuggling/tax/visa crackdown, foo fighters
-  death threat+, sexual/domestic/gun/gender violence, fire ant+
-  bug bounty, private jet+, in/on/by/until/since/from/for/next/last/early/late/mid march
-  national/trump/election rally, rally* supporters/allies/support
-  offensive comment+/remark+/post+/language/coordinator
+  immigration/fraud/corruption/drug/smuggling/tax/visa crackdown, foo fighters, death threat+
+  sexual/domestic/gun/gender violence, fire ant+, bug bounty, private jet+
+  in/on/by/until/since/from/for/next/last/early/late/mid march, national/trump/election rally
+  rally* supporters/allies/support, offensive comment+/remark+/post+/language/coordinator
   range/deep/precision strike capability/weapons
-  knife/axe/machete/hammer/car/arson/animal/wolf/leopard/homophobic/antisemitic attack+, attack surface
-  flood* streets/square, flood* the streets, fans/crowds/tourists/imports flood*, hit/hits back/out
-  protest note, note of protest, anti terror law+, terror/terrorism law+/charge+/offence+/offense+
-  stock/market/price/bond/oil/gold/dakar/car rally+
-  strike rate/price/force/partner, fighting chance/spirit/fit, fighting for/to, fighting sexual/domestic
-  dirty war, war memorial/hero/veteran+, earnings/legal/media/social storm, cost explosion
-  fight for/to, title fight
-  trump/president/pm fires, spark* storm/firestorm, spark* a storm
-  trojan horse, rally crowd+, blue/red tsunami
+  knife/axe/machete/hammer/car/arson/animal/wolf/leopard/homophobic/antisemitic attack+
+  attack surface, flood* streets/square, flood* the streets, fans/crowds/tourists/imports flood*
+  hit/hits back/out, protest note, note of protest, anti terror law+
+  terror/terrorism law+/charge+/offence+/offense+, stock/market/price/bond/oil/gold/dakar/car rally+
+  strike rate/price/force/partner, fighting chance/spirit/fit, fighting for/to
+  fighting sexual/domestic, dirty war, war memorial/hero/veteran+, earnings/legal/media/social storm
+  cost explosion, fight for/to, title fight, trump/president/pm fires, spark* storm/firestorm
+  spark* a storm, trojan horse, rally crowd+, blue/red tsunami, storm over, flood* into
+  death penalty/sentence+/row, sentenced to death
 `;
 
 /** History, sport and entertainment, which count against every category. */
@@ -53,14 +53,14 @@ export const OFF_TOPIC_TERMS: TermList = `
   movie+, documentary, netflix, box office, trailer, actor, actress, singer, rapper, album, song+
   opera, novel, novelist, memoir, exhibition, artist+, comedy, comedian, oscar+, grammy+
   video game+, gaming, recipe+, fashion, horoscope, quiz, on this day, formula one/1, footballer+
-  musician+, overtime, innings, touchdown+
-  hitler, nazis, soviet era, anti soviet, century old, bollywood, hollywood, superstar, author
-  motogp, la liga, laliga, bundesliga, serie a, wicket+, t20, odi, super bowl, world series
+  musician+, overtime, innings, touchdown+, hitler, nazis, soviet era, anti soviet, century old
+  bollywood, hollywood, superstar, author, motogp, la liga, laliga, bundesliga, serie a, wicket+
+  t20, odi, super bowl, world series
 `;
 
 /** Supports other evidence of a conflict or a disaster, and is none by itself. */
 export const CASUALTY_TERMS: TermList = `
-  kill*, killings, dead, deadly, deadliest, death+, die, dies, died, toll, bodies, martyred, wound*
-  injure*, casualties, victims, survivor+, fatalities
-  hurt
+  kill*, killings, dead, deadly, deadliest, death+, die, dies, died, toll, bodies, martyred, slain
+  wound*, injure*, casualties, victims, survivor+, fatalities, hurt, claim* lives, suffocate*
+  electrocuted, perish*
 `;

@@ -5,7 +5,7 @@ import { findPrecedingClass } from '../location/wordContext';
 import { MISSION_WORDS, SUPPORT_WORDS } from './deploymentTerms';
 import { findOperatingAreas } from './operatingAreas';
 
-const MAX_MISSION_WORD_DISTANCE = 3;
+const MAX_MISSION_WORD_DISTANCE = 2;
 
 const NON_DESTINATION_CLASSES = new Set<Mention['following']>([
   'affiliation',
@@ -39,8 +39,9 @@ const isDestination = (words: readonly string[], mention: Mention): boolean => {
   const isIncursion =
     words[end] === 'airspace' &&
     (preceding === 'target' || words[start - 1] === 'into');
+  // "Joins French troops", but not "lands at Saudi air base".
   const isForeignUnit =
-    following === 'military' && !words[end].startsWith('base');
+    following === 'military' && !words.slice(end, end + 2).includes('base');
   if (
     kind === 'actor' ||
     isIncursion ||

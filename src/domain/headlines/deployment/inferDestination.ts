@@ -3,11 +3,9 @@ import { COUNTRIES } from '../../geo/countries';
 import { chooseLocation } from '../location/chooseLocation';
 import type { Mention } from '../location/findMentions';
 import { isLocative } from '../location/wordContext';
-import type { Headline } from '../parseHeadline';
+import type { ParsedText } from '../parseHeadline';
 import { DOMESTIC_WORDS, GROUND_ASSETS, HOST_WORDS } from './deploymentTerms';
 import type { Movement } from './findMovement';
-
-type Clause = Pick<Headline, 'words' | 'mentions'>;
 
 const isSameCountry = (first: Mention, second: Mention): boolean =>
   first.location.countryCode === second.location.countryCode;
@@ -18,14 +16,14 @@ const isNeighbor = (first: Mention, second: Mention): boolean =>
   ) ?? false;
 
 /** "Latvia welcomes Canadian tanks". */
-const isHost = ({ end }: Mention, { words }: Clause): boolean =>
+const isHost = ({ end }: Mention, { words }: ParsedText): boolean =>
   HOST_WORDS.has(words[end]);
 
 /** "Peru deploys army" and "Poland sends troops to Belarus border". */
 const movesAtHome = (
   subject: Mention,
   { assetType, isStationing }: Movement,
-  { words, mentions }: Clause,
+  { words, mentions }: ParsedText,
 ): boolean =>
   words.some(word => DOMESTIC_WORDS.has(word))
     ? mentions.every(
@@ -47,7 +45,7 @@ const toBorderLocation = ({ location }: Mention): ResolvedLocation => ({
 /** Returns the destination of a `clause` that names none with "to" or "in". */
 export const inferDestination = (
   movement: Movement,
-  clause: Clause,
+  clause: ParsedText,
   headlineMentions: readonly Mention[],
 ): ResolvedLocation | null => {
   const subject = clause.mentions.find(

@@ -82,7 +82,8 @@ export const ACTOR_TERMS: Record<string, TermList> = {
   UG: 'museveni, bobi wine',
   US: `
     trump, vance, rubio, hegseth, witkoff, biden, pentagon, white house, fbi, cia, nsa, cisa, doj
-    dhs, cdc, fema, ice, nypd, centcom, southcom, africom, usaf, usmc, republicans, medicare, medicaid
+    dhs, cdc, fema, ice, nypd, centcom, southcom, africom, usaf, usmc, republicans, medicare
+    medicaid
   `,
   VE: 'maduro, delcy rodriguez, tren de aragua',
   XK: 'kurti, kfor',
@@ -103,6 +104,6 @@ export const NON_LOCATION_TERMS: TermList = `
   turkey dinner, lake victoria, west nile, congo basin/river, dutch oven, russian roulette
   palestine action, bank of america, palo alto, air france, hpe aruba
   aruba networking/networks/operating, manchester united/city, real/atletico madrid, bayern munich
-  greenland sea, chile rise, africa cdc
-  black/baltic/red/caspian sea port+/resort+/fleet/city, ca certificate+, havana syndrome, lake ontario
+  greenland sea, chile rise, africa cdc, black/baltic/red/caspian sea port+/resort+/fleet/city
+  ca certificate+, havana syndrome, lake ontario
 `;

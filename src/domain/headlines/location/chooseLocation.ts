@@ -10,7 +10,7 @@ import { getCountryLocation } from './toponymIndex';
 import { isLocative } from './wordContext';
 
 const BACKGROUND_PENALTY = 4.5;
-const DATELINE_BONUS = 4;
+const DATELINE_BONUS = 6;
 
 const PRECISION_RANKS: Record<LocationPrecision, number> = {
   country: 0,

@@ -17,7 +17,7 @@ export const PRECEDING_TERMS = {
     village, island, coast, part+, torn, several, more, two, three, four, five, of, far, upstate
   `,
   site: `
-    in, near, across, off, inside, outside, around, throughout, at, along
+    in, near, across, off, inside, outside, around, throughout, through, at, along
   `,
   target: `
     ${ATTACK_VERBS}, hit, struck, attacked, target, targeted, bomb, bombed, batter, rock*, shake+
@@ -48,10 +48,11 @@ export const FOLLOWING_TERMS = {
     climber+, migrant+, refugee+, volunteer+, couple, engineer+
   `,
   aggression: `
-    ${ATTACK_VERBS}, airstrike+, drone+, uav+, missile+, rocket+, bomb, shelling, bombing+, bombardment
-    invasion, raid, aggression, offensive, assault, barrage, occupation, blockade, hacker+, spies
-    sabotage, threat+, launch*, fires, fired, carries, sends, sent, deploys, threatens, steps
-    intensifies, projectile+, apt, hybrid, incursion+, gunfire, espionage, hacking, hacktivists
+    ${ATTACK_VERBS}, airstrike+, drone+, uav+, missile+, rocket+, bomb, shelling, bombing+
+    bombardment, invasion, raid, aggression, offensive, assault, barrage, occupation, blockade
+    hacker+, spies, sabotage, threat+, launch*, fires, fired, carries, sends, sent, deploys
+    threatens, steps, intensifies, projectile+, apt, hybrid, incursion+, gunfire, espionage, hacking
+    hacktivists
   `,
   /** Units that often operate abroad. */
   military: `
@@ -70,9 +71,9 @@ export const FOLLOWING_TERMS = {
     suffers, faces, reports, confirms, declares, intercepts, downs, shoots, scrambles, evacuates
     accuses, protest+, protesters, riot+, unrest, clashes, fighting, violence, war, conflict
     ceasefire, truce, peace, crisis, flood+, flooding, quake, earthquake, wildfire+, landslide
-    blast, explosion, shooting, crash, airspace, skies, airport, coast, waters, front, frontline, civilians
-    children, families, residents, capital, city, town, village+, port, harbour, harbor, hospital
-    school, market, church, mosque, oil, refinery+, depot, plant, factory, hills, suburb+
+    blast, explosion, shooting, crash, airspace, skies, airport, coast, waters, front, frontline
+    civilians, children, families, residents, capital, city, town, village+, port, harbour, harbor
+    hospital, school, market, church, mosque, oil, refinery+, depot, plant, factory, hills, suburb+
     neighbourhood, neighborhood, gang+, rebels, militants, reel, mourn, blames, arrests, detains
     evacuation+, outbreak, storm, fire, blaze, ferry, mine, coup, curfew, blackout, grid, bridge
   `,

@@ -3,7 +3,7 @@ const toCodeSet = (countryCodes: string): ReadonlySet<string | null> =>
 
 /** Countries on whose territory a war or an insurgency is being fought. */
 export const WAR_ZONE_COUNTRIES = toCodeSet(
-  'AF BF CD CF ET HT IQ IR LB LY ML MM NE NG PK PS SD SO SS SY UA YE',
+  'AF BF CD CF ET HT IQ IR LB LY ML MM MZ NE NG PK PS SD SO SS SY UA YE',
 );
 
 /** War zones of which most international news is about the war. */

@@ -28,7 +28,7 @@ const FOLLOWING_SCORES: Record<FollowingClass, number> = {
   speech: -0.5,
   military: -2,
   aggression: -2,
-  border: -1.5,
+  border: -3.5,
   affiliation: -6,
 };
 const WAR_ZONE_BONUS = 1;
@@ -52,7 +52,15 @@ export const isForeignAttacker = ({
 
 /** Scores where something happens, or who is hit, above who acts or speaks. */
 export const scoreMention = (mention: Mention): number => {
-  const { kind, location, preceding, following } = mention;
+  const { kind, location, preceding } = mention;
+  // A "Bryansk border village" is in Bryansk.
+  const following =
+    mention.following === 'border' && location.precision !== 'country'
+      ? undefined
+      : mention.following;
+  const namesAttacker =
+    (kind === 'demonym' && following === 'aggression') ||
+    isForeignAttacker(mention);
   // In "near Russian border", "hit Spanish journalist", "attacks US base" and
   // "in Russian strike", the first word governs the last.
   const hasPrecedingScore =
@@ -60,7 +68,7 @@ export const scoreMention = (mention: Mention): number => {
     following !== 'border' &&
     following !== 'affiliation' &&
     !(following === 'military' && location.countryCode === 'US') &&
-    !(preceding === 'site' && isForeignAttacker(mention));
+    !(preceding === 'site' && namesAttacker);
   return (
     (location.precision === 'sea' ? SEA_SCORE : KIND_SCORES[kind]) +
     (hasPrecedingScore ? PRECEDING_SCORES[preceding] : 0) +

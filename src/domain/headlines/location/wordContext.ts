@@ -34,6 +34,14 @@ export const findPrecedingClass = (
   if (wordClass === 'modifier') {
     return findPrecedingClass(words, start - 1);
   }
+  // A closing "in Wajir, Kenya".
+  if (
+    words[start - 1] === ',' &&
+    words[start - 3] === 'in' &&
+    start === words.length - 1
+  ) {
+    return 'site';
+  }
   // "Strike on" marks a target, and "blamed on" an origin.
   const governingClass =
     wordClass === 'topic' ? classes.get(words[start - 2]) : undefined;
@@ -58,7 +66,10 @@ export const findContext = (
   { start, end }: { start: number; end: number },
 ): WordContext => ({
   preceding: findPrecedingClass(words, start),
-  following: findFollowingClass(words, end),
+  following:
+    words[start - 1] === 'with' && words[start - 2] === 'border'
+      ? 'border'
+      : findFollowingClass(words, end),
 });
 
 /** True if the context marks a name as where something happens or goes. */

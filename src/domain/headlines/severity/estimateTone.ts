@@ -24,17 +24,15 @@ const CLASS_TONES: Partial<Record<ToneClass, number>> = {
   incident: TONES.incident,
 };
 
-const isCommentary = (
-  words: readonly string[],
-  classes: ToneClass[],
-): boolean => {
-  const hasOpener =
-    COMMENTARY_OPENERS.has(words[0]) ||
-    COMMENTARY_OPENERS.has(words[words.indexOf(':') + 1]);
-  return (
-    classes.includes('commentary') ||
-    (hasOpener && !classes.includes('killing') && !classes.includes('death'))
+/** "Blast kills 30: what we know" reports its incident first. */
+const isCommentary = ({ words, toneTerms }: Headline): boolean => {
+  const decidingTerm = toneTerms.find(
+    ({ toneClass, deathCount }) => toneClass === 'commentary' || deathCount > 0,
   );
+  return decidingTerm
+    ? decidingTerm.toneClass === 'commentary'
+    : COMMENTARY_OPENERS.has(words[0]) ||
+        COMMENTARY_OPENERS.has(words[words.indexOf(':') + 1]);
 };
 
 /** The toll of an epidemic or a whole war is cumulative even when the headline does not say so. */
@@ -86,12 +84,12 @@ const findGravestTone = (
 
 /** Estimates the tone of a headline from its incident words and casualty counts. */
 export const estimateTone = (
-  { words, toneTerms, deathCount }: Headline,
+  headline: Headline,
   category: EventCategory,
 ): number => {
+  const { toneTerms, deathCount } = headline;
   const classes = toneTerms.map(term => term.toneClass);
-  return isCommentary(words, classes) ||
-    isRunningTally(classes, deathCount, category)
+  return isCommentary(headline) || isRunningTally(classes, deathCount, category)
     ? TONES.commentary
     : findGravestTone(toneTerms, category);
 };

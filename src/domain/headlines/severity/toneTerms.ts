@@ -16,18 +16,17 @@ export const TONE_TERMS = {
     landfall, batter*, lash*, crash*, collapse*, capsize*, derail*, evacuate*, evacuation+, flee
     flees, missing, trapped, rescued, outbreak, confirms, declare* emergency, flames, defaced
     strand*, submerge*, inundate*, sweep+, rock*, jolt*, shake+, ram, rams, rammed, abduction
-    stabbing, spotted
-    blanket*, disperse*, blockade*, scuffles, unrest, offline, outage+, heist
+    stabbing, spotted, blanket*, disperse*, blockade*, scuffles, unrest, offline, outage+, heist
     missile test+/launch, test fire*, detect*, reports first, records first, spreads
-    set fire/alight, sets fire, firing, hurl*, barrage
+    set fire/alight, sets fire, firing, hurl*, barrage, blown/blow/blows up, spew+, choke+
   `,
   /** Serious damage to infrastructure or to a nation's services. */
   damage: `
     without power/electricity/water/heat/heating, power outage+/cut+
     cut/cuts/knock* power/electricity, knock* out, cripple*, devastate*, internet shutdown/blackout
-    raze*, sinks, bridge collapses, hundreds/thousands of homes, blackout
-    trail of destruction, heavy losses, critically/severely/heavily damage*, flatten*, blackouts
-    halt*/suspend* operations/production/output, disrupt* surgeries/treatment+, lose power
+    raze*, sinks, bridge collapses, hundreds/thousands of homes, blackout, trail of destruction
+    heavy losses, critically/severely/heavily damage*, flatten*, blackouts
+    halt*/suspend* operations/production/output/shipments, disrupt* surgeries/treatment+, lose power
     shut/shuts down internet, grid collapse+, production halt
   `,
   escalation: `
@@ -36,16 +35,16 @@ export const TONE_TERMS = {
     mass/massive missile/air/aerial attack/strike/assault, declares war, mass attack/strike
     mass drone attack/strike, seize*/capture* capital, military takeover
     major/largest/biggest/record drone/missile/air attack/strike/assault, oust* president
-    coup ousts/topples, massive russian/ukrainian/israeli/iranian attack/strike+, massive attack/strike
-    taken power, declare* martial law
+    coup ousts/topples, massive russian/ukrainian/israeli/iranian attack/strike+
+    massive attack/strike, taken power, declare* martial law
   `,
   /** The count follows: "kills 12". */
   killing:
-    'kill, kills, killing, toll, claims lives, claimed lives, gun/guns down, behead+, eliminates, eliminated, neutralises, neutralizes, massacre, massacres',
+    'kill, kills, killing, toll,  gun/guns down, behead+, eliminates, eliminated, neutralises, neutralizes, massacre, massacres',
   /** The count precedes, as in "12 dead", or follows, as in "killed 12". */
   death: `
     killed, dead, die, dies, died, death, deaths, fatalities, bodies, drown, drowns, drowned, slain
-    massacred, beheaded, perish*, gunned down, feared dead/killed/drowned, martyred
+    massacred, beheaded, perish*, gunned down, feared dead/killed/drowned, martyred, lives
   `,
   deadly: 'deadly, fatal, killings',
   /** A reaction to an incident or its aftermath. It counts only before the incident. */
@@ -57,8 +56,7 @@ export const TONE_TERMS = {
     plead*, trial, court, sue*, extradite*, probe*, investigate*, investigation, inquiry, inquest
     sanction*, recount*, recall*, rebuild*, recovery, aftermath, compensation, visit*, talks
     curfew+, ban, bans, patch*, fixes, criticize*, criticise*, identify*, guilty, survivors
-    families of, relatives, justice, resign*, blame*
-    laid to rest, reveal+
+    families of, relatives, justice, resign*, blame*, laid to rest, reveal+
   `,
   /** Something that has not happened. It counts only before the incident. */
   hypothetical: `
@@ -87,9 +85,10 @@ export const TONE_TERMS = {
     analysis, opinion, editorial, commentary, explainer, explained, podcast, interview, essay
     review, column, newsletter, letters, debate, fact check, why, what to know, what it means
     here 's, lessons, in pictures/photos/maps/charts/numbers, timeline, the story, human cost
-    expert+, analyst+, i, my, your, tips, guide, webinar, reflect+, highlight+, mirror+, haunt*
-    life on/in/under, lifeline, legacy, dilemma, ?
-    study, must, should, increasingly, she, her, we, our, means for, bear+ brunt, divided over
+    expert+, analyst+, my, your, tips, guide, webinar, reflect+, highlight+, mirror+, haunt*
+    life on/in/under, lifeline, legacy, dilemma, ?, study, must, should, increasingly, she, her, we
+    our, means for, bear+ brunt, divided over, i am/was/have/had/saw/thought/don't/can't/didn't, i'm
+    i've, who is/are/was/were
   `,
   epidemic: `
     ebola, cholera, measles, mpox, dengue, malaria, diphtheria, covid, flu, epidemic, pandemic
@@ -98,12 +97,13 @@ export const TONE_TERMS = {
   neutral: `
     death penalty/sentence+/row/threat+, sentenced to death, dead end, dead sea
     kill switch/chain/zone/list, under fire, cease fire
-     ebola/cholera/flood/quake/riot/war/drought hit, hit+ back/out
+    ebola/cholera/flood/quake/riot/war/drought hit, hit+ back/out
+    save*/risk*/change*/rebuild* lives, their/our/daily lives, lives at risk
   `,
 } satisfies Record<string, TermList>;
 
 /** A headline, or its part after a colon, that opens with one of these is a question or a feature. */
 export const COMMENTARY_OPENERS = createWordSet(`
-  how what who where when which is are can does do did should inside meet the a
+  how what where when which is are can does do did should inside meet the a
   an from
 `);

@@ -1,14 +1,14 @@
 import type { WorldEvent } from '../../../types/event.types';
 import { adjustSimilarity } from './adjustSimilarity';
 import { canShareStory } from './canShareStory';
-import { getStoryProfile } from './getStoryProfile';
+import { getTitleTerms } from './extractTerms';
 import { GENERIC_TERMS } from './storyTerms';
 
-const MIN_SIMILARITY = 0.36;
+const MIN_SIMILARITY = 0.38;
 /** Below this, a report is not examined further. */
 const MIN_TITLE_SIMILARITY = 0.25;
 /** A cheap first filter, which rejects most reports that share only a country. */
-const MIN_SHARED_WEIGHT_RATIO = 0.18;
+const MIN_SHARED_WEIGHT_RATIO = 0.2;
 
 const GENERIC_TERM_FACTOR = 0.7;
 /** A term in this many reports has a sixth of the weight of a term in two. */
@@ -21,7 +21,9 @@ interface ReportIndex {
 }
 
 /** Creates an inverted index. Similarity is the share of term weight that two titles have in common. */
-export const createReportIndex = (): ReportIndex => {
+export const createReportIndex = (
+  initialReports: readonly WorldEvent[],
+): ReportIndex => {
   const reportsByTerm = new Map<string, WorldEvent[]>();
 
   const weighTerm = (term: string): number => {
@@ -32,15 +34,17 @@ export const createReportIndex = (): ReportIndex => {
     );
   };
 
-  const weighReport = (event: WorldEvent): number =>
-    getStoryProfile(event).terms.reduce(
-      (sum, term) => sum + weighTerm(term),
-      0,
-    );
+  const weighReport = (event: WorldEvent): number => {
+    let sum = 0;
+    getTitleTerms(event).forEach(term => {
+      sum += weighTerm(term);
+    });
+    return sum;
+  };
 
   const sumSharedWeights = (event: WorldEvent): Map<WorldEvent, number> => {
     const sharedWeights = new Map<WorldEvent, number>();
-    getStoryProfile(event).terms.forEach(term => {
+    getTitleTerms(event).forEach(term => {
       const weight = weighTerm(term);
       reportsByTerm
         .get(term)
@@ -52,7 +56,7 @@ export const createReportIndex = (): ReportIndex => {
   };
 
   const addReport = (event: WorldEvent): void =>
-    getStoryProfile(event).terms.forEach(term => {
+    getTitleTerms(event).forEach(term => {
       const reports = reportsByTerm.get(term) ?? [];
       reports.push(event);
       reportsByTerm.set(term, reports);
@@ -83,5 +87,6 @@ export const createReportIndex = (): ReportIndex => {
     return match;
   };
 
+  initialReports.forEach(addReport);
   return { addReport, findMatch };
 };

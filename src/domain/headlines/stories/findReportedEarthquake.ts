@@ -19,25 +19,36 @@ const matchesMagnitude = (report: WorldEvent, hazard: WorldEvent): boolean => {
         MAGNITUDE_TOLERANCE;
 };
 
+const couldDescribe = (report: WorldEvent, hazard: WorldEvent): boolean =>
+  report.countryCode === hazard.countryCode &&
+  report.countryCode !== null &&
+  report.publishedAt >= hazard.publishedAt &&
+  report.publishedAt - hazard.publishedAt <= MAX_STORY_GAP_MS &&
+  mentionsEarthquake(report) &&
+  mentionsEarthquake(hazard) &&
+  matchesMagnitude(report, hazard);
+
 /** Returns the measured earthquake that `report` describes, unless several could be meant. */
 export const findReportedEarthquake = (
   report: WorldEvent,
   hazards: readonly WorldEvent[],
 ): WorldEvent | null => {
-  if (
-    report.category !== 'disaster' ||
-    report.countryCode === null ||
-    !mentionsEarthquake(report)
-  ) {
+  if (report.category !== 'disaster') {
     return null;
   }
-  const candidates = hazards.filter(
-    hazard =>
-      hazard.countryCode === report.countryCode &&
-      hazard.publishedAt <= report.publishedAt &&
-      report.publishedAt - hazard.publishedAt <= MAX_STORY_GAP_MS &&
-      mentionsEarthquake(hazard) &&
-      matchesMagnitude(report, hazard),
-  );
+  const candidates = hazards.filter(hazard => couldDescribe(report, hazard));
   return candidates.length === 1 ? candidates[0] : null;
 };
+
+/** Returns a report about `hazard` whose story has no hazard yet. `hazards` includes `hazard`. */
+export const findEarthquakeReport = (
+  hazard: WorldEvent,
+  reports: readonly WorldEvent[],
+  hazards: readonly WorldEvent[],
+): WorldEvent | null =>
+  reports.find(
+    report =>
+      couldDescribe(report, hazard) &&
+      findReportedEarthquake(report, hazards) === hazard &&
+      !hazards.some(({ storyId }) => storyId === report.storyId),
+  ) ?? null;

@@ -6,7 +6,9 @@ export const STOP_WORDS: TermList = `
   were, be, been, has, have, had, will, would, could, may, can, it, its, this, that, his, her, their
   he, she, they, we, not, no, than, more, least, some, around, nearly, say, says, said, report*
   reportedly, official+, authorities, source+, media, live, latest, news, update+, watch, video
-  breaking, exclusive, happened, briefing, people, other+, new
+  breaking, exclusive, happened, briefing, people, other+, new, photos, replay, updated, why, how
+  what, who, now, again, just, still, while, since, under, between, before, including, urgent, ld
+  suspected, alleged, allegedly, major, massive, fresh
 `;
 
 /** Words that publishers use interchangeably, keyed by the term that replaces them. */
@@ -24,7 +26,7 @@ export const SYNONYMS: Record<string, TermList> = {
   blast: 'blast+, explosion+, explode*',
   fire: 'fire, fires, blaze+, ablaze, inferno',
   quake: 'quake+, earthquake+, tremor+, temblor',
-  flood: 'flood*, floodwaters, deluge',
+  flood: 'flood*, floodwaters, deluge+, inundate*, submerge*',
   sink: 'sink*, sank, sunk, capsize*, shipwreck',
   crash: 'crash*, collision, collide*',
   ship: 'ship+, vessel+, boat+',
@@ -55,6 +57,14 @@ export const SYNONYMS: Record<string, TermList> = {
   condemn: 'condemn*, denounce*, slam+',
   probe: 'probe*, investigate*, investigation, inquiry',
   confirm: 'confirm*, records, disclose*',
+  begin: 'begin+, began, start*, launch*, kicks',
+  warn: 'warn*, warnings, alert+',
+  accuse: 'accuse*, blame*',
+  exceed: 'exceed*, surpass*, tops, top, pass, passes',
+  evacuate: 'evacuate*, evacuation+, evacuee+',
+  flee: 'flee, flees, fled, fleeing, displace*',
+  blackout: 'blackout+, outage+',
+  storm: 'storm+, typhoon, cyclone, hurricane',
   government: 'government, govt',
   region: 'region, oblast, province',
 };

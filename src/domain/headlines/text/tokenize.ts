@@ -14,8 +14,9 @@ const SPACED_NUMBER_PATTERN = /\d (?:\. \d|, \d{3}\b)/g;
 
 // A hyphen or full stop only separates tokens, so "cease-fire" and GDELT's
 // "cease - fire" are the same phrase. A word keeps an inner apostrophe ("Sana'a").
+// The suffix of "F-35As" stays with its number, or it would be the word "as".
 const TOKEN_PATTERN =
-  /[A-Za-zÀ-ɏḀ-ỿ][A-Za-z0-9À-ɏḀ-ỿ]*(?:['’](?![sS]\b)[A-Za-z]+)?|\d+(?:[.,]\d+)*(?:st|nd|rd|th)?|\b['’][sS]\b|[,:;?|$%]/g;
+  /[A-Za-zÀ-ɏḀ-ỿ][A-Za-z0-9À-ɏḀ-ỿ]*(?:['’](?![sS]\b)[A-Za-z]+)?|\d+(?:[.,]\d+)*(?:st|nd|rd|th|As)?|\b['’][sS]\b|[,:;?|$%]/g;
 
 const joinDottedTokens = (text: string): string =>
   text.includes('.') || text.includes(' , ')

@@ -66,19 +66,15 @@ describe('assignStoryIds', () => {
 
   it.each([
     ['', false],
-    [
-      'Dockers walked out over pension cuts, idling the container terminal.',
-      true,
-    ],
+    ['Ransomware has idled the cranes of the container terminal.', true],
   ])(
     'with the stored summary "%s", joins loosely similar titles: %s',
     (summary, expected) => {
-      const stored = buildReport(
-        'General strike paralyses Antwerp port and railways',
-        { summary },
-      );
+      const stored = buildReport('Hackers paralyse Antwerp port and railways', {
+        summary,
+      });
       const event = buildReport(
-        'Antwerp port dockers protest pension cuts at container terminal',
+        'Ransomware idles cranes at Antwerp port container terminal',
       );
 
       expect(joinsStory(event, stored)).toBe(expected);
@@ -125,6 +121,43 @@ describe('assignStoryIds', () => {
     ).toBe(false);
   });
 
+  it.each([
+    [13, true],
+    [2, false],
+  ])(
+    'with a toll of %d beside 12, joins loosely similar titles: %s',
+    (toll, expected) => {
+      const stored = buildReport(
+        'Militants kill 12 traders at Mali cattle market',
+      );
+      const event = buildReport(
+        `Gunmen on motorbikes raid weekly market in Mali, ${toll} dead`,
+      );
+
+      expect(joinsStory(event, stored)).toBe(expected);
+    },
+  );
+
+  it('joins differently worded reports of one disaster', () => {
+    const stored = buildReport('Floods swamp coastal towns in Peru');
+
+    expect(
+      joinsStory(
+        buildReport('Peru flooding cuts highway, strands travellers'),
+        stored,
+      ),
+    ).toBe(true);
+  });
+
+  it.each([
+    ['an explainer', 'Why do ferries keep capsizing off Lombok?'],
+    ['a consequence', 'Port chief resigns after ferry capsizes off Lombok'],
+  ])('separates %s from its incident', (_description, title) => {
+    expect(joinsStory(buildReport(title), buildReport(FERRY_TITLE))).toBe(
+      false,
+    );
+  });
+
   it('separates reports more than 24 hours apart', () => {
     const stored = buildReport(FERRY_TITLE, {
       publishedAt: NOW - 25 * HOUR_MS,
@@ -148,6 +181,37 @@ describe('assignStoryIds with hazards', () => {
     );
 
     expect(event.storyId).toBe(mainShock.id);
+  });
+
+  it('joins an earthquake that arrives after the report about it', () => {
+    const report = buildReport('Magnitude 6.5 quake shakes Taiwan');
+    const aftershock = buildEarthquake(5.6);
+
+    const storyIds = assignStoryIds(
+      [aftershock, buildEarthquake(6.4)],
+      [report],
+    ).map(event => event.storyId);
+
+    expect(storyIds).toEqual([aftershock.id, report.id]);
+  });
+
+  it('leaves two late earthquakes alone if a report could describe either', () => {
+    const earthquakes = [buildEarthquake(6.1), buildEarthquake(6.4)];
+
+    expect(
+      assignStoryIds(earthquakes, [buildReport('Strong quake shakes Taiwan')]),
+    ).toEqual(earthquakes);
+  });
+
+  it('adds no second earthquake to a story', () => {
+    const mainShock = buildEarthquake(6.4);
+    const report = buildReport('Magnitude 5.6 quake shakes Taiwan', {
+      storyId: mainShock.id,
+    });
+
+    const [event] = assignStoryIds([buildEarthquake(5.6)], [mainShock, report]);
+
+    expect(event.storyId).toBe(event.id);
   });
 
   it('leaves a report alone if it could describe either of two earthquakes', () => {

@@ -56,6 +56,7 @@ describe.each([
       ['Trade war threatens olive growers', 'breaking'],
       ['Governor wins by a landslide', 'breaking'],
       ['Chef dies of heart attack', 'breaking'],
+      ['Revellers flood streets at midnight', 'breaking'],
       ['Nurses get pay rise in March', 'breaking'],
     ],
   ],
@@ -76,6 +77,50 @@ describe.each([
       ['Microsoft fixes Windows server bug', 'breaking'],
       ['Blast near Kandahar market kills nine', 'conflict'],
       ['Explosion at chemical factory kills nine', 'disaster'],
+    ],
+  ],
+  [
+    'settings without an event',
+    [
+      ['Navy shows missile and drone on new warship', 'breaking'],
+      ['Navy warship destroys drone near Socotra', 'conflict'],
+      ['Cloud router firmware gets new admin app', 'breaking'],
+      ['Rogue app drains crypto wallets', 'cyber'],
+      ['Coach driver killed in car crash', 'breaking'],
+      ['Villages evacuated as river tops dam', 'disaster'],
+    ],
+  ],
+  [
+    'the subject before its cause',
+    [
+      ['Protests grow over air strikes and shelling in Gaza', 'unrest'],
+      ['Air strike kills 12 in Taiz, sparking protests', 'conflict'],
+      ['Hackers deface Ukraine army portal as war grinds on', 'cyber'],
+      ['Fire engulfs depot after Russian drone attack on Odesa', 'conflict'],
+    ],
+  ],
+  [
+    'crime and courts',
+    [
+      ['Four shot and killed at Ohio house party', 'breaking'],
+      ['Four shot and killed at Somali checkpoint', 'conflict'],
+      ['Shopper dies in knife attack', 'breaking'],
+      ['Yemen court upholds death sentence for poisoner', 'breaking'],
+    ],
+  ],
+  [
+    'winter weather',
+    [
+      ['Record snowfall closes Alpine passes', 'disaster'],
+      ['Snow strands drivers overnight', 'disaster'],
+      ['Snow brings early start to ski season', 'breaking'],
+    ],
+  ],
+  [
+    'coups and troop plans',
+    [
+      ['Soldiers say they have taken power', 'conflict'],
+      ['Portugal to cut troop numbers abroad', 'conflict'],
     ],
   ],
   [

@@ -20,6 +20,17 @@ describe('deployment', () => {
     ['Peru sends troops after Arequipa riots', 'troops', 'Arequipa'],
     ['Chad rejects talks, sends tanks to help Niger', 'armour', 'Niger'],
     ['Latvia sends soldiers to Belarus border', 'troops', 'Latvia'],
+    ['Canada sends soldiers to Belarus border', 'troops', 'Belarus border'],
+    ['Ecuador deploys army after prison riots', 'troops', 'Ecuador'],
+    ['Latvia welcomes Canadian tanks', 'armour', 'Latvia'],
+    ['Destroyer sets sail for Guam', 'warship', 'Guam'],
+    ['Norwegian F-35As land in Iceland', 'fighter', 'Iceland'],
+    ['Bombers fly over Finland', 'bomber', 'Finland'],
+    [
+      'Chile sends marines to Haiti to rescue wounded nurses',
+      'troops',
+      'Haiti',
+    ],
   ])('"%s" reports %s in %s', (title, assetType, name) => {
     expect(analyzeTitle(title).deployment).toMatchObject({
       assetType,
@@ -38,9 +49,27 @@ describe('deployment', () => {
     ['an incursion', 'Warplanes cross into Estonian airspace'],
     ['a question', 'Is Spain sending troops to Mali?'],
     ['police', 'Riot police deployed in Lyon'],
+    ['a reaction', 'Cuba condemns frigate visit to Jamaica'],
+    ['military aid', 'Belgium sends howitzers to Ukraine'],
+    ['a missile in flight', 'Missile lands in Jordan'],
+    ['a mass attack', 'Missiles used in mass attack on Odesa'],
+    ['an agreement', 'Rival forces reach truce in Libya'],
+    ['a civilian aircraft', 'Passenger aircraft lands in Malta'],
+    ['a civilian namesake of an asset', 'Submarine cable reaches Tonga'],
+    ['an army that sends no unit', 'Army sends new boots to Alaska'],
   ])('is null for %s', (_description, title) => {
     expect(analyzeTitle(title).deployment).toBeNull();
   });
+
+  it.each(['Middle East', 'Europe'])(
+    'in the vague area "%s" gives the event no location',
+    area => {
+      expect(analyzeTitle(`US sends bombers to ${area}`)).toMatchObject({
+        deployment: { location: { name: area } },
+        location: null,
+      });
+    },
+  );
 
   it('makes a headline without other evidence a conflict', () => {
     expect(analyzeTitle('Frigate docks in Djibouti').category).toBe('conflict');

@@ -28,6 +28,7 @@ describe.each<[string, [string, string | null][]]>([
       ['Chad closes border crossing', 'TD'],
       ['Victoria Sampleton leads protest', null],
       ['Hurricane Sofia strengthens', null],
+      ['Browsers revoke stolen CA certificates', null],
       ['Hackers leak archive, New York Times reports', null],
     ],
   ],
@@ -43,6 +44,13 @@ describe.each<[string, [string, string | null][]]>([
       ['Iran war live: Houthis announce truce', 'YE'],
       ['Russian missile strike wounds four', null],
       ['Chinese hackers exploit router flaw', null],
+      ['Belgium probes port cyberattack blamed on Iran', 'BE'],
+      ['Kuwait downs drones targeting US base', 'KW'],
+      ['One hurt in Ukrainian shelling of Kursk border town', 'RU'],
+      ['Latvia to lay mines along border with Russia', 'LV'],
+      ['Austria: students copy protests seen in Spain', 'AT'],
+      ['Al-Shabaab militants raid quarry in Examplewen, Kenya', 'KE'],
+      ["Drones hit Russia's Black Sea port", 'RU'],
     ],
   ],
   [
@@ -77,6 +85,7 @@ describe('precision', () => {
     ["Blast in Russia's Belgorod", 'Belgorod', 'city'],
     ['Shelling in Kharkiv region', 'Kharkiv', 'region'],
     ['Tanker attacked in Red Sea', 'Red Sea', 'sea'],
+    ['Italy: two hurt after blast near Turin', 'Turin', 'city'],
     ['Tehran rejects ceasefire', 'Iran', 'country'],
     ['Strikes across Ukraine as envoys reach Lviv', 'Ukraine', 'country'],
   ])('"%s" resolves to %s as a %s', (title, name, precision) => {
@@ -91,6 +100,15 @@ describe('summary', () => {
     expect(
       analyzeTitle('Russian shelling wounds two', { summary }).location?.name,
     ).toBe('Kherson');
+  });
+
+  it.each([
+    ['The flaws are in Aruba switches and access points.', null],
+    ['A clinic in Aruba was among the victims.', 'AW'],
+  ])('of cyber news, "%s", gives %s', (summary, expected) => {
+    const { location } = analyzeTitle('Hackers exploit two flaws', { summary });
+
+    expect(location?.countryCode ?? null).toBe(expected);
   });
 
   it('does not override the title', () => {

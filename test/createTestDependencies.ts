@@ -7,7 +7,7 @@ import {
   createMemoryStorage,
   type MemoryStorage,
 } from '../dev/fakes/memoryStorage';
-import { writeChunkedValue } from '../src/store/persistence/chunkedStorage';
+import { writeChunkedValues } from '../src/store/persistence/chunkedStorage';
 import { encodeSlice } from '../src/store/persistence/storageFormat';
 import { eventsSlice } from '../src/store/slices/eventsSlice';
 import { sourcesSlice } from '../src/store/slices/sourcesSlice';
@@ -70,11 +70,9 @@ export const storeSlice = <State extends object>(
   slice: { name: string; getInitialState(): State },
   state: Partial<State>,
 ) =>
-  writeChunkedValue(
-    storage,
-    slice.name,
-    encodeSlice({ ...slice.getInitialState(), ...state }),
-  );
+  writeChunkedValues(storage, {
+    [slice.name]: encodeSlice({ ...slice.getInitialState(), ...state }),
+  });
 
 /** Stores an event cache that was last refreshed at `evaluatedAt`, after more than a week of collection. */
 export const storeEvents = async (

@@ -2,9 +2,7 @@ import { configureStore, type UnknownAction } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
 import { createPersistence } from './persistence/createPersistence';
 import { createRequestRunner } from './requestRunner';
-import { createRootReducer } from './rootReducer';
 import { clockTicked } from './slices/runtimeSlice';
-import { eventCacheLost } from './slices/sourcesSlice';
 import type { StoreDependencies, ThunkExtra } from './store.types';
 
 /** Creates the store and starts reading stored state. Dispatch nothing before `rehydration` resolves. */
@@ -17,18 +15,19 @@ export const createAppStore = (dependencies: StoreDependencies) => {
   );
 
   const flushStorage = async (): Promise<void> => {
-    await Promise.all([persistor.flush(), persistence.retryWrites()]);
+    // `flush` passes the current state to the databases synchronously.
+    await Promise.all([persistor.flush(), persistence.flushWrites()]);
   };
 
   const extraArgument: ThunkExtra = {
     ...dependencies,
     ...createRequestRunner(),
     flushStorage,
-    eraseDatabase: persistence.eraseDatabase,
+    eraseDatabases: persistence.eraseDatabases,
   };
 
   const store = configureStore({
-    reducer: createRootReducer(persistence),
+    reducer: persistence.reducer,
     // Both development checks walk all 5,000 cached events on every action.
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
@@ -44,9 +43,6 @@ export const createAppStore = (dependencies: StoreDependencies) => {
   });
   const persistor = persistStore(store, null, () => {
     store.dispatch(clockTicked(dependencies.clock.getNow()));
-    if (store.getState().events.items.length === 0) {
-      store.dispatch(eventCacheLost());
-    }
     resolveRehydration();
   });
 

@@ -1,5 +1,4 @@
-import { combineReducers } from '@reduxjs/toolkit';
-import type { createPersistence } from './persistence/createPersistence';
+import { combineSlices } from '@reduxjs/toolkit';
 import { bookmarksSlice } from './slices/bookmarksSlice';
 import { eventsSlice } from './slices/eventsSlice';
 import { feedFiltersSlice } from './slices/feedFiltersSlice';
@@ -14,23 +13,18 @@ import { savedSearchesSlice } from './slices/savedSearchesSlice';
 import { sourcesSlice } from './slices/sourcesSlice';
 import { visitSlice } from './slices/visitSlice';
 
-export const createRootReducer = ({
-  persistSlice,
-}: ReturnType<typeof createPersistence>) =>
-  combineReducers({
-    bookmarks: persistSlice(bookmarksSlice, 'userStorage'),
-    savedSearches: persistSlice(savedSearchesSlice, 'userStorage'),
-    pins: persistSlice(pinsSlice, 'userStorage'),
-    preferences: persistSlice(preferencesSlice, 'userStorage'),
-    visit: persistSlice(visitSlice, 'userStorage'),
-
-    events: persistSlice(eventsSlice, 'cacheStorage'),
-    mapFeatures: persistSlice(mapFeaturesSlice, 'cacheStorage'),
-    quotes: persistSlice(quotesSlice, 'cacheStorage'),
-    sources: persistSlice(sourcesSlice, 'cacheStorage'),
-    log: persistSlice(logSlice, 'cacheStorage'),
-
-    feedFilters: feedFiltersSlice.reducer,
-    historyRequests: historyRequestsSlice.reducer,
-    runtime: runtimeSlice.reducer,
-  });
+export const rootReducer = combineSlices(
+  bookmarksSlice,
+  eventsSlice,
+  feedFiltersSlice,
+  historyRequestsSlice,
+  logSlice,
+  mapFeaturesSlice,
+  pinsSlice,
+  preferencesSlice,
+  quotesSlice,
+  runtimeSlice,
+  savedSearchesSlice,
+  sourcesSlice,
+  visitSlice,
+);

@@ -6,7 +6,7 @@ import type {
 import type { Dependencies } from '../types/dependencies.types';
 import type { DatabaseName } from './persistence/createPersistence';
 import type { createRequestRunner } from './requestRunner';
-import type { createRootReducer } from './rootReducer';
+import type { rootReducer } from './rootReducer';
 
 export type StoreDependencies = Omit<
   Dependencies,
@@ -15,13 +15,13 @@ export type StoreDependencies = Omit<
 
 export interface ThunkExtra
   extends StoreDependencies, ReturnType<typeof createRequestRunner> {
-  /** Writes pending changes without their throttle, and retries failed writes. */
+  /** Writes pending changes without their delay, and retries failed writes. */
   flushStorage(): Promise<void>;
-  /** Resolves to the names of the slices that the database holds. */
-  eraseDatabase(databaseName: DatabaseName): Promise<string[]>;
+  /** Resolves to false if a database could not be erased. */
+  eraseDatabases(names: DatabaseName[]): Promise<boolean>;
 }
 
-export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
+export type RootState = ReturnType<typeof rootReducer>;
 
 export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
 

@@ -8,6 +8,7 @@ type Unsubscribe = () => void;
 export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
   getMany(keys: string[]): Promise<Record<string, string | null>>;
+  /** One transaction: either all of `entries` are stored or none is. */
   setMany(entries: Record<string, string>): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
 }

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { writeChunkedValue } from '../../src/store/persistence/chunkedStorage';
+import { writeChunkedValues } from '../../src/store/persistence/chunkedStorage';
 import { bookmarksSlice } from '../../src/store/slices/bookmarksSlice';
 import { TICK_INTERVAL_MS } from '../../src/store/thunks/startScheduler';
 import { MINUTE_MS } from '../../src/utils/time';
@@ -99,11 +99,9 @@ describe.each([
   (_fault, storedValue, expectedMessage) => {
     const launchOverValue = async () => {
       const dependencies = await createUsedDependencies();
-      await writeChunkedValue(
-        dependencies.userStorage,
-        'bookmarks',
-        storedValue,
-      );
+      await writeChunkedValues(dependencies.userStorage, {
+        bookmarks: storedValue,
+      });
       await renderApp(dependencies);
       return dependencies;
     };
@@ -126,11 +124,9 @@ describe.each([
 
 it('shows no data, not a low threat level, when the event cache is corrupt', async () => {
   const dependencies = await createUsedDependencies();
-  await writeChunkedValue(
-    dependencies.cacheStorage,
-    'events',
-    '{"version":1,"sta',
-  );
+  await writeChunkedValues(dependencies.cacheStorage, {
+    events: '{"version":1,"sta',
+  });
 
   await renderApp(dependencies);
 

@@ -72,6 +72,13 @@ export const applyFailure = (
   };
 };
 
+export const resetSuccess = (status: SourceStatus): SourceStatus => ({
+  ...status,
+  lastSuccessAt: null,
+  recordCount: 0,
+  skippedCount: 0,
+});
+
 /** Returns null for a source that has neither answered nor failed yet. */
 export const computeSourceState = (
   source: SourceDefinition,

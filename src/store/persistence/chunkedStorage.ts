@@ -20,25 +20,19 @@ const splitIntoChunks = (value: string): string[] => {
 
 // A chunk's key is `<key>/<generation>/<index>`. The entry at `<key>` is the
 // manifest, which lists the current chunk keys, one on each line.
-const fetchChunkKeys = async (
-  database: KeyValueStorage,
-  key: string,
-): Promise<string[]> =>
-  (await database.getAllKeys()).filter(other => other.startsWith(`${key}/`));
-
 const parseGeneration = (chunkKey: string): number =>
   Number(chunkKey.split('/')[1]);
 
 export const readChunkedValue = async (
-  database: KeyValueStorage,
+  storage: KeyValueStorage,
   key: string,
 ): Promise<string | null> => {
-  const manifest = (await database.getMany([key]))[key];
+  const manifest = (await storage.getMany([key]))[key];
   if (typeof manifest !== 'string') {
     return null;
   }
   const chunkKeys = manifest.split('\n');
-  const chunks = await database.getMany(chunkKeys);
+  const chunks = await storage.getMany(chunkKeys);
   if (chunkKeys.some(chunkKey => typeof chunks[chunkKey] !== 'string')) {
     throw new CorruptValueError(
       `The manifest of "${key}" lists a missing chunk`,
@@ -47,28 +41,30 @@ export const readChunkedValue = async (
   return chunkKeys.map(chunkKey => chunks[chunkKey]).join('');
 };
 
-/** Writes a new generation before switching the manifest, so an interrupted write keeps the old value. */
-export const writeChunkedValue = async (
-  database: KeyValueStorage,
-  key: string,
-  value: string,
+/**
+ * Writes a new generation of chunks, and then switches all manifests in one
+ * transaction, so an interrupted write keeps every old value.
+ */
+export const writeChunkedValues = async (
+  storage: KeyValueStorage,
+  values: Record<string, string>,
 ): Promise<void> => {
-  const oldChunkKeys = await fetchChunkKeys(database, key);
+  const oldChunkKeys = (await storage.getAllKeys()).filter(storedKey =>
+    Object.keys(values).some(key => storedKey.startsWith(`${key}/`)),
+  );
   const generation = Math.max(0, ...oldChunkKeys.map(parseGeneration)) + 1;
-  const chunks = Object.fromEntries(
-    splitIntoChunks(value).map((chunk, index) => [
+  const chunks: Record<string, string> = {};
+  const manifests: Record<string, string> = {};
+  for (const [key, value] of Object.entries(values)) {
+    const entries = splitIntoChunks(value).map((chunk, index) => [
       `${key}/${generation}/${index}`,
       chunk,
-    ]),
-  );
+    ]);
+    Object.assign(chunks, Object.fromEntries(entries));
+    manifests[key] = entries.map(([chunkKey]) => chunkKey).join('\n');
+  }
 
-  await database.setMany(chunks);
-  await database.setMany({ [key]: Object.keys(chunks).join('\n') });
-  await database.removeMany(oldChunkKeys);
+  await storage.setMany(chunks);
+  await storage.setMany(manifests);
+  await storage.removeMany(oldChunkKeys);
 };
-
-export const removeChunkedValue = async (
-  database: KeyValueStorage,
-  key: string,
-): Promise<void> =>
-  database.removeMany([key, ...(await fetchChunkKeys(database, key))]);

@@ -1,88 +1,102 @@
-import type { Reducer, UnknownAction } from '@reduxjs/toolkit';
+import type { UnknownAction } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
 import type { Dependencies } from '../../types/dependencies.types';
-import { storageFailed, storageRecovered } from '../slices/runtimeSlice';
-import { createSliceStorage } from './sliceStorage';
+import { SECOND_MS } from '../../utils/time';
+import { rootReducer } from '../rootReducer';
+import { storageFailed, storageWritten } from '../slices/runtimeSlice';
+import type { RootState } from '../store.types';
+import { createSliceDatabase } from './sliceDatabase';
 import { STORAGE_VERSION } from './storageFormat';
 
 export type DatabaseName = 'userStorage' | 'cacheStorage';
 
-/** The cache's throttle merges the responses of one refresh into few writes. */
-const WRITE_THROTTLE_MS: Record<DatabaseName, number> = {
-  userStorage: 0,
-  cacheStorage: 500,
+interface DatabaseDefinition {
+  sliceGroups: (keyof RootState)[][];
+  isDisposable: boolean;
+  writeDelayMs: number;
+}
+
+const DATABASES: Record<DatabaseName, DatabaseDefinition> = {
+  userStorage: {
+    sliceGroups: [
+      ['bookmarks'],
+      ['savedSearches'],
+      ['pins'],
+      ['preferences'],
+      ['visit'],
+    ],
+    isDisposable: false,
+    writeDelayMs: 0,
+  },
+  cacheStorage: {
+    // A status or a cursor without its records would present missing data as current.
+    sliceGroups: [['events', 'mapFeatures', 'quotes', 'sources'], ['log']],
+    isDisposable: true,
+    // The delay merges the responses of one refresh into few writes.
+    writeDelayMs: 2 * SECOND_MS,
+  },
 };
-
-interface PersistableSlice<State> {
-  name: string;
-  reducer: Reducer<State>;
-  getInitialState(): State;
-}
-
-interface RegisteredStorage {
-  sliceName: string;
-  databaseName: DatabaseName;
-  retryWrite(): Promise<void>;
-  eraseState(): Promise<void>;
-}
 
 /** Connects redux-persist to the two databases, with one stored value for each slice. */
 export const createPersistence = (
   dependencies: Pick<Dependencies, DatabaseName>,
   dispatch: (action: UnknownAction) => void,
 ) => {
-  const storages: RegisteredStorage[] = [];
-
-  const persistSlice = <State extends object>(
-    slice: PersistableSlice<State>,
-    databaseName: DatabaseName,
-  ) => {
-    const storage = createSliceStorage({
-      key: slice.name,
-      database: dependencies[databaseName],
-      initialState: slice.getInitialState(),
-      isDisposable: databaseName === 'cacheStorage',
-      onFailure: failure =>
-        dispatch(storageFailed({ sliceName: slice.name, failure })),
-      onRecovery: () => dispatch(storageRecovered(slice.name)),
+  const createDatabase = (name: DatabaseName) =>
+    createSliceDatabase({
+      ...DATABASES[name],
+      storage: dependencies[name],
+      initialStates: rootReducer(undefined, { type: 'persistence/init' }),
+      onFailure: (sliceNames, failure) =>
+        dispatch(storageFailed({ sliceNames, failure })),
+      onSuccess: sliceNames => dispatch(storageWritten(sliceNames)),
     });
-    storages.push({ sliceName: slice.name, databaseName, ...storage });
+  const databasesByName = {
+    userStorage: createDatabase('userStorage'),
+    cacheStorage: createDatabase('cacheStorage'),
+  };
+  const databases = Object.values(databasesByName);
 
-    return persistReducer<State>(
-      {
-        key: slice.name,
-        version: STORAGE_VERSION,
-        throttle: WRITE_THROTTLE_MS[databaseName],
-        // With a timeout, a slow read would be overwritten by the initial state.
-        timeout: 0,
-        // The default serializer encodes every field twice.
-        serialize: false,
-        getStoredState: async () => ({
-          ...(await storage.readState()),
-          _persist: { version: STORAGE_VERSION, rehydrated: false },
-        }),
-        storage: {
-          getItem: storage.readState,
-          setItem: (_key, { _persist, ...state }) => storage.writeState(state),
-          removeItem: storage.eraseState,
-        },
-      },
-      slice.reducer,
+  const readStoredState = async () =>
+    Object.assign(
+      {},
+      ...(await Promise.all(databases.map(database => database.readStates()))),
     );
+
+  const eraseDatabases = async (names: DatabaseName[]): Promise<boolean> => {
+    const results = await Promise.all(
+      names.map(name => databasesByName[name].eraseDatabase()),
+    );
+    return results.every(Boolean);
   };
 
+  const reducer = persistReducer<RootState>(
+    {
+      key: 'root',
+      version: STORAGE_VERSION,
+      whitelist: Object.values(DATABASES).flatMap(({ sliceGroups }) =>
+        sliceGroups.flat(),
+      ),
+      // With a timeout, a slow read would be overwritten by the initial state.
+      timeout: 0,
+      // The default serializer and reader encode every slice twice.
+      serialize: false,
+      getStoredState: readStoredState,
+      storage: {
+        getItem: readStoredState,
+        // redux-persist mutates the object that it passes.
+        setItem: async (_key, states) =>
+          databases.forEach(database => database.scheduleWrite({ ...states })),
+        removeItem: () => eraseDatabases(['userStorage', 'cacheStorage']),
+      },
+    },
+    rootReducer,
+  );
+
   return {
-    persistSlice,
-    /** Writes each slice whose last write failed, and resolves when all queued writes have settled. */
-    retryWrites: async (): Promise<void> => {
-      await Promise.all(storages.map(storage => storage.retryWrite()));
-    },
-    eraseDatabase: async (databaseName: DatabaseName): Promise<string[]> => {
-      const targets = storages.filter(
-        storage => storage.databaseName === databaseName,
-      );
-      await Promise.all(targets.map(storage => storage.eraseState()));
-      return targets.map(storage => storage.sliceName);
-    },
+    reducer,
+    flushWrites: () =>
+      Promise.all(databases.map(database => database.flushWrites())),
+    eraseDatabases,
   };
 };

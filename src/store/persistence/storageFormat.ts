@@ -24,9 +24,12 @@ export const encodeSlice = (state: object): string =>
 
 /** Checks the top-level fields against `initialState`. Records were validated before they were stored. */
 export const decodeSlice = <State extends object>(
-  text: string,
+  text: string | null,
   initialState: State,
 ): State => {
+  if (text === null) {
+    return initialState;
+  }
   const { version, state } = parseEnvelope(text);
   if (typeof version === 'number' && version > STORAGE_VERSION) {
     throw new NewerVersionError(
@@ -43,5 +46,8 @@ export const decodeSlice = <State extends object>(
       `The stored value does not have the fields of version ${STORAGE_VERSION}`,
     );
   }
-  return { ...initialState, ...state };
+  const decodedState = { ...initialState, ...state };
+  // A shallow freeze stops Immer from visiting every record on the first update.
+  Object.values(decodedState).forEach(Object.freeze);
+  return decodedState;
 };

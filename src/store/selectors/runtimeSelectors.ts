@@ -1,4 +1,4 @@
-import type { StorageFailure } from '../persistence/sliceStorage';
+import type { StorageFailure } from '../persistence/sliceDatabase';
 import type { RootState } from '../store.types';
 
 const FAILURES_BY_PRIORITY: StorageFailure[] = [
@@ -25,4 +25,9 @@ export const selectStorageFailure = (
   return (
     FAILURES_BY_PRIORITY.find(failure => failures.includes(failure)) ?? null
   );
+};
+
+export const selectArePreferencesUnreadable = (state: RootState): boolean => {
+  const failure = state.runtime.storageFailures.preferences;
+  return failure === 'read' || failure === 'newerVersion';
 };

@@ -1,6 +1,6 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { allDataDeleted, sourceFailed, sourceSucceeded } from '../actions';
-import type { StorageFailure } from '../persistence/sliceStorage';
+import type { StorageFailure } from '../persistence/sliceDatabase';
 
 /** State that lasts until the app exits. */
 interface RuntimeState {
@@ -10,9 +10,18 @@ interface RuntimeState {
   hasStarted: boolean;
   isOnline: boolean;
   pendingSourceIds: string[];
-  /** Set by "Delete all my data", so that the cache stays empty until a manual refresh. */
+  /**
+   * Lasts until a manual refresh. Set by "Delete all my data", so that the cache
+   * stays empty, and by unreadable preferences, whose disabled sources are unknown.
+   */
   isAutoRefreshSuspended: boolean;
+  /** By slice name. */
   storageFailures: Partial<Record<string, StorageFailure>>;
+}
+
+interface FailedSlices {
+  sliceNames: string[];
+  failure: StorageFailure;
 }
 
 const initialState: RuntimeState = {
@@ -55,19 +64,22 @@ export const runtimeSlice = createSlice({
     autoRefreshResumed: state => {
       state.isAutoRefreshSuspended = false;
     },
-    storageFailed: (
-      state,
-      {
-        payload,
-      }: PayloadAction<{ sliceName: string; failure: StorageFailure }>,
-    ) => {
-      state.storageFailures[payload.sliceName] = payload.failure;
+    storageFailed: (state, { payload }: PayloadAction<FailedSlices>) => {
+      const { sliceNames, failure } = payload;
+      for (const sliceName of sliceNames) {
+        state.storageFailures[sliceName] = failure;
+      }
+      if (sliceNames.includes('preferences') && failure !== 'write') {
+        state.isAutoRefreshSuspended = true;
+      }
     },
-    storageRecovered: (
+    storageWritten: (
       state,
-      { payload: sliceName }: PayloadAction<string>,
+      { payload: sliceNames }: PayloadAction<string[]>,
     ) => {
-      delete state.storageFailures[sliceName];
+      for (const sliceName of sliceNames) {
+        delete state.storageFailures[sliceName];
+      }
     },
   },
   extraReducers: builder =>
@@ -93,5 +105,5 @@ export const {
   requestsCancelled,
   autoRefreshResumed,
   storageFailed,
-  storageRecovered,
+  storageWritten,
 } = runtimeSlice.actions;

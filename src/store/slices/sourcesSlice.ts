@@ -1,14 +1,16 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, current } from '@reduxjs/toolkit';
 import {
   applyFailure,
   createSourceStatus,
+  resetSuccess,
 } from '../../domain/sources/sourceStatus';
 import type { SourceCursor } from '../../types/source.types';
 import type { SourceStatus } from '../../types/sourceStatus.types';
 import { DAY_MS } from '../../utils/time';
 import {
+  allDataDeleted,
+  cacheCleared,
   customFeedRemoved,
-  isCacheReset,
   sourceFailed,
   sourceSucceeded,
 } from '../actions';
@@ -44,14 +46,22 @@ const advanceEvaluationTime = (
   state.evaluatedAt = evaluatedAt;
 };
 
+/** A provider's rate limit outlasts the cache, and a further request can extend it. */
+const keepRateLimits = (
+  statuses: SourcesState['statuses'],
+): SourcesState['statuses'] =>
+  Object.fromEntries(
+    Object.values(statuses).flatMap(status =>
+      status?.lastError?.code === 'rateLimited'
+        ? [[status.sourceId, resetSuccess(status)]]
+        : [],
+    ),
+  );
+
 export const sourcesSlice = createSlice({
   name: 'sources',
   initialState,
-  reducers: {
-    /** Without events, a stored evaluation time would score every theater 0, and a stored ETag would keep it so. */
-    eventCacheLost: state =>
-      state.evaluatedAt === null ? state : initialState,
-  },
+  reducers: {},
   extraReducers: builder =>
     builder
       .addCase(sourceSucceeded, (state, { payload }) => {
@@ -86,7 +96,9 @@ export const sourcesSlice = createSlice({
         delete state.statuses[sourceId];
         delete state.cursors[sourceId];
       })
-      .addMatcher(isCacheReset, () => initialState),
+      .addCase(cacheCleared, state => ({
+        ...initialState,
+        statuses: keepRateLimits(current(state.statuses)),
+      }))
+      .addCase(allDataDeleted, () => initialState),
 });
-
-export const { eventCacheLost } = sourcesSlice.actions;

@@ -10,16 +10,15 @@ const resetData =
     resetAction: UnknownAction,
     databaseNames: DatabaseName[],
   ): AppThunk<Promise<boolean>> =>
-  async (dispatch, getState, { eraseDatabase, flushStorage }) => {
+  async (dispatch, _getState, { eraseDatabases, flushStorage }) => {
     dispatch(cancelRefresh());
     dispatch(resetAction);
     // The flush is queued behind the erasure, and stores again whatever `resetAction` has kept.
-    const [sliceNames] = await Promise.all([
-      Promise.all(databaseNames.map(eraseDatabase)),
+    const [isErased] = await Promise.all([
+      eraseDatabases(databaseNames),
       flushStorage(),
     ]);
-    const { storageFailures } = getState().runtime;
-    return sliceNames.flat().every(name => storageFailures[name] !== 'write');
+    return isErased;
   };
 
 export const clearCache = () => resetData(cacheCleared(), ['cacheStorage']);

@@ -2,12 +2,12 @@ import { createMemoryStorage } from '../../../../dev/fakes/memoryStorage';
 import {
   CorruptValueError,
   readChunkedValue,
-  writeChunkedValue,
+  writeChunkedValues,
 } from '../../../../src/store/persistence/chunkedStorage';
 
 const storeValue = async (value: string) => {
   const storage = createMemoryStorage();
-  await writeChunkedValue(storage, 'notes', value);
+  await writeChunkedValues(storage, { notes: value });
   return storage;
 };
 
@@ -35,7 +35,7 @@ it('reads a value back after each chunk has been encoded as UTF-8', async () => 
 it('removes the chunks of the previous value', async () => {
   const storage = await storeValue('x'.repeat(600_000));
 
-  await writeChunkedValue(storage, 'notes', 'short');
+  await writeChunkedValues(storage, { notes: 'short' });
 
   expect(Object.fromEntries(storage.entries)).toEqual({
     notes: 'notes/2/0',

@@ -44,13 +44,19 @@ export const createDateFormatters = (
   const formatDate = (time: number, now: number) =>
     formatPattern(time, now - time > MAX_AGE_WITHOUT_YEAR_MS ? 'PP' : dayMonth);
 
+  /** "Tue" */
+  const formatWeekday = (time: number) => formatPattern(time, 'EEE');
+
   /** "Today", "Yesterday" or "Tue 5 Jan". */
   const formatDay = (time: number, now: number): string => {
     const dayCount = differenceInCalendarDays(now, time);
     if (dayCount === 0 || dayCount === 1) {
       return t(dayCount === 0 ? 'common.time.today' : 'common.time.yesterday');
     }
-    return `${formatPattern(time, 'EEE')} ${formatDate(time, now)}`;
+    return t('common.time.weekdayAndDate', {
+      weekday: formatWeekday(time),
+      date: formatDate(time, now),
+    });
   };
 
   /** "14:32" on the same day, and otherwise "7 Jan, 14:32". */
@@ -98,6 +104,7 @@ export const createDateFormatters = (
   return {
     formatTime,
     formatDate,
+    formatWeekday,
     formatDay,
     formatTimestamp,
     formatAge,
@@ -105,7 +112,6 @@ export const createDateFormatters = (
     /** "2027-01-08 14:32 UTC", for text that is read in other time zones. */
     formatUtcTimestamp: (time: number) =>
       `${new Date(time).toISOString().slice(0, 16).replace('T', ' ')} UTC`,
-    formatWeekday: (time: number) => formatPattern(time, 'EEE'),
     formatMonth: (time: number) => formatPattern(time, monthYear),
   };
 };

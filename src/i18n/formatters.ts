@@ -3,6 +3,9 @@ import { getCountryName } from '../domain/geo/countries';
 import type { Language } from '../types/user.types';
 import { createDateFormatters } from './dateFormatters';
 
+/** The Spanish conjunction "y" becomes "e" before this sound: "Siria e Irak". */
+const LEADING_I_PATTERN = /^h?[ií]/i;
+
 export const createFormatters = (
   t: TFunction,
   language: Language,
@@ -29,19 +32,33 @@ export const createFormatters = (
   };
 
   /** "Odesa, Kharkiv and Sumy" */
-  const formatList = (items: readonly string[]): string =>
-    items.length < 2
-      ? items.join('')
-      : t('common.listEnd', {
-          first: items.slice(0, -1).join(t('common.listSeparator')),
-          last: items[items.length - 1],
-        });
+  const formatList = (items: readonly string[]): string => {
+    if (items.length < 2) {
+      return items.join('');
+    }
+    const last = items[items.length - 1];
+    return t(
+      LEADING_I_PATTERN.test(last) ? 'common.listEndBeforeI' : 'common.listEnd',
+      { first: items.slice(0, -1).join(t('common.listSeparator')), last },
+    );
+  };
+
+  /** Chinese has no space between sentences. */
+  const formatSentences = ([
+    firstSentence = '',
+    ...rest
+  ]: readonly string[]): string =>
+    rest.reduce(
+      (first, second) => t('common.sentencePair', { first, second }),
+      firstSentence,
+    );
 
   return {
     ...createDateFormatters(t, language, uses24HourClock),
     formatNumber,
     formatSignedNumber,
     formatList,
+    formatSentences,
     formatCountry: (countryCode: string) =>
       getCountryName(countryCode, language),
   };

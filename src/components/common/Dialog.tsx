@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -15,7 +15,7 @@ import type { IconSymbol } from '../../theme/symbols';
 import type { Theme } from '../../theme/themes';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
-import { ToastHost } from './ToastHost';
+import { hideToast } from './ToastHost';
 
 interface DialogProps {
   title: string;
@@ -24,8 +24,8 @@ interface DialogProps {
   children: ReactNode;
   /** Stacked below the content, and always visible. */
   buttons: ReactNode;
-  /** A native modal covers the app's toast host. This one's toasts close with the dialog. */
-  hasToastHost?: boolean;
+  /** Drawn over the dialog and its backdrop. */
+  overlay?: ReactNode;
   /** Stops a tap on the backdrop from discarding typed text. */
   ignoresBackdropPress?: boolean;
   onDismiss(): void;
@@ -37,13 +37,17 @@ export const Dialog = ({
   symbol,
   children,
   buttons,
-  hasToastHost,
+  overlay,
   ignoresBackdropPress,
   onDismiss,
 }: DialogProps) => {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+
+  // An earlier toast would show through the backdrop.
+  useEffect(hideToast, []);
+
   return (
     <Modal
       transparent
@@ -87,7 +91,7 @@ export const Dialog = ({
           <View style={styles.buttons}>{buttons}</View>
         </View>
       </KeyboardAvoidingView>
-      {hasToastHost && <ToastHost />}
+      {overlay}
     </Modal>
   );
 };

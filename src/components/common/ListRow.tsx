@@ -7,6 +7,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 export interface ListRowProps extends AccessibilityProps {
   title: string;
@@ -14,7 +15,9 @@ export interface ListRowProps extends AccessibilityProps {
   /** A string is set as a caption. */
   subtitle?: ReactNode;
   symbol?: IconSymbol;
-  /** Defaults to a chevron if the row can be pressed. */
+  /** Beside the text, or below it in a compact layout. */
+  badge?: ReactNode;
+  /** Defaults to a chevron if the row can be pressed and has no badge. */
   trailing?: ReactNode;
   onPress?(): void;
 }
@@ -24,10 +27,12 @@ export const ListRow = ({
   titleColor,
   subtitle,
   symbol,
+  badge,
   onPress,
-  trailing = onPress && <Icon name="chevron-right" />,
+  trailing = onPress && !badge && <Icon name="chevron-right" />,
   ...accessibilityProps
 }: ListRowProps) => {
+  const isCompact = useIsCompactLayout();
   const content = (
     <>
       {symbol && <IconTile {...symbol} />}
@@ -42,7 +47,9 @@ export const ListRow = ({
         ) : (
           subtitle
         )}
+        {isCompact && badge && <View style={styles.stackedBadge}>{badge}</View>}
       </View>
+      {!isCompact && badge}
       {trailing}
     </>
   );
@@ -67,4 +74,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1, gap: 1 },
+  stackedBadge: { alignItems: 'flex-start', paddingTop: spacing.xs },
 });

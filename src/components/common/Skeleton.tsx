@@ -15,16 +15,19 @@ import Animated, {
 import { useAppTheme } from '../../contexts/ThemeContext';
 import { radius } from '../../theme/metrics';
 
+/** Outlasts the longest request timeout. An endless pulse would keep running in a hidden tab. */
+const PULSE_COUNT = 40;
+
 interface SkeletonBlockProps {
   width?: DimensionValue;
   height?: number;
-  color?: 'control' | 'heroControl';
+  color?: 'skeleton' | 'heroControl';
 }
 
 export const SkeletonBlock = ({
   width = '100%',
   height = 12,
-  color = 'control',
+  color = 'skeleton',
 }: SkeletonBlockProps) => {
   const { colors } = useAppTheme();
   return (
@@ -51,7 +54,11 @@ export const Skeleton = ({ style, children }: SkeletonProps) => {
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.value }));
 
   useEffect(() => {
-    opacity.value = withRepeat(withTiming(0.55, { duration: 900 }), -1, true);
+    opacity.value = withRepeat(
+      withTiming(0.6, { duration: 900 }),
+      PULSE_COUNT,
+      true,
+    );
   }, [opacity]);
 
   return (

@@ -1,46 +1,59 @@
+import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useThemedStyles } from '../../contexts/ThemeContext';
 import { radius, spacing } from '../../theme/metrics';
 import type { Theme } from '../../theme/themes';
+import { SECOND_MS } from '../../utils/time';
 import { AppText } from './AppText';
 import { TextButton } from './TextButton';
 
 /** Keeps a toast above the tab bar and above a screen's bottom button. */
 const BOTTOM_BAR_CLEARANCE = 80;
 
+const TOAST_DURATION_MS = 3.5 * SECOND_MS;
+export const ACTION_TOAST_DURATION_MS = 8 * SECOND_MS;
+
 interface ToastContent {
   message: string;
   action?: { label: string; onPress(): void };
 }
 
-/** Shows a toast in the most recently mounted host. `top` keeps it clear of the keyboard. */
-export const showToast = ({
-  position = 'bottom',
-  ...content
-}: ToastContent & { position?: 'top' | 'bottom' }): void => {
+/** Shows a toast in the most recently mounted host. */
+export const showToast = (content: ToastContent): void => {
   Toast.show({
     type: 'message',
-    position,
-    visibilityTime: content.action ? 8000 : 3500,
+    visibilityTime: content.action
+      ? ACTION_TOAST_DURATION_MS
+      : TOAST_DURATION_MS,
     props: content,
   });
   AccessibilityInfo.announceForAccessibility(content.message);
 };
 
-const MessageToast = ({ message, action }: ToastContent) => {
+export const hideToast = (): void => Toast.hide();
+
+const MessageToast = ({
+  message,
+  action,
+  isVisible,
+}: ToastContent & { isVisible: boolean }) => {
   const styles = useThemedStyles(createStyles);
   const handleActionPress = () => {
-    Toast.hide();
+    hideToast();
     action?.onPress();
   };
   return (
-    <View style={styles.toast}>
-      <AppText color="background" style={styles.message}>
+    <View aria-hidden={!isVisible} style={styles.toast}>
+      <AppText
+        color="background"
+        maxFontSizeMultiplier={1.5}
+        style={styles.message}
+      >
         {message}
       </AppText>
-      {action && (
+      {action && isVisible && (
         <TextButton
           label={action.label}
           color="background"
@@ -51,22 +64,31 @@ const MessageToast = ({ message, action }: ToastContent) => {
   );
 };
 
+// The library keeps the last toast, or at first its default type, mounted off screen.
 const TOAST_CONFIG: ToastConfig = {
-  // The library renders its current type even while no toast is visible.
   none: () => null,
-  message: ({ props }) => <MessageToast {...props} />,
+  message: ({ props, isVisible }) => (
+    <MessageToast {...props} isVisible={isVisible} />
+  ),
 };
 
-export const ToastHost = () => {
+export const ToastHost = ({ position }: { position: 'top' | 'bottom' }) => {
   const insets = useSafeAreaInsets();
   return (
     <Toast
       config={TOAST_CONFIG}
       type="none"
+      position={position}
       topOffset={insets.top + spacing.sm}
       bottomOffset={insets.bottom + BOTTOM_BAR_CLEARANCE}
     />
   );
+};
+
+/** A toast with its own host, since a native modal covers the app's. It appears on mount, clear of the keyboard. */
+export const ModalToast = ({ message }: { message: string }) => {
+  useEffect(() => showToast({ message }), [message]);
+  return <ToastHost position="top" />;
 };
 
 const createStyles = ({ colors, shadows }: Theme) =>

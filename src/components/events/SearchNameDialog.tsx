@@ -13,7 +13,7 @@ import { AppText } from '../common/AppText';
 import { Dialog } from '../common/Dialog';
 import { FilledButton } from '../common/FilledButton';
 import { TextField } from '../common/TextField';
-import { showToast } from '../common/ToastHost';
+import { ModalToast } from '../common/ToastHost';
 import { describeFilters } from './describeFilters';
 
 interface SearchNameDialogProps {
@@ -42,29 +42,27 @@ export const SearchNameDialog = ({
     }),
     duplicate: t('feed.savedSearches.chooseAnotherName'),
   });
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     defaultValues: { name: initialName },
     resolver: yupResolver(schema),
   });
   const { field, fieldState } = useController({ control, name: 'name' });
   const characterCount = countCharacters(normalizeSearchName(field.value));
-
-  const submitForm = handleSubmit(
-    ({ name }) => onSubmit(name),
-    errors => {
-      if (errors.name?.type === 'unique') {
-        showToast({
-          message: t('feed.savedSearches.nameExists'),
-          position: 'top',
-        });
-      }
-    },
-  );
+  const { submitCount } = formState;
+  const submitForm = handleSubmit(({ name }) => onSubmit(name));
 
   return (
     <Dialog
       title={title}
-      hasToastHost
+      overlay={
+        fieldState.error?.type === 'unique' && (
+          // A new key shows the toast again on each attempt.
+          <ModalToast
+            key={submitCount}
+            message={t('feed.savedSearches.nameExists')}
+          />
+        )
+      }
       ignoresBackdropPress
       onDismiss={onCancel}
       buttons={

@@ -1,10 +1,10 @@
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../components/common/ToastHost';
+import {
+  ACTION_TOAST_DURATION_MS,
+  showToast,
+} from '../../components/common/ToastHost';
 import { useDependencies } from '../../contexts/DependenciesContext';
-import { SECOND_MS } from '../../utils/time';
-
-const MAX_BATCH_GAP_MS = 8 * SECOND_MS;
 
 interface Deletion {
   recordId: string;
@@ -28,7 +28,7 @@ export const useUndoToast = () => {
     (deletion: Deletion) => {
       const now = clock.getNow();
       const { lastDeletedAt, deletionsById } = batchRef.current;
-      if (now - lastDeletedAt > MAX_BATCH_GAP_MS) {
+      if (now - lastDeletedAt > ACTION_TOAST_DURATION_MS) {
         deletionsById.clear();
       }
       deletionsById.set(deletion.recordId, deletion);

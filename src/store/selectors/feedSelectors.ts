@@ -4,21 +4,13 @@ import {
   filterByAttributes,
 } from '../../domain/feed/filterEvents';
 import { searchEvents } from '../../domain/feed/searchEvents';
-import { isScoringSource } from '../../domain/sources/sourceStatus';
 import type { TimeWindow } from '../../types/event.types';
 import type { RootState } from '../store.types';
 import { createAppSelector } from './createAppSelector';
 import { selectEvents } from './eventSelectors';
-import { selectIsOnline, selectNow } from './runtimeSelectors';
-import { selectAllSourceHealth, selectLastUpdatedAt } from './sourceSelectors';
+import { selectWindowEndTime } from './newsStatusSelectors';
 
 export const selectFeedFilters = (state: RootState) => state.feedFilters;
-
-/** Offline, a time window counts back from the last update, so that cached events stay visible. */
-const selectWindowEndTime = (state: RootState): number =>
-  selectIsOnline(state)
-    ? selectNow(state)
-    : (selectLastUpdatedAt(state) ?? selectNow(state));
 
 /** The selected list keeps its identity across clock ticks until an event leaves the window. */
 const createWindowSelector = (window: TimeWindow) => {
@@ -56,19 +48,4 @@ const selectSearchCandidates = createAppSelector(
 export const selectFeedEvents = createAppSelector(
   [selectSearchCandidates, state => state.feedFilters.query],
   searchEvents,
-);
-
-/** True if the last request of every enabled news source that was tried has failed. */
-export const selectIsNewsUnavailable = createAppSelector(
-  [selectAllSourceHealth],
-  sources => {
-    const newsSources = sources.filter(
-      ({ definition, isEnabled, state }) =>
-        isEnabled && state !== null && isScoringSource(definition),
-    );
-    return (
-      newsSources.length > 0 &&
-      newsSources.every(({ status }) => status.lastError !== null)
-    );
-  },
 );

@@ -36,9 +36,23 @@ describe('formatList', () => {
     ['en', ['A'], 'A'],
     ['en', ['A', 'B', 'C'], 'A, B and C'],
     ['de', ['A', 'B'], 'A und B'],
+    ['es', ['Irak', 'Siria'], 'Irak y Siria'],
+    ['es', ['Siria', 'Irak'], 'Siria e Irak'],
     ['zh', ['甲', '乙', '丙'], '甲、乙和丙'],
   ])('joins in %s the items %j', (language, items, expectedText) => {
     expect(getFormatters(language).formatList(items)).toBe(expectedText);
+  });
+});
+
+describe('formatSentences', () => {
+  it.each<[Language, string[], string]>([
+    ['en', [], ''],
+    ['en', ['A.', 'B.', 'C.'], 'A. B. C.'],
+    ['zh', ['甲。', '乙。'], '甲。乙。'],
+  ])('joins in %s the sentences %j', (language, sentences, expectedText) => {
+    expect(getFormatters(language).formatSentences(sentences)).toBe(
+      expectedText,
+    );
   });
 });
 

@@ -3,7 +3,7 @@ import { Banner } from '../../../components/common/Banner';
 import { useFormatters } from '../../../contexts/FormattersContext';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useTimeLabel } from '../../../hooks/useTimeLabel';
-import { selectIsNewsUnavailable } from '../../../store/selectors/feedSelectors';
+import { selectNewsProblem } from '../../../store/selectors/newsStatusSelectors';
 import { selectIsOnline } from '../../../store/selectors/runtimeSelectors';
 import { selectEvaluatedAt } from '../../../store/selectors/sourceSelectors';
 
@@ -11,7 +11,7 @@ import { selectEvaluatedAt } from '../../../store/selectors/sourceSelectors';
 export const NewsUnavailableBanner = () => {
   const { t } = useTranslation();
   const isOnline = useAppSelector(selectIsOnline);
-  const isNewsUnavailable = useAppSelector(selectIsNewsUnavailable);
+  const isNewsUnavailable = useAppSelector(selectNewsProblem) === 'failed';
   const refreshedAt = useAppSelector(selectEvaluatedAt);
   const time = useTimeLabel(refreshedAt, useFormatters().formatTimestamp);
   if (!isOnline || !isNewsUnavailable || refreshedAt === null) {

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { TextButton } from '../../../components/common/TextButton';
@@ -14,25 +14,18 @@ export const SaveSearchButton = ({ isCompact }: { isCompact: boolean }) => {
   const dispatch = useAppDispatch();
   const filters = useAppSelector(selectFeedFilters);
   const savedSearches = useAppSelector(selectSavedSearches);
-  const [status, setStatus] = useState<'idle' | 'naming' | 'saved'>('idle');
-
-  // A toast shown before the dialog has unmounted would go to the dialog's host and close with it.
-  useEffect(() => {
-    if (status === 'saved') {
-      showToast({ message: t('feed.savedSearches.saved') });
-      setStatus('idle');
-    }
-  }, [status, t]);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   const handlePress = () => {
     // The dialog avoids only a keyboard that opens after it has mounted.
     Keyboard.dismiss();
-    setStatus('naming');
+    setIsDialogOpen(true);
   };
 
   const handleSubmit = (name: string) => {
     dispatch(saveCurrentSearch(name));
-    setStatus('saved');
+    setIsDialogOpen(false);
+    showToast({ message: t('feed.savedSearches.saved') });
   };
 
   return (
@@ -43,13 +36,13 @@ export const SaveSearchButton = ({ isCompact }: { isCompact: boolean }) => {
         icon="plus"
         onPress={handlePress}
       />
-      {status === 'naming' && (
+      {isDialogOpen && (
         <SearchNameDialog
           title={t('feed.savedSearches.save')}
           filters={filters}
           otherSearches={savedSearches}
           onSubmit={handleSubmit}
-          onCancel={() => setStatus('idle')}
+          onCancel={() => setIsDialogOpen(false)}
         />
       )}
     </>

@@ -26,6 +26,15 @@ it('restores a deleted bookmark with its note on Undo', async () => {
   expect(screen.getByText('Check wheat')).toBeVisible();
 });
 
+it('hides an expired Undo toast from screen readers', async () => {
+  await openBookmarks([buildBookmark()]);
+  await pressButton(/^Delete/);
+
+  await advanceTime(10_000);
+
+  expect(screen.queryByText(/Bookmark deleted|Undo/)).toBeNull();
+});
+
 it.each([
   [0, 2],
   [10_000, 1],

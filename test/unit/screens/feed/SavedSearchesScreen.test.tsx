@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { HOUR_MS } from '../../../../src/utils/time';
 import { buildEvent, buildSavedSearch, NOW } from '../../../builders';
-import { pressButton, typeText } from '../../../renderApp';
+import { advanceTime, pressButton, typeText } from '../../../renderApp';
 import {
   renderFeed,
   saveSearch,
@@ -23,6 +23,23 @@ describe('without saved searches', () => {
     await saveSearch('Everything');
 
     expect(screen.queryByLabelText('Name')).toBeNull();
+    expect(screen.getByText('Search saved')).toBeOnTheScreen();
+  });
+
+  it('hides the confirmation when a dialog opens over it', async () => {
+    await saveSearch('Everything');
+
+    await pressButton('Save search');
+
+    expect(screen.queryByText('Search saved')).toBeNull();
+  });
+
+  it('confirms a save that follows a refused name', async () => {
+    await saveSearch('Everything');
+    await saveSearch('everything');
+
+    await submitSearchName('Anything');
+
     expect(screen.getByText('Search saved')).toBeOnTheScreen();
   });
 
@@ -103,6 +120,17 @@ describe('with two saved searches', () => {
 
   it('refuses to rename a search to the name of another', async () => {
     await renameQuakes(' shipping ');
+
+    expect(
+      screen.getByText('A saved search with this name exists'),
+    ).toBeOnTheScreen();
+  });
+
+  it('repeats the refusal on a second attempt', async () => {
+    await renameQuakes('Shipping');
+    await advanceTime(10_000);
+
+    await pressButton('Save');
 
     expect(
       screen.getByText('A saved search with this name exists'),

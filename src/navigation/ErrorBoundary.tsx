@@ -1,0 +1,74 @@
+import { Component, useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusBar } from 'react-native';
+import { StatusMessage } from '../components/common/StatusMessage';
+import { useDependencies } from '../contexts/DependenciesContext';
+import { useAppTheme } from '../contexts/ThemeContext';
+import { useAppDispatch } from '../hooks/useAppStore';
+import { errorLogged } from '../store/slices/logSlice';
+import { getErrorMessage } from '../utils/errors';
+
+interface CrashMessageProps {
+  errorMessage: string;
+  onRetry(): void;
+}
+
+const CrashMessage = ({ errorMessage, onRetry }: CrashMessageProps) => {
+  const { t } = useTranslation();
+  const { isDark } = useAppTheme();
+  const { clock } = useDependencies();
+  const dispatch = useAppDispatch();
+
+  useEffect(() => {
+    dispatch(
+      errorLogged({
+        loggedAt: clock.getNow(),
+        scope: 'app',
+        message: errorMessage,
+      }),
+    );
+  }, [dispatch, clock, errorMessage]);
+
+  useEffect(
+    () => StatusBar.setBarStyle(isDark ? 'light-content' : 'dark-content'),
+    [isDark],
+  );
+
+  return (
+    <StatusMessage
+      icon="alert-circle-outline"
+      hue="red"
+      title={t('common.errors.crashTitle')}
+      message={t('common.errors.crashMessage')}
+      action={{ label: t('common.retry'), onPress: onRetry }}
+    />
+  );
+};
+
+interface ErrorBoundaryState {
+  errorMessage: string | null;
+}
+
+/** Writes a rendering error to the local log, and offers to mount its children again. */
+export class ErrorBoundary extends Component<
+  { children: ReactNode },
+  ErrorBoundaryState
+> {
+  state: ErrorBoundaryState = { errorMessage: null };
+
+  static getDerivedStateFromError(error: unknown): ErrorBoundaryState {
+    return { errorMessage: getErrorMessage(error) };
+  }
+
+  render() {
+    const { errorMessage } = this.state;
+    return errorMessage === null ? (
+      this.props.children
+    ) : (
+      <CrashMessage
+        errorMessage={errorMessage}
+        onRetry={() => this.setState({ errorMessage: null })}
+      />
+    );
+  }
+}

@@ -1,6 +1,7 @@
 import { XMLParser } from 'fast-xml-parser';
 import { name as componentName } from '../../../app.json';
 import { codegenConfig, version } from '../../../package.json';
+import { DARK_COLORS, LIGHT_COLORS } from '../../../src/theme/colors';
 import {
   FONT_FILE_NAMES,
   NATIVE_LOCALES,
@@ -118,6 +119,21 @@ describe('Android build', () => {
 });
 
 describe('Android assets', () => {
+  it.each([
+    ['values', LIGHT_COLORS.background],
+    ['values-night', DARK_COLORS.background],
+  ])(
+    "include the theme's background color in %s",
+    (directory, expectedColor) => {
+      const { resources } = readXml(`res/${directory}/colors.xml`);
+
+      expect(resources.color).toContainEqual({
+        name: 'app_background',
+        '#text': expectedColor,
+      });
+    },
+  );
+
   it.each(FONT_FILE_NAMES)('include an identical copy of %s', fileName => {
     const copy = readBytes(`${MAIN_DIRECTORY}/assets/fonts/${fileName}`);
 

@@ -1,8 +1,10 @@
 import { parse, type PlistObject } from 'plist';
 import { name as componentName } from '../../../app.json';
 import { version } from '../../../package.json';
+import { DARK_COLORS, LIGHT_COLORS } from '../../../src/theme/colors';
 import {
   FONT_FILE_NAMES,
+  listFileNames,
   NATIVE_LOCALES,
   readPngHeader,
   readText,
@@ -78,14 +80,33 @@ describe('Xcode project', () => {
     expect(project).toContain(`/* ${fileName} in Resources */,`);
   });
 
-  it('compiles the scene delegate', () => {
-    expect(project).toContain('/* SceneDelegate.swift in Sources */,');
+  it.each(listFileNames(APP_DIRECTORY, '.swift'))('compiles %s', fileName => {
+    expect(project).toContain(`/* ${fileName} in Sources */,`);
   });
 
   it('starts the component that app.json names', () => {
     expect(readText(`${APP_DIRECTORY}/SceneDelegate.swift`)).toContain(
       `withModuleName: "${componentName}"`,
     );
+  });
+
+  it('launches on the background color of each theme', () => {
+    const colorSet: {
+      colors: { color: { components: Record<string, string> } }[];
+    } = JSON.parse(
+      readText(
+        `${APP_DIRECTORY}/Images.xcassets/AppBackground.colorset/Contents.json`,
+      ),
+    );
+    const hexColors = colorSet.colors.map(({ color }) => {
+      const { red, green, blue } = color.components;
+      return `#${red}${green}${blue}`.replace(/0x/g, '');
+    });
+
+    expect(hexColors).toEqual([
+      LIGHT_COLORS.background,
+      DARK_COLORS.background,
+    ]);
   });
 
   it('has a 1,024 px App Store icon without an alpha channel', () => {

@@ -15,9 +15,12 @@ const NATIVE_LOCALE_BY_LANGUAGE: Record<Language, string> = {
 
 export const NATIVE_LOCALES = Object.values(NATIVE_LOCALE_BY_LANGUAGE);
 
-export const FONT_FILE_NAMES = readdirSync(
-  path.join(PROJECT_ROOT, 'src/assets/fonts'),
-).filter(fileName => fileName.endsWith('.ttf'));
+export const listFileNames = (directory: string, extension: string): string[] =>
+  readdirSync(path.join(PROJECT_ROOT, directory)).filter(fileName =>
+    fileName.endsWith(extension),
+  );
+
+export const FONT_FILE_NAMES = listFileNames('src/assets/fonts', '.ttf');
 
 export const readBytes = (filePath: string): Buffer =>
   readFileSync(path.join(PROJECT_ROOT, filePath));

@@ -28,6 +28,7 @@ const selectContemporaries = (
 /**
  * Returns `newEvents` in order, each with the `storyId` of the stored or earlier
  * event whose story it tells. A story has at most one hazard.
+ * `storedEvents` is newest first.
  */
 export const assignStoryIds = (
   newEvents: readonly WorldEvent[],

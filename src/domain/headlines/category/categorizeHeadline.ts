@@ -6,7 +6,7 @@ import { scoreTopics, WEIGHTS } from './scoreTopics';
 /** The earlier topic wins a tie. */
 const TOPICS: readonly Topic[] = ['cyber', 'conflict', 'unrest', 'disaster'];
 
-/** A strong term, a moderate term with any support, or two weak terms with context. */
+/** A strong term, a moderate term with any support, or weak terms with a setting. */
 const MIN_SCORE = 3;
 const MIN_QUERIED_SCORE = WEIGHTS.moderate;
 

@@ -37,14 +37,14 @@ export const ASSET_TERMS: Record<AssetType, TermList> = {
     military/surveillance/combat/naval/reconnaissance/armed/spy drone+, deploy*/station* drones
     drone boat+/squadron/unit+, bayraktar+
   `,
-  airDefence: `
+  airDefense: `
     air/missile defense+/defence+, patriot+, thaad, nasams, iron dome, s 300/400/500, samp t, iris t
     surface to air, anti aircraft/drone, counter drone
   `,
   missile: `
     missile+, himars, iskander+, oreshnik, typhon, nmesis, tomahawk+, launcher+, nuclear weapons
   `,
-  armour:
+  armor:
     'tanks, armour, armor, armoured, armored, military vehicle+, artillery, howitzer+',
   troops: `
     troop+, soldiers, marines, paratroopers, commandos, peacekeepers, forces, reinforcements
@@ -152,7 +152,7 @@ export const DOMESTIC_WORDS = createWordSet(`
 /** Assets that a country commonly deploys on its own territory. */
 export const GROUND_ASSETS: ReadonlySet<AssetType> = new Set([
   'troops',
-  'armour',
-  'airDefence',
+  'armor',
+  'airDefense',
   'missile',
 ]);

@@ -2,23 +2,11 @@ import type { WorldEvent } from '../../../types/event.types';
 import { MAX_STORY_GAP_MS } from './adjustSimilarity';
 import { getStoryProfile } from './getStoryProfile';
 
-const namesCountry = (event: WorldEvent, countryCode: string): boolean =>
-  event.countryCode === countryCode ||
-  getStoryProfile(event).countryCodes.includes(countryCode);
-
-const haveDifferentCountries = (
-  first: WorldEvent,
-  second: WorldEvent,
-): boolean =>
-  first.countryCode !== null &&
-  second.countryCode !== null &&
-  !namesCountry(first, second.countryCode) &&
-  !namesCountry(second, first.countryCode);
-
 const getLocalName = (event: WorldEvent): string | null =>
   event.locationPrecision === 'country' ? null : event.locationName;
 
-const haveDifferentScenes = (
+/** Parses neither title, so it can run before they are compared. */
+export const haveDifferentScenes = (
   first: WorldEvent,
   second: WorldEvent,
 ): boolean => {
@@ -28,8 +16,8 @@ const haveDifferentScenes = (
     firstName !== null &&
     secondName !== null &&
     firstName !== secondName &&
-    !getStoryProfile(first).terms.includes(secondName) &&
-    !getStoryProfile(second).terms.includes(firstName)
+    !first.title.includes(secondName) &&
+    !second.title.includes(firstName)
   );
 };
 
@@ -60,10 +48,8 @@ const shareSubject = (first: WorldEvent, second: WorldEvent): boolean => {
   );
 };
 
-/** False if two reports cannot be one story, however similar their words. */
+/** False if two reports of one scene cannot be one story, however similar their words. */
 export const canShareStory = (first: WorldEvent, second: WorldEvent): boolean =>
   Math.abs(first.publishedAt - second.publishedAt) <= MAX_STORY_GAP_MS &&
   shareSubject(first, second) &&
-  !haveDifferentCountries(first, second) &&
-  !haveDifferentScenes(first, second) &&
   !areSeriesInstalments(first, second);

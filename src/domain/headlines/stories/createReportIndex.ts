@@ -1,18 +1,16 @@
 import type { WorldEvent } from '../../../types/event.types';
+import { groupBy } from '../../../utils/collections';
 import { adjustSimilarity } from './adjustSimilarity';
-import { canShareStory } from './canShareStory';
-import { getTitleTerms } from './extractTerms';
-import { GENERIC_TERMS } from './storyTerms';
+import { canShareStory, haveDifferentScenes } from './canShareStory';
+import { createTermWeights } from './createTermWeights';
+import { getStoryProfile } from './getStoryProfile';
 
 const MIN_SIMILARITY = 0.38;
 /** Below this, a report is not examined further. */
 const MIN_TITLE_SIMILARITY = 0.25;
-/** A cheap first filter, which rejects most reports that share only a country. */
-const MIN_SHARED_WEIGHT_RATIO = 0.2;
 
-const GENERIC_TERM_FACTOR = 0.7;
-/** A term in this many reports has a sixth of the weight of a term in two. */
-const COMMON_TERM_FREQUENCY = 130;
+/** Enough to tell common terms from rare ones, without reading every stored title after a launch. */
+const MAX_SAMPLE_SIZE = 300;
 
 interface ReportIndex {
   addReport(event: WorldEvent): void;
@@ -20,58 +18,56 @@ interface ReportIndex {
   findMatch(event: WorldEvent): WorldEvent | null;
 }
 
-/** Creates an inverted index. Similarity is the share of term weight that two titles have in common. */
+/** `breaking` is not a topic, so it relates a report to no other. */
+const shareTopic = (first: WorldEvent, second: WorldEvent): boolean =>
+  first.category === second.category && first.category !== 'breaking';
+
+/** Indexes reports by country. `initialReports` is newest first. */
 export const createReportIndex = (
   initialReports: readonly WorldEvent[],
 ): ReportIndex => {
-  const reportsByTerm = new Map<string, WorldEvent[]>();
+  const reports = [...initialReports];
+  const reportsByCountry = groupBy(reports, report => report.countryCode);
+  const { countTerms, createComparer } = createTermWeights();
+  reports.slice(0, MAX_SAMPLE_SIZE).forEach(countTerms);
 
-  const weighTerm = (term: string): number => {
-    const frequency = (reportsByTerm.get(term)?.length ?? 0) + 1;
-    return (
-      Math.log(1 + COMMON_TERM_FREQUENCY / frequency) *
-      (GENERIC_TERMS.has(term) ? GENERIC_TERM_FACTOR : 1)
-    );
+  const getReports = (countryCode: string | null) =>
+    reportsByCountry.get(countryCode) ?? [];
+
+  const addReport = (event: WorldEvent): void => {
+    reports.push(event);
+    reportsByCountry.set(event.countryCode, [
+      ...getReports(event.countryCode),
+      event,
+    ]);
+    countTerms(event);
   };
 
-  const weighReport = (event: WorldEvent): number => {
-    let sum = 0;
-    getTitleTerms(event).forEach(term => {
-      sum += weighTerm(term);
-    });
-    return sum;
+  /** Returns the reports of the countries that `event` names, and of its topic where either has no country. */
+  const selectCandidates = (event: WorldEvent): WorldEvent[] => {
+    if (event.countryCode === null) {
+      return event.category === 'breaking'
+        ? getReports(null)
+        : reports.filter(report => shareTopic(event, report));
+    }
+    const countryCodes = new Set([
+      event.countryCode,
+      ...getStoryProfile(event).countryCodes,
+    ]);
+    return [
+      ...Array.from(countryCodes).flatMap(getReports),
+      ...getReports(null).filter(report => shareTopic(event, report)),
+    ];
   };
-
-  const sumSharedWeights = (event: WorldEvent): Map<WorldEvent, number> => {
-    const sharedWeights = new Map<WorldEvent, number>();
-    getTitleTerms(event).forEach(term => {
-      const weight = weighTerm(term);
-      reportsByTerm
-        .get(term)
-        ?.forEach(report =>
-          sharedWeights.set(report, (sharedWeights.get(report) ?? 0) + weight),
-        );
-    });
-    return sharedWeights;
-  };
-
-  const addReport = (event: WorldEvent): void =>
-    getTitleTerms(event).forEach(term => {
-      const reports = reportsByTerm.get(term) ?? [];
-      reports.push(event);
-      reportsByTerm.set(term, reports);
-    });
 
   const findMatch = (event: WorldEvent): WorldEvent | null => {
-    const eventWeight = weighReport(event);
+    const compareTitle = createComparer(event);
     let match: WorldEvent | null = null;
     let maxSimilarity = MIN_SIMILARITY;
-    sumSharedWeights(event).forEach((sharedWeight, report) => {
-      if (sharedWeight < eventWeight * MIN_SHARED_WEIGHT_RATIO) {
-        return;
-      }
-      const titleSimilarity =
-        sharedWeight / Math.sqrt(eventWeight * weighReport(report));
+    selectCandidates(event).forEach(report => {
+      const titleSimilarity = haveDifferentScenes(event, report)
+        ? 0
+        : compareTitle(report);
       if (
         titleSimilarity < MIN_TITLE_SIMILARITY ||
         !canShareStory(event, report)
@@ -87,6 +83,5 @@ export const createReportIndex = (
     return match;
   };
 
-  initialReports.forEach(addReport);
   return { addReport, findMatch };
 };

@@ -3,8 +3,8 @@ import { addPhrase, createPhraseIndex, type PhraseIndex } from './phraseIndex';
 /**
  * Lower-case terms separated by commas or line breaks. Within a term, `a/b` is
  * either word, `drone+` adds the plural, and `attack*` adds -s, -ed and -ing.
- * A blank line only groups related terms. Write a hyphen as a space,
- * and a possessive as the separate word `'s`.
+ * Write a hyphen as a space, and a possessive as the separate word `'s`.
+ * A blank line only groups related terms.
  */
 export type TermList = string;
 

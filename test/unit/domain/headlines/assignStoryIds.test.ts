@@ -138,6 +138,18 @@ describe('assignStoryIds', () => {
     },
   );
 
+  it.each([
+    ['Ransomware halts Danish dairy giant', 'Dairy giant halted by ransomware'],
+    ['Dairy giant halted by ransomware', 'Ransomware halts Danish dairy giant'],
+  ])(
+    'joins "%s" to "%s", though one has no country',
+    (newTitle, storedTitle) => {
+      expect(joinsStory(buildReport(newTitle), buildReport(storedTitle))).toBe(
+        true,
+      );
+    },
+  );
+
   it('joins differently worded reports of one disaster', () => {
     const stored = buildReport('Floods swamp coastal towns in Peru');
 

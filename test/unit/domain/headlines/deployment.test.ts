@@ -7,7 +7,7 @@ describe('deployment', () => {
     ['Regional force deploys attack helicopters to Chad', 'helicopter', 'Chad'],
     [
       'Army moves Patriots to Romania to protect Moldova',
-      'airDefence',
+      'airDefense',
       'Romania',
     ],
     [
@@ -18,11 +18,11 @@ describe('deployment', () => {
     ['Talks stall as marines land in Haiti', 'troops', 'Haiti'],
     ['Somalia: Egyptian troops arrive', 'troops', 'Somalia'],
     ['Peru sends troops after Arequipa riots', 'troops', 'Arequipa'],
-    ['Chad rejects talks, sends tanks to help Niger', 'armour', 'Niger'],
+    ['Chad rejects talks, sends tanks to help Niger', 'armor', 'Niger'],
     ['Latvia sends soldiers to Belarus border', 'troops', 'Latvia'],
     ['Canada sends soldiers to Belarus border', 'troops', 'Belarus border'],
     ['Ecuador deploys army after prison riots', 'troops', 'Ecuador'],
-    ['Latvia welcomes Canadian tanks', 'armour', 'Latvia'],
+    ['Latvia welcomes Canadian tanks', 'armor', 'Latvia'],
     ['Destroyer sets sail for Guam', 'warship', 'Guam'],
     ['Norwegian F-35As land in Iceland', 'fighter', 'Iceland'],
     ['Bombers fly over Finland', 'bomber', 'Finland'],

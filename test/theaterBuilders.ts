@@ -36,7 +36,7 @@ export const buildDeployment = (
   id: 'deployment-1',
   origin: 'headline',
   theaterId: 'eastern-europe',
-  assetType: 'airDefence',
+  assetType: 'airDefense',
   unitName: null,
   locationName: 'Lviv',
   countryCode: 'UA',

@@ -34,7 +34,7 @@ const QUOTES: Record<InstrumentId, QuoteRow> = {
   healthCare: [168.02, 0.19], consumerDiscretionary: [118.66, -0.97],
   consumerStaples: [83.4, 0.36], industrials: [160.71, 0.08], materials: [47.25, -0.31],
   utilities: [43.89, 0.52], realEstate: [42.07, -0.26],
-  communicationServices: [115.3, -0.68], aerospaceDefence: [214.85, 1.64],
+  communicationServices: [115.3, -0.68], aerospaceDefense: [214.85, 1.64],
 };
 
 const DEFAULT_AGE_MINUTES = 2;

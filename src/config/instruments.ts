@@ -51,7 +51,7 @@ const INSTRUMENT_ROWS = [
   ['XLU', 'utilities', 'Utilities', 'sector', 'usd', null],
   ['XLRE', 'realEstate', 'Real estate', 'sector', 'usd', null],
   ['XLC', 'communicationServices', 'Communication services', 'sector', 'usd', null],
-  ['ITA', 'aerospaceDefence', 'Aerospace and defence', 'sector', 'usd', null],
+  ['ITA', 'aerospaceDefense', 'Aerospace and defence', 'sector', 'usd', null],
 ] as const;
 
 export type InstrumentId = (typeof INSTRUMENT_ROWS)[number][1];

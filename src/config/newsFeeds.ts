@@ -1,4 +1,4 @@
-export type FeedGroup = 'world' | 'regional' | 'defence' | 'cyber';
+export type FeedGroup = 'world' | 'regional' | 'defense' | 'cyber';
 
 type FeedRow = [id: string, name: string, url: string];
 
@@ -22,7 +22,7 @@ export const NEWS_FEEDS: Record<FeedGroup, readonly FeedRow[]> = {
     ['dvb', 'DVB', 'https://english.dvb.no/feed/'],
     ['yonhap', 'Yonhap', 'https://en.yna.co.kr/RSS/news.xml'],
   ],
-  defence: [
+  defense: [
     ['usni', 'USNI News', 'https://news.usni.org/feed'],
     ['defense-news', 'Defense News', 'https://www.defensenews.com/feed/'],
     ['twz', 'TWZ', 'https://www.twz.com/feed'],

@@ -27,7 +27,7 @@ const defineFeeds = (
 export const FEED_SOURCES: readonly SourceDefinition[] = [
   ...defineFeeds('world'),
   ...defineFeeds('regional', { minIntervalMs: 60 * MINUTE_MS }),
-  ...defineFeeds('defence', { minIntervalMs: 60 * MINUTE_MS }),
+  ...defineFeeds('defense', { minIntervalMs: 60 * MINUTE_MS }),
   ...defineFeeds('cyber', { minIntervalMs: 30 * MINUTE_MS, layer: 'cyber' }),
 ];
 

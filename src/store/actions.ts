@@ -16,6 +16,7 @@ interface SettledRequest {
 
 /** What a response changes. An absent field leaves its part of the state alone. */
 export interface SourceUpdate {
+  /** Absent for HTTP 304. */
   recordCount?: number;
   skipReasons: string[];
   cursor?: SourceCursor;

@@ -1,14 +1,14 @@
 import { SourceError } from '../domain/sources/SourceError';
 
 /** The app withdrew the request, which says nothing about the source. */
-export class RequestCancelledError extends Error {}
+export class RequestCanceledError extends Error {}
 
 interface ActiveRequest {
   sourceId: string;
   abort(reason: Error): void;
 }
 
-/** Applies timeouts to requests, and tracks them so that they can be cancelled. */
+/** Applies timeouts to requests, and tracks them so that they can be canceled. */
 export const createRequestRunner = () => {
   const activeRequests = new Set<ActiveRequest>();
 
@@ -40,22 +40,22 @@ export const createRequestRunner = () => {
           timeoutMs,
         );
         activeRequests.add(request);
+        // An adapter that has failed can still have parallel requests in flight.
         sendRequest(controller.signal)
-          .then(resolve, reject)
+          .then(resolve, request.abort)
           .finally(releaseRequest);
       }),
 
     /** Cancels the requests of one source, or of every source if `sourceId` is omitted. */
-    cancelRequests: (sourceId?: string): void => {
-      for (const request of Array.from(activeRequests)) {
+    cancelRequests: (sourceId?: string): void =>
+      activeRequests.forEach(request => {
         if (sourceId === undefined || request.sourceId === sourceId) {
           request.abort(
-            new RequestCancelledError(
-              `The request to "${request.sourceId}" was cancelled`,
+            new RequestCanceledError(
+              `The request to "${request.sourceId}" was canceled`,
             ),
           );
         }
-      }
-    },
+      }),
   };
 };

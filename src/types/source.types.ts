@@ -63,7 +63,7 @@ export interface MapResponse extends SourceResponse {
   hazards: HazardRecord[];
   /**
    * The response is complete from this time on, so it replaces the source's
-   * cached records in that period. Null replaces all of them.
+   * cached records in that period. Null stands for the last 7 days.
    */
   completeSince: number | null;
 }
@@ -82,6 +82,8 @@ export interface MapSource {
 
 export interface QuoteResponse extends SourceResponse {
   quotes: Quote[];
+  /** The error of a batch whose quotes are missing from `quotes`. */
+  batchError?: Error;
 }
 
 export interface HistoryRequest {

@@ -4,7 +4,7 @@ export type SourceGroup =
   | 'world'
   | 'regional'
   | 'aggregator'
-  | 'defence'
+  | 'defense'
   | 'cyber'
   | 'custom'
   | 'hazard'
@@ -33,7 +33,9 @@ export type SourceErrorCode =
   | 'invalidResponse'
   | 'queryRejected'
   | 'responseTooLarge'
-  | 'noValidRecords';
+  | 'noValidRecords'
+  /** An exception in the app's own code. */
+  | 'internal';
 
 /** The serializable form of a `SourceError`. */
 export interface SourceFailure {

@@ -63,9 +63,9 @@ export type AssetType =
   | 'aircraft'
   | 'helicopter'
   | 'drone'
-  | 'airDefence'
+  | 'airDefense'
   | 'missile'
-  | 'armour'
+  | 'armor'
   | 'troops';
 
 export interface Deployment extends Coordinates {

@@ -55,7 +55,7 @@ const removePipeLabels = (title: string): string => {
   );
 };
 
-/** Reverses GDELT's tokenisation and removes the publisher's name. */
+/** Reverses GDELT's tokenization and removes the publisher's name. */
 export const repairTitle = (title: string, domain: string): string =>
   REPLACEMENTS.reduce(
     (text, [pattern, replacement]) => text.replace(pattern, replacement),

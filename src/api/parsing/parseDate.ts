@@ -3,7 +3,7 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../utils/time';
 
 const MAX_DATE_LENGTH = 100;
 
-// English, then the Spanish, French and German names of localised feeds.
+// English, then the Spanish, French and German names of localized feeds.
 // prettier-ignore
 const MONTH_PATTERNS = [
   /^(jan|ene)/, /^fe[bv]/, /^(mar|mrz)/, /^a[pbv]r/, /^ma[yi]/, /^jui?n/,

@@ -2,7 +2,12 @@ import { array, object } from 'yup';
 import { EVENT_RETENTION_MS } from '../../config/events';
 import { API_SOURCES } from '../../config/sources';
 import type { HttpClient } from '../../types/http.types';
-import type { MapSource, SourceRequest } from '../../types/source.types';
+import type {
+  HazardRecord,
+  MapSource,
+  SourceCursor,
+  SourceRequest,
+} from '../../types/source.types';
 import { DAY_MS } from '../../utils/time';
 import { buildUrl } from '../buildUrl';
 import {
@@ -61,6 +66,29 @@ const removeDuplicates = (values: unknown[]): unknown[] =>
     new Map(values.map(value => [JSON.stringify(value), value])).values(),
   );
 
+const getAlertKey = ({ id, severity }: HazardRecord): string =>
+  `${id}:${severity}`;
+
+/**
+ * The cursor holds the first date of each alert. Without it, a long-running
+ * event would return as new each time that the cache has pruned it.
+ */
+const applyFirstDates = (alerts: HazardRecord[], cursor: SourceCursor) => {
+  const hazards = alerts.map(alert => ({
+    ...alert,
+    publishedAt: Math.min(
+      alert.publishedAt,
+      Number(cursor[getAlertKey(alert)] ?? Infinity),
+    ),
+  }));
+  return {
+    hazards,
+    cursor: Object.fromEntries(
+      hazards.map(hazard => [getAlertKey(hazard), String(hazard.publishedAt)]),
+    ),
+  };
+};
+
 export const createGdacsSource = (httpClient: HttpClient): MapSource => ({
   kind: 'map',
   id: API_SOURCES.gdacs.id,
@@ -73,9 +101,10 @@ export const createGdacsSource = (httpClient: HttpClient): MapSource => ({
       gdacsEventSchema,
       event => mapGdacsEvent(event, request.now),
     );
+    const alerts = records.flatMap(record => record.hazard ?? []);
     return {
       features: records.flatMap(record => record.feature ?? []),
-      hazards: records.flatMap(record => record.hazard ?? []),
+      ...applyFirstDates(alerts, request.cursor),
       completeSince: null,
       skipReasons,
     };

@@ -28,8 +28,8 @@ const MAX_EVENT_COUNT = 2000;
 const RELIABLE_DATASOURCES = ['bgp', 'ping-slash24'];
 const MIN_DROP_PERCENT = 10;
 // A restart of IODA's prober appears as simultaneous drops in many countries.
-const ARTEFACT_INTERVAL_MS = 10 * MINUTE_MS;
-const MIN_ARTEFACT_COUNTRY_COUNT = 10;
+const ARTIFACT_INTERVAL_MS = 10 * MINUTE_MS;
+const MIN_ARTIFACT_COUNTRY_COUNT = 10;
 
 const envelopeSchema = object({
   requestParameters: object({ until: mixed().nullable() })
@@ -65,24 +65,24 @@ const mapEvent = (event: InferType<typeof eventSchema>): SignalDrop | null => {
   };
 };
 
-const removeArtefacts = (drops: SignalDrop[]): SignalDrop[] => {
+const removeArtifacts = (drops: SignalDrop[]): SignalDrop[] => {
   const groups = groupBy(
     drops,
     ({ datasource, startedAt }) =>
-      `${datasource}:${Math.floor(startedAt / ARTEFACT_INTERVAL_MS)}`,
+      `${datasource}:${Math.floor(startedAt / ARTIFACT_INTERVAL_MS)}`,
   );
   return Array.from(groups.values())
     .filter(
       group =>
         new Set(group.map(drop => drop.countryCode)).size <
-        MIN_ARTEFACT_COUNTRY_COUNT,
+        MIN_ARTIFACT_COUNTRY_COUNT,
     )
     .flat();
 };
 
 /** Returns each country's latest significant drop, the deepest among equals. */
 const selectOutages = (drops: SignalDrop[]): SignalDrop[] => {
-  const outages = removeArtefacts(drops)
+  const outages = removeArtifacts(drops)
     .filter(drop => RELIABLE_DATASOURCES.includes(drop.datasource))
     .filter(drop => drop.dropPercent >= MIN_DROP_PERCENT)
     .sort((a, b) => b.endedAt - a.endedAt || b.dropPercent - a.dropPercent);

@@ -22,7 +22,7 @@ interface QuoteRequest {
   instruments: InstrumentDefinition[];
 }
 
-type QuoteResult = QuoteResponse & { error: SourceError | null };
+type BatchResult = QuoteResponse & { batchError?: SourceError };
 
 const { yahoo } = API_SOURCES;
 const MAX_SPARK_SYMBOL_COUNT = 20;
@@ -52,11 +52,11 @@ const createSparkRequests = (): QuoteRequest[] => {
 };
 
 /** Resolves with a failure too, so that it does not discard other results. */
-const fetchQuoteResult = async (
+const fetchBatchResult = async (
   httpClient: HttpClient,
   { url, instruments }: QuoteRequest,
   signal: AbortSignal,
-): Promise<QuoteResult> => {
+): Promise<BatchResult> => {
   try {
     const { body } = await httpClient.fetchText({ url, signal });
     // Results are not in request order, and omit unknown symbols.
@@ -70,14 +70,12 @@ const fetchQuoteResult = async (
         return instrument ? readQuote(series, instrument) : null;
       },
     );
-    return { quotes: records, skipReasons, error: null };
+    return { quotes: records, skipReasons };
   } catch (error) {
     if (!(error instanceof SourceError)) {
       throw error;
     }
-    const symbols = instruments.map(({ symbol }) => symbol).join(', ');
-    const skipReason = `${error.message} (symbols: ${symbols})`;
-    return { quotes: [], skipReasons: [skipReason], error };
+    return { quotes: [], skipReasons: [], batchError: error };
   }
 };
 
@@ -86,9 +84,9 @@ const fetchWithFallback = async (
   httpClient: HttpClient,
   request: QuoteRequest,
   signal: AbortSignal,
-): Promise<QuoteResult[]> => {
-  const result = await fetchQuoteResult(httpClient, request, signal);
-  const code = result.error?.code;
+): Promise<BatchResult[]> => {
+  const result = await fetchBatchResult(httpClient, request, signal);
+  const code = result.batchError?.code;
   if (code !== 'httpStatus' && code !== 'invalidResponse') {
     return [result];
   }
@@ -98,7 +96,7 @@ const fetchWithFallback = async (
       url: buildChartUrl(instrument.symbol, '1W'),
       instruments: [instrument],
     }))
-    .map(chartRequest => fetchQuoteResult(httpClient, chartRequest, signal));
+    .map(chartRequest => fetchBatchResult(httpClient, chartRequest, signal));
   return [result, ...(await Promise.all(chartResults))];
 };
 
@@ -114,9 +112,13 @@ export const createYahooSource = (httpClient: HttpClient): MarketSource => ({
     );
     const results = batches.flat();
     const quotes = results.flatMap(result => result.quotes);
+    const errors = results.flatMap(result => result.batchError ?? []);
+    // A rate limit takes precedence, since it starts a backoff.
+    const batchError =
+      errors.find(({ code }) => code === 'rateLimited') ?? errors[0];
     if (quotes.length === 0) {
       throw (
-        results.find(result => result.error)?.error ??
+        batchError ??
         new SourceError(
           'noValidRecords',
           'Response has no valid quote for a requested symbol',
@@ -124,7 +126,7 @@ export const createYahooSource = (httpClient: HttpClient): MarketSource => ({
       );
     }
     const skipReasons = new Set(results.flatMap(result => result.skipReasons));
-    return { quotes, skipReasons: Array.from(skipReasons) };
+    return { quotes, skipReasons: Array.from(skipReasons), batchError };
   },
 
   async fetchHistory({ symbol, range, signal }) {

@@ -10,7 +10,7 @@ interface Ship {
 const SHIP_PATTERN =
   /\b((?:USS|USNS|USCGC)(?: (?:[A-Z][\w.'’-]{0,30}|de|of|the)){1,6}) ?\(((?:T-)?[A-Z]{2,5})[- ]?(\d{1,4})\)/g;
 
-// A full stop after a capital letter is an initial, as in "U.S." and "John P. Doe".
+// A period after a capital letter is an initial, as in "U.S." and "John P. Doe".
 const SENTENCE_END_PATTERN = /([a-z\d)]{2}\.) (?=[A-Z])/g;
 const NAME_ABBREVIATION_PATTERN = /\b(Sgt|Cpl|Pfc|Gen|Adm)\.\n/g;
 

@@ -26,7 +26,7 @@ const GROUP_SYMBOLS: Record<SourceGroup, IconSymbol> = {
   world: { icon: 'newspaper-variant-outline', hue: 'blue' },
   regional: { icon: 'map-marker-radius-outline', hue: 'teal' },
   aggregator: { icon: 'earth', hue: 'blue' },
-  defence: { icon: 'shield-star', hue: 'blue' },
+  defense: { icon: 'shield-star', hue: 'blue' },
   cyber: CATEGORY_SYMBOLS.cyber,
   custom: { icon: 'rss', hue: 'orange' },
   hazard: CATEGORY_SYMBOLS.disaster,

@@ -18,9 +18,9 @@ const ASSET_ICONS: Record<AssetType, IconName> = {
   aircraft: 'airplane',
   helicopter: 'helicopter',
   drone: 'quadcopter',
-  airDefence: 'radar',
+  airDefense: 'radar',
   missile: 'rocket-launch',
-  armour: 'tank',
+  armor: 'tank',
   troops: 'account-group',
 };
 

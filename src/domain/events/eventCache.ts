@@ -100,3 +100,19 @@ export const pruneEventCache = (cache: EventCache, now: number): EventCache => {
     ),
   };
 };
+
+/** Removes the events of a source, and the deployments that their headlines reported. */
+export const removeSourceEvents = (
+  { items, prunedItems, deployments }: EventCache,
+  sourceId: string,
+): EventCache => {
+  const removedIds = new Set(
+    items.filter(event => event.sourceId === sourceId).map(({ id }) => id),
+  );
+  const isRetained = ({ id }: { id: string }) => !removedIds.has(id);
+  return {
+    items: filterStable(items, isRetained),
+    prunedItems,
+    deployments: filterStable(deployments, isRetained),
+  };
+};

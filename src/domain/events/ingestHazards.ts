@@ -1,3 +1,4 @@
+import { EVENT_RETENTION_MS } from '../../config/events';
 import type { EventCache, WorldEvent } from '../../types/event.types';
 import type { HazardRecord, MapResponse } from '../../types/source.types';
 import { filterStable, hasEqualFields } from '../../utils/collections';
@@ -49,6 +50,8 @@ export const ingestHazards = (
     createHazardEvent(hazard, context),
   );
   const incomingById = new Map(validRecords.map(event => [event.id, event]));
+  // Older events leave by pruning, which keeps what scores and trends need.
+  const periodStartTime = completeSince ?? context.now - EVENT_RETENTION_MS;
   const obsoleteEvents = new Set<WorldEvent>();
   const revisedEvents: WorldEvent[] = [];
 
@@ -60,7 +63,7 @@ export const ingestHazards = (
     if (revised && revised !== stored) {
       obsoleteEvents.add(stored);
       revisedEvents.push(revised);
-    } else if (!revised && stored.publishedAt >= (completeSince ?? 0)) {
+    } else if (!revised && stored.publishedAt >= periodStartTime) {
       obsoleteEvents.add(stored);
     }
     incomingById.delete(stored.id);

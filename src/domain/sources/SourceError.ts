@@ -1,4 +1,7 @@
-import type { SourceErrorCode } from '../../types/sourceStatus.types';
+import type {
+  SourceErrorCode,
+  SourceFailure,
+} from '../../types/sourceStatus.types';
 
 /** A failed request. Screens translate `code`; `message` goes to the local log. */
 export class SourceError extends Error {
@@ -16,3 +19,8 @@ export class SourceError extends Error {
     this.httpStatus = httpStatus;
   }
 }
+
+export const toSourceFailure = (error: unknown): SourceFailure =>
+  error instanceof SourceError
+    ? { code: error.code, httpStatus: error.httpStatus }
+    : { code: 'internal', httpStatus: null };

@@ -15,7 +15,7 @@ export type FeedErrorCode =
   | 'builtIn'
   | 'limitReached'
   | 'offline'
-  | 'cancelled'
+  | 'canceled'
   | 'timeout'
   | 'unreachable'
   | 'rateLimited'
@@ -27,7 +27,8 @@ export type FeedErrorCode =
   | 'tooLarge'
   | 'noItems'
   | 'noDatedItems'
-  | 'noValidItems';
+  | 'noValidItems'
+  | 'internal';
 
 const CODES_BY_SOURCE_ERROR: Record<SourceErrorCode, FeedErrorCode> = {
   timeout: 'timeout',
@@ -39,6 +40,7 @@ const CODES_BY_SOURCE_ERROR: Record<SourceErrorCode, FeedErrorCode> = {
   queryRejected: 'forbidden',
   responseTooLarge: 'tooLarge',
   noValidRecords: 'noValidItems',
+  internal: 'internal',
 };
 
 export const classifyFeedFailure = ({

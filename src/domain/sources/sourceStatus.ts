@@ -55,6 +55,17 @@ const getBackoffSchedule = (
     : RATE_LIMIT_BACKOFF_MINUTES;
 };
 
+export const applySuccess = (
+  status: SourceStatus,
+  now: number,
+): SourceStatus => ({
+  ...status,
+  lastSuccessAt: now,
+  lastError: null,
+  consecutiveErrorCount: 0,
+  backoffUntil: null,
+});
+
 export const applyFailure = (
   source: SourceDefinition,
   status: SourceStatus,

@@ -8,12 +8,12 @@ import { Surface } from '../../components/common/Surface';
 import { SOURCE_STATE_HUES } from '../../components/settings/sourceSymbols';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useManualRefresh } from '../../hooks/useManualRefresh';
-import { useSourceCount } from '../../hooks/useSourceSummary';
 import { spacing } from '../../theme/metrics';
 import type { SourceSectionId } from '../../types/sourceSummary.types';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { ScrollContent } from '../common/ScrollContent';
 import { SourceSection } from './SourceSection';
+import { useSourceCount } from './useSourceSummary';
 
 const SECTION_IDS: readonly SourceSectionId[] = [
   'attention',
@@ -23,7 +23,7 @@ const SECTION_IDS: readonly SourceSectionId[] = [
   'world',
   'aggregator',
   'regional',
-  'defence',
+  'defense',
   'cyber',
 ];
 

@@ -53,7 +53,7 @@ export const runtimeSlice = createSlice({
     ) => {
       state.pendingSourceIds.push(...sourceIds);
     },
-    requestsCancelled: (
+    requestsCanceled: (
       state,
       { payload: sourceIds }: PayloadAction<string[]>,
     ) => {
@@ -102,7 +102,7 @@ export const {
   clockTicked,
   connectivityChanged,
   requestsStarted,
-  requestsCancelled,
+  requestsCanceled,
   autoRefreshResumed,
   storageFailed,
   storageWritten,

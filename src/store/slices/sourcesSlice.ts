@@ -1,6 +1,7 @@
 import { createSlice, current } from '@reduxjs/toolkit';
 import {
   applyFailure,
+  applySuccess,
   createSourceStatus,
   resetSuccess,
 } from '../../domain/sources/sourceStatus';
@@ -34,6 +35,9 @@ const initialState: SourcesState = {
   collectionStartedAt: null,
 };
 
+const getStatus = (state: SourcesState, sourceId: string): SourceStatus =>
+  state.statuses[sourceId] ?? createSourceStatus(sourceId);
+
 const advanceEvaluationTime = (
   state: SourcesState,
   evaluatedAt: number,
@@ -65,17 +69,17 @@ export const sourcesSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(sourceSucceeded, (state, { payload }) => {
-        const { id } = payload.source;
-        state.statuses[id] = {
-          ...createSourceStatus(id),
-          lastAttemptAt: payload.requestedAt,
-          lastSuccessAt: payload.now,
-          recordCount:
-            payload.recordCount ?? state.statuses[id]?.recordCount ?? 0,
-          skippedCount: payload.skipReasons.length,
+        const { source, requestedAt, now, recordCount, skipReasons } = payload;
+        state.statuses[source.id] = {
+          ...applySuccess(getStatus(state, source.id), now),
+          lastAttemptAt: requestedAt,
+          ...(recordCount !== undefined && {
+            recordCount,
+            skippedCount: skipReasons.length,
+          }),
         };
         if (payload.cursor) {
-          state.cursors[id] = payload.cursor;
+          state.cursors[source.id] = payload.cursor;
         }
         if (payload.evaluatedAt !== undefined) {
           advanceEvaluationTime(state, payload.evaluatedAt);
@@ -84,8 +88,7 @@ export const sourcesSlice = createSlice({
       .addCase(
         sourceFailed,
         (state, { payload: { source, failure, requestedAt, now } }) => {
-          const status =
-            state.statuses[source.id] ?? createSourceStatus(source.id);
+          const status = getStatus(state, source.id);
           state.statuses[source.id] = {
             ...applyFailure(source, status, failure, now),
             lastAttemptAt: requestedAt,

@@ -6,17 +6,17 @@ import {
 } from '../../domain/sources/customFeedErrors';
 import { findFeedConflict } from '../../domain/sources/customFeedSchema';
 import { computeFeedId } from '../../domain/sources/customFeedUrl';
+import { toSourceFailure } from '../../domain/sources/SourceError';
 import type { EventResponse } from '../../types/source.types';
 import type { CustomFeed } from '../../types/user.types';
 import { collapseWhitespace, truncateText } from '../../utils/text';
 import { getDomain } from '../../utils/url';
 import { customFeedRemoved, sourceSucceeded } from '../actions';
-import { RequestCancelledError } from '../requestRunner';
+import { RequestCanceledError } from '../requestRunner';
 import { selectIsOnline } from '../selectors/runtimeSelectors';
 import { selectCustomFeeds } from '../selectors/settingsSelectors';
 import { customFeedAdded } from '../slices/preferencesSlice';
 import type { AppThunk } from '../store.types';
-import { toSourceFailure } from './fetchSource';
 import { cancelRefresh } from './refreshSources';
 import { createNewsUpdate } from './sourceUpdates';
 
@@ -74,9 +74,9 @@ export const addCustomFeed =
       );
       return dispatch(saveFeed(url, response, now));
     } catch (error) {
-      if (error instanceof RequestCancelledError) {
+      if (error instanceof RequestCanceledError) {
         return {
-          errorCode: selectIsOnline(getState()) ? 'cancelled' : 'offline',
+          errorCode: selectIsOnline(getState()) ? 'canceled' : 'offline',
         };
       }
       return { errorCode: classifyFeedFailure(toSourceFailure(error)) };

@@ -2,12 +2,13 @@ import type { InstrumentDefinition } from '../../config/instruments';
 import { API_SOURCES } from '../../config/sources';
 import { MIN_CHART_POINT_COUNT } from '../../domain/markets/priceSeries';
 import { filterValidPoints } from '../../domain/markets/validateQuote';
-import { SourceError } from '../../domain/sources/SourceError';
+import { SourceError, toSourceFailure } from '../../domain/sources/SourceError';
 import { getErrorMessage } from '../../utils/errors';
 import { sourceFailed } from '../actions';
-import { RequestCancelledError } from '../requestRunner';
+import { RequestCanceledError } from '../requestRunner';
 import { selectHistoryStatus } from '../selectors/marketSelectors';
 import {
+  historyCanceled,
   historyFailed,
   historyRequested,
 } from '../slices/historyRequestsSlice';
@@ -15,7 +16,6 @@ import { errorLogged } from '../slices/logSlice';
 import { historyReceived } from '../slices/quotesSlice';
 import type { AppThunk } from '../store.types';
 import type { SourceDefinition } from '../../types/sourceStatus.types';
-import { toSourceFailure } from './fetchSource';
 
 /** A rate limit covers the source's quotes too, so it starts a backoff. Other errors are only logged. */
 const reportHistoryError =
@@ -60,9 +60,11 @@ export const fetchMonthHistory =
       }
       dispatch(historyReceived({ symbol, points, fetchedAt: requestedAt }));
     } catch (error) {
-      if (!(error instanceof RequestCancelledError)) {
-        dispatch(reportHistoryError(API_SOURCES[sourceId], error, requestedAt));
+      if (error instanceof RequestCanceledError) {
+        dispatch(historyCanceled(symbol));
+        return;
       }
+      dispatch(reportHistoryError(API_SOURCES[sourceId], error, requestedAt));
       dispatch(historyFailed(symbol));
     }
   };

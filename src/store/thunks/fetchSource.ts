@@ -1,23 +1,15 @@
-import { SourceError } from '../../domain/sources/SourceError';
+import { SourceError, toSourceFailure } from '../../domain/sources/SourceError';
 import type { Source, SourceRequest } from '../../types/source.types';
-import type {
-  SourceDefinition,
-  SourceFailure,
-} from '../../types/sourceStatus.types';
+import type { SourceDefinition } from '../../types/sourceStatus.types';
 import { getErrorMessage } from '../../utils/errors';
 import { sourceFailed, sourceSucceeded, type SourceUpdate } from '../actions';
-import { RequestCancelledError } from '../requestRunner';
+import { RequestCanceledError } from '../requestRunner';
 import type { AppThunk } from '../store.types';
 import {
   createMapUpdate,
   createNewsUpdate,
   createQuoteUpdate,
 } from './sourceUpdates';
-
-export const toSourceFailure = (error: unknown): SourceFailure =>
-  error instanceof SourceError
-    ? { code: error.code, httpStatus: error.httpStatus }
-    : { code: 'invalidResponse', httpStatus: null };
 
 /** Requests one source and stores the outcome. A failure changes only the source's status. */
 export const fetchSource =
@@ -65,9 +57,12 @@ export const fetchSource =
           source.fetchQuotes(createRequest(signal)),
         );
         storeUpdate(createQuoteUpdate(response, clock.getNow()));
+        if (response.batchError) {
+          throw response.batchError;
+        }
       }
     } catch (error) {
-      if (!(error instanceof RequestCancelledError)) {
+      if (!(error instanceof RequestCanceledError)) {
         dispatch(
           sourceFailed({
             ...createContext(),

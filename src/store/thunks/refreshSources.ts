@@ -13,7 +13,7 @@ import {
 } from '../selectors/sourceSelectors';
 import {
   autoRefreshResumed,
-  requestsCancelled,
+  requestsCanceled,
   requestsStarted,
 } from '../slices/runtimeSlice';
 import type { AppThunk } from '../store.types';
@@ -91,7 +91,7 @@ export const cancelRefresh =
   (dispatch, getState, { cancelRequests }) => {
     cancelRequests(sourceId);
     dispatch(
-      requestsCancelled(
+      requestsCanceled(
         sourceId === undefined
           ? selectPendingSourceIds(getState())
           : [sourceId],

@@ -28,12 +28,16 @@ export const createNewsUpdate = (
     response,
     context,
   );
-  // A week without any event means a wrong clock or a dead feed, not a score of 0.
-  const hasCurrentEvents = cache.items.some(({ publishedAt }) =>
-    isInWindow(now - publishedAt, EVENT_RETENTION_MS),
-  );
-  const evaluatedAt =
-    isScoringSource(source) && hasCurrentEvents ? now : undefined;
+  // An empty response, a dead feed or a wrong clock is no evidence of a calm period.
+  const isCoverageCurrent =
+    isScoringSource(source) &&
+    (response.isNotModified || validCount > 0) &&
+    cache.items.some(
+      ({ sourceId, publishedAt }) =>
+        sourceId === source.id &&
+        isInWindow(now - publishedAt, EVENT_RETENTION_MS),
+    );
+  const evaluatedAt = isCoverageCurrent ? now : undefined;
 
   return {
     recordCount: response.isNotModified ? undefined : validCount,

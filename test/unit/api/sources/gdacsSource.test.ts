@@ -1,6 +1,7 @@
 import { createGdacsSource } from '../../../../src/api/sources/gdacsSource';
 import { SourceError } from '../../../../src/domain/sources/SourceError';
 import type { HttpClient } from '../../../../src/types/http.types';
+import { DAY_MS } from '../../../../src/utils/time';
 import { buildSourceRequest, NOW } from '../../../builders';
 import { createStubClient, readJsonFixture } from '../httpStubs';
 
@@ -53,6 +54,7 @@ describe('GDACS requests', () => {
       hazards: [],
       completeSince: null,
       skipReasons: [],
+      cursor: {},
     });
   });
 
@@ -155,7 +157,7 @@ describe('GDACS events', () => {
   it.each([
     ['Eruption  Sample Peak', 'Red alert: Eruption of Sample Peak'],
     ['Flood in Chad, , Niger, ', 'Red alert: Flood in Chad, Niger'],
-  ])('normalises the name %j', async (name, title) => {
+  ])('normalizes the name %j', async (name, title) => {
     expect((await fetchEvent(CYCLONE, { name })).hazards).toMatchObject([
       { title },
     ]);
@@ -186,5 +188,30 @@ describe('GDACS events', () => {
       hazards: [],
       skipReasons: [expect.stringContaining('fromdate "soon"')],
     });
+  });
+});
+
+describe('a GDACS alert that is still active 8 days later', () => {
+  const LATER_TIME = NOW + 8 * DAY_MS;
+
+  const fetchLater = async (alertlevel: string) => {
+    const { cursor } = await fetchEvent(CYCLONE, { alertlevel: 'Orange' });
+    const client = createStubClient(
+      buildBody(CYCLONE, [{ alertlevel, todate: '2027-01-20T00:00:00' }]),
+    );
+    const { hazards } = await createGdacsSource(client).fetchFeatures(
+      buildSourceRequest({ now: LATER_TIME, cursor }),
+    );
+    return hazards[0];
+  };
+
+  it('keeps its first date, so that it does not return as new', async () => {
+    expect((await fetchLater('Orange')).publishedAt).toBe(
+      Date.UTC(2027, 0, 5, 6),
+    );
+  });
+
+  it('is dated again when its alert level changes', async () => {
+    expect((await fetchLater('Red')).publishedAt).toBe(LATER_TIME);
   });
 });

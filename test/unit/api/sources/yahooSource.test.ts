@@ -119,14 +119,14 @@ describe('Yahoo quotes', () => {
     },
   );
 
-  it('keeps one batch when the other fails', async () => {
+  it('returns one batch with the error of the other', async () => {
     const client = createStubClient(({ search }) =>
       search.includes('GSPC') ? RATE_LIMIT_ERROR : SPARK_BODY,
     );
 
     expect(await fetchQuotes(client)).toMatchObject({
       quotes: [{ symbol: 'ZW=F', price: 584.25 }],
-      skipReasons: [expect.stringContaining('HTTP status 429')],
+      batchError: RATE_LIMIT_ERROR,
     });
   });
 
@@ -141,6 +141,16 @@ describe('Yahoo quotes', () => {
     const { quotes } = await fetchQuotes(client);
 
     expect(quotes.map(quote => quote.symbol)).toEqual(['^VIX', 'BZ=F', 'GC=F']);
+  });
+
+  it('reports a rate limit in preference to another error', async () => {
+    const client = createStubClient(({ search }) =>
+      search.includes('GSPC')
+        ? new SourceError('network', 'Network Error')
+        : RATE_LIMIT_ERROR,
+    );
+
+    await expect(fetchQuotes(client)).rejects.toBe(RATE_LIMIT_ERROR);
   });
 
   it('sends no further request after a rate limit', async () => {

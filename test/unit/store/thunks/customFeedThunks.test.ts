@@ -123,13 +123,26 @@ describe('addCustomFeed', () => {
     await store.dispatch(deleteAllData());
     await jest.runAllTimersAsync();
 
-    expect(await result).toEqual({ errorCode: 'cancelled' });
+    expect(await result).toEqual({ errorCode: 'canceled' });
     expect(dumpStorage(userStorage)).not.toContain('notes.example');
     expect(dumpStorage(cacheStorage)).not.toContain('notes.example');
   });
 });
 
 describe('removeCustomFeed', () => {
+  it('removes the deployments that the feed reported', async () => {
+    const title = '<title>Spain deploys fighter jets to Lithuania</title>';
+    const { store, addFeed } = await startFeedStore(
+      buildRss(`<item>${title}${LINK}${DATE}</item>`),
+    );
+    const { feed } = await addFeed();
+    expect(store.getState().events.deployments).toHaveLength(1);
+
+    store.dispatch(removeCustomFeed(feed.id));
+
+    expect(store.getState().events.deployments).toEqual([]);
+  });
+
   it('discards the response of a request in flight', async () => {
     const { store, cacheStorage, addFeed } = await startFeedStore();
     await addFeed();

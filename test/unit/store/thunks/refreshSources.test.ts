@@ -1,31 +1,11 @@
 import {
   createFakeEventSource,
   createFakeMapSource,
-  createFakeMarketSource,
 } from '../../../../dev/fakes/fakeSources';
-import { selectSourceHealth } from '../../../../src/store/selectors/sourceSelectors';
-import { MAX_LOG_ENTRY_COUNT } from '../../../../src/store/slices/logSlice';
-import { refreshAllSources } from '../../../../src/store/thunks/refreshSources';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../../../src/utils/time';
-import {
-  buildHazardRecord,
-  buildNewsRecord,
-  buildQuote,
-  NOW,
-} from '../../../builders';
-import { createTestDependencies } from '../../../createTestDependencies';
-import { startStore } from '../../../startStore';
-
-const startWithSources = async (...sources) => {
-  const dependencies = createTestDependencies({ sources });
-  const store = await startStore(dependencies);
-  return {
-    ...store,
-    dependencies,
-    refreshAll: () => store.dispatch(refreshAllSources()),
-    getHealth: () => selectSourceHealth(store.getState(), sources[0].id),
-  };
-};
+import { toggleSource } from '../../../../src/store/thunks/toggleSource';
+import { SECOND_MS } from '../../../../src/utils/time';
+import { buildHazardRecord, buildNewsRecord } from '../../../builders';
+import { startWithSources } from './startWithSources';
 
 it('stores a response without waiting for a slower source', async () => {
   const { refreshAll, getState } = await startWithSources(
@@ -113,123 +93,17 @@ it('does not rewrite stored events when a refresh has nothing new', async () => 
   expect(dependencies.cacheStorage.entries.get('events')).toBe(manifest);
 });
 
-describe('errors', () => {
-  it.each([
-    [1, 'stale'],
-    [2, 'stale'],
-    [3, 'failing'],
-  ])(
-    'marks a source with %d consecutive errors as %s',
-    async (errorCount, expectedState) => {
-      const { refreshAll, getHealth } = await startWithSources(
-        createFakeEventSource('dw', { status: 503 }),
-      );
-
-      for (let index = 0; index < errorCount; index++) {
-        await refreshAll();
-      }
-
-      expect(getHealth().state).toBe(expectedState);
-    },
+it('discards the response of a source that is disabled during its request', async () => {
+  const { refreshAll, dispatch, getState } = await startWithSources(
+    createFakeEventSource('dw', {
+      records: [buildNewsRecord()],
+      delayMs: SECOND_MS,
+    }),
   );
+  refreshAll();
 
-  it('keeps cached events and the time of the last success', async () => {
-    const reply = { records: [buildNewsRecord()], status: 200 };
-    const { refreshAll, getState, getHealth } = await startWithSources(
-      createFakeEventSource('dw', reply),
-    );
-    await refreshAll();
-    jest.setSystemTime(NOW + MINUTE_MS);
-    reply.status = 500;
+  dispatch(toggleSource('dw'));
+  await jest.advanceTimersByTimeAsync(SECOND_MS);
 
-    await refreshAll();
-
-    expect(getState().events.items).toHaveLength(1);
-    expect(getHealth().status.lastSuccessAt).toBe(NOW);
-  });
-
-  it('treats a response with only invalid records as an error', async () => {
-    const { refreshAll, getHealth } = await startWithSources(
-      createFakeEventSource('dw', {
-        records: [buildNewsRecord({ publishedAt: null })],
-      }),
-    );
-
-    await refreshAll();
-
-    expect(getHealth().status).toMatchObject({
-      lastSuccessAt: null,
-      lastError: { code: 'noValidRecords' },
-    });
-  });
-
-  it('obeys a rate-limit backoff on a manual refresh after a restart', async () => {
-    const source = createFakeMarketSource('yahoo', { status: 429 });
-    jest.spyOn(source, 'fetchQuotes');
-    const { refreshAll, flushStorage, dependencies } =
-      await startWithSources(source);
-    await refreshAll().then(flushStorage);
-    jest.setSystemTime(NOW + 14 * MINUTE_MS);
-
-    await (await startStore(dependencies)).dispatch(refreshAllSources());
-
-    expect(source.fetchQuotes).toHaveBeenCalledTimes(1);
-  });
-});
-
-describe('invalid records', () => {
-  it('logs an invalid quote and stores the others', async () => {
-    const quotes = [buildQuote({ symbol: 'GC=F', price: null }), buildQuote()];
-    const { refreshAll, getState } = await startWithSources(
-      createFakeMarketSource('yahoo', { quotes }),
-    );
-
-    await refreshAll();
-
-    expect(Object.keys(getState().quotes.bySymbol)).toEqual(['BZ=F']);
-    expect(getState().log.entries).toEqual([
-      expect.objectContaining({
-        scope: 'yahoo',
-        message: expect.stringContaining('GC=F'),
-      }),
-    ]);
-  });
-
-  it('bounds the log', async () => {
-    const reply = { records: [] };
-    const { refreshAll, getState } = await startWithSources(
-      createFakeEventSource('dw', reply),
-    );
-
-    for (let index = 0; index <= MAX_LOG_ENTRY_COUNT; index++) {
-      reply.records = [buildNewsRecord(), buildNewsRecord({ title: '' })];
-      await refreshAll();
-    }
-
-    expect(getState().log.entries).toHaveLength(MAX_LOG_ENTRY_COUNT);
-  });
-});
-
-describe('evaluation time', () => {
-  it('is not set by a cyber feed', async () => {
-    const { refreshAll, getState } = await startWithSources(
-      createFakeEventSource('the-record', { records: [buildNewsRecord()] }),
-    );
-
-    await refreshAll();
-
-    expect(getState().sources.evaluatedAt).toBeNull();
-  });
-
-  it('restarts the collection period after a gap of three days', async () => {
-    const { refreshAll, getState } = await startWithSources(
-      createFakeEventSource('dw', { records: [buildNewsRecord()] }),
-    );
-    await refreshAll();
-    jest.setSystemTime(NOW + 3 * DAY_MS);
-
-    await refreshAll();
-
-    expect(getState().sources.collectionStartedAt).toBe(NOW + 3 * DAY_MS);
-  });
+  expect(getState().events.items).toEqual([]);
 });

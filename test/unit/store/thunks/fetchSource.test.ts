@@ -1,0 +1,170 @@
+import {
+  createFakeEventSource,
+  createFakeMarketSource,
+} from '../../../../dev/fakes/fakeSources';
+import { SourceError } from '../../../../src/domain/sources/SourceError';
+import { MAX_LOG_ENTRY_COUNT } from '../../../../src/store/slices/logSlice';
+import { refreshAllSources } from '../../../../src/store/thunks/refreshSources';
+import { MINUTE_MS } from '../../../../src/utils/time';
+import { buildNewsRecord, buildQuote, NOW } from '../../../builders';
+import { startStore } from '../../../startStore';
+import { startWithSources } from './startWithSources';
+
+describe('errors', () => {
+  it.each([
+    [1, 'stale'],
+    [2, 'stale'],
+    [3, 'failing'],
+  ])(
+    'marks a source with %d consecutive errors as %s',
+    async (errorCount, expectedState) => {
+      const { refreshAll, getHealth } = await startWithSources(
+        createFakeEventSource('dw', { status: 503 }),
+      );
+
+      for (let index = 0; index < errorCount; index++) {
+        await refreshAll();
+      }
+
+      expect(getHealth().state).toBe(expectedState);
+    },
+  );
+
+  it('keeps cached events and the time of the last success', async () => {
+    const reply = { records: [buildNewsRecord()], status: 200 };
+    const { refreshAll, getState, getHealth } = await startWithSources(
+      createFakeEventSource('dw', reply),
+    );
+    await refreshAll();
+    jest.setSystemTime(NOW + MINUTE_MS);
+    reply.status = 500;
+
+    await refreshAll();
+
+    expect(getState().events.items).toHaveLength(1);
+    expect(getHealth().status.lastSuccessAt).toBe(NOW);
+  });
+
+  it('treats a response with only invalid records as an error', async () => {
+    const { refreshAll, getHealth } = await startWithSources(
+      createFakeEventSource('dw', {
+        records: [buildNewsRecord({ publishedAt: null })],
+      }),
+    );
+
+    await refreshAll();
+
+    expect(getHealth().status).toMatchObject({
+      lastSuccessAt: null,
+      lastError: { code: 'noValidRecords' },
+    });
+  });
+
+  it('does not attribute an exception of the adapter to the provider', async () => {
+    const source = createFakeEventSource('dw');
+    jest
+      .spyOn(source, 'fetchEvents')
+      .mockRejectedValue(new TypeError('x is undefined'));
+    const { refreshAll, getHealth } = await startWithSources(source);
+
+    await refreshAll();
+
+    expect(getHealth().status.lastError.code).toBe('internal');
+  });
+
+  it('aborts the remaining requests of an adapter that has failed', async () => {
+    const source = createFakeEventSource('dw', { status: 503 });
+    const fetchEvents = jest.spyOn(source, 'fetchEvents');
+    const { refreshAll } = await startWithSources(source);
+
+    await refreshAll();
+
+    expect(fetchEvents.mock.calls[0][0].signal.aborted).toBe(true);
+  });
+
+  it('obeys a rate-limit backoff on a manual refresh after a restart', async () => {
+    const source = createFakeMarketSource('yahoo', { status: 429 });
+    jest.spyOn(source, 'fetchQuotes');
+    const { refreshAll, flushStorage, dependencies } =
+      await startWithSources(source);
+    await refreshAll().then(flushStorage);
+    jest.setSystemTime(NOW + 14 * MINUTE_MS);
+
+    await (await startStore(dependencies)).dispatch(refreshAllSources());
+
+    expect(source.fetchQuotes).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('invalid records', () => {
+  it('logs an invalid quote and stores the others', async () => {
+    const quotes = [buildQuote({ symbol: 'GC=F', price: null }), buildQuote()];
+    const { refreshAll, getState } = await startWithSources(
+      createFakeMarketSource('yahoo', { quotes }),
+    );
+
+    await refreshAll();
+
+    expect(Object.keys(getState().quotes.bySymbol)).toEqual(['BZ=F']);
+    expect(getState().log.entries).toEqual([
+      expect.objectContaining({
+        scope: 'yahoo',
+        message: expect.stringContaining('GC=F'),
+      }),
+    ]);
+  });
+
+  it('bounds the log', async () => {
+    const reply = { records: [] };
+    const { refreshAll, getState } = await startWithSources(
+      createFakeEventSource('dw', reply),
+    );
+
+    for (let index = 0; index <= MAX_LOG_ENTRY_COUNT; index++) {
+      reply.records = [buildNewsRecord(), buildNewsRecord({ title: '' })];
+      await refreshAll();
+    }
+
+    expect(getState().log.entries).toHaveLength(MAX_LOG_ENTRY_COUNT);
+  });
+});
+
+it('keeps the record counts of the last download after a 304', async () => {
+  const reply = {
+    records: [buildNewsRecord(), buildNewsRecord({ title: '' })],
+  };
+  const { refreshAll, getHealth } = await startWithSources(
+    createFakeEventSource('dw', reply),
+  );
+  await refreshAll();
+  Object.assign(reply, { records: [], isNotModified: true });
+
+  await refreshAll();
+
+  expect(getHealth().status).toMatchObject({ recordCount: 1, skippedCount: 1 });
+});
+
+describe('a rate limit on one batch of quotes', () => {
+  const refreshPartially = async () => {
+    const store = await startWithSources(
+      createFakeMarketSource('yahoo', {
+        quotes: [buildQuote()],
+        batchError: new SourceError('rateLimited', 'HTTP status 429', 429),
+      }),
+    );
+    await store.refreshAll();
+    return store;
+  };
+
+  it('keeps the quotes of the other batch', async () => {
+    const { getState } = await refreshPartially();
+
+    expect(Object.keys(getState().quotes.bySymbol)).toEqual(['BZ=F']);
+  });
+
+  it('starts a backoff', async () => {
+    const { getHealth } = await refreshPartially();
+
+    expect(getHealth().status.backoffUntil).toBe(NOW + 15 * MINUTE_MS);
+  });
+});

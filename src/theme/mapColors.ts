@@ -17,7 +17,7 @@ const LIGHT_BASE = {
     border: '#B4C2D6',
     label: '#52627A',
   },
-  grey: {
+  gray: {
     sea: '#D4D7DC',
     land: '#ECEDEF',
     border: '#B8BCC4',
@@ -32,7 +32,7 @@ const DARK_BASE = {
     border: '#41516A',
     label: '#9DABBF',
   },
-  grey: {
+  gray: {
     sea: '#17191D',
     land: '#2B2E34',
     border: '#4A4F58',
@@ -40,8 +40,8 @@ const DARK_BASE = {
   },
 };
 
-export const getBaseMapColors = (theme: Theme, isGrey = false): BaseMapColors =>
-  (theme.isDark ? DARK_BASE : LIGHT_BASE)[isGrey ? 'grey' : 'themed'];
+export const getBaseMapColors = (theme: Theme, isGray = false): BaseMapColors =>
+  (theme.isDark ? DARK_BASE : LIGHT_BASE)[isGray ? 'gray' : 'themed'];
 
 export const MARKER_RING_COLOR = LIGHT_COLORS.surface;
 
@@ -60,6 +60,6 @@ export const getShapeStyle = (
   return {
     fillColor: applyOpacity(fill, isSelected ? 0.36 : 0.2),
     strokeColor: isSelected ? text : applyOpacity(fill, 0.75),
-    strokeWidth: (geometryType === 'line' ? 1.6 : 1) * (isSelected ? 2 : 1),
+    strokeWidth: (geometryType === 'line' ? 1.3 : 1) * (isSelected ? 2.4 : 1),
   };
 };

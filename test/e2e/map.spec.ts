@@ -7,7 +7,7 @@ const getButton = (page: Page, name: string | RegExp) =>
 const getSudanMarker = (page: Page) =>
   getButton(page, /^Internet outages: Sudan/);
 
-/** Waits until `locator` has stopped moving, and returns its centre. */
+/** Waits until `locator` has stopped moving, and returns its center. */
 const getCenter = async (locator: Locator) => {
   await locator.hover({ trial: true });
   const { x, y, width, height } = await locator.evaluate(element =>

@@ -9,6 +9,7 @@ import type { MapLayer } from '../../types/map.types';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { SwitchRow } from '../common/SwitchRow';
+import { UNKNOWN_FIGURE } from '../common/unknownFigure';
 
 export const LAYER_WARNING_ICONS = {
   failed: 'alert-outline',
@@ -121,7 +122,7 @@ export const LayerRow = ({
               : t('common.noData')
           }
         >
-          {isCountKnown ? formatNumber(featureCount) : '–'}
+          {isCountKnown ? formatNumber(featureCount) : UNKNOWN_FIGURE.value}
         </AppText>
       }
       isOn={isActive}

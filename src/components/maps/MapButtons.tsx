@@ -8,12 +8,17 @@ import { FloatingPanel } from './FloatingPanel';
 const ICON_SIZE = 22;
 
 interface MapButtonsProps {
+  canZoom(zoomDelta: number): boolean;
   onZoom(zoomDelta: number): void;
   onShowList(): void;
 }
 
 /** The alternatives to pinching the map and to tapping a shape. */
-export const MapButtons = ({ onZoom, onShowList }: MapButtonsProps) => {
+export const MapButtons = ({
+  canZoom,
+  onZoom,
+  onShowList,
+}: MapButtonsProps) => {
   const { t } = useTranslation();
   return (
     <View style={styles.column}>
@@ -22,6 +27,7 @@ export const MapButtons = ({ onZoom, onShowList }: MapButtonsProps) => {
           icon="plus"
           size={ICON_SIZE}
           label={t('map.zoomIn')}
+          isDisabled={!canZoom(1)}
           onPress={() => onZoom(1)}
         />
         <Divider />
@@ -29,6 +35,7 @@ export const MapButtons = ({ onZoom, onShowList }: MapButtonsProps) => {
           icon="minus"
           size={ICON_SIZE}
           label={t('map.zoomOut')}
+          isDisabled={!canZoom(-1)}
           onPress={() => onZoom(-1)}
         />
       </FloatingPanel>

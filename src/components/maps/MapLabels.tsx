@@ -25,7 +25,10 @@ export const MapLabels = memo(
       markers,
       formatCountry,
     );
-    const textColors = { color: colors.label, textShadowColor: colors.land };
+    const textStyle = [
+      styles.halo,
+      { color: colors.label, textShadowColor: colors.land },
+    ];
     return (
       <View aria-hidden style={StyleSheet.absoluteFill}>
         {countries.map(({ text, box }) => (
@@ -34,7 +37,7 @@ export const MapLabels = memo(
             allowFontScaling={false}
             style={[
               styles.country,
-              textColors,
+              textStyle,
               {
                 top: box.minY,
                 left: box.minX - EXTRA_WIDTH_PX / 2,
@@ -57,7 +60,7 @@ export const MapLabels = memo(
             <Text
               allowFontScaling={false}
               numberOfLines={1}
-              style={[styles.cityName, textColors]}
+              style={[styles.cityName, textStyle]}
             >
               {text}
             </Text>
@@ -69,6 +72,8 @@ export const MapLabels = memo(
 );
 
 const styles = StyleSheet.create({
+  // iOS draws no text shadow without an offset.
+  halo: { textShadowOffset: { width: 0, height: 0 }, textShadowRadius: 2 },
   country: {
     position: 'absolute',
     fontFamily: fonts.semiBold,
@@ -76,7 +81,6 @@ const styles = StyleSheet.create({
     lineHeight: LABEL_LINE_HEIGHT_PX,
     letterSpacing: 0.6,
     textAlign: 'center',
-    textShadowRadius: 2,
     textTransform: 'uppercase',
   },
   city: {
@@ -91,5 +95,5 @@ const styles = StyleSheet.create({
     height: CITY_DOT_SIZE,
     borderRadius: radius.pill,
   },
-  cityName: { fontFamily: fonts.regular, fontSize: 11, textShadowRadius: 2 },
+  cityName: { fontFamily: fonts.regular, fontSize: 11 },
 });

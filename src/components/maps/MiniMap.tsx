@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../../contexts/ThemeContext';
-import { getConflictZones } from '../../domain/map/bundledLayers';
 import { fitBounds } from '../../domain/map/camera';
 import { mergeMarkers } from '../../domain/map/markerLayout';
 import { projectPosition, toScreenPoint } from '../../domain/map/projection';
@@ -26,8 +25,6 @@ interface MiniMapProps {
   bounds: Bounds;
   markers: readonly MiniMapMarker[];
   shapes?: readonly MapFeature[];
-  /** Draws every conflict zone in place of `shapes`. */
-  showsConflictZones?: boolean;
   height: number;
   label: string;
 }
@@ -37,7 +34,6 @@ export const MiniMap = ({
   bounds: { minLat, minLon, maxLat, maxLon },
   markers,
   shapes,
-  showsConflictZones,
   height,
   label,
 }: MiniMapProps) => {
@@ -75,11 +71,7 @@ export const MiniMap = ({
       style={[styles.map, { height }]}
     >
       <View style={styles.drawing}>
-        <MapDrawing
-          viewport={viewport}
-          colors={colors}
-          shapes={showsConflictZones ? getConflictZones() : shapes}
-        />
+        <MapDrawing viewport={viewport} colors={colors} shapes={shapes} />
       </View>
       <MapLabels viewport={viewport} markers={mergedMarkers} colors={colors} />
       {mergedMarkers.map(marker => {

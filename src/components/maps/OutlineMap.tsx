@@ -21,7 +21,7 @@ const BACKDROP_MAGNIFICATION = 5;
 
 interface OutlineMapProps extends MapViewProps {
   /** Marks the map as the substitute for tiles that failed. */
-  isGrey?: boolean;
+  isGray?: boolean;
 }
 
 /** An interactive map of the bundled country outlines, which needs no network. */
@@ -30,12 +30,12 @@ export const OutlineMap = ({
   viewport,
   overlays,
   selectedFeatureId,
-  isGrey,
+  isGray,
   onCameraChange,
   onMarkerPress,
   onMapPress,
 }: OutlineMapProps) => {
-  const colors = getBaseMapColors(useAppTheme(), isGrey);
+  const colors = getBaseMapColors(useAppTheme(), isGray);
   const { camera, isMoving, animateCamera, moveGesture, tapGesture } =
     useCameraGestures({ viewport, onCameraChange, onMapPress });
 

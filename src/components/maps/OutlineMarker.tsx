@@ -5,10 +5,10 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { toScreenPoint } from '../../domain/map/projection';
-import { LAYER_SYMBOLS } from '../../theme/symbols';
 import type { Camera, MapMarker, Size } from '../../types/mapView.types';
 import { Touchable } from '../common/Touchable';
-import { MARKER_SIZE, MarkerSymbol } from './MarkerSymbol';
+import { LayerMarkerSymbol } from './LayerMarkerSymbol';
+import { MARKER_SIZE } from './MarkerSymbol';
 import { useMarkerLabel } from './useFeatureTitle';
 
 interface OutlineMarkerProps extends Size {
@@ -44,12 +44,7 @@ export const OutlineMarker = memo(
           aria-expanded={isSelected}
           onPress={() => onPress(marker)}
         >
-          <MarkerSymbol
-            {...LAYER_SYMBOLS[marker.layer]}
-            count={marker.features.length}
-            magnitude={marker.features[0].magnitude}
-            isHighlighted={isSelected}
-          />
+          <LayerMarkerSymbol marker={marker} isSelected={isSelected} />
         </Touchable>
       </Animated.View>
     );

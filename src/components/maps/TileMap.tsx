@@ -32,6 +32,12 @@ const NativeMap = ({
       ),
   }));
 
+  // The reader can move the outline map that covers this one until it has loaded.
+  const handleLoad = () => {
+    mapRef.current?.animateToRegion(toRegion(viewport), 0);
+    onBaseMapLoad();
+  };
+
   const handlePress = ({ nativeEvent: { coordinate } }: MapPressEvent) =>
     onMapPress(projectPosition([coordinate.longitude, coordinate.latitude]));
 
@@ -50,8 +56,8 @@ const NativeMap = ({
       poiClickEnabled={false}
       showsPointsOfInterests={false}
       // Apple Maps never emits `onMapLoaded`.
-      onMapReady={Platform.OS === 'ios' ? onBaseMapLoad : undefined}
-      onMapLoaded={onBaseMapLoad}
+      onMapReady={Platform.OS === 'ios' ? handleLoad : undefined}
+      onMapLoaded={handleLoad}
       onRegionChangeComplete={region =>
         onCameraChange(toCamera(region, viewport.width))
       }

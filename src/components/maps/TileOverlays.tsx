@@ -3,11 +3,10 @@ import { View } from 'react-native';
 import { Marker, Polygon, Polyline, type LatLng } from 'react-native-maps';
 import { useAppTheme } from '../../contexts/ThemeContext';
 import { getShapeStyle } from '../../theme/mapColors';
-import { LAYER_SYMBOLS } from '../../theme/symbols';
 import type { Position } from '../../types/geo.types';
 import type { MapFeature } from '../../types/map.types';
 import type { MapMarker } from '../../types/mapView.types';
-import { MarkerSymbol } from './MarkerSymbol';
+import { LayerMarkerSymbol } from './LayerMarkerSymbol';
 import { toLatLng } from './tileRegion';
 import { useMarkerLabel } from './useFeatureTitle';
 
@@ -22,11 +21,10 @@ interface TileMarkerProps {
 export const TileMarker = memo(
   ({ marker, isSelected, onPress }: TileMarkerProps) => {
     const label = useMarkerLabel(marker);
-    const count = marker.features.length;
     return (
       <Marker
         // Android draws the view into a bitmap, and redraws it only after a layout change.
-        key={`${count}:${isSelected}`}
+        key={`${marker.features.length}:${isSelected}`}
         accessibilityLabel={label}
         coordinate={toLatLng(marker)}
         anchor={CENTER_ANCHOR}
@@ -36,12 +34,7 @@ export const TileMarker = memo(
       >
         {/* Apple Maps ignores the marker's own label. */}
         <View accessible role="button" aria-label={label}>
-          <MarkerSymbol
-            {...LAYER_SYMBOLS[marker.layer]}
-            count={count}
-            magnitude={marker.features[0].magnitude}
-            isHighlighted={isSelected}
-          />
+          <LayerMarkerSymbol marker={marker} isSelected={isSelected} />
         </View>
       </Marker>
     );

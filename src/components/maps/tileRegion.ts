@@ -1,9 +1,8 @@
 import { Platform } from 'react-native';
 import type { LatLng, Region } from 'react-native-maps';
-import { toBounds } from '../../domain/map/featureGeometry';
 import {
   computeZoom,
-  getViewBox,
+  getWorldSizePx,
   projectPosition,
   unprojectPoint,
   wrapX,
@@ -12,8 +11,10 @@ import type { Camera, Point, Viewport } from '../../types/mapView.types';
 
 /** Google Maps wraps a span of 360° to 0°, and MapKit throws beyond it. */
 const MAX_LONGITUDE_DELTA = 340;
+/** Both SDKs fit a region into the view, so with a negligible height its width alone sets the zoom. */
+const LATITUDE_DELTA = 0.0001;
 
-// A region's latitude is the mean of its edges on Android, and the latitude at
+// A reported latitude is the mean of its edges on Android, and the latitude at
 // the middle of the view on iOS. In Mercator the two differ by many degrees.
 const USES_MEAN_LATITUDE = Platform.OS === 'android';
 
@@ -22,16 +23,14 @@ export const toLatLng = ({ x, y }: Point): LatLng => {
   return { latitude: lat, longitude: lon };
 };
 
-export const toRegion = (viewport: Viewport): Region => {
-  const { minLat, minLon, maxLat, maxLon } = toBounds(getViewBox(viewport));
-  const { latitude, longitude } = toLatLng(viewport);
-  return {
-    latitude: USES_MEAN_LATITUDE ? (minLat + maxLat) / 2 : latitude,
-    longitude,
-    latitudeDelta: maxLat - minLat,
-    longitudeDelta: Math.min(maxLon - minLon, MAX_LONGITUDE_DELTA),
-  };
-};
+export const toRegion = (viewport: Viewport): Region => ({
+  ...toLatLng(viewport),
+  latitudeDelta: LATITUDE_DELTA,
+  longitudeDelta: Math.min(
+    (360 * viewport.width) / getWorldSizePx(viewport.zoom),
+    MAX_LONGITUDE_DELTA,
+  ),
+});
 
 export const toCamera = (region: Region, widthPx: number): Camera => {
   const { latitude, longitude, latitudeDelta, longitudeDelta } = region;

@@ -1,10 +1,18 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../contexts/FormattersContext';
 import type { MapFeature } from '../../types/map.types';
 import type { MapMarker } from '../../types/mapView.types';
 
-/** Returns the provider's name for a feature, or a translated title for a figure about a country. */
+export const formatZoneName = (
+  { id, name }: Pick<MapFeature, 'id' | 'name'>,
+  t: TFunction,
+): string =>
+  t(`map.zoneNames.${id.replace('zone:', '')}`, { defaultValue: name });
+
+/** Returns a translated title for a conflict zone or a figure about a country, and otherwise the provider's name. */
 export const useFeatureTitle = ({
+  id,
   name,
   countryCode,
   details,
@@ -13,6 +21,8 @@ export const useFeatureTitle = ({
   const { formatCountry } = useFormatters();
   const country = countryCode === null ? name : formatCountry(countryCode);
   switch (details.kind) {
+    case 'conflictZone':
+      return formatZoneName({ id, name }, t);
     case 'outage':
       return t('map.titles.outage', { country, value: details.dropPercent });
     case 'scanOrigin':

@@ -28,6 +28,12 @@ export const clampCamera = ({ x, y, zoom }: Camera, width: number): Camera => {
   return { x, y: clampNumber(y, MIN_Y, MAX_Y), zoom: clampZoom(zoom, width) };
 };
 
+/** False if `viewport` is already at the limit that `zoomDelta` leads to. */
+export const canZoomCamera = (
+  { zoom, width }: Viewport,
+  zoomDelta: number,
+): boolean => clampZoom(zoom + zoomDelta, width) !== zoom;
+
 /** Moves the map's content by `offsetPx`. */
 export const panCamera = (camera: Camera, offsetPx: Point): Camera => {
   'worklet';

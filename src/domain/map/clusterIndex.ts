@@ -8,11 +8,16 @@ import { memoizeByObject } from '../../utils/memoizeByObject';
 import { toBounds } from './featureGeometry';
 import { getViewBox, getWorldSizePx, projectPosition } from './projection';
 
-const CLUSTER_RADIUS_PX = 36;
+const LIVE_RADIUS_PX = 36;
+/** Bases are context, so they form fewer clusters and leave room for live layers. */
+const BASE_RADIUS_PX = 60;
 
 // A cluster outside the view can have members inside it. Each merge moves a
-// centre by under 2 radii, which halve at each zoom level: under 4 radii in all.
-const QUERY_MARGIN_PX = 4 * CLUSTER_RADIUS_PX;
+// center by under 2 radii, which halve at each zoom level: under 4 radii in all.
+const QUERY_MARGIN_RADII = 4;
+
+/** The KD-tree scans a node linearly, which is slow on an interpreter at the default of 64. */
+const NODE_SIZE = 16;
 
 /** Applies at every higher zoom too, so features that share a point stay one cluster. */
 const MAX_CLUSTER_ZOOM = 10;
@@ -42,8 +47,11 @@ const createLeafEntry = (
 /** Returns the index of one layer's point features, which is built once for each array. */
 export const getClusterIndex = memoizeByObject(
   (features: readonly MapFeature[]) => {
+    const radiusPx =
+      features[0]?.layer === 'bases' ? BASE_RADIUS_PX : LIVE_RADIUS_PX;
     const index = new Supercluster<{ leaf: Cluster }, object>({
-      radius: CLUSTER_RADIUS_PX,
+      radius: radiusPx,
+      nodeSize: NODE_SIZE,
       extent: getWorldSizePx(0),
       maxZoom: MAX_CLUSTER_ZOOM,
     }).load(features.map(createLeafEntry));
@@ -67,7 +75,8 @@ export const getClusterIndex = memoizeByObject(
     /** Returns at least every cluster that has a member in view. */
     const getClusters = (viewport: Viewport): Cluster[] => {
       const zoom = Math.min(Math.floor(viewport.zoom), MAX_CLUSTER_ZOOM);
-      const marginPx = QUERY_MARGIN_PX * 2 ** (viewport.zoom - zoom);
+      const marginPx =
+        QUERY_MARGIN_RADII * radiusPx * 2 ** (viewport.zoom - zoom);
       const { minLon, minLat, maxLon, maxLat } = toBounds(
         getViewBox(viewport, marginPx),
       );

@@ -5,14 +5,14 @@ import { groupStories } from '../events/groupStories';
 
 // A stable feature for each event keeps the cluster index valid when unrelated news arrives.
 const toReportFeature = memoizeByObject(
-  ({ lat, lon, ...event }: WorldEvent): MapFeature | null =>
-    lat === null || lon === null
+  (event: WorldEvent): MapFeature | null =>
+    event.lat === null || event.lon === null
       ? null
       : {
           id: `story:${event.storyId}`,
           layer: 'cyber',
           geometryType: 'point',
-          coordinates: [[lon, lat]],
+          coordinates: [[event.lon, event.lat]],
           name: event.title,
           magnitude: null,
           observedAt: event.publishedAt,

@@ -81,7 +81,7 @@ export const filterByBox = (
       : isShapeInBox(feature, box),
   );
 
-/** Returns the shapes near a tap. A polygon that contains the tap excludes its neighbours. */
+/** Returns the shapes near a tap. A polygon that contains the tap excludes its neighbors. */
 export const findShapesAt = (
   shapes: readonly MapFeature[],
   point: Point,

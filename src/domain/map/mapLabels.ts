@@ -33,7 +33,7 @@ const MIN_AREA_WIDTH_PX = 20;
 /** From this zoom on, a country is named however small it is. */
 const SMALL_COUNTRY_ZOOM = 5.5;
 const VERTICAL_OFFSETS_PX = [0, 14, -14, 28, -28, 42, -42];
-/** Keeps the centre of a name inside the ellipse, whose edge is at 0.5. */
+/** Keeps the center of a name inside the ellipse, whose edge is at 0.5. */
 const MAX_OFFSET_RATIO = 0.42;
 const EDGE_MARGIN_PX = 12;
 const LABEL_GAP_PX = 10;

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import type { BaseMapStatus } from '../../components/maps/BaseMap';
 import { MapNotice } from '../../components/maps/MapNotice';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useManualRefresh } from '../../hooks/useManualRefresh';
 import { selectMissingDataReason } from '../../store/selectors/mapSelectors';
 import type { MapLayer } from '../../types/map.types';
-import type { BaseMapStatus } from './useBaseMap';
 
 interface MapNoticesProps {
   activeLayers: readonly MapLayer[];

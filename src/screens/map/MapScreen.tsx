@@ -1,11 +1,12 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { BaseMap } from '../../components/maps/BaseMap';
 import { LayersButton } from '../../components/maps/LayersButton';
 import { MapButtons } from '../../components/maps/MapButtons';
-import { OutlineMap } from '../../components/maps/OutlineMap';
 import { TimeWindowControl } from '../../components/maps/TimeWindowControl';
 import { buildOverlays } from '../../domain/map/buildOverlays';
+import { canZoomCamera } from '../../domain/map/camera';
 import { useAppSelector } from '../../hooks/useAppStore';
 import {
   selectFeaturesByLayer,
@@ -13,7 +14,6 @@ import {
 } from '../../store/selectors/mapSelectors';
 import { spacing } from '../../theme/metrics';
 import type { TimeWindow } from '../../types/event.types';
-import type { MapViewProps } from '../../types/mapView.types';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { LayerSheet } from './LayerSheet';
 import { MapNotices } from './MapNotices';
@@ -50,17 +50,6 @@ export const MapScreen = () => {
     animateCamera,
   });
 
-  const mapProps: MapViewProps = {
-    ref: mapRef,
-    viewport,
-    overlays,
-    selectedFeatureId: selection.selectedFeatures[0]?.id ?? null,
-    onCameraChange: handleCameraChange,
-    onMarkerPress: selection.handleMarkerPress,
-    onMapPress: selection.handleMapPress,
-    onBaseMapLoad: baseMap.handleLoad,
-  };
-
   return (
     <ScreenLayout title={t('common.tabs.Map')}>
       <View
@@ -71,11 +60,18 @@ export const MapScreen = () => {
         onLayout={handleLayout}
         style={styles.body}
       >
-        {TileMap ? (
-          <TileMap {...mapProps} />
-        ) : (
-          <OutlineMap {...mapProps} isGrey={baseMap.status === 'unavailable'} />
-        )}
+        <BaseMap
+          ref={mapRef}
+          TileMap={TileMap}
+          status={baseMap.status}
+          viewport={viewport}
+          overlays={overlays}
+          selectedFeatureId={selection.selectedFeatures[0]?.id ?? null}
+          onCameraChange={handleCameraChange}
+          onMarkerPress={selection.handleMarkerPress}
+          onMapPress={selection.handleMapPress}
+          onBaseMapLoad={baseMap.handleLoad}
+        />
         <View style={[styles.overlay, styles.controls]}>
           <View style={styles.controlRow}>
             <TimeWindowControl
@@ -89,6 +85,9 @@ export const MapScreen = () => {
             />
           </View>
           <MapButtons
+            canZoom={zoomDelta =>
+              TileMap !== null || canZoomCamera(viewport, zoomDelta)
+            }
             onZoom={zoomDelta =>
               animateCamera({ ...viewport, zoom: viewport.zoom + zoomDelta })
             }

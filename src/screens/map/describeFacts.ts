@@ -32,7 +32,7 @@ const listFactEntries = (
     formatCalendarDay,
   } = formatters;
   const formatQuantity = (
-    unit: 'kilometres' | 'hectares' | 'percent',
+    unit: 'kilometers' | 'hectares' | 'percent',
     value: number | null,
   ) =>
     value === null
@@ -70,7 +70,7 @@ const listFactEntries = (
     case 'earthquake':
       return [
         ['magnitude', magnitude === null ? null : formatNumber(magnitude, 1)],
-        ['depth', formatQuantity('kilometres', details.depthKm)],
+        ['depth', formatQuantity('kilometers', details.depthKm)],
       ];
     case 'wildfire':
       return [

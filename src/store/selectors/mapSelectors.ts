@@ -13,7 +13,8 @@ import type { FeaturesByLayer } from '../../types/mapView.types';
 import type { RootState } from '../store.types';
 import { createAppSelector } from './createAppSelector';
 import { selectEvents } from './eventSelectors';
-import { selectNow, selectPendingSourceIds } from './runtimeSelectors';
+import { selectWindowEndTime } from './newsStatusSelectors';
+import { selectPendingSourceIds } from './runtimeSelectors';
 import { selectAllSourceHealth } from './sourceSelectors';
 
 export const selectDefaultLayers = (state: RootState) =>
@@ -48,12 +49,16 @@ const hasEqualItems = (a: MapFeature[], b: MapFeature[]) =>
 // clock's tick and changes to other layers.
 const createLiveLayerSelector = (layer: MapLayer) =>
   createAppSelector(
-    [selectLiveFeatures, selectNow, (_state, window: TimeWindow) => window],
-    (features, now, window) =>
+    [
+      selectLiveFeatures,
+      selectWindowEndTime,
+      (_state, window: TimeWindow) => window,
+    ],
+    (features, endTime, window) =>
       features.filter(
         feature =>
           feature.layer === layer &&
-          now - (feature.observedAt ?? now) <= TIME_WINDOW_MS[window],
+          endTime - (feature.observedAt ?? endTime) <= TIME_WINDOW_MS[window],
       ),
     { memoizeOptions: { resultEqualityCheck: hasEqualItems } },
   );

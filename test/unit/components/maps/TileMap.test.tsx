@@ -81,8 +81,11 @@ const renderTileMap = () => {
     </I18nextProvider>
   );
   render(createTree({}));
+  const animateToRegion = jest
+    .spyOn(getMapView().instance, 'animateToRegion')
+    .mockImplementation();
   emitNativeEvent('onMapReady');
-  return { ...props, createTree };
+  return { ...props, animateToRegion, createTree };
 };
 
 it('counts onMapReady as loaded only on iOS', () => {
@@ -98,6 +101,15 @@ it('counts onMapLoaded as loaded', () => {
   emitNativeEvent('onMapLoaded');
 
   expect(onBaseMapLoad).toHaveBeenCalledTimes(1);
+});
+
+it('moves to the current view when it has loaded', () => {
+  const { animateToRegion, createTree } = renderTileMap();
+  screen.rerender(createTree({ viewport: buildViewport([90, 0], 3) }));
+
+  emitNativeEvent('onMapLoaded');
+
+  expect(animateToRegion.mock.lastCall).toMatchObject([{ longitude: 90 }, 0]);
 });
 
 it('offers no directions, rotation, tilt or user location', () => {
@@ -167,10 +179,7 @@ it('reports the camera when a move ends', () => {
 });
 
 it('animates to a requested camera', () => {
-  const { ref } = renderTileMap();
-  const animateToRegion = jest
-    .spyOn(getMapView().instance, 'animateToRegion')
-    .mockImplementation();
+  const { animateToRegion, ref } = renderTileMap();
 
   ref.current?.animateCamera({ x: 0.75, y: 0.5, zoom: 2 });
 

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import { toCamera, toRegion } from '../../../../src/components/maps/tileRegion';
+import { unprojectPoint } from '../../../../src/domain/map/projection';
 import { buildViewport } from '../../../mapBuilders';
 
 it('converts a viewport to a region and back', () => {
@@ -12,10 +13,17 @@ it('converts a viewport to a region and back', () => {
   });
 });
 
-it('uses the centre latitude on iOS and the mean of the edges on Android', () => {
-  const { latitude } = toRegion(buildViewport([30, 55], 3));
+it('reads the latitude as the center on iOS and as the mean of the edges on Android', () => {
+  const region = {
+    latitude: 41,
+    longitude: 30,
+    latitudeDelta: 60,
+    longitudeDelta: 70,
+  };
 
-  expect(Math.round(latitude)).toBe(Platform.OS === 'ios' ? 55 : 41);
+  const { lat } = unprojectPoint(toCamera(region, 400));
+
+  expect(Math.round(lat)).toBe(Platform.OS === 'ios' ? 41 : 49);
 });
 
 it('reads a negative longitudeDelta as a view across the antimeridian', () => {

@@ -10,6 +10,7 @@ import {
 import type { Position } from '../../../../src/types/geo.types';
 import type { MapFeature } from '../../../../src/types/map.types';
 import type { Viewport } from '../../../../src/types/mapView.types';
+import { buildMapFeature } from '../../../builders';
 import {
   buildEarthquake,
   buildFeaturesByLayer,
@@ -129,3 +130,23 @@ it('shifts a cluster away from a single marker of another layer', () => {
     toScreenPoint(cluster, viewport).x - toScreenPoint(single, viewport).x,
   ).toBeCloseTo(30);
 });
+
+it.each([
+  ['earthquakes', 2],
+  ['bases', 1],
+] as const)(
+  'draws two %s that are 45 px apart as %i markers',
+  (layer, expectedCount) => {
+    const features = [30, 34].map(lon =>
+      buildMapFeature({ layer, coordinates: [[lon, 0]] }),
+    );
+
+    const { markers } = buildOverlays(
+      buildFeaturesByLayer({ [layer]: features }),
+      [layer],
+      buildViewport([30, 0], 4),
+    );
+
+    expect(markers).toHaveLength(expectedCount);
+  },
+);

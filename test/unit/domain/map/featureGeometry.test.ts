@@ -63,7 +63,7 @@ describe('findShapesAt', () => {
     expect(findAt([-0.3, 15])).toEqual([zoneWithHole]);
   });
 
-  it('prefers the containing polygon to its neighbour', () => {
+  it('prefers the containing polygon to its neighbor', () => {
     expect(findAt([30.1, 20])).toEqual([neighborZone]);
   });
 

@@ -29,7 +29,7 @@ it('breaks a long name into two lines', () => {
   expect(listTexts([45, 24], 4)).toContain('Saudi\nArabia');
 });
 
-it('names a large country whose centre is out of view', () => {
+it('names a large country whose center is out of view', () => {
   expect(listTexts([127, -25], 7)).toContain('Australia');
 });
 

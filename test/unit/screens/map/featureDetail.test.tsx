@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { de } from '../../../../src/i18n/locales/de';
 import type { WorldEvent } from '../../../../src/types/event.types';
 import type { MapFeature } from '../../../../src/types/map.types';
 import { MINUTE_MS } from '../../../../src/utils/time';
@@ -9,7 +10,12 @@ import {
   buildOutage,
   buildWildfire,
 } from '../../../mapBuilders';
-import { advanceTime, pressButton } from '../../../renderApp';
+import {
+  advanceTime,
+  openTab,
+  pressButton,
+  renderApp,
+} from '../../../renderApp';
 import {
   createMapDependencies,
   getMarkerLabels,
@@ -82,6 +88,17 @@ it('shows the date and caveats of a bundled feature, and no source link', async 
   expect(screen.getByText(/As of Dec 2026/)).toBeOnTheScreen();
   expect(screen.getByText(/schematic route/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Open source' })).toBeNull();
+});
+
+it('translates the name of a conflict zone', async () => {
+  const dependencies = createMapDependencies({});
+  await storePreferences(dependencies, { language: 'de' });
+  await renderApp(dependencies);
+  await openTab('Karte');
+
+  await pressButton(de.map.listInView);
+
+  expect(screen.getByText('Russisch-Ukrainischer Krieg')).toBeOnTheScreen();
 });
 
 it('opens the source', async () => {

@@ -1,7 +1,10 @@
 import { selectFeaturesByLayer } from '../../../../src/store/selectors/mapSelectors';
 import { mapFeaturesSlice } from '../../../../src/store/slices/mapFeaturesSlice';
 import { sourceToggled } from '../../../../src/store/slices/preferencesSlice';
-import { clockTicked } from '../../../../src/store/slices/runtimeSlice';
+import {
+  clockTicked,
+  connectivityChanged,
+} from '../../../../src/store/slices/runtimeSlice';
 import type { WorldEvent } from '../../../../src/types/event.types';
 import { HOUR_MS } from '../../../../src/utils/time';
 import { buildEvent, buildMapFeature, NOW } from '../../../builders';
@@ -57,6 +60,15 @@ it('drops a feature that has aged out of the window', async () => {
   dispatch(clockTicked(NOW + 24 * HOUR_MS));
 
   expect(selectFeaturesByLayer(getState(), '24h').earthquakes).toEqual([]);
+});
+
+it('keeps the cached features in the window while offline', async () => {
+  const { dispatch, getState } = await startMapStore();
+
+  dispatch(connectivityChanged(false));
+  dispatch(clockTicked(NOW + 24 * HOUR_MS));
+
+  expect(selectFeaturesByLayer(getState(), '24h').earthquakes).toHaveLength(1);
 });
 
 it('drops the features of a disabled source', async () => {

@@ -2,7 +2,7 @@ import { expect, type Locator } from '@playwright/test';
 import { openScenario, openTab, test } from './preview';
 
 /** Adds up the numbers in labels such as "Conflict: 84 points". */
-const sumLabelledValues = async (elements: Locator): Promise<number> => {
+const sumLabeledValues = async (elements: Locator): Promise<number> => {
   let sum = 0;
   for (const element of await elements.all()) {
     const label = await element.getAttribute('aria-label');
@@ -41,14 +41,14 @@ test('the points by day and by category each add up to the risk score', async ({
   await page.getByRole('button', { name: /^Sudan\./ }).click();
   await page.getByText('Points by day').waitFor();
 
-  const score = await sumLabelledValues(page.getByLabel(/^Risk score:/));
+  const score = await sumLabeledValues(page.getByLabel(/^Risk score:/));
 
   expect(score).toBeGreaterThan(0);
   expect(
-    await sumLabelledValues(page.getByLabel(/^\d+ \w+: \d+ points?$/)),
+    await sumLabeledValues(page.getByLabel(/^\d+ \w+: \d+ points?$/)),
   ).toBe(score);
   expect(
-    await sumLabelledValues(page.getByLabel(/points?\. \d+ events?$/)),
+    await sumLabeledValues(page.getByLabel(/points?\. \d+ events?$/)),
   ).toBe(score);
 });
 

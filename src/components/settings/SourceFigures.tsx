@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../contexts/FormattersContext';
 import type { SourceStatus } from '../../types/sourceStatus.types';
 import { FigureRow } from '../common/FigureRow';
-import { UNKNOWN_FIGURE } from '../theaters/unknownFigure';
+import { UNKNOWN_FIGURE } from '../common/unknownFigure';
 
 export const SourceFigures = ({ status }: { status: SourceStatus }) => {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
+import { sum } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { useAppTheme } from '../../contexts/ThemeContext';
 import type { CategoryPart } from '../../domain/theaters/riskBreakdown';
-import { sumValues } from '../../domain/theaters/sumValues';
 import { radius, spacing } from '../../theme/metrics';
 import { CATEGORY_SYMBOLS } from '../../theme/symbols';
 import { AppText } from '../common/AppText';
@@ -17,7 +17,7 @@ export const CategoryTable = ({
   const { t } = useTranslation();
   const { colors, hues } = useAppTheme();
   const { formatNumber } = useFormatters();
-  const totalWeight = sumValues(parts.map(({ weight }) => weight));
+  const totalWeight = sum(parts, ({ weight }) => weight);
   return parts.map(({ category, eventCount, points, weight }) => {
     const name = t(`common.categories.${category}`);
     const countLabel = t('theaters.eventCount', { count: eventCount });

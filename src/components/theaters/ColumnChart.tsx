@@ -1,6 +1,6 @@
+import { sum } from 'd3-array';
 import { StyleSheet, View } from 'react-native';
 import { useAppTheme, useThemedStyles } from '../../contexts/ThemeContext';
-import { sumValues } from '../../domain/theaters/sumValues';
 import type { Hue } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 import type { Theme } from '../../theme/themes';
@@ -19,7 +19,7 @@ interface Column {
 }
 
 const sumSegments = ({ segments }: Column): number =>
-  sumValues(segments.map(({ value }) => value));
+  sum(segments, ({ value }) => value);
 
 /** Stacked columns, each between its value and its axis label. */
 export const ColumnChart = ({ columns }: { columns: readonly Column[] }) => {

@@ -26,7 +26,7 @@ const ScoreMarker = ({ score }: { score: number }) => {
   );
 };
 
-/** The five posture bands, with a marker at `score`. Grey if `score` is null. */
+/** The five posture bands, with a marker at `score`. Gray if `score` is null. */
 export const PostureScale = ({ score }: { score: number | null }) => {
   const { t } = useTranslation();
   const { hues } = useAppTheme();

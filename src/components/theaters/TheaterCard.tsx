@@ -3,26 +3,45 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme/metrics';
 import { POSTURE_HUES } from '../../theme/symbols';
-import type { Theater } from '../../types/theater.types';
+import type { Theater, TheaterId } from '../../types/theater.types';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Sparkline } from '../common/Sparkline';
 import { Surface } from '../common/Surface';
 import { Touchable } from '../common/Touchable';
-import { describeTheater } from './describeTheater';
+import { describeTheater, formatPosture } from './describeTheater';
 import { TrendArrow } from './TrendArrow';
 
-const MIN_SIDE_BY_SIDE_WIDTH = 375;
+/** In a narrower window, the longest badge and count do not fit beside the sparkline and the score. */
+const MIN_SIDE_BY_SIDE_WIDTH = 390;
 /** Keeps a single report from filling the height of the sparkline. */
 const MIN_ACTIVITY_RANGE = 12;
 
+const Score = ({ theater }: { theater: Theater }) => (
+  <View style={styles.score}>
+    <AppText
+      variant="title"
+      weight="bold"
+      color={POSTURE_HUES[theater.posture]}
+      isNumeric
+      maxFontSizeMultiplier={1.3}
+    >
+      {theater.riskScore}
+    </AppText>
+    <TrendArrow theater={theater} size={18} />
+  </View>
+);
+
 interface TheaterCardProps {
-  theater: Theater;
+  theaterId: TheaterId;
+  /** Null without data. */
+  theater: Theater | null;
   pinButton: ReactNode;
   onPress(): void;
 }
 
 export const TheaterCard = ({
+  theaterId,
   theater,
   pinButton,
   onPress,
@@ -30,47 +49,61 @@ export const TheaterCard = ({
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
-  const hue = POSTURE_HUES[theater.posture];
+  const hue = theater ? POSTURE_HUES[theater.posture] : 'slate';
+
+  const name = (
+    <AppText variant="headline">{t(`common.theaters.${theaterId}`)}</AppText>
+  );
+  const details = (
+    <View style={styles.details}>
+      <Badge label={formatPosture(t, theater)} hue={hue} />
+      {theater && (
+        <AppText variant="caption" color="secondaryText">
+          {t('theaters.eventCount', { count: theater.eventCount7d })}
+        </AppText>
+      )}
+    </View>
+  );
+  const score = theater && <Score theater={theater} />;
+  const sparkline = theater && (
+    <Sparkline
+      values={theater.activity}
+      hue={theater.scoreChange === null ? 'slate' : hue}
+      width={48}
+      height={isNarrow ? 20 : 28}
+      minRange={MIN_ACTIVITY_RANGE}
+    />
+  );
+
   return (
     <Surface edgeHue={hue} style={styles.card}>
       <Touchable
-        aria-label={describeTheater(t, theater)}
+        aria-label={describeTheater(t, theaterId, theater)}
         testID="theater-row"
         onPress={onPress}
         style={styles.content}
       >
-        <View style={styles.text}>
-          <AppText variant="headline">
-            {t(`common.theaters.${theater.id}`)}
-          </AppText>
-          <View style={styles.details}>
-            <Badge label={t(`common.postures.${theater.posture}`)} hue={hue} />
-            <AppText variant="caption" color="secondaryText">
-              {t('theaters.eventCount', { count: theater.eventCount7d })}
-            </AppText>
+        {isNarrow ? (
+          <>
+            <View style={styles.line}>
+              <View style={styles.text}>{name}</View>
+              {score}
+            </View>
+            <View style={styles.line}>
+              <View style={styles.text}>{details}</View>
+              {sparkline}
+            </View>
+          </>
+        ) : (
+          <View style={styles.line}>
+            <View style={styles.text}>
+              {name}
+              {details}
+            </View>
+            {sparkline}
+            {score}
           </View>
-        </View>
-        <View style={isNarrow ? styles.stackedFigures : styles.figures}>
-          <Sparkline
-            values={theater.activity}
-            hue={theater.scoreChange === null ? 'slate' : hue}
-            width={52}
-            height={isNarrow ? 16 : 28}
-            minRange={MIN_ACTIVITY_RANGE}
-          />
-          <View style={styles.score}>
-            <AppText
-              variant="title"
-              weight="bold"
-              color={hue}
-              isNumeric
-              maxFontSizeMultiplier={1.3}
-            >
-              {theater.riskScore}
-            </AppText>
-            <TrendArrow theater={theater} size={18} />
-          </View>
-        </View>
+        )}
       </Touchable>
       {pinButton}
     </Surface>
@@ -81,12 +114,11 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingRight: 2 },
   content: {
     flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
+    gap: 2,
     paddingLeft: spacing.lg,
     paddingVertical: spacing.md,
   },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   text: { flex: 1, gap: spacing.xs },
   details: {
     flexDirection: 'row',
@@ -95,8 +127,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  figures: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  stackedFigures: { flexDirection: 'column-reverse', alignItems: 'flex-end' },
   score: {
     flexDirection: 'row',
     alignItems: 'center',

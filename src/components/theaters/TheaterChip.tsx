@@ -8,9 +8,9 @@ import { NumberTile, TILE_SIZE } from '../common/IconTile';
 import { SkeletonBlock } from '../common/Skeleton';
 import { Surface } from '../common/Surface';
 import { Touchable } from '../common/Touchable';
-import { describeTheater } from './describeTheater';
+import { UNKNOWN_FIGURE } from '../common/unknownFigure';
+import { describeTheater, formatPosture } from './describeTheater';
 import { TrendArrow } from './TrendArrow';
-import { UNKNOWN_FIGURE } from './unknownFigure';
 
 interface TheaterChipProps {
   theaterId: TheaterId;
@@ -25,16 +25,10 @@ export const TheaterChip = ({
   onPress,
 }: TheaterChipProps) => {
   const { t } = useTranslation();
-  const name = t(`common.theaters.${theaterId}`);
   const hue = theater ? POSTURE_HUES[theater.posture] : 'slate';
-  const postureLabel = t(
-    theater ? `common.postures.${theater.posture}` : 'common.noData',
-  );
   return (
     <Touchable
-      aria-label={
-        theater ? describeTheater(t, theater) : `${name}. ${postureLabel}`
-      }
+      aria-label={describeTheater(t, theaterId, theater)}
       testID="theater-chip"
       onPress={onPress}
     >
@@ -45,11 +39,11 @@ export const TheaterChip = ({
         />
         <View>
           <AppText variant="secondary" weight="semiBold">
-            {name}
+            {t(`common.theaters.${theaterId}`)}
           </AppText>
           <View style={styles.posture}>
             <AppText variant="caption" weight="medium" color={hue}>
-              {postureLabel}
+              {formatPosture(t, theater)}
             </AppText>
             {theater && <TrendArrow theater={theater} size={14} />}
           </View>

@@ -5,7 +5,7 @@ import type { ColorName } from '../../theme/themes';
 import type { Theater, Trend } from '../../types/theater.types';
 import { FigureRow } from '../common/FigureRow';
 import { Surface } from '../common/Surface';
-import { UNKNOWN_FIGURE } from './unknownFigure';
+import { UNKNOWN_FIGURE } from '../common/unknownFigure';
 
 const TREND_COLORS: Record<Trend, ColorName> = {
   up: 'orange',

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { getConflictZones } from '../../domain/map/bundledLayers';
 import type { ScorableEvent } from '../../domain/theaters/riskScore';
 import { spacing } from '../../theme/metrics';
 import { CATEGORY_SYMBOLS } from '../../theme/symbols';
@@ -39,7 +40,7 @@ export const TheaterMap = ({ theater, events }: TheaterMapProps) => {
       <MiniMap
         bounds={theater.bounds}
         markers={markers}
-        showsConflictZones
+        shapes={getConflictZones()}
         height={MAP_HEIGHT}
         label={t('theaters.map.label', { name })}
       />

@@ -13,7 +13,7 @@ interface TrendArrowProps {
   size: number;
 }
 
-/** Grey while the trend is unknown. */
+/** Gray while the trend is unknown. */
 export const TrendArrow = ({ theater, size }: TrendArrowProps) => (
   <Icon
     name={TREND_ICONS[theater.trend]}

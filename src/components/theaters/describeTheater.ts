@@ -1,14 +1,25 @@
 import type { TFunction } from 'i18next';
-import type { Theater } from '../../types/theater.types';
+import type { Theater, TheaterId } from '../../types/theater.types';
 
-/** Returns the screen reader label of a theater's chip or row. */
-export const describeTheater = (t: TFunction, theater: Theater): string =>
+export const formatPosture = (t: TFunction, theater: Theater | null): string =>
+  t(theater ? `common.postures.${theater.posture}` : 'common.noData');
+
+const describeFigures = (t: TFunction, theater: Theater): string[] => [
+  t('theaters.scoreLabel', { score: theater.riskScore }),
+  t(
+    `theaters.trends.${theater.scoreChange === null ? 'unknown' : theater.trend}`,
+  ),
+  t('theaters.eventCount', { count: theater.eventCount7d }),
+];
+
+/** Returns the screen reader label of a theater's chip or row. `theater` is null without data. */
+export const describeTheater = (
+  t: TFunction,
+  theaterId: TheaterId,
+  theater: Theater | null,
+): string =>
   [
-    t(`common.theaters.${theater.id}`),
-    t(`common.postures.${theater.posture}`),
-    t('theaters.scoreLabel', { score: theater.riskScore }),
-    t(
-      `theaters.trends.${theater.scoreChange === null ? 'unknown' : theater.trend}`,
-    ),
-    t('theaters.eventCount', { count: theater.eventCount7d }),
+    t(`common.theaters.${theaterId}`),
+    formatPosture(t, theater),
+    ...(theater ? describeFigures(t, theater) : []),
   ].join('. ');

@@ -1,9 +1,7 @@
 import type { TFunction } from 'i18next';
-import type {
-  ConflictZone,
-  Finding,
-} from '../../domain/theaters/assessTheater';
+import type { Finding } from '../../domain/theaters/assessTheater';
 import type { Formatters } from '../../i18n/formatters';
+import { formatZoneName } from '../maps/useFeatureTitle';
 
 const getCategorySentenceKey = (count: number, totalCount: number) => {
   if (count < totalCount) {
@@ -11,9 +9,6 @@ const getCategorySentenceKey = (count: number, totalCount: number) => {
   }
   return count === 2 ? 'bothReports' : 'allReports';
 };
-
-const formatZoneName = ({ id, name }: ConflictZone, t: TFunction): string =>
-  t(`theaters.zoneNames.${id.replace('zone:', '')}`, { defaultValue: name });
 
 const formatFinding = (
   finding: Finding,
@@ -64,11 +59,6 @@ export const formatFindings = (
   t: TFunction,
   formatters: Formatters,
 ): string =>
-  findings
-    .map(finding => formatFinding(finding, t, formatters))
-    .reduce(
-      (paragraph, sentence) =>
-        t('theaters.assessment.joinSentences', { paragraph, sentence }),
-      '',
-    )
-    .trim();
+  formatters.formatSentences(
+    findings.map(finding => formatFinding(finding, t, formatters)),
+  );

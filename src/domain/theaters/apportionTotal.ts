@@ -1,4 +1,4 @@
-import { sumValues } from './sumValues';
+import { sum } from 'd3-array';
 
 /**
  * Rounds each of `weights` up or down, by the largest remainder method, so
@@ -12,7 +12,7 @@ export const apportionTotal = (
   const indexesByRemainder = weights
     .map((_, index) => index)
     .sort((a, b) => (weights[b] % 1) - (weights[a] % 1) || a - b);
-  for (const index of indexesByRemainder.slice(0, total - sumValues(parts))) {
+  for (const index of indexesByRemainder.slice(0, total - sum(parts))) {
     parts[index]++;
   }
   return parts;

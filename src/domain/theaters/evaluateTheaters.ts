@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { THEATERS } from '../../config/theaters';
 import type { EventCache } from '../../types/event.types';
 import type {
@@ -17,7 +18,6 @@ import {
   SCORE_WINDOW_DAYS,
   SCORE_WINDOW_MS,
 } from './riskScore';
-import { sumValues } from './sumValues';
 
 const TREND_INTERVAL_MS = DAY_MS;
 const CONFLICT_WINDOW_MS = 72 * HOUR_MS;
@@ -70,7 +70,7 @@ const addEvent = (
 // 8 days held, it would rise in every theater, so the sparkline plots activity.
 const computeActivity = (severityByBucket: number[]): number[] =>
   Array.from({ length: BUCKET_COUNT - BUCKETS_PER_DAY + 1 }, (_, index) =>
-    sumValues(severityByBucket.slice(index, index + BUCKETS_PER_DAY)),
+    sum(severityByBucket.slice(index, index + BUCKETS_PER_DAY)),
   ).reverse();
 
 const createTheater = (

@@ -1,13 +1,13 @@
+import { sum } from 'd3-array';
 import type { Coordinates, Position } from '../../types/geo.types';
 import type { MapFeature } from '../../types/map.types';
 import type { TheaterId } from '../../types/theater.types';
 import { getConflictZones } from '../map/bundledLayers';
 import { findTheaterId } from './findTheaterId';
-import { sumValues } from './sumValues';
 
 const computeMeanPoint = (ring: readonly Position[]): Coordinates => ({
-  lon: sumValues(ring.map(position => position[0])) / ring.length,
-  lat: sumValues(ring.map(position => position[1])) / ring.length,
+  lon: sum(ring, position => position[0]) / ring.length,
+  lat: sum(ring, position => position[1]) / ring.length,
 });
 
 /** A zone that crosses a theater's edge belongs only to the theater that contains its center. */

@@ -1,6 +1,6 @@
+import { sum } from 'd3-array';
 import type { WorldEvent } from '../../types/event.types';
 import { groupBy } from '../../utils/collections';
-import { sumValues } from './sumValues';
 
 const MAX_LOCATION_COUNT = 3;
 const MIN_LOCATION_EVENT_COUNT = 2;
@@ -41,7 +41,7 @@ export const findMainLocations = (
     event => event.countryCode ?? event.locationName,
     MAX_LOCATION_COUNT,
   ).filter(({ count }) => count >= MIN_LOCATION_EVENT_COUNT);
-  const coveredCount = sumValues(locations.map(({ count }) => count));
+  const coveredCount = sum(locations, ({ count }) => count);
   return coveredCount >= MIN_LOCATIONS_SHARE * events.length ? locations : [];
 };
 

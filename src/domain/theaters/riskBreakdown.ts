@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { EVENT_CATEGORIES } from '../../config/events';
 import type { EventCategory, WorldEvent } from '../../types/event.types';
@@ -6,7 +7,6 @@ import { groupBy } from '../../utils/collections';
 import { groupStories, type Story } from '../events/groupStories';
 import { apportionTotal } from './apportionTotal';
 import { computeWeight, SCORE_WINDOW_MS } from './riskScore';
-import { sumValues } from './sumValues';
 
 const MAX_CONTRIBUTION_COUNT = 3;
 
@@ -46,10 +46,8 @@ const sumWeights = (
   events: readonly Pick<WorldEvent, 'severity' | 'publishedAt'>[],
   evaluatedAt: number,
 ): number =>
-  sumValues(
-    events.map(({ severity, publishedAt }) =>
-      computeWeight(severity, evaluatedAt - publishedAt),
-    ),
+  sum(events, ({ severity, publishedAt }) =>
+    computeWeight(severity, evaluatedAt - publishedAt),
   );
 
 const sumByCategory = (
@@ -82,7 +80,7 @@ const sumByDay = (events: readonly PrunedEvent[], evaluatedAt: number) => {
       ),
       evaluatedAt,
     );
-    const weight = sumValues(categories.map(total => total.weight));
+    const weight = sum(categories, total => total.weight);
     return { startsAt, weight, categories };
   });
 };

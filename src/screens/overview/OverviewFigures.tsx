@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FigureRow } from '../../components/common/FigureRow';
-import { UNKNOWN_FIGURE } from '../../components/theaters/unknownFigure';
+import { UNKNOWN_FIGURE } from '../../components/common/unknownFigure';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { useAppSelector } from '../../hooks/useAppStore';
 import {

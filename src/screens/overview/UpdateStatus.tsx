@@ -4,17 +4,15 @@ import { HeroStatus } from '../../components/theaters/HeroStatus';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useTimeLabel } from '../../hooks/useTimeLabel';
+import { selectNewsProblem } from '../../store/selectors/newsStatusSelectors';
 import { selectSourceProgress } from '../../store/selectors/overviewSelectors';
 import { selectEvaluatedAt } from '../../store/selectors/sourceSelectors';
-import {
-  selectEvaluationStatus,
-  selectIsEvaluationStale,
-} from '../../store/selectors/theaterSelectors';
+import { selectEvaluationStatus } from '../../store/selectors/theaterSelectors';
 
 export const UpdateStatus = () => {
   const { t } = useTranslation();
   const status = useAppSelector(selectEvaluationStatus);
-  const isStale = useAppSelector(selectIsEvaluationStale);
+  const isStale = useAppSelector(selectNewsProblem) !== null;
   const evaluatedAt = useAppSelector(selectEvaluatedAt);
   const time = useTimeLabel(evaluatedAt, useFormatters().formatTimestamp);
   const { isChecking, ...counts } = useAppSelector(

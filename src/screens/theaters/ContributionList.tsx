@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LabelledGroup } from '../../components/common/GroupLabel';
+import { LabeledGroup } from '../../components/common/GroupLabel';
 import { NumberTile } from '../../components/common/IconTile';
 import { RowGroup } from '../../components/common/RowGroup';
 import { countOtherOutlets } from '../../domain/events/groupStories';
@@ -16,17 +16,21 @@ interface ContributionRowProps {
 }
 
 const ContributionRow = memo(
-  ({ points, ...rowProps }: ContributionRowProps) => (
-    <EventRow
-      {...rowProps}
-      leading={
-        <NumberTile
-          value={points === 0 ? '<1' : String(points)}
-          hue={CATEGORY_SYMBOLS[rowProps.event.category].hue}
-        />
-      }
-    />
-  ),
+  ({ points, ...rowProps }: ContributionRowProps) => {
+    const { t } = useTranslation();
+    return (
+      <EventRow
+        {...rowProps}
+        leadingLabel={t('theaters.breakdown.points', { count: points })}
+        leading={
+          <NumberTile
+            value={points === 0 ? '<1' : String(points)}
+            hue={CATEGORY_SYMBOLS[rowProps.event.category].hue}
+          />
+        }
+      />
+    );
+  },
 );
 
 interface ContributionListProps {
@@ -36,7 +40,7 @@ interface ContributionListProps {
 export const ContributionList = ({ contributions }: ContributionListProps) => {
   const { t } = useTranslation();
   return (
-    <LabelledGroup title={t('theaters.contributions')}>
+    <LabeledGroup title={t('theaters.contributions')}>
       <RowGroup>
         {contributions.map(({ story, weight }) => (
           <ContributionRow
@@ -47,6 +51,6 @@ export const ContributionList = ({ contributions }: ContributionListProps) => {
           />
         ))}
       </RowGroup>
-    </LabelledGroup>
+    </LabeledGroup>
   );
 };

@@ -4,9 +4,9 @@ import { useFormatters } from '../../contexts/FormattersContext';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useCollectionMessage } from '../../hooks/useCollectionMessage';
 import { useTimeLabel } from '../../hooks/useTimeLabel';
+import { selectNewsProblem } from '../../store/selectors/newsStatusSelectors';
 import { selectIsOnline } from '../../store/selectors/runtimeSelectors';
 import { selectEvaluatedAt } from '../../store/selectors/sourceSelectors';
-import { selectIsEvaluationStale } from '../../store/selectors/theaterSelectors';
 
 export const CollectionNotice = () => {
   const message = useCollectionMessage();
@@ -19,7 +19,7 @@ export const CollectionNotice = () => {
 export const StaleScoresNotice = () => {
   const { t } = useTranslation();
   const isOnline = useAppSelector(selectIsOnline);
-  const isStale = useAppSelector(selectIsEvaluationStale);
+  const isStale = useAppSelector(selectNewsProblem) !== null;
   const evaluatedAt = useAppSelector(selectEvaluatedAt);
   const time = useTimeLabel(evaluatedAt, useFormatters().formatTimestamp);
   if (!isStale || !isOnline) {

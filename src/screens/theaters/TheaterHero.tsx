@@ -7,8 +7,8 @@ import { PostureGauge } from '../../components/theaters/PostureGauge';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useTimeLabel } from '../../hooks/useTimeLabel';
+import { selectNewsProblem } from '../../store/selectors/newsStatusSelectors';
 import type { TheaterDetail } from '../../store/selectors/theaterDetailSelectors';
-import { selectIsEvaluationStale } from '../../store/selectors/theaterSelectors';
 import { spacing } from '../../theme/metrics';
 
 interface TheaterHeroProps {
@@ -19,7 +19,7 @@ interface TheaterHeroProps {
 export const TheaterHero = ({ detail, isLoading }: TheaterHeroProps) => {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const isStale = useAppSelector(selectIsEvaluationStale);
+  const isStale = useAppSelector(selectNewsProblem) !== null;
   const time = useTimeLabel(
     detail?.theater.updatedAt ?? null,
     formatters.formatTimestamp,

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
-import { LabelledGroup } from '../../components/common/GroupLabel';
+import { LabeledGroup } from '../../components/common/GroupLabel';
 import { showToast } from '../../components/common/ToastHost';
 import { TheaterCard } from '../../components/theaters/TheaterCard';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -21,46 +21,45 @@ const TheaterRow = memo(({ theaterId }: { theaterId: TheaterId }) => {
   const handlePin = () =>
     showToast({ message: t('theaters.pinConfirmation', { name }) });
   return (
-    theater && (
-      <TheaterCard
-        theater={theater}
-        pinButton={
-          <PinButton
-            kind="theater"
-            refId={theaterId}
-            name={name}
-            onPin={handlePin}
-          />
-        }
-        onPress={() => navigation.navigate('TheaterDetail', { theaterId })}
-      />
-    )
+    <TheaterCard
+      theaterId={theaterId}
+      theater={theater}
+      pinButton={
+        <PinButton
+          kind="theater"
+          refId={theaterId}
+          name={name}
+          onPin={handlePin}
+        />
+      }
+      onPress={() => navigation.navigate('TheaterDetail', { theaterId })}
+    />
   );
 });
 
 const renderRows = (theaterIds: TheaterId[]) =>
   theaterIds.map(id => <TheaterRow key={id} theaterId={id} />);
 
-export const TheaterList = () => {
+export const TheaterList = ({ hasScores }: { hasScores: boolean }) => {
   const { t } = useTranslation();
   const theaterIds = useAppSelector(selectOrderedTheaterIds, shallowEqual);
   const pinnedIds = useAppSelector(selectPinnedTheaterIds);
   const pinnedCount = theaterIds.filter(id => pinnedIds.includes(id)).length;
-  const periodLabel = t('theaters.lastSevenDays');
+  const periodLabel = hasScores ? t('theaters.lastSevenDays') : undefined;
   return (
     <>
       {pinnedCount > 0 && (
-        <LabelledGroup title={t('theaters.pinned')} detail={periodLabel}>
+        <LabeledGroup title={t('theaters.pinned')} detail={periodLabel}>
           {renderRows(theaterIds.slice(0, pinnedCount))}
-        </LabelledGroup>
+        </LabeledGroup>
       )}
       {pinnedCount < theaterIds.length && (
-        <LabelledGroup
-          title={t('theaters.byRisk')}
+        <LabeledGroup
+          title={t(hasScores ? 'theaters.byRisk' : 'theaters.notScored')}
           detail={pinnedCount === 0 ? periodLabel : undefined}
         >
           {renderRows(theaterIds.slice(pinnedCount))}
-        </LabelledGroup>
+        </LabeledGroup>
       )}
     </>
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/common/IconButton';
+import { Surface } from '../../components/common/Surface';
 import { EventListSkeleton } from '../../components/events/EventListSkeleton';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
@@ -26,14 +27,17 @@ export const TheatersScreen = () => {
       }
     >
       <ScrollContent isRefreshable>
-        {status === 'loading' && <EventListSkeleton rowCount={7} />}
-        {status === 'noData' && <NoDataMessage />}
-        {status === 'ready' && (
-          <>
-            <StaleScoresNotice />
-            <CollectionNotice />
-            <TheaterList />
-          </>
+        {status === 'noData' && (
+          <Surface>
+            <NoDataMessage />
+          </Surface>
+        )}
+        {status === 'ready' && <StaleScoresNotice />}
+        <CollectionNotice />
+        {status === 'loading' ? (
+          <EventListSkeleton rowCount={7} />
+        ) : (
+          <TheaterList hasScores={status === 'ready'} />
         )}
       </ScrollContent>
     </ScreenLayout>

@@ -15,10 +15,17 @@ const selectSeriousEvents = createAppSelector([selectEvents], events =>
   events.filter(({ severity }) => severity >= MIN_HIGH_SEVERITY),
 );
 
-/** The newest high-severity stories. */
+/** The newest high-severity stories, each with its reports of any severity. */
 export const selectTopStories = createAppSelector(
-  [selectSeriousEvents],
-  events => groupStories(events).slice(0, TOP_STORY_COUNT),
+  [selectEvents, selectSeriousEvents],
+  (events, seriousEvents) => {
+    const storyIds = new Set(
+      groupStories(seriousEvents)
+        .slice(0, TOP_STORY_COUNT)
+        .map(({ lead }) => lead.storyId),
+    );
+    return groupStories(events.filter(({ storyId }) => storyIds.has(storyId)));
+  },
 );
 
 /** The stories with a high-severity report in the 24 h before the evaluation. */

@@ -1,5 +1,4 @@
 import { THEATERS } from '../../config/theaters';
-import { isScoringSource } from '../../domain/sources/sourceStatus';
 import {
   countCollectedDays,
   evaluateTheaters,
@@ -11,7 +10,7 @@ import type { RootState } from '../store.types';
 import { createAppSelector } from './createAppSelector';
 import { selectEvents } from './eventSelectors';
 import { selectIsLoading } from './runtimeSelectors';
-import { selectAllSourceHealth, selectEvaluatedAt } from './sourceSelectors';
+import { selectEvaluatedAt } from './sourceSelectors';
 import { selectPinnedTheaterIds } from './userSelectors';
 
 export const selectPrunedEvents = (state: RootState) =>
@@ -66,17 +65,3 @@ export const selectEvaluationStatus = (state: RootState) => {
   }
   return selectIsLoading(state) ? 'loading' : 'noData';
 };
-
-/** True if every scoring source that has been requested is stale or failing. */
-export const selectIsEvaluationStale = createAppSelector(
-  [selectAllSourceHealth],
-  allHealth => {
-    const requestedSources = allHealth.filter(
-      ({ definition, state }) => isScoringSource(definition) && state !== null,
-    );
-    return (
-      requestedSources.length > 0 &&
-      requestedSources.every(({ state }) => state !== 'ok')
-    );
-  },
-);

@@ -1,10 +1,10 @@
+import { sum } from 'd3-array';
 import { startOfDay } from 'date-fns/startOfDay';
 import fc from 'fast-check';
 import {
   computeRiskBreakdown,
   findLargestContributions,
 } from '../../../../src/domain/theaters/riskBreakdown';
-import { sumValues } from '../../../../src/domain/theaters/sumValues';
 import type { WorldEvent } from '../../../../src/types/event.types';
 import { DAY_MS } from '../../../../src/utils/time';
 import { buildEvent, NOW } from '../../../builders';
@@ -45,9 +45,7 @@ describe.each(['days', 'categories'] as const)('the points of the %s', key => {
     assertForAnyEvents(events => {
       const points = computeBreakdown(events)[key].map(part => part.points);
 
-      expect(sumValues(points)).toBe(
-        evaluateEasternEurope(events).uncappedScore,
-      );
+      expect(sum(points)).toBe(evaluateEasternEurope(events).uncappedScore);
     });
   });
 

@@ -17,6 +17,7 @@ import {
 } from '../../../builders';
 import { createTestDependencies } from '../../../createTestDependencies';
 import {
+  getTab,
   pressButton,
   pullToRefresh,
   renderApp,
@@ -119,6 +120,23 @@ describe('top developments', () => {
     expect(rows[4]).toHaveAccessibleName(/^Story 5/);
   });
 
+  it('counts the outlets of a story whatever the severity of their reports', async () => {
+    await renderWithEvents({
+      items: [
+        ...buildEvents(1, { storyId: 'port', severity: 4 }),
+        ...buildEvents(1, {
+          storyId: 'port',
+          severity: 2,
+          sourceDomain: 'daily.example',
+        }),
+      ],
+    });
+
+    expect(screen.getByTestId('event-row')).toHaveAccessibleName(
+      /1 other outlet/,
+    );
+  });
+
   it('leads to the high-severity items of the Feed', async () => {
     await renderWithEvents({
       items: [
@@ -129,7 +147,7 @@ describe('top developments', () => {
 
     await pressButton('See all: Top developments');
 
-    expect(screen.getByRole('tab', { name: 'Feed' })).toBeSelected();
+    expect(getTab('Feed')).toBeSelected();
     expect(screen.getByTestId('event-row')).toHaveAccessibleName(/Severity 4/);
   });
 });

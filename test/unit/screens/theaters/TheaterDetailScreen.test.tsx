@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { DAY_MS } from '../../../../src/utils/time';
 import { NOW } from '../../../builders';
 import { createTestDependencies } from '../../../createTestDependencies';
-import { pressButton, pressByRole, renderApp } from '../../../renderApp';
+import {
+  getTab,
+  pressButton,
+  pressByRole,
+  renderApp,
+} from '../../../renderApp';
 import {
   buildDeployment,
   buildEvents,
@@ -34,6 +39,16 @@ it('breaks the score down by category, pruned events included', async () => {
   expect(screen.getByLabelText('Cyber: 2 points. 1 event')).toBeVisible();
   expect(screen.getByLabelText('Risk score: 22')).toBeVisible();
   expect(screen.queryByText('Over the cap of 100')).toBeNull();
+});
+
+it('reads out the points that a story adds', async () => {
+  await openEasternEurope({
+    items: buildEvents(2, { severity: 4, storyId: 'port' }),
+  });
+
+  expect(screen.getAllByTestId('event-row')[0]).toHaveAccessibleName(
+    /^8 points/,
+  );
 });
 
 it('subtracts the points over the cap', async () => {
@@ -98,7 +113,7 @@ it('leads to the Feed filtered to its region', async () => {
 
   await pressButton('See all: Latest');
 
-  expect(screen.getByRole('tab', { name: 'Feed' })).toBeSelected();
+  expect(getTab('Feed')).toBeSelected();
   expect(screen.getByTestId('event-row')).toHaveAccessibleName(
     /^Shelling closes port/,
   );

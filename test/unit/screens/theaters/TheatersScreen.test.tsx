@@ -81,13 +81,13 @@ it('keeps cached scores, with a notice, when every news source fails', async () 
   expect(screen.getByLabelText(/Risk score 30/)).toBeVisible();
 });
 
-it('shows no scores without data', async () => {
+it('lists every theater as unknown without data', async () => {
   await renderApp(createTestDependencies());
 
   await openTab('Theaters');
 
   expect(screen.getByText('No data yet. Pull to refresh.')).toBeVisible();
-  expect(screen.queryByTestId('theater-row')).toBeNull();
+  expect(screen.getAllByLabelText(/\. No data$/)).toHaveLength(14);
 });
 
 it('opens the scoring method, with the decay and the posture bands', async () => {

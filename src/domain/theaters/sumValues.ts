@@ -1,2 +1,0 @@
-export const sumValues = (values: readonly number[]): number =>
-  values.reduce((sum, value) => sum + value, 0);

@@ -84,7 +84,6 @@ const ChartLayers = ({
         points={points}
         width={width}
         hue={hue}
-
         gridYs={priceLabels.map(({ y }) => y)}
         baselineY={baselinePrice === null ? null : getY(baselinePrice)}
       />

@@ -1,31 +1,30 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { InstrumentDefinition } from '../../config/instruments';
 import type { QuoteState } from '../../domain/markets/quoteState';
 import { spacing } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { SkeletonBlock } from '../common/Skeleton';
+import { useIsCompactLayout } from '../common/useIsCompactLayout';
 import { ChangePercent } from './ChangePercent';
+import { DelayMark } from './DelayMark';
 import { QuoteSparkline } from './QuoteSparkline';
 import { useMarketFormatters } from './useMarketFormatters';
 
-const SPARKLINE_SIZE = { width: 56, height: 28 };
+const SPARKLINE_SIZE = { width: 56, height: 24 };
 const COMPACT_SPARKLINE_SIZE = { width: 30, height: 16 };
-/** In a narrower window, the sparkline moves below the price to leave room for the name. */
-const MIN_REGULAR_WIDTH = 360;
 
 interface QuoteFiguresProps {
   instrument: InstrumentDefinition;
   state: QuoteState;
 }
 
-/** The sparkline, price and change at the right of a row. */
+/** The sparkline, price and change at the right of a row. A compact layout stacks them, to leave room for the name. */
 export const QuoteFigures = ({ instrument, state }: QuoteFiguresProps) => {
   const { t } = useTranslation();
   const { formatPrice } = useMarketFormatters(instrument);
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = width < MIN_REGULAR_WIDTH * fontScale;
+  const isCompact = useIsCompactLayout();
 
   if (state.status === 'loading') {
     return (
@@ -45,7 +44,12 @@ export const QuoteFigures = ({ instrument, state }: QuoteFiguresProps) => {
   );
   return (
     <View style={styles.row}>
-      {!isCompact && sparkline}
+      {!isCompact && (
+        <View style={styles.chart}>
+          {sparkline}
+          <DelayMark state={state} />
+        </View>
+      )}
       <View style={styles.values}>
         {state.status === 'quoted' ? (
           <AppText variant="headline" isNumeric>
@@ -63,6 +67,7 @@ export const QuoteFigures = ({ instrument, state }: QuoteFiguresProps) => {
             />
           )}
         </View>
+        {isCompact && <DelayMark state={state} />}
       </View>
     </View>
   );
@@ -70,6 +75,7 @@ export const QuoteFigures = ({ instrument, state }: QuoteFiguresProps) => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  chart: { alignItems: 'flex-end' },
   values: { alignItems: 'flex-end', gap: 1, minWidth: 88 },
   skeleton: { gap: spacing.sm },
 });

@@ -12,7 +12,7 @@ interface QuoteSparklineProps {
   height?: number;
 }
 
-/** The last day of a quote, or the grey sample series without one. */
+/** The last day of a quote, or the gray sample series without one. */
 export const QuoteSparkline = ({
   instrument,
   state,

@@ -4,7 +4,6 @@ import type { QuoteState } from '../../domain/markets/quoteState';
 import { spacing } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
-import { DelayMark } from './DelayMark';
 import { QuoteFigures } from './QuoteFigures';
 import { useMarketFormatters } from './useMarketFormatters';
 
@@ -34,12 +33,10 @@ export const QuoteSummary = ({
     >
       <View style={[styles.names, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
         <AppText variant="headline">{name}</AppText>
-        <View style={styles.subtitle}>
-          <AppText variant="caption" color="secondaryText">
-            {formatSubtitle()}
-          </AppText>
-          <DelayMark state={state} />
-        </View>
+
+        <AppText variant="caption" color="secondaryText">
+          {formatSubtitle()}
+        </AppText>
       </View>
       <QuoteFigures instrument={instrument} state={state} />
     </Touchable>
@@ -58,5 +55,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   names: { flexGrow: 1, flexShrink: 1, gap: 1 },
-  subtitle: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });

@@ -4,9 +4,9 @@ import type { InstrumentDefinition } from '../../config/instruments';
 import { getSampleValues } from '../../domain/markets/sampleSeries';
 import { spacing } from '../../theme/metrics';
 import { Badge } from '../common/Badge';
+import { Footnote } from '../common/Footnote';
 import { Sparkline } from '../common/Sparkline';
 import { Surface } from '../common/Surface';
-import { Footnote } from './Footnote';
 
 /** Has no axes, since a sample has neither prices nor times. */
 export const SampleChart = ({

@@ -2,7 +2,7 @@ import { getChangeSign } from '../../domain/markets/priceChange';
 import type { Hue } from '../../theme/colors';
 import type { ColorName } from '../../theme/themes';
 
-/** A zero or unknown change is blue, because grey marks a sample. */
+/** A zero or unknown change is blue, because gray marks a sample. */
 export const getChangeHue = (changePct: number | null): Hue => {
   const sign = getChangeSign(changePct);
   if (sign === 0) {

@@ -16,6 +16,7 @@ export const useChartTimeFormatters = (
     formatDate(isDaily ? toTradingDate(time) : time, time);
 
   return {
+    formatPointDate,
     formatTickTime: {
       '1D': formatTime,
       '1W': formatWeekday,

@@ -21,7 +21,10 @@ export const useRangeChange = ({
   range,
 }: RangeChangeOptions) => {
   const { t } = useTranslation();
-  const { formatPointTime } = useChartTimeFormatters(series, range);
+  const { formatPointDate, formatPointTime } = useChartTimeFormatters(
+    series,
+    range,
+  );
   const { formatDayChange, formatPercent, formatPriceChange } =
     useMarketFormatters(instrument);
 
@@ -29,10 +32,11 @@ export const useRangeChange = ({
     return { changePct: quote.changePct, label: formatDayChange(quote) };
   }
   const { amount, changePct } = computeChangeSince(series[0], quote);
+  const formatStart = range === '1M' ? formatPointDate : formatPointTime;
   const label = t('markets.change.sinceStart', {
     amount: formatPriceChange(amount, quote.price),
     change: formatPercent(changePct),
-    time: formatPointTime(series[0].t),
+    time: formatStart(series[0].t),
   });
   return { changePct, label };
 };

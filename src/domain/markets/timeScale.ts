@@ -1,4 +1,5 @@
 import { bisectRight, cumsum, pairs } from 'd3-array';
+import { isSameDay } from 'date-fns/isSameDay';
 import type { HistoryRange, PricePoint } from '../../types/market.types';
 import { HOUR_MS, MINUTE_MS } from '../../utils/time';
 import { computeRegularStepMs } from './priceSeries';
@@ -11,13 +12,15 @@ interface TimeTick {
   x: number;
 }
 
-/** True if the series skips a period, such as a night or a weekend. */
+type PositionedPoint = PricePoint & TimeTick;
+
+/** A longer step skips a period without prices, such as a night or a weekend. */
+const computeMaxStepMs = (points: readonly PricePoint[]): number =>
+  Math.max(MIN_GAP_STEP_COUNT * computeRegularStepMs(points), HOUR_MS);
+
 export const hasGaps = (points: readonly PricePoint[]): boolean => {
-  const minGapMs = Math.max(
-    MIN_GAP_STEP_COUNT * computeRegularStepMs(points),
-    HOUR_MS,
-  );
-  return pairs(points).some(([a, b]) => b.t - a.t > minGapMs);
+  const maxStepMs = computeMaxStepMs(points);
+  return pairs(points).some(([a, b]) => b.t - a.t > maxStepMs);
 };
 
 export const isDailySeries = (points: readonly PricePoint[]): boolean =>
@@ -51,26 +54,37 @@ export const createTimeScale = (
   };
 };
 
-/** Returns the first point of each hour (1D) or day that has `labelWidth` free to its right. */
+/** Returns each round hour, except those in a period without prices. */
+const listHourTicks = (points: readonly PositionedPoint[]): TimeTick[] => {
+  const maxStepMs = computeMaxStepMs(points);
+  return pairs(points).flatMap(([start, end]) => {
+    const t = new Date(end.t).setMinutes(0, 0, 0);
+    const stepMs = end.t - start.t;
+    const hasPrice = t === end.t || (t > start.t && stepMs <= maxStepMs);
+    const x = start.x + ((end.x - start.x) * (t - start.t)) / stepMs;
+    return hasPrice ? { t, x } : [];
+  });
+};
+
+/** Returns the first point of each day. */
+const listDayTicks = (points: readonly PositionedPoint[]): TimeTick[] =>
+  points.filter(
+    ({ t }, index) => index === 0 || !isSameDay(t, points[index - 1].t),
+  );
+
+/** Returns the hours (1D) or days that have `labelWidth` free to their right. */
 export const chooseTimeTicks = (
-  points: readonly TimeTick[],
+  points: readonly PositionedPoint[],
   range: HistoryRange,
   { labelWidth, maxX }: { labelWidth: number; maxX: number },
 ): TimeTick[] => {
-  const unitStarts = points.map(({ t }) =>
-    range === '1D'
-      ? new Date(t).setMinutes(0, 0, 0)
-      : new Date(t).setHours(0, 0, 0, 0),
-  );
+  const candidates =
+    range === '1D' ? listHourTicks(points) : listDayTicks(points);
   const ticks: TimeTick[] = [];
   // Going backwards drops a short partial day, and not the full day after it.
-  for (let index = points.length - 1; index >= 0; index -= 1) {
-    const freeWidth = (ticks[0]?.x ?? maxX) - points[index].x;
-    if (
-      unitStarts[index] !== unitStarts[index - 1] &&
-      freeWidth >= labelWidth
-    ) {
-      ticks.unshift(points[index]);
+  for (const candidate of candidates.reverse()) {
+    if ((ticks[0]?.x ?? maxX) - candidate.x >= labelWidth) {
+      ticks.unshift(candidate);
     }
   }
   return ticks;

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { Footnote } from '../../components/common/Footnote';
 import { Skeleton, SkeletonBlock } from '../../components/common/Skeleton';
 import { TextButton } from '../../components/common/TextButton';
 import { ChartMessage } from '../../components/markets/ChartMessage';
-import { Footnote } from '../../components/markets/Footnote';
 import { CHART_HEIGHT } from '../../components/markets/PriceChart';
 import type { HistoryStatus } from '../../store/selectors/marketSelectors';
 import type { IconName } from '../../theme/symbols';

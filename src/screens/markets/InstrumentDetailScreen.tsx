@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { QuoteDetailSkeleton } from '../../components/markets/QuoteDetailSkeleton';
 import { getInstrument } from '../../domain/markets/instrumentLists';
-import { useQuoteState } from '../../hooks/useQuoteState';
 import type { RootScreenProps } from '../../types/navigation.types';
 import { PinButton } from '../common/PinButton';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { ScrollContent } from '../common/ScrollContent';
 import { QuoteDetail } from './QuoteDetail';
 import { SampleDetail } from './SampleDetail';
+import { useQuoteState } from './useQuoteState';
 
 export const InstrumentDetailScreen = ({
   route,

@@ -5,8 +5,8 @@ import { RowGroup } from '../../components/common/RowGroup';
 import { QuoteSummary } from '../../components/markets/QuoteSummary';
 import type { InstrumentDefinition } from '../../config/instruments';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useQuoteState } from '../../hooks/useQuoteState';
 import { PinButton } from '../common/PinButton';
+import { useQuoteState } from './useQuoteState';
 
 const InstrumentRow = memo(
   ({ instrument }: { instrument: InstrumentDefinition }) => {

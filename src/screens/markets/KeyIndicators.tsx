@@ -5,7 +5,6 @@ import { ListRow } from '../../components/common/ListRow';
 import { Surface } from '../../components/common/Surface';
 import { useOpenTab } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useQuoteProblems } from '../../hooks/useQuoteProblems';
 import {
   selectKeyInstruments,
   selectPinnedInstruments,
@@ -13,6 +12,7 @@ import {
 import { spacing } from '../../theme/metrics';
 import { InstrumentList } from './InstrumentList';
 import { SignalTiles } from './SignalTiles';
+import { useQuoteProblems } from './useQuoteProblems';
 
 const EmptyPinnedArea = () => {
   const { t } = useTranslation();

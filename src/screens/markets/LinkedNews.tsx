@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { Footnote } from '../../components/common/Footnote';
 import { NumberTile } from '../../components/common/IconTile';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Section } from '../../components/common/Section';
 import { Surface } from '../../components/common/Surface';
 import { EventListSkeleton } from '../../components/events/EventListSkeleton';
-import { Footnote } from '../../components/markets/Footnote';
 import {
   countOtherOutlets,
   type Story,
@@ -72,6 +72,7 @@ export const LinkedNews = ({ stories, startTime }: LinkedNewsProps) => {
               key={story.lead.storyId}
               event={story.lead}
               otherOutletCount={countOtherOutlets(story)}
+              leadingLabel={t('markets.news.mark', { value: index + 1 })}
               leading={<NumberTile value={String(index + 1)} hue="red" />}
             />
           ))}

@@ -1,16 +1,45 @@
-import { useDeferredValue } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LabelledGroup } from '../../components/common/GroupLabel';
-import { Footnote } from '../../components/markets/Footnote';
-import { INSTRUMENTS } from '../../config/instruments';
-import { INSTRUMENT_GROUPS } from '../../domain/markets/instrumentLists';
+import { Footnote } from '../../components/common/Footnote';
+import { LabeledGroup } from '../../components/common/GroupLabel';
+import {
+  INSTRUMENTS,
+  type InstrumentDefinition,
+} from '../../config/instruments';
+import {
+  INSTRUMENT_GROUPS,
+  SIGNAL_INSTRUMENTS,
+} from '../../domain/markets/instrumentLists';
 import { getChangeBasis } from '../../domain/markets/priceChange';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { selectQuote } from '../../store/selectors/marketSelectors';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { ScrollContent } from '../common/ScrollContent';
 import { InstrumentList } from './InstrumentList';
 import { ProviderCredit } from './ProviderCredit';
 import { QuoteProblemNotice } from './QuoteProblemNotice';
 import { SignalTiles } from './SignalTiles';
+
+interface QuoteGroupProps {
+  title: string;
+  /** All from one provider. */
+  instruments: readonly InstrumentDefinition[];
+  children: ReactNode;
+}
+
+/** Says what the changes are measured against, if the group shows any. */
+const QuoteGroup = ({ title, instruments, children }: QuoteGroupProps) => {
+  const { t } = useTranslation();
+  const hasQuote = useAppSelector(state =>
+    instruments.some(({ symbol }) => selectQuote(state, symbol)),
+  );
+  const basisLabel = t(`markets.basis.${getChangeBasis(instruments[0])}`);
+  return (
+    <LabeledGroup title={title} detail={hasQuote ? basisLabel : undefined}>
+      {children}
+    </LabeledGroup>
+  );
+};
 
 export const MarketsScreen = () => {
   const { t } = useTranslation();
@@ -24,21 +53,21 @@ export const MarketsScreen = () => {
     <ScreenLayout title={t('common.tabs.Markets')}>
       <ScrollContent isRefreshable>
         <QuoteProblemNotice instruments={INSTRUMENTS} />
-        <LabelledGroup
+        <QuoteGroup
           title={t('markets.conflictSignals')}
-          detail={t('markets.basis.previousClose')}
+          instruments={SIGNAL_INSTRUMENTS}
         >
           <SignalTiles />
-        </LabelledGroup>
+        </QuoteGroup>
         {groups.map(({ group, instruments }) => (
-          <LabelledGroup
+          <QuoteGroup
             key={group}
             title={t(`markets.groups.${group}`)}
-            detail={t(`markets.basis.${getChangeBasis(instruments[0])}`)}
+            instruments={instruments}
           >
             <InstrumentList instruments={instruments} />
             {group === 'crypto' && <ProviderCredit sourceId="coingecko" />}
-          </LabelledGroup>
+          </QuoteGroup>
         ))}
         <Footnote icon="information-outline" text={t('markets.legend')} />
         <ProviderCredit sourceId="yahoo" />

@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Footnote } from '../../components/common/Footnote';
 import { getChangeHue } from '../../components/markets/changeColors';
 import { ChartCard } from '../../components/markets/ChartCard';
-import { Footnote } from '../../components/markets/Footnote';
 import { PriceChart } from '../../components/markets/PriceChart';
 import { QuoteHeader } from '../../components/markets/QuoteHeader';
 import { SeriesFigures } from '../../components/markets/SeriesFigures';
@@ -16,7 +16,6 @@ import { MIN_CHART_POINT_COUNT } from '../../domain/markets/priceSeries';
 import type { QuotedState } from '../../domain/markets/quoteState';
 import { hasGaps } from '../../domain/markets/timeScale';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { usePriceHistory } from '../../hooks/usePriceHistory';
 import { useTimeLabel } from '../../hooks/useTimeLabel';
 import { selectEvents } from '../../store/selectors/eventSelectors';
 import type { HistoryRange } from '../../types/market.types';
@@ -24,6 +23,7 @@ import { HistoryFallback, OutdatedHistoryNote } from './HistoryFallback';
 import { LinkedNews } from './LinkedNews';
 import { ProviderCredit } from './ProviderCredit';
 import { QuoteProblemNotice } from './QuoteProblemNotice';
+import { usePriceHistory } from './usePriceHistory';
 
 interface QuoteDetailProps {
   instrument: InstrumentDefinition;

@@ -3,7 +3,7 @@ import { ListRow } from '../../components/common/ListRow';
 import { Surface } from '../../components/common/Surface';
 import type { InstrumentDefinition } from '../../config/instruments';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useQuoteProblems } from '../../hooks/useQuoteProblems';
+import { useQuoteProblems } from './useQuoteProblems';
 
 interface QuoteProblemNoticeProps {
   instruments: readonly InstrumentDefinition[];

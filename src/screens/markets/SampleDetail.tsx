@@ -3,7 +3,7 @@ import { StatusMessage } from '../../components/common/StatusMessage';
 import { SampleChart } from '../../components/markets/SampleChart';
 import type { InstrumentDefinition } from '../../config/instruments';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useQuoteProblems } from '../../hooks/useQuoteProblems';
+import { useQuoteProblems } from './useQuoteProblems';
 
 export const SampleDetail = ({
   instrument,

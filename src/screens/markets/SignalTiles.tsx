@@ -4,8 +4,8 @@ import { QuoteTile } from '../../components/markets/QuoteTile';
 import type { InstrumentDefinition } from '../../config/instruments';
 import { SIGNAL_INSTRUMENTS } from '../../domain/markets/instrumentLists';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useQuoteState } from '../../hooks/useQuoteState';
 import { spacing } from '../../theme/metrics';
+import { useQuoteState } from './useQuoteState';
 
 const SignalTile = memo(
   ({ instrument }: { instrument: InstrumentDefinition }) => {

@@ -12,6 +12,9 @@ export const historyRequestsSlice = createSlice({
     historyRequested: (state, { payload: symbol }: PayloadAction<string>) => {
       state[symbol] = 'pending';
     },
+    historyCanceled: (state, { payload: symbol }: PayloadAction<string>) => {
+      delete state[symbol];
+    },
     historyFailed: (state, { payload: symbol }: PayloadAction<string>) => {
       state[symbol] = 'failed';
     },
@@ -24,4 +27,5 @@ export const historyRequestsSlice = createSlice({
       .addMatcher(isCacheReset, () => initialState),
 });
 
-export const { historyRequested, historyFailed } = historyRequestsSlice.actions;
+export const { historyRequested, historyCanceled, historyFailed } =
+  historyRequestsSlice.actions;

@@ -49,7 +49,7 @@ export const fetchMonthHistory =
     dispatch(historyRequested(symbol));
     try {
       const response = await runRequest(API_SOURCES[sourceId], signal =>
-        source.fetchHistory({ symbol, range: '1M', now: requestedAt, signal }),
+        source.fetchMonthHistory({ symbol, signal }),
       );
       const points = filterValidPoints(response, requestedAt);
       if (points.length < MIN_CHART_POINT_COUNT) {

@@ -3,6 +3,7 @@ import {
   createTimeScale,
   hasGaps,
 } from '../../../../src/domain/markets/timeScale';
+import type { PricePoint } from '../../../../src/types/market.types';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../../src/utils/time';
 import { NOW } from '../../../builders';
 import { buildPoints } from './buildPoints';
@@ -44,9 +45,34 @@ describe('hasGaps', () => {
 });
 
 describe('chooseTimeTicks', () => {
+  const chooseHourTicks = (series: PricePoint[]) =>
+    chooseTimeTicks(
+      series.map((point, index) => ({ ...point, x: index * 10 })),
+      '1D',
+      { labelWidth: 1, maxX: Infinity },
+    );
+
+  it('positions a round hour between two points', () => {
+    const series = buildPoints(2, { endTime: NOW + 30 * MINUTE_MS });
+
+    expect(chooseHourTicks(series)).toEqual([{ t: NOW, x: 5 }]);
+  });
+
+  it('omits a round hour at which the market was closed', () => {
+    const series = [-DAY_MS, 0].flatMap(offsetMs =>
+      buildPoints(3, { endTime: NOW + offsetMs + 30 * MINUTE_MS }),
+    );
+
+    const ageHours = chooseHourTicks(series).map(
+      ({ t }) => (NOW - t) / HOUR_MS,
+    );
+
+    expect(ageHours).toEqual([25, 24, 1, 0]);
+  });
+
   it('omits a partial day that is narrower than its label', () => {
     // One pixel an hour, from 22:00 on 5 January.
-    const points = buildPoints(63).map(({ t }, x) => ({ t, x }));
+    const points = buildPoints(63).map((point, x) => ({ ...point, x }));
 
     const ticks = chooseTimeTicks(points, '1W', { labelWidth: 20, maxX: 80 });
 

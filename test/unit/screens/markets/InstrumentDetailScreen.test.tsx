@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../../../../src/utils/time';
 import { buildEvent, buildQuote, NOW } from '../../../builders';
-import { advanceTime, pressButton } from '../../../renderApp';
+import { advanceTime, getTab, pressButton } from '../../../renderApp';
 import { buildPoints } from '../../domain/markets/buildPoints';
 import { openInstrument, renderMarkets, selectRange } from './renderMarkets';
 
@@ -18,13 +18,20 @@ const createReply = () => ({
 
 const renderOil = async (options: Parameters<typeof renderMarkets>[0] = {}) => {
   const reply = createReply();
-  const { connectivity } = await renderMarkets({ reply, ...options });
+  const { appLifecycle, connectivity } = await renderMarkets({
+    reply,
+    ...options,
+  });
   await openInstrument('Brent oil');
   const setOnline = async (isOnline: boolean) => {
     act(() => connectivity.setOnline(isOnline));
     await advanceTime();
   };
-  return { reply, setOnline };
+  const setForeground = async (isForeground: boolean) => {
+    act(() => appLifecycle.setForeground(isForeground));
+    await advanceTime();
+  };
+  return { reply, setForeground, setOnline };
 };
 
 describe('the change', () => {
@@ -114,6 +121,27 @@ describe('the month', () => {
     expect(screen.getByText(MONTH_CHANGE)).toBeOnTheScreen();
   });
 
+  it('loads on return to the foreground after its request was canceled', async () => {
+    const { reply, setForeground } = await renderOil();
+    reply.delayMs = 5 * SECOND_MS;
+    await selectRange('1M');
+
+    await setForeground(false);
+    await setForeground(true);
+    await advanceTime(reply.delayMs);
+
+    expect(screen.getByText(MONTH_CHANGE)).toBeOnTheScreen();
+  });
+
+  it('dates its change without a time of day', async () => {
+    const { reply } = await renderOil();
+    reply.getHistory.mockReturnValue(buildPoints(121, { stepMs: 6 * HOUR_MS }));
+
+    await selectRange('1M');
+
+    expect(screen.getByText(MONTH_CHANGE)).toBeOnTheScreen();
+  });
+
   it('loads when the connection returns', async () => {
     const { setOnline } = await renderOil({
       isOnline: false,
@@ -182,7 +210,7 @@ describe('linked news', () => {
 
     await pressButton(/^See all/);
 
-    expect(screen.getByRole('tab', { name: 'Feed' })).toBeSelected();
+    expect(getTab('Feed')).toBeSelected();
     expect(screen.getByTestId('event-row')).toHaveTextContent(
       /Strike hits port/,
     );

@@ -84,6 +84,12 @@ describe('without quotes', () => {
     ).toBeOnTheScreen();
   });
 
+  it('names no basis of change above samples', async () => {
+    await renderMarkets({ reply: { status: 503 } });
+
+    expect(screen.queryByText(/^Change /)).toBeNull();
+  });
+
   it('explains the samples on Overview too', async () => {
     await renderMarkets({ reply: { status: 503 } });
 

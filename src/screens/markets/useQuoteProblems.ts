@@ -1,21 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
-import type { InstrumentDefinition } from '../config/instruments';
-import { API_SOURCES } from '../config/sources';
-import { useFormatters } from '../contexts/FormattersContext';
+import type { InstrumentDefinition } from '../../config/instruments';
+import { API_SOURCES } from '../../config/sources';
+import { useFormatters } from '../../contexts/FormattersContext';
+import { useAppSelector } from '../../hooks/useAppStore';
 import {
   selectQuote,
   selectQuoteProblem,
   type QuoteProblem,
-} from '../store/selectors/marketSelectors';
-import { useAppSelector } from './useAppStore';
+} from '../../store/selectors/marketSelectors';
 
 /** Says why quotes of `instruments` are absent or not updating. `explanation` is empty if none is. */
 export const useQuoteProblems = (
   instruments: readonly InstrumentDefinition[],
 ) => {
   const { t } = useTranslation();
-  const { formatList } = useFormatters();
+  const { formatList, formatSentences } = useFormatters();
   const problems = useAppSelector(
     state =>
       instruments.map(instrument => selectQuoteProblem(state, instrument)),
@@ -39,5 +39,5 @@ export const useQuoteProblems = (
       ? t(`markets.problems.${problem}`, { source: formatSourceNames(problem) })
       : [],
   );
-  return { explanation: sentences.join(' '), sampleCount };
+  return { explanation: formatSentences(sentences), sampleCount };
 };

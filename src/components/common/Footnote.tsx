@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../theme/symbols';
-import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
 
 interface FootnoteProps {
   icon: IconName;

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
-import { API_SOURCES } from '../config/sources';
-import { useFormatters } from '../contexts/FormattersContext';
-import { createMarketFormatters } from '../i18n/marketFormatters';
+import { API_SOURCES } from '../../config/sources';
+import { useFormatters } from '../../contexts/FormattersContext';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { createMarketFormatters } from '../../i18n/marketFormatters';
 import {
   selectKeyInstruments,
   selectQuote,
-} from '../store/selectors/marketSelectors';
-import { useAppSelector } from './useAppStore';
+} from '../../store/selectors/marketSelectors';
 
 /** Returns a line of plain text for each conflict signal and pinned instrument that has a quote. */
 export const useIndicatorShareLines = (): string[] => {

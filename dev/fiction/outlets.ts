@@ -23,7 +23,10 @@ export const OUTLET_DOMAINS = {
   gdelt: 'herald.example',
 };
 
-/** The tables in headlines/ hold invented reports. None describes a real event. */
+/**
+ * The tables in headlines/ hold invented reports. None describes a real event.
+ * Those older than 7 days reach only the first simulated visit, and feed the trend.
+ */
 export type ReportRow = [
   ageHours: number,
   sourceId: keyof typeof OUTLET_DOMAINS,

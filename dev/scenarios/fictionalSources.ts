@@ -8,7 +8,7 @@ import {
 } from '../fakes/fakeSources';
 import { buildMapResponse } from '../fiction/buildMapResponse';
 import {
-  buildPriceHistory,
+  buildMonthHistory,
   buildQuoteResponse,
 } from '../fiction/buildMarketResponse';
 import { buildNewsResponse } from '../fiction/buildNewsResponse';
@@ -33,8 +33,7 @@ export const createFictionalSources = ({
       return createFakeMarketSource(id, {
         ...behavior,
         ...buildQuoteResponse(id, until),
-        getHistory: ({ symbol, range }) =>
-          buildPriceHistory(symbol, range, until),
+        getHistory: ({ symbol }) => buildMonthHistory(symbol, until),
       });
     }
     if (group === 'hazard') {

@@ -80,7 +80,7 @@ const generateBackgroundEarthquakes = (): Earthquake[] => {
   }));
 };
 
-const computeEpicentre = ({ toponym, direction, distanceKm }: Earthquake) => {
+const computeEpicenter = ({ toponym, direction, distanceKm }: Earthquake) => {
   const [, , lat, lon] = toponym;
   const bearingRadians = (DIRECTIONS.indexOf(direction) * Math.PI) / 4;
   const distanceDegrees = distanceKm / KM_PER_DEGREE;
@@ -101,7 +101,7 @@ export const buildEarthquakes = (now: number) => {
   earthquakes.forEach((earthquake, index) => {
     const { magnitude, distanceKm, direction, depthKm } = earthquake;
     const [toponymName, countryCode] = earthquake.toponym;
-    const { lat, lon } = computeEpicentre(earthquake);
+    const { lat, lon } = computeEpicenter(earthquake);
     const id = `usgs:fx${7000 + index}`;
     const url = `https://quakes.example/event/fx${7000 + index}`;
     const title = `M ${magnitude.toFixed(1)} earthquake, ${distanceKm} km ${direction} of ${toponymName}`;

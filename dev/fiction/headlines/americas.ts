@@ -18,6 +18,4 @@ export const AMERICAS_REPORTS: ReportRow[] = [
   [73, 'npr', 'Gunmen kill 8 in attack on bar in Culiacán'],
   [96, 'france24-americas', 'Mudslides kill 11 in hills above Rio de Janeiro', 'Sirens sounded in 20 neighbourhoods overnight.'],
   [136, 'gdelt', 'General strike and protests bring Buenos Aires to a halt'],
-  // Older than the first simulated visit, which needs one event to start the collection period.
-  [175, 'npr', 'Floods close roads around Montevideo'],
 ];

@@ -82,7 +82,7 @@ export const createFakeMarketSource = (
     await applyBehavior(reply);
     return { quotes: [], skipReasons: [], ...reply };
   },
-  fetchHistory: async request => {
+  fetchMonthHistory: async request => {
     await applyBehavior(reply);
     return reply.getHistory?.(request) ?? [];
   },

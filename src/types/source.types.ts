@@ -1,7 +1,7 @@
 import type { EventCategory, Severity } from './event.types';
 import type { Coordinates } from './geo.types';
 import type { MapFeature, MapLayer } from './map.types';
-import type { HistoryRange, PricePoint, Quote } from './market.types';
+import type { PricePoint, Quote } from './market.types';
 import type { Deployment } from './theater.types';
 
 /** Adapter state that is persisted between requests, such as an ETag. */
@@ -88,8 +88,6 @@ export interface QuoteResponse extends SourceResponse {
 
 export interface HistoryRequest {
   symbol: string;
-  range: HistoryRange;
-  now: number;
   signal: AbortSignal;
 }
 
@@ -97,7 +95,8 @@ export interface MarketSource {
   kind: 'market';
   id: string;
   fetchQuotes(request: SourceRequest): Promise<QuoteResponse>;
-  fetchHistory(request: HistoryRequest): Promise<PricePoint[]>;
+  /** The shorter chart ranges come from a quote's own history. */
+  fetchMonthHistory(request: HistoryRequest): Promise<PricePoint[]>;
 }
 
 export type Source = EventSource | MapSource | MarketSource;

@@ -1,4 +1,6 @@
 const NON_ASCII_PATTERN = /[^ -~]/;
+// A single space is not matched, since each match is slow on Hermes.
+const IRREGULAR_WHITESPACE_PATTERN = /\s{2,}|[^\S ]/g;
 
 // Letters and punctuation that Unicode normalization does not decompose.
 const ASCII_EQUIVALENTS: Record<string, string> = {
@@ -18,9 +20,11 @@ const ASCII_EQUIVALENTS: Record<string, string> = {
   '—': '-',
 };
 
+export const isAscii = (text: string): boolean => !NON_ASCII_PATTERN.test(text);
+
 /** Returns `text` in lower case, without diacritics or typographic punctuation. */
 export const foldText = (text: string): string => {
-  if (!NON_ASCII_PATTERN.test(text)) {
+  if (isAscii(text)) {
     return text.toLowerCase();
   }
   return text
@@ -33,7 +37,7 @@ export const foldText = (text: string): string => {
 };
 
 export const collapseWhitespace = (text: string): string =>
-  text.replace(/\s+/g, ' ').trim();
+  text.replace(IRREGULAR_WHITESPACE_PATTERN, ' ').trim();
 
 /** Returns `index`, or the index before it when `index` would split a surrogate pair. */
 export const alignToCodePoint = (text: string, index: number): number =>

@@ -18,6 +18,8 @@ export const WILDFIRE_TYPE = 'WF';
 /** Cyclones, floods and eruptions. Earthquakes come from the USGS. */
 export const FEED_ONLY_TYPES = ['TC', 'FL', 'VO'];
 
+const MAX_TITLE_COUNTRY_COUNT = 3;
+
 const ALERT_LEVELS = {
   Green: { alertLevel: 'green', severity: null },
   Orange: { alertLevel: 'orange', severity: 4 },
@@ -62,6 +64,16 @@ const getName = ({ name }: Properties): string =>
   splitList(name)
     .join(', ')
     .replace(/^Eruption (?!in |of )/, 'Eruption of ');
+
+/** The name of a cyclone or a volcano has no location, unlike "Flood in Chad". */
+const appendCountries = (name: string, countryNames: string[]): string => {
+  if (name.includes(' in ') || countryNames.length === 0) {
+    return name;
+  }
+  const list = countryNames.slice(0, MAX_TITLE_COUNTRY_COUNT).join(', ');
+  const otherCount = countryNames.length - MAX_TITLE_COUNTRY_COUNT;
+  return `${name} (${list}${otherCount > 0 ? ` and ${otherCount} more` : ''})`;
+};
 
 /** Returns the UTC day, such as "4 Oct 2026". */
 const formatUtcDay = (time: number): string =>
@@ -120,7 +132,7 @@ export const mapGdacsEvent = (
   const hazard: HazardRecord | null = severity && {
     id,
     url,
-    title: `${alertlevel} alert: ${name}`,
+    title: `${alertlevel} alert: ${appendCountries(name, countryNames)}`,
     summary: summarySentences.filter(Boolean).join(' '),
     publishedAt: isLongRunning ? endedAt : startedAt,
     severity,

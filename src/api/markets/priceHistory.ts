@@ -1,15 +1,12 @@
-import type { HistoryRange, PricePoint } from '../../types/market.types';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../utils/time';
+import type { PricePoint } from '../../types/market.types';
+import { DAY_MS, HOUR_MS } from '../../utils/time';
 
 /** Removes the float32 noise of Yahoo's prices, as in 4168.39990234375. */
 const SIGNIFICANT_DIGIT_COUNT = 7;
 
-// Each step gives at most about 290 points, which is enough for a phone's width.
-const RANGES: Record<HistoryRange, { durationMs: number; stepMs: number }> = {
-  '1D': { durationMs: DAY_MS, stepMs: 5 * MINUTE_MS },
-  '1W': { durationMs: 7 * DAY_MS, stepMs: HOUR_MS },
-  '1M': { durationMs: 31 * DAY_MS, stepMs: 6 * HOUR_MS },
-};
+// Each step gives at most about 170 points, which is enough for a phone's width.
+const WEEK_STEP_MS = HOUR_MS;
+const MONTH_STEP_MS = 6 * HOUR_MS;
 
 const isFiniteNumber = (value: unknown): value is number =>
   Number.isFinite(value);
@@ -38,29 +35,17 @@ const downsamplePoints = (points: PricePoint[], stepMs: number): PricePoint[] =>
       Math.floor(point.t / stepMs) !== Math.floor(points[index + 1].t / stepMs),
   );
 
-const getRangeStart = (points: PricePoint[], range: HistoryRange): number =>
-  (points[points.length - 1]?.t ?? 0) - RANGES[range].durationMs;
-
-/** Returns the period of `range` that ends at the last of `points`. */
-export const createRangeHistory = (
-  points: PricePoint[],
-  range: HistoryRange,
-): PricePoint[] => {
-  const rangeStart = getRangeStart(points, range);
-  return downsamplePoints(
-    points.filter(point => point.t >= rangeStart),
-    RANGES[range].stepMs,
-  );
-};
+export const createMonthHistory = (points: PricePoint[]): PricePoint[] =>
+  downsamplePoints(points, MONTH_STEP_MS);
 
 /** Returns the last day of `points` in full, and hourly points before it. */
 export const createQuoteHistory = (points: PricePoint[]): PricePoint[] => {
-  const dayStart = getRangeStart(points, '1D');
+  const dayStartTime = (points[points.length - 1]?.t ?? 0) - DAY_MS;
   return [
     ...downsamplePoints(
-      points.filter(point => point.t < dayStart),
-      RANGES['1W'].stepMs,
+      points.filter(point => point.t < dayStartTime),
+      WEEK_STEP_MS,
     ),
-    ...createRangeHistory(points, '1D'),
+    ...points.filter(point => point.t >= dayStartTime),
   ];
 };

@@ -2,11 +2,11 @@ import { array, number, object, string, type InferType } from 'yup';
 import { API_SOURCES } from '../../config/sources';
 import { SourceError } from '../../domain/sources/SourceError';
 import type { HttpClient } from '../../types/http.types';
-import type { HistoryRange, Quote } from '../../types/market.types';
+import type { Quote } from '../../types/market.types';
 import type { MarketSource } from '../../types/source.types';
 import { HOUR_MS } from '../../utils/time';
 import { buildUrl } from '../buildUrl';
-import { createPricePoints, createRangeHistory } from '../markets/priceHistory';
+import { createPricePoints, createMonthHistory } from '../markets/priceHistory';
 import { parseJson } from '../parsing/parseJson';
 import {
   mapRecords,
@@ -23,8 +23,6 @@ const COIN_IDS: Record<string, string> = {
   'XRP-USD': 'ripple',
   'BNB-USD': 'binancecoin',
 };
-
-const DAY_COUNTS: Record<HistoryRange, number> = { '1D': 1, '1W': 7, '1M': 30 };
 
 const MARKETS_URL = buildUrl(`${coingecko.url}/coins/markets`, {
   vs_currency: 'usd',
@@ -88,16 +86,15 @@ export const createCoinGeckoSource = (
     return { quotes: records, skipReasons };
   },
 
-  async fetchHistory({ symbol, range, signal }) {
+  async fetchMonthHistory({ symbol, signal }) {
     const url = buildUrl(
       `${coingecko.url}/coins/${COIN_IDS[symbol]}/market_chart`,
-      { vs_currency: 'usd', days: DAY_COUNTS[range] },
+      { vs_currency: 'usd', days: 30 },
     );
     const { body } = await httpClient.fetchText({ url, signal });
     const { prices } = validateEnvelope(parseJson(body), chartSchema);
-    return createRangeHistory(
+    return createMonthHistory(
       createPricePoints(prices.map(([t, v]) => ({ t, v }))),
-      range,
     );
   },
 });

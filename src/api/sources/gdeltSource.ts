@@ -1,16 +1,15 @@
 import { object, string, type InferType } from 'yup';
 import { API_SOURCES } from '../../config/sources';
+import type { DatedRecord } from '../../domain/events/validateRecord';
 import { analyzeHeadline } from '../../domain/headlines/analyzeHeadline';
 import type { HttpClient } from '../../types/http.types';
-import type { EventSource, NewsRecord } from '../../types/source.types';
+import type { EventSource } from '../../types/source.types';
 import { groupBy } from '../../utils/collections';
 import { getDomain } from '../../utils/url';
 import { parseArticleList } from '../gdelt/parseArticleList';
 import { planQuery, type GdeltQuery } from '../gdelt/planQuery';
 import { repairTitle } from '../gdelt/repairTitle';
 import { mapRecords, requireDate, webUrlSchema } from '../parsing/validation';
-
-type DatedRecord = NewsRecord & { publishedAt: number };
 
 /** All 250 articles of each response would saturate the theater scores. */
 const MAX_ARTICLE_COUNT = 25;

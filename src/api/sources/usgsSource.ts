@@ -54,6 +54,17 @@ const featureSchema = object({
   }).required(),
 }).required();
 
+// The USGS rounds too: its M2.5 feeds include 2.45.
+const roundMagnitude = (value: number): number => Math.round(value * 10) / 10;
+
+/** True for three quarters of the day feed, whose validation would take most of the adapter's time. */
+const isBelowMapMagnitude = (
+  feature: { properties?: { mag?: unknown } } | null,
+): boolean => {
+  const value = feature?.properties?.mag;
+  return typeof value === 'number' && roundMagnitude(value) < MIN_MAP_MAGNITUDE;
+};
+
 const computeSeverity = (magnitude: number, alert?: string | null): Severity =>
   SEVERITY_BANDS.find(
     band => magnitude >= band.minMagnitude || alert === band.alert,
@@ -69,13 +80,12 @@ const buildSummary = (depthKm: number | null, alert?: string | null): string =>
 
 const mapEarthquake = (record: InferType<typeof featureSchema>) => {
   const { mag, time, type, status, alert } = record.properties;
-  // The USGS rounds too: its M2.5 feeds include 2.45.
-  const magnitude = Math.round((mag ?? 0) * 10) / 10;
   const isEarthquake = (type ?? 'earthquake') === 'earthquake';
-  if (!isEarthquake || status === 'deleted' || magnitude < MIN_MAP_MAGNITUDE) {
+  if (!isEarthquake || status === 'deleted' || mag === null) {
     return null;
   }
 
+  const magnitude = roundMagnitude(mag);
   const id = `${usgs.id}:${record.id}`;
   const url = record.properties.url ?? `${EVENT_PAGE_URL}/${record.id}`;
   const coordinates = requireCoordinates(record.geometry.coordinates);
@@ -130,7 +140,7 @@ export const createUsgsSource = (httpClient: HttpClient): MapSource => ({
     });
     const envelope = validateEnvelope(parseJson(body), envelopeSchema);
     const { records, skipReasons } = mapRecords(
-      envelope.features,
+      envelope.features.filter(feature => !isBelowMapMagnitude(feature)),
       featureSchema,
       mapEarthquake,
     );

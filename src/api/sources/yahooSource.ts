@@ -5,10 +5,9 @@ import {
 import { API_SOURCES } from '../../config/sources';
 import { SourceError } from '../../domain/sources/SourceError';
 import type { HttpClient } from '../../types/http.types';
-import type { HistoryRange } from '../../types/market.types';
 import type { MarketSource, QuoteResponse } from '../../types/source.types';
 import { buildUrl } from '../buildUrl';
-import { createRangeHistory } from '../markets/priceHistory';
+import { createMonthHistory } from '../markets/priceHistory';
 import {
   parseSeriesList,
   readPricePoints,
@@ -31,10 +30,13 @@ const MAX_SPARK_SYMBOL_COUNT = 20;
 const WEEK_PARAMETERS = { range: '5d', interval: '15m' };
 const MONTH_PARAMETERS = { range: '1mo', interval: '1d' };
 
-const buildChartUrl = (symbol: string, range: HistoryRange): string =>
+const buildChartUrl = (
+  symbol: string,
+  parameters: Record<string, string>,
+): string =>
   buildUrl(
     `${yahoo.url}/v8/finance/chart/${encodeURIComponent(symbol)}`,
-    range === '1M' ? MONTH_PARAMETERS : WEEK_PARAMETERS,
+    parameters,
   );
 
 const createSparkRequests = (): QuoteRequest[] => {
@@ -93,7 +95,7 @@ const fetchWithFallback = async (
   const chartResults = request.instruments
     .filter(instrument => instrument.isConflictSignal)
     .map(instrument => ({
-      url: buildChartUrl(instrument.symbol, '1W'),
+      url: buildChartUrl(instrument.symbol, WEEK_PARAMETERS),
       instruments: [instrument],
     }))
     .map(chartRequest => fetchBatchResult(httpClient, chartRequest, signal));
@@ -129,8 +131,8 @@ export const createYahooSource = (httpClient: HttpClient): MarketSource => ({
     return { quotes, skipReasons: Array.from(skipReasons), batchError };
   },
 
-  async fetchHistory({ symbol, range, signal }) {
-    const url = buildChartUrl(symbol, range);
+  async fetchMonthHistory({ symbol, signal }) {
+    const url = buildChartUrl(symbol, MONTH_PARAMETERS);
     const { body } = await httpClient.fetchText({ url, signal });
     const { records } = mapRecords(
       parseSeriesList(body),
@@ -144,6 +146,6 @@ export const createYahooSource = (httpClient: HttpClient): MarketSource => ({
         `Response has no valid series for ${symbol}`,
       );
     }
-    return createRangeHistory(records[0], range);
+    return createMonthHistory(records[0]);
   },
 });

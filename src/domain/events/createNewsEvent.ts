@@ -1,17 +1,15 @@
 import type { WorldEvent } from '../../types/event.types';
-import type { NewsRecord } from '../../types/source.types';
 import type { SourceDefinition } from '../../types/sourceStatus.types';
 import type { Deployment } from '../../types/theater.types';
 import { HOUR_MS } from '../../utils/time';
-import { getDomain, parseWebUrl } from '../../utils/url';
+import { getDomain } from '../../utils/url';
 import { analyzeHeadline } from '../headlines/analyzeHeadline';
 import { findTheaterId } from '../theaters/findTheaterId';
 import { computeArticleId } from './deduplicationKeys';
+import { isInNewsSection } from './isInNewsSection';
 import type { DatedRecord } from './validateRecord';
 
 const MAX_BREAKING_AGE_MS = 6 * HOUR_MS;
-const EXCLUDED_SECTION_PATTERN =
-  /^(sports?|business|entertainment|culture|lifestyle)$/i;
 
 export interface IngestContext {
   source: Pick<SourceDefinition, 'id' | 'group'>;
@@ -24,17 +22,12 @@ export interface AnalyzedRecord {
 }
 
 const qualifiesAsBreaking = (
-  record: DatedRecord<NewsRecord>,
+  record: DatedRecord,
   { source, now }: IngestContext,
-): boolean => {
-  const pathSegments = parseWebUrl(record.url)?.path.split('/') ?? [];
-  const sections = [...(record.sections ?? []), ...pathSegments];
-  return (
-    (source.group === 'world' || source.group === 'custom') &&
-    now - record.publishedAt < MAX_BREAKING_AGE_MS &&
-    !sections.some(section => EXCLUDED_SECTION_PATTERN.test(section))
-  );
-};
+): boolean =>
+  (source.group === 'world' || source.group === 'custom') &&
+  now - record.publishedAt < MAX_BREAKING_AGE_MS &&
+  isInNewsSection(record);
 
 const createDeployment = (
   event: WorldEvent,
@@ -62,7 +55,7 @@ const createDeployment = (
 
 /** Returns null for a record that matches no category and is not breaking news. */
 export const createNewsEvent = (
-  record: DatedRecord<NewsRecord>,
+  record: DatedRecord,
   context: IngestContext,
 ): AnalyzedRecord | null => {
   const { category, location, severity, deployment } = analyzeHeadline(record);

@@ -1,4 +1,4 @@
-import { foldText } from '../../utils/text';
+import { foldText, isAscii } from '../../utils/text';
 import { parseWebUrl } from '../../utils/url';
 
 const TRACKING_PARAMETER_PATTERN =
@@ -37,5 +37,10 @@ export const computeArticleId = (url: string): string =>
   hashText(normalizeUrl(url));
 
 /** Drops whitespace and possessive endings as well as punctuation, because GDELT alters both. */
-export const computeTitleKey = (title: string): string =>
-  foldText(title).replace(/'s\b|[^\p{L}\p{N}\p{M}]/gu, '');
+export const computeTitleKey = (title: string): string => {
+  const text = foldText(title);
+  // Hermes matches the Unicode classes 6 times more slowly.
+  return isAscii(text)
+    ? text.replace(/'s\b|[^a-z\d]/g, '')
+    : text.replace(/'s\b|[^\p{L}\p{N}\p{M}]/gu, '');
+};

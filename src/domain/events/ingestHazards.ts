@@ -9,6 +9,7 @@ import { validateEach } from '../sources/validateEach';
 import { findTheaterId } from '../theaters/findTheaterId';
 import type { IngestContext } from './createNewsEvent';
 import { insertEvents, isRetainable, type IngestResult } from './eventCache';
+import { reviseEvent } from './mergeDuplicate';
 import { validateRecord } from './validateRecord';
 
 const createHazardEvent = (
@@ -28,13 +29,6 @@ const createHazardEvent = (
     locationPrecision: 'exact',
     regionId: findTheaterId(hazard),
   };
-};
-
-/** Takes the provider's revised values, and keeps the first time and the story. */
-const reviseHazard = (stored: WorldEvent, incoming: WorldEvent): WorldEvent => {
-  const { storyId, publishedAt, fetchedAt } = stored;
-  const revised = { ...incoming, storyId, publishedAt, fetchedAt };
-  return hasEqualFields(stored, revised) ? stored : revised;
 };
 
 /**
@@ -59,8 +53,8 @@ export const ingestHazards = (
     event => event.sourceId === context.source.id,
   )) {
     const incoming = incomingById.get(stored.id);
-    const revised = incoming && reviseHazard(stored, incoming);
-    if (revised && revised !== stored) {
+    const revised = incoming && reviseEvent(stored, incoming);
+    if (revised && !hasEqualFields(stored, revised)) {
       obsoleteEvents.add(stored);
       revisedEvents.push(revised);
     } else if (!revised && stored.publishedAt >= periodStartTime) {

@@ -1,5 +1,5 @@
 import type { EventCache, WorldEvent } from '../../types/event.types';
-import type { EventResponse, NewsRecord } from '../../types/source.types';
+import type { EventResponse } from '../../types/source.types';
 import { groupBy } from '../../utils/collections';
 import { assignStoryIds } from '../headlines/assignStoryIds';
 import { validateEach } from '../sources/validateEach';
@@ -10,6 +10,7 @@ import {
 } from './createNewsEvent';
 import { insertEvents, isRetainable, type IngestResult } from './eventCache';
 import { addHeadlineDeployment, replaceFleetTracker } from './mergeDeployments';
+import { mergeDuplicate } from './mergeDuplicate';
 import { createTitleIndex } from './titleIndex';
 import {
   isValidTime,
@@ -17,25 +18,9 @@ import {
   type DatedRecord,
 } from './validateRecord';
 
-/** Keeps the first id and time, and takes the higher severity of `duplicate`. */
-const raiseSeverity = (
-  original: WorldEvent,
-  duplicate: WorldEvent,
-): WorldEvent => {
-  if (
-    duplicate.sourceId !== original.sourceId &&
-    duplicate.category === original.category
-  ) {
-    return { ...original, severity: duplicate.severity };
-  }
-  // The headline was revised, and only the revision explains the new severity.
-  const { id, storyId, publishedAt, fetchedAt } = original;
-  return { ...duplicate, id, storyId, publishedAt, fetchedAt };
-};
-
 const analyzeRecords = (
   cache: EventCache,
-  records: DatedRecord<NewsRecord>[],
+  records: DatedRecord[],
   context: IngestContext,
 ): AnalyzedRecord[] =>
   records
@@ -46,11 +31,10 @@ const analyzeRecords = (
 /** Merges the records of one response that share a URL, as the updates of a live blog do. */
 const mergeEqualUrls = (candidates: AnalyzedRecord[]): AnalyzedRecord[] =>
   Array.from(groupBy(candidates, ({ event }) => event.id).values(), group =>
-    group.reduce((first, { event }) =>
-      event.severity > first.event.severity
-        ? { ...first, event: raiseSeverity(first.event, event) }
-        : first,
-    ),
+    group.reduce((first, { event }) => ({
+      ...first,
+      event: mergeDuplicate(first.event, event),
+    })),
   );
 
 /** Adds each candidate to `cache`, or merges it into the event that it duplicates. `candidates` is oldest first. */
@@ -86,8 +70,11 @@ const mergeCandidates = (
       deployments = deployment
         ? addHeadlineDeployment(deployments, deployment)
         : deployments;
-    } else if (event.severity > applyRevision(original).severity) {
-      revisionsById.set(original.id, raiseSeverity(original, event));
+      continue;
+    }
+    const merged = mergeDuplicate(applyRevision(original), event);
+    if (merged !== original) {
+      revisionsById.set(original.id, merged);
     }
   }
 

@@ -10,7 +10,7 @@ const MAX_URL_LENGTH = 2000;
 /** UN News stamps every item at noon UTC, which is up to 12 hours ahead. */
 const MAX_FUTURE_OFFSET_MS = 12 * HOUR_MS;
 
-export type DatedRecord<Input extends NewsRecord> = Input & {
+export type DatedRecord<Input extends NewsRecord = NewsRecord> = Input & {
   publishedAt: number;
 };
 

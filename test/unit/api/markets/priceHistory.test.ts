@@ -1,7 +1,7 @@
 import {
+  createMonthHistory,
   createPricePoints,
   createQuoteHistory,
-  createRangeHistory,
 } from '../../../../src/api/markets/priceHistory';
 import { DAY_MS, MINUTE_MS } from '../../../../src/utils/time';
 import { NOW } from '../../../builders';
@@ -43,15 +43,11 @@ describe('createQuoteHistory', () => {
   });
 });
 
-describe('createRangeHistory', () => {
-  it('returns the 24 hours before the last point for 1D', () => {
-    expect(createRangeHistory(POINTS, '1D')).toEqual(POINTS.slice(4 * 96));
-  });
+describe('createMonthHistory', () => {
+  it('keeps the last point of each 6 hours', () => {
+    const history = createMonthHistory(POINTS);
 
-  it('keeps the last point of each hour for 1W', () => {
-    const history = createRangeHistory(POINTS, '1W');
-
-    expect(history).toHaveLength(5 * 24 + 1);
-    expect(history.slice(0, 2)).toEqual([POINTS[3], POINTS[7]]);
+    expect(history).toHaveLength(5 * 4 + 1);
+    expect(history.slice(0, 2)).toEqual([POINTS[23], POINTS[47]]);
   });
 });

@@ -69,7 +69,7 @@ describe('createCoinGeckoSource', () => {
     ).rejects.toMatchObject({ code: 'noValidRecords' });
   });
 
-  it('returns the market chart of 30 days for 1M', async () => {
+  it('returns the market chart of 30 days', async () => {
     const client = createStubClient(
       JSON.stringify({
         prices: [
@@ -79,10 +79,9 @@ describe('createCoinGeckoSource', () => {
       }),
     );
 
-    const history = await createCoinGeckoSource(client).fetchHistory({
+    const history = await createCoinGeckoSource(client).fetchMonthHistory({
       ...buildSourceRequest(),
       symbol: 'XRP-USD',
-      range: '1M',
     });
 
     expect(client.requests[0].url).toContain(

@@ -123,7 +123,7 @@ describe('GDACS events', () => {
       features: [],
       hazards: [
         {
-          title: 'Red alert: Tropical Cyclone SAMPLE-27',
+          title: 'Red alert: Tropical Cyclone SAMPLE-27 (Mozambique)',
           summary: expect.stringContaining('Peak wind speed 194 km/h.'),
           publishedAt: Date.UTC(2027, 0, 5, 6),
           severity: 5,
@@ -155,12 +155,25 @@ describe('GDACS events', () => {
   );
 
   it.each([
-    ['Eruption  Sample Peak', 'Red alert: Eruption of Sample Peak'],
+    [
+      'Eruption  Sample Peak',
+      'Red alert: Eruption of Sample Peak (Mozambique)',
+    ],
     ['Flood in Chad, , Niger, ', 'Red alert: Flood in Chad, Niger'],
   ])('normalizes the name %j', async (name, title) => {
     expect((await fetchEvent(CYCLONE, { name })).hazards).toMatchObject([
       { title },
     ]);
+  });
+
+  it('names at most three countries in the title of a cyclone', async () => {
+    const { hazards } = await fetchEvent(CYCLONE, {
+      country: 'Cuba, Haiti, Jamaica, Bahamas, Canada',
+    });
+
+    expect(hazards[0].title).toBe(
+      'Red alert: Tropical Cyclone SAMPLE-27 (Cuba, Haiti, Jamaica and 2 more)',
+    );
   });
 
   it('gives no country to an event in several', async () => {

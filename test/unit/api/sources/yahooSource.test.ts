@@ -169,10 +169,9 @@ describe('Yahoo quotes', () => {
 
 describe('Yahoo history', () => {
   const fetchMonth = (client: HttpClient) =>
-    createYahooSource(client).fetchHistory({
+    createYahooSource(client).fetchMonthHistory({
       ...buildSourceRequest(),
       symbol: 'BZ=F',
-      range: '1M',
     });
 
   it('returns the daily closes of a month', async () => {

@@ -209,6 +209,25 @@ describe('deduplication', () => {
     ]);
   });
 
+  it('takes a revised headline of equal severity', () => {
+    const { cache } = ingestRecords([
+      { ...original, title: 'Rockets kill 14 near Kherson' },
+    ]);
+    const title = 'Rockets kill 31 near Kherson';
+
+    expect(ingestEvents([{ ...original, title }], { cache })).toEqual([
+      { ...cache.items[0], title },
+    ]);
+  });
+
+  it('keeps the headline of the highest severity', () => {
+    const { cache } = ingestRecords([
+      { ...original, title: 'Rockets kill 14 near Kherson' },
+    ]);
+
+    expect(ingestEvents([original], { cache })).toBe(cache.items);
+  });
+
   it('takes only the higher severity from another source', () => {
     const { cache } = ingestRecords([original]);
 

@@ -27,7 +27,7 @@ const startWithYahoo = async (
   const store = await startStore(createTestDependencies({ sources: [source] }));
   return {
     ...store,
-    fetchHistory: jest.spyOn(source, 'fetchHistory'),
+    fetchHistory: jest.spyOn(source, 'fetchMonthHistory'),
     requestOil: () => store.dispatch(fetchMonthHistory(OIL)),
     getStatus: () => selectHistoryStatus(store.getState(), OIL),
   };

@@ -1,0 +1,33 @@
+import type { WorldEvent } from '../../types/event.types';
+
+/** Returns `revision` with the id, story and times of `original`. */
+export const reviseEvent = (
+  { id, storyId, publishedAt, fetchedAt }: WorldEvent,
+  revision: WorldEvent,
+): WorldEvent => ({ ...revision, id, storyId, publishedAt, fetchedAt });
+
+/** True if a publisher has changed an article's headline, as when a toll rises. */
+const isRetitled = (original: WorldEvent, duplicate: WorldEvent): boolean =>
+  duplicate.sourceId === original.sourceId &&
+  duplicate.url === original.url &&
+  duplicate.title !== original.title;
+
+/** Keeps the first id and time and the highest severity. Returns `original` itself if nothing changes. */
+export const mergeDuplicate = (
+  original: WorldEvent,
+  duplicate: WorldEvent,
+): WorldEvent => {
+  if (duplicate.severity > original.severity) {
+    const isSyndicatedCopy =
+      duplicate.sourceId !== original.sourceId &&
+      duplicate.category === original.category;
+    // A revised headline is taken too, since only it explains the new severity.
+    return isSyndicatedCopy
+      ? { ...original, severity: duplicate.severity }
+      : reviseEvent(original, duplicate);
+  }
+  return duplicate.severity === original.severity &&
+    isRetitled(original, duplicate)
+    ? reviseEvent(original, duplicate)
+    : original;
+};

@@ -1,20 +1,16 @@
-import { createSources } from '../../src/api/createSources';
 import { BUILT_IN_SOURCES } from '../../src/config/sources';
 import { SourceError } from '../../src/domain/sources/SourceError';
 import type { Dependencies } from '../../src/types/dependencies.types';
 import type { HttpClient } from '../../src/types/http.types';
+import { createAdapter, getRecordingFileName } from './recordings';
 
-const FILE_EXTENSIONS = ['xml', 'json', 'txt'];
-
-const createRecordingClient = (filePrefix: string): HttpClient => ({
+const createReplayClient = (fileUrl: string): HttpClient => ({
   fetchText: async () => {
-    for (const extension of FILE_EXTENSIONS) {
-      const response = await fetch(`${filePrefix}.${extension}`);
-      if (response.ok) {
-        return { status: 200, headers: {}, body: await response.text() };
-      }
+    const response = await fetch(fileUrl);
+    if (!response.ok) {
+      throw new SourceError('httpStatus', `No recording at ${fileUrl}`, 404);
     }
-    throw new SourceError('httpStatus', `No recording at ${filePrefix}`, 404);
+    return { status: 200, headers: {}, body: await response.text() };
   },
 });
 
@@ -33,9 +29,10 @@ export const loadRecordings = async (
     new Date((await manifest.json()).recordedAt).getTime() - Date.now();
   return {
     clock: { getNow: () => Date.now() + clockOffsetMs },
-    sources: BUILT_IN_SOURCES.flatMap(({ id }) =>
-      createSources(createRecordingClient(`${directoryUrl}/${id}`)).filter(
-        source => source.id === id,
+    sources: BUILT_IN_SOURCES.map(source =>
+      createAdapter(
+        source,
+        createReplayClient(`${directoryUrl}/${getRecordingFileName(source)}`),
       ),
     ),
   };

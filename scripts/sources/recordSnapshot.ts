@@ -1,6 +1,7 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { BUILT_IN_SOURCES, FEED_SOURCES } from '../../src/config/sources';
+import { getRecordingFileName } from '../../dev/scenarios/recordings';
+import { BUILT_IN_SOURCES } from '../../src/config/sources';
 import type { HttpClient } from '../../src/types/http.types';
 import type { SourceDefinition } from '../../src/types/sourceStatus.types';
 import { mergeJson } from './mergeJson';
@@ -14,13 +15,6 @@ interface RecordOptions {
 
 /** Stands for GDACS's 204, since a recording is replayed with status 200. */
 const EMPTY_COLLECTION = '{"features":[]}';
-
-const getFileName = (source: SourceDefinition): string => {
-  if (FEED_SOURCES.includes(source)) {
-    return `${source.id}.xml`;
-  }
-  return `${source.id}.${source.url.endsWith('.txt') ? 'txt' : 'json'}`;
-};
 
 /** One file answers every request of a source, so it must hold all pages and batches. */
 const combineBodies = (bodies: string[]): string => {
@@ -57,7 +51,7 @@ const recordSource = async (
   const durationMs = Math.round(performance.now() - startTime);
 
   // Without a response, an older file would be replayed at the new time.
-  const filePath = join(outputDirectory, getFileName(source));
+  const filePath = join(outputDirectory, getRecordingFileName(source));
   await (bodies.length > 0
     ? writeFile(filePath, combineBodies(bodies))
     : rm(filePath, { force: true }));

@@ -1,6 +1,5 @@
 import { createFakeDependencies } from '../../dev/fakes/createFakeDependencies';
-import { createSources } from '../../src/api/createSources';
-import { createFeedSource } from '../../src/api/sources/feedSource';
+import { createAdapter } from '../../dev/scenarios/recordings';
 import { createAppStore } from '../../src/store/createAppStore';
 import { fetchSource } from '../../src/store/thunks/fetchSource';
 import type { HttpClient } from '../../src/types/http.types';
@@ -12,15 +11,13 @@ export const runSource = async (
   httpClient: HttpClient,
   now: number,
 ) => {
-  const source =
-    createSources(httpClient).find(({ id }) => id === definition.id) ??
-    createFeedSource(httpClient, definition);
+  const source = createAdapter(definition, httpClient);
   const { store, rehydration, flushStorage } = createAppStore(
     createFakeDependencies({ clock: { getNow: () => now } }),
   );
   await rehydration;
   await store.dispatch(fetchSource(definition, source));
-  // A throttled write would keep the process alive.
+  // A delayed write would keep the process alive.
   await flushStorage();
 
   const state = store.getState();

@@ -1,18 +1,8 @@
-import axios, { type AxiosProgressEvent, type AxiosResponse } from 'axios';
+import axios, { type AxiosResponse } from 'axios';
 import { APP_NAME, APP_VERSION } from '../config/appInfo';
 import { SourceError } from '../domain/sources/SourceError';
 import type { HttpClient, HttpResponse } from '../types/http.types';
 import { MAX_RESPONSE_LENGTH } from './limits';
-
-const createSizeError = (): SourceError =>
-  new SourceError(
-    'responseTooLarge',
-    `Response exceeds ${MAX_RESPONSE_LENGTH} characters`,
-  );
-
-// React Native on Android does not advance `loaded` while it reads a text body.
-const getReceivedLength = ({ loaded, event }: AxiosProgressEvent): number =>
-  event?.target?.responseText?.length ?? loaded;
 
 const readResponse = ({
   status,
@@ -23,8 +13,13 @@ const readResponse = ({
     const code = status === 429 ? 'rateLimited' : 'httpStatus';
     throw new SourceError(code, `HTTP status ${status}`, status);
   }
+  // A progress listener could abort earlier, but with one React Native silently
+  // drops each chunk of text that holds an invalid byte.
   if (data.length > MAX_RESPONSE_LENGTH) {
-    throw createSizeError();
+    throw new SourceError(
+      'responseTooLarge',
+      `Response exceeds ${MAX_RESPONSE_LENGTH} characters`,
+    );
   }
   return {
     status,
@@ -55,33 +50,11 @@ export const createHttpClient = (): HttpClient => {
   });
 
   return {
-    async fetchText({ url, signal, headers }) {
-      const controller = new AbortController();
-      const abortRequest = () => controller.abort();
-      let isTooLarge = false;
-
-      // axios enforces maxContentLength in Node, but not over XMLHttpRequest.
-      const handleProgress = (progress: AxiosProgressEvent) => {
-        if (getReceivedLength(progress) > MAX_RESPONSE_LENGTH) {
-          isTooLarge = true;
-          abortRequest();
-        }
-      };
-
-      signal.addEventListener('abort', abortRequest);
-      const response = await instance
-        .get<string>(url, {
-          headers,
-          signal: signal.aborted ? signal : controller.signal,
-          onDownloadProgress: handleProgress,
-        })
-        .catch((error: Error) => {
-          throw isTooLarge
-            ? createSizeError()
-            : new SourceError('network', error.message);
-        })
-        .finally(() => signal.removeEventListener('abort', abortRequest));
-      return readResponse(response);
-    },
+    fetchText: ({ url, signal, headers }) =>
+      instance
+        .get<string>(url, { headers, signal })
+        .then(readResponse, (error: Error) => {
+          throw new SourceError('network', error.message);
+        }),
   };
 };

@@ -23,6 +23,7 @@ export interface WorldEvent {
   sourceDomain: string;
   url: string;
   publishedAt: number;
+  /** When the event was first fetched, or when a revision last raised its severity. */
   fetchedAt: number;
   lat: number | null;
   lon: number | null;

@@ -1,10 +1,16 @@
 import type { WorldEvent } from '../../types/event.types';
 
-/** Returns `revision` with the id, story and times of `original`. */
+/** Returns `revision` with the id, story and publication time of `original`. */
 export const reviseEvent = (
-  { id, storyId, publishedAt, fetchedAt }: WorldEvent,
+  { id, storyId, publishedAt, fetchedAt, severity }: WorldEvent,
   revision: WorldEvent,
-): WorldEvent => ({ ...revision, id, storyId, publishedAt, fetchedAt });
+): WorldEvent => ({
+  ...revision,
+  id,
+  storyId,
+  publishedAt,
+  fetchedAt: revision.severity > severity ? revision.fetchedAt : fetchedAt,
+});
 
 /** True if a publisher has changed an article's headline, as when a toll rises. */
 const isRetitled = (original: WorldEvent, duplicate: WorldEvent): boolean =>

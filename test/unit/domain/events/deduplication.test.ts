@@ -1,0 +1,130 @@
+import { HOUR_MS } from '../../../../src/utils/time';
+import { NOW } from '../../../builders';
+import { ingestEvents, ingestRecords } from './ingestRecords';
+
+const original = {
+  url: 'https://example.com/depot',
+  title: 'Rockets hit grain depot near Kherson',
+  publishedAt: NOW - 3 * HOUR_MS,
+};
+
+it('merges spellings of one URL', () => {
+  const copy = {
+    url: 'http://www.example.com/depot/?utm_source=mail#top',
+    title: 'Grain depot near Kherson hit, officials say',
+  };
+
+  expect(ingestEvents([original, copy])).toEqual([
+    expect.objectContaining(original),
+  ]);
+});
+
+it('merges titles that differ in case and punctuation within 2 hours', () => {
+  const copy = {
+    title: 'ROCKETS HIT GRAIN DEPOT NEAR KHERSON!',
+    publishedAt: original.publishedAt + 2 * HOUR_MS,
+  };
+
+  expect(ingestEvents([original, copy])).toHaveLength(1);
+});
+
+it('does not merge equal titles more than 2 hours apart', () => {
+  expect(
+    ingestEvents([original, { title: original.title, publishedAt: NOW }]),
+  ).toHaveLength(2);
+});
+
+it('merges a title whose possessive ending GDELT has removed', () => {
+  expect(
+    ingestEvents([
+      { title: 'Drones hit Sudan’s main port' },
+      { title: 'Drones hit Sudan main port' },
+    ]),
+  ).toHaveLength(1);
+});
+
+it('merges non-Latin titles that differ in punctuation', () => {
+  expect(
+    ingestEvents([
+      { title: 'Повінь у Карпатах' },
+      { title: '«Повінь» у Карпатах!' },
+    ]),
+  ).toHaveLength(1);
+});
+
+it('does not merge non-Latin titles whose URLs differ only in the query', () => {
+  const events = ingestEvents([
+    { url: 'https://example.org/story?id=8', title: 'Повінь у Карпатах' },
+    { url: 'https://example.org/story?id=9', title: 'Протест у Львові' },
+  ]);
+
+  expect(events).toHaveLength(2);
+});
+
+it('takes a revised headline of higher severity and keeps the first id and time', () => {
+  const { cache } = ingestRecords([original]);
+  const title = 'Rockets kill 14 at grain depot near Kherson';
+
+  const events = ingestEvents([{ ...original, title, publishedAt: NOW }], {
+    cache,
+  });
+
+  expect(events).toEqual([
+    expect.objectContaining({
+      id: cache.items[0].id,
+      publishedAt: original.publishedAt,
+      title,
+      severity: 5,
+    }),
+  ]);
+});
+
+it.each([
+  ['raises the severity', 'Rockets kill 14 near Kherson', NOW + HOUR_MS],
+  ['keeps the severity', 'Rockets hit depot near Kherson', NOW],
+])('sets fetchedAt after a revision that %s', (_, title, fetchedAt) => {
+  const { cache } = ingestRecords([original]);
+
+  expect(
+    ingestEvents([{ ...original, title }], { cache, now: NOW + HOUR_MS }),
+  ).toMatchObject([{ title, fetchedAt }]);
+});
+
+it('takes a revised headline of equal severity', () => {
+  const { cache } = ingestRecords([
+    { ...original, title: 'Rockets kill 14 near Kherson' },
+  ]);
+  const title = 'Rockets kill 31 near Kherson';
+
+  expect(ingestEvents([{ ...original, title }], { cache })).toEqual([
+    { ...cache.items[0], title },
+  ]);
+});
+
+it('keeps the headline of the highest severity', () => {
+  const { cache } = ingestRecords([
+    { ...original, title: 'Rockets kill 14 near Kherson' },
+  ]);
+
+  expect(ingestEvents([original], { cache })).toBe(cache.items);
+});
+
+it('takes only the higher severity from another source', () => {
+  const { cache } = ingestRecords([original]);
+
+  const events = ingestEvents([{ ...original, queriedTone: -7 }], {
+    cache,
+    id: 'gdelt',
+    group: 'aggregator',
+  });
+
+  expect(events).toEqual([{ ...cache.items[0], severity: 5 }]);
+});
+
+it('returns the same list when a response has nothing new', () => {
+  const { cache } = ingestRecords([original]);
+
+  expect(ingestEvents([original], { cache, now: NOW + HOUR_MS })).toBe(
+    cache.items,
+  );
+});

@@ -7,10 +7,11 @@ import type { ScenarioHost } from './scenarios/scenarios';
 
 const SCENARIO_NAME = 'default';
 
-const { appLifecycle, links, deviceLocale, TileMap } = createDependencies();
+const { appLifecycle, links, deviceLocale, setSystemAppearance, TileMap } =
+  createDependencies();
 
 const host: ScenarioHost = {
-  device: { appLifecycle, links, deviceLocale, TileMap },
+  device: { appLifecycle, links, deviceLocale, setSystemAppearance, TileMap },
   persistentStorage: createAsyncStorage('terrabrief-dev'),
   devServerUrl: 'http://localhost:8081',
 };

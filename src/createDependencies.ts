@@ -7,6 +7,7 @@ import { appLifecycle } from './services/appLifecycle';
 import { createConnectivity } from './services/connectivity';
 import { deviceLocale } from './services/deviceLocale';
 import { links } from './services/links';
+import { setSystemAppearance } from './services/setSystemAppearance';
 import { isTileMapSupported } from './services/tileMapSupport';
 import type { Dependencies } from './types/dependencies.types';
 
@@ -22,6 +23,7 @@ export const createDependencies = (): Dependencies => {
     appLifecycle,
     links,
     deviceLocale,
+    setSystemAppearance,
     TileMap: isTileMapSupported() ? TileMap : null,
   };
 };

@@ -25,6 +25,7 @@ export const createFakeDependencies = (
     getLanguageTags: () => ['en-GB'],
     uses24HourClock: () => true,
   },
+  setSystemAppearance: ignoreCall,
   TileMap: null,
   ...overrides,
 });

@@ -10,7 +10,7 @@ import type { rootReducer } from './rootReducer';
 
 export type StoreDependencies = Omit<
   Dependencies,
-  'links' | 'deviceLocale' | 'TileMap'
+  'links' | 'deviceLocale' | 'setSystemAppearance' | 'TileMap'
 >;
 
 export interface ThunkExtra

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { MapViewProps } from './mapView.types';
 import type { EventSource, Source } from './source.types';
+import type { Preferences } from './user.types';
 
 type Unsubscribe = () => void;
 
@@ -56,6 +57,8 @@ export interface Dependencies {
   appLifecycle: AppLifecycle;
   links: Links;
   deviceLocale: DeviceLocale;
+  /** Applies the app's appearance to the keyboard, the share sheet and the system bars. */
+  setSystemAppearance(appearance: Preferences['appearance']): void;
   /** Null in an Android build that has no Google Maps key. */
   TileMap: ComponentType<MapViewProps> | null;
 }

@@ -1,7 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
+import { Appearance, AppState } from 'react-native';
 import Share from 'react-native-share';
+import { appLifecycle } from '../../../src/services/appLifecycle';
 import { createConnectivity } from '../../../src/services/connectivity';
 import { links } from '../../../src/services/links';
+import { setSystemAppearance } from '../../../src/services/setSystemAppearance';
 
 jest.mock('react-native-share', () => ({
   __esModule: true,
@@ -35,7 +38,7 @@ describe('connectivity', () => {
 });
 
 describe('links', () => {
-  it('does not treat a cancelled share as a failure', async () => {
+  it('does not treat a canceled share as a failure', async () => {
     await links.shareText({ title: 'Title', message: 'Text' });
 
     expect(Share.open.mock.lastCall[0].failOnCancel).toBe(false);
@@ -52,4 +55,28 @@ describe('links', () => {
       `data:text/plain;base64,${Buffer.from('Kyïv 🌋').toString('base64')}`,
     );
   });
+});
+
+it.each([
+  ['active', true],
+  ['inactive', true],
+  ['background', false],
+])('maps the app state %s to isForeground %p', (appState, expected) => {
+  const listener = jest.fn();
+  appLifecycle.subscribe(listener);
+
+  AppState.addEventListener.mock.lastCall[1](appState);
+
+  expect(listener).toHaveBeenCalledWith(expected);
+});
+
+it.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('maps the appearance %s to the color scheme %s', (appearance, expected) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  setSystemAppearance(appearance);
+
+  expect(setColorScheme).toHaveBeenLastCalledWith(expected);
 });

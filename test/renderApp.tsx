@@ -4,9 +4,11 @@ import {
   isHiddenFromAccessibility,
   render,
   screen,
+  within,
 } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { App } from '../src/App';
+import { TAB_ROLE } from '../src/navigation/TabBar';
 import type { Dependencies } from '../src/types/dependencies.types';
 
 /** Long enough for writes of user records and for animations to finish. */
@@ -37,7 +39,13 @@ export const pressByRole = async (role: string, name: string | RegExp) => {
 export const pressButton = (name: string | RegExp) =>
   pressByRole('button', name);
 
-export const openTab = (name: string) => pressByRole('tab', name);
+export const getTab = (name: string) =>
+  within(screen.getByTestId('tab-bar')).getByRole(TAB_ROLE, { name });
+
+export const openTab = async (name: string) => {
+  fireEvent.press(getTab(name));
+  await advanceTime();
+};
 
 export const typeText = async (label: string | RegExp, text: string) => {
   fireEvent.changeText(screen.getByLabelText(label), text);

@@ -13,7 +13,7 @@ import { DARK_THEME, LIGHT_THEME } from '../theme/themes';
 
 /** Provides the theme, translations and formatters that follow from the reader's preferences. */
 export const PreferenceProviders = ({ children }: { children: ReactNode }) => {
-  const { deviceLocale } = useDependencies();
+  const { deviceLocale, setSystemAppearance } = useDependencies();
   const preferences = useAppSelector(selectPreferences);
   const systemScheme = useColorScheme();
   const scheme =
@@ -22,6 +22,10 @@ export const PreferenceProviders = ({ children }: { children: ReactNode }) => {
     preferences.language,
     deviceLocale.getLanguageTags(),
   );
+
+  useLayoutEffect(() => {
+    setSystemAppearance(preferences.appearance);
+  }, [setSystemAppearance, preferences.appearance]);
 
   const [i18n] = useState(() => createI18n(language));
   useLayoutEffect(() => {

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { Route } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
 import { Touchable } from '../components/common/Touchable';
@@ -10,6 +10,10 @@ import { radius, spacing } from '../theme/metrics';
 import type { IconName } from '../theme/symbols';
 import type { Theme } from '../theme/themes';
 import type { TabParamList } from '../types/navigation.types';
+
+// `tablist` and `tab` map to no accessibility trait on iOS.
+const BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TAB_ICONS: Record<
   keyof TabParamList,
@@ -38,7 +42,8 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
 
   return (
     <View
-      role="tablist"
+      accessibilityRole={BAR_ROLE}
+      testID="tab-bar"
       style={[
         styles.bar,
         { paddingBottom: Math.max(insets.bottom, spacing.xs) },
@@ -51,7 +56,7 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => handlePress(route)}
             style={styles.item}

@@ -8,6 +8,9 @@ export const fonts = {
   bold: 'Inter-Bold',
 } as const;
 
+/** For controls that stay above a list, where larger text would leave no room for the list. */
+export const MAX_CONTROL_FONT_SCALE = 1.3;
+
 export const textStyles = {
   display: {
     fontFamily: fonts.bold,

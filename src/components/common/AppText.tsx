@@ -3,6 +3,9 @@ import { useAppTheme } from '../../contexts/ThemeContext';
 import { resolveColor, type ColorName } from '../../theme/themes';
 import { fonts, textStyles } from '../../theme/typography';
 
+/** Above this size, a long word no longer fits the width of a phone. */
+const MAX_FONT_SIZE = 38;
+
 interface AppTextProps extends TextProps {
   variant?: keyof typeof textStyles;
   color?: ColorName;
@@ -18,13 +21,17 @@ export const AppText = ({
   weight,
   isNumeric,
   isCentered,
+  maxFontSizeMultiplier = Math.min(
+    2,
+    MAX_FONT_SIZE / textStyles[variant].fontSize,
+  ),
   style,
   ...textProps
 }: AppTextProps) => {
   const theme = useAppTheme();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...textProps}
       style={[
         textStyles[variant],

@@ -4,6 +4,7 @@ import { useThemedStyles } from '../../contexts/ThemeContext';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/metrics';
 import type { IconSymbol } from '../../theme/symbols';
 import type { Theme } from '../../theme/themes';
+import { MAX_CONTROL_FONT_SCALE } from '../../theme/typography';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -41,6 +42,7 @@ export const Chip = ({
           weight="medium"
           color={isSelected ? 'onAccent' : 'text'}
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           style={styles.label}
         >
           {label}

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -16,6 +16,9 @@ import type { Theme } from '../../theme/themes';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 import { hideToast } from './ToastHost';
+
+/** The second tap of a double tap must not reach the button that appears under the finger. */
+const INPUT_DELAY_MS = 400;
 
 interface DialogProps {
   title: string;
@@ -44,6 +47,12 @@ export const Dialog = ({
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const [acceptsInput, setAcceptsInput] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setAcceptsInput(true), INPUT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   // An earlier toast would show through the backdrop.
   useEffect(hideToast, []);
@@ -59,7 +68,7 @@ export const Dialog = ({
       <Pressable
         aria-hidden
         focusable={false}
-        disabled={ignoresBackdropPress}
+        disabled={ignoresBackdropPress || !acceptsInput}
         onPress={onDismiss}
         style={styles.backdrop}
       />
@@ -68,6 +77,7 @@ export const Dialog = ({
           onAccessibilityEscape={onDismiss}
           style={[
             styles.dialog,
+            !acceptsInput && styles.inert,
             {
               marginTop: insets.top + spacing.lg,
               marginBottom: insets.bottom + spacing.lg,
@@ -121,6 +131,7 @@ const createStyles = ({ colors, shadows }: Theme) =>
       backgroundColor: colors.surface,
       boxShadow: shadows.floating,
     },
+    inert: { pointerEvents: 'none' },
     scroller: { flexGrow: 0 },
     content: {
       gap: spacing.md,

@@ -22,7 +22,7 @@ export const GroupLabel = ({ title, detail }: GroupLabelProps) => (
   </View>
 );
 
-export const LabelledGroup = ({
+export const LabeledGroup = ({
   children,
   ...labelProps
 }: GroupLabelProps & { children: ReactNode }) => (

@@ -39,6 +39,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     minHeight: MIN_TOUCH_SIZE,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, paddingVertical: spacing.xs },
   content: { gap: spacing.sm, paddingTop: 2 },
 });

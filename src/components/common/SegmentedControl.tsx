@@ -2,6 +2,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useThemedStyles } from '../../contexts/ThemeContext';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/metrics';
 import type { Theme } from '../../theme/themes';
+import { MAX_CONTROL_FONT_SCALE } from '../../theme/typography';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -45,7 +46,7 @@ export const SegmentedControl = <Value extends string | number>({
                 variant="secondary"
                 weight="semiBold"
                 color={isSelected ? 'onAccent' : 'secondaryText'}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
               >
                 {option.label}
               </AppText>

@@ -12,6 +12,7 @@ interface TextButtonProps extends AccessibilityProps {
   icon?: IconName;
   trailingIcon?: IconName;
   isDisabled?: boolean;
+  maxFontSizeMultiplier?: number;
   onPress(): void;
 }
 
@@ -21,6 +22,7 @@ export const TextButton = ({
   icon,
   trailingIcon,
   isDisabled,
+  maxFontSizeMultiplier,
   onPress,
   ...accessibilityProps
 }: TextButtonProps) => (
@@ -35,6 +37,7 @@ export const TextButton = ({
       variant="secondary"
       weight="semiBold"
       color={color}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={styles.label}
     >
       {label}

@@ -13,14 +13,14 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   errorMessage?: string;
 }
 
-/** A labelled input with its error below. A multiline field fills its container. */
+/** A labeled input with its error below. A multiline field fills its container. */
 export const TextField = ({
   label,
   counter,
   errorMessage,
   ...inputProps
 }: TextFieldProps) => {
-  const { colors, isDark } = useAppTheme();
+  const { colors } = useAppTheme();
   const styles = useThemedStyles(createStyles);
   const hasError = errorMessage !== undefined;
   return (
@@ -28,7 +28,6 @@ export const TextField = ({
       <GroupLabel title={label} detail={counter} />
       <TextInput
         aria-label={label}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.secondaryText}
         {...inputProps}

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../contexts/FormattersContext';
-import { useAppTheme } from '../../contexts/ThemeContext';
-import { radius, spacing } from '../../theme/metrics';
-import { CATEGORY_SYMBOLS, SEVERITY_HUES } from '../../theme/symbols';
+import { spacing } from '../../theme/metrics';
+import { CATEGORY_SYMBOLS } from '../../theme/symbols';
 import type { WorldEvent } from '../../types/event.types';
 import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
 import { Touchable } from '../common/Touchable';
+import { useIsCompactLayout } from '../common/useIsCompactLayout';
+import { EventMetadata } from './EventMetadata';
 
 interface EventSummaryProps {
   event: WorldEvent;
@@ -18,6 +18,8 @@ interface EventSummaryProps {
   isStale: boolean;
   /** Replaces the category tile. */
   leading?: ReactNode;
+  /** What a screen reader says for `leading`. */
+  leadingLabel?: string;
   onPress(): void;
 }
 
@@ -27,16 +29,18 @@ export const EventSummary = ({
   otherOutletCount,
   isStale,
   leading,
+  leadingLabel,
   onPress,
 }: EventSummaryProps) => {
   const { t } = useTranslation();
-  const { hues } = useAppTheme();
   const { formatCountry } = useFormatters();
+  const isCompact = useIsCompactLayout();
   const location =
     event.countryCode === null
       ? event.locationName
       : formatCountry(event.countryCode);
   const accessibilityLabel = [
+    leadingLabel,
     event.title,
     t(`common.categories.${event.category}`),
     t('common.severity', { severity: event.severity }),
@@ -59,51 +63,18 @@ export const EventSummary = ({
     >
       {leading ?? <IconTile {...CATEGORY_SYMBOLS[event.category]} />}
       <View style={styles.content}>
-        <AppText variant="headline" numberOfLines={4}>
+        <AppText variant="headline" numberOfLines={isCompact ? 7 : 4}>
           {event.title}
         </AppText>
-        <View style={styles.metadata}>
-          <View
-            style={[
-              styles.severityDot,
-              { backgroundColor: hues[SEVERITY_HUES[event.severity]].fill },
-            ]}
-          />
-          <AppText
-            variant="caption"
-            color="secondaryText"
-            numberOfLines={1}
-            style={styles.origin}
-          >
-            {location !== null && (
-              <AppText variant="caption" weight="medium">
-                {location}
-              </AppText>
-            )}
-            {location !== null && ' · '}
-            {event.sourceDomain}
-          </AppText>
-          {otherOutletCount > 0 && (
-            <AppText
-              variant="caption"
-              weight="medium"
-              color="secondaryText"
-            >{`+${otherOutletCount}`}</AppText>
-          )}
-          <View style={styles.age}>
-            {isStale && (
-              <Icon
-                name="clock-outline"
-                size={14}
-                color="amber"
-                label={t('common.staleSource')}
-              />
-            )}
-            <AppText variant="caption" color="secondaryText" isNumeric>
-              {ageLabel}
-            </AppText>
-          </View>
-        </View>
+        <EventMetadata
+          severity={event.severity}
+          location={location}
+          sourceDomain={event.sourceDomain}
+          otherOutletCount={otherOutletCount}
+          ageLabel={ageLabel}
+          isStale={isStale}
+          isCompact={isCompact}
+        />
       </View>
     </Touchable>
   );
@@ -117,19 +88,4 @@ const styles = StyleSheet.create({
     paddingVertical: 14,
   },
   content: { flex: 1, gap: 6 },
-  metadata: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  severityDot: {
-    width: 8,
-    height: 8,
-    marginRight: 2,
-    borderRadius: radius.pill,
-  },
-  origin: { flexShrink: 1 },
-  age: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    marginLeft: 'auto',
-    paddingLeft: spacing.xs,
-  },
 });

@@ -66,15 +66,12 @@ export const SavedSearchCard = ({
     );
   }
 
-  const trailing =
-    newMatchCount > 0 ? (
-      <Badge
-        label={t('feed.savedSearches.newMatches', { count: newMatchCount })}
-        hue="blue"
-      />
-    ) : (
-      <Icon name="chevron-right" />
-    );
+  const badge = newMatchCount > 0 && (
+    <Badge
+      label={t('feed.savedSearches.newMatches', { count: newMatchCount })}
+      hue="blue"
+    />
+  );
   return (
     <Surface>
       <SwipeableRow
@@ -93,7 +90,11 @@ export const SavedSearchCard = ({
         ]}
         onPress={onApply}
       >
-        <ListRow {...rowProps} trailing={trailing} />
+        <ListRow
+          {...rowProps}
+          badge={badge}
+          trailing={!badge && <Icon name="chevron-right" />}
+        />
       </SwipeableRow>
     </Surface>
   );

@@ -105,7 +105,7 @@ export const SwipeableRow = ({
       onSwipeableWillOpen={() => setIsOpen(true)}
       onSwipeableWillClose={() => setIsOpen(false)}
     >
-      {/* Unlike a Pressable, a RectButton is cancelled by the swipe gesture. */}
+      {/* Unlike a Pressable, a RectButton is canceled by the swipe gesture. */}
       <RectButton
         accessible
         accessibilityRole="button"

@@ -1,19 +1,15 @@
 import type { WorldEvent } from '../../types/event.types';
 import { groupStories, type Story } from '../events/groupStories';
 
-/** Returns the stories that were first reported after `since`. `events` is newest first. */
+/** Returns the stories that have only new reports, or whose severity a new report has raised. */
 export const findNewStories = (
   events: readonly WorldEvent[],
-  since: number,
+  isNew: (event: WorldEvent) => boolean,
 ): Story[] => {
-  const firstOldIndex = events.findIndex(event => event.publishedAt <= since);
-  const newCount = firstOldIndex === -1 ? events.length : firstOldIndex;
-  const storiesById = new Map(
-    groupStories(events.slice(0, newCount)).map(story => [
-      story.lead.storyId,
-      story,
-    ]),
+  const storyIds = new Set(events.filter(isNew).map(({ storyId }) => storyId));
+  return groupStories(
+    events.filter(({ storyId }) => storyIds.has(storyId)),
+  ).filter(({ lead, reports }) =>
+    reports.every(report => isNew(report) || report.severity < lead.severity),
   );
-  events.slice(newCount).forEach(event => storiesById.delete(event.storyId));
-  return Array.from(storiesById.values());
 };

@@ -1,6 +1,7 @@
 import type { WorldEvent } from '../../types/event.types';
 import type { SavedSearch } from '../../types/user.types';
 import { groupStories } from '../events/groupStories';
+import { createNewEventPredicate } from './createNewEventPredicate';
 import { filterByAttributes } from './filterEvents';
 import { searchEvents } from './searchEvents';
 
@@ -10,14 +11,8 @@ export const countNewMatches = (
   search: SavedSearch,
   collectionStartedAt: number | null,
 ): number => {
-  // A report can arrive hours after its publication. After the cache has been
-  // cleared, however, reports that the reader has already opened arrive again.
-  const timeField =
-    (collectionStartedAt ?? 0) > search.lastOpenedAt
-      ? 'publishedAt'
-      : 'fetchedAt';
   const newEvents = eventsInWindow.filter(
-    event => event[timeField] > search.lastOpenedAt,
+    createNewEventPredicate(search.lastOpenedAt, collectionStartedAt),
   );
   return groupStories(
     searchEvents(filterByAttributes(newEvents, search), search.query),

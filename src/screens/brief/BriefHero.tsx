@@ -9,19 +9,18 @@ import { formatBriefSummary } from './briefText';
 
 export const BriefHero = ({ brief }: { brief: Brief }) => {
   const { t } = useTranslation();
-  const { formatTimestamp } = useFormatters();
-  const visitTime = useTimeLabel(brief.previousVisitEndedAt, formatTimestamp);
-  const updateTime = useTimeLabel(brief.updatedAt, formatTimestamp);
+  const formatters = useFormatters();
+  const { period, updatedAt } = brief;
+  const startTime = useTimeLabel(period.startedAt, formatters.formatTimestamp);
+  const updateTime = useTimeLabel(updatedAt, formatters.formatTimestamp);
 
   return (
     <View style={styles.hero}>
       <AppText variant="label" color="onHeroSecondary">
-        {brief.previousVisitEndedAt === null
-          ? t('brief.period.firstVisit')
-          : t('brief.period.sinceVisit', { time: visitTime })}
+        {t(`brief.period.${period.kind}`, { time: startTime })}
       </AppText>
       <AppText variant="title" color="onHero">
-        {formatBriefSummary(brief, t)}
+        {formatBriefSummary(brief, t, formatters)}
       </AppText>
       <AppText variant="caption" color="onHeroSecondary">
         {t('brief.updatedAt', { time: updateTime })}

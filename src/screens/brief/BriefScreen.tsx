@@ -7,7 +7,6 @@ import { EventListSkeleton } from '../../components/events/EventListSkeleton';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { useOpenFeed } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useIndicatorShareLines } from '../../hooks/useIndicatorShareLines';
 import { useLinks } from '../../hooks/useLinks';
 import { selectBrief, type Brief } from '../../store/selectors/briefSelectors';
 import { selectIsLoading } from '../../store/selectors/runtimeSelectors';
@@ -17,9 +16,10 @@ import { ScrollContent } from '../common/ScrollContent';
 import { StoryList } from '../common/StoryList';
 import { KeyIndicators } from '../markets/KeyIndicators';
 import { BriefHero } from './BriefHero';
-import { formatSharedBrief, isBriefCurrent } from './briefText';
+import { formatSharedBrief } from './briefText';
 import { PostureChangeList } from './PostureChangeList';
 import { SearchMatches } from './SearchMatches';
+import { useIndicatorShareLines } from './useIndicatorShareLines';
 
 const ShareButton = ({ brief }: { brief: Brief }) => {
   const { t } = useTranslation();
@@ -56,7 +56,7 @@ const TopStories = ({ brief }: { brief: Brief }) => {
       </Section>
     );
   }
-  if (isBriefCurrent(brief)) {
+  if (brief.isCurrent) {
     return (
       <Surface>
         <StatusMessage

@@ -8,7 +8,6 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useTimeLabel } from '../../hooks/useTimeLabel';
 import { selectBrief } from '../../store/selectors/briefSelectors';
-import { selectPreviousVisitEndedAt } from '../../store/selectors/userSelectors';
 import { spacing } from '../../theme/metrics';
 import { formatBriefSummary } from './briefText';
 
@@ -17,18 +16,14 @@ export const BriefTeaser = () => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const brief = useAppSelector(selectBrief);
-  const previousVisitEndedAt = useAppSelector(selectPreviousVisitEndedAt);
+  const formatters = useFormatters();
   const time = useTimeLabel(
-    previousVisitEndedAt,
-    useFormatters().formatTimestamp,
+    brief?.period.startedAt ?? null,
+    formatters.formatTimestamp,
   );
   if (!brief) {
     return null;
   }
-  const countKey =
-    previousVisitEndedAt === null
-      ? 'brief.teaser.firstVisit'
-      : 'brief.teaser.sinceVisit';
   const hasStories = brief.storyCount > 0;
 
   return (
@@ -36,13 +31,16 @@ export const BriefTeaser = () => {
       <View style={styles.text}>
         <AppText variant="secondary" weight="semiBold" color="accent">
           {hasStories
-            ? t(countKey, { count: brief.storyCount, time })
+            ? t(`brief.teaser.${brief.period.kind}`, {
+                count: brief.storyCount,
+                time,
+              })
             : t('brief.title')}
         </AppText>
         <AppText variant="headline" weight="medium" numberOfLines={2}>
           {hasStories
             ? brief.topStories[0].lead.title
-            : formatBriefSummary(brief, t)}
+            : formatBriefSummary(brief, t, formatters)}
         </AppText>
       </View>
       <Icon name="chevron-right" />

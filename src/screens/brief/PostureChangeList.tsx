@@ -30,12 +30,12 @@ export const PostureChangeList = ({
               theaterId: change.theaterId,
             })
           }
-          trailing={
+          badge={
             <View style={styles.change}>
               <AppText
                 variant="secondary"
                 color="secondaryText"
-                maxFontSizeMultiplier={1.2}
+                maxFontSizeMultiplier={1.4}
               >
                 {t(`common.postures.${change.from}`)}
               </AppText>

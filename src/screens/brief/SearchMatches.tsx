@@ -28,7 +28,9 @@ export const SearchMatches = () => {
             variant="outlined"
             trailing={
               <Badge
-                label={t('brief.newMatches', { count: newMatchCount })}
+                label={t('feed.savedSearches.newMatches', {
+                  count: newMatchCount,
+                })}
                 hue="blue"
               />
             }

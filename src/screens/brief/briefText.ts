@@ -3,12 +3,6 @@ import type { PostureChange } from '../../domain/brief/findPostureChanges';
 import type { Formatters } from '../../i18n/formatters';
 import type { Brief } from '../../store/selectors/briefSelectors';
 
-/** False when no news has been downloaded in the brief's period, so "nothing new" would be a guess. */
-export const isBriefCurrent = ({
-  updatedAt,
-  periodStartedAt,
-}: Brief): boolean => updatedAt > periodStartedAt;
-
 export const formatPostureChange = (
   { theaterId, to, isRise }: PostureChange,
   t: TFunction,
@@ -21,9 +15,7 @@ export const formatPostureChange = (
 const formatStoryCounts = (brief: Brief, t: TFunction): string => {
   if (brief.storyCount === 0) {
     return t(
-      isBriefCurrent(brief)
-        ? 'brief.summary.nothingNew'
-        : 'brief.summary.notUpdated',
+      brief.isCurrent ? 'brief.summary.nothingNew' : 'brief.summary.notUpdated',
     );
   }
   const stories = t('brief.summary.stories', { count: brief.storyCount });
@@ -36,13 +28,17 @@ const formatStoryCounts = (brief: Brief, t: TFunction): string => {
 };
 
 /** "23 new stories, 3 serious. Sudan rose to High." */
-export const formatBriefSummary = (brief: Brief, t: TFunction): string =>
-  [
+export const formatBriefSummary = (
+  brief: Brief,
+  t: TFunction,
+  { formatSentences }: Formatters,
+): string =>
+  formatSentences([
     formatStoryCounts(brief, t),
     ...brief.postureChanges
       .slice(0, 1)
       .map(change => formatPostureChange(change, t)),
-  ].join(' ');
+  ]);
 
 /** Builds the shared text from public data only: never from notes or saved searches. */
 export const formatSharedBrief = (
@@ -60,7 +56,7 @@ export const formatSharedBrief = (
 
   return [
     t('brief.share.heading', {
-      start: formatUtcTimestamp(brief.periodStartedAt),
+      start: formatUtcTimestamp(brief.period.startedAt),
       end: formatUtcTimestamp(brief.updatedAt),
     }),
     formatStoryCounts(brief, t),

@@ -34,11 +34,11 @@ export const DiscardChangesGuard = ({
   };
   return (
     <ConfirmDialog
-      title={t('feed.note.discardTitle')}
-      message={t('feed.note.discardMessage')}
+      title={t('common.discardChanges.title')}
+      message={t('common.discardChanges.message')}
       icon="pencil-off-outline"
-      confirmLabel={t('feed.note.discard')}
-      cancelLabel={t('feed.note.keepEditing')}
+      confirmLabel={t('common.discardChanges.confirm')}
+      cancelLabel={t('common.discardChanges.cancel')}
       onConfirm={handleDiscard}
       onCancel={() => setBlockedAction(null)}
     />

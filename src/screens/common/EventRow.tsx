@@ -11,11 +11,12 @@ interface EventRowProps {
   event: WorldEvent;
   otherOutletCount?: number;
   leading?: ReactNode;
+  leadingLabel?: string;
 }
 
 /** An event with its current age and staleness, which opens Item detail. */
 export const EventRow = memo(
-  ({ event, otherOutletCount = 0, leading }: EventRowProps) => {
+  ({ event, otherOutletCount = 0, ...leadingProps }: EventRowProps) => {
     const navigation = useAppNavigation();
     const ageLabel = useTimeLabel(event.publishedAt, useFormatters().formatAge);
     const isStale = useAppSelector(state =>
@@ -23,11 +24,11 @@ export const EventRow = memo(
     );
     return (
       <EventSummary
+        {...leadingProps}
         event={event}
         ageLabel={ageLabel}
         otherOutletCount={otherOutletCount}
         isStale={isStale}
-        leading={leading}
         onPress={() => navigation.navigate('ItemDetail', { eventId: event.id })}
       />
     );

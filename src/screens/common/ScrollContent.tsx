@@ -36,7 +36,6 @@ export const ScrollContent = ({
         <View style={[styles.heroExtension, styles.overscrollArea]} />
       )}
       <ScrollView
-        automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         refreshControl={

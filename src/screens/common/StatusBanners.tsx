@@ -4,6 +4,7 @@ import { useFormatters } from '../../contexts/FormattersContext';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useTimeLabel } from '../../hooks/useTimeLabel';
 import {
+  selectArePreferencesUnreadable,
   selectIsOnline,
   selectStorageFailure,
 } from '../../store/selectors/runtimeSelectors';
@@ -27,13 +28,25 @@ export const OfflineBanner = () => {
 export const StorageBanner = () => {
   const { t } = useTranslation();
   const failure = useAppSelector(selectStorageFailure);
+  const arePreferencesUnreadable = useAppSelector(
+    selectArePreferencesUnreadable,
+  );
   return (
-    failure && (
-      <Banner
-        icon="content-save-alert-outline"
-        hue="red"
-        message={t(`common.storage.${failure}`)}
-      />
-    )
+    <>
+      {failure && (
+        <Banner
+          icon="content-save-alert-outline"
+          hue="red"
+          message={t(`common.storage.${failure}`)}
+        />
+      )}
+      {arePreferencesUnreadable && (
+        <Banner
+          icon="cog-off-outline"
+          hue="amber"
+          message={t('common.storage.preferences')}
+        />
+      )}
+    </>
   );
 };

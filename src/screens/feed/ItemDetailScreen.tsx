@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { BottomAction } from '../../components/common/BottomAction';
 import { FilledButton } from '../../components/common/FilledButton';
+import { Footnote } from '../../components/common/Footnote';
 import { StatusMessage } from '../../components/common/StatusMessage';
-import { EstimateNotice } from '../../components/events/EstimateNotice';
 import { EventLocation } from '../../components/events/EventLocation';
 import { NoteCard } from '../../components/events/NoteCard';
 import { useLinks } from '../../hooks/useLinks';
@@ -51,7 +51,14 @@ export const ItemDetailScreen = ({
             navigation.navigate('TheaterDetail', { theaterId })
           }
         />
-        <EstimateNotice event={event} />
+        <Footnote
+          icon="information-outline"
+          text={t(
+            event.locationPrecision === 'exact'
+              ? 'feed.detail.hazardEstimate'
+              : 'feed.detail.newsEstimate',
+          )}
+        />
         <NoteCard
           note={bookmark?.note ?? ''}
           onEdit={() => navigation.navigate('NoteEditor', { event })}

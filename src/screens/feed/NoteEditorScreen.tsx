@@ -20,8 +20,8 @@ import { selectBookmark } from '../../store/selectors/bookmarkSelectors';
 import { saveBookmark } from '../../store/thunks/bookmarkThunks';
 import { spacing } from '../../theme/metrics';
 import type { RootScreenProps } from '../../types/navigation.types';
-import { ScreenLayout } from '../common/ScreenLayout';
 import { DiscardChangesGuard } from '../common/DiscardChangesGuard';
+import { ScreenLayout } from '../common/ScreenLayout';
 
 export const NoteEditorScreen = ({
   navigation,

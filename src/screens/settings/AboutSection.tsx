@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
-import { LabelledGroup } from '../../components/common/GroupLabel';
+import { LabeledGroup } from '../../components/common/GroupLabel';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { ParagraphRow } from '../../components/settings/ParagraphRow';
@@ -12,7 +12,7 @@ export const AboutSection = () => {
   const navigation = useAppNavigation();
   return (
     <>
-      <LabelledGroup title={t('settings.about.title')}>
+      <LabeledGroup title={t('settings.about.title')}>
         <RowGroup>
           <ParagraphRow
             title={t('settings.about.privacyTitle')}
@@ -36,7 +36,7 @@ export const AboutSection = () => {
             onPress={() => navigation.navigate('Credits')}
           />
         </RowGroup>
-      </LabelledGroup>
+      </LabeledGroup>
       <AppText variant="caption" color="secondaryText" isCentered>
         {t('settings.about.version', { name: APP_NAME, version: APP_VERSION })}
       </AppText>

@@ -7,12 +7,12 @@ import { Surface } from '../../components/common/Surface';
 import { TextField } from '../../components/common/TextField';
 import { showToast } from '../../components/common/ToastHost';
 import { ParagraphRow } from '../../components/settings/ParagraphRow';
-import { useAddFeedForm } from '../../hooks/useAddFeedForm';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { spacing } from '../../theme/metrics';
+import { DiscardChangesGuard } from '../common/DiscardChangesGuard';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { ScrollContent } from '../common/ScrollContent';
-import { DiscardChangesGuard } from '../common/DiscardChangesGuard';
+import { useAddFeedForm } from './useAddFeedForm';
 
 export const AddFeedScreen = () => {
   const { t } = useTranslation();

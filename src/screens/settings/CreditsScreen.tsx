@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
-import { LabelledGroup } from '../../components/common/GroupLabel';
+import { LabeledGroup } from '../../components/common/GroupLabel';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Surface } from '../../components/common/Surface';
@@ -24,15 +24,15 @@ export const CreditsScreen = () => {
   return (
     <ScreenLayout title={t('settings.credits.title')} hidesOfflineBanner>
       <ScrollContent>
-        <LabelledGroup title={t('settings.credits.news')}>
+        <LabeledGroup title={t('settings.credits.news')}>
           <Surface>
             <ParagraphRow
               title={t('settings.credits.publishersTitle')}
               message={t('settings.credits.publishersMessage', { names })}
             />
           </Surface>
-        </LabelledGroup>
-        <LabelledGroup title={t('common.tabs.Map')}>
+        </LabeledGroup>
+        <LabeledGroup title={t('common.tabs.Map')}>
           <RowGroup>
             <ParagraphRow
               title={t('settings.credits.layersTitle')}
@@ -43,9 +43,9 @@ export const CreditsScreen = () => {
               message={t('settings.credits.baseMapMessage')}
             />
           </RowGroup>
-        </LabelledGroup>
+        </LabeledGroup>
         {CREDIT_GROUPS.map(({ id, credits }) => (
-          <LabelledGroup key={id} title={t(`settings.credits.groups.${id}`)}>
+          <LabeledGroup key={id} title={t(`settings.credits.groups.${id}`)}>
             <RowGroup>
               {credits.map(credit => (
                 <CreditRow
@@ -55,7 +55,7 @@ export const CreditsScreen = () => {
                 />
               ))}
             </RowGroup>
-          </LabelledGroup>
+          </LabeledGroup>
         ))}
         <Surface>
           <ListRow

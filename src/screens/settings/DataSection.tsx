@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { LabelledGroup } from '../../components/common/GroupLabel';
+import { LabeledGroup } from '../../components/common/GroupLabel';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { showToast } from '../../components/common/ToastHost';
@@ -7,12 +7,12 @@ import { ConfirmRow } from '../../components/settings/ConfirmRow';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import { useSourceCount } from '../../hooks/useSourceSummary';
 import {
   selectCachedItemCount,
   selectUserRecordCounts,
 } from '../../store/selectors/settingsSelectors';
 import { clearCache, deleteAllData } from '../../store/thunks/deleteData';
+import { useSourceCount } from './useSourceSummary';
 
 const DELETION_THUNKS = { clearCache, deleteAll: deleteAllData };
 
@@ -38,9 +38,11 @@ const useDeletion = (kind: keyof typeof DELETION_THUNKS) => {
 const SourcesRow = () => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const workingCount = useSourceCount('ok');
+  const attentionCount = useSourceCount('stale') + useSourceCount('failing');
   const counts = [
-    ['working', useSourceCount('ok')],
-    ['needAttention', useSourceCount('stale') + useSourceCount('failing')],
+    ['working', workingCount],
+    ['needAttention', attentionCount],
     ['switchedOff', useSourceCount('off')],
   ] as const;
   const summary = counts
@@ -52,7 +54,10 @@ const SourcesRow = () => {
     <ListRow
       title={t('settings.sources.title')}
       subtitle={summary || t('settings.sources.unchecked')}
-      symbol={{ icon: 'access-point', hue: 'green' }}
+      symbol={{
+        icon: 'access-point',
+        hue: attentionCount > workingCount ? 'amber' : 'green',
+      }}
       onPress={() => navigation.navigate('Sources')}
     />
   );
@@ -113,12 +118,12 @@ const DeleteAllRow = () => {
 export const DataSection = () => {
   const { t } = useTranslation();
   return (
-    <LabelledGroup title={t('settings.data.title')}>
+    <LabeledGroup title={t('settings.data.title')}>
       <RowGroup>
         <SourcesRow />
         <ClearCacheRow />
         <DeleteAllRow />
       </RowGroup>
-    </LabelledGroup>
+    </LabeledGroup>
   );
 };

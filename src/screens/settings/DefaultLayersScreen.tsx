@@ -3,11 +3,11 @@ import { AppText } from '../../components/common/AppText';
 import { RowGroup } from '../../components/common/RowGroup';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { MAP_LAYERS } from '../../config/mapLayers';
-import { usePreference } from '../../hooks/usePreference';
 import { LAYER_SYMBOLS } from '../../theme/symbols';
 import { toggleItem } from '../../utils/collections';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { ScrollContent } from '../common/ScrollContent';
+import { usePreference } from './usePreference';
 
 export const DefaultLayersScreen = () => {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { LabelledGroup } from '../../components/common/GroupLabel';
+import { LabeledGroup } from '../../components/common/GroupLabel';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { OptionRow } from '../../components/settings/OptionRow';
 import { RefreshIntervalRow } from '../../components/settings/RefreshIntervalRow';
 import { MAP_LAYERS } from '../../config/mapLayers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { usePreference } from '../../hooks/usePreference';
 import { isLanguage, LANGUAGE_NAMES } from '../../i18n/languages';
+import { usePreference } from './usePreference';
 
 const APPEARANCES = ['system', 'light', 'dark'] as const;
 
@@ -24,7 +24,7 @@ export const GeneralSection = () => {
   const [appearance, setAppearance] = usePreference('appearance');
 
   return (
-    <LabelledGroup title={t('settings.general.title')}>
+    <LabeledGroup title={t('settings.general.title')}>
       <RowGroup>
         <RefreshIntervalRow
           selectedMinutes={refreshMinutes}
@@ -60,6 +60,6 @@ export const GeneralSection = () => {
           onSelect={setAppearance}
         />
       </RowGroup>
-    </LabelledGroup>
+    </LabeledGroup>
   );
 };

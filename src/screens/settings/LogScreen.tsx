@@ -16,7 +16,7 @@ export const LogScreen = () => {
       <CardList
         data={entries}
         keyExtractor={({ scope, message }) => `${scope}:${message}`}
-        renderCard={entry => <LogRow entry={entry} showsScope />}
+        renderCard={entry => <LogRow entry={entry} />}
         ListHeaderComponent={
           entries.length > 0 ? (
             <AppText variant="secondary" color="secondaryText">

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { LabelledGroup } from '../../components/common/GroupLabel';
+import { LabeledGroup } from '../../components/common/GroupLabel';
 import { RowGroup } from '../../components/common/RowGroup';
 import { ValueRow } from '../../components/common/ValueRow';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { computeIntervalMs } from '../../domain/sources/sourceStatus';
-import { usePreference } from '../../hooks/usePreference';
 import { useTimeLabel } from '../../hooks/useTimeLabel';
 import type { SourceSummary } from '../../types/sourceSummary.types';
 import { MINUTE_MS } from '../../utils/time';
 import { parseWebUrl } from '../../utils/url';
+import { usePreference } from './usePreference';
 
 const TimeRow = ({ label, time }: { label: string; time: number | null }) => {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ export const SourceConnection = ({ source }: { source: SourceSummary }) => {
   const minutes = computeIntervalMs(definition, refreshMinutes) / MINUTE_MS;
 
   return (
-    <LabelledGroup title={t('settings.sourceDetail.connection')}>
+    <LabeledGroup title={t('settings.sourceDetail.connection')}>
       <RowGroup>
         <ValueRow
           label={t('settings.sourceDetail.host')}
@@ -61,6 +61,6 @@ export const SourceConnection = ({ source }: { source: SourceSummary }) => {
           />
         )}
       </RowGroup>
-    </LabelledGroup>
+    </LabeledGroup>
   );
 };

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { LabelledGroup } from '../../components/common/GroupLabel';
+import { LabeledGroup } from '../../components/common/GroupLabel';
 import { IconButton } from '../../components/common/IconButton';
 import { RowGroup } from '../../components/common/RowGroup';
 import { SwitchRow } from '../../components/common/SwitchRow';
@@ -8,7 +8,6 @@ import { ConfirmRow } from '../../components/settings/ConfirmRow';
 import { SourceFigures } from '../../components/settings/SourceFigures';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../hooks/useAppStore';
-import { useSourceSummary } from '../../hooks/useSourceSummary';
 import { removeCustomFeed } from '../../store/thunks/customFeedThunks';
 import { refreshSource } from '../../store/thunks/refreshSources';
 import { toggleSource } from '../../store/thunks/toggleSource';
@@ -19,6 +18,7 @@ import { ScrollContent } from '../common/ScrollContent';
 import { SourceConnection } from './SourceConnection';
 import { SourceLog } from './SourceLog';
 import { SourceStatusRow } from './SourceStatusRow';
+import { useSourceSummary } from './useSourceSummary';
 
 const RemoveFeedRow = ({ feed: { id, name } }: { feed: CustomFeed }) => {
   const { t } = useTranslation();
@@ -71,7 +71,7 @@ export const SourceDetailScreen = ({
       }
     >
       <ScrollContent>
-        <LabelledGroup title={t('settings.sourceDetail.status')}>
+        <LabeledGroup title={t('settings.sourceDetail.status')}>
           <RowGroup>
             <SourceStatusRow
               title={t(`settings.sources.sections.${definition.group}`)}
@@ -91,7 +91,7 @@ export const SourceDetailScreen = ({
               <RemoveFeedRow feed={definition} />
             )}
           </RowGroup>
-        </LabelledGroup>
+        </LabeledGroup>
         <SourceConnection source={source} />
         <SourceLog sourceId={sourceId} />
       </ScrollContent>

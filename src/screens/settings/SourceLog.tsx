@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { LabelledGroup } from '../../components/common/GroupLabel';
+import { LabeledGroup } from '../../components/common/GroupLabel';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { useAppSelector } from '../../hooks/useAppStore';
@@ -12,7 +12,7 @@ export const SourceLog = ({ sourceId }: { sourceId: string }) => {
     ({ scope }) => scope === sourceId,
   );
   return (
-    <LabelledGroup title={t('settings.log.title')}>
+    <LabeledGroup title={t('settings.log.title')}>
       <RowGroup>
         {entries.map(entry => (
           <LogRow key={entry.message} entry={entry} />
@@ -24,6 +24,6 @@ export const SourceLog = ({ sourceId }: { sourceId: string }) => {
           />
         )}
       </RowGroup>
-    </LabelledGroup>
+    </LabeledGroup>
   );
 };

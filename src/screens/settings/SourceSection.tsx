@@ -1,31 +1,30 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
-import { LabelledGroup } from '../../components/common/GroupLabel';
+import { LabeledGroup } from '../../components/common/GroupLabel';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
-import { Touchable } from '../../components/common/Touchable';
 import { MAX_CUSTOM_FEED_COUNT } from '../../domain/sources/customFeedSchema';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useSourceSummary } from '../../hooks/useSourceSummary';
 import {
   selectCustomFeeds,
   selectSectionSourceIds,
 } from '../../store/selectors/settingsSelectors';
 import type { SourceSectionId } from '../../types/sourceSummary.types';
 import { SourceStatusRow } from './SourceStatusRow';
+import { useSourceSummary } from './useSourceSummary';
 
 const SourceLink = memo(({ sourceId }: { sourceId: string }) => {
   const navigation = useAppNavigation();
   const source = useSourceSummary(sourceId);
   return (
     source && (
-      <Touchable
+      <SourceStatusRow
+        title={source.definition.name}
+        source={source}
         onPress={() => navigation.navigate('SourceDetail', { sourceId })}
-      >
-        <SourceStatusRow title={source.definition.name} source={source} />
-      </Touchable>
+      />
     )
   );
 });
@@ -76,13 +75,13 @@ export const SourceSection = ({
     return null;
   }
   return (
-    <LabelledGroup title={t(`settings.sources.sections.${sectionId}`)}>
+    <LabeledGroup title={t(`settings.sources.sections.${sectionId}`)}>
       <RowGroup>
         {sourceIds.map(sourceId => (
           <SourceLink key={sourceId} sourceId={sourceId} />
         ))}
         {isCustom && <AddFeedRow />}
       </RowGroup>
-    </LabelledGroup>
+    </LabeledGroup>
   );
 };

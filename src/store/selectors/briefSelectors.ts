@@ -1,11 +1,20 @@
 import { MIN_HIGH_SEVERITY } from '../../config/events';
+import {
+  computeBriefPeriod,
+  type BriefPeriod,
+} from '../../domain/brief/computeBriefPeriod';
 import { findNewStories } from '../../domain/brief/findNewStories';
 import {
   findPostureChanges,
   type PostureChange,
 } from '../../domain/brief/findPostureChanges';
-import { findTopStories, type Story } from '../../domain/events/groupStories';
-import { DAY_MS } from '../../utils/time';
+import {
+  findTopStories,
+  groupStories,
+  type Story,
+} from '../../domain/events/groupStories';
+import { createNewEventPredicate } from '../../domain/feed/createNewEventPredicate';
+import { countEventsSince } from '../../domain/feed/filterEvents';
 import { createAppSelector } from './createAppSelector';
 import { selectEvents } from './eventSelectors';
 import { selectEvaluatedAt } from './sourceSelectors';
@@ -15,11 +24,11 @@ import { selectPreviousVisitEndedAt } from './userSelectors';
 const TOP_STORY_COUNT = 5;
 
 export interface Brief {
-  /** Null during the first visit, whose brief covers the last 24 hours. */
-  previousVisitEndedAt: number | null;
-  periodStartedAt: number;
-  /** The time of the data. Before `periodStartedAt` if nothing has been downloaded since. */
+  period: BriefPeriod;
+  /** The time of the data. */
   updatedAt: number;
+  /** False if no news has been downloaded in the period, so "nothing new" would be a guess. */
+  isCurrent: boolean;
   storyCount: number;
   seriousStoryCount: number;
   topStories: Story[];
@@ -50,19 +59,34 @@ export const selectBrief = createAppSelector(
   [
     selectEvents,
     selectPreviousVisitEndedAt,
+    state => state.sources.collectionStartedAt,
     selectEvaluatedAt,
     selectPostureChanges,
   ],
-  (events, previousVisitEndedAt, updatedAt, postureChanges): Brief | null => {
+  (
+    events,
+    previousVisitEndedAt,
+    collectionStartedAt,
+    updatedAt,
+    postureChanges,
+  ): Brief | null => {
     if (updatedAt === null) {
       return null;
     }
-    const periodStartedAt = previousVisitEndedAt ?? updatedAt - DAY_MS;
-    const stories = findNewStories(events, periodStartedAt);
+    const period = computeBriefPeriod(previousVisitEndedAt, updatedAt);
+    const stories =
+      period.kind === 'sinceVisit'
+        ? findNewStories(
+            events,
+            createNewEventPredicate(period.startedAt, collectionStartedAt),
+          )
+        : groupStories(
+            events.slice(0, countEventsSince(events, period.startedAt)),
+          );
     return {
-      previousVisitEndedAt,
-      periodStartedAt,
+      period,
       updatedAt,
+      isCurrent: updatedAt > period.startedAt,
       storyCount: stories.length,
       seriousStoryCount: stories.filter(
         ({ lead }) => lead.severity >= MIN_HIGH_SEVERITY,

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildBookmark, buildEvent } from '../../builders';
 import { createTestDependencies } from '../../createTestDependencies';
-import { openTab, pressButton, renderApp } from '../../renderApp';
+import { getTab, openTab, pressButton, renderApp } from '../../renderApp';
 import { renderFeed } from '../../renderFeed';
 
 beforeEach(() => {
@@ -55,5 +55,5 @@ it('returns to Overview on Retry when a pushed screen fails to render', async ()
 
   await pressButton('Retry');
 
-  expect(screen.getByRole('tab', { name: 'Overview' })).toBeSelected();
+  expect(getTab('Overview')).toBeSelected();
 });

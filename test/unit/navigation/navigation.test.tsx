@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createTestDependencies } from '../../createTestDependencies';
-import { openTab, pressButton, renderApp } from '../../renderApp';
+import { getTab, openTab, pressButton, renderApp } from '../../renderApp';
 
 it.each(['Overview', 'Map', 'Feed', 'Theaters', 'Markets'])(
   'opens Settings from the %s tab',
@@ -21,5 +21,5 @@ it('returns from Settings to the tab that opened it', async () => {
 
   await pressButton('Back');
 
-  expect(screen.getByRole('tab', { name: 'Markets' })).toBeSelected();
+  expect(getTab('Markets')).toBeSelected();
 });

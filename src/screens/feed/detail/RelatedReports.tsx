@@ -20,12 +20,17 @@ const ReportRow = ({ report }: { report: WorldEvent }) => {
   const { openUrl } = useLinks();
   const navigation = useAppNavigation();
   const age = useTimeLabel(report.publishedAt, useFormatters().formatTimeAgo);
+
+  const handlePress = () => {
+    // Unlike `navigate`, `push` would open the screen twice on a double tap.
+    if (navigation.isFocused()) {
+      navigation.push('ItemDetail', { eventId: report.id });
+    }
+  };
+
   return (
     <View style={styles.row}>
-      <Touchable
-        onPress={() => navigation.push('ItemDetail', { eventId: report.id })}
-        style={styles.text}
-      >
+      <Touchable onPress={handlePress} style={styles.text}>
         <AppText variant="caption" color="secondaryText">
           {`${report.sourceDomain} · ${age}`}
         </AppText>

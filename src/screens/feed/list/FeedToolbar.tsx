@@ -1,36 +1,32 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsCompactLayout } from '../../../components/common/useIsCompactLayout';
 import { spacing } from '../../../theme/metrics';
 import {
+  CategoryFilter,
   QueryFilter,
   RegionFilter,
-  ToggleFilters,
+  SeverityFilter,
   WindowFilter,
 } from './FilterControls';
 import { SaveSearchButton } from './SaveSearchButton';
-import { useFeedFilter } from './useFeedFilter';
-
-const MIN_WIDTH_FOR_LONG_LABELS = 375;
-const MAX_FONT_SCALE_FOR_ONE_ROW = 1.15;
 
 export const FeedToolbar = () => {
-  const { width, fontScale } = useWindowDimensions();
-  const [regionId] = useFeedFilter('regionId');
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_LONG_LABELS;
-  const canWrap = fontScale > MAX_FONT_SCALE_FOR_ONE_ROW;
+  const isCompact = useIsCompactLayout();
   return (
     <>
-      <View style={styles.search}>
+      <View style={styles.row}>
         <QueryFilter />
+        <SeverityFilter />
       </View>
-      <ToggleFilters />
-      <View style={[styles.menus, canWrap && styles.wrapping]}>
+      <CategoryFilter />
+      <View style={[styles.row, isCompact && styles.wrapping]}>
         {/* Only the region's label is shortened when the row is too narrow. */}
         <RegionFilter />
         <View>
-          <WindowFilter isCompact={isNarrow || regionId !== null} />
+          <WindowFilter />
         </View>
         <View style={styles.saveButton}>
-          <SaveSearchButton isCompact={isNarrow} />
+          <SaveSearchButton />
         </View>
       </View>
     </>
@@ -38,8 +34,7 @@ export const FeedToolbar = () => {
 };
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
-  menus: {
+  row: {
     flexDirection: 'row',
     columnGap: spacing.sm,
     paddingHorizontal: spacing.lg,

@@ -1,50 +1,38 @@
 import { useTranslation } from 'react-i18next';
-import { SearchField } from '../../../components/common/SearchField';
+import { useIsCompactLayout } from '../../../components/common/useIsCompactLayout';
+import { CategoryChips } from '../../../components/events/CategoryChips';
 import { FilterMenuChip } from '../../../components/events/FilterMenuChip';
-import { ToggleChipRow } from '../../../components/events/ToggleChipRow';
-import { EVENT_CATEGORIES, TIME_WINDOWS } from '../../../config/events';
+import { SearchField } from '../../../components/events/SearchField';
+import { SeriousToggle } from '../../../components/events/SeriousToggle';
+import { TIME_WINDOWS } from '../../../config/events';
 import { THEATERS } from '../../../config/theaters';
 import { DEFAULT_FILTERS } from '../../../domain/feed/filterEvents';
-import { CATEGORY_SYMBOLS } from '../../../theme/symbols';
 import { toggleItem } from '../../../utils/collections';
 import { useFeedFilter } from './useFeedFilter';
 import { usePrecomputedSearchText } from './usePrecomputedSearchText';
 
 export const QueryFilter = () => {
-  const { t } = useTranslation();
   const [query, setQuery] = useFeedFilter('query');
   usePrecomputedSearchText();
+  return <SearchField value={query} onChangeText={setQuery} />;
+};
+
+export const SeverityFilter = () => {
+  const [isSeriousOnly, setIsSeriousOnly] = useFeedFilter('isSeriousOnly');
   return (
-    <SearchField
-      value={query}
-      placeholder={t('feed.search.placeholder')}
-      clearLabel={t('feed.search.clear')}
-      onChangeText={setQuery}
+    <SeriousToggle
+      isOn={isSeriousOnly}
+      onToggle={() => setIsSeriousOnly(!isSeriousOnly)}
     />
   );
 };
 
-export const ToggleFilters = () => {
-  const { t } = useTranslation();
+export const CategoryFilter = () => {
   const [categories, setCategories] = useFeedFilter('categories');
-  const [isSeriousOnly, setIsSeriousOnly] = useFeedFilter('isSeriousOnly');
   return (
-    <ToggleChipRow
-      chips={[
-        {
-          label: t('feed.filters.serious'),
-          accessibilityHint: t('feed.filters.seriousHint'),
-          symbol: { icon: 'alert', hue: 'amber' },
-          isSelected: isSeriousOnly,
-          onPress: () => setIsSeriousOnly(!isSeriousOnly),
-        },
-        ...EVENT_CATEGORIES.map(category => ({
-          label: t(`common.categories.${category}`),
-          symbol: CATEGORY_SYMBOLS[category],
-          isSelected: categories.includes(category),
-          onPress: () => setCategories(toggleItem(categories, category)),
-        })),
-      ]}
+    <CategoryChips
+      selectedCategories={categories}
+      onToggle={category => setCategories(toggleItem(categories, category))}
     />
   );
 };
@@ -69,14 +57,16 @@ export const RegionFilter = () => {
   );
 };
 
-export const WindowFilter = ({ isCompact }: { isCompact: boolean }) => {
+export const WindowFilter = () => {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
+  const [regionId] = useFeedFilter('regionId');
   const [timeWindow, setTimeWindow] = useFeedFilter('window');
   return (
     <FilterMenuChip
       title={t('feed.filters.window')}
       label={
-        isCompact
+        isCompact || regionId !== null
           ? t(`common.windows.${timeWindow}`)
           : t(`feed.filters.windows.${timeWindow}`)
       }

@@ -3,14 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { TextButton } from '../../../components/common/TextButton';
 import { showToast } from '../../../components/common/ToastHost';
+import { useIsCompactLayout } from '../../../components/common/useIsCompactLayout';
 import { SearchNameDialog } from '../../../components/events/SearchNameDialog';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import { selectFeedFilters } from '../../../store/selectors/feedSelectors';
 import { selectSavedSearches } from '../../../store/selectors/savedSearchSelectors';
 import { saveCurrentSearch } from '../../../store/thunks/savedSearchThunks';
+import { MAX_CONTROL_FONT_SCALE } from '../../../theme/typography';
 
-export const SaveSearchButton = ({ isCompact }: { isCompact: boolean }) => {
+export const SaveSearchButton = () => {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   const dispatch = useAppDispatch();
   const filters = useAppSelector(selectFeedFilters);
   const savedSearches = useAppSelector(selectSavedSearches);
@@ -34,6 +37,7 @@ export const SaveSearchButton = ({ isCompact }: { isCompact: boolean }) => {
         label={t(isCompact ? 'common.save' : 'feed.savedSearches.saveShort')}
         aria-label={t('feed.savedSearches.save')}
         icon="plus"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         onPress={handlePress}
       />
       {isDialogOpen && (

@@ -45,14 +45,14 @@ const launchApp = async ({
   });
   await renderApp(dependencies);
 
-  const returnAfter = async (absenceMs: number, records = []) => {
+  const reopenAppAfter = async (absenceMs: number, records = []) => {
     act(() => dependencies.appLifecycle.setForeground(false));
     jest.setSystemTime(Date.now() + absenceMs);
     reply.records = records;
     act(() => dependencies.appLifecycle.setForeground(true));
     await advanceTime();
   };
-  return { ...dependencies, returnAfter };
+  return { ...dependencies, reopenAppAfter };
 };
 
 const openBrief = () => pressButton(/Your brief/);
@@ -68,8 +68,8 @@ it('covers the last 24 hours on the first visit', async () => {
 });
 
 it('lists only the stories since the previous visit', async () => {
-  const { returnAfter } = await launchApp();
-  await returnAfter(HOUR_MS, [NEW_RECORD]);
+  const { reopenAppAfter } = await launchApp();
+  await reopenAppAfter(HOUR_MS, [NEW_RECORD]);
 
   await openBrief();
 
@@ -80,8 +80,8 @@ it('lists only the stories since the previous visit', async () => {
 });
 
 it('treats a return within 30 minutes as the same visit', async () => {
-  const { returnAfter } = await launchApp();
-  await returnAfter(29 * MINUTE_MS);
+  const { reopenAppAfter } = await launchApp();
+  await reopenAppAfter(29 * MINUTE_MS);
 
   await openBrief();
 
@@ -92,8 +92,8 @@ it('reports a posture that has risen since the previous visit', async () => {
   const items = Array.from({ length: 4 }, () =>
     buildEvent({ regionId: 'sudan', severity: 4 }),
   );
-  const { returnAfter } = await launchApp({ items });
-  await returnAfter(HOUR_MS, [NEW_RECORD]);
+  const { reopenAppAfter } = await launchApp({ items });
+  await reopenAppAfter(HOUR_MS, [NEW_RECORD]);
 
   await openBrief();
 
@@ -103,8 +103,9 @@ it('reports a posture that has risen since the previous visit', async () => {
 });
 
 it('says that nothing is new after a refresh without new stories', async () => {
-  const { returnAfter } = await launchApp();
-  await returnAfter(HOUR_MS);
+  const { reopenAppAfter } = await launchApp();
+  await reopenAppAfter(HOUR_MS, [NEW_RECORD]);
+  await reopenAppAfter(HOUR_MS, [NEW_RECORD]);
 
   await openBrief();
 
@@ -112,9 +113,9 @@ it('says that nothing is new after a refresh without new stories', async () => {
 });
 
 it('does not claim that nothing is new while offline', async () => {
-  const { returnAfter, connectivity } = await launchApp();
+  const { reopenAppAfter, connectivity } = await launchApp();
   act(() => connectivity.setOnline(false));
-  await returnAfter(HOUR_MS);
+  await reopenAppAfter(HOUR_MS);
 
   await openBrief();
 
@@ -122,10 +123,10 @@ it('does not claim that nothing is new while offline', async () => {
 });
 
 it('opens the Feed from a saved search that has new matches', async () => {
-  const { returnAfter } = await launchApp({
+  const { reopenAppAfter } = await launchApp({
     searches: [buildSavedSearch({ name: 'Capital', query: 'khartoum' })],
   });
-  await returnAfter(HOUR_MS, [NEW_RECORD]);
+  await reopenAppAfter(HOUR_MS, [NEW_RECORD]);
   await openBrief();
 
   await pressButton(/Capital/);

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeMapSource } from '../../../../dev/fakes/fakeSources';
 import type { WorldEvent } from '../../../../src/types/event.types';
 import { DAY_MS, MINUTE_MS } from '../../../../src/utils/time';
@@ -139,6 +139,18 @@ describe('related reports', () => {
     await pressButton(/All 4/);
 
     expect(screen.getAllByText(/^Report \d/)).toHaveLength(4);
+  });
+
+  it('opens a report once on a double tap', async () => {
+    const row = screen.getByRole('button', { name: /Report 2/ });
+    await act(async () => {
+      fireEvent.press(row);
+      fireEvent.press(row);
+    });
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('heading', { name: TITLE })).toBeVisible();
   });
 
   it('opens the detail of a report', async () => {

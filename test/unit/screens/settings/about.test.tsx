@@ -19,12 +19,12 @@ it('shows the version in package.json', async () => {
 
 it.each([
   [/Website of The GDELT Project/, 'https://www.gdeltproject.org/'],
-  [/License of GeoNames/, 'https://creativecommons.org/licenses/by/4.0/'],
-  [/License of mledoze/, 'https://opendatacommons.org/licenses/odbl/1-0/'],
+  [/Licence of GeoNames/, 'https://creativecommons.org/licenses/by/4.0/'],
+  [/Licence of mledoze/, 'https://opendatacommons.org/licenses/odbl/1-0/'],
 ])('has the required link %s', async (linkName, expectedUrl) => {
   const dependencies = createTestDependencies();
   await openSettings(dependencies);
-  await pressButton('Credits and licenses');
+  await pressButton('Credits and licences');
 
   await pressByRole('link', linkName);
 
@@ -33,8 +33,8 @@ it.each([
 
 it('shows the full license text of the font', async () => {
   await openSettings(createTestDependencies());
-  await pressButton('Credits and licenses');
-  await pressButton('License texts');
+  await pressButton('Credits and licences');
+  await pressButton('Licence texts');
 
   await pressButton('Inter');
 

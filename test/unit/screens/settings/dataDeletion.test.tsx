@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildEvent } from '../../../builders';
 import {
   createTestDependencies,
@@ -81,6 +81,15 @@ describe('Delete all my data', () => {
     await pressButton('Delete all my data');
 
     await pressButton('Cancel');
+
+    expect(dumpStorage(userStorage)).toContain('Ask about wheat');
+  });
+
+  it('is not confirmed by the second tap of a double tap on its row', async () => {
+    const { userStorage } = await openSettingsWithData();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Delete all my data' }));
+    await pressButton('Delete everything');
 
     expect(dumpStorage(userStorage)).toContain('Ask about wheat');
   });

@@ -4,13 +4,14 @@ import { MINUTE_MS } from '../../../../src/utils/time';
 import { createTestDependencies } from '../../../createTestDependencies';
 import {
   advanceTime,
+  getTab,
   openTab,
   pressButton,
   pressByRole,
   renderApp,
   restartApp,
 } from '../../../renderApp';
-import { createSpySource } from '../../../settingsFixtures';
+import { createSpySource, storePreferences } from '../../../settingsFixtures';
 import { openSettings } from './openScreens';
 
 const selectOption = async (rowName: RegExp, optionName: string) => {
@@ -89,7 +90,7 @@ describe('language', () => {
 
     await renderApp(createTestDependencies({ deviceLocale }));
 
-    expect(screen.getByRole('tab', { name: 'Carte' })).toBeVisible();
+    expect(getTab('Carte')).toBeVisible();
   });
 
   it.each([
@@ -111,7 +112,7 @@ describe('language', () => {
 
     await pressButton('Zurück');
 
-    expect(screen.getByRole('tab', { name: 'Karte' })).toBeVisible();
+    expect(getTab('Karte')).toBeVisible();
   });
 
   it('survives a restart', async () => {
@@ -121,7 +122,7 @@ describe('language', () => {
 
     await restartApp(dependencies);
 
-    expect(screen.getByRole('tab', { name: 'Karte' })).toBeVisible();
+    expect(getTab('Karte')).toBeVisible();
   });
 });
 
@@ -137,6 +138,20 @@ describe('appearance', () => {
     expect(getTitle()).toHaveStyle({ color: DARK_COLORS.text });
   });
 
+  it('is passed on to the keyboard and the other system UI', async () => {
+    const setSystemAppearance = jest.fn();
+    await openSettings(createTestDependencies({ setSystemAppearance }));
+
+    await selectOption(/Appearance/, 'Dark');
+    await selectOption(/Appearance/, 'Same as phone');
+
+    expect(setSystemAppearance.mock.calls).toEqual([
+      ['system'],
+      ['dark'],
+      ['system'],
+    ]);
+  });
+
   it('survives a restart', async () => {
     const dependencies = createTestDependencies();
     await openSettings(dependencies);
@@ -147,4 +162,16 @@ describe('appearance', () => {
     await pressButton('Settings');
     expect(getTitle()).toHaveStyle({ color: DARK_COLORS.text });
   });
+});
+
+it('warns that every source will be used when the preferences cannot be read', async () => {
+  const dependencies = createTestDependencies();
+  await storePreferences(dependencies, { disabledSourceIds: ['dw'] });
+  jest
+    .spyOn(dependencies.userStorage, 'getMany')
+    .mockRejectedValue(new Error('Disk I/O error'));
+
+  await renderApp(dependencies);
+
+  expect(screen.getByText(/even those you switched off/)).toBeVisible();
 });

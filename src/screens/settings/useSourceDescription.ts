@@ -1,11 +1,11 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../contexts/FormattersContext';
-import { classifyHttpStatus } from '../domain/sources/classifyHttpStatus';
-import type { SourceFailure } from '../types/sourceStatus.types';
-import type { SourceSummary } from '../types/sourceSummary.types';
-import { SECOND_MS } from '../utils/time';
-import { useTimeLabel } from './useTimeLabel';
+import { useFormatters } from '../../contexts/FormattersContext';
+import { classifyHttpStatus } from '../../domain/sources/classifyHttpStatus';
+import type { SourceFailure } from '../../types/sourceStatus.types';
+import type { SourceSummary } from '../../types/sourceSummary.types';
+import { SECOND_MS } from '../../utils/time';
+import { useTimeLabel } from '../../hooks/useTimeLabel';
 
 const describeFailure = (
   t: TFunction,
@@ -14,7 +14,6 @@ const describeFailure = (
 ): string =>
   t(`settings.sources.errors.${classifyHttpStatus(httpStatus) ?? code}`, {
     seconds: timeoutMs / SECOND_MS,
-    status: httpStatus,
   });
 
 const describeRecords = (

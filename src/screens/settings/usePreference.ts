@@ -1,6 +1,6 @@
-import { preferencesChanged } from '../store/slices/preferencesSlice';
-import type { Preferences } from '../types/user.types';
-import { useAppDispatch, useAppSelector } from './useAppStore';
+import { preferencesChanged } from '../../store/slices/preferencesSlice';
+import type { Preferences } from '../../types/user.types';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 
 /** Returns one stored preference and its setter. */
 export const usePreference = <Key extends keyof Preferences>(key: Key) => {

@@ -2,20 +2,20 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect, useRef, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DEFAULT_TIMEOUT_MS } from '../config/sources';
-import type { FeedErrorCode } from '../domain/sources/customFeedErrors';
+import { DEFAULT_TIMEOUT_MS } from '../../config/sources';
+import type { FeedErrorCode } from '../../domain/sources/customFeedErrors';
 import {
   createCustomFeedSchema,
   MAX_CUSTOM_FEED_COUNT,
-} from '../domain/sources/customFeedSchema';
-import { selectCustomFeeds } from '../store/selectors/settingsSelectors';
+} from '../../domain/sources/customFeedSchema';
+import { selectCustomFeeds } from '../../store/selectors/settingsSelectors';
 import {
   addCustomFeed,
   cancelFeedCheck,
-} from '../store/thunks/customFeedThunks';
-import type { CustomFeed } from '../types/user.types';
-import { SECOND_MS } from '../utils/time';
-import { useAppDispatch, useAppSelector } from './useAppStore';
+} from '../../store/thunks/customFeedThunks';
+import type { CustomFeed } from '../../types/user.types';
+import { SECOND_MS } from '../../utils/time';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 
 /** Validates an address, checks its feed and saves it. Unmounting cancels the check. */
 export const useAddFeedForm = () => {
@@ -39,7 +39,7 @@ export const useAddFeedForm = () => {
 
   useEffect(() => () => dispatch(cancelFeedCheck()), [dispatch]);
 
-  const validateAndAdd = handleSubmit(async ({ url }) => {
+  const validateAndAddFeed = handleSubmit(async ({ url }) => {
     const result = await dispatch(addCustomFeed(url));
     if ('feed' in result) {
       setAddedFeed(result.feed);
@@ -51,7 +51,7 @@ export const useAddFeedForm = () => {
   const submitForm = async () => {
     if (!isSubmittingRef.current) {
       isSubmittingRef.current = true;
-      await validateAndAdd();
+      await validateAndAddFeed();
       isSubmittingRef.current = false;
     }
   };

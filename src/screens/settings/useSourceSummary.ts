@@ -2,9 +2,9 @@ import { shallowEqual } from 'react-redux';
 import {
   selectSourceCount,
   selectSourceSummary,
-} from '../store/selectors/settingsSelectors';
-import type { SourceDisplayState } from '../types/sourceSummary.types';
-import { useAppSelector } from './useAppStore';
+} from '../../store/selectors/settingsSelectors';
+import type { SourceDisplayState } from '../../types/sourceSummary.types';
+import { useAppSelector } from '../../hooks/useAppStore';
 
 /** Returns null for a removed feed. */
 export const useSourceSummary = (sourceId: string) =>

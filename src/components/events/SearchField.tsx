@@ -1,40 +1,36 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useAppTheme, useThemedStyles } from '../../contexts/ThemeContext';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/metrics';
 import type { Theme } from '../../theme/themes';
 import { fonts } from '../../theme/typography';
-import { Icon } from './Icon';
-import { IconButton } from './IconButton';
+import { Icon } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
+
+const MAX_QUERY_LENGTH = 200;
 
 interface SearchFieldProps {
   value: string;
-  /** Also the field's accessibility label. */
-  placeholder: string;
-  clearLabel: string;
   onChangeText(text: string): void;
 }
 
-export const SearchField = ({
-  value,
-  placeholder,
-  clearLabel,
-  onChangeText,
-}: SearchFieldProps) => {
-  const { colors, isDark } = useAppTheme();
+export const SearchField = ({ value, onChangeText }: SearchFieldProps) => {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
   const styles = useThemedStyles(createStyles);
   return (
     <View style={styles.field}>
       <Icon name="magnify" />
       <TextInput
         role="searchbox"
-        aria-label={placeholder}
+        aria-label={t('feed.search.label')}
         value={value}
-        placeholder={placeholder}
+        placeholder={t('feed.search.placeholder')}
         placeholderTextColor={colors.secondaryText}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        keyboardAppearance={isDark ? 'dark' : 'light'}
+        maxLength={MAX_QUERY_LENGTH}
         maxFontSizeMultiplier={1.5}
         onChangeText={onChangeText}
         style={styles.input}
@@ -42,7 +38,7 @@ export const SearchField = ({
       {value !== '' && (
         <IconButton
           icon="close"
-          label={clearLabel}
+          label={t('feed.search.clear')}
           color="secondaryText"
           size={20}
           onPress={() => onChangeText('')}
@@ -55,6 +51,7 @@ export const SearchField = ({
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     field: {
+      flex: 1,
       flexDirection: 'row',
       alignItems: 'center',
       paddingLeft: spacing.md,

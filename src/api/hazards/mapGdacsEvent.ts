@@ -15,8 +15,8 @@ import { createPointFeature } from './createPointFeature';
 import { parseLocationLabel } from './parseLocationLabel';
 
 export const WILDFIRE_TYPE = 'WF';
-/** Cyclones, floods and eruptions. Earthquakes come from the USGS. */
-export const FEED_ONLY_TYPES = ['TC', 'FL', 'VO'];
+/** Cyclones, floods, eruptions and fires. Earthquakes come from the USGS. */
+export const EVENT_TYPES = ['TC', 'FL', 'VO', WILDFIRE_TYPE];
 
 const MAX_TITLE_COUNTRY_COUNT = 3;
 
@@ -105,8 +105,10 @@ export const mapGdacsEvent = (
   const endedAt = Math.min(now, requireDate(properties.todate, 'todate'));
   // A fire's `todate` is the start of the last day on which it was detected.
   const observedAt = isWildfire ? Math.min(now, endedAt + DAY_MS) : endedAt;
-  const isSupported = isWildfire || FEED_ONLY_TYPES.includes(eventtype);
-  if (!isSupported || now - observedAt > EVENT_RETENTION_MS) {
+  if (
+    !EVENT_TYPES.includes(eventtype) ||
+    now - observedAt > EVENT_RETENTION_MS
+  ) {
     return null;
   }
 

@@ -11,7 +11,7 @@ import type {
 import { DAY_MS } from '../../utils/time';
 import { buildUrl } from '../buildUrl';
 import {
-  FEED_ONLY_TYPES,
+  EVENT_TYPES,
   gdacsEventSchema,
   mapGdacsEvent,
   WILDFIRE_TYPE,
@@ -22,10 +22,11 @@ import { mapRecords, validateEnvelope } from '../parsing/validation';
 const PAGE_SIZE = 100;
 const MAX_PAGE_COUNT = 4;
 
-// Fires have a search of their own, since they fill several pages.
+// Green fires fill several pages in no fixed order, so the page limit must not
+// cut off an orange or red alert.
 const SEARCHES = [
   { eventlist: WILDFIRE_TYPE, alertlevel: 'Green;Orange;Red' },
-  { eventlist: FEED_ONLY_TYPES.join(';'), alertlevel: 'Orange;Red' },
+  { eventlist: EVENT_TYPES.join(';'), alertlevel: 'Orange;Red' },
 ];
 
 const envelopeSchema = object({ features: array().required() });

@@ -121,6 +121,8 @@ export const createIodaSource = (httpClient: HttpClient): MapSource => ({
       from: toEpochSeconds(now - EVENT_RETENTION_MS),
       until,
       limit: MAX_EVENT_COUNT,
+      // In the default order, the limit cuts off the newest events.
+      orderBy: 'time/desc',
     });
     const { body } = await httpClient.fetchText({ url, signal });
     const envelope = validateEnvelope(parseJson(body), envelopeSchema);

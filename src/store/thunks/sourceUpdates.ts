@@ -1,4 +1,3 @@
-import { EVENT_RETENTION_MS } from '../../config/events';
 import type { IngestContext } from '../../domain/events/createNewsEvent';
 import { pruneEventCache } from '../../domain/events/eventCache';
 import { ingestHazards } from '../../domain/events/ingestHazards';
@@ -8,14 +7,28 @@ import { validateQuote } from '../../domain/markets/validateQuote';
 import { isScoringSource } from '../../domain/sources/sourceStatus';
 import { validateEach } from '../../domain/sources/validateEach';
 import { isInWindow } from '../../domain/theaters/riskScore';
+import type { EventCache } from '../../types/event.types';
 import type {
   EventResponse,
   MapResponse,
   QuoteResponse,
 } from '../../types/source.types';
+import { DAY_MS } from '../../utils/time';
 import type { SourceUpdate } from '../actions';
 import { selectEvaluatedAt } from '../selectors/sourceSelectors';
 import type { RootState } from '../store.types';
+
+/** False for a feed that has stopped and for a wrong clock, either of which would lower every score. */
+const hasCurrentNews = (
+  { items }: EventCache,
+  { source, now }: IngestContext,
+): boolean => {
+  const newestEvent = items.find(({ sourceId }) => sourceId === source.id);
+  return (
+    newestEvent !== undefined &&
+    isInWindow(now - newestEvent.publishedAt, DAY_MS)
+  );
+};
 
 export const createNewsUpdate = (
   state: RootState,
@@ -28,15 +41,11 @@ export const createNewsUpdate = (
     response,
     context,
   );
-  // An empty response, a dead feed or a wrong clock is no evidence of a calm period.
+  // GDELT sends an empty response when it is overloaded.
   const isCoverageCurrent =
     isScoringSource(source) &&
     (response.isNotModified || validCount > 0) &&
-    cache.items.some(
-      ({ sourceId, publishedAt }) =>
-        sourceId === source.id &&
-        isInWindow(now - publishedAt, EVENT_RETENTION_MS),
-    );
+    hasCurrentNews(cache, context);
   const evaluatedAt = isCoverageCurrent ? now : undefined;
 
   return {

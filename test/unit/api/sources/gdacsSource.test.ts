@@ -36,7 +36,7 @@ const createPagingClient = (firePages: string[]) =>
   );
 
 describe('GDACS requests', () => {
-  it('searches the last week for fires and for other alerts', async () => {
+  it('searches the last week for all fires and for orange and red alerts', async () => {
     const client = createStubClient(NO_CONTENT);
     const period = { fromDate: '2027-01-01', toDate: '2027-01-09' };
 
@@ -44,7 +44,7 @@ describe('GDACS requests', () => {
 
     expect(client.getQueries()).toMatchObject([
       { eventlist: 'WF', alertlevel: 'Green;Orange;Red', ...period },
-      { eventlist: 'TC;FL;VO', alertlevel: 'Orange;Red', ...period },
+      { eventlist: 'TC;FL;VO;WF', alertlevel: 'Orange;Red', ...period },
     ]);
   });
 

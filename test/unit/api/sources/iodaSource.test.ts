@@ -24,6 +24,7 @@ describe('createIodaSource', () => {
     expect(client.getQueries()).toMatchObject([
       {
         entityType: 'country',
+        orderBy: 'time/desc',
         from: String((NOW - 7 * DAY_MS) / 1000),
         until: String(NOW / 1000),
       },

@@ -50,16 +50,37 @@ describe('evaluation time', () => {
     expect(getState().sources.evaluatedAt).toBe(expectedTime);
   });
 
-  it('restarts the collection period after a gap of three days', async () => {
+  it.each([
+    ['ahead', NOW + 3 * DAY_MS],
+    ['behind', NOW - 3 * DAY_MS],
+  ])('is not moved by a clock that is three days %s', async (_, wrongTime) => {
+    const records = [NOW, NOW - 3.5 * DAY_MS].map(publishedAt =>
+      buildNewsRecord({ publishedAt }),
+    );
     const { refreshAll, getState } = await startWithSources(
-      createFakeEventSource('dw', { records: [buildNewsRecord()] }),
+      createFakeEventSource('dw', { records }),
     );
     await refreshAll();
-    jest.setSystemTime(NOW + 3 * DAY_MS);
+    jest.setSystemTime(wrongTime);
 
     await refreshAll();
 
-    expect(getState().sources.collectionStartedAt).toBe(NOW + 3 * DAY_MS);
+    expect(getState().sources.evaluatedAt).toBe(NOW);
+  });
+
+  it('restarts the collection period after a gap of three days', async () => {
+    const reply = { records: [buildNewsRecord()] };
+    const { refreshAll, getState } = await startWithSources(
+      createFakeEventSource('dw', reply),
+    );
+    await refreshAll();
+    const publishedAt = NOW + 3 * DAY_MS;
+    jest.setSystemTime(publishedAt);
+    reply.records = [buildNewsRecord({ publishedAt })];
+
+    await refreshAll();
+
+    expect(getState().sources.collectionStartedAt).toBe(publishedAt);
   });
 });
 

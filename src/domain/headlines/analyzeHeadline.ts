@@ -10,7 +10,8 @@ import { isOperatingArea } from './deployment/operatingAreas';
 import { locateHeadline } from './location/locateHeadline';
 import { parseHeadline } from './parseHeadline';
 import { computeSeverity } from './severity/computeSeverity';
-import { estimateTone, TONES } from './severity/estimateTone';
+import { estimateTone } from './severity/estimateTone';
+import { TONES } from './severity/tones';
 
 interface HeadlineAnalysis {
   /** `breaking` when no other category matches. */

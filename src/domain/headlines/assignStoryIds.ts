@@ -1,7 +1,7 @@
 import type { WorldEvent } from '../../types/event.types';
-import { createLazyGetter } from '../../utils/createLazyGetter';
-import { MAX_STORY_GAP_MS } from './stories/adjustSimilarity';
+import { MAX_STORY_GAP_MS } from './stories/canShareStory';
 import { createReportIndex } from './stories/createReportIndex';
+import { findRelatedEarthquake } from './stories/findRelatedEarthquake';
 import {
   findEarthquakeReport,
   findReportedEarthquake,
@@ -26,9 +26,8 @@ const selectContemporaries = (
 };
 
 /**
- * Returns `newEvents` in order, each with the `storyId` of the stored or earlier
- * event whose story it tells. A story has at most one hazard.
- * `storedEvents` is newest first.
+ * Returns `newEvents`, oldest first, each with the `storyId` of the stored or
+ * earlier event whose story it tells.
  */
 export const assignStoryIds = (
   newEvents: readonly WorldEvent[],
@@ -40,29 +39,30 @@ export const assignStoryIds = (
     ({ category }) => category === 'disaster',
   );
   const hazards = [...contemporaries, ...newEvents].filter(isHazard);
-  // A batch of hazards can span the whole week, and needs no index.
-  const getReportIndex = createLazyGetter(() => createReportIndex(reports));
+  const groupedHazards = contemporaries.filter(isHazard);
+  const reportIndex = createReportIndex(reports);
 
   const groupHazard = (hazard: WorldEvent): WorldEvent => {
     const groupedHazard = joinStory(
       hazard,
-      findEarthquakeReport(hazard, disasterReports, hazards),
+      findEarthquakeReport(hazard, disasterReports, hazards) ??
+        findRelatedEarthquake(hazard, groupedHazards),
     );
     hazards[hazards.indexOf(hazard)] = groupedHazard;
+    groupedHazards.push(groupedHazard);
     return groupedHazard;
   };
 
   const groupReport = (report: WorldEvent): WorldEvent => {
     const groupedReport = joinStory(
       report,
-      findReportedEarthquake(report, hazards) ??
-        getReportIndex().findMatch(report),
+      findReportedEarthquake(report, hazards) ?? reportIndex.findMatch(report),
     );
-    getReportIndex().addReport(groupedReport);
+    reportIndex.addReport(groupedReport);
     return groupedReport;
   };
 
-  return newEvents.map(event =>
-    isHazard(event) ? groupHazard(event) : groupReport(event),
-  );
+  return [...newEvents]
+    .sort((first, second) => first.publishedAt - second.publishedAt)
+    .map(event => (isHazard(event) ? groupHazard(event) : groupReport(event)));
 };

@@ -12,9 +12,13 @@ export interface Headline extends ParsedText {
   toneTerms: ToneTerm[];
   /** The largest number of dead in the title, or 0 if it gives none. */
   deathCount: number;
+  /** True if the title only quotes someone, with or without a label before the quotation. */
+  isQuotation: boolean;
 }
 
 const MAX_LEAD_LENGTH = 200;
+
+const QUOTATION_PATTERN = /^(?:[^:]{1,40}: ?)?['‘"“][^:]+['’"”]$/;
 
 /** GDELT's titles are page titles, which often end in "| Stockton Times". */
 const removeSiteName = (title: string): string => {
@@ -32,14 +36,22 @@ const parseText = (text: string): ParsedText => {
 export const parseTitle = (title: string): ParsedText =>
   parseText(removeSiteName(title));
 
-export const parseHeadline = (title: string): Headline => {
-  const { words, mentions } = parseTitle(title);
+export const parseHeadline = (
+  title: string,
+  { words, mentions } = parseTitle(title),
+): Headline => {
   const toneTerms = findToneTerms(words);
   const deathCount = toneTerms.reduce(
     (maxCount, term) => Math.max(maxCount, term.deathCount),
     0,
   );
-  return { words, mentions, toneTerms, deathCount };
+  return {
+    words,
+    mentions,
+    toneTerms,
+    deathCount,
+    isQuotation: QUOTATION_PATTERN.test(title),
+  };
 };
 
 /** Reads only the lead of `summary`, because later sentences give background. */

@@ -1,7 +1,10 @@
 import type { EventCategory } from '../../../types/event.types';
 import type { Headline } from '../parseHeadline';
+import { estimateTone } from '../severity/estimateTone';
+import { MIN_MASS_CASUALTY_COUNT, TONES } from '../severity/tones';
+import { findMainClauseEnd } from '../text/mainClause';
 import { findEvidence, type Evidence, type Topic } from './findEvidence';
-import { scoreTopics, WEIGHTS } from './scoreTopics';
+import { scoreTopics, WEIGHTS, type Scores } from './scoreTopics';
 
 /** The earlier topic wins a tie. */
 const TOPICS: readonly Topic[] = ['cyber', 'conflict', 'unrest', 'disaster'];
@@ -25,6 +28,45 @@ const findLeadingTopic = (
   return topics.find(topic => topic === leadingTopic && topic !== 'disaster');
 };
 
+const contradicts = (evidence: readonly Evidence[], topic: Topic): boolean =>
+  evidence.some(term => term.topic === topic && term.strength === 'contrary');
+
+/** True if the main clause is about another field: "Stocks slide amid air strikes". */
+const isBackground = (
+  { words, toneTerms, deathCount }: Headline,
+  topic: Topic,
+): boolean => {
+  const clauseEnd = findMainClauseEnd(words);
+  const mainEvidence = findEvidence(words.slice(0, clauseEnd));
+  return (
+    deathCount === 0 &&
+    !toneTerms.some(
+      ({ toneClass, start }) => toneClass === 'incident' && start < clauseEnd,
+    ) &&
+    contradicts(mainEvidence, topic) &&
+    mainEvidence.every(
+      term => term.topic !== topic || term.strength === 'contrary',
+    )
+  );
+};
+
+/** Ten deaths at once are an attack or a disaster, however weak the evidence for either. */
+const categorizeByToll = (
+  headline: Headline,
+  evidence: readonly Evidence[],
+  scores: Scores,
+): EventCategory => {
+  if (headline.deathCount < MIN_MASS_CASUALTY_COUNT) {
+    return 'breaking';
+  }
+  const topic = scores.conflict > scores.disaster ? 'conflict' : 'disaster';
+
+  const isNewIncident = estimateTone(headline, topic) === TONES.massCasualty;
+  return scores[topic] > 0 && isNewIncident && !contradicts(evidence, topic)
+    ? topic
+    : 'breaking';
+};
+
 /**
  * Returns `breaking` if no topic has enough evidence. `queriedCategory` wins a
  * tie and needs less evidence, but never none.
@@ -38,10 +80,11 @@ export const categorizeHeadline = (
   const topics = TOPICS.filter(
     topic =>
       scores[topic] >=
-      (topic === queriedCategory ? MIN_QUERIED_SCORE : MIN_SCORE),
+        (topic === queriedCategory ? MIN_QUERIED_SCORE : MIN_SCORE) &&
+      !(contradicts(evidence, topic) && isBackground(headline, topic)),
   );
   if (topics.length <= 1) {
-    return topics[0] ?? 'breaking';
+    return topics[0] ?? categorizeByToll(headline, evidence, scores);
   }
   const maxScore = Math.max(...topics.map(topic => scores[topic]));
   const topTopics = topics.filter(topic => scores[topic] === maxScore);

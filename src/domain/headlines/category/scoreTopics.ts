@@ -7,7 +7,7 @@ import type { Mention } from '../location/findMentions';
 import type { Headline } from '../parseHeadline';
 import type { Evidence, Strength } from './findEvidence';
 
-type Scores = Record<Evidence['topic'], number>;
+export type Scores = Record<Evidence['topic'], number>;
 
 export const WEIGHTS: Record<Strength, number> = {
   decisive: 5.5,

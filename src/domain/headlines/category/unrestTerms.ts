@@ -18,18 +18,18 @@ export const UNREST_TERMS: CategoryTerms = {
     activists/supporters/crowds/people/women/residents march*/rally*/demonstrate*
     thousands/hundreds/students/farmers/workers block*/occupy*/storm*/blockade*
     activists/truckers/teachers/residents/miners block*/occupy*/storm*/blockade*
-    thousands/students/farmers/workers/teachers demand, students/youth/workers rise up
+    students/youth/workers rise up
     mass/massive/opposition rally/rallies/demonstration, anti government/govt/austerity
     antigovernment, yellow vest+, storm/storms/stormed parliament/palace/ministry
     school/road/highway/farmer/fuel blockades
-
+    
     go/goes/going/went/are/remain on strike, industrial action, walkout+, work stoppage+, picket*
     strikers, striking workers/teachers/doctors/nurses/staff/miners, call* off/for strike+
     begin+/end*/suspend*/stage*/extend*/expand*/join*/avert*/call* strike, vote* to strike
     strike action/notice/grounds/looms/bites/ballot/vote/enters/ends, down* tools
     public sector strike+, hour/day strike, strike over pay/wages/pensions/jobs, walk* off the job
     bandh, hartal, shutterdown, shutter down, wheel jam
-
+    
     communal/sectarian/ethnic/mob violence/clashes/attacks
     election/electoral/xenophobic/intercommunal violence/clashes/attacks
     urban/postelection/immigrant/migrant violence, pogrom+, lynch*, looting, looters
@@ -39,6 +39,13 @@ export const UNREST_TERMS: CategoryTerms = {
     march/marches/marched in/through, sit in against/enters/outside, rally/rallies/rallied outside
     bang* pots, pot banging, rail roko, dharna, gherao, human chain, self immolation, work to rule
     strike paralyses/paralyzes/cancels/continues
+    stop+/halt+ work, days of strikes, stay away strike, ghost town strike, sick out, go slow
+    fill*/throng* streets, pour* into streets, pour* into the streets
+    day of action/rage/anger/mobilisation/mobilization, caste/tribal/religious riots/violence
+    prison/jail mutiny/uprising
+    thousands/students/workers/teachers demand, crowd+/supporters/youths/dockers storm*/block*/torch*
+    farmers/truckers/students/activists shut/seal, thousands call for/on
+    warning/week/sympathy/rolling strike, defy* protest ban, crowd+/thousands/marchers defy*, in their thousands
   `,
   moderate: `
     strike, strikes, striking, walk/walks/walked out/off, demonstration, demonstrate, rally, rallies
@@ -48,13 +55,21 @@ export const UNREST_TERMS: CategoryTerms = {
     throw*/threw/hurl*/pelt* stones/rocks, stone pelting/throwing, crackdown+, crack/cracks down
     police brutality/violence, excessive force, water cannon+, pepper spray/balls, stun grenade+
     batons, police/officers deployed/deployment, deploy* police
+    halt+ service/services/deliveries, shut/shuts/close/shutter shops, shops/bazaar+ shut/shuts/close
+    boil* over, turn* violent, running battles, standoff with police, face*/square* off with
+    vent* anger/fury, mass arrests, clampdown, effigy+, placards, slogans
+    hit/hits the streets
+    farmers demand, refuse* to load/work/disperse, supporters converge/gather
   `,
   weak: `
     demand*, anger, angry, dissent, boycott*, vigil+, gather*, fill+, occupy*, blockade+, block
-    stormed, standstill, paralyse*, paralyze*, shut shops, clash, clashed, violent, violence, hurl*
+    stormed, standstill, paralyse*, paralyze*, clash, clashed, violent, violence, hurl*
     pelt*, arson, set/sets fire/alight/ablaze, set on fire, vandalise*, vandalize*, arrests
     arrested, detain*, disperse*, quell*, deploy*, restrictions, state of emergency, descend* on
     shut/shuts down, dump+, besiege*, heckle*, defy*, fury, curbs, break/breaks/broke up
+    face* off, confront*, cut off, outrage, jam, surround*, grounded, call/calls for resignation
+    seal* off, converge*, to quit/resign
+    turn* out
   `,
   setting: `
     police, student+, pupils, youths, activist+, opposition, supporters, crowd+, thousands, hundreds
@@ -64,6 +79,9 @@ export const UNREST_TERMS: CategoryTerms = {
     flights, trains, tractors, living costs, labor/labour/pension reform+, fuel prices, residents
     garment, truckers, traders, union, public transport, airport+, schools, security forces
     dockworkers, autoworkers, machinists, graduates, pensioners, retirees, roads, travel, services
+    loyalists, parliament, bazaar, federal agents, fishermen, villagers, vendors, civil servants
+    dockers, baristas, couriers, cleaners, attendants, seamen, midwives, lecturers, shopworkers
+    highway+, motorway+
   `,
   typicalSetting: `
     gen z, student/youth/social/mass movement, youth/student led, tens of thousands
@@ -74,5 +92,7 @@ export const UNREST_TERMS: CategoryTerms = {
     sales, suspects, trafficking, smuggling, campaign, candidate+, midterm+, runoff, votes, concede*
     endorse*, election win/victory/defeat/eve/rally+, win+/lose+ election, celebrate*, celebration+
     festival, pilgrims, fans, annual, oil/gold price+
+    vessel+, territorial, coast guard, envoy
+    bond yields, match, game, art
   `,
 };

@@ -1,9 +1,11 @@
 import type { ResolvedLocation } from '../../../types/geo.types';
 import type { AssetType } from '../../../types/theater.types';
+import { WAR_ZONE_COUNTRIES } from '../location/countryGroups';
 import type { Headline } from '../parseHeadline';
 import { findMainClauseEnd } from '../text/mainClause';
+import { GROUND_ASSETS } from './deploymentTerms';
 import { findDestination } from './findDestination';
-import { findMovement } from './findMovement';
+import { findMovement, type Movement } from './findMovement';
 import { inferDestination } from './inferDestination';
 
 export interface ReportedDeployment {
@@ -17,6 +19,15 @@ const isMilitaryAid = (
   { countryCode, precision }: ResolvedLocation,
 ): boolean =>
   countryCode === 'UA' && precision === 'country' && assetType !== 'troops';
+
+const isGroundAssault = (
+  { assetType, kind }: Movement,
+  { countryCode, precision }: ResolvedLocation,
+): boolean =>
+  kind === 'advance' &&
+  GROUND_ASSETS.has(assetType) &&
+  precision === 'city' &&
+  WAR_ZONE_COUNTRIES.has(countryCode);
 
 const detectInClause = (
   headline: Headline,
@@ -39,7 +50,9 @@ const detectInClause = (
     findDestination(words, mentions) ??
     inferDestination(movement, { words, mentions }, headline.mentions);
   const { assetType } = movement;
-  return location && !isMilitaryAid(assetType, location)
+  return location &&
+    !isMilitaryAid(assetType, location) &&
+    !isGroundAssault(movement, location)
     ? { assetType, location }
     : null;
 };

@@ -6,8 +6,7 @@ import { ASSET_TERMS, MOVEMENT_TERMS } from './deploymentTerms';
 
 export interface Movement {
   assetType: AssetType;
-
-  isStationing: boolean;
+  kind: MovementTerm['value'];
 }
 
 type MovementTerm = PhraseMatch<keyof typeof MOVEMENT_TERMS>;
@@ -46,7 +45,8 @@ export const findMovement = (clause: readonly string[]): Movement | null => {
   }
   const terms = findPhrases(getMovementIndex(), clause);
   const verb = terms.find(
-    ({ value }) => value === 'movement' || value === 'stationing',
+    ({ value }) =>
+      value === 'movement' || value === 'advance' || value === 'stationing',
   );
   if (!verb || isFramed(clause, terms, verb) || isExcluded(terms)) {
     return null;
@@ -58,11 +58,5 @@ export const findMovement = (clause: readonly string[]): Movement | null => {
   // In "Army sends Patriots", the equipment is the asset and the army only its owner.
   const asset =
     nearbyAssets.find(({ value }) => value !== 'troops') ?? nearbyAssets[0];
-  return asset
-    ? {
-        assetType: asset.value,
-
-        isStationing: verb.value === 'stationing',
-      }
-    : null;
+  return asset ? { assetType: asset.value, kind: verb.value } : null;
 };

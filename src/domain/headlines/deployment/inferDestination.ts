@@ -22,7 +22,7 @@ const isHost = ({ end }: Mention, { words }: ParsedText): boolean =>
 /** "Peru deploys army" and "Poland sends troops to Belarus border". */
 const movesAtHome = (
   subject: Mention,
-  { assetType, isStationing }: Movement,
+  { assetType, kind }: Movement,
   { words, mentions }: ParsedText,
 ): boolean =>
   words.some(word => DOMESTIC_WORDS.has(word))
@@ -30,7 +30,7 @@ const movesAtHome = (
         mention =>
           isSameCountry(subject, mention) || isNeighbor(subject, mention),
       )
-    : isStationing &&
+    : kind === 'stationing' &&
       GROUND_ASSETS.has(assetType) &&
       mentions.every(mention => isSameCountry(subject, mention));
 

@@ -47,7 +47,10 @@ export const ACTOR_TERMS: Record<string, TermList> = {
   JP: 'takaichi, jsdf, jmsdf, jasdf',
   KE: 'ruto',
   KH: 'hun sen/manet',
-  KP: 'kim jong, kim yo jong',
+  KP: `
+    kim jong, kim yo jong
+    kim oversees/inspects/supervises
+  `,
   KR: 'lee jae myung, jcs, usfk',
   KZ: 'tokayev',
   LB: 'hezbollah, hizbollah, unifil, aoun',
@@ -60,7 +63,10 @@ export const ACTOR_TERMS: Record<string, TermList> = {
   NE: 'tiani, tchiani',
   NG: 'tinubu, boko haram, iswap, ipob',
   PH: 'marcos, duterte, abu sayyaf',
-  PK: 'imran khan, shehbaz, asim munir, ttp, pakistani/pakistan taliban, bla, pti, ispr, zardari',
+  PK: `
+    imran khan, shehbaz, asim munir, ttp, pakistani/pakistan taliban, bla, pti, ispr, zardari
+    baloch separatists/militants/rebels/insurgents
+  `,
   PL: 'tusk, nawrocki, sikorski',
   PS: 'hamas, islamic jihad, fatah, unrwa, mahmoud abbas',
   RS: 'vucic',
@@ -106,4 +112,5 @@ export const NON_LOCATION_TERMS: TermList = `
   aruba networking/networks/operating, manchester united/city, real/atletico madrid, bayern munich
   greenland sea, chile rise, africa cdc, black/baltic/red/caspian sea port+/resort+/fleet/city
   ca certificate+, havana syndrome, lake ontario
+  davos in the desert
 `;

@@ -15,6 +15,7 @@ export const PRECEDING_TERMS = {
     southwestern, occupied, annexed, held, controlled, besieged, disputed, restive, remote, rural
     coastal, downtown, greater, neighbouring, neighboring, major, key, capital, city, town, port
     village, island, coast, part+, torn, several, more, two, three, four, five, of, far, upstate
+    center, centre, heart, outskirts
   `,
   site: `
     in, near, across, off, inside, outside, around, throughout, through, at, along
@@ -25,8 +26,10 @@ export const PRECEDING_TERMS = {
     invasion, siege, retake+, recapture*, seize, capture, wound*, injure*, flee+, fleeing, evacuate*
     approach*, blanket*, airstrike+, assault+, raid, bombing+, offensive, war, cyberattack+, nears
   `,
-  destination:
-    'to, into, toward, towards, visit*, defend*, protect*, patrol*, transit*',
+  destination: `
+    to, into, toward, towards, visit*, defend*, protect*, patrol*, transit*
+    patrolling, encircle+, surround+
+  `,
   /** Takes the class of a `target` or `origin` word before it. */
   topic: 'on, against, over',
   origin: 'from, by, with, pro, anti, blame*, accuse*, behind, vs',
@@ -39,13 +42,14 @@ export const FOLLOWING_TERMS = {
     's, reportedly, again, has, have, is, was, new, latest, deadly, massive, mass, overnight, air
     ballistic, cruise, glide, state, cyber, spy, fighter, may, could, will, still, long, range
   `,
-  /** "Iran-backed", "Russian-made". */
+  /** "Iran-backed", "Russian-made", "in China's policy". */
   affiliation: `
     backed, based, linked, made, led, aligned, sponsored, brokered, occupied, flagged, bound, allied
     funded, installed, style, affiliated, nexus, speaking, supplied, built, owned, born, friendly
     embassy, consulate, ambassador, envoy+, national, nationals, citizen+, tourist+, man, men, woman
     journalist+, diplomat+, operative+, agent+, suspect+, pilgrims, sailor+, peacekeeper+, hiker+
     climber+, migrant+, refugee+, volunteer+, couple, engineer+
+    attitude, position, stance, policy, strategy, rhetoric, narrative, behavior, behaviour, favor, favour
   `,
   aggression: `
     ${ATTACK_VERBS}, airstrike+, drone+, uav+, missile+, rocket+, bomb, shelling, bombing+
@@ -53,6 +57,7 @@ export const FOLLOWING_TERMS = {
     hacker+, spies, sabotage, threat+, launch*, fires, fired, carries, sends, sent, deploys
     threatens, steps, intensifies, projectile+, apt, hybrid, incursion+, gunfire, espionage, hacking
     hacktivists
+    wiper, malware, spyware
   `,
   /** Units that often operate abroad. */
   military: `

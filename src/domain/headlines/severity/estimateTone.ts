@@ -1,95 +1,76 @@
 import type { EventCategory } from '../../../types/event.types';
 import type { Headline } from '../parseHeadline';
-import type { ToneClass, ToneTerm } from './findToneTerms';
-import { COMMENTARY_OPENERS } from './toneTerms';
+import { findMainClauseEnd } from '../text/mainClause';
+import { findGravestTone } from './findGravestTone';
+import { MIN_MASS_CASUALTY_COUNT, TONES } from './tones';
+import {
+  ARTICLES,
+  CATASTROPHE_WORDS,
+  COMMENTARY_OPENERS,
+  type ToneClass,
+} from './toneTerms';
 
-/** On GDELT's scale, where lower is more negative. */
-export const TONES = {
-  massCasualty: -7,
-  deadly: -5,
-  incident: -3,
-  development: -1,
-  commentary: 1,
-};
-
-const MIN_MASS_CASUALTY_COUNT = 10;
-const MIN_WAR_TOLL = 1000;
-
-const CLASS_TONES: Partial<Record<ToneClass, number>> = {
-  escalation: TONES.massCasualty,
-  killing: TONES.deadly,
-  death: TONES.deadly,
-  deadly: TONES.deadly,
-  damage: TONES.deadly,
-  incident: TONES.incident,
-};
+const MIN_CUMULATIVE_TOLL = 1000;
 
 /** "Blast kills 30: what we know" reports its incident first. */
-const isCommentary = ({ words, toneTerms }: Headline): boolean => {
+const isCommentary = ({ words, toneTerms, isQuotation }: Headline): boolean => {
   const decidingTerm = toneTerms.find(
     ({ toneClass, deathCount }) => toneClass === 'commentary' || deathCount > 0,
   );
-  return decidingTerm
-    ? decidingTerm.toneClass === 'commentary'
-    : COMMENTARY_OPENERS.has(words[0]) ||
-        COMMENTARY_OPENERS.has(words[words.indexOf(':') + 1]);
+  if (decidingTerm) {
+    return decidingTerm.toneClass === 'commentary';
+  }
+  const wordAfterColon = words.includes(':')
+    ? words[words.indexOf(':') + 1]
+    : '';
+  return (
+    isQuotation ||
+    COMMENTARY_OPENERS.has(words[0]) ||
+    COMMENTARY_OPENERS.has(wordAfterColon) ||
+    ARTICLES.has(wordAfterColon)
+  );
 };
 
-/** The toll of an epidemic or a whole war is cumulative even when the headline does not say so. */
+const hasClass = ({ toneTerms }: Headline, toneClass: ToneClass): boolean =>
+  toneTerms.some(term => term.toneClass === toneClass);
+
+/** The toll of an epidemic, a season or a whole war is cumulative even when the headline does not say so. */
 const isRunningTally = (
-  classes: ToneClass[],
-  deathCount: number,
+  headline: Headline,
   category: EventCategory,
-): boolean =>
-  (classes.includes('tally') && !classes.includes('record')) ||
-  (category === 'disaster'
-    ? classes.includes('epidemic') && deathCount >= MIN_MASS_CASUALTY_COUNT
-    : deathCount >= MIN_WAR_TOLL);
-
-/** The deaths in "after deadly strike" and "protest over killing" are not the news. */
-const startsBackground = (
-  toneClass: ToneClass,
-  category: EventCategory,
-): boolean =>
-  toneClass === 'background' ||
-  (toneClass === 'grievance' && category === 'unrest');
-
-/**
- * Returns the tone of the gravest term that reports news. "UN condemns strike
- * that killed 30" is a reaction, but "UN meets as strike kills 30" is an incident.
- */
-const findGravestTone = (
-  terms: ToneTerm[],
-  category: EventCategory,
-): number => {
-  let tone = TONES.development;
-  let minTone = TONES.massCasualty;
-  terms.forEach(({ toneClass, deathCount }) => {
-    if (toneClass === 'newClause') {
-      minTone = TONES.massCasualty;
-    } else if (startsBackground(toneClass, category)) {
-      minTone = Math.max(minTone, TONES.incident);
-    } else if (toneClass === 'reaction' || toneClass === 'hypothetical') {
-      minTone = tone === TONES.development ? TONES.development : minTone;
-    } else {
-      const termTone =
-        deathCount >= MIN_MASS_CASUALTY_COUNT
-          ? TONES.massCasualty
-          : CLASS_TONES[toneClass];
-      tone = Math.min(tone, Math.max(termTone ?? tone, minTone));
-    }
-  });
-  return tone;
+): boolean => {
+  const { words, deathCount } = headline;
+  return (
+    (hasClass(headline, 'tally') && !hasClass(headline, 'record')) ||
+    (deathCount >= MIN_MASS_CASUALTY_COUNT &&
+      category === 'disaster' &&
+      hasClass(headline, 'epidemic')) ||
+    (deathCount >= MIN_CUMULATIVE_TOLL &&
+      !words.some(word => CATASTROPHE_WORDS.has(word)))
+  );
 };
+
+const deniesIncident = ({ words, toneTerms, deathCount }: Headline): boolean =>
+  toneTerms.some(
+    ({ toneClass, start }) =>
+      (toneClass === 'aftermath' ||
+        (toneClass === 'nonIncident' && deathCount === 0)) &&
+      start < findMainClauseEnd(words),
+  );
 
 /** Estimates the tone of a headline from its incident words and casualty counts. */
 export const estimateTone = (
   headline: Headline,
   category: EventCategory,
 ): number => {
-  const { toneTerms, deathCount } = headline;
-  const classes = toneTerms.map(term => term.toneClass);
-  return isCommentary(headline) || isRunningTally(classes, deathCount, category)
+  if (isCommentary(headline) || isRunningTally(headline, category)) {
+    return TONES.commentary;
+  }
+  if (deniesIncident(headline)) {
+    return TONES.development;
+  }
+  const tone = findGravestTone(headline, category);
+  return tone === TONES.development && ARTICLES.has(headline.words[0])
     ? TONES.commentary
-    : findGravestTone(toneTerms, category);
+    : tone;
 };

@@ -1,6 +1,7 @@
 import { parseNumber } from '../text/parseNumber';
 import type { PhraseMatch } from '../text/phraseIndex';
 import { createWordSet } from '../text/termList';
+import type { ToneClass } from './toneTerms';
 
 const MAX_COUNT_DISTANCE = 6;
 
@@ -10,10 +11,11 @@ const BOUNDARY_WORDS = createWordSet(`
   wounds wound missing hurt displaced displaces
 `);
 
-/** A number before one of these is an age, a duration or another measure. */
+/** A number before one of these counts something other than dead people. */
 const UNIT_WORDS = createWordSet(`
   year years month months week weeks day days hour hours km miles magnitude %
-  percent drones missiles injured wounded missing homes
+  percent drones missiles injured wounded missing homes animals birds cattle
+  cows dolphins elephants fish livestock pigs sheep whales
 `);
 
 /** A number after one of these is a model, a grade or a date: "F-16", "magnitude 7", "October 7". */
@@ -21,6 +23,11 @@ const DESIGNATOR_WORDS = createWordSet(`
   b c f an il mi mig su tu boeing category magnitude aged january february april
   june july august september october november december
 `);
+
+/** "Dies at 87" and "Poet, 87, dies", but not "toll stands at 87". */
+const isAge = (words: readonly string[], index: number): boolean =>
+  (words[index - 1] === 'at' && !words.includes('toll')) ||
+  (words[index - 1] === ',' && words[index + 1] === ',');
 
 const findCount = (
   words: readonly string[],
@@ -37,7 +44,8 @@ const findCount = (
       count !== null &&
       Number.isInteger(count) &&
       !UNIT_WORDS.has(words[index + 1]) &&
-      !DESIGNATOR_WORDS.has(words[index - 1])
+      !DESIGNATOR_WORDS.has(words[index - 1]) &&
+      !isAge(words, index)
     ) {
       return count;
     }
@@ -56,11 +64,28 @@ const findTollCount = (
     : findCount(words, prepositionIndex + 1, 1);
 };
 
-/** Returns the number of dead that a `killing` or `death` term reports, or null if it gives none. */
+/** Returns the index of the word before `start`, or before the aside in "Twelve people, including a child, killed". */
+const findSubjectEnd = (words: readonly string[], start: number): number => {
+  const asideStart =
+    words[start - 1] === ',' ? words.lastIndexOf(',', start - 2) : -1;
+  return (asideStart > 0 ? asideStart : start) - 1;
+};
+
+/** Returns the number of dead that a term reports, or null if it gives none. */
 export const readDeathCount = (
   words: readonly string[],
-  { value, start, end }: PhraseMatch<string>,
-): number | null =>
-  (value === 'death' ? findCount(words, start - 1, -1) : null) ??
-  (words[start] === 'toll' ? findTollCount(words, end) : null) ??
-  findCount(words, end, 1);
+  { value, start, end }: PhraseMatch<ToneClass>,
+): number | null => {
+  if (words[start] === 'toll') {
+    return findTollCount(words, end) ?? findCount(words, end, 1);
+  }
+  if (value === 'death' || value === 'toll') {
+    return (
+      findCount(words, findSubjectEnd(words, start), -1) ??
+      findCount(words, end, 1)
+    );
+  }
+  return value === 'killing' || value === 'presentKilling'
+    ? findCount(words, end, 1)
+    : null;
+};

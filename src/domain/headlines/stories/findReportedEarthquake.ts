@@ -1,12 +1,11 @@
 import type { WorldEvent } from '../../../types/event.types';
-import { MAX_STORY_GAP_MS } from './adjustSimilarity';
+import { MAX_STORY_GAP_MS } from './canShareStory';
+import { getTitleTerms } from './extractTerms';
+import { isEarthquake } from './findRelatedEarthquake';
 import { getStoryProfile } from './getStoryProfile';
 
 /** Agencies publish slightly different magnitudes for one earthquake. */
 const MAGNITUDE_TOLERANCE = 0.35;
-
-const mentionsEarthquake = (event: WorldEvent): boolean =>
-  getStoryProfile(event).terms.includes('quake');
 
 /** A report without a magnitude is not about a minor earthquake. A hazard's title starts with its magnitude. */
 const matchesMagnitude = (report: WorldEvent, hazard: WorldEvent): boolean => {
@@ -24,11 +23,11 @@ const couldDescribe = (report: WorldEvent, hazard: WorldEvent): boolean =>
   report.countryCode !== null &&
   report.publishedAt >= hazard.publishedAt &&
   report.publishedAt - hazard.publishedAt <= MAX_STORY_GAP_MS &&
-  mentionsEarthquake(report) &&
-  mentionsEarthquake(hazard) &&
+  isEarthquake(hazard) &&
+  getTitleTerms(report).terms.includes('quake') &&
   matchesMagnitude(report, hazard);
 
-/** Returns the measured earthquake that `report` describes, unless several could be meant. */
+/** Returns the measured earthquake that `report` describes, unless those of several stories could be meant. */
 export const findReportedEarthquake = (
   report: WorldEvent,
   hazards: readonly WorldEvent[],
@@ -37,7 +36,8 @@ export const findReportedEarthquake = (
     return null;
   }
   const candidates = hazards.filter(hazard => couldDescribe(report, hazard));
-  return candidates.length === 1 ? candidates[0] : null;
+  const storyIds = new Set(candidates.map(({ storyId }) => storyId));
+  return storyIds.size === 1 ? candidates[0] : null;
 };
 
 /** Returns a report about `hazard` whose story has no hazard yet. `hazards` includes `hazard`. */

@@ -1,55 +1,77 @@
 import type { WorldEvent } from '../../../types/event.types';
+import { createLazyGetter } from '../../../utils/createLazyGetter';
 import { memoizeByObject } from '../../../utils/memoizeByObject';
 import { parseHeadline } from '../parseHeadline';
-import type { ToneClass } from '../severity/findToneTerms';
+import type { ToneClass } from '../severity/toneTerms';
 import { findMainClauseEnd } from '../text/mainClause';
-import { extractTerms, getTitleTerms } from './extractTerms';
+import { findPhrases } from '../text/phraseIndex';
+import { indexTermLists } from '../text/termList';
+import {
+  extractTerms,
+  getParsedTitle,
+  getTitleTerms,
+  type TermSet,
+} from './extractTerms';
+import { DISASTER_KINDS } from './storyTerms';
 
 interface StoryProfile {
-  terms: string[];
   /** The terms before a background clause such as "after talks". */
-  mainTerms: ReadonlySet<string>;
+  mainTerms: TermSet;
   numbers: number[];
   deathCount: number;
+  /** Keys of `DISASTER_KINDS`. Empty outside `disaster`. */
+  disasterKinds: string[];
   /** False for a very short title, and for one in another script, of which only numbers and acronyms are read. */
   isComparable: boolean;
-  countryCodes: (string | null)[];
+  countryCodes: string[];
   /** True if the title opens with a reaction or a warning, not with an incident. */
   isReaction: boolean;
 }
 
-const MIN_WORD_TERM_COUNT = 3;
+const MIN_WORD_TERM_COUNT = 2;
 
 const REACTION_CLASSES: ToneClass[] = ['reaction', 'hypothetical'];
 const OPENING_CLASSES: ToneClass[] = [
   ...REACTION_CLASSES,
   'incident',
   'killing',
+  'presentKilling',
   'death',
 ];
+
+const getDisasterIndex = createLazyGetter(() => indexTermLists(DISASTER_KINDS));
 
 /** Computed only for the few reports whose titles are similar enough to compare. */
 export const getStoryProfile = memoizeByObject(
   (event: WorldEvent): StoryProfile => {
     const { words, mentions, toneTerms, deathCount } = parseHeadline(
       event.title,
+      getParsedTitle(event),
     );
-    const terms = Array.from(getTitleTerms(event));
+    const { terms } = getTitleTerms(event);
     const numbers = terms.map(Number).filter(Number.isFinite);
     const opening = toneTerms.find(({ toneClass }) =>
       OPENING_CLASSES.includes(toneClass),
     );
     const mainClauseEnd = findMainClauseEnd(words);
     return {
-      terms,
-      mainTerms: extractTerms({
-        words: words.slice(0, mainClauseEnd),
-        mentions,
-      }),
+      mainTerms:
+        mainClauseEnd >= words.length
+          ? getTitleTerms(event)
+          : extractTerms({
+              words: words.slice(0, mainClauseEnd),
+              mentions: mentions.filter(({ end }) => end <= mainClauseEnd),
+            }),
       numbers,
       deathCount,
+      disasterKinds:
+        event.category === 'disaster'
+          ? findPhrases(getDisasterIndex(), words).map(({ value }) => value)
+          : [],
       isComparable: terms.length - numbers.length >= MIN_WORD_TERM_COUNT,
-      countryCodes: mentions.map(({ location }) => location.countryCode),
+      countryCodes: mentions
+        .filter(({ following }) => following !== 'affiliation')
+        .flatMap(({ location }) => location.countryCode ?? []),
       isReaction:
         opening !== undefined && REACTION_CLASSES.includes(opening.toneClass),
     };

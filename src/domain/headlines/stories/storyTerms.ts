@@ -1,4 +1,4 @@
-import type { TermList } from '../text/termList';
+import { createWordSet, type TermList } from '../text/termList';
 
 export const STOP_WORDS: TermList = `
   a, an, the, 's, and, or, but, of, in, on, at, to, for, from, by, with, as, into, over, near, off
@@ -9,6 +9,11 @@ export const STOP_WORDS: TermList = `
   breaking, exclusive, happened, briefing, people, other+, new, photos, replay, updated, why, how
   what, who, now, again, just, still, while, since, under, between, before, including, urgent, ld
   suspected, alleged, allegedly, major, massive, fresh
+  mass, renewed, another, once, mostly, many, several, nationwide, country, day, days, week, weeks
+  weekend, hours, monday, tuesday, wednesday, thursday, friday, saturday, sunday, make, makes, made
+  get, gets, go, goes, take, takes, leave, leaves, leaving, announce*, continue*, tells, all, due, k
+  tens, hundreds, thousands
+  al, el
 `;
 
 /** Words that publishers use interchangeably, keyed by the term that replaces them. */
@@ -19,11 +24,22 @@ export const SYNONYMS: Record<string, TermList> = {
     attack*, strike, strikes, struck, airstrike+, hit, hits, bombing+, bombard*, pound*, assault*
     barrage, target*
   `,
-  protest:
-    'protest*, protester+, demonstration+, demonstrator+, rally*, march*',
-  riot: 'riot*, rioter+, unrest, disorder',
-  clash: 'clash*, fighting, battle+',
-  blast: 'blast+, explosion+, explode*',
+  protest: `
+    protest*, protester+, demonstration+, demonstrator+, rally*, march*
+    demonstrate*, protestor+, marchers
+  `,
+  riot: `
+    riot*, rioter+, unrest, disorder
+    violence, violent
+  `,
+  clash: `
+    clash*, fighting, battle+
+    scuffle+
+  `,
+  blast: `
+    blast+, explosion+, explode*
+    bomb
+  `,
   fire: 'fire, fires, blaze+, ablaze, inferno',
   quake: 'quake+, earthquake+, tremor+, temblor',
   flood: 'flood*, floodwaters, deluge+, inundate*, submerge*',
@@ -34,7 +50,10 @@ export const SYNONYMS: Record<string, TermList> = {
   troops: 'troop+, soldier+, servicemen',
   army: 'army, military, forces',
   rebel: 'rebel+, militant+, insurgent+, jihadist+',
-  shooting: 'shooting+, gunman, gunmen, gunfire, shooter',
+  shooting: `
+    shooting+, gunman, gunmen, gunfire, shooter
+    shot
+  `,
   truce: 'truce, ceasefire',
   talks: 'talks, negotiation+, meet*, discuss*',
   deal: 'deal, agreement, accord, pact',
@@ -49,15 +68,24 @@ export const SYNONYMS: Record<string, TermList> = {
   intercept: 'intercept*, downs, downed',
   deploy: 'deploy*, deployment, send*, sent',
   withdraw: 'withdraw*, withdrawal, pull*',
-  close: 'close*, closure, shut, shuts, halt*, suspend*',
-  resume: 'resume*, resumption, restore*, reopen*',
+  close: `
+    close*, closure, shut, shuts, halt*, suspend*
+    lockdown, lock*
+  `,
+  resume: `
+    resume*, resumption, restore*, reopen*
+    restart*
+  `,
   resign: 'resign*, resignation, quit+',
   vow: 'vow*, promise*, pledge*',
   urge: 'urge*, call*',
   condemn: 'condemn*, denounce*, slam+',
   probe: 'probe*, investigate*, investigation, inquiry',
   confirm: 'confirm*, records, disclose*',
-  begin: 'begin+, began, start*, launch*, kicks',
+  begin: `
+    begin+, began, start*, launch*, kicks
+    beginning, begun
+  `,
   warn: 'warn*, warnings, alert+',
   accuse: 'accuse*, blame*',
   exceed: 'exceed*, surpass*, tops, top, pass, passes',
@@ -65,21 +93,47 @@ export const SYNONYMS: Record<string, TermList> = {
   flee: 'flee, flees, fled, fleeing, displace*',
   blackout: 'blackout+, outage+',
   storm: 'storm+, typhoon, cyclone, hurricane',
+  ban: 'ban, bans, banned, banning, prohibit*, restrict*, restrictions',
+  strengthen:
+    'strengthen*, tighten*, toughen*, tougher, bolster*, boost*, reinforce*, increase*, heightened',
+  prepare: 'prepare*, brace*, readies, plan+, planned, planning',
+  agree: 'agree*, approve*, accept*',
+  reject: 'reject*, deny*, dismiss*, refuse*',
+  delay: 'delay*, postpone*, holdup',
+  demolish: 'demolish*, demolition+, raze*, bulldoze*',
+  exchange: 'exchange*, swap+, swapped',
+  collapse: 'collapse*, caves',
+  rise: 'rise, rises, rising, rose, climb*, soar*, surge*',
+  police: 'police, policemen, officer+',
+  lawmaker: 'lawmaker+, mp+, legislator+',
+  factory: 'factory+, plant+',
+  drill: 'drill+, exercise+, manoeuvres, maneuvers',
+  patch: 'patch*, fix*',
+  spill: 'spill+, slick+',
   government: 'government, govt',
   region: 'region, oblast, province',
 };
 
 /** Terms of `SYNONYMS` and stems that unrelated incidents share. */
-export const GENERIC_TERMS = new Set([
-  'kill',
-  'injure',
-  'attack',
-  'protest',
-  'army',
-  'war',
-  'region',
-  'dron',
-  'missil',
-  'hack',
-  'flaw',
-]);
+export const GENERIC_TERMS = createWordSet(`
+  kill injure attack protest army war region dron missil hack flaw exploit zero
+  critica patch ransomw malwar data million steal
+`);
+
+/** Two disaster reports that name different kinds are different stories, even with one toll and country. */
+export const DISASTER_KINDS: Record<string, TermList> = {
+  earthquake: 'quake+, earthquake+, tremor+, aftershock+, tsunami',
+  weather: `
+    flood*, floodwaters, rain+, rainfall, storm+, typhoon, cyclone, hurricane, tornado, tornadoes
+    landslide+, mudslide+, snow, snowstorm, blizzard, avalanche+
+  `,
+  fire: 'fire+, blaze+, wildfire+, bushfire+, blast, explosion+, explode*',
+  eruption: 'volcano, volcanic, eruption+, lava',
+  vessel: 'boat+, ferry, ship, shipwreck, vessel, capsize*',
+  road: 'bus, minibus, coach, truck, lorry, road accident/crash',
+  rail: 'train+, derail*, derailment',
+  aircraft: 'plane+, helicopter, aircraft, jet, airliner',
+  collapse: 'collapse*',
+  crowd: 'stampede+, crush',
+  epidemic: 'outbreak+, epidemic, virus, ebola, cholera, measles, mpox, dengue',
+};

@@ -17,11 +17,14 @@ const NUMBERS_BY_WORD = new Map([
   ['thousands', 2000],
 ]);
 
+/** Some European publishers write "1.200" in English too. */
+const THOUSANDS_SEPARATOR_PATTERN = /,|\.(?=\d{3}\b)/g;
+
 /** Returns the value of a token such as "1,200", "6.4" or "twelve", and otherwise null. */
 export const parseNumber = (word: string): number | null => {
   if (word[0] < '0' || word[0] > '9') {
     return NUMBERS_BY_WORD.get(word) ?? null;
   }
-  const value = Number(word.replace(/,/g, ''));
+  const value = Number(word.replace(THOUSANDS_SEPARATOR_PATTERN, ''));
   return Number.isNaN(value) ? null : value;
 };

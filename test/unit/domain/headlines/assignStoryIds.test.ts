@@ -1,34 +1,7 @@
 import { assignStoryIds } from '../../../../src/domain/headlines/assignStoryIds';
-import type { WorldEvent } from '../../../../src/types/event.types';
 import { HOUR_MS } from '../../../../src/utils/time';
-import { buildEvent, NOW } from '../../../builders';
-import { analyzeTitle } from './analyzeTitle';
-
-/** Builds the event of `title` from a publisher of its own. */
-const buildReport = (
-  title: string,
-  overrides: Partial<WorldEvent> = {},
-): WorldEvent => {
-  const { category, severity, location } = analyzeTitle(title);
-  const event = buildEvent({
-    title,
-    category,
-    severity,
-    countryCode: location?.countryCode ?? null,
-    locationName: location?.name ?? null,
-    locationPrecision: location?.precision ?? null,
-  });
-  return { ...event, sourceDomain: `${event.id}.example`, ...overrides };
-};
-
-const buildEarthquake = (magnitude: number): WorldEvent =>
-  buildReport(`M ${magnitude} earthquake, 48 km E of Hualien, Taiwan`, {
-    locationPrecision: 'exact',
-    publishedAt: NOW - HOUR_MS,
-  });
-
-const joinsStory = (newEvent: WorldEvent, storedEvent: WorldEvent): boolean =>
-  assignStoryIds([newEvent], [storedEvent])[0].storyId === storedEvent.storyId;
+import { NOW } from '../../../builders';
+import { buildReport, joinsStory } from './storyHelpers';
 
 const FERRY_TITLE = 'Ferry capsizes off Lombok, 14 dead';
 
@@ -98,6 +71,26 @@ describe('assignStoryIds', () => {
       'Kyiv says prisoner swap with Russia is complete',
     ],
     [
+      'kinds of disaster',
+      'Stampede kills 11 in India',
+      'Factory blast kills 12 in India',
+    ],
+    [
+      'subjects with the same parties',
+      'Houthis threaten Saudi Arabia',
+      'Saudi Arabia sanctions Houthis',
+    ],
+    [
+      'products',
+      'Acme warns of Gateway zero-day exploited in attacks',
+      'Initech warns of Mailroom zero-day exploited in attacks',
+    ],
+    [
+      'stages of a protest',
+      'Mass protests across Chile',
+      'Chile bans protests',
+    ],
+    [
       'subjects in another script',
       'Повінь у Карпатах: 12 сіл',
       'Протест у Львові: 12 затриманих',
@@ -106,7 +99,7 @@ describe('assignStoryIds', () => {
     expect(joinsStory(buildReport(first), buildReport(second))).toBe(false);
   });
 
-  it("separates the instalments of a publisher's daily series", () => {
+  it("separates the installments of a publisher's daily series", () => {
     const overrides = { sourceDomain: 'daily.example' };
     const stored = buildReport(
       'Shelling kills 3, injures 21 over past day',
@@ -170,68 +163,46 @@ describe('assignStoryIds', () => {
     );
   });
 
+  it.each([
+    [
+      'one arrest count',
+      'Chile: 2.140 arrested during protests',
+      'Police made over 2,000 arrests at rallies in Chile, ministry says',
+    ],
+    [
+      'one day of protests',
+      'Fresh protests across Chile',
+      'Protesters fill squares as Chile pension row deepens',
+    ],
+  ])('joins short reports of %s', (_description, first, second) => {
+    expect(joinsStory(buildReport(first), buildReport(second))).toBe(true);
+  });
+
+  it.each([
+    [0, true],
+    [15, false],
+  ])(
+    'beside %d other conflict reports of the country, joins loosely similar titles: %s',
+    (reportCount, expected) => {
+      const stored = buildReport('Gunmen ambush fuel convoy in western Mali');
+      const otherReports = Array.from({ length: reportCount }, () =>
+        buildReport('Mali rebels reject ceasefire'),
+      );
+
+      const [event] = assignStoryIds(
+        [buildReport('Mali jihadists burn tankers in highway ambush')],
+        [stored, ...otherReports],
+      );
+
+      expect(event.storyId === stored.storyId).toBe(expected);
+    },
+  );
+
   it('separates reports more than 24 hours apart', () => {
     const stored = buildReport(FERRY_TITLE, {
       publishedAt: NOW - 25 * HOUR_MS,
     });
 
     expect(joinsStory(buildReport(FERRY_TITLE), stored)).toBe(false);
-  });
-});
-
-describe('assignStoryIds with hazards', () => {
-  it('never groups two hazards', () => {
-    expect(joinsStory(buildEarthquake(6.4), buildEarthquake(6.4))).toBe(false);
-  });
-
-  it('joins a report to the earthquake of nearly the same magnitude', () => {
-    const mainShock = buildEarthquake(6.4);
-
-    const [event] = assignStoryIds(
-      [buildReport('Magnitude 6.5 quake shakes Taiwan')],
-      [buildEarthquake(5.6), mainShock],
-    );
-
-    expect(event.storyId).toBe(mainShock.id);
-  });
-
-  it('joins an earthquake that arrives after the report about it', () => {
-    const report = buildReport('Magnitude 6.5 quake shakes Taiwan');
-    const aftershock = buildEarthquake(5.6);
-
-    const storyIds = assignStoryIds(
-      [aftershock, buildEarthquake(6.4)],
-      [report],
-    ).map(event => event.storyId);
-
-    expect(storyIds).toEqual([aftershock.id, report.id]);
-  });
-
-  it('leaves two late earthquakes alone if a report could describe either', () => {
-    const earthquakes = [buildEarthquake(6.1), buildEarthquake(6.4)];
-
-    expect(
-      assignStoryIds(earthquakes, [buildReport('Strong quake shakes Taiwan')]),
-    ).toEqual(earthquakes);
-  });
-
-  it('adds no second earthquake to a story', () => {
-    const mainShock = buildEarthquake(6.4);
-    const report = buildReport('Magnitude 5.6 quake shakes Taiwan', {
-      storyId: mainShock.id,
-    });
-
-    const [event] = assignStoryIds([buildEarthquake(5.6)], [mainShock, report]);
-
-    expect(event.storyId).toBe(event.id);
-  });
-
-  it('leaves a report alone if it could describe either of two earthquakes', () => {
-    const [event] = assignStoryIds(
-      [buildReport('Strong quake shakes Taiwan')],
-      [buildEarthquake(6.1), buildEarthquake(6.4)],
-    );
-
-    expect(event.storyId).toBe(event.id);
   });
 });

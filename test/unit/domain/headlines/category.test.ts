@@ -109,6 +109,24 @@ describe.each([
     ],
   ],
   [
+    'a topic that is only background',
+    [
+      ['Stocks slide amid air strikes and shelling', 'breaking'],
+      ['Cup match moved amid riots', 'breaking'],
+      ['Schools close amid riots', 'unrest'],
+      ['Football stadium damaged after earthquake', 'disaster'],
+    ],
+  ],
+  [
+    'a large toll with weak evidence',
+    [
+      ['Gang kills 14 at farm', 'conflict'],
+      ['Gang kills four at farm', 'breaking'],
+      ['Gang boss arrested over 14 deaths', 'breaking'],
+      ['Fever kills 400 pigs', 'breaking'],
+    ],
+  ],
+  [
     'winter weather',
     [
       ['Record snowfall closes Alpine passes', 'disaster'],

@@ -45,7 +45,9 @@ describe('deployment', () => {
     ['a withdrawal', 'Troops stationed in Mali begin withdrawal'],
     ['an attack', 'Warship sailing in Red Sea hit by drone'],
     ['a movement without a destination', 'Spain deploys frigate'],
-
+    ['a ground assault', 'Tanks roll into Khan Younis'],
+    ['history', 'Eighty years ago, marines landed in Iceland'],
+    ['a fire brigade', 'Fire brigade rushes to Lyon warehouse'],
     ['an incursion', 'Warplanes cross into Estonian airspace'],
     ['a question', 'Is Spain sending troops to Mali?'],
     ['police', 'Riot police deployed in Lyon'],

@@ -40,6 +40,7 @@ describe.each<[string, [string, string | null][]]>([
       ['Norway condemns shelling of clinic in Sudan', 'SD'],
       ['Ukrainian drones hit Russian refinery', 'RU'],
       ['Iran-backed militia shells Syrian village', 'SY'],
+      ["No shift in Russia's stance on war, Zelensky says", 'UA'],
       ['Finland finds drone near Russian border', 'FI'],
       ['Iran war live: Houthis announce truce', 'YE'],
       ['Russian missile strike wounds four', null],

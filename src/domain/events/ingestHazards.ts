@@ -48,19 +48,27 @@ export const ingestHazards = (
   const periodStartTime = completeSince ?? context.now - EVENT_RETENTION_MS;
   const obsoleteEvents = new Set<WorldEvent>();
   const revisedEvents: WorldEvent[] = [];
+  const ungroupedEvents: WorldEvent[] = [];
 
   for (const stored of cache.items.filter(
     event => event.sourceId === context.source.id,
   )) {
     const incoming = incomingById.get(stored.id);
     const revised = incoming && reviseEvent(stored, incoming);
-    if (revised && !hasEqualFields(stored, revised)) {
-      obsoleteEvents.add(stored);
-      revisedEvents.push(revised);
-    } else if (!revised && stored.publishedAt >= periodStartTime) {
-      obsoleteEvents.add(stored);
-    }
     incomingById.delete(stored.id);
+    const isCurrent = revised
+      ? hasEqualFields(stored, revised)
+      : stored.publishedAt < periodStartTime;
+    if (isCurrent) {
+      continue;
+    }
+    obsoleteEvents.add(stored);
+    if (revised && revised.severity > stored.severity) {
+      // A stronger earthquake must leave the story of a minor swarm.
+      ungroupedEvents.push({ ...revised, storyId: revised.id });
+    } else if (revised) {
+      revisedEvents.push(revised);
+    }
   }
 
   const storedEvents = insertEvents(
@@ -75,7 +83,7 @@ export const ingestHazards = (
       ...cache,
       items: insertEvents(
         storedEvents,
-        assignStoryIds(newEvents, storedEvents),
+        assignStoryIds([...ungroupedEvents, ...newEvents], storedEvents),
       ),
     },
     validCount: validRecords.length,

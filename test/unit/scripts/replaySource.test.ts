@@ -102,6 +102,18 @@ describe('replayResponse', () => {
     ]);
   });
 
+  it('stores no fleet tracker that is dated in the future', async () => {
+    const { deployments } = await replayResponse(
+      'usni',
+      readFixture('usni.xml').replace('04 Jan 2027', '20 Jan 2027'),
+      NOW,
+    );
+
+    expect(deployments).not.toContainEqual(
+      expect.objectContaining({ origin: 'fleetTracker' }),
+    );
+  });
+
   it('rejects an unknown source id', async () => {
     await expect(replayResponse('unknown', '', NOW)).rejects.toThrow(
       'SOURCE_ID "unknown" is not one of: dw,',

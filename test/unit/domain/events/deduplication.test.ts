@@ -1,5 +1,6 @@
+import { EMPTY_EVENT_CACHE } from '../../../../src/domain/events/eventCache';
 import { HOUR_MS } from '../../../../src/utils/time';
-import { NOW } from '../../../builders';
+import { buildEvent, NOW } from '../../../builders';
 import { ingestEvents, ingestRecords } from './ingestRecords';
 
 const original = {
@@ -135,4 +136,18 @@ it('regression syndicated-duplicates: merges by URL and by title in one response
     records[3],
     records[0],
   ]);
+});
+
+it('ignores the headline that another feed gives to the same URL', () => {
+  const { cache } = ingestRecords([original]);
+  const copy = { ...original, title: 'Rockets hit depot near Kherson' };
+
+  expect(ingestEvents([copy], { cache, id: 'npr' })).toBe(cache.items);
+});
+
+it('does not merge an article into a hazard with the same title', () => {
+  const hazard = buildEvent({ ...original, locationPrecision: 'exact' });
+  const cache = { ...EMPTY_EVENT_CACHE, items: [hazard] };
+
+  expect(ingestEvents([original], { cache })).toHaveLength(2);
 });

@@ -1,5 +1,7 @@
 import {
   EMPTY_EVENT_CACHE,
+  insertEvents,
+  isRetainable,
   pruneEventCache,
 } from '../../../../src/domain/events/eventCache';
 import { DAY_MS } from '../../../../src/utils/time';
@@ -41,4 +43,41 @@ it('keeps the score inputs of a pruned event for an eighth day', () => {
       regionId: 'eastern-europe',
     },
   ]);
+});
+
+it('keeps no score inputs of a pruned event without coordinates', () => {
+  const event = buildEvent({ publishedAt: NOW - 7.5 * DAY_MS, lat: null });
+
+  expect(pruneEvents([event]).prunedItems).toEqual([]);
+});
+
+it.each([
+  ['headline', 7],
+  ['fleetTracker', 15],
+])('keeps a %s deployment for %d days', (origin, dayCount) => {
+  const reportedAt = NOW - dayCount * DAY_MS;
+  const deployments = [
+    { origin, reportedAt },
+    { origin, reportedAt: reportedAt - 1 },
+  ];
+
+  expect(
+    pruneEventCache({ ...EMPTY_EVENT_CACHE, deployments }, NOW).deployments,
+  ).toEqual([deployments[0]]);
+});
+
+it('does not admit an event older than all of a full cache', () => {
+  const cache = { ...EMPTY_EVENT_CACHE, items: Array(5000).fill(buildEvent()) };
+
+  expect(isRetainable(cache, NOW - 1, NOW)).toBe(false);
+});
+
+it('inserts events between the stored ones by time', () => {
+  const events = [0, 1, 2, 3].map(ageMs =>
+    buildEvent({ publishedAt: NOW - ageMs }),
+  );
+
+  expect(insertEvents([events[0], events[2]], [events[3], events[1]])).toEqual(
+    events,
+  );
 });

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../../src/utils/time';
+import { DAY_MS, HOUR_MS } from '../../../../src/utils/time';
 import { NOW } from '../../../builders';
 import { ingestEvents, ingestRecords } from './ingestRecords';
 
@@ -95,7 +95,7 @@ describe('validation', () => {
     ['title', { title: 'x'.repeat(501) }],
     ['publishedAt', { publishedAt: null }],
     ['publishedAt', { publishedAt: NaN }],
-    ['publishedAt', { publishedAt: NOW + 12 * DAY_MS }],
+    ['publishedAt', { publishedAt: NOW + 12 * HOUR_MS + 1 }],
   ])(
     'skips a record with an invalid %s and names the field (%#)',
     (field, overrides) => {
@@ -106,9 +106,9 @@ describe('validation', () => {
     },
   );
 
-  it('clamps a date a few minutes ahead to the fetch time', () => {
+  it('clamps a date 12 hours ahead to the fetch time', () => {
     expect(
-      ingestEvents([{ publishedAt: NOW + 4 * MINUTE_MS }])[0].publishedAt,
+      ingestEvents([{ publishedAt: NOW + 12 * HOUR_MS }])[0].publishedAt,
     ).toBe(NOW);
   });
 

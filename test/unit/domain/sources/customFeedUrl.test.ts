@@ -51,6 +51,9 @@ it('does not throw on any sequence of UTF-16 code units', () => {
 
       expect(cleanFeedUrl(input)).toMatch(/^https:\/\/notes\.example\//);
     }),
-    { examples: [[Uint16Array.of(0xd83d)], [Uint16Array.of(0x61, 0xdc00)]] },
+    {
+      seed: 1,
+      examples: [[Uint16Array.of(0xd83d)], [Uint16Array.of(0x61, 0xdc00)]],
+    },
   );
 });

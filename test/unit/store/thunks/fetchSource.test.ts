@@ -114,6 +114,18 @@ describe('invalid records', () => {
     ]);
   });
 
+  it('logs a record that every response repeats once', async () => {
+    const records = [buildNewsRecord(), buildNewsRecord({ title: '' })];
+    const { refreshAll, getState } = await startWithSources(
+      createFakeEventSource('dw', { records }),
+    );
+
+    await refreshAll();
+    await refreshAll();
+
+    expect(getState().log.entries).toHaveLength(1);
+  });
+
   it('bounds the log', async () => {
     const reply = { records: [] };
     const { refreshAll, getState } = await startWithSources(
@@ -142,6 +154,19 @@ it('keeps the record counts of the last download after a 304', async () => {
   await refreshAll();
 
   expect(getHealth().status).toMatchObject({ recordCount: 1, skippedCount: 1 });
+});
+
+it('replaces a cached quote with a changed one', async () => {
+  const reply = { quotes: [buildQuote({ price: 82 })] };
+  const { refreshAll, getState } = await startWithSources(
+    createFakeMarketSource('yahoo', reply),
+  );
+  await refreshAll();
+  reply.quotes = [buildQuote({ price: 83 })];
+
+  await refreshAll();
+
+  expect(getState().quotes.bySymbol['BZ=F'].price).toBe(83);
 });
 
 describe('a rate limit on one batch of quotes', () => {

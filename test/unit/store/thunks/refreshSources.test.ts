@@ -107,3 +107,14 @@ it('discards the response of a source that is disabled during its request', asyn
 
   expect(getState().events.items).toEqual([]);
 });
+
+it('does not request a disabled source', async () => {
+  const source = createFakeEventSource('dw');
+  jest.spyOn(source, 'fetchEvents');
+  const { refreshAll, dispatch } = await startWithSources(source);
+  dispatch(toggleSource('dw'));
+
+  await refreshAll();
+
+  expect(source.fetchEvents).not.toHaveBeenCalled();
+});

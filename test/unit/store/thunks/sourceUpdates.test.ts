@@ -5,7 +5,12 @@ import {
 import { selectFeedEvents } from '../../../../src/store/selectors/feedSelectors';
 import { selectTheaters } from '../../../../src/store/selectors/theaterSelectors';
 import { DAY_MS, HOUR_MS } from '../../../../src/utils/time';
-import { buildHazardRecord, buildNewsRecord, NOW } from '../../../builders';
+import {
+  buildHazardRecord,
+  buildMapFeature,
+  buildNewsRecord,
+  NOW,
+} from '../../../builders';
 import { startWithSources } from './startWithSources';
 
 describe('evaluation time', () => {
@@ -113,4 +118,29 @@ describe('when only a hazard source answers 8 days after the last news', () => {
 
     expect(selectFeedEvents(laterState)).toMatchObject([{ id: 'recent' }]);
   });
+});
+
+it('prunes no event when the clock is 30 days ahead', async () => {
+  const { refreshAll, getState } = await startWithSources(
+    createFakeEventSource('dw', { records: [buildNewsRecord()] }),
+  );
+  await refreshAll();
+  jest.setSystemTime(NOW + 30 * DAY_MS);
+
+  await refreshAll();
+
+  expect(getState().events.items).toHaveLength(1);
+});
+
+it('counts a hazard as one record, with or without a map feature', async () => {
+  const { refreshAll, getHealth } = await startWithSources(
+    createFakeMapSource('gdacs', {
+      features: [buildMapFeature({ layer: 'wildfires' })],
+      hazards: ['wildfires', null].map(layer => buildHazardRecord({ layer })),
+    }),
+  );
+
+  await refreshAll();
+
+  expect(getHealth().status.recordCount).toBe(2);
 });

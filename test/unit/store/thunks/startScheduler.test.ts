@@ -119,3 +119,12 @@ it('ends a backoff when the clock is set back', async () => {
 
   expect(fetchEvents).toHaveBeenCalledTimes(2);
 });
+
+it('writes the cache without its delay on leaving the foreground', async () => {
+  const { appLifecycle, cacheStorage } = await startWithSource();
+
+  appLifecycle.setForeground(false);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(cacheStorage.entries.has('sources')).toBe(true);
+});

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BUNDLED_LAYERS_MONTH } from '../../config/mapLayers';
 import { useFormatters } from '../../contexts/FormattersContext';
 import type { LayerStatus } from '../../domain/map/layerStatus';
@@ -15,6 +15,9 @@ export const LAYER_WARNING_ICONS = {
   failed: 'alert-outline',
   stale: 'clock-outline',
 } as const;
+
+/** With less room, as with large text, the layer's name needs the width of the icon and the count. */
+const MIN_FULL_ROW_WIDTH = 300;
 
 interface LayerRowProps {
   layer: MapLayer;
@@ -86,11 +89,16 @@ export const LayerRow = ({
   const { state, hasData } = status;
   const hasWarning = state === 'failed' || state === 'stale';
   const isCountKnown = hasData || featureCount > 0;
+  const countLabel = isCountKnown
+    ? t('map.layers.count', { value: featureCount })
+    : t('common.noData');
+  const { width, fontScale } = useWindowDimensions();
+  const hasLargeText = width / fontScale < MIN_FULL_ROW_WIDTH;
 
   return (
     <SwitchRow
       title={t(`common.layers.${layer}`)}
-      symbol={LAYER_SYMBOLS[layer]}
+      symbol={hasLargeText ? undefined : LAYER_SYMBOLS[layer]}
       subtitle={
         <View style={styles.status}>
           {hasWarning && (
@@ -106,24 +114,22 @@ export const LayerRow = ({
             color={hasWarning ? 'amber' : 'secondaryText'}
             style={styles.statusText}
           >
-            {statusText}
+            {hasLargeText ? `${countLabel} · ${statusText}` : statusText}
           </AppText>
         </View>
       }
       trailing={
-        <AppText
-          variant="secondary"
-          weight="semiBold"
-          color="secondaryText"
-          isNumeric
-          aria-label={
-            isCountKnown
-              ? t('map.layers.count', { value: featureCount })
-              : t('common.noData')
-          }
-        >
-          {isCountKnown ? formatNumber(featureCount) : UNKNOWN_FIGURE.value}
-        </AppText>
+        !hasLargeText && (
+          <AppText
+            variant="secondary"
+            weight="semiBold"
+            color="secondaryText"
+            isNumeric
+            aria-label={countLabel}
+          >
+            {isCountKnown ? formatNumber(featureCount) : UNKNOWN_FIGURE.value}
+          </AppText>
+        )
       }
       isOn={isActive}
       onToggle={onToggle}

@@ -14,6 +14,8 @@ import { MapLabels } from './MapLabels';
 import { MARKER_SIZE, MarkerSymbol } from './MarkerSymbol';
 import { useLayoutSize } from './useLayoutSize';
 
+const MIXED_SYMBOL: IconSymbol = { icon: 'newspaper-variant', hue: 'slate' };
+
 interface MiniMapMarker extends Coordinates {
   id: string;
   symbol: IconSymbol;
@@ -25,6 +27,8 @@ interface MiniMapProps {
   bounds: Bounds;
   markers: readonly MiniMapMarker[];
   shapes?: readonly MapFeature[];
+  /** The shape to emphasize. */
+  selectedFeatureId?: string;
   height: number;
   label: string;
 }
@@ -34,6 +38,7 @@ export const MiniMap = ({
   bounds: { minLat, minLon, maxLat, maxLon },
   markers,
   shapes,
+  selectedFeatureId,
   height,
   label,
 }: MiniMapProps) => {
@@ -71,7 +76,12 @@ export const MiniMap = ({
       style={[styles.map, { height }]}
     >
       <View style={styles.drawing}>
-        <MapDrawing viewport={viewport} colors={colors} shapes={shapes} />
+        <MapDrawing
+          viewport={viewport}
+          colors={colors}
+          shapes={shapes}
+          selectedFeatureId={selectedFeatureId}
+        />
       </View>
       <MapLabels viewport={viewport} markers={mergedMarkers} colors={colors} />
       {mergedMarkers.map(marker => {
@@ -79,7 +89,7 @@ export const MiniMap = ({
         return (
           <View key={marker.id} style={[styles.marker, { left: x, top: y }]}>
             <MarkerSymbol
-              {...marker.symbol}
+              {...(marker.majoritySymbol ?? MIXED_SYMBOL)}
               count={marker.count}
               isHighlighted={marker.isHighlighted}
             />

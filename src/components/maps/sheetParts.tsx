@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../contexts/ThemeContext';
 import { radius, spacing } from '../../theme/metrics';
 import type { Theme } from '../../theme/themes';
+import { MAX_CONTROL_FONT_SCALE } from '../../theme/typography';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 
@@ -73,17 +74,28 @@ export const SheetHeader = ({
   const styles = useThemedStyles(createStyles);
   return (
     <View style={styles.header}>
-      <View style={styles.titles}>
-        <AppText variant="section" role="heading">
-          {title}
-        </AppText>
+      <View style={styles.text}>
+        <View style={styles.titleLine}>
+          <AppText
+            variant="section"
+            role="heading"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          {action}
+        </View>
         {subtitle !== undefined && (
-          <AppText variant="caption" color="secondaryText">
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            style={styles.subtitle}
+          >
             {subtitle}
           </AppText>
         )}
       </View>
-      {action}
       <SheetCloseButton onClose={onClose} />
     </View>
   );
@@ -110,14 +122,25 @@ const createStyles = ({ colors, shadows }: Theme) =>
     },
     header: {
       flexDirection: 'row',
-      alignItems: 'center',
       gap: spacing.xs,
       paddingLeft: spacing.lg,
       paddingRight: spacing.xs,
-      paddingBottom: spacing.sm,
       borderBottomWidth: 1,
       borderBottomColor: colors.border,
       backgroundColor: colors.surface,
     },
-    titles: { flex: 1 },
+    text: { flex: 1 },
+    titleLine: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      columnGap: spacing.sm,
+    },
+    title: { flexShrink: 1, paddingVertical: 10 },
+    subtitle: {
+      marginTop: -spacing.sm,
+      marginBottom: 10,
+      pointerEvents: 'none',
+    },
   });

@@ -69,7 +69,7 @@ export const TheaterCard = ({
     <Sparkline
       values={theater.activity}
       hue={theater.scoreChange === null ? 'slate' : hue}
-      width={48}
+      width={44}
       height={isNarrow ? 20 : 28}
       minRange={MIN_ACTIVITY_RANGE}
     />
@@ -132,6 +132,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: 2,
-    minWidth: 68,
+    minWidth: 70,
   },
 });

@@ -1,4 +1,6 @@
+import { sum } from 'd3-array';
 import type { MapMarker, Point, Viewport } from '../../types/mapView.types';
+import { groupBy } from '../../utils/collections';
 import { isWithinDistance } from './geometry';
 import { toScreenPoint, toWorldPoint } from './projection';
 
@@ -69,22 +71,34 @@ export const separateMarkers = (
   });
 };
 
-/** Adds the count of each marker to the largest marker that it overlaps. */
-export const mergeMarkers = <Marker extends Point & { count: number }>(
+const sumCounts = (markers: readonly { count: number }[]): number =>
+  sum(markers, ({ count }) => count);
+
+/** Adds each marker to the largest marker that it overlaps. `majoritySymbol` has over half of the merged count. */
+export const mergeMarkers = <
+  Marker extends Point & { count: number; symbol: unknown },
+>(
   markers: readonly Marker[],
   viewport: Viewport,
-): Marker[] => {
-  const groups: { marker: Marker; point: Point; count: number }[] = [];
+) => {
+  const groups: { point: Point; members: Marker[] }[] = [];
   for (const marker of [...markers].sort((a, b) => b.count - a.count)) {
     const point = toScreenPoint(marker, viewport);
     const group = groups.find(other =>
       isWithinDistance(point, other.point, MERGE_DISTANCE_PX),
     );
     if (group) {
-      group.count += marker.count;
+      group.members.push(marker);
     } else {
-      groups.push({ marker, point, count: marker.count });
+      groups.push({ point, members: [marker] });
     }
   }
-  return groups.map(({ marker, count }) => ({ ...marker, count }));
+  return groups.map(({ members }) => {
+    const count = sumCounts(members);
+    const majority = Array.from(
+      groupBy(members, ({ symbol }) => symbol).values(),
+    ).find(group => sumCounts(group) > count / 2);
+    const majoritySymbol: Marker['symbol'] | undefined = majority?.[0].symbol;
+    return { ...members[0], count, majoritySymbol };
+  });
 };

@@ -12,6 +12,7 @@ import {
 import { useFeatureTitle } from '../../components/maps/useFeatureTitle';
 import { spacing } from '../../theme/metrics';
 import { LAYER_SYMBOLS } from '../../theme/symbols';
+import { MAX_CONTROL_FONT_SCALE } from '../../theme/typography';
 import type { MapFeature } from '../../types/map.types';
 import { useBackButton } from './useBackButton';
 import { useFeatureByline } from './useFeatureByline';
@@ -60,10 +61,19 @@ export const FeatureCard = ({
           <View style={styles.summary}>
             <IconTile {...symbol} />
             <View style={styles.text}>
-              <AppText variant="label" color={symbol.hue}>
+              <AppText
+                variant="label"
+                color={symbol.hue}
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              >
                 {t(`common.layers.${feature.layer}`)}
               </AppText>
-              <AppText variant="section" role="heading" numberOfLines={3}>
+              <AppText
+                variant="section"
+                role="heading"
+                numberOfLines={3}
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              >
                 {title}
               </AppText>
               <AppText variant="secondary" color="secondaryText">

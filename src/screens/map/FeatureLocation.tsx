@@ -25,6 +25,7 @@ export const FeatureLocation = ({ feature }: { feature: MapFeature }) => {
           bounds={toBounds(projectFeature(feature).box)}
           markers={[]}
           shapes={[feature]}
+          selectedFeatureId={feature.id}
           height={SHAPE_MAP_HEIGHT}
           label={t('map.detail.mapLabel', { name })}
         />

@@ -138,6 +138,7 @@ const styles = StyleSheet.create({
   controls: { top: spacing.md },
   controlRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
     gap: spacing.sm,
     pointerEvents: 'box-none',

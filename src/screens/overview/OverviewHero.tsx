@@ -28,6 +28,7 @@ const Drivers = ({ theaterIds }: { theaterIds: readonly TheaterId[] }) => {
       <AppText
         variant="caption"
         color="onHeroSecondary"
+        maxFontSizeMultiplier={1.3}
         style={styles.driverText}
       >
         {t('overview.drivenBy')}
@@ -36,6 +37,7 @@ const Drivers = ({ theaterIds }: { theaterIds: readonly TheaterId[] }) => {
         variant="secondary"
         weight="semiBold"
         color="onHero"
+        maxFontSizeMultiplier={1.3}
         style={styles.driverText}
       >
         {otherCount > 0 ? `${names}\u00A0+${otherCount}` : names}

@@ -16,13 +16,18 @@ for (const [variantName, options] of Object.entries(VARIANTS)) {
   test.describe(variantName, () => {
     test.use({ ...options, deviceScaleFactor: 2, actionTimeout: 30_000 });
 
-    for (const { name, scenario, run } of TOURS) {
-      test(`captures ${name} without a page error`, async ({ page }) => {
-        await openScenario(page, scenario);
-        await run(
-          createDriver(page, options.locale, `screenshots/${variantName}`),
-        );
-      });
+    for (const [name, runTour, scenarios] of TOURS) {
+      for (const scenario of scenarios) {
+        test(`captures ${name} in the ${scenario} scenario without a page error`, async ({
+          page,
+        }) => {
+          await openScenario(page, scenario);
+          await runTour(
+            createDriver(page, options.locale, `screenshots/${variantName}`),
+            scenario,
+          );
+        });
+      }
     }
   });
 }

@@ -28,7 +28,10 @@ const findLeadingTopic = (
   return topics.find(topic => topic === leadingTopic && topic !== 'disaster');
 };
 
-const contradicts = (evidence: readonly Evidence[], topic: Topic): boolean =>
+const contradictsTopic = (
+  evidence: readonly Evidence[],
+  topic: Topic,
+): boolean =>
   evidence.some(term => term.topic === topic && term.strength === 'contrary');
 
 /** True if the main clause is about another field: "Stocks slide amid air strikes". */
@@ -43,7 +46,7 @@ const isBackground = (
     !toneTerms.some(
       ({ toneClass, start }) => toneClass === 'incident' && start < clauseEnd,
     ) &&
-    contradicts(mainEvidence, topic) &&
+    contradictsTopic(mainEvidence, topic) &&
     mainEvidence.every(
       term => term.topic !== topic || term.strength === 'contrary',
     )
@@ -60,9 +63,10 @@ const categorizeByToll = (
     return 'breaking';
   }
   const topic = scores.conflict > scores.disaster ? 'conflict' : 'disaster';
-
   const isNewIncident = estimateTone(headline, topic) === TONES.massCasualty;
-  return scores[topic] > 0 && isNewIncident && !contradicts(evidence, topic)
+  return scores[topic] > 0 &&
+    isNewIncident &&
+    !contradictsTopic(evidence, topic)
     ? topic
     : 'breaking';
 };
@@ -81,7 +85,7 @@ export const categorizeHeadline = (
     topic =>
       scores[topic] >=
         (topic === queriedCategory ? MIN_QUERIED_SCORE : MIN_SCORE) &&
-      !(contradicts(evidence, topic) && isBackground(headline, topic)),
+      !(contradictsTopic(evidence, topic) && isBackground(headline, topic)),
   );
   if (topics.length <= 1) {
     return topics[0] ?? categorizeByToll(headline, evidence, scores);

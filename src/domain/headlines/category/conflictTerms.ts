@@ -14,8 +14,9 @@ export const CONFLICT_TERMS: CategoryTerms = {
     peace proposal/accord/settlement/treaty/summit/push
     war crime+/zone+/effort/live/latest/briefing/games/dead/plan+, declare* war, act of war
     prisoner+ of war, pow+, prisoner/hostage swap+/exchange+/deal/release, ethnic cleansing, coup
-    coups, putsch, mutiny, mutineers, military takeover
-    
+    coups, putsch, mutiny, mutineers, military takeover, end* the war, war powers
+    army/military has taken charge/control/over, army/military takes charge/control/over
+
     armed group+/men/attack+/clashes/gang+, insurgency, insurgent+, militant+, militancy, militia+
     militiamen, jihadist+, jihadi+, guerrilla+, paramilitaries, warlord+, peacekeeper+, houthi+
     huthi+, hezbollah, islamic state/jihad, isis, isil, daesh, iswap, iskp, is group
@@ -23,7 +24,9 @@ export const CONFLICT_TERMS: CategoryTerms = {
     fdlr, codeco, rapid support forces, splm, tplf, fano, arakan army, tnla, mndaa, knla, ttp, farc
     eln, pkk, polisario, abu sayyaf, africa corps, wagner group/mercenaries, saudi led
     resistance forces/fighters/group+, stabilisation/stabilization/suppression force
-    
+    islamist/jihadist/terrorist/terror motive/link+, ramming attack+, rebels/militants/gunmen hack*
+    aussom, atmis, minusca
+
     counteroffensive, counter offensive, counterattack+
     ground offensive/operation+/assault/invasion
     military operation+/offensive/action/strike+/attack+/assault/intervention/escalation/campaign
@@ -38,7 +41,6 @@ export const CONFLICT_TERMS: CategoryTerms = {
     terror/terrorism probe/investigation, strike+ on boat+/vessel+, seize*/board*/hijack* tanker
     seize* oil tanker, tanker+/warship+ struck/sunk, infiltration bid/attempt, suicide vest
     killed in action, tanker+/ship/vessel/warship+/corvette/frigate attacked/hijacked/torpedoed
-    
     military buildup/threat+/response/option+/pressure/presence/aid/talks/tension+/standoff
     military/troop/combat deployment+, troop withdrawal/buildup, military/troop build up
     military/naval/joint/nuclear/army/air/combat/nato drill+/exercise+/manoeuvres/maneuvers
@@ -49,10 +51,8 @@ export const CONFLICT_TERMS: CategoryTerms = {
     fire*/launch*/test* ballistic/cruise/hypersonic, ballistic missiles, deterrence exercise+
     troop presence/numbers/levels/pullout/drawdown
     send*/sent/station*/withdraw*/pull*/commit+ troops, show of force, military force
-    islamist/jihadist/terrorist/terror motive/link+, ramming attack+, military/army raid+
-    end* the war, tanks/troops advance/storm, forces/troops shell, artillery duel+
-    rebels/militants/gunmen hack*, unidentified/mystery/suspicious/suspected drone+
-    aussom, atmis, minusca
+    military/army raid+, tanks/troops advance/storm, forces/troops shell, artillery duel+
+    unidentified/mystery/suspicious/suspected drone+
   `,
   moderate: `
     war, wars, wartime, warring, conflict+, truce+, fighting, invasion, invade*, offensive
@@ -67,28 +67,28 @@ export const CONFLICT_TERMS: CategoryTerms = {
     explosions/blasts heard/rock/reported, explosive device+, car explosion/blast, projectile+
     shrapnel, landmine+, land/naval/sea/limpet mine+, unexploded, demining, assassination+
     assassinate*, seize*/board*/hijack* ship/vessel, hybrid attack+/war/warfare/threat+
-    gray/grey zone, gang violence/war/attack+, anti gang, cartel violence
-    
+    gray/grey zone, gang violence/war/attack+, anti gang, cartel violence, come+/came under fire
+    car ramming, shells hit/land+, troops/soldiers/forces kill/killed, security operation+
+    combing/clearance operation+, blow up, blowing up, mass grave+, level* homes, bulldoze*
+    bulldozers, pupils/students/schoolchildren/villagers/worshippers/dozens kidnapped
+    armed/explosive/stray drone+
+
     rebel+, rebellion, separatist+, mercenary+, paramilitary, fighters, combatant+, armed factions
     invaders, occupiers, terror, terrorism, terrorist+, counterterrorism, counter terror/terrorism
     extremists, islamists, bandit+, banditry, pirates, piracy, gunmen, hostage+, captivity, hamas
     rsf, idf, irgc, sdf, revolutionary guard+, maoist+, naxal+, settler+, unifil, monusco, unmiss
-    peacekeeping
-    
+    peacekeeping, union/un mission, partisans, saboteur+
+
     front line+, frontline+, occupation, occupied, annexation, annex*, yellow line
     buffer/demilitarized/demilitarised zone, dmz, line of control, loc, demarcation/median line
     adiz, airspace, provocation+, lock* radar, radar lock, exchange* prisoners, border tension+
     mobilization, mobilisation, conscription, conscript+, martial law, disarm*, disarmament
     security guarantees, humanitarian crisis/situation/corridor+/pause/access, air raid alert+
-    nuclear talks/deal/site+/facility+/programme/program, enriched uranium
-    denuclearization, denuclearisation, arms race, arms package/shipment+/supplies, weapons test+
+    nuclear talks/deal/site+/facility+/programme/program, enriched uranium, denuclearization
+    denuclearisation, arms race, arms package/shipment+/supplies, weapons test+
     chinese/russian aircraft/jets/ships/vessels, china/chinese coast guard, tigray, tigrayan, darfur
-    kordofan, fasher, donbas, west bank
-    enrichment, depose*, come+/came under fire, car ramming, non state weapons, shells hit/land+
-    troops/soldiers/forces kill/killed, security operation+, combing/clearance operation+
-    blow up, blowing up, mass grave+, union/un mission, level* homes, bulldoze*, bulldozers
-    partisans, saboteur+, pupils/students/schoolchildren/villagers/worshippers/dozens kidnapped
-    children deported, deported children, evacuation warning+, forceful/military measures
+    kordofan, fasher, donbas, west bank, enrichment, depose*, non state weapons, children deported
+    deported children, evacuation warning+, forceful/military measures
   `,
   weak: `
     junta, regime, general staff, civilian+, hit, hits, struck, targets, targeting, pound*, raid*
@@ -105,14 +105,12 @@ export const CONFLICT_TERMS: CategoryTerms = {
     displacement, refugee+, flee, flees, fled, fleeing, evacuation+, evacuee+, humanitarian, aid
     hunger, starving, rubble, ruins, damage*, ablaze, blackout+, sirens, losses, refinery+, tanker+
     shadow fleet, undersea/subsea cable+, hormuz, shoal, war torn/hit/ravaged, target, patriot
-    gunman, fight, crossfire, oust*, foil*, torched, eliminate*, jamming, prisoners
-    remains of, without heating/heat, sea cable+, water cannon+, presence, patrol*, pullout
-    infiltrate*, sunk, deter, deterrence, provoke*, abduct, abducts, abduction+, hammer*, pummel+
-    slaughter*, storming, buildup, boards, boarded, cross/crosses/crossed into, bullet+
-    close+/closing in on, treaty, enmity, from their homes, uproot*, defect+
-    encounter, neutralization, reinforcements, detonate*, wreckage, oversees, safe passage
-    baltic cable+, cable damage/cut+
-    frontier, arson
+    gunman, fight, crossfire, oust*, foil*, torched, eliminate*, jamming, prisoners, remains of
+    without heating/heat, sea cable+, water cannon+, presence, patrol*, pullout, infiltrate*, sunk
+    deter, deterrence, provoke*, abduct, abducts, abduction+, hammer*, pummel+, slaughter*, storming
+    buildup, boards, boarded, cross/crosses/crossed into, bullet+, close+/closing in on, treaty
+    enmity, from their homes, uproot*, defect+, encounter, neutralization, reinforcements, detonate*
+    wreckage, oversees, safe passage, baltic cable+, cable damage/cut+, frontier, arson
   `,
   setting: `
     military, army, armies, forces, navy, naval, marines, air force, coast guard, commandos, nato
@@ -120,8 +118,8 @@ export const CONFLICT_TERMS: CategoryTerms = {
     jets, aircraft, tank+, submarine+, corvette+, frigate+, destroyer+, vessel+, radar, airfield+
     weapon+, arms, armed, nuclear, fighter, gendarmes, checkpost+, pentagon, carrier, base, bases
     defense, defence, brigade+, battalion+, launcher+, munitions, ammunition
-    patrol vessel+/boat+/ship+/aircraft, border guard+
-    helicopter+, rifle+, militaries, generals, colonel, sniper+, warhead+
+    patrol vessel+/boat+/ship+/aircraft, border guard+, helicopter+, rifle+, militaries, generals
+    colonel, sniper+, warhead+
   `,
   typicalSetting: `
     troop+, soldier+, servicemen, service members, missile+, drone+, uav+, rockets, artillery
@@ -131,8 +129,7 @@ export const CONFLICT_TERMS: CategoryTerms = {
     strike missile+/drone+/fighter+, attack drone+/submarine+/helicopter+/jet+/aircraft/craft
     nuclear weapon+/arsenal/deterrence/deterrent/warhead+, military base+, airbase+, air base+
     battlefield+, warfare, rocket launcher+, us/foreign/government/coalition/special forces
-    us/second/third carrier, nuclear force+
-    migs, sukhoi+, geran+, fpv, gunship+, howitzer+
+    us/second/third carrier, nuclear force+, migs, sukhoi+, geran+, fpv, gunship+, howitzer+
   `,
   contrary: `
     contract+, procure*, procurement, acquisition, acquire*, purchase*, buy, buys, sale+, sell+
@@ -145,17 +142,16 @@ export const CONFLICT_TERMS: CategoryTerms = {
     containerized, autonomous, lockheed, raytheon, northrop, boeing, anduril, sikorsky
     general atomics/dynamics, rheinmetall, mbda, saab, hanwha, thales, bae, naval group, darpa
     kongsberg, aselsan, fincantieri, navantia
-    
+
     budget, audit, earnings, stocks, inflation, mortgage+, investor+, economy, turnout, runoff
     presidential election+, election fraud, campaign ad+, campaigning, democracy, impeach*
-    
+
     murder+, rape, sexual, robbery, burglary, theft, lawsuit, homicide+, violent crime, drug lord
     scam+, fraud, hitman, crash*, accident+, road accident/crash, traffic, coach, overturn*, plunge*
     ravine, drown*, collide*, collision, capsize*, fuel tanker, gas cylinder/leak, midterm+
-    mass/school shooting+, sheriff, collapses, press freedom, reporter+, bullying
-    graft, corruption, bribe+, bribery, embezzlement, prize, scholarship+, tourism
-    dies at/aged
-    ai, oil price+/rises/falls/jumps/slips/steady, crude, dollar, bond yields, wall street
-    missile/arms/submarine/jet/drone/fighter deal+
+    mass/school shooting+, sheriff, collapses, press freedom, reporter+, bullying, graft, corruption
+    bribe+, bribery, embezzlement, prize, scholarship+, tourism, dies at/aged, ai
+    oil price+/rises/falls/jumps/slips/steady, crude, dollar, bond yields, wall street
+    missile/arms/submarine/jet/drone/fighter deal+, offshore patrol vessel+
   `,
 };

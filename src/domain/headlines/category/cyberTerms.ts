@@ -17,35 +17,34 @@ export const CYBER_TERMS: CategoryTerms = {
     steal*/hijack* accounts/logins/secrets/tokens/crypto
     accounts/records/passwords exposed/leaked/compromised/stolen, account takeover+
     hijack* servers/devices/routers/browsers/sessions/domains, crypto/cryptocurrency heist+/theft+
-    
+    misconfigured/unsecured/exposed/unprotected database+/server+/bucket+, leak site+
+    data/details/information was/were stolen/taken/leaked/exposed/accessed/compromised
+    computers/servers/systems/files encrypted, network intrusion+
+
     security flaw+/incident/hole+/bug+/vulnerability+/patch+/fix+/advisory, emergency patch+
     critical/severity flaw+/bug+/vulnerability+, cve, rce, xss, ssrf, code execution, path traversal
     privilege escalation, sql/command/prompt/code injection, auth/authentication/mfa/security bypass
     sandbox escape, buffer overflow, zero click, patch tuesday, unpatched, pwn2own
     actively/known exploited, exploited in attacks, exploit kit+/chain+/code
-    exploit/exploitation attempts, let/lets/allow+ attackers
-    
+    exploit/exploitation attempts, let/lets/allow+ attackers, use after free, memory corruption
+    deserialization, execute/run arbitrary code
+
     backdoor*, trojan+, trojanized, rootkit+, bootkit+, stealer+, keylogger+, webshell+, web shell+
     cryptominer+, cryptojacking, skimmer+, smishing, vishing, clickfix, typosquatting, malvertising
     credential stuffing/theft, password spraying, sim swap+/swapping, denial of service
     brute force attack+, malicious package+/extension+/app+/code/npm/update+/ads/plugin+, dark web
-    darknet, laptop farm+, bulletproof hosting, extortion gang+/group+
-    
+    darknet, laptop farm+, bulletproof hosting, extortion gang+/group+, data wiper+/wiping
+    session hijacking, dns hijacking, credential harvesting, seo poisoning
+    business email compromise, initial access broker+, double extortion, remote access tool+/trojan+
+    password/credential/identity/software/firmware attack+
+
     lockbit, shinyhunters, scattered spider, lazarus group, clop, cl0p, qilin, akira, black basta
     blackcat, rhysida, sandworm, turla, kimsuky, gamaredon, muddywater, mustang panda, apt28, apt29
     apt41, fancy/cozy bear, nso group
-    
+
     cut/cuts/shut/shuts/block*/restrict* internet, shut/shuts down internet
-    internet outage+/cut/restrictions/disruption+
-    misconfigured/unsecured/exposed/unprotected database+/server+/bucket+
-    sever*/cut/cuts fibre/fiber, mobile internet cut
-    data wiper+/wiping, session hijacking, dns hijacking, credential harvesting, seo poisoning
-    use after free, memory corruption, deserialization, business email compromise, initial access broker+
-    leak site+, double extortion, remote access tool+/trojan+
-    internet restored/blocked/severed
-    data/details/information was/were stolen/taken/leaked/exposed/accessed/compromised
-    computers/servers/systems/files encrypted, switch*/turn* off internet, execute/run arbitrary code
-    password/credential/identity/software/firmware attack+, network intrusion+
+    internet outage+/cut/restrictions/disruption+, sever*/cut/cuts fibre/fiber, mobile internet cut
+    internet restored/blocked/severed, switch*/turn* off internet
   `,
   moderate: `
     breach*, exploit*, exploitation, vulnerability+, flaw+, patch*, malicious, compromised
@@ -54,19 +53,17 @@ export const CYBER_TERMS: CategoryTerms = {
     scam center+/centre+/compound+, online/crypto/phone scam+/fraud
     taken/knocked/forced/systems/websites/sites offline, it outage/incident/disruption
     data/details/information/records/emails/systems accessed, seize* servers/domains
-    supply chain compromise
-    run/execute code/commands, gain+ root/admin/system
-    systems down, network disruption
+    supply chain compromise, run/execute code/commands, gain+ root/admin/system, systems down
+    network disruption
   `,
   weak: `
     attack, attacks, attacker+, leak*, steal*, stole, stolen, theft, heist, drain*, hijack*, expose*
     extortion, ransom, bypass*, infect*, abuse*, scam+, spoof*, impersonate*, fake, rogue, implant+
     encrypts, locked out, disclose*, offline, vulnerable, takeover, take over, revoke*, state backed
     compromise, compromises, infiltrate*, dismantle*, takedown, spy on, espionage, lure+, accessed
-    notify*
-    spies, lurk*, trick*, poison*, siphon*, exfiltrate*, harvest*, snoop*, eavesdrop*, tamper*
-    wipe+, wiped, target+, targeted, shutdown, in the wild, break/breaks/broke into, intruder+
-    extradite*
+    notify*, spies, lurk*, trick*, poison*, siphon*, exfiltrate*, harvest*, snoop*, eavesdrop*
+    tamper*, wipe+, wiped, target+, targeted, shutdown, in the wild, break/breaks/broke into
+    intruder+, extradite*
   `,
   setting: `
     bug+, fix/fixes, critical, incident, outage+, researchers, data, records, database+, password+
@@ -78,8 +75,8 @@ export const CYBER_TERMS: CategoryTerms = {
     microsoft, google, adobe, cisco, fortinet, ivanti, citrix, sonicwall, juniper, palo alto, vmware
     veeam, oracle, sap, okta, sharepoint, salesforce, cloudflare, azure, aws, binance
     security update+, third party, supplier, vendor, provider, extension, telco+, telecom+
-    bluetooth, iphone+, phones, domains, repository+, packages, saas, iot, ics
-    details, shoppers, subscribers, files, inbox+, mailbox+, chatbot+, ai assistant+, appliance+, portal
+    bluetooth, iphone+, phones, domains, repository+, packages, saas, iot, ics, details, shoppers
+    subscribers, files, inbox+, mailbox+, chatbot+, ai assistant+, appliance+, portal
   `,
   typicalSetting: `
     cybersecurity, cisa, ncsc, apt, pegasus, npm, pypi, credential+, private/api/signing key+
@@ -87,8 +84,8 @@ export const CYBER_TERMS: CategoryTerms = {
     personal/customer/patient/user/employee data/information/records/info
     it/computer system+/network+, telecom/telecoms/corporate/government network+
     crypto/cryptocurrency exchange+/platform+/wallet+, card/bank/passport/login details
-    chrome/windows/android/ios/linux/kernel/firmware bug+, social security numbers
-    active directory, entra, microsoft 365, russia/china/korea linked group
+    chrome/windows/android/ios/linux/kernel/firmware bug+, social security numbers, active directory
+    entra, microsoft 365, russia/china/korea linked group
   `,
   contrary: `
     webinar, feature+, rolls/rolling out, end of support, testing, study, lawsuit, antitrust, shares

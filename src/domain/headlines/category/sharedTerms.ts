@@ -55,8 +55,7 @@ export const OFF_TOPIC_TERMS: TermList = `
   video game+, gaming, recipe+, fashion, horoscope, quiz, on this day, formula one/1, footballer+
   musician+, overtime, innings, touchdown+, hitler, nazis, soviet era, anti soviet, century old
   bollywood, hollywood, superstar, author, motogp, la liga, laliga, bundesliga, serie a, wicket+
-  t20, odi, super bowl, world series
-  atp, wta
+  t20, odi, super bowl, world series, atp, wta
 `;
 
 /** Supports other evidence of a conflict or a disaster, and is none by itself. */

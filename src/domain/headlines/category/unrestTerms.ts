@@ -18,18 +18,21 @@ export const UNREST_TERMS: CategoryTerms = {
     activists/supporters/crowds/people/women/residents march*/rally*/demonstrate*
     thousands/hundreds/students/farmers/workers block*/occupy*/storm*/blockade*
     activists/truckers/teachers/residents/miners block*/occupy*/storm*/blockade*
-    students/youth/workers rise up
-    mass/massive/opposition rally/rallies/demonstration, anti government/govt/austerity
-    antigovernment, yellow vest+, storm/storms/stormed parliament/palace/ministry
-    school/road/highway/farmer/fuel blockades
-    
+    students/youth/workers rise up, mass/massive/opposition rally/rallies/demonstration
+    anti government/govt/austerity, antigovernment, yellow vest+
+    storm/storms/stormed parliament/palace/ministry, school/road/highway/farmer/fuel blockades
+    fill*/throng* streets, pour* into streets, pour* into the streets
+    day of action/rage/anger/mobilisation/mobilization, thousands/students/workers/teachers demand
+    crowd+/supporters/youths/dockers storm*/block*/torch*
+    farmers/truckers/students/activists shut/seal, thousands call for/on, defy* protest ban
+    crowd+/thousands/marchers defy*, in their thousands
+
     go/goes/going/went/are/remain on strike, industrial action, walkout+, work stoppage+, picket*
     strikers, striking workers/teachers/doctors/nurses/staff/miners, call* off/for strike+
     begin+/end*/suspend*/stage*/extend*/expand*/join*/avert*/call* strike, vote* to strike
     strike action/notice/grounds/looms/bites/ballot/vote/enters/ends, down* tools
     public sector strike+, hour/day strike, strike over pay/wages/pensions/jobs, walk* off the job
     bandh, hartal, shutterdown, shutter down, wheel jam
-    
     communal/sectarian/ethnic/mob violence/clashes/attacks
     election/electoral/xenophobic/intercommunal violence/clashes/attacks
     urban/postelection/immigrant/migrant violence, pogrom+, lynch*, looting, looters
@@ -38,14 +41,9 @@ export const UNREST_TERMS: CategoryTerms = {
     rubber bullets, baton/lathi charge*, police use+/fire+ water, curfew+
     march/marches/marched in/through, sit in against/enters/outside, rally/rallies/rallied outside
     bang* pots, pot banging, rail roko, dharna, gherao, human chain, self immolation, work to rule
-    strike paralyses/paralyzes/cancels/continues
-    stop+/halt+ work, days of strikes, stay away strike, ghost town strike, sick out, go slow
-    fill*/throng* streets, pour* into streets, pour* into the streets
-    day of action/rage/anger/mobilisation/mobilization, caste/tribal/religious riots/violence
-    prison/jail mutiny/uprising
-    thousands/students/workers/teachers demand, crowd+/supporters/youths/dockers storm*/block*/torch*
-    farmers/truckers/students/activists shut/seal, thousands call for/on
-    warning/week/sympathy/rolling strike, defy* protest ban, crowd+/thousands/marchers defy*, in their thousands
+    strike paralyses/paralyzes/cancels/continues, stop+/halt+ work, days of strikes
+    stay away strike, ghost town strike, sick out, go slow, caste/tribal/religious riots/violence
+    prison/jail mutiny/uprising, warning/week/sympathy/rolling strike
   `,
   moderate: `
     strike, strikes, striking, walk/walks/walked out/off, demonstration, demonstrate, rally, rallies
@@ -54,22 +52,20 @@ export const UNREST_TERMS: CategoryTerms = {
     loot, looted, ransack*, torch*, rampage, disorder, clashes, scuffles, molotov, petrol bomb+
     throw*/threw/hurl*/pelt* stones/rocks, stone pelting/throwing, crackdown+, crack/cracks down
     police brutality/violence, excessive force, water cannon+, pepper spray/balls, stun grenade+
-    batons, police/officers deployed/deployment, deploy* police
-    halt+ service/services/deliveries, shut/shuts/close/shutter shops, shops/bazaar+ shut/shuts/close
-    boil* over, turn* violent, running battles, standoff with police, face*/square* off with
-    vent* anger/fury, mass arrests, clampdown, effigy+, placards, slogans
-    hit/hits the streets
-    farmers demand, refuse* to load/work/disperse, supporters converge/gather
+    batons, police/officers deployed/deployment, deploy* police, halt+ service/services/deliveries
+    shut/shuts/close/shutter shops, shops/bazaar+ shut/shuts/close, boil* over, turn* violent
+    running battles, standoff with police, face*/square* off with, vent* anger/fury, mass arrests
+    clampdown, effigy+, placards, slogans, hit/hits the streets, farmers demand
+    refuse* to load/work/disperse, supporters converge/gather
   `,
   weak: `
     demand*, anger, angry, dissent, boycott*, vigil+, gather*, fill+, occupy*, blockade+, block
-    stormed, standstill, paralyse*, paralyze*, clash, clashed, violent, violence, hurl*
-    pelt*, arson, set/sets fire/alight/ablaze, set on fire, vandalise*, vandalize*, arrests
-    arrested, detain*, disperse*, quell*, deploy*, restrictions, state of emergency, descend* on
-    shut/shuts down, dump+, besiege*, heckle*, defy*, fury, curbs, break/breaks/broke up
-    face* off, confront*, cut off, outrage, jam, surround*, grounded, call/calls for resignation
-    seal* off, converge*, to quit/resign
-    turn* out
+    stormed, standstill, paralyse*, paralyze*, clash, clashed, violent, violence, hurl*, pelt*
+    arson, set/sets fire/alight/ablaze, set on fire, vandalise*, vandalize*, arrests, arrested
+    detain*, disperse*, quell*, deploy*, restrictions, state of emergency, descend* on
+    shut/shuts down, dump+, besiege*, heckle*, defy*, fury, curbs, break/breaks/broke up, face* off
+    confront*, cut off, outrage, jam, surround*, grounded, call/calls for resignation, seal* off
+    converge*, to quit/resign, turn* out
   `,
   setting: `
     police, student+, pupils, youths, activist+, opposition, supporters, crowd+, thousands, hundreds
@@ -91,8 +87,7 @@ export const UNREST_TERMS: CategoryTerms = {
     ambassador, summon*, diplomatic, stocks, shares, equities, bitcoin, market+, dollar, wall street
     sales, suspects, trafficking, smuggling, campaign, candidate+, midterm+, runoff, votes, concede*
     endorse*, election win/victory/defeat/eve/rally+, win+/lose+ election, celebrate*, celebration+
-    festival, pilgrims, fans, annual, oil/gold price+
-    vessel+, territorial, coast guard, envoy
+    festival, pilgrims, fans, annual, oil/gold price+, vessel+, territorial, coast guard, envoy
     bond yields, match, game, art
   `,
 };

@@ -67,14 +67,14 @@ export const ASSET_TERMS: Record<AssetType, TermList> = {
 export const MOVEMENT_TERMS = {
   movement: `
     send, sends, sending, sent, dispatch*, redeploy*, move*, relocate*, reposition*, shift+, rotate*
-    bring+, surge*, rush*, airlift*, divert+, deployment+, arrive*, arrival+, land
-    lands, landed, touch* down, dock*, anchor*, berth*, moor+, surfaces, pull* into, sail*, steam*
-    transit*, pass/passes/passed through, en route
-    head/heads/heading/headed to/for/toward/towards, bound for, on way, return* to, returns home to
+    bring+, surge*, rush*, airlift*, divert+, deployment+, arrive*, arrival+, land, lands, landed
+    touch* down, dock*, anchor*, berth*, moor+, surfaces, pull* into, sail*, steam*, transit*
+    pass/passes/passed through, en route, head/heads/heading/headed to/for/toward/towards, bound for
+    on way, return* to, returns home to
     fly/flies/flew/flown/flying near/over/to/off/into/mission+/sorties, visit*, port call/visit
     call/calls at/in, join/joins/joined, welcome+, hosts, gather*, converge*, assemble+, redirect*
     reroute*, pour+, flood*/stream* into, stop+ in/at, appear+ at/in/off
-    
+
     patrol*, operate*, underway, exercise*, drill+, train, trains, training in, manoeuvres
     maneuvers, war games, air policing, take+ part, take+ quarters, set/sets up, guard, guards
     spotted, detect+/detected, tracks/tracked, now/are/present/based/back/remain+ in, back on
@@ -83,10 +83,9 @@ export const MOVEMENT_TERMS = {
     guarding, on combat/alert duty, places, bolsters, launch* mission/patrols, escort+/escorted
     boost*/increase*/double*/raise* troop+/forces, circle+, spots, parked at, militarise+
     militarize+, shadows, shadowed, shadowing, beef* up, take+ up position+
-    begin+/start+ nato mission
-    unload*, offload*, ties/tied up, seen/sighted/photographed at/in/off/near, images/imagery show+
-    install*, encircle+, surround+, begin+/start+ patrolling/training, stopover, port stop
-    pour* into, now protecting/defending
+    begin+/start+ nato mission, unload*, offload*, ties/tied up
+    seen/sighted/photographed at/in/off/near, images/imagery show+, install*, encircle+, surround+
+    begin+/start+ patrolling/training, stopover, port stop, pour* into, now protecting/defending
     flies in, flown in
   `,
   /** A movement that is combat if ground forces make it on a town in a war zone. */
@@ -106,8 +105,8 @@ export const MOVEMENT_TERMS = {
     urge*, ask*, want*, seek*, need*, call/calls for/on, approve*, authorise*, authorize*, deny*
     refuse*, reject*, block*, rule* out, delay*, cancel+, halt+, suspend+, postpone+, end, ends
     order*, agree*, discuss*, debate*, vote*, request*, oppose*, against, backs, allow+, attack
-    strikes, raid*, capture*, intercept*, scramble*, ambush*, cut, cuts, reduce*, sign+
-    deal, agreement, talks on, condemn*, slam+, denounce*, bar, bars, ban, bans, what
+    strikes, raid*, capture*, intercept*, scramble*, ambush*, cut, cuts, reduce*, sign+, deal
+    agreement, talks on, condemn*, slam+, denounce*, bar, bars, ban, bans, what
   `,
   /** Sales, deliveries, withdrawals and losses, anywhere before the purpose. */
   exclusion: `
@@ -118,13 +117,12 @@ export const MOVEMENT_TERMS = {
     withdrew, pull*, home, visit* troops/soldiers, army chief, kill*, dead, die*, bodies, wound*
     injure*, hit, hits, attacked, struck, shot, crash*, violate*, strike on, security forces
     riot police, under fire/attack, veteran+, mail/cost/budget/flag/gas/lng/bulk/car/mobile carrier+
-    missile+ land+/landed/reach*/fly/flies/flew/enter*/detected/spotted, missing
-    passenger+, airline+, boeing, airbus, submarine cable+, parade, flypast
+    missile+ land+/landed/reach*/fly/flies/flew/enter*/detected/spotted, missing, passenger+
+    airline+, boeing, airbus, submarine cable+, parade, flypast
     missile/drone/air/artillery attack+/strike+/barrage, attacks on, shelling, losses, casualties
-    blow/blows/blew up, detain*, arrest*, demolish*, charity, emergency landing, wreck
-    museum, funeral, marathon
-    firefighting/tourist/civilian/private/light aircraft/submarine, flights to, suicide bombers, seize*
-    rebel forces/troops, ${OFF_TOPIC_TERMS}
+    blow/blows/blew up, detain*, arrest*, demolish*, charity, emergency landing, wreck, museum
+    funeral, marathon, firefighting/tourist/civilian/private/light aircraft/submarine, flights to
+    suicide bombers, seize*, rebel forces/troops, ${OFF_TOPIC_TERMS}
     water/fuel/oil/gas/oxygen/storage/think tanks, fire brigade+, birthday, ceremony, display team
   `,
   /** What follows is the reason for the movement: "sends troops to rescue wounded hostages". */

@@ -48,8 +48,7 @@ export const ACTOR_TERMS: Record<string, TermList> = {
   KE: 'ruto',
   KH: 'hun sen/manet',
   KP: `
-    kim jong, kim yo jong
-    kim oversees/inspects/supervises
+    kim jong, kim yo jong, kim oversees/inspects/supervises
   `,
   KR: 'lee jae myung, jcs, usfk',
   KZ: 'tokayev',
@@ -111,6 +110,5 @@ export const NON_LOCATION_TERMS: TermList = `
   palestine action, bank of america, palo alto, air france, hpe aruba
   aruba networking/networks/operating, manchester united/city, real/atletico madrid, bayern munich
   greenland sea, chile rise, africa cdc, black/baltic/red/caspian sea port+/resort+/fleet/city
-  ca certificate+, havana syndrome, lake ontario
-  davos in the desert
+  ca certificate+, havana syndrome, lake ontario, davos in the desert
 `;

@@ -27,8 +27,8 @@ export const PRECEDING_TERMS = {
     approach*, blanket*, airstrike+, assault+, raid, bombing+, offensive, war, cyberattack+, nears
   `,
   destination: `
-    to, into, toward, towards, visit*, defend*, protect*, patrol*, transit*
-    patrolling, encircle+, surround+
+    to, into, toward, towards, visit*, defend*, protect*, patrol*, transit*, patrolling, encircle+
+    surround+
   `,
   /** Takes the class of a `target` or `origin` word before it. */
   topic: 'on, against, over',
@@ -48,16 +48,15 @@ export const FOLLOWING_TERMS = {
     funded, installed, style, affiliated, nexus, speaking, supplied, built, owned, born, friendly
     embassy, consulate, ambassador, envoy+, national, nationals, citizen+, tourist+, man, men, woman
     journalist+, diplomat+, operative+, agent+, suspect+, pilgrims, sailor+, peacekeeper+, hiker+
-    climber+, migrant+, refugee+, volunteer+, couple, engineer+
-    attitude, position, stance, policy, strategy, rhetoric, narrative, behavior, behaviour, favor, favour
+    climber+, migrant+, refugee+, volunteer+, couple, engineer+, attitude, position, stance, policy
+    strategy, rhetoric, narrative, behavior, behaviour, favor, favour
   `,
   aggression: `
     ${ATTACK_VERBS}, airstrike+, drone+, uav+, missile+, rocket+, bomb, shelling, bombing+
     bombardment, invasion, raid, aggression, offensive, assault, barrage, occupation, blockade
     hacker+, spies, sabotage, threat+, launch*, fires, fired, carries, sends, sent, deploys
     threatens, steps, intensifies, projectile+, apt, hybrid, incursion+, gunfire, espionage, hacking
-    hacktivists
-    wiper, malware, spyware
+    hacktivists, wiper, malware, spyware
   `,
   /** Units that often operate abroad. */
   military: `

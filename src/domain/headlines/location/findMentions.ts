@@ -10,7 +10,7 @@ import {
   type WordContext,
 } from './wordContext';
 
-/** A name in a text, resolved to one referent, with the classes of its neighbours. */
+/** A name in a text, resolved to one referent, with the classes of its neighbors. */
 export interface Mention extends Referent, WordContext {
   start: number;
   end: number;

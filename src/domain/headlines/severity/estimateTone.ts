@@ -50,13 +50,18 @@ const isRunningTally = (
   );
 };
 
+/** "Protests expected in Lima", but not "Quake hits Lima, tsunami expected". */
 const deniesIncident = ({ words, toneTerms, deathCount }: Headline): boolean =>
-  toneTerms.some(
-    ({ toneClass, start }) =>
-      (toneClass === 'aftermath' ||
-        (toneClass === 'nonIncident' && deathCount === 0)) &&
-      start < findMainClauseEnd(words),
-  );
+  toneTerms.some(({ toneClass, start }) => {
+    const isDenial =
+      toneClass === 'nonIncident' &&
+      deathCount === 0 &&
+      !words.slice(0, start).includes(',');
+    return (
+      (isDenial || toneClass === 'aftermath') &&
+      start < findMainClauseEnd(words)
+    );
+  });
 
 /** Estimates the tone of a headline from its incident words and casualty counts. */
 export const estimateTone = (

@@ -7,6 +7,8 @@ import type { ToneClass } from './toneTerms';
 
 const MAX_LABEL_LENGTH = 4;
 
+const SEPARATE_TOLL_PATTERN = /, (?:at least )?(?!which$|who$)\w+$/;
+
 const CLASS_TONES: Partial<Record<ToneClass, number>> = {
   escalation: TONES.massCasualty,
   presentKilling: TONES.deadly,
@@ -49,6 +51,13 @@ const putMainClauseFirst = (headline: Headline): ToneTerm[] => {
       ];
 };
 
+/** "Truce falters, 20 killed" and "..., at least 20 dead". */
+const isSeparateToll = (
+  { start, deathCount }: ToneTerm,
+  words: readonly string[],
+): boolean =>
+  deathCount > 0 && SEPARATE_TOLL_PATTERN.test(words.slice(0, start).join(' '));
+
 /**
  * Returns the tone of the gravest term that reports news. "UN condemns strike
  * that killed 30" is a reaction, but "UN meets as strike kills 30" is an incident.
@@ -61,7 +70,9 @@ export const findGravestTone = (
   let minTone = TONES.massCasualty;
   let isNews = true;
   putMainClauseFirst(headline).forEach(term => {
-    switch (term.toneClass) {
+    switch (
+      isSeparateToll(term, headline.words) ? 'newClause' : term.toneClass
+    ) {
       case 'newClause':
         minTone = TONES.massCasualty;
         isNews = true;
@@ -90,7 +101,6 @@ export const findGravestTone = (
         break;
       case 'reaction':
       case 'hypothetical':
-      case 'nonIncident':
         isNews &&= tone < TONES.development;
         break;
     }

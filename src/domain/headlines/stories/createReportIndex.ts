@@ -14,7 +14,7 @@ import {
 import { getStoryProfile } from './getStoryProfile';
 import { scoreMatch } from './scoreMatch';
 
-const MIN_SCORE = 0.51;
+const MIN_SCORE = 0.49;
 /** Below this, a report is not examined further. */
 const MIN_PRELIMINARY_SCORE = 0.25;
 const MIN_SHARED_TERM_COUNT = 2;

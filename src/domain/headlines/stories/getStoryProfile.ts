@@ -2,7 +2,6 @@ import type { WorldEvent } from '../../../types/event.types';
 import { createLazyGetter } from '../../../utils/createLazyGetter';
 import { memoizeByObject } from '../../../utils/memoizeByObject';
 import { parseHeadline } from '../parseHeadline';
-import type { ToneClass } from '../severity/toneTerms';
 import { findMainClauseEnd } from '../text/mainClause';
 import { findPhrases } from '../text/phraseIndex';
 import { indexTermLists } from '../text/termList';
@@ -24,35 +23,21 @@ interface StoryProfile {
   /** False for a very short title, and for one in another script, of which only numbers and acronyms are read. */
   isComparable: boolean;
   countryCodes: string[];
-  /** True if the title opens with a reaction or a warning, not with an incident. */
-  isReaction: boolean;
 }
 
 const MIN_WORD_TERM_COUNT = 2;
-
-const REACTION_CLASSES: ToneClass[] = ['reaction', 'hypothetical'];
-const OPENING_CLASSES: ToneClass[] = [
-  ...REACTION_CLASSES,
-  'incident',
-  'killing',
-  'presentKilling',
-  'death',
-];
 
 const getDisasterIndex = createLazyGetter(() => indexTermLists(DISASTER_KINDS));
 
 /** Computed only for the few reports whose titles are similar enough to compare. */
 export const getStoryProfile = memoizeByObject(
   (event: WorldEvent): StoryProfile => {
-    const { words, mentions, toneTerms, deathCount } = parseHeadline(
+    const { words, mentions, deathCount } = parseHeadline(
       event.title,
       getParsedTitle(event),
     );
     const { terms } = getTitleTerms(event);
     const numbers = terms.map(Number).filter(Number.isFinite);
-    const opening = toneTerms.find(({ toneClass }) =>
-      OPENING_CLASSES.includes(toneClass),
-    );
     const mainClauseEnd = findMainClauseEnd(words);
     return {
       mainTerms:
@@ -72,8 +57,6 @@ export const getStoryProfile = memoizeByObject(
       countryCodes: mentions
         .filter(({ following }) => following !== 'affiliation')
         .flatMap(({ location }) => location.countryCode ?? []),
-      isReaction:
-        opening !== undefined && REACTION_CLASSES.includes(opening.toneClass),
     };
   },
 );

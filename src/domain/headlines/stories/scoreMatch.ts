@@ -1,6 +1,5 @@
 import { MIN_HIGH_SEVERITY } from '../../../config/events';
 import type { WorldEvent } from '../../../types/event.types';
-
 import { isIncident } from './canShareStory';
 import {
   computeSimilarity,
@@ -9,7 +8,7 @@ import {
   getTitleTerms,
 } from './extractTerms';
 import { getStoryProfile } from './getStoryProfile';
-import { GENERIC_TERMS, SYNONYMS } from './storyTerms';
+import { GENERIC_TERMS } from './storyTerms';
 
 const MAX_SUMMARY_BONUS = 0.23;
 
@@ -51,12 +50,6 @@ const hasFallingToll = (first: WorldEvent, second: WorldEvent): boolean => {
   return laterToll > 0 && earlierToll > laterToll * MAX_COUNT_RATIO;
 };
 
-const shareAction = (first: WorldEvent, second: WorldEvent): boolean =>
-  findSharedTerms(
-    getStoryProfile(first).mainTerms,
-    getStoryProfile(second).mainTerms,
-  ).some(term => term in SYNONYMS && !GENERIC_TERMS.has(term));
-
 const isProtest = (event: WorldEvent): boolean =>
   event.category === 'unrest' && isIncident(event);
 
@@ -71,7 +64,6 @@ interface Adjustment {
 const ADJUSTMENTS: readonly Adjustment[] = [
   { amount: 0.2, appliesTo: shareCount },
   { amount: 0.15, appliesTo: areEquallyGrave },
-  { amount: 0.04, appliesTo: shareAction },
   // In a day, a country can have many attacks, but rarely two large protests.
   {
     amount: 0.15,
@@ -95,13 +87,8 @@ const ADJUSTMENTS: readonly Adjustment[] = [
     appliesTo: (first, second) => isCommentary(first) || isCommentary(second),
   },
   {
-    amount: -0.06,
+    amount: -0.12,
     appliesTo: (first, second) => isIncident(first) !== isIncident(second),
-  },
-  {
-    amount: -0.06,
-    appliesTo: (first, second) =>
-      getStoryProfile(first).isReaction !== getStoryProfile(second).isReaction,
   },
 ];
 
@@ -119,7 +106,7 @@ const computeSummaryCoverage = (
   return coveredTerms.length / titleTerms.terms.length;
 };
 
-/** Counts the main clauses twice, because a consequence repeats its incident as background: "Town mourns after ferry sinks". */
+/** Weighs the main clauses twice, because a consequence repeats its incident as background: "Town mourns after ferry sinks". */
 const compareWording = (first: WorldEvent, second: WorldEvent): number =>
   (computeSimilarity(getTitleTerms(first), getTitleTerms(second)) +
     computeSimilarity(

@@ -8,12 +8,10 @@ export const STOP_WORDS: TermList = `
   reportedly, official+, authorities, source+, media, live, latest, news, update+, watch, video
   breaking, exclusive, happened, briefing, people, other+, new, photos, replay, updated, why, how
   what, who, now, again, just, still, while, since, under, between, before, including, urgent, ld
-  suspected, alleged, allegedly, major, massive, fresh
-  mass, renewed, another, once, mostly, many, several, nationwide, country, day, days, week, weeks
-  weekend, hours, monday, tuesday, wednesday, thursday, friday, saturday, sunday, make, makes, made
-  get, gets, go, goes, take, takes, leave, leaves, leaving, announce*, continue*, tells, all, due, k
-  tens, hundreds, thousands
-  al, el
+  suspected, alleged, allegedly, major, massive, fresh, mass, renewed, another, once, mostly, many
+  several, nationwide, country, day, days, week, weeks, weekend, hours, monday, tuesday, wednesday
+  thursday, friday, saturday, sunday, make, makes, made, get, gets, go, goes, take, takes, leave
+  leaves, leaving, announce*, continue*, tells, all, due, k, tens, hundreds, thousands, al, el
 `;
 
 /** Words that publishers use interchangeably, keyed by the term that replaces them. */
@@ -25,20 +23,17 @@ export const SYNONYMS: Record<string, TermList> = {
     barrage, target*
   `,
   protest: `
-    protest*, protester+, demonstration+, demonstrator+, rally*, march*
-    demonstrate*, protestor+, marchers
+    protest*, protester+, demonstration+, demonstrator+, rally*, march*, demonstrate*, protestor+
+    marchers
   `,
   riot: `
-    riot*, rioter+, unrest, disorder
-    violence, violent
+    riot*, rioter+, unrest, disorder, violence, violent
   `,
   clash: `
-    clash*, fighting, battle+
-    scuffle+
+    clash*, fighting, battle+, scuffle+
   `,
   blast: `
-    blast+, explosion+, explode*
-    bomb
+    blast+, explosion+, explode*, bomb
   `,
   fire: 'fire, fires, blaze+, ablaze, inferno',
   quake: 'quake+, earthquake+, tremor+, temblor',
@@ -51,8 +46,7 @@ export const SYNONYMS: Record<string, TermList> = {
   army: 'army, military, forces',
   rebel: 'rebel+, militant+, insurgent+, jihadist+',
   shooting: `
-    shooting+, gunman, gunmen, gunfire, shooter
-    shot
+    shooting+, gunman, gunmen, gunfire, shooter, shot
   `,
   truce: 'truce, ceasefire',
   talks: 'talks, negotiation+, meet*, discuss*',
@@ -69,12 +63,10 @@ export const SYNONYMS: Record<string, TermList> = {
   deploy: 'deploy*, deployment, send*, sent',
   withdraw: 'withdraw*, withdrawal, pull*',
   close: `
-    close*, closure, shut, shuts, halt*, suspend*
-    lockdown, lock*
+    close*, closure, shut, shuts, halt*, suspend*, lockdown, lock*
   `,
   resume: `
-    resume*, resumption, restore*, reopen*
-    restart*
+    resume*, resumption, restore*, reopen*, restart*
   `,
   resign: 'resign*, resignation, quit+',
   vow: 'vow*, promise*, pledge*',
@@ -83,8 +75,7 @@ export const SYNONYMS: Record<string, TermList> = {
   probe: 'probe*, investigate*, investigation, inquiry',
   confirm: 'confirm*, records, disclose*',
   begin: `
-    begin+, began, start*, launch*, kicks
-    beginning, begun
+    begin+, began, start*, launch*, kicks, beginning, begun
   `,
   warn: 'warn*, warnings, alert+',
   accuse: 'accuse*, blame*',

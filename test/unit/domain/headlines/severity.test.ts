@@ -62,6 +62,9 @@ describe.each<[string, [string, number][]]>([
       ['Crowds protest after crash that killed 20', 3],
       ['Crowds protest over power cuts', 3],
       ['Riot over bread prices leaves three dead', 4],
+      ['Envoy visits Chad; shelling wounds farmers', 3],
+      ['Truce falters in Taiz, at least 20 killed', 5],
+      ['Envoy condemns air strike, which killed 30', 2],
       ['Riots spread with over 20 dead', 4],
       ['Despite truce, shelling wounds farmers', 3],
       ['Ceasefire frays when air strike kills 12', 5],
@@ -82,6 +85,8 @@ describe.each<[string, [string, number][]]>([
       ['Ten years after quake that killed 90, town thrives', 2],
       ['Navy fires missiles in naval drill', 2],
       ['Large protests expected in Lima', 2],
+      ['Quake shakes Lima, tsunami expected', 3],
+      ['Air strike kills 20 jailed migrants', 5],
     ],
   ],
   [

@@ -11,6 +11,7 @@ import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
 import { CategoryTable } from './CategoryTable';
 import { ColumnChart } from './ColumnChart';
+import { formatPoints } from './formatPoints';
 
 interface SumRowProps {
   label: string;
@@ -58,7 +59,7 @@ export const BreakdownCard = ({ theater, breakdown }: BreakdownCardProps) => {
   }
 
   const columns = breakdown.days.map(({ startsAt, points, categories }) => ({
-    valueLabel: String(points),
+    valueLabel: formatPoints(points, categories.length > 0),
     axisLabel: `${formatWeekday(startsAt)}\n${new Date(startsAt).getDate()}`,
     accessibilityLabel: `${formatDate(startsAt, updatedAt)}: ${t('theaters.breakdown.points', { count: points })}`,
     segments: categories.map(({ category, weight }) => ({

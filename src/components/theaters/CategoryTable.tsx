@@ -1,12 +1,12 @@
 import { sum } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFormatters } from '../../contexts/FormattersContext';
 import { useAppTheme } from '../../contexts/ThemeContext';
 import type { CategoryPart } from '../../domain/theaters/riskBreakdown';
 import { radius, spacing } from '../../theme/metrics';
 import { CATEGORY_SYMBOLS } from '../../theme/symbols';
 import { AppText } from '../common/AppText';
+import { formatPoints } from './formatPoints';
 
 /** Each category's points, above a bar that shows its share of the score. */
 export const CategoryTable = ({
@@ -16,7 +16,6 @@ export const CategoryTable = ({
 }) => {
   const { t } = useTranslation();
   const { colors, hues } = useAppTheme();
-  const { formatNumber } = useFormatters();
   const totalWeight = sum(parts, ({ weight }) => weight);
   return parts.map(({ category, eventCount, points, weight }) => {
     const name = t(`common.categories.${category}`);
@@ -42,7 +41,7 @@ export const CategoryTable = ({
             isNumeric
             style={styles.points}
           >
-            {formatNumber(points)}
+            {formatPoints(points)}
           </AppText>
         </View>
         <View style={[styles.bar, { backgroundColor: colors.control }]}>

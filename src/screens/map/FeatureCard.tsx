@@ -76,11 +76,19 @@ export const FeatureCard = ({
               >
                 {title}
               </AppText>
-              <AppText variant="secondary" color="secondaryText">
+              <AppText
+                variant="secondary"
+                color="secondaryText"
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              >
                 {byline}
               </AppText>
               {hasCaveat && (
-                <AppText variant="secondary" color="secondaryText">
+                <AppText
+                  variant="secondary"
+                  color="secondaryText"
+                  maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                >
                   {t(`map.shortCaveats.${kind}`)}
                 </AppText>
               )}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { LabeledGroup } from '../../components/common/GroupLabel';
 import { NumberTile } from '../../components/common/IconTile';
 import { RowGroup } from '../../components/common/RowGroup';
+import { formatPoints } from '../../components/theaters/formatPoints';
 import { countOtherOutlets } from '../../domain/events/groupStories';
 import type { Contribution } from '../../domain/theaters/riskBreakdown';
 import { CATEGORY_SYMBOLS } from '../../theme/symbols';
@@ -24,7 +25,7 @@ const ContributionRow = memo(
         leadingLabel={t('theaters.breakdown.points', { count: points })}
         leading={
           <NumberTile
-            value={points === 0 ? '<1' : String(points)}
+            value={formatPoints(points)}
             hue={CATEGORY_SYMBOLS[rowProps.event.category].hue}
           />
         }

@@ -1,4 +1,7 @@
-import { findLinkedStories } from '../../../../src/domain/markets/linkedStories';
+import {
+  findCoveringWindow,
+  findLinkedStories,
+} from '../../../../src/domain/markets/linkedStories';
 import type { WorldEvent } from '../../../../src/types/event.types';
 import { HOUR_MS } from '../../../../src/utils/time';
 import { buildEvent, NOW } from '../../../builders';
@@ -33,3 +36,14 @@ it('returns the five most severe stories, newest first', () => {
     4, 5, 3, 5, 4,
   ]);
 });
+
+it.each([
+  [24, '24h'],
+  [25, '72h'],
+  [720, '7d'],
+])(
+  'covers a period of %i hours with the feed window %s',
+  (hours, expectedWindow) => {
+    expect(findCoveringWindow(NOW - hours * HOUR_MS, NOW)).toBe(expectedWindow);
+  },
+);

@@ -55,6 +55,17 @@ describe('the outline map', () => {
     expect(screen.getByRole('button', { name: 'Zoom out' })).toBeDisabled();
   });
 
+  it('keeps its view when the loading tile map reports another', async () => {
+    const TileMap = jest.fn((_props: MapViewProps) => <PendingTileMap />);
+    await renderEarthquake(TileMap);
+
+    await act(async () =>
+      TileMap.mock.lastCall?.[0].onCameraChange({ x: 0, y: 0.5, zoom: 5 }),
+    );
+
+    expect(getMarkerLabels()).toHaveLength(1);
+  });
+
   it('is removed when the tiles have loaded', async () => {
     await renderEarthquake(LoadedTileMap);
 

@@ -34,18 +34,19 @@ const createNewsSource = () =>
   createFakeEventSource('dw', { records: [buildNewsRecord()] });
 
 describe('figures', () => {
-  it('counts active conflicts, serious stories and rising theaters', async () => {
-    await renderWithEvents({
-      items: [
-        ...buildEvents(3, { severity: 4, storyId: 'port' }),
-        ...buildEvents(3, { severity: 4, ageHours: 30, ...IN_KHARTOUM }),
-      ],
-    });
+  it.each(['Active conflicts: 2', 'Serious, 24 h: 1', 'Theaters rising: 1'])(
+    'shows "%s" for a new story and an older conflict',
+    async expectedLabel => {
+      await renderWithEvents({
+        items: [
+          ...buildEvents(3, { severity: 4, storyId: 'port' }),
+          ...buildEvents(3, { severity: 4, ageHours: 30, ...IN_KHARTOUM }),
+        ],
+      });
 
-    expect(screen.getByLabelText('Active conflicts: 2')).toBeVisible();
-    expect(screen.getByLabelText('Serious, 24 h: 1')).toBeVisible();
-    expect(screen.getByLabelText('Theaters rising: 1')).toBeVisible();
-  });
+      expect(screen.getByLabelText(expectedLabel)).toBeVisible();
+    },
+  );
 
   it('shows rising theaters as unknown on the first day', async () => {
     await renderWithSources([createNewsSource()]);

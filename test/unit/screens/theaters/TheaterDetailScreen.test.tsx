@@ -51,6 +51,14 @@ it('reads out the points that a story adds', async () => {
   );
 });
 
+it('shows less than 1 point, and not 0, for the day, category and story of an old minor event', async () => {
+  await openEasternEurope({
+    items: buildEvents(1, { severity: 1, ageHours: 150 }),
+  });
+
+  expect(screen.getAllByText('<1')).toHaveLength(3);
+});
+
 it('subtracts the points over the cap', async () => {
   await openEasternEurope({ items: buildEvents(25, { severity: 5 }) });
 

@@ -92,3 +92,12 @@ it('maps one feature for each cyber story, from its lead report', async () => {
     { eventId: lead.id },
   ]);
 });
+
+it('drops the cyber reports of a disabled source', async () => {
+  const event = buildEvent({ layer: 'cyber', sourceId: 'the-record' });
+  const { dispatch, getState } = await startMapStore([event]);
+
+  dispatch(sourceToggled('the-record'));
+
+  expect(selectFeaturesByLayer(getState(), '24h').cyber).toEqual([]);
+});

@@ -43,6 +43,8 @@ export const TextField = ({
           color="red"
           role="alert"
           aria-live="polite"
+          // Above the keyboard, a larger message would leave no room for the input.
+          maxFontSizeMultiplier={1.3}
         >
           {errorMessage}
         </AppText>

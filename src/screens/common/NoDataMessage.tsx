@@ -1,15 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StatusMessage } from '../../components/common/StatusMessage';
+import { useAppSelector } from '../../hooks/useAppStore';
 import { useManualRefresh } from '../../hooks/useManualRefresh';
+import { selectNewsProblem } from '../../store/selectors/newsStatusSelectors';
 
 /** The state of a screen for which nothing is cached and nothing is loading. */
 export const NoDataMessage = () => {
   const { t } = useTranslation();
   const { canRefresh, refresh } = useManualRefresh();
+  const hasNewsFailed = useAppSelector(selectNewsProblem) === 'failed';
   return (
     <StatusMessage
       icon="satellite-variant"
       title={t('common.noDataYet')}
+      message={hasNewsFailed ? t('common.newsFailed') : undefined}
       action={
         canRefresh
           ? { label: t('common.refresh'), onPress: refresh }

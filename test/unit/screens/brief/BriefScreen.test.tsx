@@ -1,5 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
-import { createFakeEventSource } from '../../../../dev/fakes/fakeSources';
+import {
+  createFakeEventSource,
+  createFakeMarketSource,
+} from '../../../../dev/fakes/fakeSources';
 import { bookmarksSlice } from '../../../../src/store/slices/bookmarksSlice';
 import { savedSearchesSlice } from '../../../../src/store/slices/savedSearchesSlice';
 import { HOUR_MS, MINUTE_MS } from '../../../../src/utils/time';
@@ -7,6 +10,7 @@ import {
   buildBookmark,
   buildEvent,
   buildNewsRecord,
+  buildQuote,
   buildSavedSearch,
   NOW,
 } from '../../../builders';
@@ -29,14 +33,18 @@ const NEW_RECORD = buildNewsRecord({
 
 const launchApp = async ({
   items = [CACHED_EVENT],
+  evaluatedAt = NOW,
   searches = [],
   bookmarks = [],
 } = {}) => {
   const reply = { records: [] };
   const dependencies = createTestDependencies({
-    sources: [createFakeEventSource('dw', reply)],
+    sources: [
+      createFakeEventSource('dw', reply),
+      createFakeMarketSource('yahoo', { quotes: [buildQuote()] }),
+    ],
   });
-  await storeEvents(dependencies, { items });
+  await storeEvents(dependencies, { items, evaluatedAt });
   await storeSlice(dependencies.userStorage, savedSearchesSlice, {
     items: searches,
   });
@@ -79,9 +87,24 @@ it('lists only the stories since the previous visit', async () => {
   );
 });
 
-it('treats a return within 30 minutes as the same visit', async () => {
-  const { reopenAppAfter } = await launchApp();
-  await reopenAppAfter(29 * MINUTE_MS);
+it.each([
+  [29, 'The last 24 hours'],
+  [31, 'Since you last looked · 12:00'],
+])(
+  'after an absence of %i minutes covers "%s"',
+  async (absenceMinutes, expectedPeriod) => {
+    const { reopenAppAfter } = await launchApp();
+    await reopenAppAfter(absenceMinutes * MINUTE_MS);
+
+    await openBrief();
+
+    expect(screen.getByText(expectedPeriod)).toBeVisible();
+  },
+);
+
+it('does not count a visit that showed no data', async () => {
+  const { reopenAppAfter } = await launchApp({ items: [], evaluatedAt: null });
+  await reopenAppAfter(HOUR_MS, [NEW_RECORD]);
 
   await openBrief();
 
@@ -134,6 +157,14 @@ it('opens the Feed from a saved search that has new matches', async () => {
   expect(screen.getByDisplayValue('khartoum')).toBeVisible();
 });
 
+it('omits a saved search without new matches', async () => {
+  await launchApp({ searches: [buildSavedSearch({ name: 'Capital' })] });
+
+  await openBrief();
+
+  expect(screen.queryByText('Capital')).toBeNull();
+});
+
 describe('sharing', () => {
   const shareBrief = async () => {
     const { links } = await launchApp({
@@ -150,6 +181,10 @@ describe('sharing', () => {
     expect(await shareBrief()).toContain(
       `wire.example, 2027-01-08 11:00 UTC\n  ${CACHED_EVENT.url}`,
     );
+  });
+
+  it('includes the quoted conflict signals', async () => {
+    expect(await shareBrief()).toContain('Brent oil: 82.00');
   });
 
   it('omits notes', async () => {

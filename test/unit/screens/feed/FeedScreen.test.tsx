@@ -18,7 +18,7 @@ afterEach(() => {
 
 describe('filters', () => {
   const events = [
-    buildEvent({ title: 'Blast', severity: 5 }),
+    buildEvent({ title: 'Blast', severity: 4 }),
     buildEvent({ title: 'Breach', category: 'cyber', regionId: 'baltic' }),
     buildEvent({
       title: 'March',
@@ -117,6 +117,14 @@ describe('states', () => {
     await typeQuery('volcano');
 
     expect(screen.getByText('No data yet. Pull to refresh.')).toBeVisible();
+  });
+
+  it('says that the sources failed when that is why the cache is empty', async () => {
+    await renderFeed({ sources: [failingSource] });
+
+    expect(
+      screen.getByText(/No news source gave a usable answer/),
+    ).toBeVisible();
   });
 
   it('marks only the items of a failed source as out of date', async () => {

@@ -120,6 +120,15 @@ it('shares the headline, time and link without the note', async () => {
   });
 });
 
+it('reports a failure of the share sheet', async () => {
+  const { links } = await openDetail();
+  links.shareText.mockRejectedValue(new Error('No activity found'));
+
+  await pressButton('Share');
+
+  expect(screen.getByText('Sharing didn’t work. Try again.')).toBeOnTheScreen();
+});
+
 describe('related reports', () => {
   const reports = [1, 2, 3, 4].map(number =>
     buildEvent({

@@ -3,6 +3,7 @@ import { HOUR_MS } from '../../../../src/utils/time';
 import { buildEvent, buildSavedSearch, NOW } from '../../../builders';
 import { advanceTime, pressButton, typeText } from '../../../renderApp';
 import {
+  getRowTitles,
   renderFeed,
   saveSearch,
   submitSearchName,
@@ -146,4 +147,28 @@ describe('with two saved searches', () => {
 
     expect(screen.getByText('Quakes')).toBeVisible();
   });
+});
+
+it('applies the region, time window and severity of a search', async () => {
+  await renderFeed({
+    events: [
+      buildEvent({ title: 'Port closed', severity: 4 }),
+      buildEvent({ severity: 3 }),
+      buildEvent({ severity: 4, regionId: 'baltic' }),
+      buildEvent({ severity: 4, publishedAt: NOW - 30 * HOUR_MS }),
+    ],
+    savedSearches: [
+      buildSavedSearch({
+        name: 'Ports',
+        regionId: 'eastern-europe',
+        window: '24h',
+        isSeriousOnly: true,
+      }),
+    ],
+  });
+  await pressButton('Saved searches');
+
+  await pressButton(/Ports/);
+
+  expect(getRowTitles()).toEqual(['Port closed']);
 });

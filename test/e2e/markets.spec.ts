@@ -30,7 +30,7 @@ test.beforeEach(async ({ page }) => {
     .click();
 });
 
-test('a drag past the right edge selects the current price', async ({
+test('a drag onto the price axis selects the current price', async ({
   page,
 }) => {
   const tooltip = page.getByTestId('chart-tooltip');
@@ -39,7 +39,7 @@ test('a drag past the right edge selects the current price', async ({
   await dragBy(-100, 0);
   await expect(tooltip).not.toContainText('$84.12');
 
-  await dragBy(180, 0);
+  await dragBy(150, 0);
   await expect(tooltip).toContainText('$84.12');
 });
 

@@ -30,5 +30,5 @@ export const BriefHero = ({ brief }: { brief: Brief }) => {
 };
 
 const styles = StyleSheet.create({
-  hero: { gap: 6, paddingTop: spacing.xs, paddingBottom: 20 },
+  hero: { gap: 6, paddingTop: spacing.md, paddingBottom: 20 },
 });

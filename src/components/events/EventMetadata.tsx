@@ -22,7 +22,7 @@ interface EventMetadataProps {
   severity: Severity;
   location: string | null;
   sourceDomain: string;
-  otherOutletCount: number;
+  relatedLabel: string | null;
   ageLabel: string;
   isStale: boolean;
   /** Moves the source below the location. */
@@ -33,7 +33,7 @@ export const EventMetadata = ({
   severity,
   location,
   sourceDomain,
-  otherOutletCount,
+  relatedLabel,
   ageLabel,
   isStale,
   isCompact,
@@ -41,7 +41,6 @@ export const EventMetadata = ({
   const { t } = useTranslation();
   const { hues } = useAppTheme();
   const hasSourceLine = isCompact && location !== null;
-  const outletLabel = otherOutletCount > 0 && `+${otherOutletCount}`;
   const dotStyle = {
     backgroundColor: hues[SEVERITY_HUES[severity]].fill,
     transform: [{ scale: DOT_SCALES[severity] }],
@@ -63,9 +62,9 @@ export const EventMetadata = ({
           {location !== null && !hasSourceLine && ' · '}
           {!hasSourceLine && sourceDomain}
         </AppText>
-        {!hasSourceLine && outletLabel && (
+        {!hasSourceLine && relatedLabel && (
           <AppText variant="caption" color="secondaryText">
-            {outletLabel}
+            {relatedLabel}
           </AppText>
         )}
         <View style={[styles.line, styles.age]}>
@@ -88,7 +87,7 @@ export const EventMetadata = ({
           color="secondaryText"
           style={styles.sourceLine}
         >
-          {sourceDomain} {outletLabel}
+          {sourceDomain} {relatedLabel}
         </AppText>
       )}
     </View>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { isMinorEarthquake } from '../../domain/events/groupStories';
 import { spacing } from '../../theme/metrics';
 import { CATEGORY_SYMBOLS } from '../../theme/symbols';
 import type { WorldEvent } from '../../types/event.types';
@@ -14,7 +15,7 @@ import { EventMetadata } from './EventMetadata';
 interface EventSummaryProps {
   event: WorldEvent;
   ageLabel: string;
-  otherOutletCount: number;
+  relatedCount: number;
   isStale: boolean;
   /** Replaces the category tile. */
   leading?: ReactNode;
@@ -26,7 +27,7 @@ interface EventSummaryProps {
 export const EventSummary = ({
   event,
   ageLabel,
-  otherOutletCount,
+  relatedCount,
   isStale,
   leading,
   leadingLabel,
@@ -39,6 +40,9 @@ export const EventSummary = ({
     event.countryCode === null
       ? event.locationName
       : formatCountry(event.countryCode);
+  const swarmLabel = isMinorEarthquake(event)
+    ? t('common.nearbyEarthquakes', { value: relatedCount })
+    : null;
   const accessibilityLabel = [
     leadingLabel,
     event.title,
@@ -46,8 +50,8 @@ export const EventSummary = ({
     t('common.severity', { severity: event.severity }),
     location,
     event.sourceDomain,
-    otherOutletCount > 0 &&
-      t('common.otherOutlets', { count: otherOutletCount }),
+    relatedCount > 0 &&
+      (swarmLabel ?? t('common.otherOutlets', { count: relatedCount })),
     ageLabel,
     isStale && t('common.staleSource'),
   ]
@@ -70,7 +74,9 @@ export const EventSummary = ({
           severity={event.severity}
           location={location}
           sourceDomain={event.sourceDomain}
-          otherOutletCount={otherOutletCount}
+          relatedLabel={
+            relatedCount > 0 ? (swarmLabel ?? `+${relatedCount}`) : null
+          }
           ageLabel={ageLabel}
           isStale={isStale}
           isCompact={isCompact}

@@ -29,8 +29,15 @@ export const groupStories = (events: readonly WorldEvent[]): Story[] => {
   return Array.from(storiesById.values());
 };
 
-export const countOtherOutlets = ({ reports }: Story): number =>
-  new Set(reports.map(event => event.sourceDomain)).size - 1;
+/** Minor earthquakes of one swarm share a story. */
+export const isMinorEarthquake = ({ layer, severity }: WorldEvent): boolean =>
+  layer === 'earthquakes' && severity === 1;
+
+/** Counts the other earthquakes of a swarm, or the other outlets of any other story. */
+export const countRelatedReports = ({ lead, reports }: Story): number =>
+  isMinorEarthquake(lead)
+    ? reports.filter(isMinorEarthquake).length - 1
+    : new Set(reports.map(event => event.sourceDomain)).size - 1;
 
 /** Orders by severity, then by report count, then by time, each descending. */
 const compareStoryImportance = (a: Story, b: Story): number =>

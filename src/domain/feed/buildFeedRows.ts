@@ -1,13 +1,13 @@
 import { startOfDay } from 'date-fns/startOfDay';
 import type { WorldEvent } from '../../types/event.types';
-import { countOtherOutlets, type Story } from '../events/groupStories';
+import { countRelatedReports, type Story } from '../events/groupStories';
 
 export const FEED_PAGE_SIZE = 50;
 
 export type FeedRow = { key: string } & (
   | { type: 'day'; startTime: number; storyCount: number }
   | { type: 'visit'; endedAt: number }
-  | { type: 'story'; event: WorldEvent; otherOutletCount: number }
+  | { type: 'story'; event: WorldEvent; relatedCount: number }
 );
 
 interface FeedRowOptions {
@@ -60,7 +60,7 @@ export const buildFeedRows = (
       key: `story:${storyId}`,
       type: 'story',
       event: story.lead,
-      otherOutletCount: countOtherOutlets(story),
+      relatedCount: countRelatedReports(story),
     });
   });
   return rows;

@@ -9,14 +9,14 @@ import type { WorldEvent } from '../../types/event.types';
 
 interface EventRowProps {
   event: WorldEvent;
-  otherOutletCount?: number;
+  relatedCount?: number;
   leading?: ReactNode;
   leadingLabel?: string;
 }
 
 /** An event with its current age and staleness, which opens Item detail. */
 export const EventRow = memo(
-  ({ event, otherOutletCount = 0, ...leadingProps }: EventRowProps) => {
+  ({ event, relatedCount = 0, ...leadingProps }: EventRowProps) => {
     const navigation = useAppNavigation();
     const ageLabel = useTimeLabel(event.publishedAt, useFormatters().formatAge);
     const isStale = useAppSelector(state =>
@@ -27,7 +27,7 @@ export const EventRow = memo(
         {...leadingProps}
         event={event}
         ageLabel={ageLabel}
-        otherOutletCount={otherOutletCount}
+        relatedCount={relatedCount}
         isStale={isStale}
         onPress={() => navigation.navigate('ItemDetail', { eventId: event.id })}
       />

@@ -1,6 +1,6 @@
 import { RowGroup } from '../../components/common/RowGroup';
 import {
-  countOtherOutlets,
+  countRelatedReports,
   type Story,
 } from '../../domain/events/groupStories';
 import { EventRow } from './EventRow';
@@ -12,7 +12,7 @@ export const StoryList = ({ stories }: { stories: readonly Story[] }) => (
       <EventRow
         key={story.lead.storyId}
         event={story.lead}
-        otherOutletCount={countOtherOutlets(story)}
+        relatedCount={countRelatedReports(story)}
       />
     ))}
   </RowGroup>

@@ -7,7 +7,7 @@ import { Section } from '../../components/common/Section';
 import { Surface } from '../../components/common/Surface';
 import { EventListSkeleton } from '../../components/events/EventListSkeleton';
 import {
-  countOtherOutlets,
+  countRelatedReports,
   type Story,
 } from '../../domain/events/groupStories';
 import {
@@ -71,7 +71,7 @@ export const LinkedNews = ({ stories, startTime }: LinkedNewsProps) => {
             <EventRow
               key={story.lead.storyId}
               event={story.lead}
-              otherOutletCount={countOtherOutlets(story)}
+              relatedCount={countRelatedReports(story)}
               leadingLabel={t('markets.news.mark', { value: index + 1 })}
               leading={<NumberTile value={String(index + 1)} hue="red" />}
             />

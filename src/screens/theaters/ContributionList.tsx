@@ -4,7 +4,7 @@ import { LabeledGroup } from '../../components/common/GroupLabel';
 import { NumberTile } from '../../components/common/IconTile';
 import { RowGroup } from '../../components/common/RowGroup';
 import { formatPoints } from '../../components/theaters/formatPoints';
-import { countOtherOutlets } from '../../domain/events/groupStories';
+import { countRelatedReports } from '../../domain/events/groupStories';
 import type { Contribution } from '../../domain/theaters/riskBreakdown';
 import { CATEGORY_SYMBOLS } from '../../theme/symbols';
 import type { WorldEvent } from '../../types/event.types';
@@ -12,7 +12,7 @@ import { EventRow } from '../common/EventRow';
 
 interface ContributionRowProps {
   event: WorldEvent;
-  otherOutletCount: number;
+  relatedCount: number;
   points: number;
 }
 
@@ -47,7 +47,7 @@ export const ContributionList = ({ contributions }: ContributionListProps) => {
           <ContributionRow
             key={story.lead.storyId}
             event={story.lead}
-            otherOutletCount={countOtherOutlets(story)}
+            relatedCount={countRelatedReports(story)}
             points={Math.round(weight)}
           />
         ))}

@@ -41,9 +41,9 @@ const VisitRow = memo(({ endedAt }: RowProps<'visit'>) => {
   return <VisitDivider label={useTimeLabel(endedAt, formatLabel)} />;
 });
 
-const StoryRow = memo(({ event, otherOutletCount }: RowProps<'story'>) => (
+const StoryRow = memo(({ event, relatedCount }: RowProps<'story'>) => (
   <EventCard severity={event.severity}>
-    <EventRow event={event} otherOutletCount={otherOutletCount} />
+    <EventRow event={event} relatedCount={relatedCount} />
   </EventCard>
 ));
 
@@ -55,8 +55,6 @@ export const renderFeedRow = ({ item: row }: { item: FeedRow }) => {
     case 'visit':
       return <VisitRow endedAt={row.endedAt} />;
     case 'story':
-      return (
-        <StoryRow event={row.event} otherOutletCount={row.otherOutletCount} />
-      );
+      return <StoryRow event={row.event} relatedCount={row.relatedCount} />;
   }
 };

@@ -1,5 +1,5 @@
 import {
-  countOtherOutlets,
+  countRelatedReports,
   findTopStories,
   groupStories,
 } from '../../../../src/domain/events/groupStories';
@@ -23,7 +23,17 @@ it('counts an outlet once, however many reports it has', () => {
     domains.map(sourceDomain => buildEvent({ storyId: 'story', sourceDomain })),
   );
 
-  expect(countOtherOutlets(story)).toBe(1);
+  expect(countRelatedReports(story)).toBe(1);
+});
+
+it('counts each other earthquake of a swarm, though all have one source', () => {
+  const [swarm] = groupStories(
+    Array.from({ length: 3 }, () =>
+      buildEvent({ storyId: 'swarm', layer: 'earthquakes', severity: 1 }),
+    ),
+  );
+
+  expect(countRelatedReports(swarm)).toBe(2);
 });
 
 it('ranks stories by severity and then by report count', () => {

@@ -47,4 +47,6 @@ process.env.TZ = 'UTC';
 module.exports = {
   projects: [logicProject, ...['ios', 'android'].map(createPlatformProject)],
   testTimeout: 120_000,
+  // Each screen test file loads the whole app, and Jest does not release it.
+  workerIdleMemoryLimit: '1GB',
 };

@@ -63,7 +63,11 @@ export const EventMetadata = ({
           {!hasSourceLine && sourceDomain}
         </AppText>
         {!hasSourceLine && relatedLabel && (
-          <AppText variant="caption" color="secondaryText">
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            style={styles.related}
+          >
             {relatedLabel}
           </AppText>
         )}
@@ -103,6 +107,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   origin: { flexShrink: 1 },
+  related: { flexShrink: 0 },
   age: { marginLeft: 'auto', paddingLeft: spacing.xs },
   sourceLine: { paddingLeft: DOT_SIZE + 1 + spacing.xs },
 });

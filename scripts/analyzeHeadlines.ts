@@ -23,7 +23,8 @@ const SOURCE: IngestContext['source'] = { id: 'headlines', group: 'world' };
 const readRows = (path: string): InputRow[] =>
   readFileSync(path, 'utf8')
     .split('\n')
-    .filter(line => line.trim() !== '')
+    .map(line => line.trim())
+    .filter(line => line !== '')
     .map(line => JSON.parse(line));
 
 /** Returns the stored form of `event`, or the event that ingest merged it into. */

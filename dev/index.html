@@ -71,7 +71,7 @@
     }
   </style>
   <aside>
-    <h1>Terrabrief preview</h1>
+    <h1>Terrabrief</h1>
     <p><strong id="notice">All data is fictional.</strong></p>
     <label
       >Scenario

@@ -6,6 +6,7 @@ import type {
 import { createFakeDependencies } from '../fakes/createFakeDependencies';
 import { createFakeConnectivity } from '../fakes/fakeDevice';
 import { createFakeEventSource, type FakeBehavior } from '../fakes/fakeSources';
+import { createMemoryStorage } from '../fakes/memoryStorage';
 import { buildNewsResponse } from '../fiction/buildNewsResponse';
 import { generateNewsRecords } from '../fiction/generateNewsRecords';
 import descriptions from './descriptions.json';
@@ -41,6 +42,15 @@ const createOfflineOverrides = () => ({
   connectivity: createFakeConnectivity(false),
 });
 
+const createFullStorage = (): KeyValueStorage => ({
+  ...createMemoryStorage(),
+  setMany: () => Promise.reject(new Error('The disk is full')),
+});
+
+const CrashingMap = () => {
+  throw new Error('Rendering error of the "crash" scenario');
+};
+
 const createLargeSources = () => {
   const now = Date.now();
   const records = generateNewsRecords({ count: MAX_EVENT_COUNT, now, seed: 1 });
@@ -67,6 +77,10 @@ const SCENARIOS: Record<keyof typeof descriptions, Scenario> = {
   stale: { hasHistory: true, getBehavior: () => ({ status: 503 }) },
   failing: { getBehavior: () => ({ status: 503 }) },
   'tile-failure': { createOverrides: () => ({ TileMap: () => null }) },
+  'disk-full': {
+    createOverrides: () => ({ cacheStorage: createFullStorage() }),
+  },
+  crash: { createOverrides: () => ({ TileMap: CrashingMap }) },
   large: { createOverrides: () => ({ sources: createLargeSources() }) },
   recorded: { createOverrides: host => loadRecordings(host.devServerUrl) },
 };

@@ -1,5 +1,5 @@
-import { expect, type Locator, type Page } from '@playwright/test';
-import { openScenario, openTab, test } from './preview';
+import { expect, type Page } from '@playwright/test';
+import { openScenario, openTab, swipeLeft, test } from './preview';
 
 const getButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
@@ -7,19 +7,6 @@ const getButton = (page: Page, name: string | RegExp) =>
 const submitText = async (page: Page, text: string) => {
   await page.getByRole('textbox').fill(text);
   await getButton(page, 'Save').click();
-};
-
-const swipeLeft = async (page: Page, row: Locator) => {
-  await row.hover();
-  const box = await row.boundingBox();
-  if (!box) {
-    throw new Error('The row has no bounding box');
-  }
-  const centerY = box.y + box.height / 2;
-  await page.mouse.move(box.x + box.width - 20, centerY);
-  await page.mouse.down();
-  await page.mouse.move(box.x + 20, centerY, { steps: 10 });
-  await page.mouse.up();
 };
 
 const reloadFeed = async (page: Page) => {

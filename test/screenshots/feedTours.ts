@@ -1,3 +1,4 @@
+import { swipeLeft } from '../e2e/preview';
 import type { Driver } from './createDriver';
 
 export const tourFeed = async (app: Driver) => {
@@ -25,6 +26,8 @@ export const tourFeed = async (app: Driver) => {
   await app.pressKey('common.cancel');
   await app.pressKey('feed.savedSearches.title');
   await app.capture('saved-searches');
+  await swipeLeft(app.page, app.page.getByRole('button', { name: /^Quakes/ }));
+  await app.capture('saved-searches-swiped');
   await app.pressKey('feed.savedSearches.startEditing');
   await app.capture('saved-searches-editing');
   await app.pressLabel(

@@ -38,6 +38,7 @@ export const TOURS: Tour[] = [
   ['missing quote', tourMissingQuote, ['slow', 'failing']],
   ['settings', tourSettings, ['default']],
   ['sources', tourSources, ['degraded']],
+  ['tabs with a device fault', tourTabs, ['disk-full', 'crash']],
   ['tabs with a cache', tourTabs, ['default', 'stale', 'offline']],
   [
     'tabs without a cache',

@@ -9,8 +9,6 @@ export const EVENT_CATEGORIES: readonly EventCategory[] = [
   'breaking',
 ];
 
-export const MIN_HIGH_SEVERITY = 4;
-
 export const TIME_WINDOWS: readonly TimeWindow[] = ['24h', '72h', '7d'];
 
 export const TIME_WINDOW_MS: Record<TimeWindow, number> = {

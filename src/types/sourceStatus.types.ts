@@ -58,6 +58,14 @@ export interface SourceStatus {
   skippedCount: number;
 }
 
+export interface SourceHealth {
+  definition: SourceDefinition;
+  status: SourceStatus;
+  /** Null before the source has answered or failed. */
+  state: SourceState | null;
+  isEnabled: boolean;
+}
+
 export interface LogEntry {
   loggedAt: number;
   level: 'warning' | 'error';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { MIN_HIGH_SEVERITY } from '../../config/events';
+import { isSerious } from '../../domain/events/eventPredicates';
 import { spacing } from '../../theme/metrics';
 import { SEVERITY_HUES } from '../../theme/symbols';
 import type { Severity } from '../../types/event.types';
@@ -14,9 +14,7 @@ interface EventCardProps {
 /** The card of one event in a list, with a colored edge at high severity. */
 export const EventCard = ({ severity, children }: EventCardProps) => (
   <Surface
-    edgeHue={
-      severity >= MIN_HIGH_SEVERITY ? SEVERITY_HUES[severity] : undefined
-    }
+    edgeHue={isSerious({ severity }) ? SEVERITY_HUES[severity] : undefined}
     style={styles.card}
   >
     {children}

@@ -1,5 +1,6 @@
 import type { Posture, TheaterId } from '../../types/theater.types';
 import { HOUR_MS } from '../../utils/time';
+import type { CollectionPeriod } from '../theaters/evaluateTheaters';
 import { POSTURES } from '../theaters/posture';
 
 /** Feeds reach back only hours or days, so scores climb for this long after collection starts. */
@@ -16,11 +17,6 @@ export interface PostureChange {
   from: Posture;
   to: Posture;
   isRise: boolean;
-}
-
-interface CollectionPeriod {
-  collectionStartedAt: number;
-  evaluatedAt: number;
 }
 
 /** Returns the changes since `previousVisit`, rises first, without those that missing data would explain. */

@@ -3,6 +3,7 @@ import type { EventCache, WorldEvent } from '../../types/event.types';
 import type { Deployment, PrunedEvent } from '../../types/theater.types';
 import { filterStable } from '../../utils/collections';
 import { DAY_MS } from '../../utils/time';
+import { isScorable, type ScorableEvent } from '../theaters/riskScore';
 
 /** The trend evaluates the 7-day score as of one day earlier. */
 const PRUNED_EVENT_RETENTION_MS = EVENT_RETENTION_MS + DAY_MS;
@@ -59,16 +60,17 @@ export const isRetainable = (
   (items.length < MAX_EVENT_COUNT ||
     publishedAt > items[MAX_EVENT_COUNT - 1].publishedAt);
 
-const toPrunedEvents = ({
+const toPrunedEvent = ({
   publishedAt,
   category,
   severity,
   regionId,
-  lat,
-}: WorldEvent): PrunedEvent[] =>
-  regionId !== null && lat !== null
-    ? [{ publishedAt, category, severity, regionId }]
-    : [];
+}: ScorableEvent): PrunedEvent => ({
+  publishedAt,
+  category,
+  severity,
+  regionId,
+});
 
 /** Applies the age and count limits. A list that loses nothing keeps its identity. */
 export const pruneEventCache = (cache: EventCache, now: number): EventCache => {
@@ -83,7 +85,7 @@ export const pruneEventCache = (cache: EventCache, now: number): EventCache => {
   const prunedItems = isUnchanged
     ? cache.prunedItems
     : [
-        ...cache.items.slice(count).flatMap(toPrunedEvents),
+        ...cache.items.slice(count).filter(isScorable).map(toPrunedEvent),
         ...cache.prunedItems,
       ];
 

@@ -3,6 +3,7 @@ import { groupBy } from '../../utils/collections';
 import { memoizeByObject } from '../../utils/memoizeByObject';
 import { HOUR_MS } from '../../utils/time';
 import { computeTitleKey } from './deduplicationKeys';
+import { isHazard } from './eventPredicates';
 
 const TITLE_MATCH_WINDOW_MS = 2 * HOUR_MS;
 
@@ -10,19 +11,16 @@ const getTitleKey = memoizeByObject((event: WorldEvent) =>
   computeTitleKey(event.title),
 );
 
-/** Distinct hazards share titles, so only their provider ids identify them. */
-const isArticle = (event: WorldEvent): boolean =>
-  event.locationPrecision !== 'exact';
-
 /** Indexes the titles of the events that an article published at or after `since` can duplicate. */
 export const createTitleIndex = (
   events: readonly WorldEvent[],
   since: number,
 ) => {
+  // Distinct hazards share titles, so only their provider ids identify them.
   const eventsByTitle = groupBy(
     events.filter(
       event =>
-        event.publishedAt >= since - TITLE_MATCH_WINDOW_MS && isArticle(event),
+        event.publishedAt >= since - TITLE_MATCH_WINDOW_MS && !isHazard(event),
     ),
     getTitleKey,
   );

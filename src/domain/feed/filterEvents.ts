@@ -1,5 +1,5 @@
-import { MIN_HIGH_SEVERITY } from '../../config/events';
 import type { FeedFilters, WorldEvent } from '../../types/event.types';
+import { isSerious } from '../events/eventPredicates';
 
 export const DEFAULT_FILTERS: FeedFilters = {
   query: '',
@@ -37,5 +37,5 @@ export const filterByAttributes = (
     event =>
       (categories.length === 0 || categories.includes(event.category)) &&
       (regionId === null || event.regionId === regionId) &&
-      (!isSeriousOnly || event.severity >= MIN_HIGH_SEVERITY),
+      (!isSeriousOnly || isSerious(event)),
   );

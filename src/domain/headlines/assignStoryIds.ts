@@ -1,4 +1,5 @@
 import type { WorldEvent } from '../../types/event.types';
+import { isHazard } from '../events/eventPredicates';
 import { MAX_STORY_GAP_MS } from './stories/canShareStory';
 import { createReportIndex } from './stories/createReportIndex';
 import { findRelatedEarthquake } from './stories/findRelatedEarthquake';
@@ -6,9 +7,6 @@ import {
   findEarthquakeReport,
   findReportedEarthquake,
 } from './stories/findReportedEarthquake';
-
-const isHazard = (event: WorldEvent): boolean =>
-  event.locationPrecision === 'exact';
 
 const joinStory = (event: WorldEvent, match: WorldEvent | null): WorldEvent =>
   match ? { ...event, storyId: match.storyId } : event;

@@ -1,15 +1,7 @@
 import type {
   SourceDefinition,
-  SourceState,
-  SourceStatus,
+  SourceHealth,
 } from '../../types/sourceStatus.types';
-
-interface LayerSource {
-  definition: SourceDefinition;
-  status: SourceStatus;
-  state: SourceState | null;
-  isEnabled: boolean;
-}
 
 export interface LayerStatus {
   state:
@@ -24,15 +16,15 @@ export interface LayerStatus {
   hasData: boolean;
 }
 
-const hasAnswered = ({ status }: LayerSource) => status.lastSuccessAt !== null;
+const hasAnswered = ({ status }: SourceHealth) => status.lastSuccessAt !== null;
 
 /** Summarizes the sources of one layer by the worst state among them. */
 export const computeLayerStatus = (
-  layerSources: readonly LayerSource[],
+  layerSources: readonly SourceHealth[],
   pendingSourceIds: readonly string[],
 ): LayerStatus => {
   const enabledSources = layerSources.filter(source => source.isEnabled);
-  const candidates: [LayerStatus['state'], LayerSource[]][] = [
+  const candidates: [LayerStatus['state'], SourceHealth[]][] = [
     ['failed', enabledSources.filter(source => source.status.lastError)],
     ['stale', enabledSources.filter(source => source.state === 'stale')],
     ['ok', enabledSources.filter(hasAnswered)],

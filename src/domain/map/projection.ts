@@ -1,5 +1,6 @@
 import type { Coordinates, Position } from '../../types/geo.types';
 import type { Box, Point, Viewport } from '../../types/mapView.types';
+import { createBox } from './geometry';
 
 /** The width of the world in the units of SVG path data. */
 export const PATH_EXTENT = 65_536;
@@ -74,12 +75,9 @@ export const unprojectPoint = ({ x, y }: Point): Coordinates => ({
 /** The box extends below 0 or above 1 when the view crosses the antimeridian. */
 export const getViewBox = (viewport: Viewport, marginPx = 0): Box => {
   const worldSizePx = getWorldSizePx(viewport.zoom);
-  const halfWidth = (viewport.width / 2 + marginPx) / worldSizePx;
-  const halfHeight = (viewport.height / 2 + marginPx) / worldSizePx;
-  return {
-    minX: viewport.x - halfWidth,
-    minY: viewport.y - halfHeight,
-    maxX: viewport.x + halfWidth,
-    maxY: viewport.y + halfHeight,
-  };
+  return createBox(
+    viewport,
+    (viewport.width + 2 * marginPx) / worldSizePx,
+    (viewport.height + 2 * marginPx) / worldSizePx,
+  );
 };

@@ -1,3 +1,4 @@
+import { DEFAULT_TIMEOUT_MS } from '../../config/sources';
 import type {
   SourceDefinition,
   SourceStatus,
@@ -10,6 +11,10 @@ const DUE_TOLERANCE_MS = 2 * SECOND_MS;
 
 /** A failed source is retried this soon, even if its minimum interval is longer. */
 const RETRY_INTERVAL_MS = 5 * MINUTE_MS;
+
+/** No progress indicator waits for such a source. */
+export const hasExtendedTimeout = ({ timeoutMs }: SourceDefinition): boolean =>
+  timeoutMs > DEFAULT_TIMEOUT_MS;
 
 const isClockSetBack = (
   { lastAttemptAt }: SourceStatus,

@@ -1,4 +1,3 @@
-import { MIN_HIGH_SEVERITY } from '../../config/events';
 import {
   computeBriefPeriod,
   type BriefPeriod,
@@ -8,6 +7,7 @@ import {
   findPostureChanges,
   type PostureChange,
 } from '../../domain/brief/findPostureChanges';
+import { isSerious } from '../../domain/events/eventPredicates';
 import {
   findTopStories,
   groupStories,
@@ -17,8 +17,11 @@ import { createNewEventPredicate } from '../../domain/feed/createNewEventPredica
 import { countEventsSince } from '../../domain/feed/filterEvents';
 import { createAppSelector } from './createAppSelector';
 import { selectEvents } from './eventSelectors';
-import { selectEvaluatedAt } from './sourceSelectors';
-import { selectTheaters } from './theaterSelectors';
+import {
+  selectCollectionStartedAt,
+  selectEvaluatedAt,
+} from './sourceSelectors';
+import { selectCollectionPeriod, selectTheaters } from './theaterSelectors';
 import { selectPreviousVisitEndedAt } from './userSelectors';
 
 const TOP_STORY_COUNT = 5;
@@ -36,21 +39,10 @@ export interface Brief {
 }
 
 const selectPostureChanges = createAppSelector(
-  [
-    selectTheaters,
-    state => state.visit.previous,
-    state => state.sources.collectionStartedAt,
-    selectEvaluatedAt,
-  ],
-  (theaters, previousVisit, collectionStartedAt, evaluatedAt) =>
-    theaters &&
-    previousVisit &&
-    collectionStartedAt !== null &&
-    evaluatedAt !== null
-      ? findPostureChanges(theaters, previousVisit, {
-          collectionStartedAt,
-          evaluatedAt,
-        })
+  [selectTheaters, state => state.visit.previous, selectCollectionPeriod],
+  (theaters, previousVisit, period) =>
+    theaters && previousVisit && period
+      ? findPostureChanges(theaters, previousVisit, period)
       : [],
 );
 
@@ -59,7 +51,7 @@ export const selectBrief = createAppSelector(
   [
     selectEvents,
     selectPreviousVisitEndedAt,
-    state => state.sources.collectionStartedAt,
+    selectCollectionStartedAt,
     selectEvaluatedAt,
     selectPostureChanges,
   ],
@@ -88,9 +80,7 @@ export const selectBrief = createAppSelector(
       updatedAt,
       isCurrent: updatedAt > period.startedAt,
       storyCount: stories.length,
-      seriousStoryCount: stories.filter(
-        ({ lead }) => lead.severity >= MIN_HIGH_SEVERITY,
-      ).length,
+      seriousStoryCount: stories.filter(({ lead }) => isSerious(lead)).length,
       topStories: findTopStories(stories, TOP_STORY_COUNT),
       postureChanges,
     };

@@ -1,6 +1,7 @@
-import { MIN_HIGH_SEVERITY, TIME_WINDOW_MS } from '../../config/events';
-import { DEFAULT_TIMEOUT_MS } from '../../config/sources';
+import { TIME_WINDOW_MS } from '../../config/events';
+import { isSerious } from '../../domain/events/eventPredicates';
 import { groupStories } from '../../domain/events/groupStories';
+import { hasExtendedTimeout } from '../../domain/sources/refreshSchedule';
 import { hasActiveConflict } from '../../domain/theaters/globalThreat';
 import { isInWindow } from '../../domain/theaters/riskScore';
 import { createAppSelector } from './createAppSelector';
@@ -12,7 +13,7 @@ import { selectTheaters } from './theaterSelectors';
 const TOP_STORY_COUNT = 5;
 
 const selectSeriousEvents = createAppSelector([selectEvents], events =>
-  events.filter(({ severity }) => severity >= MIN_HIGH_SEVERITY),
+  events.filter(isSerious),
 );
 
 /** The newest high-severity stories, each with its reports of any severity. */
@@ -71,7 +72,7 @@ export const selectSourceProgress = createAppSelector(
       ).length,
       /** Like the refresh indicator, ignores a source with an extended timeout. */
       isChecking: pendingSources.some(
-        ({ definition }) => definition.timeoutMs <= DEFAULT_TIMEOUT_MS,
+        ({ definition }) => !hasExtendedTimeout(definition),
       ),
     };
   },

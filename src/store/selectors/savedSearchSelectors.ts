@@ -3,6 +3,7 @@ import type { SavedSearch } from '../../types/user.types';
 import type { RootState } from '../store.types';
 import { createAppSelector } from './createAppSelector';
 import { selectEventsByWindow } from './feedSelectors';
+import { selectCollectionStartedAt } from './sourceSelectors';
 
 interface SavedSearchSummary {
   search: SavedSearch;
@@ -14,11 +15,7 @@ export const selectSavedSearches = (state: RootState) =>
   state.savedSearches.items;
 
 export const selectSavedSearchSummaries = createAppSelector(
-  [
-    selectSavedSearches,
-    selectEventsByWindow,
-    state => state.sources.collectionStartedAt,
-  ],
+  [selectSavedSearches, selectEventsByWindow, selectCollectionStartedAt],
   (searches, eventsByWindow, collectionStartedAt): SavedSearchSummary[] =>
     searches.map(search => ({
       search,

@@ -2,6 +2,7 @@ import {
   computeRetryAt,
   isInBackoff,
 } from '../../domain/sources/refreshSchedule';
+import type { SourceHealth } from '../../types/sourceStatus.types';
 import type {
   SourceDisplayState,
   SourceSectionId,
@@ -15,11 +16,7 @@ import {
   selectNow,
   selectPendingSourceIds,
 } from './runtimeSelectors';
-import {
-  selectAllSourceHealth,
-  selectSourceHealth,
-  type SourceHealth,
-} from './sourceSelectors';
+import { selectAllSourceHealth, selectSourceHealth } from './sourceSelectors';
 
 const getDisplayState = ({
   isEnabled,

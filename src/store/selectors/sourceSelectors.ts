@@ -3,29 +3,20 @@ import {
   computeSourceState,
   createSourceStatus,
 } from '../../domain/sources/sourceStatus';
-import type {
-  SourceDefinition,
-  SourceState,
-  SourceStatus,
-} from '../../types/sourceStatus.types';
+import type { SourceHealth } from '../../types/sourceStatus.types';
 import type { RootState } from '../store.types';
 import { createAppSelector } from './createAppSelector';
 import { selectNow } from './runtimeSelectors';
 import { selectPreferences } from './userSelectors';
-
-export interface SourceHealth {
-  definition: SourceDefinition;
-  status: SourceStatus;
-  /** Null before the source has answered or failed. */
-  state: SourceState | null;
-  isEnabled: boolean;
-}
 
 const selectStatuses = (state: RootState) => state.sources.statuses;
 
 /** Null until a world feed, a regional feed or GDELT has supplied news. */
 export const selectEvaluatedAt = (state: RootState) =>
   state.sources.evaluatedAt;
+
+export const selectCollectionStartedAt = (state: RootState) =>
+  state.sources.collectionStartedAt;
 
 const selectSourceDefinitions = createAppSelector(
   [state => state.preferences.customFeeds],

@@ -10,14 +10,17 @@ import type { RootState } from '../store.types';
 import { createAppSelector } from './createAppSelector';
 import { selectEvents } from './eventSelectors';
 import { selectIsLoading } from './runtimeSelectors';
-import { selectEvaluatedAt } from './sourceSelectors';
+import {
+  selectCollectionStartedAt,
+  selectEvaluatedAt,
+} from './sourceSelectors';
 import { selectPinnedTheaterIds } from './userSelectors';
 
 export const selectPrunedEvents = (state: RootState) =>
   state.events.prunedItems;
 
-const selectCollectionPeriod = createAppSelector(
-  [state => state.sources.collectionStartedAt, selectEvaluatedAt],
+export const selectCollectionPeriod = createAppSelector(
+  [selectCollectionStartedAt, selectEvaluatedAt],
   (collectionStartedAt, evaluatedAt): CollectionPeriod | null =>
     evaluatedAt === null
       ? null

@@ -1,16 +1,14 @@
-import { DEFAULT_TIMEOUT_MS } from '../../config/sources';
 import {
+  hasExtendedTimeout,
   isInBackoff,
   isRefreshDue,
 } from '../../domain/sources/refreshSchedule';
+import type { SourceHealth } from '../../types/sourceStatus.types';
 import {
   selectIsOnline,
   selectPendingSourceIds,
 } from '../selectors/runtimeSelectors';
-import {
-  selectAllSourceHealth,
-  type SourceHealth,
-} from '../selectors/sourceSelectors';
+import { selectAllSourceHealth } from '../selectors/sourceSelectors';
 import {
   autoRefreshResumed,
   requestsCanceled,
@@ -52,7 +50,7 @@ const refreshMatchingSources =
     await Promise.all(
       targets.map(({ definition, source }) => {
         const completion = dispatch(fetchSource(definition, source));
-        return definition.timeoutMs > DEFAULT_TIMEOUT_MS ? null : completion;
+        return hasExtendedTimeout(definition) ? null : completion;
       }),
     );
   };

@@ -1,5 +1,5 @@
-import { MIN_HIGH_SEVERITY } from '../../../config/events';
 import type { WorldEvent } from '../../../types/event.types';
+import { isSerious } from '../../events/eventPredicates';
 import { isIncident } from './canShareStory';
 import {
   computeSimilarity,
@@ -36,7 +36,8 @@ const areEquallyGrave = (first: WorldEvent, second: WorldEvent): boolean => {
   const firstToll = getStoryProfile(first).deathCount;
   const secondToll = getStoryProfile(second).deathCount;
   return (
-    Math.min(first.severity, second.severity) >= MIN_HIGH_SEVERITY &&
+    isSerious(first) &&
+    isSerious(second) &&
     (firstToll === 0 ||
       secondToll === 0 ||
       areCloseCounts(firstToll, secondToll))

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/common/IconButton';
 import { Section } from '../../components/common/Section';
 import { StatusMessage } from '../../components/common/StatusMessage';
 import { Surface } from '../../components/common/Surface';
@@ -7,12 +6,12 @@ import { EventListSkeleton } from '../../components/events/EventListSkeleton';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { useOpenFeed } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useLinks } from '../../hooks/useLinks';
 import { selectBrief, type Brief } from '../../store/selectors/briefSelectors';
 import { selectIsLoading } from '../../store/selectors/runtimeSelectors';
 import { NoDataMessage } from '../common/NoDataMessage';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { ScrollContent } from '../common/ScrollContent';
+import { ShareButton } from '../common/ShareButton';
 import { StoryList } from '../common/StoryList';
 import { KeyIndicators } from '../markets/KeyIndicators';
 import { BriefHero } from './BriefHero';
@@ -21,24 +20,15 @@ import { PostureChangeList } from './PostureChangeList';
 import { SearchMatches } from './SearchMatches';
 import { useIndicatorShareLines } from './useIndicatorShareLines';
 
-const ShareButton = ({ brief }: { brief: Brief }) => {
+const ShareBriefButton = ({ brief }: { brief: Brief }) => {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const indicatorLines = useIndicatorShareLines();
-  const { shareText } = useLinks();
-  const handlePress = () =>
-    shareText({
-      title: t('brief.share.title'),
-      message: formatSharedBrief(brief, indicatorLines, t, formatters),
-    });
-  return (
-    <IconButton
-      icon="share-variant-outline"
-      label={t('common.share')}
-      color="onHero"
-      onPress={handlePress}
-    />
-  );
+  const buildContent = () => ({
+    title: t('brief.share.title'),
+    message: formatSharedBrief(brief, indicatorLines, t, formatters),
+  });
+  return <ShareButton color="onHero" buildContent={buildContent} />;
 };
 
 const TopStories = ({ brief }: { brief: Brief }) => {
@@ -91,7 +81,7 @@ export const BriefScreen = () => {
     <ScreenLayout
       title={t('brief.title')}
       isHero
-      actions={brief && <ShareButton brief={brief} />}
+      actions={brief && <ShareBriefButton brief={brief} />}
     >
       {brief ? (
         <ScrollContent isRefreshable hero={<BriefHero brief={brief} />}>

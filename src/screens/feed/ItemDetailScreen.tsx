@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { BottomAction } from '../../components/common/BottomAction';
-import { FilledButton } from '../../components/common/FilledButton';
 import { Footnote } from '../../components/common/Footnote';
 import { StatusMessage } from '../../components/common/StatusMessage';
 import { EventLocation } from '../../components/events/EventLocation';
 import { NoteCard } from '../../components/events/NoteCard';
-import { useLinks } from '../../hooks/useLinks';
+import { isHazard } from '../../domain/events/eventPredicates';
 import type { RootScreenProps } from '../../types/navigation.types';
+import { OpenSourceBar } from '../common/OpenSourceBar';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { ScrollContent } from '../common/ScrollContent';
 import { EventActions } from './detail/EventActions';
@@ -19,7 +18,6 @@ export const ItemDetailScreen = ({
   route,
 }: RootScreenProps<'ItemDetail'>) => {
   const { t } = useTranslation();
-  const { openUrl } = useLinks();
   const { event, bookmark, relatedReports, isCached } = useDetailEvent(
     route.params.eventId,
   );
@@ -54,7 +52,7 @@ export const ItemDetailScreen = ({
         <Footnote
           icon="information-outline"
           text={t(
-            event.locationPrecision === 'exact'
+            isHazard(event)
               ? 'feed.detail.hazardEstimate'
               : 'feed.detail.newsEstimate',
           )}
@@ -67,13 +65,7 @@ export const ItemDetailScreen = ({
           <RelatedReports reports={relatedReports} />
         )}
       </ScrollContent>
-      <BottomAction>
-        <FilledButton
-          label={t('feed.detail.openSource')}
-          trailingIcon="open-in-new"
-          onPress={() => openUrl(event.url)}
-        />
-      </BottomAction>
+      <OpenSourceBar url={event.url} />
     </ScreenLayout>
   );
 };

@@ -1,28 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
 import { Badge } from '../../components/common/Badge';
-import { BottomAction } from '../../components/common/BottomAction';
-import { FilledButton } from '../../components/common/FilledButton';
-import { IconButton } from '../../components/common/IconButton';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Section } from '../../components/common/Section';
 import { StatusMessage } from '../../components/common/StatusMessage';
 import { DetailHeader } from '../../components/events/DetailHeader';
 import { ValueRow } from '../../components/common/ValueRow';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useLinks } from '../../hooks/useLinks';
 import { selectMapFeature } from '../../store/selectors/mapSelectors';
 import { LAYER_SYMBOLS } from '../../theme/symbols';
 import type { MapFeature } from '../../types/map.types';
 import type { RootScreenProps } from '../../types/navigation.types';
+import { OpenSourceBar } from '../common/OpenSourceBar';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { ScrollContent } from '../common/ScrollContent';
+import { ShareButton } from '../common/ShareButton';
 import { FeatureLocation } from './FeatureLocation';
 import { useFeatureDescription } from './useFeatureDescription';
 
 const FeatureDetail = ({ feature }: { feature: MapFeature }) => {
   const { t } = useTranslation();
-  const { openUrl, shareText } = useLinks();
   const { title, byline, note, facts, caveats, buildShareMessage } =
     useFeatureDescription(feature);
   const { layer, url } = feature;
@@ -31,10 +28,8 @@ const FeatureDetail = ({ feature }: { feature: MapFeature }) => {
     <ScreenLayout
       title={t('map.detail.title')}
       actions={
-        <IconButton
-          icon="share-variant-outline"
-          label={t('common.share')}
-          onPress={() => shareText({ title, message: buildShareMessage() })}
+        <ShareButton
+          buildContent={() => ({ title, message: buildShareMessage() })}
         />
       }
     >
@@ -66,15 +61,7 @@ const FeatureDetail = ({ feature }: { feature: MapFeature }) => {
           ))}
         </Section>
       </ScrollContent>
-      {url !== null && (
-        <BottomAction>
-          <FilledButton
-            label={t('map.detail.openSource')}
-            trailingIcon="open-in-new"
-            onPress={() => openUrl(url)}
-          />
-        </BottomAction>
-      )}
+      {url !== null && <OpenSourceBar url={url} />}
     </ScreenLayout>
   );
 };

@@ -1,19 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/common/IconButton';
 import { formatFindings } from '../../components/theaters/formatFindings';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { useCollectionMessage } from '../../hooks/useCollectionMessage';
-import { useLinks } from '../../hooks/useLinks';
 import type { TheaterDetail } from '../../store/selectors/theaterDetailSelectors';
+import { ShareButton } from '../common/ShareButton';
 
 export const ShareTheaterButton = ({ detail }: { detail: TheaterDetail }) => {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const collectionMessage = useCollectionMessage();
-  const { shareText } = useLinks();
   const { theater, assessment } = detail;
 
-  const handlePress = () => {
+  const buildContent = () => {
     const title = t('theaters.share.headline', {
       name: t(`common.theaters.${theater.id}`),
       posture: t(`common.postures.${theater.posture}`),
@@ -31,15 +29,8 @@ export const ShareTheaterButton = ({ detail }: { detail: TheaterDetail }) => {
         time: formatters.formatUtcTimestamp(theater.updatedAt),
       }),
     ];
-    shareText({ title, message: paragraphs.filter(Boolean).join('\n\n') });
+    return { title, message: paragraphs.filter(Boolean).join('\n\n') };
   };
 
-  return (
-    <IconButton
-      icon="share-variant-outline"
-      label={t('common.share')}
-      color="onHero"
-      onPress={handlePress}
-    />
-  );
+  return <ShareButton color="onHero" buildContent={buildContent} />;
 };

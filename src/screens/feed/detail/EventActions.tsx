@@ -5,10 +5,10 @@ import { showToast } from '../../../components/common/ToastHost';
 import { useFormatters } from '../../../contexts/FormattersContext';
 import { formatEventText } from '../../../domain/feed/shareText';
 import { useAppDispatch } from '../../../hooks/useAppStore';
-import { useLinks } from '../../../hooks/useLinks';
 import { saveBookmark } from '../../../store/thunks/bookmarkThunks';
 import type { WorldEvent } from '../../../types/event.types';
 import type { Bookmark } from '../../../types/user.types';
+import { ShareButton } from '../../common/ShareButton';
 import { useDeleteBookmark } from '../bookmarks/useDeleteBookmark';
 
 interface EventActionsProps {
@@ -20,17 +20,15 @@ interface EventActionsProps {
 export const EventActions = ({ event, bookmark }: EventActionsProps) => {
   const { t } = useTranslation();
   const { formatUtcTimestamp } = useFormatters();
-  const { shareText } = useLinks();
   const dispatch = useAppDispatch();
   const deleteBookmark = useDeleteBookmark();
   // Pressing the button a second time restores the note, as Undo does.
   const deletedNoteRef = useRef('');
 
-  const handleShare = () =>
-    shareText({
-      title: event.title,
-      message: formatEventText(event, formatUtcTimestamp),
-    });
+  const buildShareContent = () => ({
+    title: event.title,
+    message: formatEventText(event, formatUtcTimestamp),
+  });
 
   const handleBookmarkToggle = () => {
     if (bookmark) {
@@ -44,11 +42,7 @@ export const EventActions = ({ event, bookmark }: EventActionsProps) => {
 
   return (
     <>
-      <IconButton
-        icon="share-variant-outline"
-        label={t('common.share')}
-        onPress={handleShare}
-      />
+      <ShareButton buildContent={buildShareContent} />
       <IconButton
         icon={bookmark ? 'bookmark' : 'bookmark-outline'}
         label={t(

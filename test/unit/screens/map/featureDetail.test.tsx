@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import de from '../../../../src/i18n/locales/de.json';
+import de from '../../../../src/i18n/locales/de';
 import type { WorldEvent } from '../../../../src/types/event.types';
 import type { MapFeature } from '../../../../src/types/map.types';
 import { MINUTE_MS } from '../../../../src/utils/time';

@@ -30,14 +30,21 @@ const logicProject = {
   testMatch: ['<rootDir>/test/**/*.test.ts'],
 };
 
-// *.test.tsx: screens and device adapters, run once for each platform.
+// *.test.tsx: screens and device adapters. Android repeats only what can differ from iOS.
+const TEST_PATTERNS = {
+  ios: ['**/*.test.tsx'],
+  android: ['acceptance/*.test.tsx', '**/*.platform.test.tsx'],
+};
+
 const createPlatformProject = platform => ({
   ...sharedConfig,
   displayName: platform,
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
   resolver: '<rootDir>/test/resolver.js',
-  testMatch: ['<rootDir>/test/**/*.test.tsx'],
+  testMatch: TEST_PATTERNS[platform].map(
+    pattern => `<rootDir>/test/${pattern}`,
+  ),
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
 });
 

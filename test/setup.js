@@ -1,4 +1,5 @@
 /* eslint-env jest */
+require('@testing-library/react-native');
 require('react-native-gesture-handler/jestSetup');
 require('@shopify/flash-list/jestSetup');
 require('react-native-reanimated').setUpTests();

@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './scripts/findChromium';
 
-const BASE_URL = 'http://127.0.0.1:8081';
+const BASE_URL = `http://127.0.0.1:${process.env.RCT_METRO_PORT ?? 8081}`;
 
 export default defineConfig({
   timeout: 120_000,

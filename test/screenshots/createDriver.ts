@@ -4,7 +4,7 @@ import type { Language } from '../../src/types/user.types';
 
 const ANIMATION_TIME_MS = 700;
 
-/** Operates the app by translation key, so that one tour runs in any language. */
+/** Operates the app by translation key, so that one flow runs in any language. */
 export const createDriver = (
   page: Page,
   language: Language,
@@ -17,7 +17,7 @@ export const createDriver = (
     await page.waitForTimeout(ANIMATION_TIME_MS);
   };
 
-  const capture = async (name: string) => {
+  const takeScreenshot = async (name: string) => {
     await page.waitForTimeout(ANIMATION_TIME_MS);
     await page.screenshot({ path: `${outputDirectory}/${name}.png` });
   };
@@ -26,7 +26,7 @@ export const createDriver = (
     page,
     t,
     pressLabel,
-    capture,
+    takeScreenshot,
     pressKey: (key: string, role = 'button') =>
       pressLabel(new RegExp(`^${t(key)}`), role),
     openTab: (name: string) => pressLabel(t(`common.tabs.${name}`), 'tab'),
@@ -36,14 +36,21 @@ export const createDriver = (
         .getByRole('textbox', { name: t(key) })
         .or(page.getByRole('searchbox', { name: t(key) }))
         .fill(text),
-    /** Captures a scrolling screen in a viewport of `height`. */
-    captureTall: async (name: string, height: number) => {
+    /** Takes a screenshot of a scrolling screen in a viewport of `height`. */
+    takeTallScreenshot: async (name: string, height: number) => {
       const viewport = page.viewportSize();
       await page.setViewportSize({ ...viewport, height });
-      await capture(name);
+      await takeScreenshot(name);
       await page.setViewportSize(viewport);
     },
   };
 };
 
 export type Driver = ReturnType<typeof createDriver>;
+
+/** A sequence of interactions and screenshots, which runs once in each of `scenarios`. */
+export type Flow = [
+  name: string,
+  runFlow: (app: Driver, scenario: string) => Promise<void>,
+  scenarios: string[],
+];

@@ -1,6 +1,24 @@
 import { openScenario, test } from '../e2e/preview';
 import { createDriver } from './createDriver';
-import { TOURS } from './tours';
+import { FEED_FLOWS } from './feedFlows';
+import { ITEM_FLOWS } from './itemFlows';
+import { LOCATION_FLOWS } from './locationFlows';
+import { MAP_FLOWS } from './mapFlows';
+import { MARKET_FLOWS } from './marketFlows';
+import { OVERVIEW_FLOWS } from './overviewFlows';
+import { SETTINGS_FLOWS } from './settingsFlows';
+import { SOURCE_FLOWS } from './sourceFlows';
+
+const FLOWS = [
+  ...FEED_FLOWS,
+  ...ITEM_FLOWS,
+  ...LOCATION_FLOWS,
+  ...MAP_FLOWS,
+  ...MARKET_FLOWS,
+  ...OVERVIEW_FLOWS,
+  ...SETTINGS_FLOWS,
+  ...SOURCE_FLOWS,
+];
 
 const VARIANTS = {
   light: { locale: 'en', colorScheme: 'light' },
@@ -16,13 +34,13 @@ for (const [variantName, options] of Object.entries(VARIANTS)) {
   test.describe(variantName, () => {
     test.use({ ...options, deviceScaleFactor: 2, actionTimeout: 30_000 });
 
-    for (const [name, runTour, scenarios] of TOURS) {
+    for (const [name, runFlow, scenarios] of FLOWS) {
       for (const scenario of scenarios) {
-        test(`captures ${name} in the ${scenario} scenario without a page error`, async ({
+        test(`renders ${name} in the ${scenario} scenario without a page error`, async ({
           page,
         }) => {
           await openScenario(page, scenario);
-          await runTour(
+          await runFlow(
             createDriver(page, options.locale, `screenshots/${variantName}`),
             scenario,
           );

@@ -1,30 +1,30 @@
 import { DEFAULT_MAP_LAYERS } from '../../src/config/mapLayers';
-import type { Driver } from './createDriver';
+import type { Driver, Flow } from './createDriver';
 
-export const tourMap = async (app: Driver) => {
+const screenshotMap = async (app: Driver) => {
   await app.openTab('Map');
   await app.pressKey('map.layers.title');
   for (const layer of ['bases', 'pipelines', 'cyber']) {
     await app.pressKey(`common.layers.${layer}`, 'switch');
   }
-  await app.capture('map-layer-sheet');
+  await app.takeScreenshot('map-layer-sheet');
   await app.pressKey('common.close');
-  await app.capture('map-all-layers');
+  await app.takeScreenshot('map-all-layers');
   // Outages are a country apart, so they form no cluster at any screen width.
   await app.pressKey('common.layers.outages');
-  await app.capture('map-marker-card');
+  await app.takeScreenshot('map-marker-card');
   await app.pressKey('map.viewDetails');
-  await app.capture('feature-detail');
+  await app.takeScreenshot('feature-detail');
   await app.goBack();
   await app.pressKey('common.close');
   for (let pressCount = 0; pressCount < 3; pressCount++) {
     await app.pressKey('map.zoomOut');
   }
-  await app.capture('map-world');
+  await app.takeScreenshot('map-world');
 };
 
 /** Opens the details of the first feature of each layer, with only that layer on. */
-export const tourFeatures = async (app: Driver) => {
+const screenshotFeatures = async (app: Driver) => {
   const toggleLayers = async (layers: readonly string[]) => {
     await app.pressKey('map.layers.title');
     for (const layer of layers) {
@@ -35,33 +35,40 @@ export const tourFeatures = async (app: Driver) => {
 
   await app.openTab('Map');
   await app.pressKey('map.listInView');
-  await app.capture('map-feature-list');
+  await app.takeScreenshot('map-feature-list');
   await app.pressKey('common.close');
   await toggleLayers(DEFAULT_MAP_LAYERS);
   await app.pressKey('map.listInView');
-  await app.capture('map-feature-list-empty');
+  await app.takeScreenshot('map-feature-list-empty');
   await app.pressKey('common.close');
 
   for (const layer of ['bases', 'conflictZones', 'pipelines', 'wildfires']) {
     await toggleLayers([layer]);
     await app.pressKey('map.listInView');
     await app.pressLabel(/ · (Terrabrief|GDACS)/);
-    await app.capture(`feature-detail-${layer}`);
+    await app.takeScreenshot(`feature-detail-${layer}`);
     await app.goBack();
     await app.pressKey('common.close');
     await toggleLayers([layer]);
   }
 };
 
-export const tourFailedLayers = async (app: Driver) => {
+const screenshotFailedLayers = async (app: Driver) => {
   await app.openTab('Map');
   await app.pressKey('map.layers.title');
-  await app.capture('map-layer-sheet-degraded');
+  await app.takeScreenshot('map-layer-sheet-degraded');
 };
 
-export const tourTileFailure = async (app: Driver) => {
+const screenshotTileFailure = async (app: Driver) => {
   await app.openTab('Map');
-  await app.capture('map-base-loading');
+  await app.takeScreenshot('map-base-loading');
   await app.page.getByText(app.t('map.notices.baseMapUnavailable')).waitFor();
-  await app.capture('map-base-unavailable');
+  await app.takeScreenshot('map-base-unavailable');
 };
+
+export const MAP_FLOWS: Flow[] = [
+  ['map', screenshotMap, ['default']],
+  ['features', screenshotFeatures, ['default']],
+  ['failed layers', screenshotFailedLayers, ['degraded']],
+  ['base map', screenshotTileFailure, ['tile-failure']],
+];

@@ -1,8 +1,8 @@
-import type { Driver } from './createDriver';
+import type { Driver, Flow } from './createDriver';
 
-export const tourSettings = async (app: Driver) => {
+const screenshotSettings = async (app: Driver) => {
   await app.pressKey('common.settings');
-  await app.captureTall('settings', 1250);
+  await app.takeTallScreenshot('settings', 1250);
   for (const [key, name] of [
     ['general.language', 'language'],
     ['general.appearance', 'appearance'],
@@ -10,26 +10,26 @@ export const tourSettings = async (app: Driver) => {
     ['deleteAll.title', 'delete-all'],
   ]) {
     await app.pressKey(`settings.${key}`);
-    await app.capture(`${name}-dialog`);
+    await app.takeScreenshot(`${name}-dialog`);
     await app.pressKey('common.cancel');
   }
   await app.pressKey('settings.layers.title');
-  await app.capture('default-layers');
+  await app.takeScreenshot('default-layers');
   await app.goBack();
   await app.pressKey('settings.credits.title');
-  await app.capture('credits');
+  await app.takeScreenshot('credits');
   await app.pressKey('settings.licenses.title');
-  await app.capture('licenses');
+  await app.takeScreenshot('licenses');
 };
 
-export const tourSources = async (app: Driver) => {
+const screenshotSources = async (app: Driver) => {
   await app.pressKey('overview.sources');
-  await app.capture('sources');
+  await app.takeScreenshot('sources');
   await app.pressLabel(/^GDELT/);
-  await app.capture('source-detail');
+  await app.takeScreenshot('source-detail');
   await app.goBack();
   await app.pressKey('settings.log.title');
-  await app.capture('log');
+  await app.takeScreenshot('log');
   await app.goBack();
   await app.pressKey('settings.addFeed.title');
   await app.fillField(
@@ -37,14 +37,19 @@ export const tourSources = async (app: Driver) => {
     'http://fieldnotes.example/feed',
   );
   await app.pressKey('settings.addFeed.submit');
-  await app.capture('add-feed');
+  await app.takeScreenshot('add-feed');
   await app.fillField(
     'settings.addFeed.label',
     'https://fieldnotes.example/feed',
   );
   await app.pressKey('settings.addFeed.submit');
   await app.pressLabel(/^Field Notes/);
-  await app.capture('source-detail-custom');
+  await app.takeScreenshot('source-detail-custom');
   await app.pressKey('settings.sourceDetail.remove');
-  await app.capture('remove-feed-dialog');
+  await app.takeScreenshot('remove-feed-dialog');
 };
+
+export const SETTINGS_FLOWS: Flow[] = [
+  ['settings', screenshotSettings, ['default']],
+  ['sources', screenshotSources, ['degraded']],
+];

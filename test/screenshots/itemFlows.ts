@@ -1,0 +1,3 @@
+import type { Flow } from './createDriver';
+
+export const ITEM_FLOWS: Flow[] = [];

@@ -1,0 +1,36 @@
+import type { Driver, Flow } from './createDriver';
+
+const openBrent = async (app: Driver) => {
+  await app.openTab('Markets');
+  await app.pressLabel(/^Brent/);
+};
+
+const screenshotMarkets = async (app: Driver) => {
+  await openBrent(app);
+  await app.takeScreenshot('instrument-day');
+  await app.page.getByRole('slider').hover();
+  await app.page.mouse.down();
+  await app.takeScreenshot('instrument-scrub');
+  await app.page.mouse.up();
+  await app.pressKey('markets.ranges.1W', 'radio');
+  await app.takeTallScreenshot('instrument-week', 1300);
+  await app.pressKey('markets.ranges.1M', 'radio');
+  await app.takeScreenshot('instrument-month');
+};
+
+const screenshotMonthChart = async (app: Driver, scenario: string) => {
+  await openBrent(app);
+  await app.pressKey('markets.ranges.1M', 'radio');
+  await app.takeScreenshot(`instrument-${scenario}`);
+};
+
+const screenshotMissingQuote = async (app: Driver, scenario: string) => {
+  await openBrent(app);
+  await app.takeScreenshot(`instrument-${scenario}`);
+};
+
+export const MARKET_FLOWS: Flow[] = [
+  ['markets', screenshotMarkets, ['default']],
+  ['month chart', screenshotMonthChart, ['stale', 'offline']],
+  ['missing quote', screenshotMissingQuote, ['slow', 'failing']],
+];

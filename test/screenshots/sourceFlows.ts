@@ -1,0 +1,3 @@
+import type { Flow } from './createDriver';
+
+export const SOURCE_FLOWS: Flow[] = [];

@@ -54,6 +54,7 @@ module.exports = {
   ignorePatterns: ['build', 'test-results'],
   rules: {
     'no-console': 'error',
+    'no-duplicate-imports': 'error',
     'no-nested-ternary': 'error',
   },
   overrides: [

@@ -1,7 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Text } from 'react-native';
 import { App } from '../src/App';
-import type { Dependencies } from '../src/types/dependencies.types';
+import { createAppStore } from '../src/store/createAppStore';
 import {
   createScenarioDependencies,
   type ScenarioHost,
@@ -14,14 +14,20 @@ export const ScenarioApp = ({
   name: string;
   host: ScenarioHost;
 }) => {
-  const [result, setResult] = useState<Dependencies | Error | null>(null);
+  const [content, setContent] = useState<ReactNode>(null);
 
   useEffect(() => {
-    createScenarioDependencies(name, host).then(setResult, setResult);
+    createScenarioDependencies(name, host).then(
+      dependencies =>
+        setContent(
+          <App
+            dependencies={dependencies}
+            appStore={createAppStore(dependencies)}
+          />,
+        ),
+      (error: Error) => setContent(<Text>{error.message}</Text>),
+    );
   }, [name, host]);
 
-  if (result instanceof Error) {
-    return <Text>{result.message}</Text>;
-  }
-  return result && <App dependencies={result} />;
+  return content;
 };

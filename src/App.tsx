@@ -1,3 +1,4 @@
+import type { InitialState } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import {
   initialWindowMetrics,
@@ -7,12 +8,22 @@ import { Provider } from 'react-redux';
 import { DependenciesContext } from './contexts/DependenciesContext';
 import { AppShell } from './navigation/AppShell';
 import { PreferenceProviders } from './navigation/PreferenceProviders';
+import { RootNavigator } from './navigation/RootNavigator';
 import { LaunchScreen } from './screens/common/LaunchScreen';
-import { createAppStore } from './store/createAppStore';
+import type { AppStore } from './store/createAppStore';
 import type { Dependencies } from './types/dependencies.types';
 
-export const App = ({ dependencies }: { dependencies: Dependencies }) => {
-  const [{ store, rehydration }] = useState(() => createAppStore(dependencies));
+interface AppProps {
+  dependencies: Dependencies;
+  appStore: AppStore;
+  initialNavigationState?: InitialState;
+}
+
+export const App = ({
+  dependencies,
+  appStore: { store, rehydration },
+  initialNavigationState,
+}: AppProps) => {
   const [isRehydrated, setIsRehydrated] = useState(false);
 
   useEffect(() => {
@@ -27,7 +38,9 @@ export const App = ({ dependencies }: { dependencies: Dependencies }) => {
       <Provider store={store}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <PreferenceProviders>
-            <AppShell />
+            <AppShell>
+              <RootNavigator initialState={initialNavigationState} />
+            </AppShell>
           </PreferenceProviders>
         </SafeAreaProvider>
       </Provider>

@@ -6,7 +6,8 @@ import type {
   NewsRecord,
   SourceRequest,
 } from '../src/types/source.types';
-import type { Bookmark, SavedSearch } from '../src/types/user.types';
+import type { Bookmark } from '../src/types/user.types';
+import type { SavedSearch } from '../src/types/feed.types';
 import { HOUR_MS } from '../src/utils/time';
 
 export const NOW = Date.UTC(2027, 0, 8, 12);
@@ -137,5 +138,6 @@ export const buildSavedSearch = (
   isSeriousOnly: false,
   createdAt: NOW,
   lastOpenedAt: NOW,
+  isAlertEnabled: false,
   ...overrides,
 });

@@ -1,3 +1,4 @@
+import type { InitialState } from '@react-navigation/native';
 import {
   act,
   fireEvent,
@@ -9,6 +10,7 @@ import {
 import { RefreshControl } from 'react-native';
 import { App } from '../src/App';
 import { TAB_ROLE } from '../src/navigation/TabBar';
+import { createAppStore } from '../src/store/createAppStore';
 import type { Dependencies } from '../src/types/dependencies.types';
 
 /** Long enough for writes of user records and for animations to finish. */
@@ -18,11 +20,35 @@ export const advanceTime = (durationMs = SETTLE_TIME_MS) =>
   act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 /** Launches the whole app, and waits for stored state and for sources without a delay. */
-export const renderApp = async (dependencies: Dependencies) => {
-  render(<App dependencies={dependencies} />);
+export const renderApp = async (
+  dependencies: Dependencies,
+  initialNavigationState?: InitialState,
+) => {
+  const appStore = createAppStore(dependencies);
+  render(
+    <App
+      dependencies={dependencies}
+      appStore={appStore}
+      initialNavigationState={initialNavigationState}
+    />,
+  );
   await advanceTime(0);
   await advanceTime(0);
+  return appStore.store;
 };
+
+/** Launches the app on a tab, without rendering Overview first. */
+export const renderTab = (dependencies: Dependencies, name: string) =>
+  renderApp(dependencies, {
+    routes: [{ name: 'Tabs', state: { routes: [{ name }] } }],
+  });
+
+/** Launches the app on a stack screen, with no screen beneath it. */
+export const renderScreen = (
+  dependencies: Dependencies,
+  name: string,
+  params?: object,
+) => renderApp(dependencies, { routes: [{ name, params }] });
 
 /** Launches a new store over the same storage. */
 export const restartApp = async (dependencies: Dependencies) => {

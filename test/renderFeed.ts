@@ -3,7 +3,8 @@ import { bookmarksSlice } from '../src/store/slices/bookmarksSlice';
 import { savedSearchesSlice } from '../src/store/slices/savedSearchesSlice';
 import type { WorldEvent } from '../src/types/event.types';
 import type { Source } from '../src/types/source.types';
-import type { Bookmark, SavedSearch } from '../src/types/user.types';
+import type { Bookmark } from '../src/types/user.types';
+import type { SavedSearch } from '../src/types/feed.types';
 import {
   createTestDependencies,
   storeEvents,

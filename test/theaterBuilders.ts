@@ -1,6 +1,6 @@
 import { evaluateTheaters } from '../src/domain/theaters/evaluateTheaters';
-import type { WorldEvent } from '../src/types/event.types';
-import type { Deployment, PrunedEvent } from '../src/types/theater.types';
+import type { WorldEvent, PrunedEvent } from '../src/types/event.types';
+import type { Deployment } from '../src/types/deployment.types';
 import { HOUR_MS } from '../src/utils/time';
 import { buildEvent, NOW } from './builders';
 

@@ -1,4 +1,4 @@
-import type { Deployment } from '../../src/types/theater.types';
+import type { Deployment } from '../../src/types/deployment.types';
 import { subtractHours } from './subtractHours';
 
 const TRACKER_AGE_HOURS = 94;

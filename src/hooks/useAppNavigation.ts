@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useCallback } from 'react';
 import { filtersReplaced } from '../store/slices/feedFiltersSlice';
-import type { FeedFilters } from '../types/event.types';
+import type { FeedFilters } from '../types/feed.types';
 import type {
   RootStackParamList,
   TabParamList,

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useDependencies } from '../contexts/DependenciesContext';
 import { searchUpdated } from '../store/slices/savedSearchesSlice';
-import type { SavedSearch } from '../types/user.types';
+import type { SavedSearch } from '../types/feed.types';
 import { useOpenFeed } from './useAppNavigation';
 import { useAppDispatch } from './useAppStore';
 

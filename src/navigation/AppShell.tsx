@@ -1,5 +1,5 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ToastHost } from '../components/common/ToastHost';
@@ -8,10 +8,9 @@ import { useAppDispatch } from '../hooks/useAppStore';
 import { startScheduler } from '../store/thunks/startScheduler';
 import type { Theme } from '../theme/themes';
 import { ErrorBoundary } from './ErrorBoundary';
-import { RootNavigator } from './RootNavigator';
 
 /** Runs the refresh scheduler, and hosts the navigator, sheets and toasts. */
-export const AppShell = () => {
+export const AppShell = ({ children }: { children: ReactNode }) => {
   const styles = useThemedStyles(createStyles);
   const dispatch = useAppDispatch();
 
@@ -20,9 +19,7 @@ export const AppShell = () => {
   return (
     <GestureHandlerRootView style={styles.root}>
       <ErrorBoundary>
-        <BottomSheetModalProvider>
-          <RootNavigator />
-        </BottomSheetModalProvider>
+        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
       </ErrorBoundary>
       <ToastHost position="bottom" />
     </GestureHandlerRootView>

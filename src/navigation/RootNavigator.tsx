@@ -2,6 +2,7 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  type InitialState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
@@ -11,6 +12,11 @@ import { BookmarksScreen } from '../screens/feed/BookmarksScreen';
 import { ItemDetailScreen } from '../screens/feed/ItemDetailScreen';
 import { NoteEditorScreen } from '../screens/feed/NoteEditorScreen';
 import { SavedSearchesScreen } from '../screens/feed/SavedSearchesScreen';
+import { LocationDetailScreen } from '../screens/locations/LocationDetailScreen';
+import { AddLocationScreen } from '../screens/locations/AddLocationScreen';
+import { WatchlistScreen } from '../screens/locations/WatchlistScreen';
+import { ChokepointDetailScreen } from '../screens/markets/ChokepointDetailScreen';
+import { BriefShareScreen } from '../screens/brief/BriefShareScreen';
 import { FeatureDetailScreen } from '../screens/map/FeatureDetailScreen';
 import { InstrumentDetailScreen } from '../screens/markets/InstrumentDetailScreen';
 import { AddFeedScreen } from '../screens/settings/AddFeedScreen';
@@ -28,7 +34,11 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-export const RootNavigator = () => {
+export const RootNavigator = ({
+  initialState,
+}: {
+  initialState?: InitialState;
+}) => {
   const { colors, isDark } = useAppTheme();
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -39,33 +49,65 @@ export const RootNavigator = () => {
   }, [colors, isDark]);
 
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer theme={navigationTheme} initialState={initialState}>
       <Stack.Navigator
         screenOptions={{ headerShown: false, freezeOnBlur: true }}
       >
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Brief" component={BriefScreen} />
-        <Stack.Screen name="Bookmarks" component={BookmarksScreen} />
-        <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
-        <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
-        <Stack.Screen name="SavedSearches" component={SavedSearchesScreen} />
-        <Stack.Screen name="FeatureDetail" component={FeatureDetailScreen} />
+        <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
+        <Stack.Screen name="Brief" getComponent={() => BriefScreen} />
+        <Stack.Screen name="Bookmarks" getComponent={() => BookmarksScreen} />
+        <Stack.Screen name="ItemDetail" getComponent={() => ItemDetailScreen} />
+        <Stack.Screen name="NoteEditor" getComponent={() => NoteEditorScreen} />
+        <Stack.Screen
+          name="SavedSearches"
+          getComponent={() => SavedSearchesScreen}
+        />
+        <Stack.Screen
+          name="FeatureDetail"
+          getComponent={() => FeatureDetailScreen}
+        />
         <Stack.Screen
           name="InstrumentDetail"
-          component={InstrumentDetailScreen}
+          getComponent={() => InstrumentDetailScreen}
           // On iOS 26, a back swipe from anywhere would take over scrubbing on the chart.
           options={{ fullScreenGestureEnabled: false }}
         />
-        <Stack.Screen name="AddFeed" component={AddFeedScreen} />
-        <Stack.Screen name="Credits" component={CreditsScreen} />
-        <Stack.Screen name="DefaultLayers" component={DefaultLayersScreen} />
-        <Stack.Screen name="Licenses" component={LicensesScreen} />
-        <Stack.Screen name="Log" component={LogScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="SourceDetail" component={SourceDetailScreen} />
-        <Stack.Screen name="Sources" component={SourcesScreen} />
-        <Stack.Screen name="ScoringMethod" component={ScoringMethodScreen} />
-        <Stack.Screen name="TheaterDetail" component={TheaterDetailScreen} />
+        <Stack.Screen name="AddFeed" getComponent={() => AddFeedScreen} />
+        <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
+        <Stack.Screen
+          name="DefaultLayers"
+          getComponent={() => DefaultLayersScreen}
+        />
+        <Stack.Screen name="Licenses" getComponent={() => LicensesScreen} />
+        <Stack.Screen name="Log" getComponent={() => LogScreen} />
+        <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Stack.Screen
+          name="SourceDetail"
+          getComponent={() => SourceDetailScreen}
+        />
+        <Stack.Screen name="Sources" getComponent={() => SourcesScreen} />
+        <Stack.Screen
+          name="ScoringMethod"
+          getComponent={() => ScoringMethodScreen}
+        />
+        <Stack.Screen
+          name="TheaterDetail"
+          getComponent={() => TheaterDetailScreen}
+        />
+        <Stack.Screen
+          name="LocationDetail"
+          getComponent={() => LocationDetailScreen}
+        />
+        <Stack.Screen
+          name="AddLocation"
+          getComponent={() => AddLocationScreen}
+        />
+        <Stack.Screen name="Watchlist" getComponent={() => WatchlistScreen} />
+        <Stack.Screen
+          name="ChokepointDetail"
+          getComponent={() => ChokepointDetailScreen}
+        />
+        <Stack.Screen name="BriefShare" getComponent={() => BriefShareScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -30,10 +30,10 @@ export const TabNavigator = () => (
     screenLayout={renderTabLayout}
     screenOptions={{ headerShown: false }}
   >
-    <Tab.Screen name="Overview" component={OverviewScreen} />
-    <Tab.Screen name="Map" component={MapScreen} />
-    <Tab.Screen name="Feed" component={FeedScreen} />
-    <Tab.Screen name="Theaters" component={TheatersScreen} />
-    <Tab.Screen name="Markets" component={MarketsScreen} />
+    <Tab.Screen name="Overview" getComponent={() => OverviewScreen} />
+    <Tab.Screen name="Map" getComponent={() => MapScreen} />
+    <Tab.Screen name="Feed" getComponent={() => FeedScreen} />
+    <Tab.Screen name="Theaters" getComponent={() => TheatersScreen} />
+    <Tab.Screen name="Markets" getComponent={() => MarketsScreen} />
   </Tab.Navigator>
 );

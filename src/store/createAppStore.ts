@@ -48,3 +48,5 @@ export const createAppStore = (dependencies: StoreDependencies) => {
 
   return { store, rehydration, flushStorage };
 };
+
+export type AppStore = ReturnType<typeof createAppStore>;

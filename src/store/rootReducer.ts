@@ -1,5 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
+import { advisoriesSlice } from './slices/advisoriesSlice';
 import { bookmarksSlice } from './slices/bookmarksSlice';
+import { chokepointsSlice } from './slices/chokepointsSlice';
 import { eventsSlice } from './slices/eventsSlice';
 import { feedFiltersSlice } from './slices/feedFiltersSlice';
 import { historyRequestsSlice } from './slices/historyRequestsSlice';
@@ -12,9 +14,12 @@ import { runtimeSlice } from './slices/runtimeSlice';
 import { savedSearchesSlice } from './slices/savedSearchesSlice';
 import { sourcesSlice } from './slices/sourcesSlice';
 import { visitSlice } from './slices/visitSlice';
+import { watchlistSlice } from './slices/watchlistSlice';
 
 export const rootReducer = combineSlices(
+  advisoriesSlice,
   bookmarksSlice,
+  chokepointsSlice,
   eventsSlice,
   feedFiltersSlice,
   historyRequestsSlice,
@@ -27,4 +32,5 @@ export const rootReducer = combineSlices(
   savedSearchesSlice,
   sourcesSlice,
   visitSlice,
+  watchlistSlice,
 );

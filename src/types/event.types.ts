@@ -1,6 +1,7 @@
+import type { Deployment } from './deployment.types';
 import type { LocationPrecision } from './geo.types';
 import type { MapLayer } from './map.types';
-import type { Deployment, PrunedEvent, TheaterId } from './theater.types';
+import type { TheaterId } from './theater.types';
 
 export type EventCategory =
   'conflict' | 'unrest' | 'cyber' | 'disaster' | 'breaking';
@@ -34,19 +35,17 @@ export interface WorldEvent {
   layer: MapLayer | null;
 }
 
+/** What scores and trends need of an event that has been pruned from the cache. */
+export interface PrunedEvent {
+  publishedAt: number;
+  category: EventCategory;
+  severity: Severity;
+  regionId: TheaterId;
+}
+
 export interface EventCache {
   /** Newest first. */
   items: WorldEvent[];
   prunedItems: PrunedEvent[];
   deployments: Deployment[];
-}
-
-export interface FeedFilters {
-  query: string;
-  /** An empty list matches every category. */
-  categories: EventCategory[];
-  regionId: TheaterId | null;
-  window: TimeWindow;
-  /** Limits the feed to high-severity events. */
-  isSeriousOnly: boolean;
 }

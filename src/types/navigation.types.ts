@@ -1,11 +1,13 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { WorldEvent } from './event.types';
+import type { Bounds } from './geo.types';
+import type { LocationRef } from './location.types';
 import type { TheaterId } from './theater.types';
 
 export type TabParamList = {
   Overview: undefined;
-  Map: undefined;
+  Map: { focusBounds: Bounds } | undefined;
   Feed: undefined;
   Theaters: undefined;
   Markets: undefined;
@@ -14,7 +16,13 @@ export type TabParamList = {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList>;
   Brief: undefined;
-  ItemDetail: { eventId: string };
+  BriefShare: { period: 'lastVisit' | '24h' | '7d' };
+  LocationDetail: { location: LocationRef };
+  AddLocation: undefined;
+  Watchlist: undefined;
+  ChokepointDetail: { chokepointId: string };
+  /** `snapshot` is shown if the event is neither cached nor bookmarked. */
+  ItemDetail: { eventId: string; snapshot?: WorldEvent };
   FeatureDetail: { featureId: string };
   NoteEditor: { event: WorldEvent };
   Bookmarks: undefined;

@@ -2,7 +2,7 @@ import type { EventCategory, Severity } from './event.types';
 import type { Coordinates } from './geo.types';
 import type { MapFeature, MapLayer } from './map.types';
 import type { PricePoint, Quote } from './market.types';
-import type { Deployment } from './theater.types';
+import type { Deployment } from './deployment.types';
 
 /** Adapter state that is persisted between requests, such as an ETag. */
 export type SourceCursor = Record<string, string>;

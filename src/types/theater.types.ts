@@ -1,5 +1,4 @@
-import type { EventCategory, Severity } from './event.types';
-import type { Bounds, Coordinates } from './geo.types';
+import type { Bounds } from './geo.types';
 
 export type TheaterId =
   | 'eastern-europe'
@@ -43,40 +42,4 @@ export interface Theater extends TheaterDefinition {
   activity: number[];
   /** The evaluation time. */
   updatedAt: number;
-}
-
-/** What scores and trends need of an event that has been pruned from the cache. */
-export interface PrunedEvent {
-  publishedAt: number;
-  category: EventCategory;
-  severity: Severity;
-  regionId: TheaterId;
-}
-
-export type AssetType =
-  | 'carrier'
-  | 'amphibious'
-  | 'warship'
-  | 'submarine'
-  | 'fighter'
-  | 'bomber'
-  | 'aircraft'
-  | 'helicopter'
-  | 'drone'
-  | 'airDefense'
-  | 'missile'
-  | 'armor'
-  | 'troops';
-
-export interface Deployment extends Coordinates {
-  id: string;
-  origin: 'fleetTracker' | 'headline';
-  theaterId: TheaterId;
-  assetType: AssetType;
-  /** The unit as the source names it, such as "USS Example (CVN-99)". */
-  unitName: string | null;
-  locationName: string;
-  countryCode: string | null;
-  reportedAt: number;
-  sourceUrl: string;
 }

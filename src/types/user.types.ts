@@ -1,4 +1,4 @@
-import type { FeedFilters, WorldEvent } from './event.types';
+import type { WorldEvent } from './event.types';
 import type { MapLayer } from './map.types';
 
 export interface Bookmark {
@@ -8,13 +8,6 @@ export interface Bookmark {
   note: string;
   createdAt: number;
   updatedAt: number;
-}
-
-export interface SavedSearch extends FeedFilters {
-  id: string;
-  name: string;
-  createdAt: number;
-  lastOpenedAt: number;
 }
 
 export interface Pin {
@@ -41,6 +34,9 @@ export interface Preferences {
   refreshMinutes: RefreshMinutes;
   language: Language | 'system';
   appearance: 'light' | 'dark' | 'system';
+  /** Sources that are on by default and that the reader has switched off. */
   disabledSourceIds: string[];
+  /** Sources that are off by default and that the reader has switched on. */
+  enabledSourceIds: string[];
   customFeeds: CustomFeed[];
 }

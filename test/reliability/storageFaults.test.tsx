@@ -91,7 +91,7 @@ describe.each([
   ],
   [
     'comes from a newer version',
-    '{"version":2,"state":{"folders":[]}}',
+    '{"version":99,"state":{"folders":[]}}',
     /saved by a newer version/,
   ],
 ])(

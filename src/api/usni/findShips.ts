@@ -1,4 +1,4 @@
-import type { AssetType } from '../../types/theater.types';
+import type { AssetType } from '../../types/deployment.types';
 
 interface Ship {
   name: string;

@@ -1,6 +1,7 @@
 import { locateText } from '../../domain/headlines/locateText';
 import { findTheaterId } from '../../domain/theaters/findTheaterId';
-import type { Deployment, TheaterId } from '../../types/theater.types';
+import type { TheaterId } from '../../types/theater.types';
+import type { Deployment } from '../../types/deployment.types';
 import { groupBy } from '../../utils/collections';
 import { convertHtmlToText } from '../feeds/markup';
 import { findShips } from './findShips';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/metrics';
 import { CATEGORY_SYMBOLS, type IconSymbol } from '../../theme/symbols';
-import type { SavedSearch } from '../../types/user.types';
+import type { SavedSearch } from '../../types/feed.types';
 import { Badge } from '../common/Badge';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';

@@ -7,8 +7,7 @@ import {
   MAX_SEARCH_NAME_LENGTH,
   normalizeSearchName,
 } from '../../domain/feed/formSchemas';
-import type { FeedFilters } from '../../types/event.types';
-import type { SavedSearch } from '../../types/user.types';
+import type { FeedFilters, SavedSearch } from '../../types/feed.types';
 import { AppText } from '../common/AppText';
 import { Dialog } from '../common/Dialog';
 import { FilledButton } from '../common/FilledButton';

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { FeedFilters } from '../../types/event.types';
+import type { FeedFilters } from '../../types/feed.types';
 import { collapseWhitespace } from '../../utils/text';
 
 const NO_BREAK_SPACE = '\u00a0';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { getCountryName } from '../../domain/geo/countries';
 import type { IconName } from '../../theme/symbols';
-import type { AssetType, Deployment } from '../../types/theater.types';
+import type { AssetType, Deployment } from '../../types/deployment.types';
 import { getDomain } from '../../utils/url';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';

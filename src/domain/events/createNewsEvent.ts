@@ -1,6 +1,6 @@
 import type { WorldEvent } from '../../types/event.types';
 import type { SourceDefinition } from '../../types/sourceStatus.types';
-import type { Deployment } from '../../types/theater.types';
+import type { Deployment } from '../../types/deployment.types';
 import { HOUR_MS } from '../../utils/time';
 import { getDomain } from '../../utils/url';
 import { analyzeHeadline } from '../headlines/analyzeHeadline';

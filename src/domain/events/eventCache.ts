@@ -1,6 +1,10 @@
 import { EVENT_RETENTION_MS, MAX_EVENT_COUNT } from '../../config/events';
-import type { EventCache, WorldEvent } from '../../types/event.types';
-import type { Deployment, PrunedEvent } from '../../types/theater.types';
+import type {
+  EventCache,
+  WorldEvent,
+  PrunedEvent,
+} from '../../types/event.types';
+import type { Deployment } from '../../types/deployment.types';
 import { filterStable } from '../../utils/collections';
 import { DAY_MS } from '../../utils/time';
 import { isScorable, type ScorableEvent } from '../theaters/riskScore';

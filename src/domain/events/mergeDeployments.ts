@@ -1,4 +1,4 @@
-import type { Deployment } from '../../types/theater.types';
+import type { Deployment } from '../../types/deployment.types';
 import { DAY_MS } from '../../utils/time';
 
 const REPEATED_REPORT_WINDOW_MS = 2 * DAY_MS;

@@ -1,5 +1,5 @@
 import type { WorldEvent } from '../../types/event.types';
-import type { SavedSearch } from '../../types/user.types';
+import type { SavedSearch } from '../../types/feed.types';
 import { groupStories } from '../events/groupStories';
 import { createNewEventPredicate } from './createNewEventPredicate';
 import { filterByAttributes } from './filterEvents';

@@ -1,4 +1,5 @@
-import type { FeedFilters, WorldEvent } from '../../types/event.types';
+import type { WorldEvent } from '../../types/event.types';
+import type { FeedFilters } from '../../types/feed.types';
 import { isSerious } from '../events/eventPredicates';
 
 export const DEFAULT_FILTERS: FeedFilters = {

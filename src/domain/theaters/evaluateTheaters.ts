@@ -1,8 +1,7 @@
 import { sum } from 'd3-array';
 import { THEATERS } from '../../config/theaters';
-import type { EventCache } from '../../types/event.types';
+import type { EventCache, PrunedEvent } from '../../types/event.types';
 import type {
-  PrunedEvent,
   Theater,
   TheaterDefinition,
   TheaterId,

@@ -1,8 +1,12 @@
 import { sum } from 'd3-array';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { EVENT_CATEGORIES } from '../../config/events';
-import type { EventCategory, WorldEvent } from '../../types/event.types';
-import type { PrunedEvent, Theater } from '../../types/theater.types';
+import type {
+  EventCategory,
+  WorldEvent,
+  PrunedEvent,
+} from '../../types/event.types';
+import type { Theater } from '../../types/theater.types';
 import { groupBy } from '../../utils/collections';
 import { groupStories, type Story } from '../events/groupStories';
 import { apportionTotal } from './apportionTotal';

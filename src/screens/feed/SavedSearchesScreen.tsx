@@ -20,7 +20,7 @@ import {
 } from '../../store/slices/savedSearchesSlice';
 import { addSearch } from '../../store/thunks/savedSearchThunks';
 import { spacing } from '../../theme/metrics';
-import type { SavedSearch } from '../../types/user.types';
+import type { SavedSearch } from '../../types/feed.types';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { ScrollContent } from '../common/ScrollContent';
 import { useUndoToast } from './useUndoToast';

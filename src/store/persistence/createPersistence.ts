@@ -6,7 +6,7 @@ import { rootReducer } from '../rootReducer';
 import { storageFailed, storageWritten } from '../slices/runtimeSlice';
 import type { RootState } from '../store.types';
 import { createSliceDatabase } from './sliceDatabase';
-import { STORAGE_VERSION } from './storageFormat';
+import { STORAGE_VERSION } from './migrations';
 
 export type DatabaseName = 'userStorage' | 'cacheStorage';
 
@@ -24,13 +24,24 @@ const DATABASES: Record<DatabaseName, DatabaseDefinition> = {
       ['pins'],
       ['preferences'],
       ['visit'],
+      ['watchlist'],
     ],
     isDisposable: false,
     writeDelayMs: 0,
   },
   cacheStorage: {
     // A status or a cursor without its records would present missing data as current.
-    sliceGroups: [['events', 'mapFeatures', 'quotes', 'sources'], ['log']],
+    sliceGroups: [
+      [
+        'events',
+        'mapFeatures',
+        'quotes',
+        'advisories',
+        'chokepoints',
+        'sources',
+      ],
+      ['log'],
+    ],
     isDisposable: true,
     // The delay merges the responses of one refresh into few writes.
     writeDelayMs: 2 * SECOND_MS,

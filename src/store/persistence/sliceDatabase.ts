@@ -50,7 +50,7 @@ export const createSliceDatabase = ({
       );
       const entries = names.map((name, index) => [
         name,
-        decodeSlice(texts[index], initialStates[name]),
+        decodeSlice(name, texts[index], initialStates[name]),
       ]);
       latestStates = { ...latestStates, ...Object.fromEntries(entries) };
       setStoredStates(names, latestStates);

@@ -1,6 +1,5 @@
 import { CorruptValueError } from './chunkedStorage';
-
-export const STORAGE_VERSION = 1;
+import { migrateState, STORAGE_VERSION } from './migrations';
 
 /** A later release wrote the value, so this release must not read or replace it. */
 export class NewerVersionError extends Error {}
@@ -24,24 +23,26 @@ export const encodeSlice = (state: object): string =>
 
 /** Checks the top-level fields against `initialState`. Records were validated before they were stored. */
 export const decodeSlice = <State extends object>(
+  sliceName: string,
   text: string | null,
   initialState: State,
 ): State => {
   if (text === null) {
     return initialState;
   }
-  const { version, state } = parseEnvelope(text);
+  const { version, state: storedState } = parseEnvelope(text);
   if (typeof version === 'number' && version > STORAGE_VERSION) {
     throw new NewerVersionError(
       `The stored version ${version} is newer than ${STORAGE_VERSION}`,
     );
   }
+  const state = migrateState(sliceName, storedState ?? {}, Number(version));
   const hasExpectedFields = Object.entries(initialState).every(
     ([field, initialValue]) =>
       initialValue === null ||
       getJsonType(state?.[field]) === getJsonType(initialValue),
   );
-  if (version !== STORAGE_VERSION || !hasExpectedFields) {
+  if (typeof version !== 'number' || !hasExpectedFields) {
     throw new CorruptValueError(
       `The stored value does not have the fields of version ${STORAGE_VERSION}`,
     );

@@ -1,5 +1,5 @@
 import { countNewMatches } from '../../domain/feed/countNewMatches';
-import type { SavedSearch } from '../../types/user.types';
+import type { SavedSearch } from '../../types/feed.types';
 import type { RootState } from '../store.types';
 import { createAppSelector } from './createAppSelector';
 import { selectEventsByWindow } from './feedSelectors';

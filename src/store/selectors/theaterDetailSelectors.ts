@@ -10,7 +10,8 @@ import {
   isScorable,
   SCORE_WINDOW_MS,
 } from '../../domain/theaters/riskScore';
-import type { PrunedEvent, TheaterId } from '../../types/theater.types';
+import type { TheaterId } from '../../types/theater.types';
+import type { PrunedEvent } from '../../types/event.types';
 import type { RootState } from '../store.types';
 import { createAppSelector } from './createAppSelector';
 import { selectEvents } from './eventSelectors';

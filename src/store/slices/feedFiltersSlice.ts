@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { DEFAULT_FILTERS } from '../../domain/feed/filterEvents';
-import type { FeedFilters } from '../../types/event.types';
+import type { FeedFilters } from '../../types/feed.types';
 import { allDataDeleted } from '../actions';
 
 type FiltersAction = PayloadAction<Partial<FeedFilters>>;

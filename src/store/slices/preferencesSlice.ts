@@ -10,6 +10,7 @@ const initialState: Preferences = {
   language: 'system',
   appearance: 'system',
   disabledSourceIds: [],
+  enabledSourceIds: [],
   customFeeds: [],
 };
 

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { insertByCreationTime } from '../../domain/feed/insertByCreationTime';
-import type { SavedSearch } from '../../types/user.types';
+import type { SavedSearch } from '../../types/feed.types';
 import { allDataDeleted } from '../actions';
 
 type SearchUpdate = Pick<SavedSearch, 'id'> &

@@ -5,11 +5,8 @@ import { getErrorMessage } from '../../utils/errors';
 import { sourceFailed, sourceSucceeded, type SourceUpdate } from '../actions';
 import { RequestCanceledError } from '../requestRunner';
 import type { AppThunk } from '../store.types';
-import {
-  createMapUpdate,
-  createNewsUpdate,
-  createQuoteUpdate,
-} from './sourceUpdates';
+import { createMapUpdate, createNewsUpdate } from './sourceUpdates';
+import { createQuoteUpdate } from './createQuoteUpdate';
 
 /** Requests one source and stores the outcome. A failure changes only the source's status. */
 export const fetchSource =

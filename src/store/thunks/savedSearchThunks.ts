@@ -1,6 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { includesSearchName } from '../../domain/feed/formSchemas';
-import type { SavedSearch } from '../../types/user.types';
+import type { SavedSearch } from '../../types/feed.types';
 import { collapseWhitespace } from '../../utils/text';
 import { selectFeedFilters } from '../selectors/feedSelectors';
 import { selectSavedSearches } from '../selectors/savedSearchSelectors';
@@ -31,6 +31,7 @@ export const saveCurrentSearch =
         query: collapseWhitespace(filters.query),
         createdAt: now,
         lastOpenedAt: now,
+        isAlertEnabled: false,
       }),
     );
   };

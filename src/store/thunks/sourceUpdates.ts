@@ -3,16 +3,10 @@ import { pruneEventCache } from '../../domain/events/eventCache';
 import { ingestHazards } from '../../domain/events/ingestHazards';
 import { ingestNews } from '../../domain/events/ingestNews';
 import { ingestFeatures } from '../../domain/map/ingestFeatures';
-import { validateQuote } from '../../domain/markets/validateQuote';
 import { isScoringSource } from '../../domain/sources/sourceStatus';
-import { validateEach } from '../../domain/sources/validateEach';
 import { isInWindow } from '../../domain/theaters/riskScore';
 import type { EventCache } from '../../types/event.types';
-import type {
-  EventResponse,
-  MapResponse,
-  QuoteResponse,
-} from '../../types/source.types';
+import type { EventResponse, MapResponse } from '../../types/source.types';
 import { DAY_MS } from '../../utils/time';
 import type { SourceUpdate } from '../actions';
 import { selectEvaluatedAt } from '../selectors/sourceSelectors';
@@ -91,20 +85,5 @@ export const createMapUpdate = (
       selectEvaluatedAt(state) ?? now,
     ),
     features: featureResult.features,
-  };
-};
-
-export const createQuoteUpdate = (
-  response: QuoteResponse,
-  now: number,
-): SourceUpdate => {
-  const { validRecords, skipReasons } = validateEach(response.quotes, quote =>
-    validateQuote(quote, now),
-  );
-  return {
-    recordCount: validRecords.length,
-    skipReasons: [...response.skipReasons, ...skipReasons],
-    cursor: response.cursor,
-    quotes: validRecords,
   };
 };

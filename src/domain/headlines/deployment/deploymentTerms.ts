@@ -1,4 +1,4 @@
-import type { AssetType } from '../../../types/theater.types';
+import type { AssetType } from '../../../types/deployment.types';
 import { OFF_TOPIC_TERMS } from '../category/sharedTerms';
 import { createWordSet, type TermList } from '../text/termList';
 

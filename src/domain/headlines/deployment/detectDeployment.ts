@@ -1,5 +1,5 @@
 import type { ResolvedLocation } from '../../../types/geo.types';
-import type { AssetType } from '../../../types/theater.types';
+import type { AssetType } from '../../../types/deployment.types';
 import { WAR_ZONE_COUNTRIES } from '../location/countryGroups';
 import type { Headline } from '../parseHeadline';
 import { findMainClauseEnd } from '../text/mainClause';

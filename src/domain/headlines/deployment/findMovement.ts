@@ -1,4 +1,4 @@
-import type { AssetType } from '../../../types/theater.types';
+import type { AssetType } from '../../../types/deployment.types';
 import { createLazyGetter } from '../../../utils/createLazyGetter';
 import { findPhrases, type PhraseMatch } from '../text/phraseIndex';
 import { createWordSet, indexTermLists } from '../text/termList';

@@ -1,7 +1,7 @@
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import { selectFeedFilters } from '../../../store/selectors/feedSelectors';
 import { filtersChanged } from '../../../store/slices/feedFiltersSlice';
-import type { FeedFilters } from '../../../types/event.types';
+import type { FeedFilters } from '../../../types/feed.types';
 
 /** Returns one filter and its setter. A change of another filter causes no render. */
 export const useFeedFilter = <Name extends keyof FeedFilters>(name: Name) => {

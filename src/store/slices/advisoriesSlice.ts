@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const advisoriesSlice = createSlice({
+  name: 'advisories',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const chokepointsSlice = createSlice({
+  name: 'chokepoints',
+  initialState: {},
+  reducers: {},
+});

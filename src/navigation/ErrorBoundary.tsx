@@ -1,10 +1,9 @@
 import { Component, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar } from 'react-native';
 import { StatusMessage } from '../components/common/StatusMessage';
 import { useDependencies } from '../contexts/DependenciesContext';
-import { useAppTheme } from '../contexts/ThemeContext';
 import { useAppDispatch } from '../hooks/useAppStore';
+import { useStatusBarStyle } from '../hooks/useStatusBarStyle';
 import { errorLogged } from '../store/slices/logSlice';
 import { getErrorMessage } from '../utils/errors';
 
@@ -15,7 +14,6 @@ interface CrashMessageProps {
 
 const CrashMessage = ({ errorMessage, onRetry }: CrashMessageProps) => {
   const { t } = useTranslation();
-  const { isDark } = useAppTheme();
   const { clock } = useDependencies();
   const dispatch = useAppDispatch();
 
@@ -29,10 +27,7 @@ const CrashMessage = ({ errorMessage, onRetry }: CrashMessageProps) => {
     );
   }, [dispatch, clock, errorMessage]);
 
-  useEffect(
-    () => StatusBar.setBarStyle(isDark ? 'light-content' : 'dark-content'),
-    [isDark],
-  );
+  useStatusBarStyle();
 
   return (
     <StatusMessage

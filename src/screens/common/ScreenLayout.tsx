@@ -1,12 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useContext, type ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/common/IconButton';
 import { TopBar } from '../../components/common/TopBar';
-import { useAppTheme } from '../../contexts/ThemeContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useStatusBarStyle } from '../../hooks/useStatusBarStyle';
 import { OfflineBanner, StorageBanner } from './StatusBanners';
 
 interface ScreenLayoutProps {
@@ -34,20 +33,11 @@ export const ScreenLayout = ({
   children,
 }: ScreenLayoutProps) => {
   const { t } = useTranslation();
-  const { isDark } = useAppTheme();
   const navigation = useAppNavigation();
   const isTabScreen = useIsTabScreen();
   const color = isHero ? 'onHero' : 'text';
 
-  useFocusEffect(
-    useCallback(
-      () =>
-        StatusBar.setBarStyle(
-          isHero || isDark ? 'light-content' : 'dark-content',
-        ),
-      [isHero, isDark],
-    ),
-  );
+  useStatusBarStyle(isHero);
 
   const leading = isTabScreen ? (
     <IconButton

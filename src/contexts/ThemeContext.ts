@@ -1,16 +1,22 @@
 import { createContext, useContext } from 'react';
 import { LIGHT_THEME, type Theme } from '../theme/themes';
-import { memoizeByObject } from '../utils/memoizeByObject';
 
 export const ThemeContext = createContext(LIGHT_THEME);
 
 export const useAppTheme = (): Theme => useContext(ThemeContext);
 
-const getMemoizedFactory = memoizeByObject(
-  (createStyles: (theme: Theme) => unknown) => memoizeByObject(createStyles),
-);
+/** Style sheets, keyed by the function that created them. */
+const lightStyleCache = new Map<unknown, unknown>();
+const darkStyleCache = new Map<unknown, unknown>();
 
 /** Calls `createStyles`, a module-level function, once for each theme. */
 export const useThemedStyles = <Styles>(
   createStyles: (theme: Theme) => Styles,
-): Styles => getMemoizedFactory(createStyles)(useAppTheme()) as Styles;
+): Styles => {
+  const theme = useAppTheme();
+  const styleCache = theme.isDark ? darkStyleCache : lightStyleCache;
+  if (!styleCache.has(createStyles)) {
+    styleCache.set(createStyles, createStyles(theme));
+  }
+  return styleCache.get(createStyles) as Styles;
+};

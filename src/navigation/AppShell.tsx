@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { DoubleTapGuard } from '../components/common/DoubleTapGuard';
 import { ToastHost } from '../components/common/ToastHost';
 import { useThemedStyles } from '../contexts/ThemeContext';
 import { useAppDispatch } from '../hooks/useAppStore';
@@ -18,10 +19,12 @@ export const AppShell = ({ children }: { children: ReactNode }) => {
 
   return (
     <GestureHandlerRootView style={styles.root}>
-      <ErrorBoundary>
-        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-      </ErrorBoundary>
-      <ToastHost position="bottom" />
+      <DoubleTapGuard>
+        <ErrorBoundary>
+          <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+        </ErrorBoundary>
+        <ToastHost position="bottom" />
+      </DoubleTapGuard>
     </GestureHandlerRootView>
   );
 };

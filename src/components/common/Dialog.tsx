@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -14,11 +14,9 @@ import { radius, spacing } from '../../theme/metrics';
 import type { IconSymbol } from '../../theme/symbols';
 import type { Theme } from '../../theme/themes';
 import { AppText } from './AppText';
+import { usePressFilter } from './DoubleTapGuard';
 import { IconTile } from './IconTile';
 import { hideToast } from './ToastHost';
-
-/** The second tap of a double tap must not reach the button that appears under the finger. */
-const INPUT_DELAY_MS = 400;
 
 interface DialogProps {
   title: string;
@@ -31,6 +29,8 @@ interface DialogProps {
   overlay?: ReactNode;
   /** Stops a tap on the backdrop from discarding typed text. */
   ignoresBackdropPress?: boolean;
+  /** Focus a field here. On Android, `autoFocus` runs before the window exists, and opens no keyboard. */
+  onShow?(): void;
   onDismiss(): void;
 }
 
@@ -42,17 +42,13 @@ export const Dialog = ({
   buttons,
   overlay,
   ignoresBackdropPress,
+  onShow,
   onDismiss,
 }: DialogProps) => {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
-  const [acceptsInput, setAcceptsInput] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setAcceptsInput(true), INPUT_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const acceptPress = usePressFilter();
 
   // An earlier toast would show through the backdrop.
   useEffect(hideToast, []);
@@ -63,13 +59,14 @@ export const Dialog = ({
       statusBarTranslucent
       navigationBarTranslucent
       animationType={isMotionReduced ? 'none' : 'fade'}
+      onShow={onShow}
       onRequestClose={onDismiss}
     >
       <Pressable
         aria-hidden
         focusable={false}
-        disabled={ignoresBackdropPress || !acceptsInput}
-        onPress={onDismiss}
+        disabled={ignoresBackdropPress}
+        onPress={event => acceptPress(event) && onDismiss()}
         style={styles.backdrop}
       />
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
@@ -77,7 +74,6 @@ export const Dialog = ({
           onAccessibilityEscape={onDismiss}
           style={[
             styles.dialog,
-            !acceptsInput && styles.inert,
             {
               marginTop: insets.top + spacing.lg,
               marginBottom: insets.bottom + spacing.lg,
@@ -131,7 +127,6 @@ const createStyles = ({ colors, shadows }: Theme) =>
       backgroundColor: colors.surface,
       boxShadow: shadows.floating,
     },
-    inert: { pointerEvents: 'none' },
     scroller: { flexGrow: 0 },
     content: {
       gap: spacing.md,

@@ -11,6 +11,7 @@ interface IconButtonProps {
   color?: ColorName;
   size?: number;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
   onPress(): void;
 }
 
@@ -20,11 +21,13 @@ export const IconButton = ({
   color = 'text',
   size = 24,
   isDisabled,
+  isRepeatable,
   onPress,
 }: IconButtonProps) => (
   <Touchable
     aria-label={label}
     disabled={isDisabled}
+    isRepeatable={isRepeatable}
     onPress={onPress}
     style={styles.button}
   >

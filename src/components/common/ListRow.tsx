@@ -15,6 +15,8 @@ export interface ListRowProps extends AccessibilityProps {
   /** A string is set as a caption. */
   subtitle?: ReactNode;
   symbol?: IconSymbol;
+  /** Defaults to the tile of `symbol`. */
+  leading?: ReactNode;
   /** Beside the text, or below it in a compact layout. */
   badge?: ReactNode;
   /** Defaults to a chevron if the row can be pressed and has no badge. */
@@ -27,6 +29,7 @@ export const ListRow = ({
   titleColor,
   subtitle,
   symbol,
+  leading = symbol && <IconTile {...symbol} />,
   badge,
   onPress,
   trailing = onPress && !badge && <Icon name="chevron-right" />,
@@ -35,7 +38,7 @@ export const ListRow = ({
   const isCompact = useIsCompactLayout();
   const content = (
     <>
-      {symbol && <IconTile {...symbol} />}
+      {leading}
       <View style={styles.text}>
         <AppText variant="headline" weight="medium" color={titleColor}>
           {title}

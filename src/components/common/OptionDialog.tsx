@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Dialog } from './Dialog';
 import { FilledButton } from './FilledButton';
-import { Icon } from './Icon';
-import { ListRow } from './ListRow';
+import { RadioRow } from './RadioRow';
 import { RowGroup } from './RowGroup';
 import type { Option } from './SegmentedControl';
 
@@ -41,18 +40,10 @@ export const OptionDialog = <Value,>({
     >
       <RowGroup>
         {options.map(({ value, label }) => (
-          <ListRow
+          <RadioRow
             key={label}
             title={label}
-            role="radio"
-            aria-checked={value === selectedValue}
-            trailing={
-              value === selectedValue ? (
-                <Icon name="radiobox-marked" color="accent" />
-              ) : (
-                <Icon name="radiobox-blank" />
-              )
-            }
+            isSelected={value === selectedValue}
             onPress={() => handleSelect(value)}
           />
         ))}

@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useAppTheme, useThemedStyles } from '../../contexts/ThemeContext';
 import { radius, spacing } from '../../theme/metrics';
@@ -7,6 +8,7 @@ import { AppText } from './AppText';
 import { GroupLabel } from './GroupLabel';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
   label: string;
   /** Shown beside the label, such as "12 / 40". */
   counter?: string;

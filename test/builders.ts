@@ -1,3 +1,4 @@
+import { createStory } from '../src/domain/stories/groupStories';
 import type { WorldEvent } from '../src/types/event.types';
 import type { MapFeature } from '../src/types/map.types';
 import type { Quote } from '../src/types/market.types';
@@ -6,6 +7,7 @@ import type {
   NewsRecord,
   SourceRequest,
 } from '../src/types/source.types';
+import type { Story } from '../src/types/story.types';
 import type { Bookmark } from '../src/types/user.types';
 import type { SavedSearch } from '../src/types/feed.types';
 import { HOUR_MS } from '../src/utils/time';
@@ -20,9 +22,10 @@ export const buildEvent = (overrides: Partial<WorldEvent> = {}): WorldEvent => {
   return {
     id,
     storyId: id,
-    sourceId: 'dw',
+    sourceIds: ['dw'],
     category: 'conflict',
     severity: 3,
+    deathCount: null,
     title: `Drone strike damages warehouse ${id}`,
     summary: '',
     sourceDomain: 'wire.example',
@@ -39,6 +42,10 @@ export const buildEvent = (overrides: Partial<WorldEvent> = {}): WorldEvent => {
     ...overrides,
   };
 };
+
+/** Builds a story of one report. */
+export const buildStory = (overrides: Partial<WorldEvent> = {}): Story =>
+  createStory([buildEvent(overrides)]);
 
 export const buildNewsRecord = (
   overrides: Partial<NewsRecord> = {},

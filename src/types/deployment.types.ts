@@ -21,6 +21,8 @@ export interface Deployment extends Coordinates {
   origin: 'fleetTracker' | 'headline';
   theaterId: TheaterId;
   assetType: AssetType;
+  /** The country or alliance whose forces they are. Null when the source names none. */
+  operatorCode: string | null;
   /** The unit as the source names it, such as "USS Example (CVN-99)". */
   unitName: string | null;
   locationName: string;

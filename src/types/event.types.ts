@@ -1,6 +1,8 @@
 import type { Deployment } from './deployment.types';
 import type { LocationPrecision } from './geo.types';
+import type { HazardDetails } from './hazard.types';
 import type { MapLayer } from './map.types';
+import type { SeverityReason } from './severity.types';
 import type { TheaterId } from './theater.types';
 
 export type EventCategory =
@@ -10,22 +12,39 @@ export type Severity = 1 | 2 | 3 | 4 | 5;
 
 export type TimeWindow = '24h' | '72h' | '7d';
 
+/** A headline that its publisher has since replaced. */
+export interface EarlierVersion {
+  title: string;
+  deathCount: number | null;
+  /** When the next version was first fetched. */
+  replacedAt: number;
+}
+
 /** A feed item. Every `...At` field in the app is in epoch milliseconds. */
 export interface WorldEvent {
   id: string;
-  /** Shared by all reports of one story. Equal to `id` for the first report. */
+  /** The id of the story's first report. It changes if an earlier report arrives later. */
   storyId: string;
-  sourceId: string;
+  /** Every source that delivered the event, in the order of delivery. Never empty. */
+  sourceIds: string[];
   category: EventCategory;
   severity: Severity;
+  /** Absent for a hazard, and for an event that was stored in format 1. */
+  severityReason?: SeverityReason;
+  /** Null when the headline gives no number of dead. */
+  deathCount: number | null;
   title: string;
   /** Empty when the source has none. */
   summary: string;
   sourceDomain: string;
   url: string;
   publishedAt: number;
-  /** When the event was first fetched, or when a revision last raised its severity. */
+  /** When the event, or its latest escalation, was first fetched. */
   fetchedAt: number;
+  /** When a revision that raised the severity or the death count was first fetched. */
+  escalatedAt?: number;
+  /** Oldest first. */
+  earlierVersions?: EarlierVersion[];
   lat: number | null;
   lon: number | null;
   locationName: string | null;
@@ -33,6 +52,11 @@ export interface WorldEvent {
   countryCode: string | null;
   regionId: TheaterId | null;
   layer: MapLayer | null;
+  /** Every country of a hazard that affects several. */
+  affectedCountryCodes?: string[];
+  hazard?: HazardDetails;
+  /** The language that the feed declares. Absent for English. */
+  language?: string;
 }
 
 /** What scores and trends need of an event that has been pruned from the cache. */

@@ -113,7 +113,7 @@ export const removeSourceEvents = (
   sourceId: string,
 ): EventCache => {
   const removedIds = new Set(
-    items.filter(event => event.sourceId === sourceId).map(({ id }) => id),
+    items.filter(event => event.sourceIds[0] === sourceId).map(({ id }) => id),
   );
   const isRetained = ({ id }: { id: string }) => !removedIds.has(id);
   return {

@@ -1,37 +1,10 @@
-import type { WorldEvent } from '../../types/event.types';
+import type { Story } from '../../types/story.types';
+import { isMinorEarthquake } from './eventPredicates';
+
+export { groupStories } from '../stories/groupStories';
+export { isMinorEarthquake, type Story };
 
 const MAX_SEVERITY = 5;
-
-export interface Story {
-  /** The report that represents the story: the newest of its most severe. */
-  lead: WorldEvent;
-  /** Every report, `lead` included, newest first. */
-  reports: WorldEvent[];
-}
-
-/** Groups `events`, which is newest first, into stories ordered by the time of their lead. */
-export const groupStories = (events: readonly WorldEvent[]): Story[] => {
-  const storiesById = new Map<string, Story>();
-  events.forEach(event => {
-    const story = storiesById.get(event.storyId);
-    if (!story) {
-      storiesById.set(event.storyId, { lead: event, reports: [event] });
-      return;
-    }
-    story.reports.push(event);
-    if (event.severity > story.lead.severity) {
-      story.lead = event;
-      // A Map iterates in insertion order, so this moves the story to its new lead's position.
-      storiesById.delete(event.storyId);
-      storiesById.set(event.storyId, story);
-    }
-  });
-  return Array.from(storiesById.values());
-};
-
-/** Minor earthquakes of one swarm share a story. */
-export const isMinorEarthquake = ({ layer, severity }: WorldEvent): boolean =>
-  layer === 'earthquakes' && severity === 1;
 
 /** Counts the other earthquakes of a swarm, or the other outlets of any other story. */
 export const countRelatedReports = ({ lead, reports }: Story): number =>

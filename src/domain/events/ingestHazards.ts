@@ -22,7 +22,8 @@ const createHazardEvent = (
   return {
     ...validateRecord(hazard, now),
     storyId: hazard.id,
-    sourceId: source.id,
+    sourceIds: [source.id],
+    deathCount: null,
     category: 'disaster',
     sourceDomain: getDomain(hazard.url),
     fetchedAt: now,
@@ -51,7 +52,7 @@ export const ingestHazards = (
   const ungroupedEvents: WorldEvent[] = [];
 
   for (const stored of cache.items.filter(
-    event => event.sourceId === context.source.id,
+    event => event.sourceIds[0] === context.source.id,
   )) {
     const incoming = incomingById.get(stored.id);
     const revised = incoming && reviseEvent(stored, incoming);

@@ -2,19 +2,20 @@ import type { WorldEvent } from '../../types/event.types';
 
 /** Returns `revision` with the id, story and publication time of `original`. */
 export const reviseEvent = (
-  { id, storyId, publishedAt, fetchedAt, severity }: WorldEvent,
+  { id, storyId, sourceIds, publishedAt, fetchedAt, severity }: WorldEvent,
   revision: WorldEvent,
 ): WorldEvent => ({
   ...revision,
   id,
   storyId,
+  sourceIds,
   publishedAt,
   fetchedAt: revision.severity > severity ? revision.fetchedAt : fetchedAt,
 });
 
 /** True if a publisher has changed an article's headline, as when a toll rises. */
 const isRetitled = (original: WorldEvent, duplicate: WorldEvent): boolean =>
-  duplicate.sourceId === original.sourceId &&
+  duplicate.sourceIds[0] === original.sourceIds[0] &&
   duplicate.url === original.url &&
   duplicate.title !== original.title;
 
@@ -25,7 +26,7 @@ export const mergeDuplicate = (
 ): WorldEvent => {
   if (duplicate.severity > original.severity) {
     const isSyndicatedCopy =
-      duplicate.sourceId !== original.sourceId &&
+      duplicate.sourceIds[0] !== original.sourceIds[0] &&
       duplicate.category === original.category;
     // A revised headline is taken too, since only it explains the new severity.
     return isSyndicatedCopy

@@ -7,17 +7,20 @@ import { isScoringSource } from '../../domain/sources/sourceStatus';
 import { isInWindow } from '../../domain/theaters/riskScore';
 import type { EventCache } from '../../types/event.types';
 import type { EventResponse, MapResponse } from '../../types/source.types';
+import type { SourceDefinition } from '../../types/sourceStatus.types';
 import { DAY_MS } from '../../utils/time';
 import type { SourceUpdate } from '../actions';
 import { selectEvaluatedAt } from '../selectors/sourceSelectors';
-import type { RootState } from '../store.types';
+import type { AppThunk, RootState } from '../store.types';
 
 /** False for a feed that has stopped and for a wrong clock, either of which would lower every score. */
 const hasCurrentNews = (
   { items }: EventCache,
   { source, now }: IngestContext,
 ): boolean => {
-  const newestEvent = items.find(({ sourceId }) => sourceId === source.id);
+  const newestEvent = items.find(({ sourceIds }) =>
+    sourceIds.includes(source.id),
+  );
   return (
     newestEvent !== undefined &&
     isInWindow(now - newestEvent.publishedAt, DAY_MS)
@@ -87,3 +90,26 @@ export const createMapUpdate = (
     features: featureResult.features,
   };
 };
+
+/** Calls `storeUpdate` with an update that applies to the state at that moment. It must dispatch synchronously. */
+export const ingestNewsResponse =
+  <Result>(
+    source: SourceDefinition,
+    response: EventResponse,
+    storeUpdate: (update: SourceUpdate) => Result,
+  ): AppThunk<Promise<Result>> =>
+  async (_dispatch, getState, { clock }) =>
+    storeUpdate(
+      createNewsUpdate(getState(), response, { source, now: clock.getNow() }),
+    );
+
+export const ingestMapResponse =
+  <Result>(
+    source: SourceDefinition,
+    response: MapResponse,
+    storeUpdate: (update: SourceUpdate) => Result,
+  ): AppThunk<Promise<Result>> =>
+  async (_dispatch, getState, { clock }) =>
+    storeUpdate(
+      createMapUpdate(getState(), response, { source, now: clock.getNow() }),
+    );

@@ -1,0 +1,36 @@
+import { BUILT_IN_SOURCES } from '../../config/sources';
+import type { WorldEvent } from '../../types/event.types';
+import type { Story } from '../../types/story.types';
+import { createLazyGetter } from '../../utils/createLazyGetter';
+import { getDomain } from '../../utils/url';
+import { isHazard, isMinorEarthquake } from '../events/eventPredicates';
+
+/** A feed at `rss.dw.com` links to articles at that host or at `dw.com`. */
+const getPublishersByDomain = createLazyGetter(() => {
+  const publishersByDomain = new Map<string, string>();
+  for (const { url, name } of [...BUILT_IN_SOURCES].reverse()) {
+    const domain = getDomain(url);
+    publishersByDomain.set(domain, name);
+    publishersByDomain.set(domain.slice(domain.indexOf('.') + 1), name);
+  }
+  return publishersByDomain;
+});
+
+/** Returns the name of a built-in publisher or of a hazard's provider, and otherwise the article's domain. */
+export const getPublisher = (event: WorldEvent): string =>
+  (isHazard(event)
+    ? BUILT_IN_SOURCES.find(({ id }) => id === event.sourceIds[0])?.name
+    : getPublishersByDomain().get(event.sourceDomain)) ?? event.sourceDomain;
+
+export const countPublishers = ({
+  reports,
+}: {
+  reports: readonly WorldEvent[];
+}): number =>
+  reports.length === 1 ? 1 : new Set(reports.map(getPublisher)).size;
+
+/** Counts the other earthquakes of a swarm, or the other publishers of any other story. */
+export const countRelatedReports = (story: Story): number =>
+  isMinorEarthquake(story.lead)
+    ? story.reports.filter(isMinorEarthquake).length - 1
+    : countPublishers(story) - 1;

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { getCountryName } from '../domain/geo/countries';
+import type { WorldEvent } from '../types/event.types';
 import type { Language } from '../types/user.types';
 import { createDateFormatters } from './dateFormatters';
 
@@ -53,14 +54,34 @@ export const createFormatters = (
       firstSentence,
     );
 
+  const formatCountry = (countryCode: string): string =>
+    getCountryName(countryCode, language);
+
+  /** "Odesa, Ukraine", "Ukraine" or "Red Sea". Null if both fields are null. */
+  const formatLocation = ({
+    locationName,
+    countryCode,
+  }: Pick<WorldEvent, 'locationName' | 'countryCode'>): string | null => {
+    if (countryCode === null) {
+      return locationName;
+    }
+    const country = formatCountry(countryCode);
+    const isCountryOnly =
+      locationName === null ||
+      locationName === getCountryName(countryCode, 'en');
+    return isCountryOnly
+      ? country
+      : t('feed.row.nameAndCountry', { name: locationName, country });
+  };
+
   return {
     ...createDateFormatters(t, language, uses24HourClock),
     formatNumber,
     formatSignedNumber,
     formatList,
     formatSentences,
-    formatCountry: (countryCode: string) =>
-      getCountryName(countryCode, language),
+    formatCountry,
+    formatLocation,
   };
 };
 

@@ -34,6 +34,7 @@ export const LIGHT_COLORS = {
   secondaryText: '#5B6B82',
   accent: '#2563EB',
   onAccent: '#FFFFFF',
+  warning: '#D95B0C',
   danger: '#DC2626',
   onDanger: '#FFFFFF',
   hero: '#1E3A8A',

@@ -1,11 +1,14 @@
 import type { EventCategory, TimeWindow } from './event.types';
 import type { TheaterId } from './theater.types';
 
+/** A theater, every watched location, or a country by its ISO code. */
+export type FeedRegionId = TheaterId | 'watchlist' | `country:${string}`;
+
 export interface FeedFilters {
   query: string;
   /** An empty list matches every category. */
   categories: EventCategory[];
-  regionId: TheaterId | null;
+  regionId: FeedRegionId | null;
   window: TimeWindow;
   /** Limits the feed to high-severity events. */
   isSeriousOnly: boolean;

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../../contexts/ThemeContext';
 import { radius, spacing } from '../../theme/metrics';
@@ -9,7 +8,7 @@ import { Icon } from '../common/Icon';
 
 const DOT_SIZE = 10;
 
-/** The size repeats what the color says, for readers who cannot tell the hues apart. */
+/** The size encodes the severity too, so that color is not the only signal. */
 const DOT_SCALES: Record<Severity, number> = {
   1: 0.6,
   2: 0.7,
@@ -21,79 +20,44 @@ const DOT_SCALES: Record<Severity, number> = {
 interface EventMetadataProps {
   severity: Severity;
   location: string | null;
-  sourceDomain: string;
-  relatedLabel: string | null;
+  attribution: string;
   ageLabel: string;
-  isStale: boolean;
-  /** Moves the source below the location. */
+  /** Null unless the event's source is stale. */
+  staleLabel: string | null;
+  /** Moves `attribution` below `location`. */
   isCompact: boolean;
 }
 
 export const EventMetadata = ({
   severity,
   location,
-  sourceDomain,
-  relatedLabel,
+  attribution,
   ageLabel,
-  isStale,
+  staleLabel,
   isCompact,
 }: EventMetadataProps) => {
-  const { t } = useTranslation();
   const { hues } = useAppTheme();
-  const hasSourceLine = isCompact && location !== null;
   const dotStyle = {
     backgroundColor: hues[SEVERITY_HUES[severity]].fill,
     transform: [{ scale: DOT_SCALES[severity] }],
   };
+  const separator = isCompact ? '\n' : ' · ';
 
   return (
-    <View>
-      <View style={styles.line}>
-        <View style={[styles.dot, dotStyle]} />
-        <AppText
-          variant="caption"
-          color="secondaryText"
-          numberOfLines={isCompact ? 2 : 1}
-          style={styles.origin}
-        >
-          <AppText variant="caption" weight="medium">
-            {location}
-          </AppText>
-          {location !== null && !hasSourceLine && ' · '}
-          {!hasSourceLine && sourceDomain}
+    <View style={styles.line}>
+      <View style={[styles.dot, dotStyle]} />
+      <AppText variant="caption" color="secondaryText" style={styles.origin}>
+        <AppText variant="caption" weight="medium">
+          {location}
         </AppText>
-        {!hasSourceLine && relatedLabel && (
-          <AppText
-            variant="caption"
-            color="secondaryText"
-            style={styles.related}
-          >
-            {relatedLabel}
-          </AppText>
-        )}
-        <View style={[styles.line, styles.age]}>
-          {isStale && (
-            <Icon
-              name="clock-outline"
-              size={14}
-              color="amber"
-              label={t('common.staleSource')}
-            />
-          )}
-          <AppText variant="caption" color="secondaryText" isNumeric>
-            {ageLabel}
-          </AppText>
-        </View>
-      </View>
-      {hasSourceLine && (
-        <AppText
-          variant="caption"
-          color="secondaryText"
-          style={styles.sourceLine}
-        >
-          {sourceDomain} {relatedLabel}
-        </AppText>
+        {location === null ? attribution : separator + attribution}
+      </AppText>
+      {staleLabel !== null && (
+        <Icon name="clock-outline" size={14} color="amber" label={staleLabel} />
       )}
+      <AppText variant="caption" color="secondaryText" isNumeric>
+        {ageLabel}
+      </AppText>
     </View>
   );
 };
@@ -106,8 +70,5 @@ const styles = StyleSheet.create({
     marginRight: 1,
     borderRadius: radius.pill,
   },
-  origin: { flexShrink: 1 },
-  related: { flexShrink: 0 },
-  age: { marginLeft: 'auto', paddingLeft: spacing.xs },
-  sourceLine: { paddingLeft: DOT_SIZE + 1 + spacing.xs },
+  origin: { flex: 1 },
 });

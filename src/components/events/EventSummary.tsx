@@ -2,24 +2,28 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../contexts/FormattersContext';
-import { isMinorEarthquake } from '../../domain/events/groupStories';
+import { isHazard } from '../../domain/events/eventPredicates';
 import { spacing } from '../../theme/metrics';
-import { CATEGORY_SYMBOLS } from '../../theme/symbols';
 import type { WorldEvent } from '../../types/event.types';
 import { AppText } from '../common/AppText';
-import { IconTile } from '../common/IconTile';
 import { Touchable } from '../common/Touchable';
 import { useIsCompactLayout } from '../common/useIsCompactLayout';
+import { CategoryTile } from './CategoryTile';
 import { EventMetadata } from './EventMetadata';
 
-interface EventSummaryProps {
+export interface EventSummaryProps {
   event: WorldEvent;
   ageLabel: string;
-  relatedCount: number;
   isStale: boolean;
+  /** The publishers of the event's story, its own included. */
+  publisherCount?: number;
+  /** `domain` is "wire.example +3". `publishers` is "4 publishers", or the name of the only one. */
+  attributionStyle?: 'domain' | 'publishers';
+  /** An uppercase line above the headline. */
+  overline?: string;
   /** Replaces the category tile. */
   leading?: ReactNode;
-  /** What a screen reader says for `leading`. */
+  /** The accessibility label of `leading`. */
   leadingLabel?: string;
   onPress(): void;
 }
@@ -27,33 +31,48 @@ interface EventSummaryProps {
 export const EventSummary = ({
   event,
   ageLabel,
-  relatedCount,
   isStale,
+  publisherCount = 1,
+  attributionStyle = 'publishers',
+  overline,
   leading,
   leadingLabel,
   onPress,
 }: EventSummaryProps) => {
   const { t } = useTranslation();
-  const { formatCountry } = useFormatters();
+  const { formatCountry, formatLocation } = useFormatters();
   const isCompact = useIsCompactLayout();
+  const { category, severity, countryCode, sourceDomain } = event;
+  const otherCount = publisherCount - 1;
+  const staleLabel = isStale ? t('common.staleSource') : null;
+  // The title of a hazard already contains its `locationName`.
   const location =
-    event.countryCode === null
-      ? event.locationName
-      : formatCountry(event.countryCode);
-  const swarmLabel = isMinorEarthquake(event)
-    ? t('common.nearbyEarthquakes', { value: relatedCount })
-    : null;
+    isHazard(event) && countryCode !== null
+      ? formatCountry(countryCode)
+      : formatLocation(event);
+
+  const formatAttribution = () => {
+    if (attributionStyle === 'domain') {
+      return otherCount > 0
+        ? `${sourceDomain}\u00a0+${otherCount}`
+        : sourceDomain;
+    }
+    return otherCount > 0
+      ? t('feed.row.publishers', { count: publisherCount })
+      : sourceDomain;
+  };
+
   const accessibilityLabel = [
+    overline,
     leadingLabel,
     event.title,
-    t(`common.categories.${event.category}`),
-    t('common.severity', { severity: event.severity }),
+    t(`common.categories.${category}`),
+    t('common.severity', { severity }),
     location,
-    event.sourceDomain,
-    relatedCount > 0 &&
-      (swarmLabel ?? t('common.otherOutlets', { count: relatedCount })),
+    sourceDomain,
+    otherCount > 0 && t('common.otherOutlets', { count: otherCount }),
     ageLabel,
-    isStale && t('common.staleSource'),
+    staleLabel,
   ]
     .filter(Boolean)
     .join('. ');
@@ -65,20 +84,22 @@ export const EventSummary = ({
       onPress={onPress}
       style={styles.row}
     >
-      {leading ?? <IconTile {...CATEGORY_SYMBOLS[event.category]} />}
+      {overline !== undefined && (
+        <AppText variant="label" color="accent" style={styles.overline}>
+          {overline}
+        </AppText>
+      )}
+      {leading ?? <CategoryTile category={category} severity={severity} />}
       <View style={styles.content}>
         <AppText variant="headline" numberOfLines={isCompact ? 7 : 4}>
           {event.title}
         </AppText>
         <EventMetadata
-          severity={event.severity}
+          severity={severity}
           location={location}
-          sourceDomain={event.sourceDomain}
-          relatedLabel={
-            relatedCount > 0 ? (swarmLabel ?? `+${relatedCount}`) : null
-          }
+          attribution={formatAttribution()}
           ageLabel={ageLabel}
-          isStale={isStale}
+          staleLabel={staleLabel}
           isCompact={isCompact}
         />
       </View>
@@ -89,9 +110,12 @@ export const EventSummary = ({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    gap: spacing.md,
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    rowGap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: 14,
+    paddingVertical: spacing.md,
   },
+  overline: { width: '100%' },
   content: { flex: 1, gap: 6 },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useAppTheme, useThemedStyles } from '../../contexts/ThemeContext';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/metrics';
 import type { Theme } from '../../theme/themes';
@@ -9,12 +9,23 @@ import { IconButton } from '../common/IconButton';
 
 const MAX_QUERY_LENGTH = 200;
 
-interface SearchFieldProps {
+interface SearchFieldProps extends Pick<
+  TextInputProps,
+  'autoFocus' | 'onFocus' | 'onBlur' | 'onSubmitEditing'
+> {
+  /** The accessibility label. */
+  label: string;
+  placeholder: string;
   value: string;
   onChangeText(text: string): void;
 }
 
-export const SearchField = ({ value, onChangeText }: SearchFieldProps) => {
+export const SearchField = ({
+  label,
+  value,
+  onChangeText,
+  ...inputProps
+}: SearchFieldProps) => {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const styles = useThemedStyles(createStyles);
@@ -22,10 +33,10 @@ export const SearchField = ({ value, onChangeText }: SearchFieldProps) => {
     <View style={styles.field}>
       <Icon name="magnify" />
       <TextInput
+        {...inputProps}
         role="searchbox"
-        aria-label={t('feed.search.label')}
+        aria-label={label}
         value={value}
-        placeholder={t('feed.search.placeholder')}
         placeholderTextColor={colors.secondaryText}
         autoCapitalize="none"
         autoCorrect={false}

@@ -1,36 +1,35 @@
-import { memo, type ReactNode } from 'react';
-import { EventSummary } from '../../components/events/EventSummary';
+import { memo } from 'react';
+import {
+  EventSummary,
+  type EventSummaryProps,
+} from '../../components/events/EventSummary';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useTimeLabel } from '../../hooks/useTimeLabel';
 import { selectIsSourceStale } from '../../store/selectors/sourceSelectors';
-import type { WorldEvent } from '../../types/event.types';
 
-interface EventRowProps {
-  event: WorldEvent;
-  relatedCount?: number;
-  leading?: ReactNode;
-  leadingLabel?: string;
+export interface EventRowProps extends Omit<
+  EventSummaryProps,
+  'ageLabel' | 'isStale' | 'onPress'
+> {
+  /** Defaults to opening Item detail. */
+  onPress?(): void;
 }
 
-/** An event with its current age and staleness, which opens Item detail. */
-export const EventRow = memo(
-  ({ event, relatedCount = 0, ...leadingProps }: EventRowProps) => {
-    const navigation = useAppNavigation();
-    const ageLabel = useTimeLabel(event.publishedAt, useFormatters().formatAge);
-    const isStale = useAppSelector(state =>
-      selectIsSourceStale(state, event.sourceId),
-    );
-    return (
-      <EventSummary
-        {...leadingProps}
-        event={event}
-        ageLabel={ageLabel}
-        relatedCount={relatedCount}
-        isStale={isStale}
-        onPress={() => navigation.navigate('ItemDetail', { eventId: event.id })}
-      />
-    );
-  },
-);
+/** An event with its current age and staleness. */
+export const EventRow = memo(({ onPress, ...summaryProps }: EventRowProps) => {
+  const { id, publishedAt, sourceId } = summaryProps.event;
+  const navigation = useAppNavigation();
+  const ageLabel = useTimeLabel(publishedAt, useFormatters().formatAge);
+  const isStale = useAppSelector(state => selectIsSourceStale(state, sourceId));
+  const openDetail = () => navigation.navigate('ItemDetail', { eventId: id });
+  return (
+    <EventSummary
+      {...summaryProps}
+      ageLabel={ageLabel}
+      isStale={isStale}
+      onPress={onPress ?? openDetail}
+    />
+  );
+});

@@ -1,19 +1,20 @@
+import type { ReactNode } from 'react';
 import { RowGroup } from '../../components/common/RowGroup';
-import {
-  countRelatedReports,
-  type Story,
-} from '../../domain/events/groupStories';
-import { EventRow } from './EventRow';
+import type { Story } from '../../domain/events/groupStories';
+import { StoryRow } from './StoryRow';
 
-/** A few stories in one card. */
-export const StoryList = ({ stories }: { stories: readonly Story[] }) => (
+interface StoryListProps {
+  stories: readonly Story[];
+  /** Further rows, below the stories. */
+  children?: ReactNode;
+}
+
+/** A few stories in one card. The list is not virtualized. */
+export const StoryList = ({ stories, children }: StoryListProps) => (
   <RowGroup>
     {stories.map(story => (
-      <EventRow
-        key={story.lead.storyId}
-        event={story.lead}
-        relatedCount={countRelatedReports(story)}
-      />
+      <StoryRow key={story.lead.storyId} story={story} />
     ))}
+    {children}
   </RowGroup>
 );

@@ -4,7 +4,7 @@ import type { SavedSearch } from '../../types/feed.types';
 import { allDataDeleted } from '../actions';
 
 type SearchUpdate = Pick<SavedSearch, 'id'> &
-  Partial<Pick<SavedSearch, 'name' | 'lastOpenedAt'>>;
+  Partial<Pick<SavedSearch, 'name' | 'lastOpenedAt' | 'isAlertEnabled'>>;
 
 const initialState: { items: SavedSearch[] } = { items: [] };
 

@@ -12,9 +12,17 @@ import { useFeedFilter } from './useFeedFilter';
 import { usePrecomputedSearchText } from './usePrecomputedSearchText';
 
 export const QueryFilter = () => {
+  const { t } = useTranslation();
   const [query, setQuery] = useFeedFilter('query');
   usePrecomputedSearchText();
-  return <SearchField value={query} onChangeText={setQuery} />;
+  return (
+    <SearchField
+      label={t('feed.search.label')}
+      placeholder={t('feed.search.placeholder')}
+      value={query}
+      onChangeText={setQuery}
+    />
+  );
 };
 
 export const SeverityFilter = () => {

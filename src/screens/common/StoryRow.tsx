@@ -1,0 +1,22 @@
+import { memo } from 'react';
+import {
+  countRelatedReports,
+  type Story,
+} from '../../domain/events/groupStories';
+import { EventRow, type EventRowProps } from './EventRow';
+
+interface StoryRowProps extends Omit<
+  EventRowProps,
+  'event' | 'publisherCount'
+> {
+  story: Story;
+}
+
+/** The lead report of a story, with the number of its publishers. */
+export const StoryRow = memo(({ story, ...rowProps }: StoryRowProps) => (
+  <EventRow
+    {...rowProps}
+    event={story.lead}
+    publisherCount={countRelatedReports(story) + 1}
+  />
+));

@@ -13,6 +13,8 @@ const transformedPackages = [
   'kdbush',
   'd3-[^/]*',
   'internmap',
+  '@exodus/bytes',
+  'encoding-sniffer',
 ];
 
 const sharedConfig = {

@@ -73,3 +73,6 @@ export interface EventCache {
   prunedItems: PrunedEvent[];
   deployments: Deployment[];
 }
+
+/** Whether ingest kept each record of a source's last response, by the record's fingerprint. */
+export type SeenRecords = Record<string, boolean>;

@@ -26,6 +26,17 @@ const DATE_CONVENTIONS = {
 const MAX_RELATIVE_AGE_MS = 8 * DAY_MS;
 const MAX_AGE_WITHOUT_YEAR_MS = 300 * DAY_MS;
 
+/** Returns the local noon of the UTC calendar day of `time`. */
+const toLocalDate = (time: number): number => {
+  const date = new Date(time);
+  return new Date(
+    date.getUTCFullYear(),
+    date.getUTCMonth(),
+    date.getUTCDate(),
+    12,
+  ).getTime();
+};
+
 /** Creates formatters for the phone's time zone. */
 export const createDateFormatters = (
   t: TFunction,
@@ -112,6 +123,11 @@ export const createDateFormatters = (
     /** "2027-01-08 14:32 UTC", for text that is read in other time zones. */
     formatUtcTimestamp: (time: number) =>
       `${new Date(time).toISOString().slice(0, 16).replace('T', ' ')} UTC`,
+    /** Like `formatDate`, for a provider's date without a time, which no time zone may shift. */
+    formatUtcDate: (time: number, now: number) =>
+      formatDate(toLocalDate(time), now),
+    /** "4 Oct 2026" */
+    formatFullUtcDate: (time: number) => formatPattern(toLocalDate(time), 'PP'),
     formatMonth: (time: number) => formatPattern(time, monthYear),
   };
 };

@@ -50,11 +50,13 @@ export const createHttpClient = (): HttpClient => {
   });
 
   return {
-    fetchText: ({ url, signal, headers }) =>
-      instance
-        .get<string>(url, { headers, signal })
-        .then(readResponse, (error: Error) => {
-          throw new SourceError('network', error.message);
-        }),
+    fetchText: ({ url, scheduleRequest, headers }) =>
+      scheduleRequest(({ signal }) =>
+        instance
+          .get<string>(url, { headers, signal })
+          .then(readResponse, (error: Error) => {
+            throw new SourceError('network', error.message);
+          }),
+      ),
   };
 };

@@ -1,116 +1,222 @@
 import type { SourceDefinition } from '../types/sourceStatus.types';
 import type { CustomFeed } from '../types/user.types';
-import { MINUTE_MS, SECOND_MS } from '../utils/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/time';
+import { WORLD } from './feedRegions';
 import { NEWS_FEEDS, type FeedGroup } from './newsFeeds';
 
 export const DEFAULT_TIMEOUT_MS = 10 * SECOND_MS;
 
-const DEFAULTS = {
-  minIntervalMs: 0,
-  timeoutMs: DEFAULT_TIMEOUT_MS,
+/** For providers that are known to respond slowly. GDELT's median is 14 s. */
+const EXTENDED_TIMEOUT_MS = 30 * SECOND_MS;
+
+type SourceRow = Partial<SourceDefinition> &
+  Pick<SourceDefinition, 'id' | 'name' | 'group' | 'url'>;
+
+const defineSource = (row: SourceRow): SourceDefinition => ({
+  publisher: row.name,
+  kind: 'event',
   layer: null,
-};
+  isScored: true,
+  suppliesBreaking: false,
+  givesCoverage: false,
+  itemsPerDay: 0,
+  ...WORLD,
+  isEnabledByDefault: true,
+  isCustom: false,
+  fallbackForSourceId: null,
+  priority: 'normal',
+  timeoutMs: DEFAULT_TIMEOUT_MS,
+  minIntervalMs: HOUR_MS,
+  hasStrictInterval: false,
+  backgroundIntervalMs: 3 * HOUR_MS,
+  rateLimitBackoffMinutes: [5, 5, 15, 30, 60],
+  ...row,
+});
 
 const defineFeeds = (
   group: FeedGroup,
-  overrides: Partial<SourceDefinition> = {},
+  policy: Partial<SourceDefinition>,
 ): SourceDefinition[] =>
-  NEWS_FEEDS[group].map(([id, name, url]) => ({
-    ...DEFAULTS,
-    id,
-    name,
-    url,
-    group,
-    ...overrides,
-  }));
+  NEWS_FEEDS[group].map(
+    ([id, name, url, region = WORLD, itemsPerDay = 0, publisher = name]) =>
+      defineSource({
+        id,
+        name,
+        url,
+        group,
+        itemsPerDay,
+        publisher,
+        ...region,
+        ...policy,
+      }),
+  );
 
-export const FEED_SOURCES: readonly SourceDefinition[] = [
-  ...defineFeeds('world'),
-  ...defineFeeds('regional', { minIntervalMs: 60 * MINUTE_MS }),
-  ...defineFeeds('defense', { minIntervalMs: 60 * MINUTE_MS }),
-  ...defineFeeds('cyber', { minIntervalMs: 30 * MINUTE_MS, layer: 'cyber' }),
+/** Off by default, because contacting a publisher is a risk in some countries. */
+export const LOCAL_FEED_SOURCES: readonly SourceDefinition[] = defineFeeds(
+  'local',
+  { isEnabledByDefault: false, isScored: false },
+);
+
+const DEFAULT_FEED_SOURCES = [
+  ...defineFeeds('world', {
+    suppliesBreaking: true,
+    givesCoverage: true,
+    priority: 'high',
+    minIntervalMs: 0,
+    backgroundIntervalMs: 30 * MINUTE_MS,
+  }),
+  ...defineFeeds('regional', { givesCoverage: true }),
+  ...defineFeeds('defense', { priority: 'low' }),
+  ...defineFeeds('cyber', {
+    layer: 'cyber',
+    priority: 'low',
+    minIntervalMs: 30 * MINUTE_MS,
+  }),
 ];
 
+export const FEED_SOURCES: readonly SourceDefinition[] = [
+  ...DEFAULT_FEED_SOURCES,
+  ...LOCAL_FEED_SOURCES,
+];
+
+const HAZARD_POLICY = { kind: 'map', group: 'hazard' } as const;
+
+const MARKET_POLICY = {
+  kind: 'market',
+  group: 'market',
+  priority: 'high',
+  minIntervalMs: 5 * MINUTE_MS,
+  backgroundIntervalMs: null,
+  // Yahoo blocks an address for 15 minutes or more.
+  rateLimitBackoffMinutes: [15, 30, 60],
+} as const;
+
+const ADVISORY_POLICY = {
+  kind: 'advisory',
+  group: 'advisory',
+  priority: 'bulk',
+  minIntervalMs: 12 * HOUR_MS,
+  hasStrictInterval: true,
+  backgroundIntervalMs: 12 * HOUR_MS,
+} as const;
+
 export const API_SOURCES = {
-  gdelt: {
-    ...DEFAULTS,
+  gdelt: defineSource({
     id: 'gdelt',
     name: 'GDELT',
     group: 'aggregator',
     url: 'https://api.gdeltproject.org/api/v2/doc/doc',
+    timeoutMs: EXTENDED_TIMEOUT_MS,
     minIntervalMs: 5 * MINUTE_MS,
-    // GDELT's median response time is 14 s.
-    timeoutMs: 30 * SECOND_MS,
-  },
-  usgs: {
-    ...DEFAULTS,
+    backgroundIntervalMs: null,
+    // GDELT's 429 sheds load, and does not depend on this client's requests.
+    rateLimitBackoffMinutes: [5, 5, 15],
+  }),
+  usgs: defineSource({
+    ...HAZARD_POLICY,
     id: 'usgs',
     name: 'USGS',
-    group: 'hazard',
     url: 'https://earthquake.usgs.gov/earthquakes/feed/v1.0/summary',
     layer: 'earthquakes',
-  },
-  gdacs: {
-    ...DEFAULTS,
+    priority: 'high',
+    minIntervalMs: 0,
+    backgroundIntervalMs: HOUR_MS,
+  }),
+  gdacs: defineSource({
+    ...HAZARD_POLICY,
     id: 'gdacs',
     name: 'GDACS',
-    group: 'hazard',
     url: 'https://www.gdacs.org/gdacsapi/api/events/geteventlist/SEARCH',
-    minIntervalMs: 60 * MINUTE_MS,
     layer: 'wildfires',
-  },
-  eonet: {
-    ...DEFAULTS,
+    timeoutMs: EXTENDED_TIMEOUT_MS,
+  }),
+  eonet: defineSource({
+    ...HAZARD_POLICY,
     id: 'eonet',
     name: 'NASA EONET',
-    group: 'hazard',
     url: 'https://eonet.gsfc.nasa.gov/api/v3/events',
-    minIntervalMs: 60 * MINUTE_MS,
     layer: 'wildfires',
-  },
-  ioda: {
-    ...DEFAULTS,
+    priority: 'low',
+    timeoutMs: EXTENDED_TIMEOUT_MS,
+  }),
+  ioda: defineSource({
+    ...HAZARD_POLICY,
     id: 'ioda',
     name: 'IODA',
-    group: 'hazard',
     url: 'https://api.ioda.inetintel.cc.gatech.edu/v2/outages/events',
-    minIntervalMs: 15 * MINUTE_MS,
     layer: 'outages',
-  },
-  dshield: {
-    ...DEFAULTS,
+    priority: 'low',
+    timeoutMs: EXTENDED_TIMEOUT_MS,
+    minIntervalMs: 15 * MINUTE_MS,
+  }),
+  dshield: defineSource({
+    ...HAZARD_POLICY,
     id: 'dshield',
     name: 'DShield',
-    group: 'hazard',
     url: 'https://feeds.dshield.org/block.txt',
-    minIntervalMs: 60 * MINUTE_MS,
     layer: 'cyber',
-  },
-  yahoo: {
-    ...DEFAULTS,
+    priority: 'low',
+  }),
+  yahoo: defineSource({
+    ...MARKET_POLICY,
     id: 'yahoo',
     name: 'Yahoo Finance',
-    group: 'market',
     url: 'https://query1.finance.yahoo.com',
-    minIntervalMs: 5 * MINUTE_MS,
-  },
-  coingecko: {
-    ...DEFAULTS,
+  }),
+  coingecko: defineSource({
+    ...MARKET_POLICY,
     id: 'coingecko',
     name: 'CoinGecko',
-    group: 'market',
     url: 'https://api.coingecko.com/api/v3',
-    minIntervalMs: 5 * MINUTE_MS,
-  },
-} satisfies Record<string, SourceDefinition>;
+    // CoinGecko's keyless API is not for scheduled polling.
+    fallbackForSourceId: 'yahoo',
+  }),
+  portwatch: defineSource({
+    id: 'portwatch',
+    name: 'IMF PortWatch',
+    kind: 'shipping',
+    group: 'market',
+    url: 'https://services9.arcgis.com/weJ1QsnbMYJlCHdG/arcgis/rest/services/Daily_Chokepoints_Data/FeatureServer/0/query',
+    priority: 'low',
+    // All clients share one quota.
+    minIntervalMs: DAY_MS,
+    hasStrictInterval: true,
+    backgroundIntervalMs: null,
+  }),
+  'canada-advisories': defineSource({
+    ...ADVISORY_POLICY,
+    id: 'canada-advisories',
+    name: 'Government of Canada',
+    url: 'https://data.international.gc.ca/travel-voyage/index-alpha-eng.json',
+  }),
+  'us-advisories': defineSource({
+    ...ADVISORY_POLICY,
+    id: 'us-advisories',
+    name: 'U.S. Department of State',
+    url: 'https://travel.state.gov/_res/rss/TAsTWs.xml',
+  }),
+};
 
 export const BUILT_IN_SOURCES: readonly SourceDefinition[] = [
-  ...FEED_SOURCES,
+  ...DEFAULT_FEED_SOURCES,
   ...Object.values(API_SOURCES),
+  ...LOCAL_FEED_SOURCES,
 ];
 
-export const defineCustomFeed = (feed: CustomFeed): SourceDefinition => ({
-  ...DEFAULTS,
-  ...feed,
-  group: 'custom',
-});
+const BUILT_IN_SOURCES_BY_ID = new Map(
+  BUILT_IN_SOURCES.map(source => [source.id, source]),
+);
+
+/** Returns undefined for a feed that the reader added. */
+export const findBuiltInSource = (
+  sourceId: string,
+): SourceDefinition | undefined => BUILT_IN_SOURCES_BY_ID.get(sourceId);
+
+export const defineCustomFeed = (feed: CustomFeed): SourceDefinition =>
+  defineSource({
+    ...feed,
+    group: 'custom',
+    isCustom: true,
+    suppliesBreaking: true,
+    minIntervalMs: 0,
+  });

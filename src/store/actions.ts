@@ -1,7 +1,10 @@
 import { createAction, isAnyOf } from '@reduxjs/toolkit';
+import type { TravelAdvisory } from '../types/advisory.types';
+import type { CoverageUpdate } from '../types/coverage.types';
 import type { EventCache } from '../types/event.types';
 import type { MapFeature } from '../types/map.types';
 import type { Quote } from '../types/market.types';
+import type { ChokepointTraffic } from '../types/shipping.types';
 import type { SourceCursor } from '../types/source.types';
 import type {
   SourceDefinition,
@@ -14,26 +17,35 @@ interface SettledRequest {
   now: number;
 }
 
+interface RequestError {
+  failure: SourceFailure;
+  /** For the local log. */
+  message: string;
+}
+
 /** What a response changes. An absent field leaves its part of the state alone. */
-export interface SourceUpdate {
+export interface SourceUpdate extends CoverageUpdate {
   /** Absent for HTTP 304. */
   recordCount?: number;
+  keptCount?: number;
   skipReasons: string[];
   cursor?: SourceCursor;
   eventCache?: EventCache;
+  seenRecords?: Record<string, boolean>;
   features?: MapFeature[];
   quotes?: Quote[];
-  evaluatedAt?: number;
+  advisories?: TravelAdvisory[];
+  chokepoints?: ChokepointTraffic[];
 }
 
 // Several slices handle each of these actions, so that one render shows the whole change.
-export const sourceSucceeded = createAction<SettledRequest & SourceUpdate>(
-  'source/succeeded',
-);
+export const sourceSucceeded = createAction<
+  SettledRequest & SourceUpdate & { partialError?: RequestError }
+>('source/succeeded');
 
-export const sourceFailed = createAction<
-  SettledRequest & { failure: SourceFailure; message: string }
->('source/failed');
+export const sourceFailed = createAction<SettledRequest & RequestError>(
+  'source/failed',
+);
 
 export const customFeedRemoved = createAction<string>(
   'source/customFeedRemoved',

@@ -1,60 +1,61 @@
-import { SourceError } from '../domain/sources/SourceError';
+import type { RequestPolicy, RequestScheduler } from '../types/http.types';
+import { createDeferred } from '../utils/createDeferred';
+import { createRequestQueue } from './requestQueue';
 
-/** The app withdrew the request, which says nothing about the source. */
+/** The app withdrew the request, which is not an error of the source. */
 export class RequestCanceledError extends Error {}
 
-interface ActiveRequest {
-  sourceId: string;
-  abort(reason: Error): void;
-}
+/** `signal` is aborted on cancellation, so that a task can stop after its last request too. */
+type RequestTask<Result> = (
+  scheduleRequest: RequestScheduler,
+  signal: AbortSignal,
+) => Promise<Result>;
 
-/** Applies timeouts to requests, and tracks them so that they can be canceled. */
+/** Passes the requests of each task through one queue, and tracks tasks so that they can be canceled. */
 export const createRequestRunner = () => {
-  const activeRequests = new Set<ActiveRequest>();
+  const { enqueueRequest } = createRequestQueue();
+  const activeTasks = new Set<{ sourceId: string; cancel(): void }>();
 
   return {
-    /** Rejects on timeout or cancellation, even if `sendRequest` ignores its signal. */
-    runRequest: <Response>(
-      { id, timeoutMs }: { id: string; timeoutMs: number },
-      sendRequest: (signal: AbortSignal) => Promise<Response>,
-    ): Promise<Response> =>
-      new Promise((resolve, reject) => {
-        const controller = new AbortController();
-        const releaseRequest = () => {
-          clearTimeout(timer);
-          activeRequests.delete(request);
-        };
-        const request: ActiveRequest = {
-          sourceId: id,
-          abort: reason => {
-            releaseRequest();
-            reject(reason);
-            controller.abort();
-          },
-        };
-        const timer = setTimeout(
-          () =>
-            request.abort(
-              new SourceError('timeout', `No response within ${timeoutMs} ms`),
+    /** Rejects with a `RequestCanceledError` as soon as the task is canceled. */
+    runRequest: async <Result>(
+      policy: RequestPolicy,
+      runTask: RequestTask<Result>,
+    ): Promise<Result> => {
+      const controller = new AbortController();
+      const cancellation = createDeferred<never>();
+      const task = {
+        sourceId: policy.id,
+        cancel: () => {
+          controller.abort();
+          cancellation.reject(
+            new RequestCanceledError(
+              `The request to "${policy.id}" was canceled`,
             ),
-          timeoutMs,
-        );
-        activeRequests.add(request);
-        // An adapter that has failed can still have parallel requests in flight.
-        sendRequest(controller.signal)
-          .then(resolve, request.abort)
-          .finally(releaseRequest);
-      }),
+          );
+        },
+      };
+      const scheduleRequest: RequestScheduler = send =>
+        enqueueRequest(policy, send, cancellation.promise);
+
+      activeTasks.add(task);
+      try {
+        return await Promise.race([
+          cancellation.promise,
+          runTask(scheduleRequest, controller.signal),
+        ]);
+      } finally {
+        activeTasks.delete(task);
+        // A task that has failed can still have parallel requests in the queue.
+        task.cancel();
+      }
+    },
 
     /** Cancels the requests of one source, or of every source if `sourceId` is omitted. */
     cancelRequests: (sourceId?: string): void =>
-      activeRequests.forEach(request => {
-        if (sourceId === undefined || request.sourceId === sourceId) {
-          request.abort(
-            new RequestCanceledError(
-              `The request to "${request.sourceId}" was canceled`,
-            ),
-          );
+      activeTasks.forEach(task => {
+        if (sourceId === undefined || task.sourceId === sourceId) {
+          task.cancel();
         }
       }),
   };

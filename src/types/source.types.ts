@@ -1,17 +1,21 @@
+import type { TravelAdvisory } from './advisory.types';
+import type { Deployment } from './deployment.types';
 import type { EventCategory, Severity } from './event.types';
 import type { Coordinates } from './geo.types';
+import type { HazardDetails } from './hazard.types';
+import type { RequestScheduler } from './http.types';
 import type { MapFeature, MapLayer } from './map.types';
 import type { PricePoint, Quote } from './market.types';
-import type { Deployment } from './deployment.types';
+import type { ChokepointTraffic } from './shipping.types';
 
 /** Adapter state that is persisted between requests, such as an ETag. */
 export type SourceCursor = Record<string, string>;
 
 export interface SourceRequest {
   now: number;
-  /** Aborted on timeout and on cancellation. */
-  signal: AbortSignal;
+  scheduleRequest: RequestScheduler;
   lastSuccessAt: number | null;
+  consecutiveErrorCount: number;
   /** The cursor of the last successful response. Empty before the first. */
   cursor: SourceCursor;
 }
@@ -21,6 +25,8 @@ interface SourceResponse {
   /** One message for each record that the adapter could not map. */
   skipReasons: string[];
   cursor?: SourceCursor;
+  /** The error of a page or batch whose records are missing from this response. */
+  partialError?: Error;
 }
 
 export interface NewsRecord {
@@ -29,6 +35,10 @@ export interface NewsRecord {
   summary: string;
   /** Null when the date is missing or unreadable. */
   publishedAt: number | null;
+  /** The feed's own id of the item. */
+  guid?: string;
+  /** The primary subtag of the declared language, in lower case, such as `fr`. */
+  language?: string;
   /** The publisher's section labels, such as "Sports". */
   sections?: string[];
   /** The category and upper tone bound of the query that returned the record. */
@@ -52,10 +62,15 @@ export interface HazardRecord extends Coordinates {
   title: string;
   summary: string;
   publishedAt: number;
+  category: 'disaster' | 'conflict';
   severity: Severity;
   locationName: string | null;
   countryCode: string | null;
+  affectedCountryCodes?: string[];
   layer: MapLayer | null;
+  hazard: HazardDetails;
+  /** Other ids under which the provider lists the same hazard. */
+  aliasIds?: string[];
 }
 
 export interface MapResponse extends SourceResponse {
@@ -82,13 +97,11 @@ export interface MapSource {
 
 export interface QuoteResponse extends SourceResponse {
   quotes: Quote[];
-  /** The error of a batch whose quotes are missing from `quotes`. */
-  batchError?: Error;
 }
 
 export interface HistoryRequest {
   symbol: string;
-  signal: AbortSignal;
+  scheduleRequest: RequestScheduler;
 }
 
 export interface MarketSource {
@@ -99,4 +112,25 @@ export interface MarketSource {
   fetchMonthHistory(request: HistoryRequest): Promise<PricePoint[]>;
 }
 
-export type Source = EventSource | MapSource | MarketSource;
+export interface AdvisoryResponse extends SourceResponse {
+  advisories: TravelAdvisory[];
+}
+
+export interface AdvisorySource {
+  kind: 'advisory';
+  id: string;
+  fetchAdvisories(request: SourceRequest): Promise<AdvisoryResponse>;
+}
+
+export interface ShippingResponse extends SourceResponse {
+  chokepoints: ChokepointTraffic[];
+}
+
+export interface ShippingSource {
+  kind: 'shipping';
+  id: string;
+  fetchChokepointTraffic(request: SourceRequest): Promise<ShippingResponse>;
+}
+
+export type Source =
+  EventSource | MapSource | MarketSource | AdvisorySource | ShippingSource;

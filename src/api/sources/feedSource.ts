@@ -27,10 +27,10 @@ export const createFeedSource = (
 ): EventSource => ({
   kind: 'event',
   id,
-  async fetchEvents({ signal, cursor }) {
+  async fetchEvents({ scheduleRequest, cursor }) {
     const response = await httpClient.fetchText({
       url,
-      signal,
+      scheduleRequest,
       headers: cursor,
     });
     if (response.status === 304) {

@@ -16,6 +16,7 @@ import type {
 
 export const SOURCE_STATE_HUES: Record<SourceDisplayState, Hue> = {
   ok: 'green',
+  retrying: 'amber',
   stale: 'amber',
   failing: 'red',
   unchecked: 'slate',
@@ -25,6 +26,8 @@ export const SOURCE_STATE_HUES: Record<SourceDisplayState, Hue> = {
 const GROUP_SYMBOLS: Record<SourceGroup, IconSymbol> = {
   world: { icon: 'newspaper-variant-outline', hue: 'blue' },
   regional: { icon: 'map-marker-radius-outline', hue: 'teal' },
+  local: { icon: 'home-city-outline', hue: 'teal' },
+  advisory: { icon: 'passport', hue: 'amber' },
   aggregator: { icon: 'earth', hue: 'blue' },
   defense: { icon: 'shield-star', hue: 'blue' },
   cyber: CATEGORY_SYMBOLS.cyber,

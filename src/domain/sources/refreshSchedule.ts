@@ -9,8 +9,8 @@ import { computeIntervalMs, type RefreshTiming } from './sourceStatus';
 /** Keeps timer jitter from postponing a request by a whole scheduler tick. */
 const DUE_TOLERANCE_MS = 2 * SECOND_MS;
 
-/** A failed source is retried this soon, even if its minimum interval is longer. */
-const RETRY_INTERVAL_MS = 5 * MINUTE_MS;
+/** The intervals after the first and the second error. Later retries follow the usual interval. */
+const QUICK_RETRY_INTERVALS_MS = [MINUTE_MS, 5 * MINUTE_MS];
 
 /** No progress indicator waits for such a source. */
 export const hasExtendedTimeout = ({ timeoutMs }: SourceDefinition): boolean =>
@@ -27,29 +27,48 @@ export const isInBackoff = (status: SourceStatus, now: number): boolean =>
   !isClockSetBack(status, now);
 
 const computeDueAt = (
-  source: SourceDefinition,
-  { lastAttemptAt, lastError }: SourceStatus,
-  refreshMinutes: number,
+  { lastAttemptAt, consecutiveErrorCount }: SourceStatus,
+  intervalMs: number,
 ): number => {
   if (lastAttemptAt === null) {
     return -Infinity;
   }
-  const minIntervalMs = lastError
-    ? Math.min(source.minIntervalMs, RETRY_INTERVAL_MS)
-    : source.minIntervalMs;
-  return (
-    lastAttemptAt +
-    computeIntervalMs({ ...source, minIntervalMs }, refreshMinutes)
-  );
+  const retryIntervalMs =
+    QUICK_RETRY_INTERVALS_MS[consecutiveErrorCount - 1] ?? Infinity;
+  return lastAttemptAt + Math.min(intervalMs, retryIntervalMs);
 };
+
+const hasIntervalElapsed = (
+  status: SourceStatus,
+  intervalMs: number,
+  now: number,
+): boolean =>
+  isClockSetBack(status, now) ||
+  now >= computeDueAt(status, intervalMs) - DUE_TOLERANCE_MS;
 
 export const isRefreshDue = (
   source: SourceDefinition,
   status: SourceStatus,
   { now, refreshMinutes }: RefreshTiming,
 ): boolean =>
-  isClockSetBack(status, now) ||
-  now >= computeDueAt(source, status, refreshMinutes) - DUE_TOLERANCE_MS;
+  hasIntervalElapsed(status, computeIntervalMs(source, refreshMinutes), now);
+
+export const isBackgroundRefreshDue = (
+  { backgroundIntervalMs }: SourceDefinition,
+  status: SourceStatus,
+  now: number,
+): boolean =>
+  backgroundIntervalMs !== null &&
+  hasIntervalElapsed(status, backgroundIntervalMs, now);
+
+export const isManualRefreshDue = (
+  { hasStrictInterval, minIntervalMs }: SourceDefinition,
+  status: SourceStatus,
+  now: number,
+): boolean =>
+  !hasStrictInterval ||
+  status.consecutiveErrorCount > 0 ||
+  hasIntervalElapsed(status, minIntervalMs, now);
 
 /** Returns the time of the automatic request that follows a backoff, or null without a backoff. */
 export const computeRetryAt = (
@@ -61,5 +80,5 @@ export const computeRetryAt = (
     ? null
     : Math.max(
         status.backoffUntil,
-        computeDueAt(source, status, refreshMinutes),
+        computeDueAt(status, computeIntervalMs(source, refreshMinutes)),
       );

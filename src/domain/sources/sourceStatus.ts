@@ -9,11 +9,8 @@ import { MINUTE_MS } from '../../utils/time';
 const FAILING_ERROR_COUNT = 3;
 const STALE_INTERVAL_COUNT = 3;
 
-// Backoff in minutes by consecutive error count. The last value repeats.
-const RATE_LIMIT_BACKOFF_MINUTES = [5, 5, 15, 30, 60];
-// Yahoo blocks an address for 15 minutes or more.
-const MARKET_RATE_LIMIT_BACKOFF_MINUTES = [15, 30, 60];
-// Other errors often come from the phone's network, so the reader may retry them at once.
+// By consecutive error count; the last value repeats. Errors other than a rate limit
+// often come from the phone's network, so the reader may retry them at once.
 const ERROR_BACKOFF_MINUTES = [0, 0, 1, 2, 5, 15];
 
 export interface RefreshTiming {
@@ -32,7 +29,6 @@ export const createSourceStatus = (sourceId: string): SourceStatus => ({
   skippedCount: 0,
 });
 
-/** True for the sources whose coverage is broad enough to support a risk score. */
 export const isScoringSource = ({
   group,
 }: Pick<SourceDefinition, 'group'>): boolean =>
@@ -43,16 +39,70 @@ export const computeIntervalMs = (
   refreshMinutes: number,
 ): number => Math.max(refreshMinutes * MINUTE_MS, source.minIntervalMs);
 
-const getBackoffSchedule = (
+const computeBackoffUntil = (
   source: SourceDefinition,
+  { consecutiveErrorCount }: SourceStatus,
   failure: SourceFailure,
-): number[] => {
-  if (failure.code !== 'rateLimited') {
-    return ERROR_BACKOFF_MINUTES;
-  }
-  return source.group === 'market'
-    ? MARKET_RATE_LIMIT_BACKOFF_MINUTES
-    : RATE_LIMIT_BACKOFF_MINUTES;
+  now: number,
+): number | null => {
+  const schedule =
+    failure.code === 'rateLimited'
+      ? source.rateLimitBackoffMinutes
+      : ERROR_BACKOFF_MINUTES;
+  const backoffMinutes =
+    schedule[Math.min(consecutiveErrorCount, schedule.length - 1)];
+  return backoffMinutes > 0 ? now + backoffMinutes * MINUTE_MS : null;
+};
+
+interface Outcome {
+  source: SourceDefinition;
+  requestedAt: number;
+  now: number;
+}
+
+export const recordFailure = (
+  status: SourceStatus,
+  { source, requestedAt, now, failure }: Outcome & { failure: SourceFailure },
+): SourceStatus => ({
+  ...status,
+  lastAttemptAt: requestedAt,
+  lastError: failure,
+  partialError: undefined,
+  consecutiveErrorCount: status.consecutiveErrorCount + 1,
+  backoffUntil: computeBackoffUntil(source, status, failure, now),
+});
+
+interface Success extends Outcome {
+  /** Absent for HTTP 304, which keeps the previous counts. */
+  recordCount?: number;
+  keptCount?: number;
+  skipReasons: string[];
+  partialError?: { failure: SourceFailure };
+}
+
+/** A partial response is a success that is retried, and backed off, like its error. */
+export const recordSuccess = (
+  status: SourceStatus,
+  success: Success,
+): SourceStatus => {
+  const { source, requestedAt, now, recordCount, keptCount } = success;
+  const partialError = success.partialError?.failure;
+  return {
+    ...status,
+    lastAttemptAt: requestedAt,
+    lastSuccessAt: now,
+    lastError: null,
+    partialError,
+    consecutiveErrorCount: partialError ? status.consecutiveErrorCount + 1 : 0,
+    backoffUntil: partialError
+      ? computeBackoffUntil(source, status, partialError, now)
+      : null,
+    ...(recordCount !== undefined && {
+      recordCount,
+      keptCount,
+      skippedCount: success.skipReasons.length,
+    }),
+  };
 };
 
 export const applySuccess = (
@@ -71,41 +121,31 @@ export const applyFailure = (
   status: SourceStatus,
   failure: SourceFailure,
   now: number,
-): SourceStatus => {
-  const schedule = getBackoffSchedule(source, failure);
-  const backoffMinutes =
-    schedule[Math.min(status.consecutiveErrorCount, schedule.length - 1)];
-  return {
-    ...status,
-    lastError: failure,
-    consecutiveErrorCount: status.consecutiveErrorCount + 1,
-    backoffUntil: backoffMinutes > 0 ? now + backoffMinutes * MINUTE_MS : null,
-  };
-};
+): SourceStatus =>
+  recordFailure(status, { source, failure, now, requestedAt: now });
 
 export const resetSuccess = (status: SourceStatus): SourceStatus => ({
   ...status,
   lastSuccessAt: null,
   recordCount: 0,
+  keptCount: undefined,
   skippedCount: 0,
 });
 
-/** Returns null for a source that has neither answered nor failed yet. */
+/** Returns null for a source that has had neither a success nor an error. */
 export const computeSourceState = (
   source: SourceDefinition,
-  status: SourceStatus,
+  { lastError, lastSuccessAt, consecutiveErrorCount }: SourceStatus,
   { now, refreshMinutes }: RefreshTiming,
 ): SourceState | null => {
-  if (status.consecutiveErrorCount > 0) {
-    return status.consecutiveErrorCount >= FAILING_ERROR_COUNT
-      ? 'failing'
-      : 'stale';
+  if (lastError && consecutiveErrorCount >= FAILING_ERROR_COUNT) {
+    return 'failing';
   }
-  if (status.lastSuccessAt === null) {
-    return null;
+  if (lastSuccessAt === null) {
+    return lastError ? 'retrying' : null;
   }
   const maxAgeMs =
     STALE_INTERVAL_COUNT * computeIntervalMs(source, refreshMinutes);
   // The difference is negative after the clock has been set back.
-  return Math.abs(now - status.lastSuccessAt) > maxAgeMs ? 'stale' : 'ok';
+  return lastError || Math.abs(now - lastSuccessAt) > maxAgeMs ? 'stale' : 'ok';
 };

@@ -34,7 +34,7 @@ export const SourceConnection = ({ source }: { source: SourceSummary }) => {
           label={t('settings.sourceDetail.host')}
           value={parseWebUrl(definition.url)?.host ?? definition.url}
         />
-        {definition.group === 'custom' && (
+        {definition.isCustom && (
           <ValueRow
             label={t('settings.sourceDetail.address')}
             value={definition.url}

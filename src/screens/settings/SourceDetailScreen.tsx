@@ -87,9 +87,7 @@ export const SourceDetailScreen = ({
               isOn={displayState !== 'off'}
               onToggle={() => dispatch(toggleSource(sourceId))}
             />
-            {definition.group === 'custom' && (
-              <RemoveFeedRow feed={definition} />
-            )}
+            {definition.isCustom && <RemoveFeedRow feed={definition} />}
           </RowGroup>
         </LabeledGroup>
         <SourceConnection source={source} />

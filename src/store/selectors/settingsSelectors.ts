@@ -26,7 +26,9 @@ const getDisplayState = ({
 
 const getSectionId = (health: SourceHealth): SourceSectionId => {
   const displayState = getDisplayState(health);
-  return displayState === 'stale' || displayState === 'failing'
+  return displayState === 'retrying' ||
+    displayState === 'stale' ||
+    displayState === 'failing'
     ? 'attention'
     : health.definition.group;
 };

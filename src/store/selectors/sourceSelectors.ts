@@ -7,7 +7,6 @@ import type { SourceHealth } from '../../types/sourceStatus.types';
 import type { RootState } from '../store.types';
 import { createAppSelector } from './createAppSelector';
 import { selectNow } from './runtimeSelectors';
-import { selectPreferences } from './userSelectors';
 
 const selectStatuses = (state: RootState) => state.sources.statuses;
 
@@ -18,44 +17,70 @@ export const selectEvaluatedAt = (state: RootState) =>
 export const selectCollectionStartedAt = (state: RootState) =>
   state.sources.collectionStartedAt;
 
-const selectSourceDefinitions = createAppSelector(
+export const selectSourceDefinitions = createAppSelector(
   [state => state.preferences.customFeeds],
   customFeeds => [...BUILT_IN_SOURCES, ...customFeeds.map(defineCustomFeed)],
 );
 
+export const selectEnabledSourceIds = createAppSelector(
+  [
+    selectSourceDefinitions,
+    state => state.preferences.enabledSourceIds,
+    state => state.preferences.disabledSourceIds,
+  ],
+  (definitions, enabledIds, disabledIds): ReadonlySet<string> =>
+    new Set(
+      definitions
+        .filter(({ id, isEnabledByDefault }) =>
+          isEnabledByDefault
+            ? !disabledIds.includes(id)
+            : enabledIds.includes(id),
+        )
+        .map(({ id }) => id),
+    ),
+);
+
 export const selectAllSourceHealth = createAppSelector(
-  [selectSourceDefinitions, selectStatuses, selectPreferences, selectNow],
-  (
-    definitions,
-    statuses,
-    { refreshMinutes, disabledSourceIds },
-    now,
-  ): SourceHealth[] =>
+  [
+    selectSourceDefinitions,
+    selectEnabledSourceIds,
+    selectStatuses,
+    state => state.preferences.refreshMinutes,
+    selectNow,
+  ],
+  (definitions, enabledIds, statuses, refreshMinutes, now): SourceHealth[] =>
     definitions.map(definition => {
-      const status =
-        statuses[definition.id] ?? createSourceStatus(definition.id);
+      const { id, fallbackForSourceId: primaryId } = definition;
+      const status = statuses[id] ?? createSourceStatus(id);
+      const isOnStandby =
+        primaryId !== null &&
+        enabledIds.has(primaryId) &&
+        !statuses[primaryId]?.consecutiveErrorCount;
       return {
         definition,
         status,
-        state: computeSourceState(definition, status, { now, refreshMinutes }),
-        isEnabled: !disabledSourceIds.includes(definition.id),
+        state: isOnStandby
+          ? null
+          : computeSourceState(definition, status, { now, refreshMinutes }),
+        isEnabled: enabledIds.has(id),
+        isOnStandby,
       };
     }),
 );
 
-export const selectSourceHealth = (state: RootState, sourceId: string) =>
-  selectAllSourceHealth(state).find(
-    ({ definition }) => definition.id === sourceId,
-  );
+const selectHealthBySourceId = createAppSelector(
+  [selectAllSourceHealth],
+  allHealth => new Map(allHealth.map(health => [health.definition.id, health])),
+);
 
-/** True for a failing source too, since its cached data is equally out of date. */
+export const selectSourceHealth = (state: RootState, sourceId: string) =>
+  selectHealthBySourceId(state).get(sourceId);
+
+/** True if what the cache holds of the source is out of date. */
 export const selectIsSourceStale = (
   state: RootState,
   sourceId: string,
-): boolean => {
-  const sourceState = selectSourceHealth(state, sourceId)?.state;
-  return sourceState === 'stale' || sourceState === 'failing';
-};
+): boolean => (selectSourceHealth(state, sourceId)?.state ?? 'ok') !== 'ok';
 
 /** The time of the last successful news refresh or, without one, of any source's last success. */
 export const selectLastUpdatedAt = createAppSelector(

@@ -42,7 +42,15 @@ export const logSlice = createSlice({
     builder
       .addCase(
         sourceSucceeded,
-        (state, { payload: { source, now, skipReasons } }) => {
+        (state, { payload: { source, now, skipReasons, partialError } }) => {
+          if (partialError) {
+            addEntry(state, {
+              loggedAt: now,
+              level: 'error',
+              scope: source.id,
+              message: `Partial response: ${partialError.message}`,
+            });
+          }
           for (const reason of skipReasons.slice(
             0,
             MAX_ENTRY_COUNT_PER_RESPONSE,

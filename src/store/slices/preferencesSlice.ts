@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { DEFAULT_MAP_LAYERS } from '../../config/mapLayers';
+import { findBuiltInSource } from '../../config/sources';
 import type { CustomFeed, Preferences } from '../../types/user.types';
 import { toggleItem } from '../../utils/collections';
 import { allDataDeleted, customFeedRemoved } from '../actions';
@@ -25,7 +26,10 @@ export const preferencesSlice = createSlice({
       Object.assign(state, payload);
     },
     sourceToggled: (state, { payload: sourceId }: PayloadAction<string>) => {
-      state.disabledSourceIds = toggleItem(state.disabledSourceIds, sourceId);
+      const isEnabledByDefault =
+        findBuiltInSource(sourceId)?.isEnabledByDefault ?? true;
+      const key = isEnabledByDefault ? 'disabledSourceIds' : 'enabledSourceIds';
+      state[key] = toggleItem(state[key], sourceId);
     },
     customFeedAdded: (state, { payload: feed }: PayloadAction<CustomFeed>) => {
       state.customFeeds.push(feed);

@@ -18,11 +18,15 @@ import { selectCustomFeeds } from '../selectors/settingsSelectors';
 import { customFeedAdded } from '../slices/preferencesSlice';
 import type { AppThunk } from '../store.types';
 import { cancelRefresh } from './refreshSources';
-import { createNewsUpdate } from './sourceUpdates';
+import { ingestNewsResponse } from './sourceUpdates';
 
 const MAX_FEED_NAME_LENGTH = 60;
 
-const FEED_CHECK_REQUEST = { id: 'feed-check', timeoutMs: DEFAULT_TIMEOUT_MS };
+const FEED_CHECK_REQUEST = {
+  id: 'feed-check',
+  timeoutMs: DEFAULT_TIMEOUT_MS,
+  priority: 'interactive',
+} as const;
 
 type AddFeedResult = { feed: CustomFeed } | { errorCode: FeedErrorCode };
 
@@ -41,8 +45,8 @@ const saveFeed =
     url: string,
     response: EventResponse,
     requestedAt: number,
-  ): AppThunk<AddFeedResult> =>
-  (dispatch, getState, { clock }) => {
+  ): AppThunk<Promise<AddFeedResult>> =>
+  async (dispatch, getState, { clock }) => {
     // The list can have changed while the request was in flight.
     const conflictCode = findFeedConflict(url, selectCustomFeeds(getState()));
     if (conflictCode) {
@@ -50,13 +54,16 @@ const saveFeed =
     }
     const feed = createCustomFeed(url, response.feedTitle);
     const context = { source: defineCustomFeed(feed), now: clock.getNow() };
-    const update = createNewsUpdate(getState(), response, context);
-    if (!update.recordCount) {
-      return { errorCode: classifyInvalidRecords(response.records) };
-    }
-    dispatch(customFeedAdded(feed));
-    dispatch(sourceSucceeded({ ...context, ...update, requestedAt }));
-    return { feed };
+    return dispatch(
+      ingestNewsResponse(context.source, response, (update): AddFeedResult => {
+        if (!update.recordCount) {
+          return { errorCode: classifyInvalidRecords(response.records) };
+        }
+        dispatch(customFeedAdded(feed));
+        dispatch(sourceSucceeded({ ...context, ...update, requestedAt }));
+        return { feed };
+      }),
+    );
   };
 
 /** Requests `url`, a valid https URL, and saves the feed if it has a valid item. */
@@ -69,8 +76,14 @@ export const addCustomFeed =
     const source = createFeedSource({ id: computeFeedId(url), url });
     const now = clock.getNow();
     try {
-      const response = await runRequest(FEED_CHECK_REQUEST, signal =>
-        source.fetchEvents({ now, signal, lastSuccessAt: null, cursor: {} }),
+      const response = await runRequest(FEED_CHECK_REQUEST, scheduleRequest =>
+        source.fetchEvents({
+          now,
+          scheduleRequest,
+          consecutiveErrorCount: 0,
+          lastSuccessAt: null,
+          cursor: {},
+        }),
       );
       return dispatch(saveFeed(url, response, now));
     } catch (error) {

@@ -1,33 +1,86 @@
 import { SourceError, toSourceFailure } from '../../domain/sources/SourceError';
+import { createSourceStatus } from '../../domain/sources/sourceStatus';
 import type { Source, SourceRequest } from '../../types/source.types';
 import type { SourceDefinition } from '../../types/sourceStatus.types';
 import { getErrorMessage } from '../../utils/errors';
 import { sourceFailed, sourceSucceeded, type SourceUpdate } from '../actions';
 import { RequestCanceledError } from '../requestRunner';
 import type { AppThunk } from '../store.types';
-import { createMapUpdate, createNewsUpdate } from './sourceUpdates';
 import { createQuoteUpdate } from './createQuoteUpdate';
+import { ingestMapResponse, ingestNewsResponse } from './sourceUpdates';
+
+/** An update is built from the current state, so nothing may be awaited before it is stored. */
+type UpdateWriter = (update: SourceUpdate, partialError?: Error) => void;
+
+const describeError = (error: unknown) => ({
+  failure: toSourceFailure(error),
+  message: getErrorMessage(error),
+});
+
+/** Calls the adapter of `source`, and passes the update for its response to `storeUpdate`. */
+const loadUpdate =
+  (
+    definition: SourceDefinition,
+    source: Source,
+    request: SourceRequest,
+    storeUpdate: UpdateWriter,
+  ): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { clock }) => {
+    switch (source.kind) {
+      case 'event': {
+        const response = await source.fetchEvents(request);
+        return dispatch(
+          ingestNewsResponse(definition, response, update =>
+            storeUpdate(update, response.partialError),
+          ),
+        );
+      }
+      case 'map': {
+        const response = await source.fetchFeatures(request);
+        return dispatch(
+          ingestMapResponse(definition, response, update =>
+            storeUpdate(update, response.partialError),
+          ),
+        );
+      }
+      case 'market': {
+        const response = await source.fetchQuotes(request);
+        const update = createQuoteUpdate(response, clock.getNow());
+        return storeUpdate(update, response.partialError);
+      }
+      case 'advisory': {
+        const { partialError, ...update } =
+          await source.fetchAdvisories(request);
+        const recordCount = update.advisories.length;
+        return storeUpdate({ ...update, recordCount }, partialError);
+      }
+      case 'shipping': {
+        const { partialError, ...update } =
+          await source.fetchChokepointTraffic(request);
+        const recordCount = update.chokepoints.length;
+        return storeUpdate({ ...update, recordCount }, partialError);
+      }
+    }
+  };
 
 /** Requests one source and stores the outcome. A failure changes only the source's status. */
 export const fetchSource =
-  (definition: SourceDefinition, source: Source): AppThunk<Promise<void>> =>
+  (
+    definition: SourceDefinition,
+    source: Source,
+  ): AppThunk<Promise<'succeeded' | 'failed' | 'canceled'>> =>
   async (dispatch, getState, { clock, runRequest }) => {
     const requestedAt = clock.getNow();
     const { statuses, cursors } = getState().sources;
-    const createRequest = (signal: AbortSignal): SourceRequest => ({
-      now: requestedAt,
-      signal,
-      lastSuccessAt: statuses[source.id]?.lastSuccessAt ?? null,
-      cursor: cursors[source.id] ?? {},
-    });
+    const { lastSuccessAt, lastError, consecutiveErrorCount } =
+      statuses[source.id] ?? createSourceStatus(source.id);
     const createContext = () => ({
       source: definition,
       requestedAt,
       now: clock.getNow(),
     });
 
-    // An update is built from the current state, so nothing may be awaited before it is stored.
-    const storeUpdate = (update: SourceUpdate) => {
+    const storeUpdate: UpdateWriter = (update, partialError) => {
       const { recordCount, skipReasons } = update;
       if (recordCount === 0 && skipReasons.length > 0) {
         throw new SourceError(
@@ -35,38 +88,45 @@ export const fetchSource =
           `All ${skipReasons.length} records are invalid. First: ${skipReasons[0]}`,
         );
       }
-      dispatch(sourceSucceeded({ ...createContext(), ...update }));
+      dispatch(
+        sourceSucceeded({
+          ...createContext(),
+          ...update,
+          partialError: partialError && describeError(partialError),
+        }),
+      );
     };
 
+    // A response that timed out on a shared link can still arrive on a free one.
+    const priority =
+      lastError?.code === 'timeout' ? 'bulk' : definition.priority;
     try {
-      if (source.kind === 'event') {
-        const response = await runRequest(definition, signal =>
-          source.fetchEvents(createRequest(signal)),
-        );
-        storeUpdate(createNewsUpdate(getState(), response, createContext()));
-      } else if (source.kind === 'map') {
-        const response = await runRequest(definition, signal =>
-          source.fetchFeatures(createRequest(signal)),
-        );
-        storeUpdate(createMapUpdate(getState(), response, createContext()));
-      } else {
-        const response = await runRequest(definition, signal =>
-          source.fetchQuotes(createRequest(signal)),
-        );
-        storeUpdate(createQuoteUpdate(response, clock.getNow()));
-        if (response.batchError) {
-          throw response.batchError;
-        }
-      }
+      await runRequest(
+        { ...definition, priority },
+        (scheduleRequest, signal) => {
+          const request: SourceRequest = {
+            now: requestedAt,
+            scheduleRequest,
+            lastSuccessAt,
+            consecutiveErrorCount,
+            cursor: cursors[source.id] ?? {},
+          };
+          return dispatch(
+            loadUpdate(definition, source, request, (update, partialError) => {
+              // Ingest yields, so the request can be canceled after its response.
+              if (!signal.aborted) {
+                storeUpdate(update, partialError);
+              }
+            }),
+          );
+        },
+      );
+      return 'succeeded';
     } catch (error) {
-      if (!(error instanceof RequestCanceledError)) {
-        dispatch(
-          sourceFailed({
-            ...createContext(),
-            failure: toSourceFailure(error),
-            message: getErrorMessage(error),
-          }),
-        );
+      if (error instanceof RequestCanceledError) {
+        return 'canceled';
       }
+      dispatch(sourceFailed({ ...createContext(), ...describeError(error) }));
+      return 'failed';
     }
   };

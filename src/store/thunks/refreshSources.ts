@@ -1,9 +1,13 @@
 import {
   hasExtendedTimeout,
   isInBackoff,
+  isManualRefreshDue,
   isRefreshDue,
 } from '../../domain/sources/refreshSchedule';
-import type { SourceHealth } from '../../types/sourceStatus.types';
+import type {
+  SourceDefinition,
+  SourceHealth,
+} from '../../types/sourceStatus.types';
 import {
   selectIsOnline,
   selectPendingSourceIds,
@@ -17,41 +21,62 @@ import {
 import type { AppThunk } from '../store.types';
 import { fetchSource } from './fetchSource';
 
-/**
- * Requests each matching source that is enabled, idle and not in backoff.
- * Resolves without waiting for a source that has an extended timeout.
- */
-const refreshMatchingSources =
-  (isMatch: (health: SourceHealth) => boolean): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { clock, sources, createFeedSource }) => {
+type SourceFilter = (health: SourceHealth) => boolean;
+
+interface StartedRefresh {
+  definition: SourceDefinition;
+  /** Resolves when the outcome is in the store, and that of the source's fallback. */
+  completion: Promise<void>;
+}
+
+/** Requests each matching source that is enabled, idle, and neither in backoff nor on standby. */
+const startRefresh =
+  (isMatch: SourceFilter): AppThunk<StartedRefresh[]> =>
+  (dispatch, getState, { clock, sources, createFeedSource }) => {
     const state = getState();
-    if (!selectIsOnline(state)) {
-      return;
-    }
     const targets = selectAllSourceHealth(state)
-      .filter(health => health.isEnabled && isMatch(health))
       .filter(
-        ({ status }) =>
-          !selectPendingSourceIds(state).includes(status.sourceId) &&
-          !isInBackoff(status, clock.getNow()),
+        health =>
+          health.isEnabled &&
+          !health.isOnStandby &&
+          !selectPendingSourceIds(state).includes(health.definition.id) &&
+          !isInBackoff(health.status, clock.getNow()) &&
+          isMatch(health),
       )
       .flatMap(({ definition }) => {
-        const source =
-          definition.group === 'custom'
-            ? createFeedSource(definition)
-            : sources.find(({ id }) => id === definition.id);
+        const source = definition.isCustom
+          ? createFeedSource(definition)
+          : sources.find(({ id }) => id === definition.id);
         return source ? [{ definition, source }] : [];
       });
-    if (targets.length === 0) {
-      return;
+    if (targets.length === 0 || !selectIsOnline(state)) {
+      return [];
     }
 
+    const refreshFallback = (primaryId: string) =>
+      refreshSources(
+        health =>
+          health.definition.fallbackForSourceId === primaryId &&
+          isMatch(health),
+      );
+
     dispatch(requestsStarted(targets.map(({ source }) => source.id)));
+    return targets.map(({ definition, source }) => ({
+      definition,
+      completion: dispatch(fetchSource(definition, source)).then(outcome =>
+        outcome === 'canceled'
+          ? undefined
+          : dispatch(refreshFallback(definition.id)),
+      ),
+    }));
+  };
+
+/** Requests the matching sources, and resolves when every outcome is in the store. */
+export const refreshSources =
+  (isMatch: SourceFilter): AppThunk<Promise<void>> =>
+  async dispatch => {
     await Promise.all(
-      targets.map(({ definition, source }) => {
-        const completion = dispatch(fetchSource(definition, source));
-        return hasExtendedTimeout(definition) ? null : completion;
-      }),
+      dispatch(startRefresh(isMatch)).map(({ completion }) => completion),
     );
   };
 
@@ -68,20 +93,31 @@ export const refreshDueSources =
       refreshMinutes: preferences.refreshMinutes,
     };
     await dispatch(
-      refreshMatchingSources(({ definition, status }) =>
+      refreshSources(({ definition, status }) =>
         isRefreshDue(definition, status, timing),
       ),
     );
   };
 
-/** The manual refresh: ignores minimum intervals, but not a backoff. */
-export const refreshAllSources = (): AppThunk<Promise<void>> => dispatch => {
-  dispatch(autoRefreshResumed());
-  return dispatch(refreshMatchingSources(() => true));
-};
+/** The manual refresh. Resolves without waiting for a source that has an extended timeout. */
+export const refreshAllSources =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { clock }) => {
+    dispatch(autoRefreshResumed());
+    const refreshes = dispatch(
+      startRefresh(({ definition, status }) =>
+        isManualRefreshDue(definition, status, clock.getNow()),
+      ),
+    );
+    await Promise.all(
+      refreshes
+        .filter(({ definition }) => !hasExtendedTimeout(definition))
+        .map(({ completion }) => completion),
+    );
+  };
 
 export const refreshSource = (sourceId: string): AppThunk<Promise<void>> =>
-  refreshMatchingSources(({ definition }) => definition.id === sourceId);
+  refreshSources(({ definition }) => definition.id === sourceId);
 
 /** Cancels the requests of one source, or of every source if `sourceId` is omitted. */
 export const cancelRefresh =

@@ -2,7 +2,9 @@ import type { TFunction } from 'i18next';
 import { getCountryName } from '../domain/geo/countries';
 import type { WorldEvent } from '../types/event.types';
 import type { Language } from '../types/user.types';
+import { createAdvisoryFormatters } from './advisoryFormatters';
 import { createDateFormatters } from './dateFormatters';
+import { createHazardFormatters } from './hazardFormatters';
 
 /** The Spanish conjunction "y" becomes "e" before this sound: "Siria e Irak". */
 const LEADING_I_PATTERN = /^h?[ií]/i;
@@ -74,7 +76,7 @@ export const createFormatters = (
       : t('feed.row.nameAndCountry', { name: locationName, country });
   };
 
-  return {
+  const baseFormatters = {
     ...createDateFormatters(t, language, uses24HourClock),
     formatNumber,
     formatSignedNumber,
@@ -82,6 +84,12 @@ export const createFormatters = (
     formatSentences,
     formatCountry,
     formatLocation,
+  };
+
+  return {
+    ...baseFormatters,
+    ...createHazardFormatters(t, baseFormatters),
+    ...createAdvisoryFormatters(t, baseFormatters),
   };
 };
 

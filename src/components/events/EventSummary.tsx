@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { isHazard } from '../../domain/events/eventPredicates';
+import { getPublisher } from '../../domain/stories/publishers';
 import { spacing } from '../../theme/metrics';
 import type { WorldEvent } from '../../types/event.types';
 import { AppText } from '../common/AppText';
@@ -40,9 +41,10 @@ export const EventSummary = ({
   onPress,
 }: EventSummaryProps) => {
   const { t } = useTranslation();
-  const { formatCountry, formatLocation } = useFormatters();
+  const { formatCountry, formatEventTitle, formatLocation } = useFormatters();
   const isCompact = useIsCompactLayout();
   const { category, severity, countryCode, sourceDomain } = event;
+  const title = formatEventTitle(event);
   const otherCount = publisherCount - 1;
   const staleLabel = isStale ? t('common.staleSource') : null;
   // The title of a hazard already contains its `locationName`.
@@ -59,13 +61,13 @@ export const EventSummary = ({
     }
     return otherCount > 0
       ? t('feed.row.publishers', { count: publisherCount })
-      : sourceDomain;
+      : getPublisher(event);
   };
 
   const accessibilityLabel = [
     overline,
     leadingLabel,
-    event.title,
+    title,
     t(`common.categories.${category}`),
     t('common.severity', { severity }),
     location,
@@ -92,7 +94,7 @@ export const EventSummary = ({
       {leading ?? <CategoryTile category={category} severity={severity} />}
       <View style={styles.content}>
         <AppText variant="headline" numberOfLines={isCompact ? 7 : 4}>
-          {event.title}
+          {title}
         </AppText>
         <EventMetadata
           severity={severity}

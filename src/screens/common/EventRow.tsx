@@ -19,10 +19,12 @@ export interface EventRowProps extends Omit<
 
 /** An event with its current age and staleness. */
 export const EventRow = memo(({ onPress, ...summaryProps }: EventRowProps) => {
-  const { id, publishedAt, sourceId } = summaryProps.event;
+  const { id, publishedAt, sourceIds } = summaryProps.event;
   const navigation = useAppNavigation();
   const ageLabel = useTimeLabel(publishedAt, useFormatters().formatAge);
-  const isStale = useAppSelector(state => selectIsSourceStale(state, sourceId));
+  const isStale = useAppSelector(state =>
+    sourceIds.every(sourceId => selectIsSourceStale(state, sourceId)),
+  );
   const openDetail = () => navigation.navigate('ItemDetail', { eventId: id });
   return (
     <EventSummary

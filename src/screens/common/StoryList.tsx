@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { RowGroup } from '../../components/common/RowGroup';
-import type { Story } from '../../domain/events/groupStories';
+import type { Story } from '../../types/story.types';
 import { StoryRow } from './StoryRow';
 
 interface StoryListProps {
@@ -13,7 +13,7 @@ interface StoryListProps {
 export const StoryList = ({ stories, children }: StoryListProps) => (
   <RowGroup>
     {stories.map(story => (
-      <StoryRow key={story.lead.storyId} story={story} />
+      <StoryRow key={story.id} story={story} />
     ))}
     {children}
   </RowGroup>

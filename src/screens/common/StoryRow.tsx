@@ -1,8 +1,6 @@
 import { memo } from 'react';
-import {
-  countRelatedReports,
-  type Story,
-} from '../../domain/events/groupStories';
+import { countPublishers } from '../../domain/stories/publishers';
+import type { Story } from '../../types/story.types';
 import { EventRow, type EventRowProps } from './EventRow';
 
 interface StoryRowProps extends Omit<
@@ -17,6 +15,6 @@ export const StoryRow = memo(({ story, ...rowProps }: StoryRowProps) => (
   <EventRow
     {...rowProps}
     event={story.lead}
-    publisherCount={countRelatedReports(story) + 1}
+    publisherCount={countPublishers(story)}
   />
 ));

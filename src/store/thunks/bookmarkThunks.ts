@@ -5,7 +5,7 @@ import { selectBookmark } from '../selectors/bookmarkSelectors';
 import { bookmarkSaved } from '../slices/bookmarksSlice';
 import type { AppThunk } from '../store.types';
 
-/** Bookmarks `event` with `note`, or updates its existing bookmark. */
+/** Bookmarks `event` with `note`, or updates the note of its bookmark, which keeps its snapshot. */
 export const saveBookmark =
   (event: WorldEvent, note: string): AppThunk =>
   (dispatch, getState, { clock }) => {
@@ -15,7 +15,7 @@ export const saveBookmark =
       bookmarkSaved({
         id: existing?.id ?? nanoid(),
         eventId: event.id,
-        eventSnapshot: event,
+        eventSnapshot: existing?.eventSnapshot ?? event,
         note: note.trim(),
         createdAt: existing?.createdAt ?? now,
         updatedAt: now,

@@ -16,7 +16,10 @@ export const useDeleteBookmark = () => {
       dispatch(bookmarkDeleted(bookmark.eventId));
       offerUndo({
         recordId: bookmark.eventId,
-        formatMessage: count => t('feed.bookmarks.deleted', { count }),
+        formatMessage: count =>
+          count === 1 && bookmark.note !== ''
+            ? t('feed.bookmarks.deletedWithNote')
+            : t('feed.bookmarks.deleted', { count }),
         restoreRecord: () => dispatch(restoreBookmark(bookmark)),
       });
     },

@@ -1,10 +1,10 @@
 import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
-import { useDependencies } from '../../../contexts/DependenciesContext';
-import { useFormatters } from '../../../contexts/FormattersContext';
-import { formatBookmarkExport } from '../../../domain/feed/shareText';
-import { useLinks } from '../../../hooks/useLinks';
-import type { Bookmark } from '../../../types/user.types';
+import { useDependencies } from '../../contexts/DependenciesContext';
+import { useFormatters } from '../../contexts/FormattersContext';
+import { formatBookmarkExport } from '../../domain/feed/shareText';
+import { useLinks } from '../../hooks/useLinks';
+import type { Bookmark } from '../../types/user.types';
 
 /** Returns a function that offers bookmarks, with their notes and links, to the share sheet as a text file. */
 export const useExportBookmarks = () => {

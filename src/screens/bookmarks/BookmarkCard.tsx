@@ -1,16 +1,18 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/common/AppText';
-import { Divider } from '../../../components/common/Divider';
-import { TextButton } from '../../../components/common/TextButton';
-import { EventCard } from '../../../components/events/EventCard';
-import { useThemedStyles } from '../../../contexts/ThemeContext';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { radius, spacing } from '../../../theme/metrics';
-import type { Theme } from '../../../theme/themes';
-import type { Bookmark } from '../../../types/user.types';
-import { EventRow } from '../../common/EventRow';
+import { AppText } from '../../components/common/AppText';
+import { Divider } from '../../components/common/Divider';
+import { TextButton } from '../../components/common/TextButton';
+import { EventCard } from '../../components/events/EventCard';
+import { useThemedStyles } from '../../contexts/ThemeContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { selectRevisedEventsById } from '../../store/selectors/bookmarkSelectors';
+import { radius, spacing } from '../../theme/metrics';
+import type { Theme } from '../../theme/themes';
+import type { Bookmark } from '../../types/user.types';
+import { EventRow } from '../common/EventRow';
 
 interface BookmarkCardProps {
   bookmark: Bookmark;
@@ -23,14 +25,25 @@ export const BookmarkCard = memo(
     const styles = useThemedStyles(createStyles);
     const navigation = useAppNavigation();
     const { eventSnapshot: event, note } = bookmark;
+    const revisedEvent = useAppSelector(state =>
+      selectRevisedEventsById(state).get(event.id),
+    );
     const hasNote = note !== '';
     const noteLabel = t(hasNote ? 'feed.note.edit' : 'feed.note.add');
 
     return (
       <EventCard severity={event.severity}>
         <EventRow event={event} />
+        {revisedEvent && (
+          <View style={styles.inset}>
+            <AppText variant="label" color="amber">
+              {t('feed.bookmarks.newerVersion')}
+            </AppText>
+            <AppText weight="medium">{revisedEvent.title}</AppText>
+          </View>
+        )}
         {hasNote && (
-          <View style={styles.note}>
+          <View style={styles.inset}>
             <AppText numberOfLines={5}>{note}</AppText>
           </View>
         )}
@@ -57,7 +70,7 @@ export const BookmarkCard = memo(
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    note: {
+    inset: {
       marginHorizontal: spacing.lg,
       marginBottom: 14,
       paddingHorizontal: spacing.md,

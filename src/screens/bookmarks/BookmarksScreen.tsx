@@ -12,9 +12,9 @@ import { spacing } from '../../theme/metrics';
 import type { Bookmark } from '../../types/user.types';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { ScrollContent } from '../common/ScrollContent';
-import { BookmarkCard } from './bookmarks/BookmarkCard';
-import { useDeleteBookmark } from './bookmarks/useDeleteBookmark';
-import { useExportBookmarks } from './bookmarks/useExportBookmarks';
+import { BookmarkCard } from './BookmarkCard';
+import { useDeleteBookmark } from '../feed/bookmarks/useDeleteBookmark';
+import { useExportBookmarks } from './useExportBookmarks';
 
 const getBookmarkKey = (bookmark: Bookmark) => bookmark.eventId;
 

@@ -1,5 +1,6 @@
 import type { EventCategory, Severity } from '../../types/event.types';
 import type { ResolvedLocation } from '../../types/geo.types';
+import type { SeverityReason } from '../../types/severity.types';
 import type { NewsRecord } from '../../types/source.types';
 import { categorizeHeadline } from './category/categorizeHeadline';
 import {
@@ -8,6 +9,7 @@ import {
 } from './deployment/detectDeployment';
 import { isOperatingArea } from './deployment/operatingAreas';
 import { locateHeadline } from './location/locateHeadline';
+import { locateTranslatedText } from './location/locateTranslatedText';
 import { parseHeadline } from './parseHeadline';
 import { computeSeverity } from './severity/computeSeverity';
 import { estimateTone } from './severity/estimateTone';
@@ -18,6 +20,9 @@ interface HeadlineAnalysis {
   category: EventCategory;
   location: ResolvedLocation | null;
   severity: Severity;
+  severityReason: SeverityReason;
+  /** The dead of a new incident. Null if the title gives no count, or a denied, past or cumulative one. */
+  deathCount: number | null;
   deployment: ReportedDeployment | null;
 }
 
@@ -30,12 +35,34 @@ const chooseTone = (
     ? queriedTone
     : Math.max(estimatedTone, queriedTone);
 
+/** The term tables are English. `language` is a BCP 47 tag; an undeclared language counts as English. */
+export const isAnalyzedLanguage = (language?: string | null): boolean =>
+  !language || language.toLowerCase().startsWith('en');
+
+const REASONS: Record<Severity, SeverityReason> = {
+  1: 'commentary',
+  2: 'development',
+  3: 'incident',
+  4: 'deaths',
+  5: 'massCasualties',
+};
+
 export const analyzeHeadline = (
   record: Pick<
     NewsRecord,
     'title' | 'summary' | 'queriedCategory' | 'queriedTone'
-  >,
+  > & { language?: string | null },
 ): HeadlineAnalysis => {
+  if (!isAnalyzedLanguage(record.language)) {
+    return {
+      category: 'breaking',
+      location: locateTranslatedText(record.title),
+      severity: 1,
+      severityReason: 'unsupportedLanguage',
+      deathCount: null,
+      deployment: null,
+    };
+  }
   const headline = parseHeadline(record.title);
 
   const topic = categorizeHeadline(headline, record.queriedCategory);
@@ -51,6 +78,11 @@ export const analyzeHeadline = (
     location:
       deployment && isOperatingArea(deployment.location) ? null : location,
     severity: computeSeverity(tone, category),
+    severityReason:
+      category === 'breaking'
+        ? 'uncategorized'
+        : REASONS[computeSeverity(tone, category)],
+    deathCount: (tone <= TONES.deadly && headline.deathCount) || null,
     deployment,
   };
 };

@@ -18,6 +18,10 @@ export interface Headline extends ParsedText {
 
 const MAX_LEAD_LENGTH = 200;
 
+/** Where the reporter is: "SEOUL, Jan. 8 (Agency) -- ", "KYIV, Ukraine — ", "ISLAMABAD: ". */
+const DATELINE_PATTERN =
+  /^(?:[^()]{2,50}\([^()]{2,30}\) ?[-–—]+|[A-Z][A-Z /]{3,40}(?:,[^–—:]{2,25})?(?:[–—:]| -+)) ?/;
+
 const QUOTATION_PATTERN = /^(?:[^:]{1,40}: ?)?['‘"“][^:]+['’"”]$/;
 
 /** GDELT's titles are page titles, which often end in "| Stockton Times". */
@@ -55,9 +59,11 @@ export const parseHeadline = (
 };
 
 /** Reads only the lead of `summary`, because later sentences give background. */
-export const parseSummary = (summary: string): ParsedText =>
-  parseText(
-    summary.length > MAX_LEAD_LENGTH
-      ? summary.slice(0, summary.lastIndexOf(' ', MAX_LEAD_LENGTH) + 1)
-      : summary,
+export const parseSummary = (summary: string): ParsedText => {
+  const body = summary.replace(DATELINE_PATTERN, '');
+  return parseText(
+    body.length > MAX_LEAD_LENGTH
+      ? body.slice(0, body.lastIndexOf(' ', MAX_LEAD_LENGTH) + 1)
+      : body,
   );
+};

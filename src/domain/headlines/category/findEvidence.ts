@@ -35,7 +35,7 @@ const TOPIC_TERMS: [Topic, CategoryTerms][] = [
   ['disaster', DISASTER_TERMS],
 ];
 
-const getIndex = createLazyGetter(() => {
+export const getEvidenceIndex = createLazyGetter(() => {
   const index = createPhraseIndex<Evidence[]>();
   const addTerms = (termList: TermList, ...evidence: Evidence[]) =>
     expandTermList(termList).forEach(phrase =>
@@ -59,4 +59,4 @@ const getIndex = createLazyGetter(() => {
 
 /** Returns the evidence of each term in `words`, in reading order. */
 export const findEvidence = (words: readonly string[]): Evidence[] =>
-  findPhrases(getIndex(), words).flatMap(match => match.value);
+  findPhrases(getEvidenceIndex(), words).flatMap(match => match.value);

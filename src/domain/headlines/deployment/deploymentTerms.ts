@@ -167,3 +167,14 @@ export const GROUND_ASSETS: ReadonlySet<AssetType> = new Set([
   'airDefense',
   'missile',
 ]);
+
+/** Ship prefixes and organizations, which name an operator and no location. */
+export const OPERATOR_CODES_BY_WORD: ReadonlyMap<string, string> = new Map([
+  ['uss', 'US'],
+  ['usns', 'US'],
+  ['hms', 'GB'],
+  ['hmas', 'AU'],
+  ['hmcs', 'CA'],
+  ['nato', 'NATO'],
+  ['un', 'UN'],
+]);

@@ -6,11 +6,14 @@ import { findMainClauseEnd } from '../text/mainClause';
 import { GROUND_ASSETS } from './deploymentTerms';
 import { findDestination } from './findDestination';
 import { findMovement, type Movement } from './findMovement';
+import { findOperatorCode } from './findOperatorCode';
 import { inferDestination } from './inferDestination';
 
 export interface ReportedDeployment {
   assetType: AssetType;
   location: ResolvedLocation;
+  /** Whose forces they are: a country code, `NATO`, `UN`, or null if the headline does not name them. */
+  operatorCode: string | null;
 }
 
 /** Ukraine's allies send it equipment without crews. */
@@ -53,7 +56,11 @@ const detectInClause = (
   return location &&
     !isMilitaryAid(assetType, location) &&
     !isGroundAssault(movement, location)
-    ? { assetType, location }
+    ? {
+        assetType,
+        location,
+        operatorCode: findOperatorCode(movement, { words, mentions }),
+      }
     : null;
 };
 

@@ -7,6 +7,9 @@ import { ASSET_TERMS, MOVEMENT_TERMS } from './deploymentTerms';
 export interface Movement {
   assetType: AssetType;
   kind: MovementTerm['value'];
+  /** Word indices in the clause. */
+  assetStart: number;
+  verbStart: number;
 }
 
 type MovementTerm = PhraseMatch<keyof typeof MOVEMENT_TERMS>;
@@ -58,5 +61,12 @@ export const findMovement = (clause: readonly string[]): Movement | null => {
   // In "Army sends Patriots", the equipment is the asset and the army only its owner.
   const asset =
     nearbyAssets.find(({ value }) => value !== 'troops') ?? nearbyAssets[0];
-  return asset ? { assetType: asset.value, kind: verb.value } : null;
+  return asset
+    ? {
+        assetType: asset.value,
+        kind: verb.value,
+        assetStart: asset.start,
+        verbStart: verb.start,
+      }
+    : null;
 };

@@ -26,7 +26,7 @@ export const isDateline = (
   words: readonly string[],
 ): boolean => start === 0 && kind !== 'actor' && words[end] === ':';
 
-const isGovernment = (mention: Mention): boolean =>
+export const isGovernment = (mention: Mention): boolean =>
   METONYMS.has(mention.location.name) && !isLocative(mention);
 
 /** Narrows "in Russia's Belgorod" from the country to the city. */

@@ -1,7 +1,6 @@
-import type { PhraseMatch } from '../text/phraseIndex';
-import type { Tokens } from '../text/tokenize';
+import { isCapitalized, type Tokens } from '../text/tokenize';
 import { ACRONYMS, NAME_PREFIXES, PERSONAL_NAMES } from './contextTerms';
-import { findNames, type Referent } from './toponymIndex';
+import { findNames, type Name, type Referent } from './toponymIndex';
 import {
   findContext,
   findPrecedingClass,
@@ -15,11 +14,6 @@ export interface Mention extends Referent, WordContext {
   start: number;
   end: number;
 }
-
-type Name = PhraseMatch<Referent[]>;
-
-const isCapitalized = (text: string): boolean =>
-  text[0] !== text[0].toLowerCase();
 
 const isUpperCase = (text: string): boolean => text === text.toUpperCase();
 
@@ -89,7 +83,7 @@ const resolveName = (
 /** Returns the names in a text that refer to a location, and omits the doubtful ones. */
 export const findMentions = (tokens: Tokens): Mention[] => {
   const { words } = tokens;
-  const names = findNames(words).filter(
+  const names = findNames(tokens).filter(
     name =>
       name.value.length > 0 &&
       isProperNoun(tokens, name) &&

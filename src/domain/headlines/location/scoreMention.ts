@@ -10,6 +10,8 @@ const KIND_SCORES: Record<ReferentKind, number> = {
   country: 3,
   demonym: 2,
   actor: 1,
+  translation: 0,
+  excluded: 0,
 };
 /** A sea is often only the subject of a dispute. */
 const SEA_SCORE = 3;

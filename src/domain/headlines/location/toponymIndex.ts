@@ -1,64 +1,28 @@
-import gazetteer from '../../../assets/geo/gazetteer.json';
-import type {
-  LocationPrecision,
-  ResolvedLocation,
-} from '../../../types/geo.types';
+import type { ResolvedLocation } from '../../../types/geo.types';
 import { createLazyGetter } from '../../../utils/createLazyGetter';
 import { COUNTRIES, type Country } from '../../geo/countries';
 import {
   addPhrase,
   createPhraseIndex,
-  findPhrases,
+  matchPhrase,
   type PhraseMatch,
 } from '../text/phraseIndex';
 import { expandTermList } from '../text/termList';
-import { tokenize } from '../text/tokenize';
+import { isCapitalized, toPhrase, type Tokens } from '../text/tokenize';
 import { ACTOR_TERMS, NON_LOCATION_TERMS } from './actorTerms';
+import { findToponyms, matchToponyms, type ToponymKind } from './gazetteer';
 
-/** An `ambiguous` name is a small town, or is also a common word or a personal name. */
-export type ReferentKind =
-  'country' | 'demonym' | 'actor' | 'capital' | 'prominent' | 'ambiguous';
+export type ReferentKind = 'country' | 'demonym' | 'actor' | ToponymKind;
 
 /** One thing that a name can refer to. */
 export interface Referent {
   kind: ReferentKind;
   location: ResolvedLocation;
+  stateCode?: string;
 }
 
-/** A number is the index of a gazetteer row. */
-type IndexValue = Referent[] | number;
-
-const PRECISIONS: Record<string, LocationPrecision> = {
-  c: 'city',
-  r: 'region',
-  s: 'sea',
-};
-const KINDS: Record<string, ReferentKind> = {
-  c: 'capital',
-  p: 'prominent',
-  a: 'ambiguous',
-};
-
-const parseReferent = (fields: string): Referent => {
-  const [name, countryCode, lat, lon, precision, kind] = fields.split('|');
-  return {
-    kind: KINDS[kind],
-    location: {
-      name,
-      countryCode: countryCode || null,
-      lat: Number(lat),
-      lon: Number(lon),
-      precision: PRECISIONS[precision],
-    },
-  };
-};
-
-const toReferents = (value: IndexValue): Referent[] =>
-  typeof value === 'number'
-    ? gazetteer.rows[value].split(';').map(parseReferent)
-    : value;
-
-const toPhrase = (name: string): string => tokenize(name).words.join(' ');
+/** The possible referents of a name, the most likely first. */
+export type Name = PhraseMatch<Referent[]>;
 
 const toCountryLocation = (
   countryCode: string,
@@ -78,15 +42,10 @@ export const getCountryLocation = (
   return country ? toCountryLocation(countryCode, country) : null;
 };
 
-const getIndex = createLazyGetter(() => {
-  const index = createPhraseIndex<IndexValue>();
+export const getCountryIndex = createLazyGetter(() => {
+  const index = createPhraseIndex<Referent[]>();
   const addPhrases = (phrases: string[], referents: Referent[]) =>
     phrases.forEach(phrase => addPhrase(index, phrase, referents));
-
-  gazetteer.phrases.forEach((phrase, rowIndex) =>
-    addPhrase(index, phrase, rowIndex),
-  );
-  const stateOfGeorgia = toReferents(index.values.get('georgia') ?? []);
 
   COUNTRIES.forEach((country, countryCode) => {
     const { names, aliases, demonyms } = country;
@@ -96,29 +55,46 @@ const getIndex = createLazyGetter(() => {
       demonyms.map(toPhrase).flatMap(demonym => [demonym, `${demonym}s`]),
       [{ kind: 'demonym', location }],
     );
+    // A country overrides its namesakes. Only Georgia's is as frequent in the news.
     addPhrases([names.en, ...aliases].map(toPhrase), [
       { kind: 'country', location },
+      ...(countryCode === 'GE' ? findToponyms(names.en) : []),
     ]);
     addPhrases(actorTerms ? expandTermList(actorTerms) : [], [
       { kind: 'actor', location },
     ]);
   });
-
-  // A country overrides its namesakes. Only Georgia's is as frequent in the news.
-  addPhrases(
-    ['georgia'],
-    [...toReferents(index.values.get('georgia') ?? []), ...stateOfGeorgia],
-  );
   addPhrases(expandTermList(NON_LOCATION_TERMS), []);
   return index;
 });
 
-/** Returns each name in `words` with its possible referents, the most likely first. */
-export const findNames = (
-  words: readonly string[],
-): PhraseMatch<Referent[]>[] =>
-  findPhrases(getIndex(), words).map(({ value, start, end }) => ({
-    value: toReferents(value),
-    start,
-    end,
-  }));
+const isEnglishName = ({ kind }: Referent): boolean =>
+  kind !== 'translation' && kind !== 'excluded';
+
+const matchName = (words: readonly string[], start: number): Name | null => {
+  const country = matchPhrase(getCountryIndex(), words, start);
+  const toponym = matchToponyms(words, start);
+  const referents = toponym?.value.filter(isEnglishName) ?? [];
+  return toponym && referents.length > 0 && toponym.end > (country?.end ?? 0)
+    ? { value: referents, start, end: toponym.end }
+    : country;
+};
+
+/** "Odesa" and "el-Obeid". */
+const canStartName = (texts: readonly string[], index: number): boolean =>
+  isCapitalized(texts[index]) ||
+  (index + 1 < texts.length && isCapitalized(texts[index + 1]));
+
+/** Returns the longest names of a text, from left to right, without overlap. */
+export const findNames = ({ texts, words }: Tokens): Name[] => {
+  const names: Name[] = [];
+  let start = 0;
+  while (start < words.length) {
+    const name = canStartName(texts, start) ? matchName(words, start) : null;
+    if (name) {
+      names.push(name);
+    }
+    start = name ? name.end : start + 1;
+  }
+  return names;
+};

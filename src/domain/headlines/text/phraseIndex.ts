@@ -34,26 +34,35 @@ export const addPhrase = <Value>(
   }
 };
 
+/** Returns the longest phrase of `index` that starts at `words[start]`. */
+export const matchPhrase = <Value>(
+  { values, prefixes }: PhraseIndex<Value>,
+  words: readonly string[],
+  start: number,
+): PhraseMatch<Value> | null => {
+  let match: PhraseMatch<Value> | null = null;
+  let phrase = words[start];
+  for (let end = start + 1; ; end++) {
+    const value = values.get(phrase);
+    if (value !== undefined) {
+      match = { value, start, end };
+    }
+    if (end === words.length || !prefixes.has(phrase)) {
+      return match;
+    }
+    phrase += ' ' + words[end];
+  }
+};
+
 /** Returns the longest phrases of `index` in `words`, from left to right, without overlap. */
 export const findPhrases = <Value>(
-  { values, prefixes }: PhraseIndex<Value>,
+  index: PhraseIndex<Value>,
   words: readonly string[],
 ): PhraseMatch<Value>[] => {
   const matches: PhraseMatch<Value>[] = [];
   let start = 0;
   while (start < words.length) {
-    let match: PhraseMatch<Value> | null = null;
-    let phrase = words[start];
-    for (let end = start + 1; ; end++) {
-      const value = values.get(phrase);
-      if (value !== undefined) {
-        match = { value, start, end };
-      }
-      if (end === words.length || !prefixes.has(phrase)) {
-        break;
-      }
-      phrase += ' ' + words[end];
-    }
+    const match = matchPhrase(index, words, start);
     if (match) {
       matches.push(match);
     }

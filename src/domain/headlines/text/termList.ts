@@ -63,6 +63,11 @@ export const indexTermLists = <Label extends string>(
   return index;
 };
 
+/** Maps each phrase of `termLists` to the key of its list. */
+export const mapTermLists = <Label extends string>(
+  termLists: Record<Label, TermList>,
+): ReadonlyMap<string, Label> => indexTermLists(termLists).values;
+
 /** Returns the set of the whitespace-separated tokens of `words`, without expansion. */
 export const createWordSet = (words: string): ReadonlySet<string> =>
   new Set(words.trim().split(/\s+/));

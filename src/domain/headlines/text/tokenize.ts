@@ -32,3 +32,10 @@ export const tokenize = (text: string): Tokens => {
     ? { texts, words: foldText(texts.join(' ')).split(' ') }
     : { texts: [], words: [] };
 };
+
+/** Returns the form of `name` that the tables are keyed by. A name in a non-Latin script is only trimmed. */
+export const toPhrase = (name: string): string =>
+  tokenize(name).words.join(' ') || name.trim();
+
+export const isCapitalized = (text: string): boolean =>
+  text[0] !== text[0].toLowerCase();

@@ -1,6 +1,6 @@
 import gazetteer from '../../../../src/assets/geo/gazetteer.json';
 import { locateText } from '../../../../src/domain/headlines/locateText';
-import { tokenize } from '../../../../src/domain/headlines/text/tokenize';
+import { toPhrase } from '../../../../src/domain/headlines/text/tokenize';
 import { analyzeTitle } from './analyzeTitle';
 
 describe.each<[string, [string, string | null][]]>([
@@ -149,8 +149,7 @@ describe('gazetteer', () => {
   it('has only phrases that the tokenizer can produce', () => {
     expect(
       gazetteer.phrases.filter(
-        phrase =>
-          tokenize(phrase.replace(" 's", "'s")).words.join(' ') !== phrase,
+        phrase => toPhrase(phrase.replace(" 's", "'s")) !== phrase,
       ),
     ).toEqual([]);
   });

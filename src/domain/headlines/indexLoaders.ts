@@ -1,0 +1,11 @@
+import { getEvidenceIndex } from './category/findEvidence';
+import { getCountryIndex } from './location/toponymIndex';
+
+/**
+ * Each builds one index of the analysis on its first call. A caller that yields
+ * between them keeps the first `analyzeHeadline` call from building them all in one task.
+ */
+export const HEADLINE_INDEX_LOADERS: readonly (() => unknown)[] = [
+  getCountryIndex,
+  getEvidenceIndex,
+];

@@ -1,5 +1,9 @@
 import type { Position } from '../../types/geo.types';
-import type { FeatureDetails, MapFeature } from '../../types/map.types';
+import type {
+  ConflictZone,
+  FeatureDetails,
+  MapFeature,
+} from '../../types/map.types';
 import { createLazyGetter } from '../../utils/createLazyGetter';
 
 /** The members of a generated GeoJSON file that the app reads. */
@@ -59,7 +63,7 @@ export const getPipelines = createLazyGetter((): MapFeature[] => {
   );
 });
 
-export const getConflictZones = createLazyGetter((): MapFeature[] => {
+export const getConflictZones = createLazyGetter((): ConflictZone[] => {
   const file: LayerFile<
     'conflictZone',
     Position[][][]

@@ -1,7 +1,7 @@
 import type { WorldEvent } from '../../types/event.types';
 import type { MapFeature } from '../../types/map.types';
 import { memoizeByObject } from '../../utils/memoizeByObject';
-import { groupStories } from '../events/groupStories';
+import { groupStories } from '../stories/groupStories';
 
 // A stable feature for each event keeps the cluster index valid when unrelated news arrives.
 const toReportFeature = memoizeByObject(
@@ -32,6 +32,7 @@ export const buildCyberReportFeatures = (
   groupStories(
     events.filter(
       event =>
-        event.layer === 'cyber' && !disabledSourceIds.includes(event.sourceId),
+        event.layer === 'cyber' &&
+        event.sourceIds.some(id => !disabledSourceIds.includes(id)),
     ),
   ).flatMap(story => toReportFeature(story.lead) ?? []);

@@ -1,10 +1,12 @@
 import type { Box, Point, Viewport } from '../../types/mapView.types';
+import { createLazyGetter } from '../../utils/createLazyGetter';
 import { isPointInBox } from './featureGeometry';
 import { createBox, intersectsBox } from './geometry';
 import {
   clampNumber,
   getViewBox,
   getWorldSizePx,
+  PATH_EXTENT,
   toScreenPoint,
 } from './projection';
 
@@ -104,6 +106,17 @@ const createCityLabel = (city: City, viewport: Viewport): MapLabel => {
   };
 };
 
+const loadCities = createLazyGetter((): City[] => {
+  const file: {
+    cities: [number, number, number, string][];
+  } = require('../../assets/geo/mapCities.json');
+  return file.cities.map(([, x, y, name]) => ({
+    name,
+    x: x / PATH_EXTENT,
+    y: y / PATH_EXTENT,
+  }));
+});
+
 /** Names countries and then cities, largest first, where the text covers no other name and no marker. */
 export const layOutLabels = (
   viewport: Viewport,
@@ -112,7 +125,6 @@ export const layOutLabels = (
 ) => {
   const data: {
     countries: CountryArea[];
-    cities: City[];
   } = require('../../assets/geo/mapLabels.json');
   const occupiedBoxes = markers.map(marker =>
     createBox(toScreenPoint(marker, viewport), MARKER_SIZE_PX),
@@ -139,7 +151,7 @@ export const layOutLabels = (
       getViewBox(viewport, (area.width / 2) * getWorldSizePx(viewport.zoom)),
     ),
   );
-  const nearbyCities = (viewport.zoom < MIN_CITY_ZOOM ? [] : data.cities)
+  const nearbyCities = (viewport.zoom < MIN_CITY_ZOOM ? [] : loadCities())
     .filter(city => isPointInBox(city, viewBox))
     .slice(0, (viewport.width * viewport.height) / SCREEN_AREA_PER_CITY_PX);
 

@@ -19,6 +19,7 @@ export const createDependencies = (): Dependencies => {
     userStorage: createAsyncStorage('terrabrief-user'),
     cacheStorage: createAsyncStorage('terrabrief-cache'),
     clock: { getNow: () => Date.now() },
+    yieldToEventLoop: () => new Promise(resolve => setTimeout(resolve, 0)),
     connectivity: createConnectivity(),
     appLifecycle,
     links,

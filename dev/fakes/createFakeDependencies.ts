@@ -14,6 +14,7 @@ export const createFakeDependencies = (
   userStorage: createMemoryStorage(),
   cacheStorage: createMemoryStorage(),
   clock: { getNow: () => Date.now() },
+  yieldToEventLoop: () => Promise.resolve(),
   connectivity: createFakeConnectivity(),
   appLifecycle: createFakeLifecycle(),
   links: {

@@ -1,5 +1,6 @@
 import { configureStore, type UnknownAction } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
+import { createIngestQueue } from './ingestQueue';
 import { createPersistence } from './persistence/createPersistence';
 import { createRequestRunner } from './requestRunner';
 import { clockTicked } from './slices/runtimeSlice';
@@ -22,6 +23,7 @@ export const createAppStore = (dependencies: StoreDependencies) => {
   const extraArgument: ThunkExtra = {
     ...dependencies,
     ...createRequestRunner(),
+    ...createIngestQueue(),
     flushStorage,
     eraseDatabases: persistence.eraseDatabases,
   };

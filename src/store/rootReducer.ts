@@ -12,6 +12,7 @@ import { preferencesSlice } from './slices/preferencesSlice';
 import { quotesSlice } from './slices/quotesSlice';
 import { runtimeSlice } from './slices/runtimeSlice';
 import { savedSearchesSlice } from './slices/savedSearchesSlice';
+import { seenRecordsSlice } from './slices/seenRecordsSlice';
 import { sourcesSlice } from './slices/sourcesSlice';
 import { visitSlice } from './slices/visitSlice';
 import { watchlistSlice } from './slices/watchlistSlice';
@@ -30,6 +31,7 @@ export const rootReducer = combineSlices(
   quotesSlice,
   runtimeSlice,
   savedSearchesSlice,
+  seenRecordsSlice,
   sourcesSlice,
   visitSlice,
   watchlistSlice,

@@ -4,6 +4,7 @@ import type {
   UnknownAction,
 } from '@reduxjs/toolkit';
 import type { Dependencies } from '../types/dependencies.types';
+import type { createIngestQueue } from './ingestQueue';
 import type { DatabaseName } from './persistence/createPersistence';
 import type { createRequestRunner } from './requestRunner';
 import type { rootReducer } from './rootReducer';
@@ -14,7 +15,10 @@ export type StoreDependencies = Omit<
 >;
 
 export interface ThunkExtra
-  extends StoreDependencies, ReturnType<typeof createRequestRunner> {
+  extends
+    StoreDependencies,
+    ReturnType<typeof createIngestQueue>,
+    ReturnType<typeof createRequestRunner> {
   /** Writes pending changes without their delay, and retries failed writes. */
   flushStorage(): Promise<void>;
   /** Resolves to false if a database could not be erased. */

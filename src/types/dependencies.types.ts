@@ -53,6 +53,8 @@ export interface Dependencies {
   userStorage: KeyValueStorage;
   cacheStorage: KeyValueStorage;
   clock: Clock;
+  /** Lets pending input and rendering run between the batches of a long computation. */
+  yieldToEventLoop(): Promise<void>;
   connectivity: Connectivity;
   appLifecycle: AppLifecycle;
   links: Links;

@@ -34,6 +34,7 @@ const DATABASES: Record<DatabaseName, DatabaseDefinition> = {
     sliceGroups: [
       [
         'events',
+        'seenRecords',
         'mapFeatures',
         'quotes',
         'advisories',

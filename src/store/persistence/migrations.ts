@@ -1,25 +1,10 @@
-type StoredState = Record<string, unknown>;
+import { MIGRATION_TO_FORMAT_2, type StoredState } from './migrateToFormat2';
 
 /** Converts the slices that one format changed, by slice name. Every function is pure. */
 type Migration = Partial<Record<string, (state: StoredState) => StoredState>>;
 
-const addItemFields =
-  (createFields: (item: StoredState) => StoredState) =>
-  (state: StoredState): StoredState => ({
-    ...state,
-    items: (state.items as StoredState[]).map(item => ({
-      ...item,
-      ...createFields(item),
-    })),
-  });
-
-const TO_FORMAT_2: Migration = {
-  preferences: state => ({ ...state, enabledSourceIds: [] }),
-  savedSearches: addItemFields(() => ({ isAlertEnabled: false })),
-};
-
 /** The entry at index N converts format N + 1 to format N + 2. A released entry never changes. */
-const MIGRATIONS: readonly Migration[] = [TO_FORMAT_2];
+const MIGRATIONS: readonly Migration[] = [MIGRATION_TO_FORMAT_2];
 
 export const STORAGE_VERSION = MIGRATIONS.length + 1;
 

@@ -1,6 +1,8 @@
 import { SourceError } from '../../src/domain/sources/SourceError';
 import type { PricePoint } from '../../src/types/market.types';
 import type {
+  AdvisoryResponse,
+  AdvisorySource,
   EventResponse,
   EventSource,
   HistoryRequest,
@@ -8,13 +10,15 @@ import type {
   MapSource,
   MarketSource,
   QuoteResponse,
+  ShippingResponse,
+  ShippingSource,
 } from '../../src/types/source.types';
 
 /** Read on each request, so a test can change it between refreshes. */
 export interface FakeBehavior {
   /** A status of 400 or above fails the request. */
   status?: number;
-  /** `Infinity` never answers. */
+  /** `Infinity` never responds. */
   delayMs?: number;
 }
 
@@ -40,50 +44,74 @@ const applyBehavior = async ({
 
 export const createFakeEventSource = (
   id: string,
-  reply: FakeBehavior & Partial<EventResponse> = {},
+  response: FakeBehavior & Partial<EventResponse> = {},
 ): EventSource => ({
   kind: 'event',
   id,
-  fetchEvents: async () => {
-    await applyBehavior(reply);
-    return { records: [], skipReasons: [], ...reply };
+  fetchEvents: async ({ scheduleRequest }) => {
+    await scheduleRequest(() => applyBehavior(response));
+    return { records: [], skipReasons: [], ...response };
   },
 });
 
 export const createFakeMapSource = (
   id: string,
-  reply: FakeBehavior & Partial<MapResponse> = {},
+  response: FakeBehavior & Partial<MapResponse> = {},
 ): MapSource => ({
   kind: 'map',
   id,
-  fetchFeatures: async () => {
-    await applyBehavior(reply);
+  fetchFeatures: async ({ scheduleRequest }) => {
+    await scheduleRequest(() => applyBehavior(response));
     return {
       features: [],
       hazards: [],
       completeSince: null,
       skipReasons: [],
-      ...reply,
+      ...response,
     };
   },
 });
 
-interface MarketReply extends FakeBehavior, Partial<QuoteResponse> {
+interface FakeMarketResponse extends FakeBehavior, Partial<QuoteResponse> {
   getHistory?(request: HistoryRequest): PricePoint[];
 }
 
 export const createFakeMarketSource = (
   id: string,
-  reply: MarketReply = {},
+  response: FakeMarketResponse = {},
 ): MarketSource => ({
   kind: 'market',
   id,
-  fetchQuotes: async () => {
-    await applyBehavior(reply);
-    return { quotes: [], skipReasons: [], ...reply };
+  fetchQuotes: async ({ scheduleRequest }) => {
+    await scheduleRequest(() => applyBehavior(response));
+    return { quotes: [], skipReasons: [], ...response };
   },
   fetchMonthHistory: async request => {
-    await applyBehavior(reply);
-    return reply.getHistory?.(request) ?? [];
+    await request.scheduleRequest(() => applyBehavior(response));
+    return response.getHistory?.(request) ?? [];
+  },
+});
+
+export const createFakeAdvisorySource = (
+  id: string,
+  response: FakeBehavior & Partial<AdvisoryResponse> = {},
+): AdvisorySource => ({
+  kind: 'advisory',
+  id,
+  fetchAdvisories: async ({ scheduleRequest }) => {
+    await scheduleRequest(() => applyBehavior(response));
+    return { advisories: [], skipReasons: [], ...response };
+  },
+});
+
+export const createFakeShippingSource = (
+  id: string,
+  response: FakeBehavior & Partial<ShippingResponse> = {},
+): ShippingSource => ({
+  kind: 'shipping',
+  id,
+  fetchChokepointTraffic: async ({ scheduleRequest }) => {
+    await scheduleRequest(() => applyBehavior(response));
+    return { chokepoints: [], skipReasons: [], ...response };
   },
 });

@@ -17,6 +17,7 @@ export const buildFleetDeployments = (now: number): Deployment[] =>
     ...ship,
     id: `usni:${index + 1}`,
     origin: 'fleetTracker',
+    operatorCode: 'US',
     countryCode: null,
     reportedAt: subtractHours(now, TRACKER_AGE_HOURS),
     sourceUrl: 'https://fleet.example/news/weekly-fleet-tracker',

@@ -1,11 +1,16 @@
 import { BUILT_IN_SOURCES } from '../../src/config/sources';
 import type { Source } from '../../src/types/source.types';
+import type { SourceDefinition } from '../../src/types/sourceStatus.types';
 import {
+  createFakeAdvisorySource,
   createFakeEventSource,
   createFakeMapSource,
   createFakeMarketSource,
+  createFakeShippingSource,
   type FakeBehavior,
 } from '../fakes/fakeSources';
+import { buildAdvisories } from '../fiction/buildAdvisories';
+import { buildChokepointTraffic } from '../fiction/buildChokepointTraffic';
 import { buildMapResponse } from '../fiction/buildMapResponse';
 import {
   buildMonthHistory,
@@ -21,22 +26,21 @@ interface FictionOptions {
   getBehavior?(sourceId: string, index: number): FakeBehavior;
 }
 
-/** Creates a fake for every built-in source. */
-export const createFictionalSources = ({
-  now,
-  until = now,
-  getBehavior,
-}: FictionOptions): Source[] =>
-  BUILT_IN_SOURCES.map(({ id, group }, index) => {
-    const behavior = getBehavior?.(id, index);
-    if (group === 'market') {
-      return createFakeMarketSource(id, {
+const createFictionalSource = (
+  { id, kind }: SourceDefinition,
+  { now, until = now }: FictionOptions,
+  behavior?: FakeBehavior,
+): Source => {
+  switch (kind) {
+    case 'event': {
+      const { records, ...response } = buildNewsResponse(id, now);
+      return createFakeEventSource(id, {
         ...behavior,
-        ...buildQuoteResponse(id, until),
-        getHistory: ({ symbol }) => buildMonthHistory(symbol, until),
+        ...response,
+        records: records.filter(record => (record.publishedAt ?? 0) <= until),
       });
     }
-    if (group === 'hazard') {
+    case 'map': {
       const { features, hazards, ...response } = buildMapResponse(id, now);
       return createFakeMapSource(id, {
         ...behavior,
@@ -47,10 +51,33 @@ export const createFictionalSources = ({
         hazards: hazards.filter(hazard => hazard.publishedAt <= until),
       });
     }
-    const { records, ...response } = buildNewsResponse(id, now);
-    return createFakeEventSource(id, {
-      ...behavior,
-      ...response,
-      records: records.filter(record => (record.publishedAt ?? 0) <= until),
-    });
-  });
+    case 'market':
+      return createFakeMarketSource(id, {
+        ...behavior,
+        ...buildQuoteResponse(id, until),
+        getHistory: ({ symbol }) => buildMonthHistory(symbol, until),
+      });
+    case 'advisory': {
+      const issuerCode = id === 'us-advisories' ? 'US' : 'CA';
+      return createFakeAdvisorySource(id, {
+        ...behavior,
+        advisories: buildAdvisories(issuerCode, now, until),
+      });
+    }
+    case 'shipping':
+      return createFakeShippingSource(id, {
+        ...behavior,
+        chokepoints: buildChokepointTraffic(now),
+      });
+  }
+};
+
+/** Creates a fake for every built-in source. */
+export const createFictionalSources = (options: FictionOptions): Source[] =>
+  BUILT_IN_SOURCES.map((definition, index) =>
+    createFictionalSource(
+      definition,
+      options,
+      options.getBehavior?.(definition.id, index),
+    ),
+  );

@@ -73,8 +73,11 @@ export const createCoinGeckoSource = (
   kind: 'market',
   id: coingecko.id,
 
-  async fetchQuotes({ signal }) {
-    const { body } = await httpClient.fetchText({ url: MARKETS_URL, signal });
+  async fetchQuotes({ scheduleRequest }) {
+    const { body } = await httpClient.fetchText({
+      url: MARKETS_URL,
+      scheduleRequest,
+    });
     const coins = validateEnvelope(parseJson(body), array().required());
     const { records, skipReasons } = mapRecords(coins, coinSchema, mapCoin);
     if (records.length === 0) {
@@ -86,12 +89,12 @@ export const createCoinGeckoSource = (
     return { quotes: records, skipReasons };
   },
 
-  async fetchMonthHistory({ symbol, signal }) {
+  async fetchMonthHistory({ symbol, scheduleRequest }) {
     const url = buildUrl(
       `${coingecko.url}/coins/${COIN_IDS[symbol]}/market_chart`,
       { vs_currency: 'usd', days: 30 },
     );
-    const { body } = await httpClient.fetchText({ url, signal });
+    const { body } = await httpClient.fetchText({ url, scheduleRequest });
     const { prices } = validateEnvelope(parseJson(body), chartSchema);
     return createMonthHistory(
       createPricePoints(prices.map(([t, v]) => ({ t, v }))),

@@ -35,8 +35,11 @@ const splitRows = (body: string) =>
 export const createDshieldSource = (httpClient: HttpClient): MapSource => ({
   kind: 'map',
   id: dshield.id,
-  async fetchFeatures({ now, signal }) {
-    const { body } = await httpClient.fetchText({ url: dshield.url, signal });
+  async fetchFeatures({ now, scheduleRequest }) {
+    const { body } = await httpClient.fetchText({
+      url: dshield.url,
+      scheduleRequest,
+    });
     const updatedAt = parseDate(UPDATED_PATTERN.exec(body)?.[1] ?? '');
     const rows = splitRows(body);
     if (updatedAt === null || rows.length === 0) {

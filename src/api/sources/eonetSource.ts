@@ -101,8 +101,11 @@ const mapWildfire = (event: EonetEvent): MapFeature | null => {
 export const createEonetSource = (httpClient: HttpClient): MapSource => ({
   kind: 'map',
   id: eonet.id,
-  async fetchFeatures({ signal }) {
-    const { body } = await httpClient.fetchText({ url: EVENTS_URL, signal });
+  async fetchFeatures({ scheduleRequest }) {
+    const { body } = await httpClient.fetchText({
+      url: EVENTS_URL,
+      scheduleRequest,
+    });
     const { events } = validateEnvelope(parseJson(body), envelopeSchema);
     const { records, skipReasons } = mapRecords(
       events,

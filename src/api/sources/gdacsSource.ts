@@ -37,7 +37,7 @@ const formatIsoDay = (time: number): string =>
 const fetchAllPages = async (
   httpClient: HttpClient,
   search: Record<string, string>,
-  { now, signal }: SourceRequest,
+  { now, scheduleRequest }: SourceRequest,
 ): Promise<unknown[]> => {
   const pages: unknown[][] = [];
   for (let pageNumber = 1; pageNumber <= MAX_PAGE_COUNT; pageNumber += 1) {
@@ -47,7 +47,10 @@ const fetchAllPages = async (
       toDate: formatIsoDay(now + DAY_MS),
       pagenumber: pageNumber,
     });
-    const { status, body } = await httpClient.fetchText({ url, signal });
+    const { status, body } = await httpClient.fetchText({
+      url,
+      scheduleRequest,
+    });
     // GDACS answers 204 when nothing matches, and past the last page.
     const page =
       status === 204

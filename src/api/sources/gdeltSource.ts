@@ -68,7 +68,7 @@ export const createGdeltSource = (httpClient: HttpClient): EventSource => ({
     const { query, url, nextCursor } = planQuery(request);
     const { body } = await httpClient.fetchText({
       url,
-      signal: request.signal,
+      scheduleRequest: request.scheduleRequest,
     });
     const { records, skipReasons } = mapRecords(
       parseArticleList(body),

@@ -114,7 +114,7 @@ const createOutageFeature = (outage: SignalDrop, windowEnd: number) => {
 export const createIodaSource = (httpClient: HttpClient): MapSource => ({
   kind: 'map',
   id: ioda.id,
-  async fetchFeatures({ now, signal }) {
+  async fetchFeatures({ now, scheduleRequest }) {
     const until = toEpochSeconds(now);
     const url = buildUrl(ioda.url, {
       entityType: 'country',
@@ -124,7 +124,7 @@ export const createIodaSource = (httpClient: HttpClient): MapSource => ({
       // In the default order, the limit cuts off the newest events.
       orderBy: 'time/desc',
     });
-    const { body } = await httpClient.fetchText({ url, signal });
+    const { body } = await httpClient.fetchText({ url, scheduleRequest });
     const envelope = validateEnvelope(parseJson(body), envelopeSchema);
     const { records, skipReasons } = mapRecords(
       envelope.data,

@@ -130,7 +130,7 @@ const mapEarthquake = (record: InferType<typeof featureSchema>) => {
 export const createUsgsSource = (httpClient: HttpClient): MapSource => ({
   kind: 'map',
   id: usgs.id,
-  async fetchFeatures({ now, signal, lastSuccessAt }) {
+  async fetchFeatures({ now, scheduleRequest, lastSuccessAt }) {
     const needsWeek =
       lastSuccessAt === null ||
       Math.abs(now - lastSuccessAt) > MAX_DAY_FEED_GAP_MS;

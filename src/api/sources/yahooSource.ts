@@ -4,7 +4,7 @@ import {
 } from '../../config/instruments';
 import { API_SOURCES } from '../../config/sources';
 import { SourceError } from '../../domain/sources/SourceError';
-import type { HttpClient } from '../../types/http.types';
+import type { HttpClient, RequestScheduler } from '../../types/http.types';
 import type { MarketSource, QuoteResponse } from '../../types/source.types';
 import { buildUrl } from '../buildUrl';
 import { createMonthHistory } from '../markets/priceHistory';
@@ -21,7 +21,7 @@ interface QuoteRequest {
   instruments: InstrumentDefinition[];
 }
 
-type BatchResult = QuoteResponse & { batchError?: SourceError };
+type BatchResult = QuoteResponse & { partialError?: SourceError };
 
 const { yahoo } = API_SOURCES;
 const MAX_SPARK_SYMBOL_COUNT = 20;
@@ -57,10 +57,10 @@ const createSparkRequests = (): QuoteRequest[] => {
 const fetchBatchResult = async (
   httpClient: HttpClient,
   { url, instruments }: QuoteRequest,
-  signal: AbortSignal,
+  scheduleRequest: RequestScheduler,
 ): Promise<BatchResult> => {
   try {
-    const { body } = await httpClient.fetchText({ url, signal });
+    const { body } = await httpClient.fetchText({ url, scheduleRequest });
     // Results are not in request order, and omit unknown symbols.
     const { records, skipReasons } = mapRecords(
       parseSeriesList(body),
@@ -77,7 +77,7 @@ const fetchBatchResult = async (
     if (!(error instanceof SourceError)) {
       throw error;
     }
-    return { quotes: [], skipReasons: [], batchError: error };
+    return { quotes: [], skipReasons: [], partialError: error };
   }
 };
 
@@ -85,10 +85,10 @@ const fetchBatchResult = async (
 const fetchWithFallback = async (
   httpClient: HttpClient,
   request: QuoteRequest,
-  signal: AbortSignal,
+  scheduleRequest: RequestScheduler,
 ): Promise<BatchResult[]> => {
-  const result = await fetchBatchResult(httpClient, request, signal);
-  const code = result.batchError?.code;
+  const result = await fetchBatchResult(httpClient, request, scheduleRequest);
+  const code = result.partialError?.code;
   if (code !== 'httpStatus' && code !== 'invalidResponse') {
     return [result];
   }
@@ -98,7 +98,9 @@ const fetchWithFallback = async (
       url: buildChartUrl(instrument.symbol, WEEK_PARAMETERS),
       instruments: [instrument],
     }))
-    .map(chartRequest => fetchBatchResult(httpClient, chartRequest, signal));
+    .map(chartRequest =>
+      fetchBatchResult(httpClient, chartRequest, scheduleRequest),
+    );
   return [result, ...(await Promise.all(chartResults))];
 };
 
@@ -106,21 +108,21 @@ export const createYahooSource = (httpClient: HttpClient): MarketSource => ({
   kind: 'market',
   id: yahoo.id,
 
-  async fetchQuotes({ signal }) {
+  async fetchQuotes({ scheduleRequest }) {
     const batches = await Promise.all(
       createSparkRequests().map(request =>
-        fetchWithFallback(httpClient, request, signal),
+        fetchWithFallback(httpClient, request, scheduleRequest),
       ),
     );
     const results = batches.flat();
     const quotes = results.flatMap(result => result.quotes);
-    const errors = results.flatMap(result => result.batchError ?? []);
+    const errors = results.flatMap(result => result.partialError ?? []);
     // A rate limit takes precedence, since it starts a backoff.
-    const batchError =
+    const partialError =
       errors.find(({ code }) => code === 'rateLimited') ?? errors[0];
     if (quotes.length === 0) {
       throw (
-        batchError ??
+        partialError ??
         new SourceError(
           'noValidRecords',
           'Response has no valid quote for a requested symbol',
@@ -128,12 +130,12 @@ export const createYahooSource = (httpClient: HttpClient): MarketSource => ({
       );
     }
     const skipReasons = new Set(results.flatMap(result => result.skipReasons));
-    return { quotes, skipReasons: Array.from(skipReasons), batchError };
+    return { quotes, skipReasons: Array.from(skipReasons), partialError };
   },
 
-  async fetchMonthHistory({ symbol, signal }) {
+  async fetchMonthHistory({ symbol, scheduleRequest }) {
     const url = buildChartUrl(symbol, MONTH_PARAMETERS);
-    const { body } = await httpClient.fetchText({ url, signal });
+    const { body } = await httpClient.fetchText({ url, scheduleRequest });
     const { records } = mapRecords(
       parseSeriesList(body),
       seriesSchema,

@@ -81,6 +81,7 @@ export const parseFleetTracker = (
         id: `usni:${hullNumber}`,
         origin: 'fleetTracker',
         assetType,
+        operatorCode: 'US',
         unitName: `${name} (${hullNumber})`,
         ...area,
         ...report,

@@ -48,8 +48,10 @@ export const fetchMonthHistory =
     const requestedAt = clock.getNow();
     dispatch(historyRequested(symbol));
     try {
-      const response = await runRequest(API_SOURCES[sourceId], signal =>
-        source.fetchMonthHistory({ symbol, signal }),
+      const response = await runRequest(
+        { ...API_SOURCES[sourceId], priority: 'interactive' },
+        scheduleRequest =>
+          source.fetchMonthHistory({ symbol, scheduleRequest }),
       );
       const points = filterValidPoints(response, requestedAt);
       if (points.length < MIN_CHART_POINT_COUNT) {

@@ -7,10 +7,12 @@ import {
   createMemoryStorage,
   type MemoryStorage,
 } from '../dev/fakes/memoryStorage';
+import { BUILT_IN_SOURCES } from '../src/config/sources';
 import { writeChunkedValues } from '../src/store/persistence/chunkedStorage';
 import { encodeSlice } from '../src/store/persistence/storageFormat';
 import { eventsSlice } from '../src/store/slices/eventsSlice';
 import { sourcesSlice } from '../src/store/slices/sourcesSlice';
+import type { Period } from '../src/types/coverage.types';
 import type {
   Dependencies,
   KeyValueStorage,
@@ -74,7 +76,16 @@ export const storeSlice = <State extends object>(
     [slice.name]: encodeSlice({ ...slice.getInitialState(), ...state }),
   });
 
-/** Stores an event cache that was last refreshed at `evaluatedAt`, after more than a week of collection. */
+/** Builds the coverage of feeds that have all been read without a gap in `period`. */
+export const buildFeedCoverage = (period: Period) =>
+  Object.fromEntries(
+    BUILT_IN_SOURCES.filter(source => source.givesCoverage).map(({ id }) => [
+      id,
+      { periods: [period], newestItemAt: period.endedAt },
+    ]),
+  );
+
+/** Stores an event cache whose feeds cover `collectionStartedAt` to `evaluatedAt`, by default the 8 days before NOW. */
 export const storeEvents = async (
   { cacheStorage }: Dependencies,
   {
@@ -94,5 +105,9 @@ export const storeEvents = async (
   await storeSlice(cacheStorage, sourcesSlice, {
     evaluatedAt,
     collectionStartedAt,
+    coverage: buildFeedCoverage({
+      startedAt: collectionStartedAt,
+      endedAt: evaluatedAt,
+    }),
   });
 };

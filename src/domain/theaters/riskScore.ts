@@ -1,3 +1,4 @@
+import type { Period } from '../../types/coverage.types';
 import type { Severity, WorldEvent } from '../../types/event.types';
 import type { Coordinates } from '../../types/geo.types';
 import type { TheaterId, Trend } from '../../types/theater.types';
@@ -20,11 +21,17 @@ export const isScorable = (event: WorldEvent): event is ScorableEvent =>
 export const isInWindow = (ageMs: number, windowMs: number): boolean =>
   ageMs >= 0 && ageMs <= windowMs;
 
+export const computeDecay = (ageMs: number): number =>
+  0.5 ** (ageMs / HALF_LIFE_MS);
+
 /** Returns the unrounded points that an event adds to its theater's score. */
 export const computeWeight = (severity: Severity, ageMs: number): number =>
-  isInWindow(ageMs, SCORE_WINDOW_MS)
-    ? severity * 0.5 ** (ageMs / HALF_LIFE_MS)
-    : 0;
+  isInWindow(ageMs, SCORE_WINDOW_MS) ? severity * computeDecay(ageMs) : 0;
+
+export const getScoreWindow = (endedAt: number): Period => ({
+  startedAt: endedAt - SCORE_WINDOW_MS,
+  endedAt,
+});
 
 export const capScore = (uncappedScore: number): number =>
   Math.min(uncappedScore, MAX_RISK_SCORE);

@@ -5,9 +5,9 @@ import {
   createSourceStatus,
   resetSuccess,
 } from '../../domain/sources/sourceStatus';
+import type { FeedCoverage } from '../../types/coverage.types';
 import type { SourceCursor } from '../../types/source.types';
 import type { SourceStatus } from '../../types/sourceStatus.types';
-import { DAY_MS } from '../../utils/time';
 import {
   allDataDeleted,
   cacheCleared,
@@ -16,39 +16,26 @@ import {
   sourceSucceeded,
 } from '../actions';
 
-/** Most feeds reach back two days at most, so a longer gap cannot be filled. */
-const MAX_COLLECTION_GAP_MS = 2 * DAY_MS;
-
 interface SourcesState {
   statuses: Partial<Record<string, SourceStatus>>;
   cursors: Partial<Record<string, SourceCursor>>;
-  /** The time of the last successful news refresh, at which scores are evaluated. */
+  coverage: Partial<Record<string, FeedCoverage>>;
+  /** When a source last delivered current news. Scores are evaluated, and the cache is pruned, at this time. */
   evaluatedAt: number | null;
-  /** The start of the current uninterrupted period of news collection. */
+  /** When the first news arrived after the cache was last empty. */
   collectionStartedAt: number | null;
 }
 
 const initialState: SourcesState = {
   statuses: {},
   cursors: {},
+  coverage: {},
   evaluatedAt: null,
   collectionStartedAt: null,
 };
 
 const getStatus = (state: SourcesState, sourceId: string): SourceStatus =>
   state.statuses[sourceId] ?? createSourceStatus(sourceId);
-
-const advanceEvaluationTime = (
-  state: SourcesState,
-  evaluatedAt: number,
-): void => {
-  const gapMs = Math.abs(evaluatedAt - (state.evaluatedAt ?? evaluatedAt));
-  state.collectionStartedAt =
-    gapMs > MAX_COLLECTION_GAP_MS
-      ? evaluatedAt
-      : Math.min(state.collectionStartedAt ?? evaluatedAt, evaluatedAt);
-  state.evaluatedAt = evaluatedAt;
-};
 
 /** A provider's rate limit outlasts the cache, and a further request can extend it. */
 const keepRateLimits = (
@@ -81,8 +68,12 @@ export const sourcesSlice = createSlice({
         if (payload.cursor) {
           state.cursors[source.id] = payload.cursor;
         }
+        if (payload.feedCoverage) {
+          state.coverage[source.id] = payload.feedCoverage;
+        }
         if (payload.evaluatedAt !== undefined) {
-          advanceEvaluationTime(state, payload.evaluatedAt);
+          state.evaluatedAt = payload.evaluatedAt;
+          state.collectionStartedAt ??= payload.evaluatedAt;
         }
       })
       .addCase(

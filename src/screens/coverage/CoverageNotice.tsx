@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/common/AppText';
+import { Icon } from '../../components/common/Icon';
+import { Surface } from '../../components/common/Surface';
+import { Touchable } from '../../components/common/Touchable';
+import { CoverageRing } from '../../components/coverage/CoverageRing';
+import { formatCoverage } from '../../components/coverage/formatCoverage';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
+import type { Coverage } from '../../types/coverage.types';
+
+/** Says why a screen's figures are provisional. Renders nothing if they are not. */
+export const CoverageNotice = ({ coverage }: { coverage: Coverage }) => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { cause, share, isProvisional } = coverage;
+  if (!isProvisional) {
+    return null;
+  }
+  const isSourceCause =
+    cause === 'sourcesFailing' || cause === 'sourcesDisabled';
+  return (
+    <Surface>
+      <Touchable
+        onPress={() =>
+          navigation.navigate(isSourceCause ? 'Sources' : 'ScoringMethod')
+        }
+        style={styles.row}
+      >
+        <CoverageRing share={share} hue={isSourceCause ? 'amber' : 'blue'} />
+        <AppText
+          variant="secondary"
+          color={isSourceCause ? 'amber' : 'secondaryText'}
+          style={styles.message}
+        >
+          {formatCoverage(coverage, t)}
+        </AppText>
+        <Icon name="chevron-right" />
+      </Touchable>
+    </Surface>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: 10,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+  },
+  message: { flex: 1 },
+});

@@ -1,0 +1,43 @@
+import type { WorldEvent } from '../../types/event.types';
+import type { Coordinates } from '../../types/geo.types';
+import type { LocationRef } from '../../types/location.types';
+import { computeDistanceKm, KM_PER_DEGREE } from '../geo/distance';
+
+type EventLocation = Pick<
+  WorldEvent,
+  'lat' | 'lon' | 'locationPrecision' | 'countryCode'
+> & { affectedCountryCodes?: string[] };
+
+/** False for an event that names only a country, whose coordinates are just that country's label point. */
+export const hasOwnCoordinates = <Event extends EventLocation>(
+  event: Event,
+): event is Event & Coordinates =>
+  event.locationPrecision !== 'country' &&
+  event.lat !== null &&
+  event.lon !== null;
+
+/** A hazard belongs to every country that it affects. A city's radius extends across borders. */
+export const isEventInLocation = (
+  event: EventLocation,
+  location: LocationRef,
+): boolean => {
+  if (location.kind === 'country') {
+    return (
+      event.countryCode === location.countryCode ||
+      (event.affectedCountryCodes?.includes(location.countryCode) ?? false)
+    );
+  }
+  return (
+    hasOwnCoordinates(event) &&
+    // The latitude alone rejects most events without trigonometry.
+    Math.abs(event.lat - location.lat) * KM_PER_DEGREE <= location.radiusKm &&
+    computeDistanceKm(event, location) <= location.radiusKm
+  );
+};
+
+/** True for a report that names the country and no location within it. */
+export const isCountryOnlyEvent = (
+  event: EventLocation,
+  countryCode: string,
+): boolean =>
+  event.locationPrecision === 'country' && event.countryCode === countryCode;

@@ -2,38 +2,32 @@ import axios, { type AxiosResponse } from 'axios';
 import { APP_NAME, APP_VERSION } from '../config/appInfo';
 import { SourceError } from '../domain/sources/SourceError';
 import type { HttpClient, HttpResponse } from '../types/http.types';
-import { MAX_RESPONSE_LENGTH } from './limits';
+import { decodeBody } from './decodeBody';
 
-const readResponse = ({
-  status,
-  headers,
-  data,
-}: AxiosResponse<string>): HttpResponse => {
+const readResponse = (response: AxiosResponse<ArrayBuffer>): HttpResponse => {
+  const { status, data, request } = response;
   if (status >= 300 && status !== 304) {
     const code = status === 429 ? 'rateLimited' : 'httpStatus';
     throw new SourceError(code, `HTTP status ${status}`, status);
   }
-  // A progress listener could abort earlier, but with one React Native silently
-  // drops each chunk of text that holds an invalid byte.
-  if (data.length > MAX_RESPONSE_LENGTH) {
-    throw new SourceError(
-      'responseTooLarge',
-      `Response exceeds ${MAX_RESPONSE_LENGTH} characters`,
-    );
-  }
+  const headers = Object.fromEntries(
+    Object.entries(response.headers).map(([name, value]) => [
+      name.toLowerCase(),
+      String(value),
+    ]),
+  );
   return {
     status,
-    headers: Object.fromEntries(
-      Object.entries(headers).map(([name, value]) => [
-        name.toLowerCase(),
-        String(value),
-      ]),
-    ),
-    body: data,
+    headers,
+    body: decodeBody(new Uint8Array(data), headers['content-type']),
+    finalUrl: request.responseURL || undefined,
   };
 };
 
-export const createHttpClient = (): HttpClient => {
+/** `getNetworkErrorMessage` returns the platform's message for the request that has just failed. */
+export const createHttpClient = (
+  getNetworkErrorMessage?: () => string | null,
+): HttpClient => {
   const instance = axios.create({
     headers: {
       // Several providers refuse a default or browser-like User-Agent.
@@ -44,19 +38,24 @@ export const createHttpClient = (): HttpClient => {
     },
     // React Native stores and sends cookies by default.
     withCredentials: false,
-    // Providers mislabel their Content-Type, so adapters parse the body.
-    responseType: 'text',
+    // The platforms' own decoding ignores the encoding in an XML declaration.
+    responseType: 'arraybuffer',
     validateStatus: null,
   });
 
   return {
     fetchText: ({ url, scheduleRequest, headers }) =>
-      scheduleRequest(({ signal }) =>
+      scheduleRequest(({ signal, reportProgress }) =>
         instance
-          .get<string>(url, { headers, signal })
-          .then(readResponse, (error: Error) => {
-            throw new SourceError('network', error.message);
+          .get<ArrayBuffer>(url, {
+            headers,
+            signal,
+            onDownloadProgress: reportProgress,
+          })
+          .catch((error: Error) => {
+            const message = getNetworkErrorMessage?.() ?? error.message;
+            throw new SourceError('network', message);
           }),
-      ),
+      ).then(readResponse),
   };
 };

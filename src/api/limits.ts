@@ -1,5 +1,5 @@
-/** The largest recorded response of a built-in source has 255,000 characters. */
-export const MAX_RESPONSE_LENGTH = 4_000_000;
+/** The largest recorded response of a built-in source has 614,000 bytes, decompressed. */
+export const MAX_RESPONSE_BYTES = 4_000_000;
 
 /** Per response. A week of USGS earthquakes has about 400 records. */
 export const MAX_RECORD_COUNT = 5000;

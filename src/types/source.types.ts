@@ -14,6 +14,8 @@ export type SourceCursor = Record<string, string>;
 export interface SourceRequest {
   now: number;
   scheduleRequest: RequestScheduler;
+  /** Lets input and rendering run between the batches of a long response. */
+  yieldToEventLoop(): Promise<void>;
   lastSuccessAt: number | null;
   consecutiveErrorCount: number;
   /** The cursor of the last successful response. Empty before the first. */
@@ -44,6 +46,13 @@ export interface NewsRecord {
   /** The category and upper tone bound of the query that returned the record. */
   queriedCategory?: EventCategory;
   queriedTone?: number;
+}
+
+/** A feed that a web page links to. */
+export interface AdvertisedFeed {
+  url: string;
+  /** Empty if the page gives none. */
+  title: string;
 }
 
 /** HTTP 304 is a response without records. */

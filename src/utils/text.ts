@@ -1,6 +1,11 @@
 const NON_ASCII_PATTERN = /[^ -~]/;
 // A single space is not matched, since each match is slow on Hermes.
 const IRREGULAR_WHITESPACE_PATTERN = /\s{2,}|[^\S ]/g;
+// Control characters other than whitespace, direction marks and overrides, and
+// zero-width characters other than the joiners that scripts and emoji need.
+const CONTROL_CHARACTER_PATTERN =
+  // eslint-disable-next-line no-control-regex
+  /[\x00-\x08\x0e-\x1f\x7f-\x9f\xad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 
 // Letters and punctuation that Unicode normalization does not decompose.
 const ASCII_EQUIVALENTS: Record<string, string> = {
@@ -38,6 +43,15 @@ export const foldText = (text: string): string => {
 
 export const collapseWhitespace = (text: string): string =>
   text.replace(IRREGULAR_WHITESPACE_PATTERN, ' ').trim();
+
+export const removeControlCharacters = (text: string): string =>
+  text.replace(CONTROL_CHARACTER_PATTERN, '');
+
+/** Prepares outside text for display and analysis: one line, with composed accents and no control characters. */
+export const cleanText = (text: string): string =>
+  collapseWhitespace(
+    isAscii(text) ? text : removeControlCharacters(text).normalize(),
+  );
 
 /** Returns `index`, or the index before it when `index` would split a surrogate pair. */
 export const alignToCodePoint = (text: string, index: number): number =>

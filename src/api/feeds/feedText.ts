@@ -1,37 +1,51 @@
-import { collapseWhitespace } from '../../utils/text';
+import { cleanText } from '../../utils/text';
 import { MAX_SUMMARY_HTML_LENGTH } from '../limits';
-import { convertHtmlToText, decodeEntities, decodeXml } from './markup';
+import { convertHtmlToText, decodeEntities, removeTags } from './markup';
 
 const CDATA_MARKER_PATTERN = /<!\[CDATA\[|\]\]>/g;
-const FORMATTING_TAG_PATTERN =
-  /<\/?(?:a|b|i|u|p|em|strong|span|sub|sup|cite)(?:\s[^<>]*)?>/gi;
-const LINE_BREAK_PATTERN = /<br ?\/?>/gi;
+const HIDDEN_MARKUP_PATTERN = /<!--[^]*?-->|<(script|style)\b[^]*?<\/\1>/gi;
+const TAG_PATTERN = /<\/?([a-z][\w:-]*)(?:\s[^<>]*|\/)?>/gi;
+const UNAMBIGUOUS_TAG_PATTERN = /^<\/|\/>$|=|^<(?:[abipu]|br|em|strong|span)>/i;
 // Publishers escape punctuation twice by mistake, as in `&amp;#8217;`. An angle
 // bracket that is escaped twice belongs to a headline about markup.
 const DOUBLE_ESCAPED_PATTERN = /&(?![lg]t;)#?\w{2,8};/g;
 
 // A dateline names the reporter's city, which must not become the event's location.
 const DATELINE_PATTERN =
-  /^[^()]{0,60}\((?:Yonhap|Reuters|AP|AFP)\) ?[-–—]{1,2} ?/;
+  /^[^()]{0,60}(?:\((?:Yonhap|Reuters|AP|AFP)\) ?[-–—]{1,2} ?|\d \(CNA\) )/;
 const READ_MORE_PATTERN =
   /(?:Continue [Rr]eading|Read [Mm]ore|Follow DW[\w ]{0,30}|DW has (?:more|the latest))[ .…»→]*$/;
 const TRUNCATION_MARK_PATTERN = / ?\[(?:\.\.\.|…)\]$/;
 const SENTENCE_END_PATTERN = /[.!?…]["'”’]?$/;
 const ATTRIBUTION_PATTERN = / (?:appeared first|first appeared) on /;
 
-/** Reads a title that is not declared as HTML: `<img>` in it is part of the text. */
-export const readPlainTitle = (xml: string): string =>
-  collapseWhitespace(
-    decodeEntities(xml.replace(CDATA_MARKER_PATTERN, ''))
-      .replace(LINE_BREAK_PATTERN, ' ')
-      .replace(FORMATTING_TAG_PATTERN, '')
-      .replace(DOUBLE_ESCAPED_PATTERN, decodeEntities),
-  );
-
 const truncateHtml = (html: string): string =>
   html.length > MAX_SUMMARY_HTML_LENGTH
     ? html.slice(0, MAX_SUMMARY_HTML_LENGTH).replace(/<[^<>]*$/, '')
     : html;
+
+/** Keeps a start tag without attributes or an end tag, as in "Flaw in <script> parsing". */
+const removeTitleMarkup = (title: string): string =>
+  title
+    .replace(HIDDEN_MARKUP_PATTERN, ' ')
+    .replace(TAG_PATTERN, (tag, name) =>
+      UNAMBIGUOUS_TAG_PATTERN.test(tag) || title.includes(`</${name}>`)
+        ? removeTags(tag)
+        : tag,
+    );
+
+/** Reads a title that is not declared as HTML, although publishers put markup in it. */
+export const readPlainTitle = (xml: string): string => {
+  const text = decodeEntities(
+    truncateHtml(xml).replace(CDATA_MARKER_PATTERN, ''),
+  );
+  return cleanText(
+    removeTitleMarkup(text).replace(DOUBLE_ESCAPED_PATTERN, decodeEntities),
+  );
+};
+
+export const readDescription = (html: string): string =>
+  convertHtmlToText(truncateHtml(html));
 
 /** Removes WordPress's "The post <title> appeared first on <site>.", whole or truncated. */
 const removeAttribution = (text: string, title: string): string => {
@@ -54,14 +68,11 @@ const replaceTruncationMark = (text: string): string => {
   return isInterrupted ? `${prose}…` : prose;
 };
 
-/** Returns the publisher's prose, or an empty string if it only repeats `title`. */
-export const readSummary = (xml: string, title: string): string => {
-  const text = convertHtmlToText(truncateHtml(decodeXml(xml)));
-  const summary = replaceTruncationMark(
-    removeAttribution(text, title)
+/** Removes datelines and the tails that publishing software adds to a description. */
+export const cleanSummary = (description: string, title: string): string =>
+  replaceTruncationMark(
+    removeAttribution(description, title)
       .replace(DATELINE_PATTERN, '')
       .replace(READ_MORE_PATTERN, '')
       .trim(),
   );
-  return summary === title ? '' : summary;
-};

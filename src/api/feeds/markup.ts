@@ -1,5 +1,5 @@
 import { decode } from 'html-entities';
-import { collapseWhitespace } from '../../utils/text';
+import { cleanText } from '../../utils/text';
 
 // An unterminated section matches to the end of the input, so that matching
 // takes linear time.
@@ -12,7 +12,7 @@ const TAG_PATTERN = /<\/?[a-z][^<>]*>/gi;
 
 /** Decodes once. The semicolon is required, so `?a=1&copy=2` is unchanged. */
 export const decodeEntities = (text: string): string =>
-  decode(text, { scope: 'strict' });
+  text.includes('&') ? decode(text, { scope: 'strict' }) : text;
 
 /** Returns the character data of an element's inner XML. CDATA is literal. */
 export const decodeXml = (xml: string): string =>
@@ -23,12 +23,17 @@ export const decodeXml = (xml: string): string =>
         .join('')
     : decodeEntities(xml);
 
+/** Removes comments, scripts, style sheets and captions, with their contents. */
+export const removeNonProse = (html: string): string =>
+  html.replace(NON_PROSE_PATTERN, ' ');
+
+/** Replaces each block-level tag by a space, and removes the other tags. */
+export const removeTags = (html: string): string =>
+  html.replace(BLOCK_TAG_PATTERN, ' ').replace(TAG_PATTERN, '');
+
 export const convertHtmlToText = (html: string): string =>
-  collapseWhitespace(
+  cleanText(
     decodeEntities(
-      html
-        .replace(NON_PROSE_PATTERN, ' ')
-        .replace(BLOCK_TAG_PATTERN, ' ')
-        .replace(TAG_PATTERN, ''),
+      html.includes('<') ? removeTags(removeNonProse(html)) : html,
     ),
   );

@@ -1,55 +1,75 @@
 import { collapseWhitespace, foldText } from '../../utils/text';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../utils/time';
+import { parseTimeMs } from './parseTime';
 
 const MAX_DATE_LENGTH = 100;
 
-// English, then the Spanish, French and German names of localized feeds.
-// prettier-ignore
+// English, then the names in localized feeds: Spanish, French, German,
+// Portuguese, Italian, Dutch, Indonesian, Turkish and Russian.
 const MONTH_PATTERNS = [
-  /^(jan|ene)/, /^fe[bv]/, /^(mar|mrz)/, /^a[pbv]r/, /^ma[yi]/, /^jui?n/,
-  /^jui?l/, /^(aug|ago|aou)/, /^sep/, /^o[ck]t/, /^nov/, /^(de[cz]|dic)/,
+  /^(jan|ene|gen|oca|янв)/,
+  /^(fe[bv]|sub|фев)/,
+  /^(mar|mr[zt]|maa|мар)/,
+  /^(a[pbv]r|nis|апр)/,
+  /^(ma[yig]|mei|ма[ия])/,
+  /^(jui?n|giu|haz|июн)/,
+  /^(jui?l|lug|tem|июл)/,
+  /^(aug|ag[ou]|aou|авг)/,
+  /^(se[pt]|eyl|сен)/,
+  /^(o[ckut]t|eki|окт)/,
+  /^(nov|kas|ноя)/,
+  /^(de[czs]|dic|ara|дек)/,
 ];
 
-// The zones of RFC 822, then common abbreviations. IST is absent, since it
-// names the zones of India, Ireland and Israel.
+type DateField = 'year' | 'month' | 'day' | 'time';
+
+const NAME = String.raw`[^\d .,/-]+`;
+const WEEKDAY = String.raw`(?:[^\d .,]+[., ]+)?`;
+const DAY = String.raw`(\d\d?)(?:st|nd|rd|th|\.)?`;
+const TIME = '(?:(?:t|,? )(.+))?';
+
+/** `fields` names the groups of `source`, in order. */
+const defineFormat = (source: string, ...fields: DateField[]) => ({
+  pattern: new RegExp(`^${WEEKDAY}${source}$`),
+  fields,
+});
+
 // prettier-ignore
-const ZONE_OFFSET_HOURS = new Map(Object.entries({
-  ut: 0, utc: 0, gmt: 0, z: 0, est: -5, edt: -4, cst: -6, cdt: -5, mst: -7,
-  mdt: -6, pst: -8, pdt: -7, bst: 1, cet: 1, cest: 2, eet: 2, eest: 3, msk: 3,
-  wat: 1, sast: 2, eat: 3, pkt: 5, hkt: 8, sgt: 8, jst: 9, kst: 9, aest: 10,
-  aedt: 11, nzst: 12, nzdt: 13,
-}));
+const DATE_FORMATS = [
+  // Fri, 08 Jan 2027 14:30:00 GMT
+  defineFormat(String.raw`${DAY}(?: de |[ -])(${NAME})[.,]?(?: de |[ -])(\d{4}|\d\d)${TIME}`, 'day', 'month', 'year', 'time'),
+  // 2027-01-08T14:30:00Z, 2027/1/8 14:30, 2027年1月8日 14:30
+  defineFormat(`(\\d{4})[-/.年](\\d\\d?)[-/.月](\\d\\d?)日?${TIME}`, 'year', 'month', 'day', 'time'),
+  // 20270108T143000Z
+  defineFormat(String.raw`(\d{4})(\d\d)(\d\d)${TIME}`, 'year', 'month', 'day', 'time'),
+  // Friday, January 8, 2027 2:30 pm
+  defineFormat(String.raw`(${NAME})\.? ${DAY},? (\d{4})${TIME}`, 'month', 'day', 'year', 'time'),
+  // Fri Jan 08 14:30:00 UTC 2027
+  defineFormat(String.raw`(${NAME}) ${DAY} (\d\d?:.+) (\d{4})`, 'month', 'day', 'time', 'year'),
+  // 08.01.2027 14:30; no locale puts the month first with periods.
+  defineFormat(String.raw`(\d\d?)\. ?(\d\d?)\. ?(\d{4})${TIME}`, 'day', 'month', 'year', 'time'),
+];
 
-const YEAR_FIRST_PATTERN = /^(\d{4})[-/]?(\d\d)[-/]?(\d\d)(?:[t ](.+))?$/;
-const DAY_FIRST_PATTERN =
-  /^(?:[a-z]+[., ]+)?(\d\d?)(?:st|nd|rd|th|\.)?[ -]([a-z]+)[.,]?[ -](\d{4}|\d\d)(?:,? (.+))?$/;
-const MONTH_FIRST_PATTERN =
-  /^(?:[a-z]+[., ]+)?([a-z]+)\.? (\d\d?)(?:st|nd|rd|th)?,? (\d{4})(?:,? (.+))?$/;
-const TIME_PATTERN =
-  /^(?:at |- )?(\d\d?):?(\d\d)(?::?(\d\d(?:\.\d+)?))? ?([ap]m\b)? ?([^(]*?)(?: \(.*\))?$/;
-const OFFSET_PATTERN = /^(?:gmt|utc)? ?([+-])([01]?\d):?([0-5]\d)?$/;
+// 15/01/2027 and 01/15/2027
+const NUMERIC_DATE = String.raw`(\d\d?)[/-](\d\d?)[/-](\d{4})${TIME}`;
+const DAY_FIRST_FORMAT = defineFormat(
+  NUMERIC_DATE,
+  'day',
+  'month',
+  'year',
+  'time',
+);
+const MONTH_FIRST_FORMAT = defineFormat(
+  NUMERIC_DATE,
+  'month',
+  'day',
+  'year',
+  'time',
+);
 
-const findMonthIndex = (name: string): number =>
-  MONTH_PATTERNS.findIndex(pattern => pattern.test(name));
-
-const matchDate = (text: string) => {
-  const yearFirst = YEAR_FIRST_PATTERN.exec(text);
-  if (yearFirst) {
-    const [, year, month, day, time] = yearFirst;
-    return { year, monthIndex: Number(month) - 1, day, time };
-  }
-  const dayFirst = DAY_FIRST_PATTERN.exec(text);
-  if (dayFirst) {
-    const [, day, month, year, time] = dayFirst;
-    return { year, monthIndex: findMonthIndex(month), day, time };
-  }
-  const monthFirst = MONTH_FIRST_PATTERN.exec(text);
-  if (monthFirst) {
-    const [, month, day, year, time] = monthFirst;
-    return { year, monthIndex: findMonthIndex(month), day, time };
-  }
-  return null;
-};
+const parseMonthIndex = (month: string): number =>
+  /^\d/.test(month)
+    ? Number(month) - 1
+    : MONTH_PATTERNS.findIndex(pattern => pattern.test(month));
 
 /** RFC 2822 reads the years 00 to 49 as 2000 to 2049. */
 const parseYear = (text: string): number => {
@@ -57,38 +77,22 @@ const parseYear = (text: string): number => {
   return text.length === 2 ? year + (year < 50 ? 2000 : 1900) : year;
 };
 
-const parseZoneOffsetMs = (zone: string): number | null => {
-  const offset = OFFSET_PATTERN.exec(zone);
-  if (offset) {
-    const [, sign, hours, minutes = '0'] = offset;
-    const offsetMs = Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS;
-    return sign === '-' ? -offsetMs : offsetMs;
-  }
-  const offsetHours = ZONE_OFFSET_HOURS.get(zone || 'utc');
-  return offsetHours === undefined ? null : offsetHours * HOUR_MS;
-};
-
-/** Returns the milliseconds from midnight UTC to a time such as `9:05 pm est`. */
-const parseTimeMs = (text: string): number | null => {
-  const match = TIME_PATTERN.exec(text);
+const parseFormat = (
+  text: string,
+  { pattern, fields }: ReturnType<typeof defineFormat>,
+): number | null => {
+  const match = pattern.exec(text);
   if (!match) {
     return null;
   }
-  const [, hourText, minuteText, secondText = '0', meridiem, zone] = match;
-  const [hour, minute, second] = [hourText, minuteText, secondText].map(Number);
-  const offsetMs = parseZoneOffsetMs(zone);
-  if (offsetMs === null || hour > 23 || minute > 59 || second >= 61) {
-    return null;
-  }
-  const hourOfDay = meridiem
-    ? (hour % 12) + (meridiem === 'pm' ? 12 : 0)
-    : hour;
-  return (
-    hourOfDay * HOUR_MS +
-    minute * MINUTE_MS +
-    Math.round(second * SECOND_MS) -
-    offsetMs
-  );
+  const getField = (field: DateField) => match[fields.indexOf(field) + 1];
+  const monthIndex = parseMonthIndex(getField('month'));
+  const year = parseYear(getField('year'));
+  const midnight = Date.UTC(year, monthIndex, Number(getField('day')));
+  // Date.UTC carries an out-of-range day or month into the next unit.
+  const isCalendarDate = new Date(midnight).getUTCMonth() === monthIndex;
+  const timeMs = parseTimeMs(getField('time') ?? '00:00');
+  return isCalendarDate && timeMs !== null ? midnight + timeMs : null;
 };
 
 /**
@@ -96,17 +100,18 @@ const parseTimeMs = (text: string): number | null => {
  * variants, which `Date.parse` misreads on Hermes. A time without a zone is UTC.
  * Returns null for an invalid date and for an ambiguous one, such as 01/02/2027.
  */
-export const parseDate = (text: string): number | null => {
-  const date = matchDate(
-    foldText(collapseWhitespace(text).slice(0, MAX_DATE_LENGTH)),
-  );
-  if (!date) {
-    return null;
+export const parseDate = (input: string): number | null => {
+  const text = foldText(collapseWhitespace(input).slice(0, MAX_DATE_LENGTH));
+  for (const format of DATE_FORMATS) {
+    const time = parseFormat(text, format);
+    if (time !== null) {
+      return time;
+    }
   }
-  const { year, monthIndex, day, time = '00:00' } = date;
-  const midnight = Date.UTC(parseYear(year), monthIndex, Number(day));
-  // Date.UTC carries an out-of-range day or month into the next unit.
-  const isCalendarDate = new Date(midnight).getUTCMonth() === monthIndex;
-  const timeMs = parseTimeMs(time);
-  return isCalendarDate && timeMs !== null ? midnight + timeMs : null;
+  const dayFirstTime = parseFormat(text, DAY_FIRST_FORMAT);
+  const monthFirstTime = parseFormat(text, MONTH_FIRST_FORMAT);
+  if (dayFirstTime === null || monthFirstTime === null) {
+    return dayFirstTime ?? monthFirstTime;
+  }
+  return dayFirstTime === monthFirstTime ? dayFirstTime : null;
 };

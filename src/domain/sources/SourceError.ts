@@ -1,3 +1,4 @@
+import type { AdvertisedFeed } from '../../types/source.types';
 import type {
   SourceErrorCode,
   SourceFailure,
@@ -17,6 +18,16 @@ export class SourceError extends Error {
     this.name = 'SourceError';
     this.code = code;
     this.httpStatus = httpStatus;
+  }
+}
+
+/** The address of a feed returned a web page. */
+export class WebPageError extends SourceError {
+  readonly advertisedFeeds: AdvertisedFeed[];
+
+  constructor(message: string, advertisedFeeds: AdvertisedFeed[]) {
+    super('htmlResponse', message);
+    this.advertisedFeeds = advertisedFeeds;
   }
 }
 

@@ -1,7 +1,7 @@
+import { removeControlCharacters } from '../../utils/text';
 import { computeArticleId } from '../events/deduplicationKeys';
 
-// Line breaks, and the zero-width and directional marks that copied text can carry.
-const INVISIBLE_PATTERN = /[\r\n\t\u200b-\u200f\u202a-\u202e\ufeff]/g;
+const LINE_BREAK_PATTERN = /[\r\n\t]/g;
 const ENCLOSING_PATTERN = /^[\s<"'“‘«]+|[\s>"'”’»]+$/g;
 const FEED_SCHEME_PATTERN = /^feed:(\/\/)?/i;
 const ADDRESS_PATTERN = /^(?:([a-z]+) ?: ?\/+|\/\/)?([^/?#]*)([^#]*)/i;
@@ -17,9 +17,9 @@ const cleanAuthority = (authority: string): string =>
 
 /** Converts a typed or pasted address to a URL. The result is not validated. */
 export const cleanFeedUrl = (input: string): string => {
-  const address = input
+  const address = removeControlCharacters(input)
     .normalize('NFKC')
-    .replace(INVISIBLE_PATTERN, '')
+    .replace(LINE_BREAK_PATTERN, '')
     .replace(ENCLOSING_PATTERN, '')
     .replace(FEED_SCHEME_PATTERN, '');
   if (address === '') {

@@ -69,7 +69,11 @@ const saveFeed =
 /** Requests `url`, a valid https URL, and saves the feed if it has a valid item. */
 export const addCustomFeed =
   (url: string): AppThunk<Promise<AddFeedResult>> =>
-  async (dispatch, getState, { clock, createFeedSource, runRequest }) => {
+  async (
+    dispatch,
+    getState,
+    { clock, createFeedSource, runRequest, yieldToEventLoop },
+  ) => {
     if (!selectIsOnline(getState())) {
       return { errorCode: 'offline' };
     }
@@ -80,6 +84,7 @@ export const addCustomFeed =
         source.fetchEvents({
           now,
           scheduleRequest,
+          yieldToEventLoop,
           consecutiveErrorCount: 0,
           lastSuccessAt: null,
           cursor: {},

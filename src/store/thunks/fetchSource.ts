@@ -69,7 +69,7 @@ export const fetchSource =
     definition: SourceDefinition,
     source: Source,
   ): AppThunk<Promise<'succeeded' | 'failed' | 'canceled'>> =>
-  async (dispatch, getState, { clock, runRequest }) => {
+  async (dispatch, getState, { clock, runRequest, yieldToEventLoop }) => {
     const requestedAt = clock.getNow();
     const { statuses, cursors } = getState().sources;
     const { lastSuccessAt, lastError, consecutiveErrorCount } =
@@ -107,6 +107,7 @@ export const fetchSource =
           const request: SourceRequest = {
             now: requestedAt,
             scheduleRequest,
+            yieldToEventLoop,
             lastSuccessAt,
             consecutiveErrorCount,
             cursor: cursors[source.id] ?? {},

@@ -59,6 +59,8 @@ export interface AdvertisedFeed {
 export interface EventResponse extends SourceResponse {
   records: NewsRecord[];
   isNotModified?: boolean;
+  /** Ingest keeps only the first records that have a category, up to this count. */
+  maxKeptCount?: number;
   feedTitle?: string;
   /** The rows of the newest fleet tracker in the response. */
   deployments?: Deployment[];
@@ -87,7 +89,8 @@ export interface MapResponse extends SourceResponse {
   hazards: HazardRecord[];
   /**
    * The response is complete from this time on, so it replaces the source's
-   * cached records in that period. Null stands for the last 7 days.
+   * cached records in that period. Null stands for the last 7 days, and
+   * `Infinity` replaces nothing.
    */
   completeSince: number | null;
 }

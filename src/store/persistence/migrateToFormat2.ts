@@ -5,6 +5,17 @@ const mapRecords = (
   convertRecord: (record: StoredState) => StoredState,
 ) => (records as StoredState[]).map(convertRecord);
 
+const mapValues = <Value>(
+  object: unknown,
+  convertValue: (value: Value, key: string) => StoredState,
+) =>
+  Object.fromEntries(
+    Object.entries(object as Record<string, Value>).map(([key, value]) => [
+      key,
+      convertValue(value, key),
+    ]),
+  );
+
 // Naming the fields is several times faster on Hermes than spreading 5,000 events.
 const convertEvent = (event: StoredState): StoredState => ({
   id: event.id,
@@ -27,6 +38,24 @@ const convertEvent = (event: StoredState): StoredState => ({
   regionId: event.regionId,
   layer: event.layer,
 });
+
+/** Format 1 stored only a posture, which becomes the middle of its band. */
+const SCORES_BY_POSTURE: StoredState = {
+  Low: 10,
+  Guarded: 30,
+  Elevated: 50,
+  High: 70,
+  Severe: 90,
+};
+
+const convertVisit = (visit: StoredState | null) =>
+  visit && {
+    endedAt: visit.endedAt,
+    scores: mapValues<string>(visit.postures, posture => ({
+      score: SCORES_BY_POSTURE[posture],
+      coverageShare: 1,
+    })),
+  };
 
 export const MIGRATION_TO_FORMAT_2 = {
   bookmarks: (state: StoredState) => ({
@@ -55,13 +84,14 @@ export const MIGRATION_TO_FORMAT_2 = {
   }),
   quotes: (state: StoredState) => ({
     ...state,
-    bySymbol: Object.fromEntries(
-      Object.entries(state.bySymbol as Record<string, StoredState>).map(
-        ([symbol, quote]) => [
-          symbol,
-          symbol.endsWith('-USD') ? { ...quote, sourceId: 'coingecko' } : quote,
-        ],
-      ),
+    bySymbol: mapValues<StoredState>(state.bySymbol, (quote, symbol) =>
+      symbol.endsWith('-USD') ? { ...quote, sourceId: 'coingecko' } : quote,
     ),
+  }),
+  // A 304 response covers nothing until a full one has, so the validators are dropped.
+  sources: (state: StoredState) => ({ ...state, coverage: {}, cursors: {} }),
+  visit: (state: StoredState) => ({
+    current: convertVisit(state.current as StoredState | null),
+    previous: convertVisit(state.previous as StoredState | null),
   }),
 };

@@ -2,6 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { createSources } from './api/createSources';
 import { createHttpClient } from './api/httpClient';
 import { createFeedSource } from './api/sources/feedSource';
+import { trackNetworkErrors } from './api/trackNetworkErrors';
 import { TileMap } from './components/maps/TileMap';
 import { appLifecycle } from './services/appLifecycle';
 import { createConnectivity } from './services/connectivity';
@@ -12,7 +13,7 @@ import { isTileMapSupported } from './services/tileMapSupport';
 import type { Dependencies } from './types/dependencies.types';
 
 export const createDependencies = (): Dependencies => {
-  const httpClient = createHttpClient();
+  const httpClient = createHttpClient(trackNetworkErrors());
   return {
     sources: createSources(httpClient),
     createFeedSource: feed => createFeedSource(httpClient, feed),

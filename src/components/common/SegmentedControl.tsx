@@ -1,7 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useThemedStyles } from '../../contexts/ThemeContext';
+import { useAppTheme } from '../../contexts/ThemeContext';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/metrics';
-import type { Theme } from '../../theme/themes';
 import { MAX_CONTROL_FONT_SCALE } from '../../theme/typography';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -11,10 +10,26 @@ export interface Option<Value> {
   label: string;
 }
 
+const PALETTES = {
+  surface: {
+    track: 'control',
+    selectedFill: 'accent',
+    selectedText: 'onAccent',
+    text: 'secondaryText',
+  },
+  hero: {
+    track: 'heroControl',
+    selectedFill: 'onHero',
+    selectedText: 'hero',
+    text: 'onHeroSecondary',
+  },
+} as const;
+
 interface SegmentedControlProps<Value> {
   label: string;
   options: readonly Option<Value>[];
   selectedValue: Value;
+  isOnHero?: boolean;
   style?: StyleProp<ViewStyle>;
   onSelect(value: Value): void;
 }
@@ -23,12 +38,18 @@ export const SegmentedControl = <Value extends string | number>({
   label,
   options,
   selectedValue,
+  isOnHero,
   style,
   onSelect,
 }: SegmentedControlProps<Value>) => {
-  const styles = useThemedStyles(createStyles);
+  const { colors } = useAppTheme();
+  const palette = isOnHero ? PALETTES.hero : PALETTES.surface;
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, { backgroundColor: colors[palette.track] }, style]}
+    >
       {options.map(option => {
         const isSelected = option.value === selectedValue;
         return (
@@ -40,12 +61,15 @@ export const SegmentedControl = <Value extends string | number>({
             style={styles.target}
           >
             <View
-              style={[styles.segment, isSelected && styles.selectedSegment]}
+              style={[
+                styles.segment,
+                isSelected && { backgroundColor: colors[palette.selectedFill] },
+              ]}
             >
               <AppText
                 variant="secondary"
                 weight="semiBold"
-                color={isSelected ? 'onAccent' : 'secondaryText'}
+                color={isSelected ? palette.selectedText : palette.text}
                 maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
               >
                 {option.label}
@@ -58,26 +82,23 @@ export const SegmentedControl = <Value extends string | number>({
   );
 };
 
-const createStyles = ({ colors }: Theme) =>
-  StyleSheet.create({
-    track: {
-      flexDirection: 'row',
-      paddingHorizontal: spacing.xs,
-      borderRadius: radius.control,
-      backgroundColor: colors.control,
-    },
-    target: {
-      flexGrow: 1,
-      minWidth: MIN_TOUCH_SIZE,
-      height: MIN_TOUCH_SIZE,
-      paddingVertical: spacing.xs,
-    },
-    segment: {
-      flex: 1,
-      alignItems: 'center',
-      justifyContent: 'center',
-      paddingHorizontal: 10,
-      borderRadius: radius.control - 3,
-    },
-    selectedSegment: { backgroundColor: colors.accent },
-  });
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.control,
+  },
+  target: {
+    flexGrow: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    paddingVertical: spacing.xs,
+  },
+  segment: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 10,
+    borderRadius: radius.control - 3,
+  },
+});

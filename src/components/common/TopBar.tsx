@@ -38,6 +38,7 @@ export const TopBar = ({
         <AppText
           variant="section"
           role="heading"
+          aria-hidden={title === ''}
           color={isHero ? 'onHero' : 'text'}
           isCentered
           numberOfLines={2}

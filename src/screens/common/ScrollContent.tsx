@@ -1,5 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme, useThemedStyles } from '../../contexts/ThemeContext';
 import { spacing } from '../../theme/metrics';
@@ -7,7 +12,7 @@ import type { Theme } from '../../theme/themes';
 import { PullToRefresh } from './PullToRefresh';
 import { useIsTabScreen } from './ScreenLayout';
 
-interface ScrollContentProps {
+interface ScrollContentProps extends Pick<ScrollViewProps, 'onScroll'> {
   /** Content on the navy background, which continues a hero top bar. */
   hero?: ReactNode;
   /** How far the navy background extends behind the first child. */
@@ -22,6 +27,7 @@ export const ScrollContent = ({
   heroOverlap = 0,
   isRefreshable,
   children,
+  onScroll,
 }: ScrollContentProps) => {
   const { colors } = useAppTheme();
   const styles = useThemedStyles(createStyles);
@@ -37,6 +43,10 @@ export const ScrollContent = ({
       )}
       <ScrollView
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        automaticallyAdjustKeyboardInsets
+        scrollEventThrottle={32}
+        onScroll={onScroll}
         contentContainerStyle={styles.content}
         refreshControl={
           isRefreshable ? (

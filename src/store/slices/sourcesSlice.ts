@@ -1,8 +1,8 @@
 import { createSlice, current } from '@reduxjs/toolkit';
 import {
-  applyFailure,
-  applySuccess,
   createSourceStatus,
+  recordFailure,
+  recordSuccess,
   resetSuccess,
 } from '../../domain/sources/sourceStatus';
 import type { FeedCoverage } from '../../types/coverage.types';
@@ -56,15 +56,11 @@ export const sourcesSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(sourceSucceeded, (state, { payload }) => {
-        const { source, requestedAt, now, recordCount, skipReasons } = payload;
-        state.statuses[source.id] = {
-          ...applySuccess(getStatus(state, source.id), now),
-          lastAttemptAt: requestedAt,
-          ...(recordCount !== undefined && {
-            recordCount,
-            skippedCount: skipReasons.length,
-          }),
-        };
+        const { source } = payload;
+        state.statuses[source.id] = recordSuccess(
+          getStatus(state, source.id),
+          payload,
+        );
         if (payload.cursor) {
           state.cursors[source.id] = payload.cursor;
         }
@@ -76,16 +72,10 @@ export const sourcesSlice = createSlice({
           state.collectionStartedAt ??= payload.evaluatedAt;
         }
       })
-      .addCase(
-        sourceFailed,
-        (state, { payload: { source, failure, requestedAt, now } }) => {
-          const status = getStatus(state, source.id);
-          state.statuses[source.id] = {
-            ...applyFailure(source, status, failure, now),
-            lastAttemptAt: requestedAt,
-          };
-        },
-      )
+      .addCase(sourceFailed, (state, { payload }) => {
+        const { id } = payload.source;
+        state.statuses[id] = recordFailure(getStatus(state, id), payload);
+      })
       .addCase(customFeedRemoved, (state, { payload: sourceId }) => {
         delete state.statuses[sourceId];
         delete state.cursors[sourceId];

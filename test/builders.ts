@@ -70,12 +70,21 @@ export const buildHazardRecord = (
     title: 'M 6.1 earthquake, 48 km E of Hualien, Taiwan',
     summary: '',
     publishedAt: NOW,
+    category: 'disaster',
     severity: 3,
     lat: 23.98,
     lon: 122.07,
     locationName: '48 km E of Hualien',
     countryCode: 'TW',
     layer: 'earthquakes',
+    hazard: {
+      kind: 'earthquake',
+      startedAt: overrides.publishedAt ?? NOW,
+      magnitude: 6.1,
+      depthKm: null,
+      impactAlert: null,
+      locationLabel: '48 km E of Hualien, Taiwan',
+    },
     ...overrides,
   };
 };
@@ -114,7 +123,9 @@ export const buildSourceRequest = (
   overrides: Partial<SourceRequest> = {},
 ): SourceRequest => ({
   now: NOW,
-  signal: new AbortController().signal,
+  consecutiveErrorCount: 0,
+  scheduleRequest: send =>
+    send({ signal: new AbortController().signal, reportProgress: () => {} }),
   lastSuccessAt: null,
   cursor: {},
   ...overrides,

@@ -38,6 +38,8 @@ export interface WorldEvent {
   summary: string;
   sourceDomain: string;
   url: string;
+  /** A hash of the guid or route by which its feed identifies the item, if that is not the URL. */
+  itemKey?: string;
   publishedAt: number;
   /** When the event, or its latest escalation, was first fetched. */
   fetchedAt: number;

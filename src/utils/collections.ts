@@ -1,18 +1,23 @@
+export const appendToGroup = <Item, Key>(
+  groups: Map<Key, Item[]>,
+  key: Key,
+  item: Item,
+): void => {
+  const group = groups.get(key);
+  if (group) {
+    group.push(item);
+  } else {
+    groups.set(key, [item]);
+  }
+};
+
 /** Groups `items` by key. Groups and their items keep the input order. */
 export const groupBy = <Item, Key>(
   items: readonly Item[],
   getKey: (item: Item) => Key,
 ): Map<Key, Item[]> => {
   const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key);
-    if (group) {
-      group.push(item);
-    } else {
-      groups.set(key, [item]);
-    }
-  }
+  items.forEach(item => appendToGroup(groups, getKey(item), item));
   return groups;
 };
 

@@ -1,8 +1,14 @@
+import type { WorldEvent } from '../../types/event.types';
+import type { NewsRecord } from '../../types/source.types';
+import { memoizeByObject } from '../../utils/memoizeByObject';
 import { foldText, isAscii } from '../../utils/text';
-import { parseWebUrl } from '../../utils/url';
+import { getDomain, parseWebUrl } from '../../utils/url';
 
 const TRACKING_PARAMETER_PATTERN =
   /^(utm_\w+|at_\w+|maca|traffic_source|xtor|fbclid|gclid)(=|$)/i;
+/** A single-page site addresses its articles as `#/story/51` or `#!story/51`. */
+const ROUTE_PATTERN = /#[/!].+/;
+const VARIANT_SEPARATOR = '+';
 const DEFAULT_PORTS = ['', '80', '443'];
 
 // The largest prime below 2^45, so that every intermediate value is a safe integer.
@@ -24,7 +30,7 @@ const normalizeUrl = (url: string): string => {
   return `${host}${port}${parts.path.replace(/\/$/, '')}?${query}`;
 };
 
-const hashText = (text: string): string => {
+export const hashText = (text: string): string => {
   let hash = 0;
   for (let index = 0; index < text.length; index++) {
     hash = (hash * HASH_BASE + text.charCodeAt(index)) % HASH_MODULUS;
@@ -36,6 +42,32 @@ const hashText = (text: string): string => {
 export const computeArticleId = (url: string): string =>
   hashText(normalizeUrl(url));
 
+/** Returns the id of a later, distinct event at the URL of `event`. */
+export const computeVariantId = ({
+  id,
+  itemKey = '',
+  title,
+}: WorldEvent): string =>
+  `${id}${VARIANT_SEPARATOR}${hashText(itemKey + computeTitleKey(title))}`;
+
+/** Returns the id of the first event at the URL of `event`. */
+export const getArticleId = ({ id }: WorldEvent): string => {
+  const separatorIndex = id.indexOf(VARIANT_SEPARATOR);
+  return separatorIndex < 0 ? id : id.slice(0, separatorIndex);
+};
+
+/** Ignores a guid that is a spelling of the URL, as in `https://news.example/a#0`. */
+export const computeItemKey = ({
+  guid,
+  url,
+}: NewsRecord): string | undefined => {
+  const identifier =
+    guid && guid !== url && normalizeUrl(guid) !== normalizeUrl(url)
+      ? guid
+      : ROUTE_PATTERN.exec(url)?.[0];
+  return identifier && hashText(`${getDomain(url)} ${identifier}`);
+};
+
 /** Drops whitespace and possessive endings as well as punctuation, because GDELT alters both. */
 export const computeTitleKey = (title: string): string => {
   const text = foldText(title);
@@ -44,3 +76,7 @@ export const computeTitleKey = (title: string): string => {
     ? text.replace(/'s\b|[^a-z\d]/g, '')
     : text.replace(/'s\b|[^\p{L}\p{N}\p{M}]/gu, '');
 };
+
+export const getTitleKey = memoizeByObject(({ title }: { title: string }) =>
+  computeTitleKey(title),
+);

@@ -7,7 +7,7 @@ import type {
 import type { Deployment } from '../../types/deployment.types';
 import { filterStable } from '../../utils/collections';
 import { DAY_MS } from '../../utils/time';
-import { isScorable, type ScorableEvent } from '../theaters/riskScore';
+import { isScoredEvent, type ScoredEvent } from './eventPredicates';
 
 /** The trend evaluates the 7-day score as of one day earlier. */
 const PRUNED_EVENT_RETENTION_MS = EVENT_RETENTION_MS + DAY_MS;
@@ -23,12 +23,6 @@ export const EMPTY_EVENT_CACHE: EventCache = {
   prunedItems: [],
   deployments: [],
 };
-
-export interface IngestResult {
-  cache: EventCache;
-  validCount: number;
-  skipReasons: string[];
-}
 
 /** Merges `newEvents`, in any order, into `events`, which is newest first. */
 export const insertEvents = (
@@ -69,7 +63,7 @@ const toPrunedEvent = ({
   category,
   severity,
   regionId,
-}: ScorableEvent): PrunedEvent => ({
+}: ScoredEvent): PrunedEvent => ({
   publishedAt,
   category,
   severity,
@@ -89,7 +83,7 @@ export const pruneEventCache = (cache: EventCache, now: number): EventCache => {
   const prunedItems = isUnchanged
     ? cache.prunedItems
     : [
-        ...cache.items.slice(count).filter(isScorable).map(toPrunedEvent),
+        ...cache.items.slice(count).filter(isScoredEvent).map(toPrunedEvent),
         ...cache.prunedItems,
       ];
 
@@ -104,21 +98,5 @@ export const pruneEventCache = (cache: EventCache, now: number): EventCache => {
       ({ origin, reportedAt }) =>
         now - reportedAt <= DEPLOYMENT_RETENTION_MS[origin],
     ),
-  };
-};
-
-/** Removes the events of a source, and the deployments that their headlines reported. */
-export const removeSourceEvents = (
-  { items, prunedItems, deployments }: EventCache,
-  sourceId: string,
-): EventCache => {
-  const removedIds = new Set(
-    items.filter(event => event.sourceIds[0] === sourceId).map(({ id }) => id),
-  );
-  const isRetained = ({ id }: { id: string }) => !removedIds.has(id);
-  return {
-    items: filterStable(items, isRetained),
-    prunedItems,
-    deployments: filterStable(deployments, isRetained),
   };
 };

@@ -3,18 +3,21 @@ import type { WorldEvent } from '../../types/event.types';
 import type { Coordinates } from '../../types/geo.types';
 import type { TheaterId } from '../../types/theater.types';
 
+const MIN_INCIDENT_SEVERITY = 3;
 const MIN_SERIOUS_SEVERITY = 4;
 const MAJOR_SEVERITY = 5;
 export const MIN_MAJOR_DEATH_COUNT = 10;
 
 const UNSCORED_SOURCE_IDS = new Set(
-  BUILT_IN_SOURCES.filter(source => source.isScored === false).map(
-    ({ id }) => id,
-  ),
+  BUILT_IN_SOURCES.filter(source => !source.isScored).map(({ id }) => id),
 );
 
 const isScoredSource = (sourceId: string): boolean =>
   !UNSCORED_SOURCE_IDS.has(sourceId);
+
+/** False for a development, such as talks or a warning, and for commentary. */
+export const isIncident = ({ severity }: WorldEvent): boolean =>
+  severity >= MIN_INCIDENT_SEVERITY;
 
 export const isSerious = ({
   severity,
@@ -26,6 +29,15 @@ export const isMajorEvent = ({
   deathCount,
 }: Pick<WorldEvent, 'severity' | 'deathCount'>): boolean =>
   severity === MAJOR_SEVERITY || (deathCount ?? 0) >= MIN_MAJOR_DEATH_COUNT;
+
+/** True if `event` has a higher severity than `previous`, or the same and a higher death count. */
+export const isEscalation = (
+  event: WorldEvent,
+  previous: WorldEvent,
+): boolean =>
+  event.severity === previous.severity
+    ? (event.deathCount ?? 0) > (previous.deathCount ?? 0)
+    : event.severity > previous.severity;
 
 /** True for a provider's measurement or alert, and false for a news report. */
 export const isHazard = ({ locationPrecision }: WorldEvent): boolean =>

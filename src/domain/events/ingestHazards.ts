@@ -1,93 +1,105 @@
 import { EVENT_RETENTION_MS } from '../../config/events';
 import type { EventCache, WorldEvent } from '../../types/event.types';
+import type { HazardDetails } from '../../types/hazard.types';
+import type { IngestContext, IngestResult } from '../../types/ingest.types';
+import type { SeverityReason } from '../../types/severity.types';
 import type { HazardRecord, MapResponse } from '../../types/source.types';
-import { filterStable, hasEqualFields } from '../../utils/collections';
+import type { Steps } from '../../utils/steps';
 import { getDomain } from '../../utils/url';
 import { parseCoordinates } from '../geo/parseCoordinates';
-import { assignStoryIds } from '../headlines/assignStoryIds';
 import { validateEach } from '../sources/validateEach';
 import { findTheaterId } from '../theaters/findTheaterId';
-import type { IngestContext } from './createNewsEvent';
-import { insertEvents, isRetainable, type IngestResult } from './eventCache';
-import { reviseEvent } from './mergeDuplicate';
+import { applyEventChanges } from './applyEventChanges';
+import { isRetainable } from './eventCache';
+import { reviseEvent } from './reviseEvent';
 import { validateRecord } from './validateRecord';
 
+interface HazardIngestResult extends IngestResult {
+  /** The two ids differ for a hazard that its provider has renumbered. */
+  eventIdsByRecordId: Map<string, string>;
+}
+
+const SEVERITY_REASONS: Record<HazardDetails['kind'], SeverityReason> = {
+  earthquake: 'magnitude',
+  nuclearExplosion: 'nuclearTest',
+  cyclone: 'alertLevel',
+  flood: 'alertLevel',
+  eruption: 'alertLevel',
+  wildfire: 'alertLevel',
+};
+
 const createHazardEvent = (
-  hazard: HazardRecord,
+  { aliasIds = [], ...record }: HazardRecord,
   { source, now }: IngestContext,
-): WorldEvent => {
-  if (!parseCoordinates(hazard.lon, hazard.lat)) {
-    throw new Error(`lat or lon is missing or out of range: ${hazard.id}`);
+) => {
+  if (!parseCoordinates(record.lon, record.lat)) {
+    throw new Error(`lat or lon is missing or out of range: ${record.id}`);
   }
-  return {
-    ...validateRecord(hazard, now),
-    storyId: hazard.id,
+  const event: WorldEvent = {
+    ...validateRecord(record, now),
+    storyId: record.id,
     sourceIds: [source.id],
+    severityReason: SEVERITY_REASONS[record.hazard.kind],
     deathCount: null,
-    category: 'disaster',
-    sourceDomain: getDomain(hazard.url),
+    sourceDomain: getDomain(record.url),
     fetchedAt: now,
     locationPrecision: 'exact',
-    regionId: findTheaterId(hazard),
+    regionId: findTheaterId(record),
   };
+  return { event, ids: [record.id, ...aliasIds] };
 };
 
 /**
  * Replaces the source's events in the period that `response` covers, since
- * providers withdraw and renumber hazards without notice.
+ * providers withdraw hazards without notice. A renumbered hazard keeps its stored id.
  */
-export const ingestHazards = (
+export function* ingestHazards(
   cache: EventCache,
   { hazards, completeSince }: Pick<MapResponse, 'hazards' | 'completeSince'>,
   context: IngestContext,
-): IngestResult => {
-  const { validRecords, skipReasons } = validateEach(hazards, hazard =>
-    createHazardEvent(hazard, context),
+): Steps<HazardIngestResult> {
+  const { source, now } = context;
+  const { validRecords, skipReasons } = validateEach(hazards, record =>
+    createHazardEvent(record, context),
   );
-  const incomingById = new Map(validRecords.map(event => [event.id, event]));
+  const storedEvents = cache.items.filter(
+    ({ sourceIds }) => sourceIds[0] === source.id,
+  );
+  const storedEventsById = new Map(
+    storedEvents.map(event => [event.id, event]),
+  );
   // Older events leave by pruning, which keeps what scores and trends need.
-  const periodStartTime = completeSince ?? context.now - EVENT_RETENTION_MS;
-  const obsoleteEvents = new Set<WorldEvent>();
-  const revisedEvents: WorldEvent[] = [];
-  const ungroupedEvents: WorldEvent[] = [];
+  const periodStartTime = completeSince ?? now - EVENT_RETENTION_MS;
+  const removedIds = new Set(
+    storedEvents
+      .filter(({ publishedAt }) => publishedAt >= periodStartTime)
+      .map(({ id }) => id),
+  );
+  const savedEvents: WorldEvent[] = [];
+  const eventIdsByRecordId = new Map<string, string>();
 
-  for (const stored of cache.items.filter(
-    event => event.sourceIds[0] === context.source.id,
-  )) {
-    const incoming = incomingById.get(stored.id);
-    const revised = incoming && reviseEvent(stored, incoming);
-    incomingById.delete(stored.id);
-    const isCurrent = revised
-      ? hasEqualFields(stored, revised)
-      : stored.publishedAt < periodStartTime;
-    if (isCurrent) {
-      continue;
-    }
-    obsoleteEvents.add(stored);
-    if (revised && revised.severity > stored.severity) {
-      // A stronger earthquake must leave the story of a minor swarm.
-      ungroupedEvents.push({ ...revised, storyId: revised.id });
-    } else if (revised) {
-      revisedEvents.push(revised);
+  for (const { event, ids } of validRecords) {
+    const [stored, ...duplicates] = ids.flatMap(
+      id => storedEventsById.get(id) ?? [],
+    );
+    duplicates.forEach(({ id }) => removedIds.add(id));
+    if (stored) {
+      const revised = reviseEvent(stored, event);
+      removedIds.delete(stored.id);
+      eventIdsByRecordId.set(event.id, stored.id);
+      if (JSON.stringify(revised) !== JSON.stringify(stored)) {
+        savedEvents.push(revised);
+      }
+    } else if (isRetainable(cache, event.publishedAt, now)) {
+      savedEvents.push(event);
     }
   }
 
-  const storedEvents = insertEvents(
-    filterStable(cache.items, event => !obsoleteEvents.has(event)),
-    revisedEvents,
-  );
-  const newEvents = [...incomingById.values()].filter(event =>
-    isRetainable(cache, event.publishedAt, context.now),
-  );
+  const items = yield* applyEventChanges(cache.items, savedEvents, removedIds);
   return {
-    cache: {
-      ...cache,
-      items: insertEvents(
-        storedEvents,
-        assignStoryIds([...ungroupedEvents, ...newEvents], storedEvents),
-      ),
-    },
+    cache: { ...cache, items },
     validCount: validRecords.length,
     skipReasons,
+    eventIdsByRecordId,
   };
-};
+}

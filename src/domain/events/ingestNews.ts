@@ -1,119 +1,139 @@
-import type { EventCache, WorldEvent } from '../../types/event.types';
+import type { EventCache, SeenRecords } from '../../types/event.types';
+import type {
+  Article,
+  IngestContext,
+  IngestResult,
+} from '../../types/ingest.types';
 import type { EventResponse } from '../../types/source.types';
-import { groupBy } from '../../utils/collections';
-import { assignStoryIds } from '../headlines/assignStoryIds';
+import { runSteps, type Steps } from '../../utils/steps';
 import { validateEach } from '../sources/validateEach';
 import {
-  createNewsEvent,
-  type AnalyzedRecord,
-  type IngestContext,
-} from './createNewsEvent';
-import { insertEvents, isRetainable, type IngestResult } from './eventCache';
-import { addHeadlineDeployment, replaceFleetTracker } from './mergeDeployments';
-import { mergeDuplicate } from './mergeDuplicate';
-import { createTitleIndex } from './titleIndex';
+  analyzeChangedRecords,
+  computeListingKey,
+} from './analyzeChangedRecords';
+import { applyEventChanges } from './applyEventChanges';
+import { createArticleIndex } from './createArticleIndex';
+import { isRetainable } from './eventCache';
+import { mergeArticle } from './mergeArticle';
 import {
-  isValidTime,
-  validateRecord,
-  type DatedRecord,
-} from './validateRecord';
+  replaceFleetTracker,
+  replaceHeadlineDeployment,
+} from './mergeDeployments';
+import { isValidTime, validateRecord } from './validateRecord';
 
-const analyzeRecords = (
+const ARTICLES_PER_STEP = 200;
+
+type NewsResponse = Pick<
+  EventResponse,
+  'records' | 'deployments' | 'maxKeptCount'
+>;
+
+interface NewsIngestResult extends IngestResult {
+  keptCount: number;
+  /** The valid records that are too old for the cache. */
+  expiredCount: number;
+  /** The valid records that have no category and are not breaking news. */
+  uncategorizedCount: number;
+  /** The event of each new or changed record that was kept, oldest first. */
+  keptEventIds: string[];
+  seenRecords: SeenRecords;
+}
+
+function* mergeArticles(
   cache: EventCache,
-  records: DatedRecord[],
+  articlesByFingerprint: ReadonlyMap<string, Article>,
+  listedTitles: ReadonlySet<string>,
   context: IngestContext,
-): AnalyzedRecord[] =>
-  records
-    .filter(record => isRetainable(cache, record.publishedAt, context.now))
-    .sort((a, b) => a.publishedAt - b.publishedAt)
-    .flatMap(record => createNewsEvent(record, context) ?? []);
-
-/** Merges the records of one response that share a URL, as the updates of a live blog do. */
-const mergeEqualUrls = (candidates: AnalyzedRecord[]): AnalyzedRecord[] =>
-  Array.from(groupBy(candidates, ({ event }) => event.id).values(), group =>
-    group.reduce((first, { event }) => ({
-      ...first,
-      event: mergeDuplicate(first.event, event),
-    })),
-  );
-
-/** Adds each candidate to `cache`, or merges it into the event that it duplicates. `candidates` is oldest first. */
-const mergeCandidates = (
-  cache: EventCache,
-  candidates: AnalyzedRecord[],
-): EventCache => {
-  const candidateIds = new Set(candidates.map(({ event }) => event.id));
-  const eventsById = new Map(
-    cache.items
-      .filter(({ id }) => candidateIds.has(id))
-      .map(event => [event.id, event]),
-  );
-  const oldestUnknown = candidates.find(
-    ({ event }) => !eventsById.has(event.id),
-  );
-  const titleIndex = createTitleIndex(
+): Steps<Pick<NewsIngestResult, 'cache' | 'keptEventIds' | 'seenRecords'>> {
+  const keptEventIds: string[] = [];
+  const seenRecords: SeenRecords = {};
+  if (articlesByFingerprint.size === 0) {
+    return { cache, keptEventIds, seenRecords };
+  }
+  const entries = Array.from(
+    articlesByFingerprint,
+    ([fingerprint, article]) => ({
+      fingerprint,
+      article,
+    }),
+  ).sort((a, b) => a.article.event.publishedAt - b.article.event.publishedAt);
+  yield;
+  const index = createArticleIndex(
     cache.items,
-    oldestUnknown?.event.publishedAt ?? Infinity,
+    entries.map(({ article }) => article.event),
   );
-  const revisionsById = new Map<string, WorldEvent>();
-  const applyRevision = (event: WorldEvent) =>
-    revisionsById.get(event.id) ?? event;
-  const newEvents: WorldEvent[] = [];
+  const mergeContext = { ...context, index, listedTitles };
   let { deployments } = cache;
 
-  for (const { event, deployment } of candidates) {
-    const original =
-      eventsById.get(event.id) ?? titleIndex.findDuplicate(event);
-    if (!original) {
-      newEvents.push(event);
-      titleIndex.addEvent(event);
-      deployments = deployment
-        ? addHeadlineDeployment(deployments, deployment)
-        : deployments;
-      continue;
+  for (const [entryIndex, { fingerprint, article }] of entries.entries()) {
+    const event = mergeArticle(article, mergeContext);
+    seenRecords[fingerprint] = event !== null;
+    if (event) {
+      keptEventIds.push(event.id);
     }
-    const merged = mergeDuplicate(applyRevision(original), event);
-    if (merged !== original) {
-      revisionsById.set(original.id, merged);
+    if (event?.title === article.event.title) {
+      deployments = replaceHeadlineDeployment(
+        deployments,
+        event,
+        article.deployment,
+      );
+    }
+    if ((entryIndex + 1) % ARTICLES_PER_STEP === 0) {
+      yield;
     }
   }
+  const items = yield* applyEventChanges(cache.items, index.listSavedEvents());
+  return { cache: { ...cache, items, deployments }, keptEventIds, seenRecords };
+}
 
-  const storedEvents =
-    revisionsById.size > 0 ? cache.items.map(applyRevision) : cache.items;
-  const groupedEvents = assignStoryIds(
-    newEvents.map(applyRevision),
-    storedEvents,
-  );
-  return {
-    ...cache,
-    items: insertEvents(storedEvents, groupedEvents),
-    deployments,
-  };
-};
-
-/** Validates, analyzes and deduplicates a news response. Unchanged lists keep their identity. */
-export const ingestNews = (
+/** Validates, analyses and deduplicates a news response. Unchanged lists keep their identity. */
+export function* ingestNewsInSteps(
   cache: EventCache,
-  response: Pick<EventResponse, 'records' | 'deployments'>,
+  response: NewsResponse,
   context: IngestContext,
-): IngestResult => {
-  const { validRecords, skipReasons } = validateEach(response.records, record =>
-    validateRecord(record, context.now),
+): Steps<NewsIngestResult> {
+  const { now } = context;
+  const { validRecords, skipReasons } = validateEach(
+    response.records,
+    record => ({
+      record: validateRecord(record, now),
+      listingKey: computeListingKey(record),
+    }),
   );
-  const merged = mergeCandidates(
-    cache,
-    mergeEqualUrls(analyzeRecords(cache, validRecords, context)),
+  const records = validRecords.filter(({ record }) =>
+    isRetainable(cache, record.publishedAt, now),
   );
-  const trackerRows = (response.deployments ?? []).filter(row =>
-    isValidTime(row.reportedAt, context.now),
+  const { articles, unchangedRecords } = yield* analyzeChangedRecords(
+    records,
+    context,
+    response.maxKeptCount,
   );
+  const listedTitles = new Set(records.map(({ record }) => record.title));
+  const merged = yield* mergeArticles(cache, articles, listedTitles, context);
 
+  const seenRecords = { ...unchangedRecords, ...merged.seenRecords };
+  const outcomes = Object.values(seenRecords);
+  const keptCount = outcomes.filter(Boolean).length;
+  const trackerRows = (response.deployments ?? []).filter(row =>
+    isValidTime(row.reportedAt, now),
+  );
   return {
     cache: {
-      ...merged,
-      deployments: replaceFleetTracker(merged.deployments, trackerRows),
+      ...merged.cache,
+      deployments: replaceFleetTracker(merged.cache.deployments, trackerRows),
     },
     validCount: validRecords.length,
+    keptCount,
+    expiredCount: validRecords.length - records.length,
+    uncategorizedCount: outcomes.length - keptCount,
+    keptEventIds: merged.keptEventIds,
+    seenRecords,
     skipReasons,
   };
-};
+}
+
+export const ingestNews = (
+  cache: EventCache,
+  response: NewsResponse,
+  context: IngestContext,
+): NewsIngestResult => runSteps(ingestNewsInSteps(cache, response, context));

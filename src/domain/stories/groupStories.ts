@@ -1,11 +1,7 @@
 import type { WorldEvent } from '../../types/event.types';
 import type { Story } from '../../types/story.types';
 import { groupBy } from '../../utils/collections';
-
-const isEscalation = (report: WorldEvent, lead: WorldEvent): boolean =>
-  report.severity === lead.severity
-    ? (report.deathCount ?? 0) > (lead.deathCount ?? 0)
-    : report.severity > lead.severity;
+import { isEscalation } from '../events/eventPredicates';
 
 /** `reports` is newest first, and not empty. */
 export const createStory = (reports: WorldEvent[]): Story => {

@@ -1,4 +1,4 @@
-import { BUILT_IN_SOURCES } from '../../config/sources';
+import { BUILT_IN_SOURCES, findBuiltInSource } from '../../config/sources';
 import type { WorldEvent } from '../../types/event.types';
 import type { Story } from '../../types/story.types';
 import { createLazyGetter } from '../../utils/createLazyGetter';
@@ -8,10 +8,10 @@ import { isHazard, isMinorEarthquake } from '../events/eventPredicates';
 /** A feed at `rss.dw.com` links to articles at that host or at `dw.com`. */
 const getPublishersByDomain = createLazyGetter(() => {
   const publishersByDomain = new Map<string, string>();
-  for (const { url, name } of [...BUILT_IN_SOURCES].reverse()) {
+  for (const { url, publisher } of BUILT_IN_SOURCES) {
     const domain = getDomain(url);
-    publishersByDomain.set(domain, name);
-    publishersByDomain.set(domain.slice(domain.indexOf('.') + 1), name);
+    publishersByDomain.set(domain, publisher);
+    publishersByDomain.set(domain.slice(domain.indexOf('.') + 1), publisher);
   }
   return publishersByDomain;
 });
@@ -19,7 +19,7 @@ const getPublishersByDomain = createLazyGetter(() => {
 /** Returns the name of a built-in publisher or of a hazard's provider, and otherwise the article's domain. */
 export const getPublisher = (event: WorldEvent): string =>
   (isHazard(event)
-    ? BUILT_IN_SOURCES.find(({ id }) => id === event.sourceIds[0])?.name
+    ? findBuiltInSource(event.sourceIds[0])?.publisher
     : getPublishersByDomain().get(event.sourceDomain)) ?? event.sourceDomain;
 
 export const countPublishers = ({

@@ -3,8 +3,8 @@ import { findSurges } from '../../domain/stories/findSurges';
 import { groupStories, indexStories } from '../../domain/stories/groupStories';
 import type { Story, Surge } from '../../types/story.types';
 import { hasEqualFields } from '../../utils/collections';
-import { HOUR_MS } from '../../utils/time';
 import type { RootState } from '../store.types';
+import { selectCoveredHours } from './coverageSelectors';
 import { createAppSelector } from './createAppSelector';
 import { selectEvents } from './eventSelectors';
 import { selectNow } from './runtimeSelectors';
@@ -35,13 +35,6 @@ export const selectStoryById = (
 const areEqualSurges = (first: Surge[], second: Surge[]): boolean =>
   first.length === second.length &&
   first.every((surge, index) => hasEqualFields(surge, second[index]));
-
-const selectCoveredHours = (state: RootState) =>
-  Math.min(
-    168,
-    (selectNow(state) - (state.sources.collectionStartedAt ?? Infinity)) /
-      HOUR_MS,
-  );
 
 /** Keeps its identity through the clock's ticks until a surge starts, changes or ends. */
 export const selectSurges = createAppSelector(

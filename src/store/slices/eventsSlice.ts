@@ -1,8 +1,6 @@
 import { createSlice, current, freeze } from '@reduxjs/toolkit';
-import {
-  EMPTY_EVENT_CACHE,
-  removeSourceEvents,
-} from '../../domain/events/eventCache';
+import { EMPTY_EVENT_CACHE } from '../../domain/events/eventCache';
+import { removeSourceEvents } from '../../domain/events/removeSourceEvents';
 import { customFeedRemoved, isCacheReset, sourceSucceeded } from '../actions';
 
 // A shallow freeze stops Immer from visiting every event.

@@ -1,74 +1,68 @@
-import type { IngestContext } from '../../domain/events/createNewsEvent';
+import { createCoverageUpdate } from '../../domain/coverage/coveredPeriods';
 import { pruneEventCache } from '../../domain/events/eventCache';
 import { ingestHazards } from '../../domain/events/ingestHazards';
-import { ingestNews } from '../../domain/events/ingestNews';
+import { ingestNewsInSteps } from '../../domain/events/ingestNews';
 import { ingestFeatures } from '../../domain/map/ingestFeatures';
-import { isScoringSource } from '../../domain/sources/sourceStatus';
-import { isInWindow } from '../../domain/theaters/riskScore';
-import type { EventCache } from '../../types/event.types';
+import type { IngestContext } from '../../types/ingest.types';
 import type { EventResponse, MapResponse } from '../../types/source.types';
 import type { SourceDefinition } from '../../types/sourceStatus.types';
-import { DAY_MS } from '../../utils/time';
+import { runStepsInTasks, type Steps } from '../../utils/steps';
 import type { SourceUpdate } from '../actions';
 import { selectEvaluatedAt } from '../selectors/sourceSelectors';
 import type { AppThunk, RootState } from '../store.types';
 
-/** False for a feed that has stopped and for a wrong clock, either of which would lower every score. */
-const hasCurrentNews = (
-  { items }: EventCache,
-  { source, now }: IngestContext,
-): boolean => {
-  const newestEvent = items.find(({ sourceIds }) =>
-    sourceIds.includes(source.id),
-  );
-  return (
-    newestEvent !== undefined &&
-    isInWindow(now - newestEvent.publishedAt, DAY_MS)
-  );
-};
+type UpdateCreator<Response> = (
+  state: RootState,
+  response: Response,
+  context: IngestContext,
+) => Steps<SourceUpdate>;
 
-export const createNewsUpdate = (
+function* createNewsUpdate(
   state: RootState,
   response: EventResponse,
   context: IngestContext,
-): SourceUpdate => {
-  const { source, now } = context;
-  const { cache, validCount, skipReasons } = ingestNews(
-    state.events,
-    response,
-    context,
-  );
-  // GDELT sends an empty response when it is overloaded.
-  const isCoverageCurrent =
-    isScoringSource(source) &&
-    (response.isNotModified || validCount > 0) &&
-    hasCurrentNews(cache, context);
-  const evaluatedAt = isCoverageCurrent ? now : undefined;
+): Steps<SourceUpdate> {
+  const { cache, validCount, keptCount, seenRecords, skipReasons } =
+    yield* ingestNewsInSteps(state.events, response, {
+      ...context,
+      watchlist: state.watchlist.items,
+      seenRecords: state.seenRecords.bySourceId[context.source.id],
+    });
+  const coverageUpdate = createCoverageUpdate(state.sources, response, context);
 
   return {
-    recordCount: response.isNotModified ? undefined : validCount,
+    ...coverageUpdate,
+    ...(!response.isNotModified && {
+      recordCount: validCount,
+      keptCount,
+      seenRecords,
+    }),
     skipReasons: [...response.skipReasons, ...skipReasons],
     cursor: response.cursor,
     eventCache: pruneEventCache(
       cache,
-      evaluatedAt ?? selectEvaluatedAt(state) ?? now,
+      coverageUpdate.evaluatedAt ?? selectEvaluatedAt(state) ?? context.now,
     ),
-    evaluatedAt,
   };
-};
+}
 
-export const createMapUpdate = (
+function* createMapUpdate(
   state: RootState,
   response: MapResponse,
   context: IngestContext,
-): SourceUpdate => {
+): Steps<SourceUpdate> {
   const { source, now } = context;
+  const hazardResult = yield* ingestHazards(state.events, response, context);
+  yield;
+  const features = response.features.map(feature => {
+    const eventId = hazardResult.eventIdsByRecordId.get(feature.eventId ?? '');
+    return eventId ? { ...feature, eventId } : feature;
+  });
   const featureResult = ingestFeatures(
     state.mapFeatures.bySourceId[source.id] ?? [],
-    response,
+    { ...response, features },
     now,
   );
-  const hazardResult = ingestHazards(state.events, response, context);
   // A hazard on a layer is also a feature, and counts as one record.
   const feedOnlyCount = Math.min(
     hazardResult.validCount,
@@ -89,27 +83,37 @@ export const createMapUpdate = (
     ),
     features: featureResult.features,
   };
-};
+}
 
-/** Calls `storeUpdate` with an update that applies to the state at that moment. It must dispatch synchronously. */
-export const ingestNewsResponse =
+/**
+ * The thunk calls `storeUpdate`, which must dispatch synchronously, with an
+ * update of the events that are in the store at that moment.
+ */
+const createIngestThunk =
+  <Response>(createUpdate: UpdateCreator<Response>) =>
   <Result>(
     source: SourceDefinition,
-    response: EventResponse,
+    response: Response,
     storeUpdate: (update: SourceUpdate) => Result,
   ): AppThunk<Promise<Result>> =>
-  async (_dispatch, getState, { clock }) =>
-    storeUpdate(
-      createNewsUpdate(getState(), response, { source, now: clock.getNow() }),
-    );
+  (_dispatch, getState, { clock, enqueueIngest, yieldToEventLoop }) =>
+    enqueueIngest(async () => {
+      let state: RootState;
+      let update: SourceUpdate;
+      // Parsing the response and rendering the update each get a task of their own.
+      await yieldToEventLoop();
+      // The queue excludes other responses, but the reader can delete events between two steps.
+      do {
+        state = getState();
+        update = await runStepsInTasks(
+          createUpdate(state, response, { source, now: clock.getNow() }),
+          yieldToEventLoop,
+        );
+        await yieldToEventLoop();
+      } while (getState().events !== state.events);
+      return storeUpdate(update);
+    });
 
-export const ingestMapResponse =
-  <Result>(
-    source: SourceDefinition,
-    response: MapResponse,
-    storeUpdate: (update: SourceUpdate) => Result,
-  ): AppThunk<Promise<Result>> =>
-  async (_dispatch, getState, { clock }) =>
-    storeUpdate(
-      createMapUpdate(getState(), response, { source, now: clock.getNow() }),
-    );
+export const ingestNewsResponse = createIngestThunk(createNewsUpdate);
+
+export const ingestMapResponse = createIngestThunk(createMapUpdate);

@@ -14,15 +14,12 @@ const CNA_HOST_PATTERN = /(^|\.)channelnewsasia\.com$/;
 const CNA_NEWS_PATH_PATTERN = /^\/(world|asia|east-asia|europe)\//;
 
 /** Reads the section from the publisher's labels and from the path of the URL. */
-export const isInNewsSection = ({
-  url,
-  sections = [],
-}: NewsRecord): boolean => {
-  const { host = '', path = '' } = parseWebUrl(url) ?? {};
-  if (CNA_HOST_PATTERN.test(host)) {
-    return CNA_NEWS_PATH_PATTERN.test(path);
-  }
-  return ![...sections, ...path.split('/')].some(section =>
+export const isInNewsSection = ({ url, sections = [] }: NewsRecord): boolean =>
+  ![...sections, ...(parseWebUrl(url)?.path.split('/') ?? [])].some(section =>
     EXCLUDED_SECTIONS.has(section.toLowerCase()),
   );
+
+export const isInWorldSection = ({ url }: NewsRecord): boolean => {
+  const { host = '', path = '' } = parseWebUrl(url) ?? {};
+  return !CNA_HOST_PATTERN.test(host) || CNA_NEWS_PATH_PATTERN.test(path);
 };

@@ -1,4 +1,4 @@
-import { createWordSet, type TermList } from '../text/termList';
+import { createWordSet, type TermList } from '../../headlines/text/termList';
 
 export const STOP_WORDS: TermList = `
   a, an, the, 's, and, or, but, of, in, on, at, to, for, from, by, with, as, into, over, near, off
@@ -121,7 +121,7 @@ export const DISASTER_KINDS: Record<string, TermList> = {
   fire: 'fire+, blaze+, wildfire+, bushfire+, blast, explosion+, explode*',
   eruption: 'volcano, volcanic, eruption+, lava',
   vessel: 'boat+, ferry, ship, shipwreck, vessel, capsize*',
-  road: 'bus, minibus, coach, truck, lorry, road accident/crash',
+  road: 'bus, minibus, coach, truck, lorry, pileup, traffic',
   rail: 'train+, derail*, derailment',
   aircraft: 'plane+, helicopter, aircraft, jet, airliner',
   collapse: 'collapse*',

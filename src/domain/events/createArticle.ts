@@ -1,33 +1,29 @@
 import type { WorldEvent } from '../../types/event.types';
-import type { SourceDefinition } from '../../types/sourceStatus.types';
+import type { Article, IngestContext } from '../../types/ingest.types';
 import type { Deployment } from '../../types/deployment.types';
 import { HOUR_MS } from '../../utils/time';
 import { getDomain } from '../../utils/url';
-import { analyzeHeadline } from '../headlines/analyzeHeadline';
+import {
+  analyzeHeadline,
+  isAnalyzedLanguage,
+} from '../headlines/analyzeHeadline';
+import { isEventInLocation } from '../locations/matchLocation';
 import { findTheaterId } from '../theaters/findTheaterId';
-import { computeArticleId } from './deduplicationKeys';
-import { isInNewsSection } from './isInNewsSection';
+import { computeArticleId, computeItemKey } from './deduplicationKeys';
+import { isInNewsSection, isInWorldSection } from './newsSections';
 import type { DatedRecord } from './validateRecord';
 
 const MAX_BREAKING_AGE_MS = 6 * HOUR_MS;
 
-export interface IngestContext {
-  source: Pick<SourceDefinition, 'id' | 'group'>;
-  now: number;
-}
-
-export interface AnalyzedRecord {
-  event: WorldEvent;
-  deployment: Deployment | null;
-}
-
 const qualifiesAsBreaking = (
   record: DatedRecord,
-  { source, now }: IngestContext,
+  event: WorldEvent,
+  { source, now, watchlist = [] }: IngestContext,
 ): boolean =>
-  (source.group === 'world' || source.group === 'custom') &&
   now - record.publishedAt < MAX_BREAKING_AGE_MS &&
-  isInNewsSection(record);
+  isInNewsSection(record) &&
+  ((source.suppliesBreaking && isInWorldSection(record)) ||
+    watchlist.some(location => isEventInLocation(event, location)));
 
 const createDeployment = (
   event: WorldEvent,
@@ -43,7 +39,7 @@ const createDeployment = (
     origin: 'headline',
     theaterId,
     assetType: report.assetType,
-    operatorCode: null,
+    operatorCode: report.operatorCode,
     unitName: null,
     locationName: name,
     countryCode,
@@ -54,17 +50,18 @@ const createDeployment = (
   };
 };
 
-/** Returns null for a record that matches no category and is not breaking news. */
-export const createNewsEvent = (
+export const createArticle = (
   record: DatedRecord,
   context: IngestContext,
-): AnalyzedRecord | null => {
-  const { category, location, severity, deployment } = analyzeHeadline(record);
-  if (category === 'breaking' && !qualifiesAsBreaking(record, context)) {
-    return null;
-  }
-  // A breaking item names no incident, so it has no point to map or score.
-  const point = category === 'breaking' ? null : location;
+): Article => {
+  const {
+    category,
+    location,
+    severity,
+    severityReason,
+    deathCount,
+    deployment,
+  } = analyzeHeadline(record);
   const id = computeArticleId(record.url);
   const event: WorldEvent = {
     id,
@@ -72,20 +69,28 @@ export const createNewsEvent = (
     sourceIds: [context.source.id],
     category,
     severity,
-    deathCount: null,
+    severityReason,
+    deathCount,
     title: record.title,
     summary: record.summary,
     sourceDomain: getDomain(record.url),
     url: record.url,
+    itemKey: computeItemKey(record),
     publishedAt: record.publishedAt,
     fetchedAt: context.now,
-    lat: point?.lat ?? null,
-    lon: point?.lon ?? null,
-    locationName: point?.name ?? null,
-    locationPrecision: point?.precision ?? null,
+    lat: location?.lat ?? null,
+    lon: location?.lon ?? null,
+    locationName: location?.name ?? null,
+    locationPrecision: location?.precision ?? null,
     countryCode: location?.countryCode ?? null,
     regionId: location && findTheaterId(location),
-    layer: category === 'cyber' && point ? 'cyber' : null,
+    layer: category === 'cyber' && location ? 'cyber' : null,
+    language: isAnalyzedLanguage(record.language) ? undefined : record.language,
   };
-  return { event, deployment: createDeployment(event, deployment) };
+  return {
+    event,
+    deployment: createDeployment(event, deployment),
+    isEligible:
+      category !== 'breaking' || qualifiesAsBreaking(record, event, context),
+  };
 };

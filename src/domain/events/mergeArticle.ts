@@ -1,0 +1,98 @@
+import type { WorldEvent } from '../../types/event.types';
+import type { Article, IngestContext } from '../../types/ingest.types';
+import { getPublisher } from '../stories/publishers';
+import type { ArticleIndex } from './createArticleIndex';
+import { computeVariantId, getTitleKey } from './deduplicationKeys';
+import { isLiveBlog, isSameArticle } from './isSameArticle';
+import { hasEarlierTitle, mergeCopy } from './reviseEvent';
+
+interface MergeContext extends IngestContext {
+  index: ArticleIndex;
+  /** The titles of the whole response. A stored title among them has not been replaced. */
+  listedTitles: ReadonlySet<string>;
+}
+
+const isPublisherOf = (stored: WorldEvent, { source }: MergeContext): boolean =>
+  stored.sourceIds[0] === source.id ||
+  getPublisher(stored) === source.publisher;
+
+/** Some feeds renew the guid of an edited item, so a new guid alone proves nothing. */
+const areSeparateItems = (
+  stored: WorldEvent,
+  event: WorldEvent,
+  { source, listedTitles }: MergeContext,
+): boolean =>
+  stored.sourceIds[0] === source.id &&
+  stored.itemKey !== undefined &&
+  event.itemKey !== undefined &&
+  stored.itemKey !== event.itemKey &&
+  (stored.publishedAt !== event.publishedAt || listedTitles.has(stored.title));
+
+/** Returns the event at the URL or guid of `event` of which it is a version. */
+const findStoredVersion = (
+  event: WorldEvent,
+  context: MergeContext,
+): WorldEvent | undefined => {
+  const { index, listedTitles } = context;
+  const candidates = [
+    ...index.findByUrl(event),
+    ...index.findByItemKey(event),
+  ].filter(stored => !areSeparateItems(stored, event, context));
+  return (
+    candidates.find(stored => getTitleKey(stored) === getTitleKey(event)) ??
+    candidates.find(
+      stored =>
+        hasEarlierTitle(stored, event) || stored.id === computeVariantId(event),
+    ) ??
+    candidates.find(stored =>
+      // An aggregator gives an article a title of its own.
+      isPublisherOf(stored, context) || isLiveBlog(event)
+        ? isSameArticle(stored, event, listedTitles.has(stored.title))
+        : true,
+    )
+  );
+};
+
+/** Gives `event` an id of its own if its URL has other events, and the fetch time if it replaced one of them under the same date. */
+const separateFromOthersAtUrl = (
+  event: WorldEvent,
+  { index, listedTitles, now }: MergeContext,
+): WorldEvent => {
+  const others = index.findByUrl(event);
+  if (others.length === 0) {
+    return event;
+  }
+  const hasOutdatedDate = others.some(
+    ({ title, publishedAt }) =>
+      !listedTitles.has(title) && publishedAt >= event.publishedAt,
+  );
+  return {
+    ...event,
+    id: computeVariantId(event),
+    publishedAt: hasOutdatedDate ? now : event.publishedAt,
+  };
+};
+
+/** Saves `article` to the index, as a new event or merged into a stored one. Returns null if it is dropped. */
+export const mergeArticle = (
+  { event, isEligible }: Article,
+  context: MergeContext,
+): WorldEvent | null => {
+  const { index, listedTitles } = context;
+  const version = findStoredVersion(event, context);
+  const stored = version ?? index.findByTitle(event);
+  if (!stored && !isEligible) {
+    return null;
+  }
+  const isCorrection =
+    version !== undefined &&
+    isPublisherOf(version, context) &&
+    !listedTitles.has(version.title);
+  const merged = stored
+    ? mergeCopy(stored, event, isCorrection)
+    : separateFromOthersAtUrl(event, context);
+  if (merged !== stored) {
+    index.saveEvent(merged);
+  }
+  return merged;
+};

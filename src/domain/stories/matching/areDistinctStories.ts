@@ -1,0 +1,71 @@
+import { HOUR_MS } from '../../../utils/time';
+import { isIncident } from '../../events/eventPredicates';
+import { hasSharedTerm } from './extractTerms';
+import type { ReportProfile } from './reportProfile';
+
+const MIN_SERIES_INTERVAL_MS = 18 * HOUR_MS;
+
+/** Countries and parties identify no story, and a generic term or a toponym only an incident. */
+const shareSubject = (first: ReportProfile, second: ReportProfile): boolean =>
+  hasSharedTerm(first.titleTerms, second.titleTerms, 'specific') ||
+  (isIncident(first.event) &&
+    isIncident(second.event) &&
+    (hasSharedTerm(first.titleTerms, second.titleTerms, 'generic') ||
+      hasSharedTerm(first.titleTerms, second.titleTerms, 'toponym')) &&
+    first.event.category === second.event.category);
+
+const hasOwnNumber = (report: ReportProfile, other: ReportProfile): boolean =>
+  report.numbers.some(number => !other.numbers.includes(number));
+
+/** A daily war bulletin repeats its wording and changes only its figures. */
+const areSeriesInstallments = (
+  earlier: ReportProfile,
+  later: ReportProfile,
+): boolean =>
+  later.event.category === 'conflict' &&
+  later.event.sourceDomain === earlier.event.sourceDomain &&
+  later.event.publishedAt - earlier.event.publishedAt >=
+    MIN_SERIES_INTERVAL_MS &&
+  hasOwnNumber(earlier, later) &&
+  hasOwnNumber(later, earlier);
+
+const areDifferentDisasters = (
+  first: ReportProfile,
+  second: ReportProfile,
+): boolean =>
+  first.disasterKinds.length > 0 &&
+  second.disasterKinds.length > 0 &&
+  !first.disasterKinds.some(kind => second.disasterKinds.includes(kind));
+
+/** True if `report` has capitalized names, and `other` has neither one of them nor its first term. */
+const hasOwnNames = (
+  { event, titleTerms }: ReportProfile,
+  other: ReportProfile,
+): boolean => {
+  const names = event.title.match(/ [A-Z]\w+/g) ?? [];
+  return (
+    names.length > 0 &&
+    names.every(name => !other.event.title.includes(name.trim())) &&
+    (titleTerms.kinds[0] === 'generic' ||
+      !other.titleTerms.terms.includes(titleTerms.terms[0]))
+  );
+};
+
+/** Cyber reports repeat one formula for every vendor: "Acme patches Gateway zero-day". */
+const nameDifferentProducts = (
+  first: ReportProfile,
+  second: ReportProfile,
+): boolean =>
+  first.event.category === 'cyber' &&
+  hasOwnNames(first, second) &&
+  hasOwnNames(second, first);
+
+/** True if two titles show different stories, however similar their words. */
+export const areDistinctStories = (
+  earlier: ReportProfile,
+  later: ReportProfile,
+): boolean =>
+  !shareSubject(earlier, later) ||
+  areSeriesInstallments(earlier, later) ||
+  areDifferentDisasters(earlier, later) ||
+  nameDifferentProducts(earlier, later);

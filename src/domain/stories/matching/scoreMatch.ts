@@ -1,0 +1,133 @@
+import { DAY_MS } from '../../../utils/time';
+import {
+  isIncident,
+  MIN_MAJOR_DEATH_COUNT,
+} from '../../events/eventPredicates';
+import { MAJOR_WAR_COUNTRIES } from '../../headlines/location/countryGroups';
+import { computeSimilarity, listTerms } from './extractTerms';
+import type { ReportProfile } from './reportProfile';
+
+/** True counts as 1. */
+type Feature = (
+  earlier: ReportProfile,
+  later: ReportProfile,
+) => number | boolean;
+
+/** Publishers report a rising count at different stages, and round it. */
+const MAX_COUNT_RATIO = 1.5;
+/** Smaller numbers coincide by chance. */
+const MIN_DISTINCTIVE_COUNT = 20;
+
+const areCloseCounts = (first: number, second: number): boolean =>
+  Math.max(first, second) <= Math.min(first, second) * MAX_COUNT_RATIO;
+
+const compareTitles: Feature = (earlier, later) =>
+  computeSimilarity(earlier.titleTerms, later.titleTerms);
+
+/** A consequence repeats its incident as background: "Town mourns after ferry sinks". */
+const compareMainClauses: Feature = (earlier, later) =>
+  computeSimilarity(earlier.mainTerms, later.mainTerms);
+
+const compareTexts: Feature = (earlier, later) =>
+  computeSimilarity(earlier.textTerms, later.textTerms);
+
+const countDaysApart: Feature = (earlier, later) =>
+  (later.event.publishedAt - earlier.event.publishedAt) / DAY_MS;
+
+const shareDistinctiveCount: Feature = (earlier, later) =>
+  earlier.numbers.some(
+    count =>
+      count >= MIN_DISTINCTIVE_COUNT &&
+      later.numbers.some(other => areCloseCounts(count, other)),
+  );
+
+/** A country rarely has two mass-casualty incidents in a day, so any rise from ten or more fits. */
+const haveMatchingDeathCounts: Feature = (
+  { event: earlier },
+  { event: later },
+) =>
+  earlier.deathCount !== null &&
+  later.deathCount !== null &&
+  (areCloseCounts(earlier.deathCount, later.deathCount) ||
+    (earlier.deathCount >= MIN_MAJOR_DEATH_COUNT &&
+      later.deathCount > earlier.deathCount));
+
+const hasFallingDeathCount: Feature = ({ event: earlier }, { event: later }) =>
+  later.deathCount !== null &&
+  (earlier.deathCount ?? 0) > later.deathCount * MAX_COUNT_RATIO;
+
+const areIncidents: Feature = (earlier, later) =>
+  isIncident(earlier.event) && isIncident(later.event);
+
+const isWarReport = ({ event }: ReportProfile): boolean =>
+  event.category === 'conflict' && MAJOR_WAR_COUNTRIES.has(event.countryCode);
+
+/** A war has many incidents a day, all in the same words. */
+const includeWarReport: Feature = (earlier, later) =>
+  isWarReport(earlier) || isWarReport(later);
+
+const areRareIncidents: Feature = (earlier, later) =>
+  areIncidents(earlier, later) &&
+  earlier.event.category === later.event.category &&
+  earlier.event.countryCode === later.event.countryCode &&
+  earlier.event.countryCode !== null &&
+  !isWarReport(earlier);
+
+const isCommentary = ({ event }: ReportProfile): boolean =>
+  event.category !== 'breaking' && event.severity === 1;
+
+const includeCommentary: Feature = (earlier, later) =>
+  isCommentary(earlier) || isCommentary(later);
+
+/** A publisher rarely reports one story twice, but often reuses its own phrasing. */
+const sharePublisher: Feature = (earlier, later) =>
+  earlier.event.sourceDomain === later.event.sourceDomain;
+
+const haveDifferentCountries: Feature = (earlier, later) =>
+  earlier.event.countryCode !== later.event.countryCode;
+
+const namesOwnCountry = (
+  report: ReportProfile,
+  other: ReportProfile,
+): boolean =>
+  listTerms(report.titleTerms, 'country').some(
+    countryCode => !other.textTerms.terms.includes(countryCode),
+  );
+
+const nameDifferentCountries: Feature = (earlier, later) =>
+  namesOwnCountry(earlier, later) && namesOwnCountry(later, earlier);
+
+/** Without summaries, `compareTexts` only counts the titles again. */
+const lackSummaries: Feature = (earlier, later) =>
+  earlier.event.summary === '' && later.event.summary === '';
+
+const BASE_SCORE = -2.4;
+
+export const FEATURE_WEIGHTS: readonly [feature: Feature, weight: number][] = [
+  [compareTitles, 2.9],
+  [compareMainClauses, 1],
+  [compareTexts, 5.8],
+  [shareDistinctiveCount, 2],
+  [haveMatchingDeathCounts, 1],
+  [areIncidents, 0.9],
+  [areRareIncidents, 0.8],
+  [sharePublisher, -0.5],
+  [lackSummaries, -0.5],
+  [hasFallingDeathCount, -0.8],
+  [includeWarReport, -0.8],
+  [haveDifferentCountries, -0.9],
+  [nameDifferentCountries, -2.2],
+  [countDaysApart, -2.2],
+  [includeCommentary, -3],
+];
+
+/** Returns a score above 0 for two reports of one story. */
+export const scoreMatch = (
+  earlier: ReportProfile,
+  later: ReportProfile,
+): number =>
+  FEATURE_WEIGHTS.reduce(
+    (score, [feature, weight]) =>
+      score + weight * Number(feature(earlier, later)),
+    BASE_SCORE,
+  );

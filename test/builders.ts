@@ -124,6 +124,7 @@ export const buildSourceRequest = (
 ): SourceRequest => ({
   now: NOW,
   consecutiveErrorCount: 0,
+  yieldToEventLoop: async () => {},
   scheduleRequest: send =>
     send({ signal: new AbortController().signal, reportProgress: () => {} }),
   lastSuccessAt: null,

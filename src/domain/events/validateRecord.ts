@@ -1,5 +1,5 @@
 import type { NewsRecord } from '../../types/source.types';
-import { collapseWhitespace, truncateText } from '../../utils/text';
+import { cleanText, truncateText } from '../../utils/text';
 import { HOUR_MS } from '../../utils/time';
 import { parseWebUrl } from '../../utils/url';
 
@@ -48,8 +48,8 @@ export const validateRecord = <Input extends NewsRecord>(
   }
   return {
     ...record,
-    title: collapseWhitespace(title),
-    summary: truncateText(summary.trim(), MAX_SUMMARY_LENGTH),
+    title: cleanText(title),
+    summary: truncateText(cleanText(summary), MAX_SUMMARY_LENGTH),
     publishedAt: Math.min(publishedAt, now),
   };
 };

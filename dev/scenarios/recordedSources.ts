@@ -1,3 +1,4 @@
+import { decodeBody } from '../../src/api/decodeBody';
 import { BUILT_IN_SOURCES } from '../../src/config/sources';
 import { SourceError } from '../../src/domain/sources/SourceError';
 import type { Dependencies } from '../../src/types/dependencies.types';
@@ -10,7 +11,8 @@ const createReplayClient = (fileUrl: string): HttpClient => ({
     if (!response.ok) {
       throw new SourceError('httpStatus', `No recording at ${fileUrl}`, 404);
     }
-    return { status: 200, headers: {}, body: await response.text() };
+    const bytes = new Uint8Array(await response.arrayBuffer());
+    return { status: 200, headers: {}, body: decodeBody(bytes) };
   },
 });
 

@@ -9,7 +9,7 @@ export const getRecordingFileName = (source: SourceDefinition): string => {
   if (FEED_SOURCES.includes(source)) {
     return `${source.id}.xml`;
   }
-  return `${source.id}.${source.url.endsWith('.txt') ? 'txt' : 'json'}`;
+  return source.id + (/\.(txt|xml)$/.exec(source.url)?.[0] ?? '.json');
 };
 
 /** Creates the real adapter of one source, over a client that records or replays its responses. */

@@ -13,6 +13,10 @@ interface RecordOptions {
   now: number;
 }
 
+const DEFAULT_SOURCES = BUILT_IN_SOURCES.filter(
+  source => source.isEnabledByDefault,
+);
+
 /** Stands for GDACS's 204, since a recording is replayed with status 200. */
 const EMPTY_COLLECTION = '{"features":[]}';
 
@@ -29,6 +33,10 @@ const combineBodies = (bodies: string[]): string => {
     ? JSON.stringify(values.reduce(mergeJson))
     : bodies[0];
 };
+
+/** The file is in UTF-8, whatever the response's XML declaration names. */
+const declareUtf8 = (body: string): string =>
+  body.replace(/^(<\?xml[^>]*encoding=["'])[^"']+/, '$1UTF-8');
 
 const recordSource = async (
   source: SourceDefinition,
@@ -53,7 +61,7 @@ const recordSource = async (
   // Without a response, an older file would be replayed at the new time.
   const filePath = join(outputDirectory, getRecordingFileName(source));
   await (bodies.length > 0
-    ? writeFile(filePath, combineBodies(bodies))
+    ? writeFile(filePath, declareUtf8(combineBodies(bodies)))
     : rm(filePath, { force: true }));
   return {
     sourceId: source.id,
@@ -65,12 +73,12 @@ const recordSource = async (
   };
 };
 
-/** Refreshes each built-in source once, saves its responses, and returns a summary of each. */
+/** Refreshes each default source once, saves its responses, and returns a summary of each. */
 export const recordSnapshot = async (options: RecordOptions) => {
   const { outputDirectory, now } = options;
   await mkdir(outputDirectory, { recursive: true });
   const summaries = await Promise.all(
-    BUILT_IN_SOURCES.map(source => recordSource(source, options)),
+    DEFAULT_SOURCES.map(source => recordSource(source, options)),
   );
   await writeFile(
     join(outputDirectory, 'snapshot.json'),

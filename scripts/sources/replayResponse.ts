@@ -1,5 +1,10 @@
+import { decodeBody } from '../../src/api/decodeBody';
 import { INSTRUMENTS } from '../../src/config/instruments';
 import { BUILT_IN_SOURCES, defineCustomFeed } from '../../src/config/sources';
+import { searchEvents } from '../../src/domain/search/searchEvents';
+import { selectAllAdvisories } from '../../src/store/selectors/advisorySelectors';
+import { selectChokepoints } from '../../src/store/selectors/chokepointSelectors';
+import { selectEvents } from '../../src/store/selectors/eventSelectors';
 import { runSource } from './runSource';
 
 const REPLAYABLE_SOURCES = [
@@ -7,11 +12,12 @@ const REPLAYABLE_SOURCES = [
   defineCustomFeed({ id: 'feed', name: 'Feed', url: 'https://feed.example/' }),
 ];
 
-/** Returns what the store holds after every request of a source is answered with `body`. */
+/** Returns what the store holds after every request of a source has received `bytes`. */
 export const replayResponse = async (
   sourceId: string,
-  body: string,
+  bytes: Uint8Array,
   now: number,
+  query = '',
 ) => {
   const definition = REPLAYABLE_SOURCES.find(({ id }) => id === sourceId);
   if (!definition) {
@@ -20,11 +26,20 @@ export const replayResponse = async (
   }
   const { state, skippedCount, error } = await runSource(
     definition,
-    { fetchText: async () => ({ status: 200, headers: {}, body }) },
+    {
+      fetchText: async () => ({
+        status: 200,
+        headers: {},
+        body: decodeBody(bytes),
+      }),
+    },
     now,
   );
   return {
-    events: state.events.items,
+    events: searchEvents(selectEvents(state), query).map(event => ({
+      ...event,
+      sourceId,
+    })),
     mapFeatures: state.mapFeatures.bySourceId[sourceId] ?? [],
     deployments: state.events.deployments,
     instruments: INSTRUMENTS.flatMap(
@@ -33,6 +48,8 @@ export const replayResponse = async (
         return quote ? [{ name, group, isConflictSignal, ...quote }] : [];
       },
     ),
+    advisories: selectAllAdvisories(state),
+    chokepoints: selectChokepoints(state),
     skippedCount,
     error,
   };

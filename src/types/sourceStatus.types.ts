@@ -13,6 +13,16 @@ export type SourceGroup =
   | 'advisory'
   | 'market';
 
+type SourceRegionName =
+  | 'world'
+  | 'africa'
+  | 'middleEast'
+  | 'asiaPacific'
+  | 'balkans'
+  | 'americas'
+  | 'latinAmerica'
+  | 'southAmerica';
+
 /** A row of the source table. Every rule that differs between sources is a field here. */
 export interface SourceDefinition extends RequestPolicy {
   name: string;
@@ -36,6 +46,8 @@ export interface SourceDefinition extends RequestPolicy {
   itemsPerDay: number;
   /** The countries that the source reports on. Null for the whole world. */
   countryCodes: readonly string[] | null;
+  /** Stands for `countryCodes` on screen. Null if the countries are listed. */
+  regionName: SourceRegionName | null;
   /** The theaters that the source reports on. Null for the whole world. */
   theaterIds: readonly string[] | null;
 

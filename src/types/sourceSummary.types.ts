@@ -5,7 +5,8 @@ import type {
   SourceStatus,
 } from './sourceStatus.types';
 
-export type SourceDisplayState = SourceState | 'unchecked' | 'off';
+export type SourceDisplayState =
+  SourceState | 'partial' | 'standby' | 'unchecked' | 'off';
 
 export type SourceSectionId = SourceGroup | 'attention';
 

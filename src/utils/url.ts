@@ -29,6 +29,9 @@ export const parseWebUrl = (url: string): WebUrl | null => {
   };
 };
 
-/** Returns the host of `url` without `www.`, or an empty string for an invalid URL. */
+/** Returns an empty string for an invalid URL. */
+export const getHost = (url: string): string => parseWebUrl(url)?.host ?? '';
+
+/** Returns the host of `url` without `www.`. */
 export const getDomain = (url: string): string =>
-  parseWebUrl(url)?.host.replace(/^www\./, '') ?? '';
+  getHost(url).replace(/^www\./, '');

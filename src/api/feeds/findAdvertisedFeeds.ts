@@ -29,7 +29,7 @@ export const findAdvertisedFeeds = (
   const html = removeNonProse(page);
   const baseHref = findTags(html, 'base')[0]?.href ?? '';
   const baseUrl = resolveLink(baseHref, pageUrl) || pageUrl;
-  return findTags(html, 'link')
+  const feeds = findTags(html, 'link')
     .filter(
       ({ rel = '', type = '' }) =>
         /\balternate\b/i.test(rel) && FEED_TYPE_PATTERN.test(type),
@@ -40,4 +40,5 @@ export const findAdvertisedFeeds = (
       title: cleanText(title),
     }))
     .filter(({ url }) => parseWebUrl(url) && !COMMENTS_PATTERN.test(url));
+  return Array.from(new Map(feeds.map(feed => [feed.url, feed])).values());
 };

@@ -7,30 +7,21 @@ import { UNKNOWN_FIGURE } from '../common/unknownFigure';
 export const SourceFigures = ({ status }: { status: SourceStatus }) => {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const { lastSuccessAt, recordCount, skippedCount, consecutiveErrorCount } =
-    status;
-  const hasAnswered = lastSuccessAt !== null;
+  const { recordCount, keptCount = recordCount, skippedCount } = status;
+  const counts = [
+    ['records', recordCount],
+    ['kept', keptCount],
+    ['skipped', skippedCount],
+  ] as const;
 
   return (
     <FigureRow
-      figures={[
-        {
-          label: t('settings.sourceDetail.records'),
-          value: formatNumber(recordCount),
-          ...(!hasAnswered && UNKNOWN_FIGURE),
-        },
-        {
-          label: t('settings.sourceDetail.skipped'),
-          value: formatNumber(skippedCount),
-          color: skippedCount > 0 ? 'amber' : 'text',
-          ...(!hasAnswered && UNKNOWN_FIGURE),
-        },
-        {
-          label: t('settings.sourceDetail.errorCount'),
-          value: formatNumber(consecutiveErrorCount),
-          color: consecutiveErrorCount > 0 ? 'red' : 'text',
-        },
-      ]}
+      figures={counts.map(([key, count]) => ({
+        label: t(`settings.sourceDetail.${key}`),
+        value: formatNumber(count),
+        color: key === 'skipped' && count > 0 ? 'amber' : 'text',
+        ...(status.lastSuccessAt === null && UNKNOWN_FIGURE),
+      }))}
     />
   );
 };

@@ -1,4 +1,3 @@
-import { API_SOURCES } from '../../config/sources';
 import type { Hue } from '../../theme/colors';
 import {
   CATEGORY_SYMBOLS,
@@ -16,14 +15,16 @@ import type {
 
 export const SOURCE_STATE_HUES: Record<SourceDisplayState, Hue> = {
   ok: 'green',
+  partial: 'amber',
   retrying: 'amber',
   stale: 'amber',
   failing: 'red',
+  standby: 'slate',
   unchecked: 'slate',
   off: 'slate',
 };
 
-const GROUP_SYMBOLS: Record<SourceGroup, IconSymbol> = {
+export const SOURCE_GROUP_SYMBOLS: Record<SourceGroup, IconSymbol> = {
   world: { icon: 'newspaper-variant-outline', hue: 'blue' },
   regional: { icon: 'map-marker-radius-outline', hue: 'teal' },
   local: { icon: 'home-city-outline', hue: 'teal' },
@@ -36,11 +37,15 @@ const GROUP_SYMBOLS: Record<SourceGroup, IconSymbol> = {
   market: { icon: 'chart-line', hue: 'green' },
 };
 
-const getActiveSymbol = ({ id, layer, group }: SourceDefinition): IconSymbol =>
+const SYMBOLS_BY_SOURCE_ID: Partial<Record<string, IconSymbol>> = {
   // GDACS reports many kinds of disaster, of which only wildfires have a layer.
-  layer === null || id === API_SOURCES.gdacs.id
-    ? GROUP_SYMBOLS[group]
-    : LAYER_SYMBOLS[layer];
+  gdacs: CATEGORY_SYMBOLS.disaster,
+  portwatch: { icon: 'ferry', hue: 'teal' },
+};
+
+const getActiveSymbol = ({ id, layer, group }: SourceDefinition): IconSymbol =>
+  SYMBOLS_BY_SOURCE_ID[id] ??
+  (layer === null ? SOURCE_GROUP_SYMBOLS[group] : LAYER_SYMBOLS[layer]);
 
 export const getSourceSymbol = ({
   definition,

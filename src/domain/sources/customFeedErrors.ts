@@ -1,4 +1,4 @@
-import type { NewsRecord } from '../../types/source.types';
+import type { EventResponse } from '../../types/source.types';
 import type {
   SourceErrorCode,
   SourceFailure,
@@ -49,12 +49,13 @@ export const classifyFeedFailure = ({
 }: SourceFailure): FeedErrorCode =>
   classifyHttpStatus(httpStatus) ?? CODES_BY_SOURCE_ERROR[code];
 
-/** Returns the cause for a feed in which none of `records` is valid. */
-export const classifyInvalidRecords = (
-  records: readonly NewsRecord[],
-): FeedErrorCode => {
+/** Returns the cause for a response that has no valid record. */
+export const classifyInvalidResponse = ({
+  records,
+  skipReasons,
+}: EventResponse): FeedErrorCode => {
   if (records.length === 0) {
-    return 'noItems';
+    return skipReasons.length === 0 ? 'noItems' : 'noValidItems';
   }
   return records.every(({ publishedAt }) => publishedAt === null)
     ? 'noDatedItems'

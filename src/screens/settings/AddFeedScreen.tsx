@@ -1,24 +1,25 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { BottomAction } from '../../components/common/BottomAction';
 import { FilledButton } from '../../components/common/FilledButton';
-import { RowGroup } from '../../components/common/RowGroup';
 import { Surface } from '../../components/common/Surface';
 import { TextField } from '../../components/common/TextField';
 import { showToast } from '../../components/common/ToastHost';
-import { ParagraphRow } from '../../components/settings/ParagraphRow';
+import { FeedPreviewCard } from '../../components/settings/FeedPreviewCard';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { spacing } from '../../theme/metrics';
 import { DiscardChangesGuard } from '../common/DiscardChangesGuard';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { ScrollContent } from '../common/ScrollContent';
+import { FeedHelp, OtherFeeds, SampleEvents } from './AddFeedSections';
 import { useAddFeedForm } from './useAddFeedForm';
 
 export const AddFeedScreen = () => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { field, errorMessage, isChecking, addedFeed, submitForm } =
-    useAddFeedForm();
+  const form = useAddFeedForm();
+  const { preview, advertisedFeeds, addedFeed, isChecking } = form;
 
   // The screen can close only after a render has deactivated `DiscardChangesGuard`.
   useEffect(() => {
@@ -29,6 +30,11 @@ export const AddFeedScreen = () => {
     }
   }, [addedFeed, navigation, t]);
 
+  const handleSelectFeed = (url: string) => {
+    form.changeAddress(url);
+    form.checkAddress();
+  };
+
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <ScreenLayout title={t('settings.addFeed.title')} hidesOfflineBanner>
@@ -37,43 +43,55 @@ export const AddFeedScreen = () => {
             <TextField
               label={t('settings.addFeed.label')}
               placeholder={t('settings.addFeed.placeholder')}
-              value={field.value}
-              errorMessage={errorMessage}
+              value={form.address}
+              errorMessage={form.errorMessage}
               autoCapitalize="none"
               autoCorrect={false}
               autoFocus
               enterKeyHint="go"
               inputMode="url"
               readOnly={isChecking}
-              onBlur={field.onBlur}
-              onChangeText={field.onChange}
-              onSubmitEditing={submitForm}
+              onChangeText={form.changeAddress}
+              onSubmitEditing={form.checkAddress}
             />
-            <FilledButton
-              label={t(
-                isChecking
-                  ? 'settings.sources.checking'
-                  : 'settings.addFeed.submit',
-              )}
-              isBusy={isChecking}
-              onPress={submitForm}
-            />
+            {!preview && (
+              <FilledButton
+                label={t(
+                  isChecking
+                    ? 'settings.sources.checking'
+                    : 'settings.addFeed.submit',
+                )}
+                isBusy={isChecking}
+                onPress={form.checkAddress}
+              />
+            )}
           </Surface>
-          <RowGroup>
-            <ParagraphRow
-              title={t('settings.addFeed.findTitle')}
-              message={t('settings.addFeed.findMessage')}
-              symbol={{ icon: 'rss', hue: 'orange' }}
-            />
-            <ParagraphRow
-              title={t('settings.addFeed.itemsTitle')}
-              message={t('settings.addFeed.itemsMessage')}
-              symbol={{ icon: 'filter-variant', hue: 'blue' }}
-            />
-          </RowGroup>
+          {preview && (
+            <>
+              <FeedPreviewCard
+                preview={preview}
+                isAdvertised={advertisedFeeds.length > 0}
+              />
+              <SampleEvents events={preview.sampleEvents} />
+            </>
+          )}
+          <OtherFeeds
+            feeds={advertisedFeeds.slice(1)}
+            onSelect={handleSelectFeed}
+          />
+          {!preview && <FeedHelp />}
         </ScrollContent>
+        {preview && (
+          <BottomAction>
+            <FilledButton
+              label={t('settings.addFeed.confirm')}
+              isDisabled={addedFeed !== null}
+              onPress={() => form.addFeed(preview)}
+            />
+          </BottomAction>
+        )}
         <DiscardChangesGuard
-          hasChanges={field.value.trim() !== '' && !addedFeed}
+          hasChanges={form.address.trim() !== '' && !addedFeed}
         />
       </ScreenLayout>
     </KeyboardAvoidingView>

@@ -6,8 +6,8 @@ import { useFormatters } from '../../contexts/FormattersContext';
 import { computeIntervalMs } from '../../domain/sources/sourceStatus';
 import { useTimeLabel } from '../../hooks/useTimeLabel';
 import type { SourceSummary } from '../../types/sourceSummary.types';
-import { MINUTE_MS } from '../../utils/time';
-import { parseWebUrl } from '../../utils/url';
+import { HOUR_MS, MINUTE_MS } from '../../utils/time';
+import { getHost } from '../../utils/url';
 import { usePreference } from './usePreference';
 
 const TimeRow = ({ label, time }: { label: string; time: number | null }) => {
@@ -25,14 +25,18 @@ export const SourceConnection = ({ source }: { source: SourceSummary }) => {
   const { t } = useTranslation();
   const [refreshMinutes] = usePreference('refreshMinutes');
   const { definition } = source;
-  const minutes = computeIntervalMs(definition, refreshMinutes) / MINUTE_MS;
+  const intervalMs = computeIntervalMs(definition, refreshMinutes);
+  const intervalLabel =
+    intervalMs > HOUR_MS
+      ? t('common.time.hours', { value: intervalMs / HOUR_MS })
+      : t('common.time.minutes', { value: intervalMs / MINUTE_MS });
 
   return (
     <LabeledGroup title={t('settings.sourceDetail.connection')}>
       <RowGroup>
         <ValueRow
           label={t('settings.sourceDetail.host')}
-          value={parseWebUrl(definition.url)?.host ?? definition.url}
+          value={getHost(definition.url)}
         />
         {definition.isCustom && (
           <ValueRow
@@ -42,7 +46,7 @@ export const SourceConnection = ({ source }: { source: SourceSummary }) => {
         )}
         <ValueRow
           label={t('settings.sourceDetail.interval')}
-          value={t('common.time.minutes', { value: minutes })}
+          value={intervalLabel}
         />
         <TimeRow
           label={t('settings.sourceDetail.lastSuccess')}
@@ -52,6 +56,12 @@ export const SourceConnection = ({ source }: { source: SourceSummary }) => {
           <TimeRow
             label={t('settings.sourceDetail.lastAttempt')}
             time={source.lastAttemptAt}
+          />
+        )}
+        {source.consecutiveErrorCount > 0 && (
+          <ValueRow
+            label={t('settings.sourceDetail.errorCount')}
+            value={String(source.consecutiveErrorCount)}
           />
         )}
         {source.nextAttemptAt !== null && (

@@ -13,10 +13,12 @@ import { refreshSource } from '../../store/thunks/refreshSources';
 import { toggleSource } from '../../store/thunks/toggleSource';
 import type { RootScreenProps } from '../../types/navigation.types';
 import type { CustomFeed } from '../../types/user.types';
+import { getHost } from '../../utils/url';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { ScrollContent } from '../common/ScrollContent';
 import { SourceConnection } from './SourceConnection';
 import { SourceLog } from './SourceLog';
+import { SourceRole } from './SourceRole';
 import { SourceStatusRow } from './SourceStatusRow';
 import { useSourceSummary } from './useSourceSummary';
 
@@ -82,7 +84,9 @@ export const SourceDetailScreen = ({
           <RowGroup>
             <SwitchRow
               title={t('settings.sourceDetail.switch')}
-              subtitle={t('settings.sourceDetail.switchHint')}
+              subtitle={t('settings.sourceDetail.switchHint', {
+                host: getHost(definition.url),
+              })}
               symbol={{ icon: 'power', hue: 'blue' }}
               isOn={displayState !== 'off'}
               onToggle={() => dispatch(toggleSource(sourceId))}
@@ -91,6 +95,7 @@ export const SourceDetailScreen = ({
           </RowGroup>
         </LabeledGroup>
         <SourceConnection source={source} />
+        {definition.kind === 'event' && <SourceRole definition={definition} />}
         <SourceLog sourceId={sourceId} />
       </ScrollContent>
     </ScreenLayout>

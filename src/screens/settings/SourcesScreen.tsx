@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/common/AppText';
 import { FigureRow } from '../../components/common/FigureRow';
 import { IconButton } from '../../components/common/IconButton';
@@ -10,32 +11,42 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useManualRefresh } from '../../hooks/useManualRefresh';
 import { spacing } from '../../theme/metrics';
 import type { SourceSectionId } from '../../types/sourceSummary.types';
+import { PullToRefresh } from '../common/PullToRefresh';
 import { ScreenLayout } from '../common/ScreenLayout';
-import { ScrollContent } from '../common/ScrollContent';
+import { LocalFeedSection } from './LocalFeedSection';
 import { SourceSection } from './SourceSection';
 import { useSourceCount } from './useSourceSummary';
 
 const SECTION_IDS: readonly SourceSectionId[] = [
   'attention',
   'custom',
-  'hazard',
-  'market',
+  'local',
   'world',
-  'aggregator',
   'regional',
+  'aggregator',
   'defense',
   'cyber',
+  'hazard',
+  'advisory',
+  'market',
 ];
+
+/** These sections fill a tall phone. */
+const INITIAL_SECTION_COUNT = SECTION_IDS.indexOf('world') + 1;
 
 const StateFigures = () => {
   const { t } = useTranslation();
-  const counts = [
+  const allCounts = [
     ['ok', useSourceCount('ok')],
+    ['retrying', useSourceCount('retrying')],
     ['stale', useSourceCount('stale')],
     ['failing', useSourceCount('failing')],
   ] as const;
+  const counts = allCounts.filter(
+    ([state, count]) => state !== 'retrying' || count > 0,
+  );
   return (
-    <Surface style={styles.figures}>
+    <Surface>
       <FigureRow
         figures={counts.map(([state, count]) => ({
           value: String(count),
@@ -60,33 +71,62 @@ const RefreshButton = () => {
   );
 };
 
-export const SourcesScreen = () => {
+const ListFooter = () => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  return (
+    <>
+      <Surface>
+        <ListRow
+          title={t('settings.log.title')}
+          subtitle={t('settings.log.summary')}
+          symbol={{ icon: 'text-box-outline', hue: 'slate' }}
+          onPress={() => navigation.navigate('Log')}
+        />
+      </Surface>
+      <AppText variant="caption" color="secondaryText" isCentered>
+        {t('settings.sources.legend')}
+      </AppText>
+    </>
+  );
+};
+
+const renderSection = ({ item: sectionId }: { item: SourceSectionId }) =>
+  sectionId === 'local' ? (
+    <LocalFeedSection />
+  ) : (
+    <SourceSection sectionId={sectionId} />
+  );
+
+export const SourcesScreen = () => {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   return (
     <ScreenLayout
       title={t('settings.sources.title')}
       actions={<RefreshButton />}
     >
-      <ScrollContent isRefreshable>
-        <StateFigures />
-        {SECTION_IDS.map(sectionId => (
-          <SourceSection key={sectionId} sectionId={sectionId} />
-        ))}
-        <Surface>
-          <ListRow
-            title={t('settings.log.title')}
-            subtitle={t('settings.log.summary')}
-            symbol={{ icon: 'text-box-outline', hue: 'slate' }}
-            onPress={() => navigation.navigate('Log')}
-          />
-        </Surface>
-        <AppText variant="caption" color="secondaryText" isCentered>
-          {t('settings.sources.legend')}
-        </AppText>
-      </ScrollContent>
+      <FlatList
+        testID="source-list"
+        data={SECTION_IDS}
+        keyExtractor={sectionId => sectionId}
+        renderItem={renderSection}
+        initialNumToRender={INITIAL_SECTION_COUNT}
+        maxToRenderPerBatch={2}
+        ListHeaderComponent={StateFigures}
+        ListFooterComponent={ListFooter}
+        ListFooterComponentStyle={styles.footer}
+        refreshControl={<PullToRefresh />}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: spacing.lg + insets.bottom },
+        ]}
+      />
     </ScreenLayout>
   );
 };
 
-const styles = StyleSheet.create({ figures: { marginBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, padding: spacing.lg },
+  footer: { gap: spacing.md },
+});

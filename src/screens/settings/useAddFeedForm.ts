@@ -1,37 +1,40 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { DEFAULT_TIMEOUT_MS } from '../../config/sources';
 import type { FeedErrorCode } from '../../domain/sources/customFeedErrors';
 import {
   createCustomFeedSchema,
   MAX_CUSTOM_FEED_COUNT,
 } from '../../domain/sources/customFeedSchema';
+import type { FeedPreview } from '../../domain/sources/feedPreview';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { selectCustomFeeds } from '../../store/selectors/settingsSelectors';
 import {
   addCustomFeed,
   cancelFeedCheck,
+  checkCustomFeed,
+  type FeedCheck,
 } from '../../store/thunks/customFeedThunks';
 import type { CustomFeed } from '../../types/user.types';
 import { SECOND_MS } from '../../utils/time';
-import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 
-/** Validates an address, checks its feed and saves it. Unmounting cancels the check. */
+/** Validates an address, previews its feed and saves it. Unmounting cancels the check. */
 export const useAddFeedForm = () => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const customFeeds = useAppSelector(selectCustomFeeds);
+  const [check, setCheck] = useState<FeedCheck>({});
   const [addedFeed, setAddedFeed] = useState<CustomFeed | null>(null);
-  // A second tap can arrive before `isSubmitting` has disabled the button.
-  const isSubmittingRef = useRef(false);
 
   const formatError = (code: FeedErrorCode) =>
     t(`settings.addFeed.errors.${code}`, {
       max: MAX_CUSTOM_FEED_COUNT,
       seconds: DEFAULT_TIMEOUT_MS / SECOND_MS,
     });
-  const { control, formState, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     defaultValues: { url: '' },
     resolver: yupResolver(createCustomFeedSchema(customFeeds, formatError)),
   });
@@ -39,28 +42,42 @@ export const useAddFeedForm = () => {
 
   useEffect(() => () => dispatch(cancelFeedCheck()), [dispatch]);
 
-  const validateAndAddFeed = handleSubmit(async ({ url }) => {
-    const result = await dispatch(addCustomFeed(url));
-    if ('feed' in result) {
-      setAddedFeed(result.feed);
-    } else {
-      setError('url', { message: formatError(result.errorCode) });
-    }
+  const changeAddress = (address: string) => {
+    field.onChange(address);
+    setCheck({});
+  };
+
+  const submitForm = handleSubmit(async ({ url }) => {
+    setCheck({});
+    setCheck(await dispatch(checkCustomFeed(url)));
   });
 
-  const submitForm = async () => {
-    if (!isSubmittingRef.current) {
-      isSubmittingRef.current = true;
-      await validateAndAddFeed();
-      isSubmittingRef.current = false;
+  useEffect(() => {
+    if (check.preview) {
+      Keyboard.dismiss();
+    }
+  }, [check.preview]);
+
+  const addFeed = (preview: FeedPreview) => {
+    const errorCode = dispatch(addCustomFeed(preview));
+    if (errorCode) {
+      setCheck({ errorCode });
+    } else {
+      setAddedFeed(preview.feed);
     }
   };
 
   return {
-    field,
-    errorMessage: fieldState.error?.message,
+    address: field.value,
+    errorMessage:
+      fieldState.error?.message ??
+      (check.errorCode && formatError(check.errorCode)),
     isChecking: formState.isSubmitting,
+    preview: check.preview,
+    advertisedFeeds: check.advertisedFeeds ?? [],
     addedFeed,
-    submitForm,
+    changeAddress,
+    checkAddress: () => submitForm(),
+    addFeed,
   };
 };

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
+import { findBuiltInSource } from '../../config/sources';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { classifyHttpStatus } from '../../domain/sources/classifyHttpStatus';
 import type { SourceFailure } from '../../types/sourceStatus.types';
@@ -18,20 +19,28 @@ const describeFailure = (
 
 const describeRecords = (
   t: TFunction,
-  { definition, recordCount, skippedCount }: SourceSummary,
+  {
+    definition,
+    recordCount,
+    keptCount = recordCount,
+    skippedCount,
+  }: SourceSummary,
 ): string => {
-  const unit = definition.group === 'market' ? 'quotes' : 'records';
-  const records = t(`settings.sources.${unit}`, { count: recordCount });
-  return skippedCount > 0
-    ? t('settings.sources.withSkipped', { records, count: skippedCount })
-    : records;
+  const unit = definition.kind === 'market' ? 'quotes' : 'records';
+  const parts = [
+    t(`settings.sources.${unit}`, { count: recordCount }),
+    keptCount < recordCount && t('settings.sources.kept', { count: keptCount }),
+    skippedCount > 0 && t('settings.sources.skipped', { count: skippedCount }),
+  ];
+  return parts.filter(Boolean).join(t('common.listSeparator'));
 };
 
 /** Describes the outcome of a source's last request in one line. */
 export const useSourceDescription = (source: SourceSummary): string => {
   const { t } = useTranslation();
   const { formatTime, formatTimeAgo, formatTimestamp } = useFormatters();
-  const { displayState, lastError, lastSuccessAt, nextAttemptAt } = source;
+  const { definition, displayState, lastError, lastSuccessAt, nextAttemptAt } =
+    source;
   const successLabel = useTimeLabel(
     lastSuccessAt,
     lastError ? formatTimestamp : formatTimeAgo,
@@ -39,6 +48,14 @@ export const useSourceDescription = (source: SourceSummary): string => {
 
   if (displayState === 'off') {
     return t('settings.sources.notContacted');
+  }
+  if (displayState === 'standby') {
+    const primary = findBuiltInSource(definition.fallbackForSourceId ?? '');
+    return t('settings.sources.fallback', { name: primary?.name });
+  }
+  if (displayState === 'partial' && source.partialError) {
+    const error = describeFailure(t, source.partialError, definition.timeoutMs);
+    return t('settings.sources.withPartialData', { error });
   }
   if (displayState === 'unchecked') {
     return t(`settings.sources.${source.isPending ? 'checking' : 'unchecked'}`);
@@ -48,7 +65,7 @@ export const useSourceDescription = (source: SourceSummary): string => {
     return t('settings.sources.withAge', { records, age: successLabel });
   }
 
-  const error = describeFailure(t, lastError, source.definition.timeoutMs);
+  const error = describeFailure(t, lastError, definition.timeoutMs);
   if (lastError.code === 'rateLimited' && nextAttemptAt !== null) {
     const time = formatTime(nextAttemptAt);
     return t('settings.sources.withNextAttempt', { error, time });

@@ -10,5 +10,6 @@ import { useAppSelector } from '../../hooks/useAppStore';
 export const useSourceSummary = (sourceId: string) =>
   useAppSelector(state => selectSourceSummary(state, sourceId), shallowEqual);
 
-export const useSourceCount = (displayState: SourceDisplayState) =>
-  useAppSelector(state => selectSourceCount(state, displayState));
+export const useSourceCount = (
+  countedState: SourceDisplayState | 'attention',
+) => useAppSelector(state => selectSourceCount(state, countedState));

@@ -18,20 +18,35 @@ import {
 } from './runtimeSelectors';
 import { selectAllSourceHealth, selectSourceHealth } from './sourceSelectors';
 
+/** Most urgent first. */
+const ATTENTION_STATES: readonly SourceDisplayState[] = [
+  'failing',
+  'retrying',
+  'stale',
+  'partial',
+];
+
 const getDisplayState = ({
   isEnabled,
+  isOnStandby,
   state,
-}: SourceHealth): SourceDisplayState =>
-  isEnabled ? (state ?? 'unchecked') : 'off';
+  status,
+}: SourceHealth): SourceDisplayState => {
+  if (!isEnabled) {
+    return 'off';
+  }
+  if (isOnStandby) {
+    return 'standby';
+  }
+  return state === 'ok' && status.partialError
+    ? 'partial'
+    : (state ?? 'unchecked');
+};
 
-const getSectionId = (health: SourceHealth): SourceSectionId => {
-  const displayState = getDisplayState(health);
-  return displayState === 'retrying' ||
-    displayState === 'stale' ||
-    displayState === 'failing'
+const getSectionId = (health: SourceHealth): SourceSectionId =>
+  ATTENTION_STATES.includes(getDisplayState(health))
     ? 'attention'
     : health.definition.group;
-};
 
 export const selectCustomFeeds = (state: RootState) =>
   state.preferences.customFeeds;
@@ -39,13 +54,19 @@ export const selectCustomFeeds = (state: RootState) =>
 /** Newest first. */
 export const selectLogEntries = (state: RootState) => state.log.entries;
 
+/** `attention` stands for all of its states. A source that is off by default is not counted as `off`. */
 export const selectSourceCount = (
   state: RootState,
-  displayState: SourceDisplayState,
-): number =>
-  selectAllSourceHealth(state).filter(
-    health => getDisplayState(health) === displayState,
+  countedState: SourceDisplayState | 'attention',
+): number => {
+  const states =
+    countedState === 'attention' ? ATTENTION_STATES : [countedState];
+  return selectAllSourceHealth(state).filter(
+    health =>
+      (health.isEnabled || health.definition.isEnabledByDefault) &&
+      states.includes(getDisplayState(health)),
   ).length;
+};
 
 /** Lists failing sources first. Compare the result with `shallowEqual`. */
 export const selectSectionSourceIds = (
@@ -53,7 +74,7 @@ export const selectSectionSourceIds = (
   sectionId: SourceSectionId,
 ): string[] => {
   const getRank = (health: SourceHealth) =>
-    getDisplayState(health) === 'failing' ? 0 : 1;
+    ATTENTION_STATES.indexOf(getDisplayState(health));
   return selectAllSourceHealth(state)
     .filter(health => getSectionId(health) === sectionId)
     .sort((a, b) => getRank(a) - getRank(b))

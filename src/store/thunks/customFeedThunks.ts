@@ -1,97 +1,75 @@
 import { DEFAULT_TIMEOUT_MS, defineCustomFeed } from '../../config/sources';
 import {
   classifyFeedFailure,
-  classifyInvalidRecords,
+  classifyInvalidResponse,
   type FeedErrorCode,
 } from '../../domain/sources/customFeedErrors';
 import { findFeedConflict } from '../../domain/sources/customFeedSchema';
 import { computeFeedId } from '../../domain/sources/customFeedUrl';
-import { toSourceFailure } from '../../domain/sources/SourceError';
-import type { EventResponse } from '../../types/source.types';
-import type { CustomFeed } from '../../types/user.types';
-import { collapseWhitespace, truncateText } from '../../utils/text';
-import { getDomain } from '../../utils/url';
-import { customFeedRemoved, sourceSucceeded } from '../actions';
+import {
+  createFeedPreview,
+  type FeedPreview,
+} from '../../domain/sources/feedPreview';
+import {
+  toSourceFailure,
+  WebPageError,
+} from '../../domain/sources/SourceError';
+import type { RequestPolicy } from '../../types/http.types';
+import type { AdvertisedFeed } from '../../types/source.types';
+import { customFeedRemoved } from '../actions';
 import { RequestCanceledError } from '../requestRunner';
 import { selectIsOnline } from '../selectors/runtimeSelectors';
 import { selectCustomFeeds } from '../selectors/settingsSelectors';
 import { customFeedAdded } from '../slices/preferencesSlice';
+import { requestsStarted } from '../slices/runtimeSlice';
 import type { AppThunk } from '../store.types';
+import { fetchSource } from './fetchSource';
 import { cancelRefresh } from './refreshSources';
-import { ingestNewsResponse } from './sourceUpdates';
 
-const MAX_FEED_NAME_LENGTH = 60;
+const MAX_ADVERTISED_FEED_COUNT = 6;
 
-const FEED_CHECK_REQUEST = {
+const FEED_CHECK_POLICY: RequestPolicy = {
   id: 'feed-check',
-  timeoutMs: DEFAULT_TIMEOUT_MS,
   priority: 'interactive',
-} as const;
+  timeoutMs: DEFAULT_TIMEOUT_MS,
+};
 
-type AddFeedResult = { feed: CustomFeed } | { errorCode: FeedErrorCode };
+export interface FeedCheck {
+  /** Absent if the check failed. */
+  preview?: FeedPreview;
+  errorCode?: FeedErrorCode;
+  /** Present if the address is a web page. */
+  advertisedFeeds?: AdvertisedFeed[];
+}
 
-const createCustomFeed = (url: string, title = ''): CustomFeed => ({
-  id: computeFeedId(url),
-  url,
-  name: truncateText(
-    collapseWhitespace(title) || getDomain(url),
-    MAX_FEED_NAME_LENGTH,
-  ),
-});
-
-/** Stores `response` with the feed, so that its items appear without a second download. */
-const saveFeed =
-  (
-    url: string,
-    response: EventResponse,
-    requestedAt: number,
-  ): AppThunk<Promise<AddFeedResult>> =>
-  async (dispatch, getState, { clock }) => {
-    // The list can have changed while the request was in flight.
+const fetchFeedPreview =
+  (url: string): AppThunk<Promise<FeedCheck>> =>
+  async (_dispatch, getState, extra) => {
+    const { clock, createFeedSource, runRequest, yieldToEventLoop } = extra;
     const conflictCode = findFeedConflict(url, selectCustomFeeds(getState()));
-    if (conflictCode) {
-      return { errorCode: conflictCode };
-    }
-    const feed = createCustomFeed(url, response.feedTitle);
-    const context = { source: defineCustomFeed(feed), now: clock.getNow() };
-    return dispatch(
-      ingestNewsResponse(context.source, response, (update): AddFeedResult => {
-        if (!update.recordCount) {
-          return { errorCode: classifyInvalidRecords(response.records) };
-        }
-        dispatch(customFeedAdded(feed));
-        dispatch(sourceSucceeded({ ...context, ...update, requestedAt }));
-        return { feed };
-      }),
-    );
-  };
-
-/** Requests `url`, a valid https URL, and saves the feed if it has a valid item. */
-export const addCustomFeed =
-  (url: string): AppThunk<Promise<AddFeedResult>> =>
-  async (
-    dispatch,
-    getState,
-    { clock, createFeedSource, runRequest, yieldToEventLoop },
-  ) => {
-    if (!selectIsOnline(getState())) {
-      return { errorCode: 'offline' };
+    if (conflictCode || !selectIsOnline(getState())) {
+      return { errorCode: conflictCode ?? 'offline' };
     }
     const source = createFeedSource({ id: computeFeedId(url), url });
-    const now = clock.getNow();
     try {
-      const response = await runRequest(FEED_CHECK_REQUEST, scheduleRequest =>
+      const response = await runRequest(FEED_CHECK_POLICY, scheduleRequest =>
         source.fetchEvents({
-          now,
+          now: clock.getNow(),
           scheduleRequest,
           yieldToEventLoop,
-          consecutiveErrorCount: 0,
           lastSuccessAt: null,
+          consecutiveErrorCount: 0,
           cursor: {},
         }),
       );
-      return dispatch(saveFeed(url, response, now));
+      const preview = createFeedPreview(url, response, clock.getNow());
+      return preview.validCount > 0
+        ? { preview }
+        : { errorCode: classifyInvalidResponse(response) };
     } catch (error) {
+      if (error instanceof WebPageError) {
+        return { errorCode: 'webPage', advertisedFeeds: error.advertisedFeeds };
+      }
       if (error instanceof RequestCanceledError) {
         return {
           errorCode: selectIsOnline(getState()) ? 'canceled' : 'offline',
@@ -101,10 +79,49 @@ export const addCustomFeed =
     }
   };
 
+/** Previews the feed at `url`, a valid https URL, or the first feed that the page at `url` advertises. Stores nothing. */
+export const checkCustomFeed =
+  (url: string): AppThunk<Promise<FeedCheck>> =>
+  async dispatch => {
+    const check = await dispatch(fetchFeedPreview(url));
+    const advertisedFeeds = check.advertisedFeeds?.slice(
+      0,
+      MAX_ADVERTISED_FEED_COUNT,
+    );
+    if (!advertisedFeeds?.length) {
+      return check;
+    }
+    const firstCheck = await dispatch(fetchFeedPreview(advertisedFeeds[0].url));
+    return { ...firstCheck, advertisedFeeds };
+  };
+
+/** Saves a previewed feed with its items. Returns why it cannot be saved, or null. */
+export const addCustomFeed =
+  ({ feed, response }: FeedPreview): AppThunk<FeedErrorCode | null> =>
+  (dispatch, getState) => {
+    // The list can have changed since the preview.
+    const conflictCode = findFeedConflict(
+      feed.url,
+      selectCustomFeeds(getState()),
+    );
+    if (conflictCode === null) {
+      dispatch(customFeedAdded(feed));
+      dispatch(requestsStarted([feed.id]));
+      dispatch(
+        fetchSource(defineCustomFeed(feed), {
+          kind: 'event',
+          id: feed.id,
+          fetchEvents: async () => response,
+        }),
+      );
+    }
+    return conflictCode;
+  };
+
 export const cancelFeedCheck =
   (): AppThunk =>
   (_dispatch, _getState, { cancelRequests }) =>
-    cancelRequests(FEED_CHECK_REQUEST.id);
+    cancelRequests(FEED_CHECK_POLICY.id);
 
 export const removeCustomFeed =
   (sourceId: string): AppThunk =>

@@ -18,6 +18,7 @@ const defineSource = (row: SourceRow): SourceDefinition => ({
   layer: null,
   isScored: true,
   suppliesBreaking: false,
+  suppliesHazards: false,
   givesCoverage: false,
   itemsPerDay: 0,
   ...WORLD,
@@ -118,6 +119,7 @@ export const API_SOURCES = {
     name: 'USGS',
     url: 'https://earthquake.usgs.gov/earthquakes/feed/v1.0/summary',
     layer: 'earthquakes',
+    suppliesHazards: true,
     priority: 'high',
     minIntervalMs: 0,
     backgroundIntervalMs: HOUR_MS,
@@ -128,6 +130,7 @@ export const API_SOURCES = {
     name: 'GDACS',
     url: 'https://www.gdacs.org/gdacsapi/api/events/geteventlist/SEARCH',
     layer: 'wildfires',
+    suppliesHazards: true,
     timeoutMs: EXTENDED_TIMEOUT_MS,
   }),
   eonet: defineSource({

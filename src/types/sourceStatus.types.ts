@@ -40,6 +40,8 @@ export interface SourceDefinition extends RequestPolicy {
   isScored: boolean;
   /** Recent headlines without a category are kept as breaking items. */
   suppliesBreaking: boolean;
+  /** Delivers serious hazard events, so a period without any is known only while the source is current. */
+  suppliesHazards: boolean;
   /** The periods that the feed's responses span count as covered. */
   givesCoverage: boolean;
   /** The feed's weight in coverage. 0 unless `givesCoverage`. */

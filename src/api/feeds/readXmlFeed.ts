@@ -54,10 +54,17 @@ const enterScope = (parent: Scope, element: XmlElement): Scope => {
   };
 };
 
+/** XHTML is inline, whereas HTML is escaped or in CDATA. */
+const readHtml = (element: XmlElement | undefined): string =>
+  getAttribute(element, 'type')?.includes('xhtml') &&
+  getText(element).startsWith('<div')
+    ? getText(element)
+    : decodeXml(getText(element));
+
 const readTitle = (element: XmlElement): string => {
   const title = findChildWithText(element, TITLE_FIELDS);
   return getAttribute(title, 'type')?.includes('html')
-    ? convertHtmlToText(decodeXml(getText(title)))
+    ? convertHtmlToText(readHtml(title))
     : readPlainTitle(getText(title));
 };
 
@@ -71,12 +78,18 @@ const readDate = (item: XmlElement): number | null =>
     .map(name => parseDate(decodeEntities(findText(item, [name]))))
     .find(time => time !== null) ?? null;
 
+/** An RSS link is text, and an Atom link an attribute. */
 const findAlternateLink = (item: XmlElement): string | undefined => {
-  const links = [...(item.link ?? []), ...(item['atom:link'] ?? [])]
-    .map(link => link['#attributes'] ?? {})
-    .filter(({ href, rel = 'alternate' }) => href && rel === 'alternate');
-  const webPageLink = links.find(({ type }) => !type || type.includes('html'));
-  return (webPageLink ?? links[0])?.href;
+  const links = [...(item.link ?? []), ...(item['atom:link'] ?? [])].filter(
+    link => (getAttribute(link, 'rel') ?? 'alternate') === 'alternate',
+  );
+  const webPageLinks = links.filter(link =>
+    (getAttribute(link, 'type') ?? 'text/html').includes('html'),
+  );
+  return [
+    ...links.map(getText),
+    ...[...webPageLinks, ...links].map(link => getAttribute(link, 'href')),
+  ].find(Boolean);
 };
 
 const readGuid = (item: XmlElement): string =>
@@ -89,7 +102,6 @@ const findPermalink = (item: XmlElement): string => {
 };
 
 const readLink = (item: XmlElement): string =>
-  findText(item, ['link']) ||
   findAlternateLink(item) ||
   findPermalink(item) ||
   getAttribute(item.enclosure?.[0], 'url') ||
@@ -107,7 +119,9 @@ const readItem = (itemXml: string, feedScope: Scope): FeedItem => {
     link: decodeEntities(readLink(item)),
     guid: decodeEntities(readGuid(item)),
     title: readTitle(item),
-    description: readDescription(decodeXml(findText(item, DESCRIPTION_FIELDS))),
+    description: readDescription(
+      readHtml(findChildWithText(item, DESCRIPTION_FIELDS)),
+    ),
     publishedAt: readDate(item),
     sections: readSections(item),
   });
@@ -118,7 +132,7 @@ const readItem = (itemXml: string, feedScope: Scope): FeedItem => {
 export const readXmlFeed = (body: string, feedUrl: string): FeedDocument => {
   const { envelopeXml, itemsXml } = splitFeedXml(body);
   const root = parseXmlElement(envelopeXml);
-  const channel = root.channel?.[0];
+  const channel = (root.channel ?? root['rss:channel'])?.[0];
   const rootScope = enterScope({ baseUrl: feedUrl, languageTag: '' }, root);
   const feedScope = channel ? enterScope(rootScope, channel) : rootScope;
   return {

@@ -1,21 +1,18 @@
 import { useCallback } from 'react';
-import { useDependencies } from '../contexts/DependenciesContext';
-import { searchUpdated } from '../store/slices/savedSearchesSlice';
+import { searchOpened } from '../store/slices/feedFiltersSlice';
 import type { SavedSearch } from '../types/feed.types';
-import { useOpenFeed } from './useAppNavigation';
+import { useOpenTab } from './useAppNavigation';
 import { useAppDispatch } from './useAppStore';
 
-/** Returns a function that shows a saved search in the Feed and resets its count of new matches. */
+/** Returns a function that shows a saved search in the Feed, and marks the rows that arrived after `newSince`. */
 export const useApplySavedSearch = () => {
-  const { clock } = useDependencies();
   const dispatch = useAppDispatch();
-  const openFeed = useOpenFeed();
+  const openTab = useOpenTab();
   return useCallback(
-    (search: SavedSearch) => {
-      const { id, query, categories, regionId, window, isSeriousOnly } = search;
-      dispatch(searchUpdated({ id, lastOpenedAt: clock.getNow() }));
-      openFeed({ query, categories, regionId, window, isSeriousOnly });
+    (search: SavedSearch, newSince = search.lastOpenedAt) => {
+      dispatch(searchOpened({ ...search, lastOpenedAt: newSince }));
+      openTab('Feed');
     },
-    [clock, dispatch, openFeed],
+    [dispatch, openTab],
   );
 };

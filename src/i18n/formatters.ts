@@ -9,6 +9,10 @@ import { createHazardFormatters } from './hazardFormatters';
 /** The Spanish conjunction "y" becomes "e" before this sound: "Siria e Irak". */
 const LEADING_I_PATTERN = /^h?[ií]/i;
 
+/** The English country names that take "the" within a sentence. */
+const ARTICLE_COUNTRY_PATTERN =
+  /^(?:United|DR|Netherlands|Philippines|Bahamas|Maldives|Gambia)\b|Republic|Islands/;
+
 export const createFormatters = (
   t: TFunction,
   language: Language,
@@ -59,6 +63,14 @@ export const createFormatters = (
   const formatCountry = (countryCode: string): string =>
     getCountryName(countryCode, language);
 
+  /** "Sudan" or "the United States". Only English adds an article. */
+  const formatCountryInSentence = (countryCode: string): string => {
+    const country = formatCountry(countryCode);
+    return ARTICLE_COUNTRY_PATTERN.test(country)
+      ? t('feed.folds.countryWithArticle', { country })
+      : country;
+  };
+
   /** "Odesa, Ukraine", "Ukraine" or "Red Sea". Null if both fields are null. */
   const formatLocation = ({
     locationName,
@@ -83,6 +95,7 @@ export const createFormatters = (
     formatList,
     formatSentences,
     formatCountry,
+    formatCountryInSentence,
     formatLocation,
   };
 

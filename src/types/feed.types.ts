@@ -1,4 +1,5 @@
-import type { EventCategory, TimeWindow } from './event.types';
+import type { EventCategory, TimeWindow, WorldEvent } from './event.types';
+import type { Story } from './story.types';
 import type { TheaterId } from './theater.types';
 
 /** A theater, every watched location, or a country by its ISO code. */
@@ -20,4 +21,11 @@ export interface SavedSearch extends FeedFilters {
   createdAt: number;
   lastOpenedAt: number;
   isAlertEnabled: boolean;
+}
+
+/** The events that match `filters`, newest first, and their stories. */
+export interface FeedResults {
+  filters: FeedFilters;
+  events: WorldEvent[];
+  stories: Story[];
 }

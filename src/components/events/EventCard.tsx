@@ -8,14 +8,16 @@ import { Surface } from '../common/Surface';
 
 interface EventCardProps {
   severity: Severity;
+  /** Indents the card below the row that has expanded it. */
+  isNested?: boolean;
   children: ReactNode;
 }
 
 /** The card of one event in a list, with a colored edge at high severity. */
-export const EventCard = ({ severity, children }: EventCardProps) => (
+export const EventCard = ({ severity, isNested, children }: EventCardProps) => (
   <Surface
     edgeHue={isSerious({ severity }) ? SEVERITY_HUES[severity] : undefined}
-    style={styles.card}
+    style={[styles.card, isNested && styles.nestedCard]}
   >
     {children}
   </Surface>
@@ -23,4 +25,5 @@ export const EventCard = ({ severity, children }: EventCardProps) => (
 
 const styles = StyleSheet.create({
   card: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  nestedCard: { marginLeft: spacing.xxl },
 });

@@ -18,6 +18,8 @@ export interface EventSummaryProps {
   isStale: boolean;
   /** The publishers of the event's story, its own included. */
   publisherCount?: number;
+  /** The other earthquakes of the event's swarm. */
+  nearbyCount?: number;
   /** `domain` is "wire.example +3". `publishers` is "4 publishers", or the name of the only one. */
   attributionStyle?: 'domain' | 'publishers';
   /** An uppercase line above the headline. */
@@ -34,6 +36,7 @@ export const EventSummary = ({
   ageLabel,
   isStale,
   publisherCount = 1,
+  nearbyCount = 0,
   attributionStyle = 'publishers',
   overline,
   leading,
@@ -46,6 +49,8 @@ export const EventSummary = ({
   const { category, severity, countryCode, sourceDomain } = event;
   const title = formatEventTitle(event);
   const otherCount = publisherCount - 1;
+  const swarmLabel =
+    nearbyCount > 0 && t('feed.row.nearbyEarthquakes', { value: nearbyCount });
   const staleLabel = isStale ? t('common.staleSource') : null;
   // The title of a hazard already contains its `locationName`.
   const location =
@@ -72,7 +77,8 @@ export const EventSummary = ({
     t('common.severity', { severity }),
     location,
     sourceDomain,
-    otherCount > 0 && t('common.otherOutlets', { count: otherCount }),
+    otherCount > 0 && t('feed.row.otherPublishers', { count: otherCount }),
+    swarmLabel,
     ageLabel,
     staleLabel,
   ]
@@ -99,7 +105,9 @@ export const EventSummary = ({
         <EventMetadata
           severity={severity}
           location={location}
-          attribution={formatAttribution()}
+          attribution={[formatAttribution(), swarmLabel]
+            .filter(Boolean)
+            .join(' ')}
           ageLabel={ageLabel}
           staleLabel={staleLabel}
           isCompact={isCompact}

@@ -1,30 +1,26 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Chip } from '../common/Chip';
 import { Icon } from '../common/Icon';
-import { OptionDialog } from '../common/OptionDialog';
-import type { Option } from '../common/SegmentedControl';
 
-interface FilterMenuChipProps<Value> {
+interface FilterMenuChipProps {
   title: string;
   label: string;
-  options: readonly Option<Value>[];
-  selectedValue: Value;
-  /** The chip is highlighted while another value is selected. */
-  defaultValue: Value;
-  onSelect(value: Value): void;
+  /** True unless the filter has its default value. */
+  isActive: boolean;
+  renderDialog(closeDialog: () => void): ReactNode;
 }
 
 /** A chip that shows a filter's value and opens its options. */
-export const FilterMenuChip = <Value,>({
+export const FilterMenuChip = ({
+  title,
   label,
-  defaultValue,
-  ...dialogProps
-}: FilterMenuChipProps<Value>) => {
+  isActive,
+  renderDialog,
+}: FilterMenuChipProps) => {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const isActive = dialogProps.selectedValue !== defaultValue;
 
   const handlePress = () => {
     Keyboard.dismiss();
@@ -36,7 +32,7 @@ export const FilterMenuChip = <Value,>({
       <Chip
         label={label}
         aria-label={t('feed.filters.selection', {
-          filter: dialogProps.title,
+          filter: title,
           value: label,
         })}
         variant={isActive ? 'selected' : 'outlined'}
@@ -49,9 +45,7 @@ export const FilterMenuChip = <Value,>({
         }
         onPress={handlePress}
       />
-      {isOpen && (
-        <OptionDialog {...dialogProps} onDismiss={() => setIsOpen(false)} />
-      )}
+      {isOpen && renderDialog(() => setIsOpen(false))}
     </>
   );
 };

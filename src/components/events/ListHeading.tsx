@@ -13,7 +13,7 @@ export const ListHeading = (props: ComponentProps<typeof GroupLabel>) => (
 const styles = StyleSheet.create({
   heading: {
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.sm,
   },
 });

@@ -8,8 +8,8 @@ import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { Surface } from '../common/Surface';
-import { describeFilters } from './describeFilters';
 import { SwipeableRow } from './SwipeableRow';
+import { useFilterLabels } from './useFilterLabels';
 
 interface SavedSearchCardProps {
   search: SavedSearch;
@@ -35,10 +35,11 @@ export const SavedSearchCard = ({
   onDelete,
 }: SavedSearchCardProps) => {
   const { t } = useTranslation();
+  const { describeFilters } = useFilterLabels();
   const { name } = search;
   const rowProps = {
     title: name,
-    subtitle: describeFilters(t, search),
+    subtitle: describeFilters(search),
     symbol: getSearchSymbol(search),
   };
 

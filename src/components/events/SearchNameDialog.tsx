@@ -1,6 +1,8 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useRef } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import {
   countCharacters,
   createSearchNameSchema,
@@ -13,12 +15,12 @@ import { Dialog } from '../common/Dialog';
 import { FilledButton } from '../common/FilledButton';
 import { TextField } from '../common/TextField';
 import { ModalToast } from '../common/ToastHost';
-import { describeFilters } from './describeFilters';
+import { useFilterLabels } from './useFilterLabels';
 
 interface SearchNameDialogProps {
   title: string;
   filters: FeedFilters;
-  initialName?: string;
+  initialName: string;
   /** The searches whose names are not available. */
   otherSearches: readonly SavedSearch[];
   onSubmit(name: string): void;
@@ -28,12 +30,14 @@ interface SearchNameDialogProps {
 export const SearchNameDialog = ({
   title,
   filters,
-  initialName = '',
+  initialName,
   otherSearches,
   onSubmit,
   onCancel,
 }: SearchNameDialogProps) => {
   const { t } = useTranslation();
+  const { describeFilters } = useFilterLabels();
+  const inputRef = useRef<TextInput>(null);
   const schema = createSearchNameSchema(otherSearches, {
     required: t('feed.savedSearches.nameRequired'),
     tooLong: t('feed.savedSearches.nameTooLong', {
@@ -63,6 +67,8 @@ export const SearchNameDialog = ({
         )
       }
       ignoresBackdropPress
+      // With `autoFocus`, Android focuses the field before the modal's window can open the keyboard.
+      onShow={() => inputRef.current?.focus()}
       onDismiss={onCancel}
       buttons={
         <>
@@ -76,11 +82,12 @@ export const SearchNameDialog = ({
       }
     >
       <TextField
+        ref={inputRef}
         label={t('feed.savedSearches.name')}
         counter={`${characterCount} / ${MAX_SEARCH_NAME_LENGTH}`}
         errorMessage={fieldState.error?.message}
         value={field.value}
-        autoFocus
+        selectTextOnFocus
         autoComplete="off"
         enterKeyHint="done"
         submitBehavior="submit"
@@ -88,7 +95,7 @@ export const SearchNameDialog = ({
         onSubmitEditing={() => submitForm()}
       />
       <AppText variant="secondary" color="secondaryText" numberOfLines={2}>
-        {describeFilters(t, filters)}
+        {describeFilters(filters)}
       </AppText>
     </Dialog>
   );

@@ -1,20 +1,24 @@
 import type { WorldEvent } from '../../types/event.types';
 import type { SavedSearch } from '../../types/feed.types';
-import { groupStories } from '../events/groupStories';
+import type { EventMatcher } from '../search/eventMatchers';
+import { groupStories } from '../stories/groupStories';
 import { createNewEventPredicate } from './createNewEventPredicate';
-import { filterByAttributes } from './filterEvents';
-import { searchEvents } from './searchEvents';
 
-/** Counts the stories with a matching report that is new since `search` was last opened. */
+export const createUnreadMatcher = (
+  { lastOpenedAt, createdAt }: SavedSearch,
+  cacheStartedAt: number | null,
+): EventMatcher =>
+  createNewEventPredicate(lastOpenedAt, cacheStartedAt, createdAt);
+
+/** Counts the rows of a search that show an unread report. A report that only repeats a row is not counted. */
 export const countNewMatches = (
-  eventsInWindow: readonly WorldEvent[],
-  search: SavedSearch,
-  collectionStartedAt: number | null,
+  events: readonly WorldEvent[],
+  matchesSearch: EventMatcher,
+  isUnread: EventMatcher,
 ): number => {
-  const newEvents = eventsInWindow.filter(
-    createNewEventPredicate(search.lastOpenedAt, collectionStartedAt),
+  const storyIds = new Set(events.filter(isUnread).map(event => event.storyId));
+  const matches = events.filter(
+    event => storyIds.has(event.storyId) && matchesSearch(event),
   );
-  return groupStories(
-    searchEvents(filterByAttributes(newEvents, search), search.query),
-  ).length;
+  return groupStories(matches).filter(({ lead }) => isUnread(lead)).length;
 };

@@ -1,14 +1,19 @@
 import type { WorldEvent } from '../../types/event.types';
 
-/** Returns a predicate for the events that the reader could not have read at `lastReadAt`. */
+/**
+ * Returns a predicate for the events that the reader could not have read at `lastReadAt`.
+ * A report can arrive hours after its publication, so its fetch time decides. A cache
+ * that started after `firstReadAt` has been cleared, however, and fetches old reports again.
+ */
 export const createNewEventPredicate = (
   lastReadAt: number,
-  collectionStartedAt: number | null,
+  cacheStartedAt: number | null,
+  firstReadAt = lastReadAt,
 ): ((event: WorldEvent) => boolean) => {
-  // A report can arrive hours after its publication. After the cache has been
-  // cleared, however, reports that the reader has already opened arrive again.
-  const wasCacheCleared = (collectionStartedAt ?? 0) > lastReadAt;
-  return wasCacheCleared
-    ? event => event.publishedAt > lastReadAt
-    : event => event.fetchedAt > lastReadAt;
+  const clearedAt =
+    cacheStartedAt !== null && cacheStartedAt > firstReadAt
+      ? cacheStartedAt
+      : -Infinity;
+  return ({ publishedAt, fetchedAt }) =>
+    (publishedAt <= clearedAt ? publishedAt : fetchedAt) > lastReadAt;
 };

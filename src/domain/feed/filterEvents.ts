@@ -1,6 +1,10 @@
-import type { WorldEvent } from '../../types/event.types';
 import type { FeedFilters } from '../../types/feed.types';
+import type { LocationRef } from '../../types/location.types';
+import { collapseWhitespace } from '../../utils/text';
 import { isSerious } from '../events/eventPredicates';
+import type { EventMatcher } from '../search/eventMatchers';
+import { createQueryMatcher } from '../search/searchEvents';
+import { createRegionMatcher } from './feedRegions';
 
 export const DEFAULT_FILTERS: FeedFilters = {
   query: '',
@@ -10,33 +14,30 @@ export const DEFAULT_FILTERS: FeedFilters = {
   isSeriousOnly: false,
 };
 
+export const areEqualFilters = (
+  first: FeedFilters,
+  second: FeedFilters,
+): boolean =>
+  collapseWhitespace(first.query) === collapseWhitespace(second.query) &&
+  first.categories.length === second.categories.length &&
+  first.categories.every(category => second.categories.includes(category)) &&
+  first.regionId === second.regionId &&
+  first.window === second.window &&
+  first.isSeriousOnly === second.isSeriousOnly;
+
 export const hasActiveFilter = (filters: FeedFilters): boolean =>
-  filters.query.trim() !== '' ||
-  filters.categories.length > 0 ||
-  filters.regionId !== null ||
-  filters.window !== DEFAULT_FILTERS.window ||
-  filters.isSeriousOnly;
+  !areEqualFilters(filters, DEFAULT_FILTERS);
 
-/** Counts the leading events of `events`, which is newest first, published at or after `startTime`. */
-export const countEventsSince = (
-  events: readonly WorldEvent[],
-  startTime: number,
-): number => {
-  const index = events.findIndex(event => event.publishedAt < startTime);
-  return index === -1 ? events.length : index;
+/** Applies every filter but the time window, which the caller applies by slicing the sorted events. */
+export const createFilterMatcher = (
+  { query, categories, regionId, isSeriousOnly }: Omit<FeedFilters, 'window'>,
+  watchlist: readonly LocationRef[],
+): EventMatcher => {
+  const matchesRegion = createRegionMatcher(regionId, watchlist);
+  const matchesQuery = createQueryMatcher(query);
+  return event =>
+    (categories.length === 0 || categories.includes(event.category)) &&
+    (!isSeriousOnly || isSerious(event)) &&
+    matchesRegion(event) &&
+    matchesQuery(event);
 };
-
-export const filterByAttributes = (
-  events: readonly WorldEvent[],
-  {
-    categories,
-    regionId,
-    isSeriousOnly,
-  }: Omit<FeedFilters, 'query' | 'window'>,
-): WorldEvent[] =>
-  events.filter(
-    event =>
-      (categories.length === 0 || categories.includes(event.category)) &&
-      (regionId === null || event.regionId === regionId) &&
-      (!isSeriousOnly || isSerious(event)),
-  );

@@ -1,5 +1,7 @@
 import type { WorldEvent } from '../../types/event.types';
-import { groupStories, type Story } from '../events/groupStories';
+import type { FeedResults } from '../../types/feed.types';
+import type { Story } from '../../types/story.types';
+import { groupStories } from '../stories/groupStories';
 
 interface FeedStories {
   stories: Story[];
@@ -12,18 +14,16 @@ interface FeedStories {
  * events, so that a revised event is updated and a deleted one disappears.
  */
 export const withholdNewEvents = (
-  events: readonly WorldEvent[],
+  { events, stories }: Omit<FeedResults, 'filters'>,
   baselineEvents: readonly WorldEvent[],
 ): FeedStories => {
-  const allStories = groupStories(events);
   if (events === baselineEvents) {
-    return { stories: allStories, pendingStoryCount: 0 };
+    return { stories, pendingStoryCount: 0 };
   }
   const baselineIds = new Set(baselineEvents.map(({ id }) => id));
   return {
     stories: groupStories(events.filter(({ id }) => baselineIds.has(id))),
-    pendingStoryCount: allStories.filter(
-      ({ lead }) => !baselineIds.has(lead.id),
-    ).length,
+    pendingStoryCount: stories.filter(({ lead }) => !baselineIds.has(lead.id))
+      .length,
   };
 };

@@ -1,23 +1,37 @@
+import { min } from 'd3-array';
 import { TIME_WINDOW_MS } from '../../config/events';
-import {
-  countEventsSince,
-  filterByAttributes,
-} from '../../domain/feed/filterEvents';
-import { searchEvents } from '../../domain/feed/searchEvents';
+import { sliceByTime } from '../../domain/events/sliceByTime';
+import { getRegionCountryCode } from '../../domain/feed/feedRegions';
+import { createFilterMatcher } from '../../domain/feed/filterEvents';
+import { groupStories } from '../../domain/stories/groupStories';
+import type { Coverage } from '../../types/coverage.types';
 import type { TimeWindow } from '../../types/event.types';
 import type { RootState } from '../store.types';
+import {
+  selectCountryCoverage,
+  selectPeriodCoverage,
+} from './coverageSelectors';
 import { createAppSelector } from './createAppSelector';
 import { selectEvents } from './eventSelectors';
 import { selectWindowEndTime } from './newsStatusSelectors';
+import { selectStories } from './storySelectors';
+import { selectWatchlist } from './watchlistSelectors';
 
-export const selectFeedFilters = (state: RootState) => state.feedFilters;
+export const selectFeedFilters = (state: RootState) =>
+  state.feedFilters.filters;
+
+/** The earliest fetch of a cached event. Null while the cache is empty. */
+export const selectCacheStartedAt = createAppSelector(
+  [selectEvents],
+  events => min(events, event => event.fetchedAt) ?? null,
+);
 
 /** The selected list keeps its identity across clock ticks until an event leaves the window. */
 const createWindowSelector = (window: TimeWindow) => {
   const selectCount = createAppSelector(
     [selectEvents, selectWindowEndTime],
     (events, endTime) =>
-      countEventsSince(events, endTime - TIME_WINDOW_MS[window]),
+      sliceByTime(events, endTime - TIME_WINDOW_MS[window]).length,
   );
   return createAppSelector([selectEvents, selectCount], (events, count) =>
     events.slice(0, count),
@@ -34,18 +48,38 @@ export const selectEventsByWindow = createAppSelector(
 );
 
 /** Applies every filter but the query, so that a keystroke repeats only the search. */
-const selectSearchCandidates = createAppSelector(
+export const selectSearchCandidates = createAppSelector(
   [
-    state => selectEventsByWindow(state)[state.feedFilters.window],
-    state => state.feedFilters.categories,
-    state => state.feedFilters.regionId,
-    state => state.feedFilters.isSeriousOnly,
+    state => selectEventsByWindow(state)[selectFeedFilters(state).window],
+    state => selectFeedFilters(state).categories,
+    state => selectFeedFilters(state).regionId,
+    state => selectFeedFilters(state).isSeriousOnly,
+    selectWatchlist,
   ],
-  (events, categories, regionId, isSeriousOnly) =>
-    filterByAttributes(events, { categories, regionId, isSeriousOnly }),
+  (events, categories, regionId, isSeriousOnly, watchlist) =>
+    events.filter(
+      createFilterMatcher(
+        { query: '', categories, regionId, isSeriousOnly },
+        watchlist,
+      ),
+    ),
 );
 
-export const selectFeedEvents = createAppSelector(
-  [selectSearchCandidates, state => state.feedFilters.query],
-  searchEvents,
+export const selectCandidateStories = createAppSelector(
+  [selectSearchCandidates, selectEvents, selectStories],
+  (candidates, allEvents, allStories) =>
+    candidates.length === allEvents.length
+      ? allStories
+      : groupStories(candidates),
 );
+
+/** The coverage of the filters' time window, and of their country if they have one. Compare results with `shallowEqual`. */
+export const selectFeedCoverage = (state: RootState): Coverage => {
+  const { regionId, window } = selectFeedFilters(state);
+  const countryCode = getRegionCountryCode(regionId);
+  const endedAt = selectWindowEndTime(state);
+  const period = { startedAt: endedAt - TIME_WINDOW_MS[window], endedAt };
+  return countryCode === null
+    ? selectPeriodCoverage(state, period)
+    : selectCountryCoverage(state, countryCode, period);
+};

@@ -4,7 +4,8 @@ import type { SavedSearch } from '../../types/feed.types';
 import { collapseWhitespace } from '../../utils/text';
 import { selectFeedFilters } from '../selectors/feedSelectors';
 import { selectSavedSearches } from '../selectors/savedSearchSelectors';
-import { searchAdded } from '../slices/savedSearchesSlice';
+import { searchOpened } from '../slices/feedFiltersSlice';
+import { searchAdded, searchUpdated } from '../slices/savedSearchesSlice';
 import type { AppThunk } from '../store.types';
 
 /** Returns false, and adds nothing, if the name of `search` is taken. */
@@ -23,15 +24,23 @@ export const saveCurrentSearch =
   (dispatch, getState, { clock }) => {
     const now = clock.getNow();
     const filters = selectFeedFilters(getState());
-    dispatch(
-      addSearch({
-        ...filters,
-        id: nanoid(),
-        name,
-        query: collapseWhitespace(filters.query),
-        createdAt: now,
-        lastOpenedAt: now,
-        isAlertEnabled: false,
-      }),
-    );
+    const search = {
+      ...filters,
+      id: nanoid(),
+      name,
+      query: collapseWhitespace(filters.query),
+      createdAt: now,
+      lastOpenedAt: now,
+      isAlertEnabled: false,
+    };
+    if (dispatch(addSearch(search))) {
+      dispatch(searchOpened(search));
+    }
+  };
+
+/** Resets the search's count of new matches. */
+export const markSearchRead =
+  (searchId: string): AppThunk =>
+  (dispatch, _getState, { clock }) => {
+    dispatch(searchUpdated({ id: searchId, lastOpenedAt: clock.getNow() }));
   };

@@ -1,15 +1,20 @@
 import { FlashList } from '@shopify/flash-list';
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { NewItemsButton } from '../../../components/events/NewItemsButton';
 import { useFormatters } from '../../../contexts/FormattersContext';
 import type { FeedRow } from '../../../domain/feed/buildFeedRows';
 import { spacing } from '../../../theme/metrics';
+import type { FeedResults } from '../../../types/feed.types';
 import { PullToRefresh } from '../../common/PullToRefresh';
+import { FeedCoverageNotice } from './FeedCoverageNotice';
+import { FeedListHeader } from './FeedListHeader';
 import { FeedPlaceholder } from './FeedPlaceholder';
 import { renderFeedRow } from './FeedRows';
 import { useFeedList } from './useFeedList';
+import { useFeedResults } from './useFeedResults';
 
 // By default FlashList inserts new rows above the viewport, even at the top of the list.
 const POSITION_ANCHORING = { disabled: true };
@@ -17,24 +22,29 @@ const POSITION_ANCHORING = { disabled: true };
 const getRowKey = (row: FeedRow) => row.key;
 const getRowType = (row: FeedRow) => row.type;
 
-export const FeedList = () => {
+const ListFooter = ({ storyCount }: { storyCount: number }) => {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const feed = useFeedList();
-
-  const footer = (
-    <AppText
-      variant="caption"
-      color="secondaryText"
-      isCentered
-      style={styles.footer}
-    >
-      {t('feed.list.end', {
-        count: feed.storyCount,
-        value: formatNumber(feed.storyCount),
-      })}
-    </AppText>
+  return (
+    <View style={styles.footer}>
+      <AppText variant="caption" color="secondaryText" isCentered>
+        {t('feed.list.end', {
+          count: storyCount,
+          value: formatNumber(storyCount),
+        })}
+      </AppText>
+      <FeedCoverageNotice />
+    </View>
   );
+};
+
+const ResultList = memo(({ results }: { results: FeedResults }) => {
+  const { toggleFold, ...feed } = useFeedList(results);
+  const renderItem = useCallback(
+    ({ item }: { item: FeedRow }) => renderFeedRow(item, toggleFold),
+    [toggleFold],
+  );
+  const hasFooter = feed.storyCount > 0 && !feed.hasNextPage;
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
@@ -44,10 +54,11 @@ export const FeedList = () => {
         data={feed.rows}
         keyExtractor={getRowKey}
         getItemType={getRowType}
-        renderItem={renderFeedRow}
-        ListEmptyComponent={FeedPlaceholder}
+        renderItem={renderItem}
+        ListHeaderComponent={FeedListHeader}
+        ListEmptyComponent={<FeedPlaceholder filters={results.filters} />}
         ListFooterComponent={
-          feed.storyCount > 0 && !feed.hasNextPage ? footer : null
+          hasFooter ? <ListFooter storyCount={feed.storyCount} /> : null
         }
         refreshControl={<PullToRefresh />}
         maintainVisibleContentPosition={POSITION_ANCHORING}
@@ -66,10 +77,15 @@ export const FeedList = () => {
       )}
     </KeyboardAvoidingView>
   );
+});
+
+export const FeedList = () => {
+  const results = useFeedResults();
+  return results && <ResultList results={results} />;
 };
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
   content: { flexGrow: 1 },
-  footer: { padding: spacing.lg, paddingBottom: spacing.xl },
+  footer: { gap: spacing.lg, padding: spacing.lg, paddingBottom: spacing.xl },
 });

@@ -1,13 +1,19 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Divider } from '../../../components/common/Divider';
 import { EventCard } from '../../../components/events/EventCard';
 import { ListHeading } from '../../../components/events/ListHeading';
 import { VisitDivider } from '../../../components/events/VisitDivider';
 import { useFormatters } from '../../../contexts/FormattersContext';
 import type { FeedRow } from '../../../domain/feed/buildFeedRows';
+import { createStory } from '../../../domain/stories/groupStories';
+import { useAppSelector } from '../../../hooks/useAppStore';
 import { useTimeLabel } from '../../../hooks/useTimeLabel';
-import { EventRow } from '../../common/EventRow';
+import { selectIsNewMatch } from '../../../store/selectors/savedSearchSelectors';
+import { selectStoryById } from '../../../store/selectors/storySelectors';
+import { StoryRow } from '../../common/StoryRow';
+import { EarthquakeFoldCard, GroupFoldRow } from './FoldRows';
 
 type RowProps<Type> = Omit<Extract<FeedRow, { type: Type }>, 'key' | 'type'>;
 
@@ -41,20 +47,55 @@ const VisitRow = memo(({ endedAt }: RowProps<'visit'>) => {
   return <VisitDivider label={useTimeLabel(endedAt, formatLabel)} />;
 });
 
-const StoryRow = memo(({ event, relatedCount }: RowProps<'story'>) => (
-  <EventCard severity={event.severity}>
-    <EventRow event={event} relatedCount={relatedCount} />
-  </EventCard>
-));
+type StoryCardProps = RowProps<'story'> & { onToggleFold(key: string): void };
+
+const StoryCard = memo(
+  ({ event, fold, isNested, onToggleFold }: StoryCardProps) => {
+    const { t } = useTranslation();
+    // The whole story, so that its publisher count does not depend on the filters.
+    const story = useAppSelector(state =>
+      selectStoryById(state, event.storyId),
+    );
+    const isNew = useAppSelector(state => selectIsNewMatch(state, event));
+    return (
+      <EventCard severity={event.severity} isNested={isNested}>
+        <StoryRow
+          story={story ?? createStory([event])}
+          event={event}
+          attributionStyle="domain"
+          overline={isNew ? t('feed.row.new') : undefined}
+        />
+        {fold && (
+          <>
+            <Divider />
+            <GroupFoldRow fold={fold} onToggle={onToggleFold} />
+          </>
+        )}
+      </EventCard>
+    );
+  },
+);
 
 /** Passes each field on its own, so that a rebuilt row with equal fields is not rendered again. */
-export const renderFeedRow = ({ item: row }: { item: FeedRow }) => {
+export const renderFeedRow = (
+  row: FeedRow,
+  onToggleFold: (key: string) => void,
+) => {
   switch (row.type) {
     case 'day':
       return <DayRow startTime={row.startTime} storyCount={row.storyCount} />;
     case 'visit':
       return <VisitRow endedAt={row.endedAt} />;
     case 'story':
-      return <StoryRow event={row.event} relatedCount={row.relatedCount} />;
+      return (
+        <StoryCard
+          event={row.event}
+          fold={row.fold}
+          isNested={row.isNested}
+          onToggleFold={onToggleFold}
+        />
+      );
+    case 'earthquakes':
+      return <EarthquakeFoldCard fold={row.fold} onToggle={onToggleFold} />;
   }
 };

@@ -1,45 +1,45 @@
-import { StyleSheet, View } from 'react-native';
-import { useIsCompactLayout } from '../../../components/common/useIsCompactLayout';
+import { useEffect, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme/metrics';
-import {
-  CategoryFilter,
-  QueryFilter,
-  RegionFilter,
-  SeverityFilter,
-  WindowFilter,
-} from './FilterControls';
-import { SaveSearchButton } from './SaveSearchButton';
+import { CategoryFilter, QueryFilter, SeverityFilter } from './FilterControls';
+import { SearchSuggestions } from './SearchSuggestions';
 
-export const FeedToolbar = () => {
-  const isCompact = useIsCompactLayout();
+/** The search field, with suggestions below it until the keyboard closes. */
+const SearchBar = () => {
+  const [isEditing, setIsEditing] = useState(false);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', () =>
+      setIsEditing(false),
+    );
+    return () => subscription.remove();
+  }, []);
+
   return (
     <>
-      <View style={styles.row}>
-        <QueryFilter />
+      <View style={styles.searchRow}>
+        <QueryFilter onEdit={() => setIsEditing(true)} />
         <SeverityFilter />
       </View>
-      <CategoryFilter />
-      <View style={[styles.row, isCompact && styles.wrapping]}>
-        {/* Only the region's label is shortened when the row is too narrow. */}
-        <RegionFilter />
-        <View>
-          <WindowFilter />
-        </View>
-        <View style={styles.saveButton}>
-          <SaveSearchButton />
-        </View>
-      </View>
+      {isEditing && <SearchSuggestions />}
     </>
   );
 };
 
+/** The filters that stay above the list. */
+export const FeedToolbar = () => (
+  <View style={styles.toolbar}>
+    <SearchBar />
+    <CategoryFilter />
+  </View>
+);
+
 const styles = StyleSheet.create({
-  row: {
+  toolbar: { paddingBottom: spacing.xs },
+  searchRow: {
     flexDirection: 'row',
     columnGap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.xs,
   },
-  wrapping: { flexWrap: 'wrap' },
-  saveButton: { marginLeft: 'auto' },
 });

@@ -1,26 +1,37 @@
 import { useTranslation } from 'react-i18next';
+import { OptionDialog } from '../../../components/common/OptionDialog';
 import { useIsCompactLayout } from '../../../components/common/useIsCompactLayout';
 import { CategoryChips } from '../../../components/events/CategoryChips';
 import { FilterMenuChip } from '../../../components/events/FilterMenuChip';
 import { SearchField } from '../../../components/events/SearchField';
 import { SeriousToggle } from '../../../components/events/SeriousToggle';
+import { useFilterLabels } from '../../../components/events/useFilterLabels';
 import { TIME_WINDOWS } from '../../../config/events';
-import { THEATERS } from '../../../config/theaters';
 import { DEFAULT_FILTERS } from '../../../domain/feed/filterEvents';
 import { toggleItem } from '../../../utils/collections';
+import { RegionDialog } from './RegionDialog';
 import { useFeedFilter } from './useFeedFilter';
-import { usePrecomputedSearchText } from './usePrecomputedSearchText';
 
-export const QueryFilter = () => {
+/** `onEdit` is called on focus and on each change. */
+export const QueryFilter = ({ onEdit }: { onEdit(): void }) => {
   const { t } = useTranslation();
   const [query, setQuery] = useFeedFilter('query');
-  usePrecomputedSearchText();
+
+  // Android's Back hides the keyboard but keeps the focus, so no new focus event precedes the next edit.
+  const handleChangeText = (text: string) => {
+    setQuery(text);
+    if (text !== '') {
+      onEdit();
+    }
+  };
+
   return (
     <SearchField
       label={t('feed.search.label')}
       placeholder={t('feed.search.placeholder')}
       value={query}
-      onChangeText={setQuery}
+      onChangeText={handleChangeText}
+      onFocus={onEdit}
     />
   );
 };
@@ -47,20 +58,20 @@ export const CategoryFilter = () => {
 
 export const RegionFilter = () => {
   const { t } = useTranslation();
+  const { formatRegion } = useFilterLabels();
   const [regionId, setRegionId] = useFeedFilter('regionId');
-  const getLabel = (id: typeof regionId) =>
-    id === null ? t('feed.filters.allRegions') : t(`common.theaters.${id}`);
   return (
     <FilterMenuChip
       title={t('feed.filters.region')}
-      label={getLabel(regionId)}
-      options={[null, ...THEATERS.map(({ id }) => id)].map(value => ({
-        value,
-        label: getLabel(value),
-      }))}
-      selectedValue={regionId}
-      defaultValue={DEFAULT_FILTERS.regionId}
-      onSelect={setRegionId}
+      label={formatRegion(regionId)}
+      isActive={regionId !== DEFAULT_FILTERS.regionId}
+      renderDialog={closeDialog => (
+        <RegionDialog
+          selectedRegionId={regionId}
+          onSelect={setRegionId}
+          onDismiss={closeDialog}
+        />
+      )}
     />
   );
 };
@@ -70,21 +81,28 @@ export const WindowFilter = () => {
   const isCompact = useIsCompactLayout();
   const [regionId] = useFeedFilter('regionId');
   const [timeWindow, setTimeWindow] = useFeedFilter('window');
+  const title = t('feed.filters.window');
   return (
     <FilterMenuChip
-      title={t('feed.filters.window')}
+      title={title}
       label={
         isCompact || regionId !== null
           ? t(`common.windows.${timeWindow}`)
           : t(`feed.filters.windows.${timeWindow}`)
       }
-      options={TIME_WINDOWS.map(value => ({
-        value,
-        label: t(`feed.filters.windows.${value}`),
-      }))}
-      selectedValue={timeWindow}
-      defaultValue={DEFAULT_FILTERS.window}
-      onSelect={setTimeWindow}
+      isActive={timeWindow !== DEFAULT_FILTERS.window}
+      renderDialog={closeDialog => (
+        <OptionDialog
+          title={title}
+          options={TIME_WINDOWS.map(value => ({
+            value,
+            label: t(`feed.filters.windows.${value}`),
+          }))}
+          selectedValue={timeWindow}
+          onSelect={setTimeWindow}
+          onDismiss={closeDialog}
+        />
+      )}
     />
   );
 };

@@ -5,30 +5,48 @@ import { TextButton } from '../../../components/common/TextButton';
 import { showToast } from '../../../components/common/ToastHost';
 import { useIsCompactLayout } from '../../../components/common/useIsCompactLayout';
 import { SearchNameDialog } from '../../../components/events/SearchNameDialog';
+import { useFilterLabels } from '../../../components/events/useFilterLabels';
+import { suggestSearchName } from '../../../domain/feed/suggestSearchName';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import { selectFeedFilters } from '../../../store/selectors/feedSelectors';
 import { selectSavedSearches } from '../../../store/selectors/savedSearchSelectors';
 import { saveCurrentSearch } from '../../../store/thunks/savedSearchThunks';
 import { MAX_CONTROL_FONT_SCALE } from '../../../theme/typography';
 
-export const SaveSearchButton = () => {
+const SaveSearchDialog = ({ onClose }: { onClose(): void }) => {
   const { t } = useTranslation();
-  const isCompact = useIsCompactLayout();
+  const { formatCriteria } = useFilterLabels();
   const dispatch = useAppDispatch();
   const filters = useAppSelector(selectFeedFilters);
   const savedSearches = useAppSelector(selectSavedSearches);
+
+  const handleSubmit = (name: string) => {
+    dispatch(saveCurrentSearch(name));
+    onClose();
+    showToast({ message: t('feed.savedSearches.saved') });
+  };
+
+  return (
+    <SearchNameDialog
+      title={t('feed.savedSearches.save')}
+      filters={filters}
+      initialName={suggestSearchName(formatCriteria(filters), savedSearches)}
+      otherSearches={savedSearches}
+      onSubmit={handleSubmit}
+      onCancel={onClose}
+    />
+  );
+};
+
+export const SaveSearchButton = () => {
+  const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   const handlePress = () => {
     // The dialog avoids only a keyboard that opens after it has mounted.
     Keyboard.dismiss();
     setIsDialogOpen(true);
-  };
-
-  const handleSubmit = (name: string) => {
-    dispatch(saveCurrentSearch(name));
-    setIsDialogOpen(false);
-    showToast({ message: t('feed.savedSearches.saved') });
   };
 
   return (
@@ -41,13 +59,7 @@ export const SaveSearchButton = () => {
         onPress={handlePress}
       />
       {isDialogOpen && (
-        <SearchNameDialog
-          title={t('feed.savedSearches.save')}
-          filters={filters}
-          otherSearches={savedSearches}
-          onSubmit={handleSubmit}
-          onCancel={() => setIsDialogOpen(false)}
-        />
+        <SaveSearchDialog onClose={() => setIsDialogOpen(false)} />
       )}
     </>
   );

@@ -4,53 +4,63 @@ import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import {
   buildFeedRows,
-  FEED_PAGE_SIZE,
   type FeedRow,
 } from '../../../domain/feed/buildFeedRows';
+import { hasActiveFilter } from '../../../domain/feed/filterEvents';
 import { withholdNewEvents } from '../../../domain/feed/withholdNewEvents';
 import { useAppSelector } from '../../../hooks/useAppStore';
-import {
-  selectFeedEvents,
-  selectFeedFilters,
-} from '../../../store/selectors/feedSelectors';
 import { selectPreviousVisitEndedAt } from '../../../store/selectors/userSelectors';
-import type { WorldEvent } from '../../../types/event.types';
+import type { FeedResults } from '../../../types/feed.types';
+import { toggleItem } from '../../../utils/collections';
+import { useMarkSearchRead } from './useMarkSearchRead';
 
 /** Up to this scroll offset, in points, the first card is fully visible. */
-const MAX_TOP_OFFSET = 24;
+const MAX_TOP_OFFSET = 72;
 
-/** Pages the matching stories, and withholds new ones for as long as the list is scrolled. */
-export const useFeedList = () => {
+/** Pages and folds the stories of `results`, and withholds new ones for as long as the list is scrolled. */
+export const useFeedList = (results: FeedResults) => {
   const listRef = useRef<FlashListRef<FeedRow>>(null);
-  const filters = useAppSelector(selectFeedFilters);
-  const events = useAppSelector(selectFeedEvents);
   const previousVisitEndedAt = useAppSelector(selectPreviousVisitEndedAt);
   const [pageCount, setPageCount] = useState(1);
-  // The matching events at the time when the list left the top. Null at the top.
-  const [baselineEvents, setBaselineEvents] = useState<WorldEvent[] | null>(
-    null,
-  );
+  const [expandedFoldKeys, setExpandedFoldKeys] = useState<string[]>([]);
+  // The results at the time when the list left the top. Null at the top.
+  const [baseline, setBaseline] = useState<FeedResults | null>(null);
+  const { filters } = results;
+  const baselineEvents = (baseline?.filters === filters ? baseline : results)
+    .events;
+  const foldsGroups = !hasActiveFilter(filters);
 
   const { stories, pendingStoryCount } = useMemo(
-    () => withholdNewEvents(events, baselineEvents ?? events),
-    [events, baselineEvents],
+    () => withholdNewEvents(results, baselineEvents),
+    [results, baselineEvents],
   );
-  const rows = useMemo(
-    () => buildFeedRows(stories, { pageCount, previousVisitEndedAt }),
-    [stories, pageCount, previousVisitEndedAt],
+  const { rows, hasNextPage } = useMemo(
+    () =>
+      buildFeedRows(stories, {
+        pageCount,
+        previousVisitEndedAt,
+        foldsGroups,
+        expandedFoldKeys,
+      }),
+    [stories, pageCount, previousVisitEndedAt, foldsGroups, expandedFoldKeys],
   );
   const isEmpty = stories.length === 0;
-  const hasNextPage = stories.length > pageCount * FEED_PAGE_SIZE;
 
   const resetList = useCallback(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-    setBaselineEvents(null);
+    setBaseline(null);
     setPageCount(1);
   }, []);
+
+  const toggleFold = useCallback(
+    (key: string) => setExpandedFoldKeys(keys => toggleItem(keys, key)),
+    [],
+  );
 
   // A layout effect would also run each time the navigator unfreezes the screen.
   useEffect(resetList, [resetList, filters, isEmpty]);
   useScrollToTop(listRef);
+  useMarkSearchRead(pendingStoryCount === 0 ? stories : null);
 
   return {
     listRef,
@@ -58,6 +68,7 @@ export const useFeedList = () => {
     storyCount: stories.length,
     pendingStoryCount,
     hasNextPage,
+    toggleFold,
     showPendingStories: resetList,
     loadNextPage: () => {
       if (hasNextPage) {
@@ -65,9 +76,9 @@ export const useFeedList = () => {
       }
     },
     handleScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
-      setBaselineEvents(
+      setBaseline(
         nativeEvent.contentOffset.y > MAX_TOP_OFFSET
-          ? (baselineEvents ?? events)
+          ? (baseline ?? results)
           : null,
       ),
   };

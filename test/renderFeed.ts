@@ -12,10 +12,9 @@ import {
 } from './createTestDependencies';
 import {
   advanceTime,
-  openTab,
   pressButton,
   pressByRole,
-  renderApp,
+  renderTab,
   typeText,
 } from './renderApp';
 
@@ -26,7 +25,7 @@ interface FeedSetup {
   sources?: Source[];
 }
 
-/** Launches the app over the given stored records and opens the Feed tab. */
+/** Launches the app on the Feed tab, over the given stored records. */
 export const renderFeed = async ({
   events = [],
   bookmarks = [],
@@ -38,8 +37,8 @@ export const renderFeed = async ({
   await storeEvents(dependencies, { items: events });
   await storeSlice(userStorage, bookmarksSlice, { items: bookmarks });
   await storeSlice(userStorage, savedSearchesSlice, { items: savedSearches });
-  await renderApp(dependencies);
-  await openTab('Feed');
+  await renderTab(dependencies, 'Feed');
+  await advanceTime();
   return dependencies;
 };
 
@@ -47,7 +46,7 @@ export const renderFeed = async ({
 export const getRowTitles = (): string[] =>
   screen
     .queryAllByTestId('event-row')
-    .map(row => within(row).getAllByText(/./)[0].props.children)
+    .map(row => within(row).getAllByText(/^(?!New$)./)[0].props.children)
     .sort();
 
 export const typeQuery = (query: string) =>

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { getCountryName } from '../domain/geo/countries';
+import { getCityName } from '../domain/locations/locationNames';
 import type { WorldEvent } from '../types/event.types';
 import type { Language } from '../types/user.types';
 import { createAdvisoryFormatters } from './advisoryFormatters';
@@ -85,7 +86,10 @@ export const createFormatters = (
       locationName === getCountryName(countryCode, 'en');
     return isCountryOnly
       ? country
-      : t('feed.row.nameAndCountry', { name: locationName, country });
+      : t('feed.row.nameAndCountry', {
+          name: getCityName(locationName, countryCode, language),
+          country,
+        });
   };
 
   const baseFormatters = {

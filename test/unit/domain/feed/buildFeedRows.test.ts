@@ -1,9 +1,9 @@
-import { groupStories } from '../../../../src/domain/events/groupStories';
+import { groupStories } from '../../../../src/domain/stories/groupStories';
 import { buildFeedRows } from '../../../../src/domain/feed/buildFeedRows';
 import { HOUR_MS } from '../../../../src/utils/time';
 import { buildEvent, NOW } from '../../../builders';
 
-const buildRows = (
+const buildPages = (
   agesHours: number[],
   options: Partial<Parameters<typeof buildFeedRows>[1]> = {},
 ) =>
@@ -11,8 +11,17 @@ const buildRows = (
     groupStories(
       agesHours.map(age => buildEvent({ publishedAt: NOW - age * HOUR_MS })),
     ),
-    { pageCount: 1, previousVisitEndedAt: null, ...options },
+    {
+      pageCount: 1,
+      previousVisitEndedAt: null,
+      foldsGroups: false,
+      expandedFoldKeys: [],
+      ...options,
+    },
   );
+
+const buildRows = (...args: Parameters<typeof buildPages>) =>
+  buildPages(...args).rows;
 
 it('starts each calendar day with a heading and its story count', () => {
   expect(buildRows([1, 12, 13])).toMatchObject([
@@ -57,3 +66,40 @@ it.each([
     expect(rows.map(row => row.type).join(' ')).toBe(expectedTypes);
   },
 );
+
+it.each([
+  [50, false],
+  [51, true],
+])('with %i stories, hasNextPage is %s', (storyCount, expectedValue) => {
+  expect(buildPages(Array(storyCount).fill(1)).hasNextPage).toBe(expectedValue);
+});
+
+describe('with folded groups', () => {
+  const options = { foldsGroups: true };
+
+  it('does not group stories across midnight', () => {
+    expect(
+      buildRows([10, 11, 13, 14], options).filter(row => row.fold),
+    ).toEqual([]);
+  });
+
+  it('counts a fold as one entry of a page', () => {
+    expect(buildPages(Array(120).fill(1), options).hasNextPage).toBe(false);
+  });
+
+  it('lists the stories of an expanded fold directly below it', () => {
+    const agesHours = [1, 2, 3, 4];
+    const [, { fold }] = buildRows(agesHours, options);
+
+    const rows = buildRows(agesHours, {
+      ...options,
+      expandedFoldKeys: [fold.key],
+    });
+
+    expect(rows).toMatchObject([
+      { type: 'day', storyCount: 4 },
+      { fold: { isExpanded: true } },
+      ...Array(3).fill({ isNested: true }),
+    ]);
+  });
+});

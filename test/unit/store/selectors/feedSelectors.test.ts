@@ -1,4 +1,4 @@
-import { selectFeedEvents } from '../../../../src/store/selectors/feedSelectors';
+import { selectSearchCandidates } from '../../../../src/store/selectors/feedSelectors';
 import { filtersChanged } from '../../../../src/store/slices/feedFiltersSlice';
 import {
   clockTicked,
@@ -27,7 +27,7 @@ it('drops an event once the clock has moved it out of the window', async () => {
 
   dispatch(clockTicked(NOW + HOUR_MS + 1));
 
-  expect(selectFeedEvents(getState())).toEqual([]);
+  expect(selectSearchCandidates(getState())).toEqual([]);
 });
 
 it('counts the window back from the last update while offline', async () => {
@@ -36,14 +36,14 @@ it('counts the window back from the last update while offline', async () => {
   dispatch(connectivityChanged(false));
   dispatch(clockTicked(NOW + 10 * DAY_MS));
 
-  expect(selectFeedEvents(getState())).toEqual([EVENT]);
+  expect(selectSearchCandidates(getState())).toEqual([EVENT]);
 });
 
 it('returns the same list after a clock tick that drops no event', async () => {
   const { dispatch, getState } = await startStoreWithDayWindow();
-  const events = selectFeedEvents(getState());
+  const events = selectSearchCandidates(getState());
 
   dispatch(clockTicked(NOW + MINUTE_MS));
 
-  expect(selectFeedEvents(getState())).toBe(events);
+  expect(selectSearchCandidates(getState())).toBe(events);
 });

@@ -1,11 +1,9 @@
+import gazetteer from '../../assets/geo/gazetteer.json';
 import { createLazyGetter } from '../../utils/createLazyGetter';
 import { foldText } from '../../utils/text';
 import { COUNTRIES } from '../geo/countries';
 import { NON_LOCATION_TERMS } from '../headlines/location/actorTerms';
-import {
-  findPhrasesContaining,
-  findToponyms,
-} from '../headlines/location/gazetteer';
+import { findToponyms } from '../headlines/location/gazetteer';
 import { expandTermList } from '../headlines/text/termList';
 import { isShortWord } from './textMatchers';
 
@@ -23,7 +21,9 @@ const SHARED_COUNTRY_NAMES: [names: string[], countryCodes: string[]][] = [
 
 /** "St. Kitts" and "Guinea-Bissau" become "st kitts" and "guinea bissau". */
 export const toNameKey = (name: string): string =>
-  foldText(name).replace(/[.)]/g, '').replace(/-/g, ' ');
+  foldText(name)
+    .replace(/[.,()]/g, '')
+    .replace(/- ?/g, ' ');
 
 const getCountryCodesByKey = createLazyGetter(() => {
   const countryCodesByKey = new Map<string, string[]>();
@@ -91,7 +91,7 @@ export const findForeignNames = (
   spelling: string,
   countryCodes: readonly (string | null)[],
 ): string[] =>
-  [...getCountryKeys(), ...findPhrasesContaining(spelling)].filter(
+  [...getCountryKeys(), ...gazetteer.phrases].filter(
     key => containsWords(key, spelling) && isInOtherCountry(key, countryCodes),
   );
 

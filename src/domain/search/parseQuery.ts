@@ -12,7 +12,7 @@ export interface QueryTerm {
 /** An event must satisfy at least one term of every clause. */
 type QueryClause = QueryTerm[];
 
-const MAX_NAME_WORD_COUNT = 6;
+const MAX_NAME_WORD_COUNT = 8;
 
 const DOUBLE_QUOTE_PATTERN = /[“”„«»「」]/g;
 const SINGLE_QUOTE_PATTERN = /[‘’‚]/g;

@@ -83,6 +83,9 @@ if (unmatchedNames.length > 0) {
 writeAsset('cities.json', {
   license: LICENSE,
   keys: rows.map(({ city }) => getNameKey(city)),
+  namesakeKeys: Array.from(groupBy(rows, ({ city }) => city.names[0]).values())
+    .flatMap(namesakes => namesakes.slice(1))
+    .map(({ city }) => getNameKey(city)),
   latitudes: rows.map(({ city }) => Number(city.lat.toFixed(2))),
   longitudes: rows.map(({ city }) => Number(city.lon.toFixed(2))),
   translations: mapLanguages(language =>

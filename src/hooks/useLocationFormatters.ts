@@ -1,11 +1,14 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../contexts/FormattersContext';
+import { hasLargerNamesake } from '../domain/locations/cities';
 import { getLocationName } from '../domain/locations/locationNames';
 import type { LocationRef } from '../types/location.types';
 import type { Language } from '../types/user.types';
 
 export const useLocationFormatters = () => {
   const { t, i18n } = useTranslation();
+  const { formatLocation } = useFormatters();
   const language = i18n.language as Language;
 
   return useMemo(() => {
@@ -13,15 +16,29 @@ export const useLocationFormatters = () => {
     const formatLocationName = (location: LocationRef): string =>
       getLocationName(location, language);
 
-    /** "Sudan" or "Beirut · 50 km" */
+    /** "Sudan" or "Beirut, Lebanon" */
+    const formatQualifiedName = (location: LocationRef): string =>
+      formatLocation({
+        locationName: location.kind === 'city' ? location.name : null,
+        countryCode: location.countryCode,
+      }) ?? formatLocationName(location);
+
+    /** "Sudan", "Beirut · 50 km", or "Tripoli, Lebanon · 50 km" for a name that suggests another city. */
     const formatLocationLabel = (location: LocationRef): string =>
       location.kind === 'city'
         ? t('locations.cityWithRadius', {
-            name: formatLocationName(location),
+            name: hasLargerNamesake(location)
+              ? formatQualifiedName(location)
+              : formatLocationName(location),
             radiusKm: location.radiusKm,
           })
         : formatLocationName(location);
 
-    return { language, formatLocationName, formatLocationLabel };
-  }, [t, language]);
+    return {
+      language,
+      formatLocationName,
+      formatQualifiedName,
+      formatLocationLabel,
+    };
+  }, [t, language, formatLocation]);
 };

@@ -1,4 +1,6 @@
+import type { AdvisoryChange } from './advisory.types';
 import type { Coordinates } from './geo.types';
+import type { Story } from './story.types';
 
 export type RadiusKm = 25 | 50 | 100 | 250;
 
@@ -25,3 +27,18 @@ export type WatchedLocation = LocationRef & {
   alertLevel: WatchAlertLevel;
   createdAt: number;
 };
+
+/** The week of one watched location, and what is new in it since the previous visit. */
+export interface WatchSummary {
+  location: WatchedLocation;
+  storyCount: number;
+  seriousCount: number;
+  /** Newest first. */
+  newStories: Story[];
+  newSeriousCount: number;
+  isDeveloping: boolean;
+  advisoryChange: AdvisoryChange | undefined;
+  hasWar: boolean;
+  hasFewPublishers: boolean;
+  hasDisabledLocalFeed: boolean;
+}

@@ -28,6 +28,9 @@ export const findCityTranslation = (
   return translations[index];
 };
 
+export const hasLargerNamesake = ({ name, countryCode }: CityRef): boolean =>
+  cityTable.namesakeKeys.includes(`${countryCode}:${name}`);
+
 /** Returns up to `maxCount` cities of a country, the most important first. */
 export const listMainCities = (
   countryCode: string,

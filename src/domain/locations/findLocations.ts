@@ -1,10 +1,9 @@
 import { range } from 'd3-array';
 import type { LocationRef } from '../../types/location.types';
 import type { Language } from '../../types/user.types';
-import { groupBy } from '../../utils/collections';
 import { getCityAt, getCitySearchTexts } from './cities';
 import { getCountryAt, getCountrySearchTexts } from './countryProfiles';
-import { getLocationId } from './locationRefs';
+import { deduplicateLocations } from './locationRefs';
 import {
   createSearchPatterns,
   isWithinOneEdit,
@@ -62,9 +61,6 @@ const scanTable = (
     .map(getLocationAt);
 };
 
-const removeDuplicates = (locations: readonly LocationRef[]): LocationRef[] =>
-  Array.from(groupBy(locations, getLocationId).values(), ([first]) => first);
-
 const listNameColumns = (language: Language): SearchColumn[] =>
   language === 'en' ? ['en'] : ['en', language];
 
@@ -78,7 +74,7 @@ const searchTables = (
   const nameColumns = listNameColumns(language);
   const scanTables = (columns: SearchColumn[], substring: string) =>
     tables.flatMap(table => scanTable(table, columns, substring));
-  return removeDuplicates([
+  return deduplicateLocations([
     ...scanTables(nameColumns, patterns.wholeName),
     ...scanTables(nameColumns, patterns.namePrefix),
     ...scanTables(nameColumns, patterns.wordPrefix),
@@ -121,7 +117,7 @@ export const findLocations = (
   const matches = searchTables(tables, words, language);
   return matches.length > 0
     ? matches
-    : removeDuplicates(findQualifiedCities(words, language));
+    : deduplicateLocations(findQualifiedCities(words, language));
 };
 
 /** Returns the countries and translated cities that `text` would name but for one typing error. */

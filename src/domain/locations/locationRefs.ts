@@ -17,6 +17,16 @@ export const getLocationId = (location: LocationRef): string =>
     ? `country:${location.countryCode}`
     : `city:${location.countryCode}:${location.name}`;
 
+/** Keeps the position of each location's first occurrence. */
+export const deduplicateLocations = (
+  locations: readonly LocationRef[],
+): LocationRef[] =>
+  Array.from(
+    new Map(
+      locations.map(location => [getLocationId(location), location]),
+    ).values(),
+  );
+
 export const createCountryRef = (countryCode: string): CountryRef => ({
   kind: 'country',
   countryCode,

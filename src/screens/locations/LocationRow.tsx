@@ -22,7 +22,7 @@ interface LocationRowProps {
   onPress?(): void;
 }
 
-const StoryCountCaption = ({ location }: { location: LocationRef }) => {
+export const StoryCountCaption = ({ location }: { location: LocationRef }) => {
   const { t } = useTranslation();
   const count = useAppSelector(
     state => selectLocationStories(state, location).length,

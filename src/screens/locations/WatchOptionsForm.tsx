@@ -58,7 +58,7 @@ export const WatchOptionsForm = ({
       <View style={styles.content}>
         {draft.kind === 'city' && (
           <LabeledGroup title={t('watchlist.options.distance')}>
-            <SegmentedControl
+            <SegmentedControl<RadiusKm>
               label={t('watchlist.options.distance')}
               options={RADIUS_OPTIONS_KM.map(value => ({
                 value,

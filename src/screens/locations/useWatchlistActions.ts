@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { showToast } from '../../components/common/ToastHost';
@@ -30,49 +31,53 @@ export const useWatchlistActions = () => {
   const { dispatch, getState } = useStore<RootState>();
   const offerUndo = useUndoToast();
 
-  /** Returns false, and names the limit in a toast, if the watchlist is full. */
-  const checkCapacity = (): boolean => {
-    const isFull = selectIsWatchlistFull(getState());
-    if (isFull) {
+  return useMemo(() => {
+    /** Returns false, and names the limit in a toast, if the watchlist is full. */
+    const checkCapacity = (): boolean => {
+      const isFull = selectIsWatchlistFull(getState());
+      if (isFull) {
+        showToast({
+          message: t('watchlist.full', { limit: MAX_WATCHED_LOCATION_COUNT }),
+        });
+      }
+      return !isFull;
+    };
+
+    const watchLocation = (
+      location: LocationRef,
+      alertLevel: WatchAlertLevel,
+    ) => {
+      const id = getLocationId(location);
+      const createdAt = clock.getNow();
+      dispatch(
+        locationWatched({
+          location: { ...location, id, alertLevel, createdAt },
+        }),
+      );
       showToast({
-        message: t('watchlist.full', { limit: MAX_WATCHED_LOCATION_COUNT }),
+        message: t('watchlist.added', { name: formatLocationName(location) }),
       });
-    }
-    return !isFull;
-  };
+    };
 
-  const watchLocation = (
-    location: LocationRef,
-    alertLevel: WatchAlertLevel,
-  ) => {
-    const id = getLocationId(location);
-    const createdAt = clock.getNow();
-    dispatch(
-      locationWatched({ location: { ...location, id, alertLevel, createdAt } }),
-    );
-    showToast({
-      message: t('watchlist.added', { name: formatLocationName(location) }),
-    });
-  };
+    const unwatchLocation = (location: WatchedLocation) => {
+      const index = selectWatchlist(getState()).findIndex(
+        ({ id }) => id === location.id,
+      );
+      dispatch(locationUnwatched(location.id));
+      offerUndo({
+        recordId: location.id,
+        formatMessage: count =>
+          count === 1
+            ? t('watchlist.removed', { name: formatLocationName(location) })
+            : t('watchlist.removedSeveral', { value: count }),
+        restoreRecord: () => {
+          if (checkCapacity()) {
+            dispatch(locationWatched({ location, index }));
+          }
+        },
+      });
+    };
 
-  const unwatchLocation = (location: WatchedLocation) => {
-    const index = selectWatchlist(getState()).findIndex(
-      ({ id }) => id === location.id,
-    );
-    dispatch(locationUnwatched(location.id));
-    offerUndo({
-      recordId: location.id,
-      formatMessage: count =>
-        count === 1
-          ? t('watchlist.removed', { name: formatLocationName(location) })
-          : t('watchlist.removedSeveral', { value: count }),
-      restoreRecord: () => {
-        if (checkCapacity()) {
-          dispatch(locationWatched({ location, index }));
-        }
-      },
-    });
-  };
-
-  return { checkCapacity, watchLocation, unwatchLocation };
+    return { checkCapacity, watchLocation, unwatchLocation };
+  }, [t, clock, formatLocationName, dispatch, getState, offerUndo]);
 };

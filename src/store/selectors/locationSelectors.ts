@@ -1,3 +1,4 @@
+import { rankCountries } from '../../domain/locations/rankCountries';
 import { createStoryIndex } from '../../domain/locations/storyIndex';
 import type { LocationRef } from '../../types/location.types';
 import type { RootState } from '../store.types';
@@ -18,3 +19,9 @@ export const selectLocationStories = (
   state: RootState,
   location: LocationRef,
 ) => selectStoryIndex(state).findStories(location);
+
+/** The countries with a story, the most affected first. */
+export const selectRankedCountryCodes = createAppSelector(
+  [selectStoriesByCountry],
+  rankCountries,
+);

@@ -1,0 +1,62 @@
+import type { TFunction } from 'i18next';
+import type { Hue } from '../../theme/colors';
+import type { Coverage } from '../../types/coverage.types';
+import type { WatchSummary } from '../../types/location.types';
+
+/** Returns the one badge of a row: the most urgent that applies. None of them stands for safety. */
+export const getWatchBadge = (
+  summary: WatchSummary,
+  { isCurrent }: Coverage,
+  t: TFunction,
+): { label: string; hue: Hue } | null => {
+  const { newSeriousCount, newStories, advisoryChange } = summary;
+  if (newSeriousCount > 0) {
+    const label = t('locations.seriousCount', { count: newSeriousCount });
+    return { label, hue: 'red' };
+  }
+  if (summary.isDeveloping) {
+    return { label: t('locations.developing'), hue: 'amber' };
+  }
+  if (advisoryChange) {
+    return advisoryChange.level > advisoryChange.previousLevel
+      ? { label: t('watchlist.badges.adviceRaised'), hue: 'amber' }
+      : { label: t('watchlist.badges.adviceLowered'), hue: 'blue' };
+  }
+  if (newStories.length > 0) {
+    const label = t('watchlist.badges.new', { count: newStories.length });
+    return { label, hue: 'blue' };
+  }
+  if (summary.hasWar) {
+    return { label: t('locations.ongoingWar'), hue: 'slate' };
+  }
+  return summary.hasFewPublishers && isCurrent
+    ? { label: t('watchlist.badges.fewSources'), hue: 'slate' }
+    : null;
+};
+
+/** Describes a location without new stories. Only a covered week supports "No new reports". */
+export const describeWeek = (
+  { storyCount, seriousCount, hasDisabledLocalFeed }: WatchSummary,
+  { cause, isProvisional, isCurrent }: Coverage,
+  t: TFunction,
+): string => {
+  if (storyCount > 0) {
+    const week =
+      seriousCount > 0
+        ? t('watchlist.status.seriousThisWeek', { count: seriousCount })
+        : t('locations.storiesThisWeek', { count: storyCount });
+    if (!isCurrent && cause !== 'loading') {
+      return t('watchlist.status.notUpdated', { week });
+    }
+    return isProvisional ? week : t('watchlist.status.nothingNew', { week });
+  }
+  if (cause === 'loading') {
+    return t('watchlist.status.loading');
+  }
+  if (isProvisional) {
+    return t('watchlist.status.noReportsYet');
+  }
+  return hasDisabledLocalFeed
+    ? t('watchlist.status.addLocalSource')
+    : t('watchlist.status.noReports');
+};

@@ -1,0 +1,67 @@
+import { greatest } from 'd3-array';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
+import {
+  describeWeek,
+  getWatchBadge,
+} from '../../components/locations/describeWatchSummary';
+import { LocationSummary } from '../../components/locations/LocationSummary';
+import { useFormatters } from '../../contexts/FormattersContext';
+import { isSerious } from '../../domain/events/eventPredicates';
+import { listStoryLocationNames } from '../../domain/locations/locationNames';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useLocationFormatters } from '../../hooks/useLocationFormatters';
+import { useOpenLocation } from '../../hooks/useOpenLocation';
+import { selectCountryCoverage } from '../../store/selectors/coverageSelectors';
+import { selectLeadStory } from '../../store/selectors/overviewSelectors';
+import type { WatchSummary } from '../../types/location.types';
+
+const MAX_NAME_COUNT = 3;
+
+export const WatchSummaryRow = memo(
+  ({ summary }: { summary: WatchSummary }) => {
+    const { location, newStories, newSeriousCount } = summary;
+    const { t } = useTranslation();
+    const { formatEventTitle } = useFormatters();
+    const { language, formatLocationLabel } = useLocationFormatters();
+    const openLocation = useOpenLocation();
+    const leadStoryId = useAppSelector(state => selectLeadStory(state)?.id);
+    const coverage = useAppSelector(
+      state => selectCountryCoverage(state, location.countryCode),
+      shallowEqual,
+    );
+
+    const buildDescription = (): string => {
+      const topStory = greatest(newStories, story => story.severity);
+      if (!topStory) {
+        return describeWeek(summary, coverage, t);
+      }
+      // Overview shows the headlines of the lead story and of serious stories elsewhere.
+      if (newSeriousCount === 0 && topStory.id !== leadStoryId) {
+        return formatEventTitle(topStory.lead);
+      }
+      const names = listStoryLocationNames(
+        [...newStories.filter(isSerious), ...newStories],
+        language,
+        MAX_NAME_COUNT,
+      );
+      return [
+        t('watchlist.status.newStories', { count: newStories.length }),
+        names.join(t('common.listSeparator')),
+      ]
+        .filter(Boolean)
+        .join(' · ');
+    };
+
+    return (
+      <LocationSummary
+        location={location}
+        title={formatLocationLabel(location)}
+        badge={getWatchBadge(summary, coverage, t)}
+        description={buildDescription()}
+        onPress={() => openLocation(location)}
+      />
+    );
+  },
+);

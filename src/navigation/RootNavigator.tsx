@@ -9,7 +9,7 @@ import { useMemo } from 'react';
 import { useAppTheme } from '../contexts/ThemeContext';
 import { BriefScreen } from '../screens/brief/BriefScreen';
 import { BookmarksScreen } from '../screens/bookmarks/BookmarksScreen';
-import { ItemDetailScreen } from '../screens/feed/ItemDetailScreen';
+import { ItemDetailScreen } from '../screens/item/ItemDetailScreen';
 import { NoteEditorScreen } from '../screens/bookmarks/NoteEditorScreen';
 import { SavedSearchesScreen } from '../screens/feed/SavedSearchesScreen';
 import { LocationDetailScreen } from '../screens/locations/LocationDetailScreen';

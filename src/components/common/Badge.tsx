@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../../contexts/ThemeContext';
-import type { Hue } from '../../theme/colors';
+import { HUES, type Hue } from '../../theme/colors';
 import { radius, spacing } from '../../theme/metrics';
 import type { IconName } from '../../theme/symbols';
 import { AppText } from './AppText';
@@ -10,14 +10,22 @@ interface BadgeProps {
   label: string;
   hue: Hue;
   icon?: IconName;
+  isFilled?: boolean;
 }
 
-export const Badge = ({ label, hue, icon }: BadgeProps) => {
-  const { hues } = useAppTheme();
+export const Badge = ({ label, hue, icon, isFilled }: BadgeProps) => {
+  const { colors, hues } = useAppTheme();
+  const fillColor = hue === 'red' ? colors.danger : HUES[hue].onLight;
+  const color = isFilled ? 'onDanger' : hue;
   return (
-    <View style={[styles.badge, { backgroundColor: hues[hue].tint }]}>
-      {icon && <Icon name={icon} size={13} color={hue} />}
-      <AppText variant="label" color={hue} maxFontSizeMultiplier={1.4}>
+    <View
+      style={[
+        styles.badge,
+        { backgroundColor: isFilled ? fillColor : hues[hue].tint },
+      ]}
+    >
+      {icon && <Icon name={icon} size={13} color={color} />}
+      <AppText variant="label" color={color} maxFontSizeMultiplier={1.4}>
         {label}
       </AppText>
     </View>

@@ -1,1 +1,0 @@
-export { ItemDetailScreen } from '../item/ItemDetailScreen';

@@ -23,7 +23,7 @@ import { spacing } from '../../theme/metrics';
 import type { SavedSearch } from '../../types/feed.types';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { ScrollContent } from '../common/ScrollContent';
-import { useUndoToast } from './useUndoToast';
+import { useUndoToast } from '../../hooks/useUndoToast';
 
 export const SavedSearchesScreen = () => {
   const { t } = useTranslation();

@@ -22,7 +22,7 @@ import type {
   WatchAlertLevel,
   WatchedLocation,
 } from '../../types/location.types';
-import { useUndoToast } from '../feed/useUndoToast';
+import { useUndoToast } from '../../hooks/useUndoToast';
 
 export const useWatchlistActions = () => {
   const { t } = useTranslation();

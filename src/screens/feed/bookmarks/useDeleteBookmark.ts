@@ -4,7 +4,7 @@ import { useAppDispatch } from '../../../hooks/useAppStore';
 import { bookmarkDeleted } from '../../../store/slices/bookmarksSlice';
 import { restoreBookmark } from '../../../store/thunks/bookmarkThunks';
 import type { Bookmark } from '../../../types/user.types';
-import { useUndoToast } from '../useUndoToast';
+import { useUndoToast } from '../../../hooks/useUndoToast';
 
 /** Returns a function that deletes a bookmark and offers to undo that. */
 export const useDeleteBookmark = () => {

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import {
   ACTION_TOAST_DURATION_MS,
   showToast,
-} from '../../components/common/ToastHost';
-import { useDependencies } from '../../contexts/DependenciesContext';
+} from '../components/common/ToastHost';
+import { useDependencies } from '../contexts/DependenciesContext';
 
 interface Deletion {
   recordId: string;
@@ -35,7 +35,10 @@ export const useUndoToast = () => {
       batchRef.current.lastDeletedAt = now;
 
       const handleUndo = () => {
-        deletionsById.forEach(({ restoreRecord }) => restoreRecord());
+        // A record returns to the index that it had, so the last deletion is undone first.
+        Array.from(deletionsById.values())
+          .reverse()
+          .forEach(({ restoreRecord }) => restoreRecord());
         deletionsById.clear();
       };
       showToast({

@@ -1,3 +1,4 @@
+import type { ResolvedLocation } from '../../types/geo.types';
 import { COUNTRIES } from '../geo/countries';
 import { findToponyms, getSpellings } from '../headlines/location/gazetteer';
 import { createCountryRef } from '../locations/locationRefs';
@@ -16,6 +17,17 @@ import {
 } from './namedLocations';
 import { createPhraseMatcher, toPlural } from './textMatchers';
 
+/** The gazetteer is in lower case. Its two-letter spellings are abbreviations: "la", "dc". */
+const isToponymAbbreviation = (key: string): boolean => /^[a-z]{2}$/.test(key);
+
+interface NameKeys {
+  spellings: string[];
+  /** The `spellings` that match only in capitals. */
+  abbreviations: string[];
+  /** Longer names that contain a spelling and mean something else. */
+  unrelatedNames: string[];
+}
+
 const toNameKeys = (names: readonly string[]): string[] =>
   Array.from(new Set(names.map(toNameKey)));
 
@@ -28,28 +40,42 @@ export const createLocatedMatcher = (
 };
 
 /** Reads the text as published, since only the case tells "US" from "us". */
-const createAbbreviationMatcher = (abbreviations: string[]): EventMatcher => {
-  const matchesText = createPhraseMatcher([
-    ...abbreviations,
-    ...abbreviations.map(letters => Array.from(letters).join('.')),
-  ]);
+const createAbbreviationMatcher = (keys: readonly string[]): EventMatcher => {
+  const matchesText = createPhraseMatcher(
+    keys
+      .map(key => key.toUpperCase())
+      .flatMap(letters => [letters, Array.from(letters).join('.')]),
+  );
   return ({ title, summary }) => matchesText(title) || matchesText(summary);
 };
+
+const createNameMatchers = ({
+  spellings,
+  abbreviations,
+  unrelatedNames,
+}: NameKeys): EventMatcher[] => [
+  createTextMatcher(
+    createPhraseMatcher(
+      spellings.filter(key => !abbreviations.includes(key)),
+      unrelatedNames,
+    ),
+  ),
+  ...(abbreviations.length > 0
+    ? [createAbbreviationMatcher(abbreviations)]
+    : []),
+];
 
 const createCountryMatcher = (
   name: string,
   countryCodes: string[],
 ): EventMatcher => {
   const countries = countryCodes.flatMap(code => COUNTRIES.get(code) ?? []);
-  const aliases = countries.flatMap(country => country.aliases);
-  const demonyms = countries.flatMap(country => country.demonyms);
-  const abbreviations = aliases.filter(isAbbreviation);
+  const demonyms = toNameKeys(countries.flatMap(country => country.demonyms));
   const spellings = toNameKeys([
     name,
-    ...countries.map(({ names }) => names.en),
-    ...aliases,
+    ...countries.flatMap(({ names, aliases }) => [names.en, ...aliases]),
     ...demonyms,
-  ]).filter(key => !abbreviations.includes(key.toUpperCase()));
+  ]);
   const unrelatedNames = spellings.flatMap(spelling => [
     ...findForeignNames(spelling, countryCodes),
     ...findNonLocationNames(spelling),
@@ -61,16 +87,33 @@ const createCountryMatcher = (
   );
   return matchAny([
     createLocatedMatcher(countryCodes),
-    createTextMatcher(
-      createPhraseMatcher(
-        [...spellings, ...toNameKeys(demonyms).map(toPlural)],
-        [...unrelatedNames, ...unrelatedNames.map(toPlural)],
+    ...createNameMatchers({
+      spellings: [...spellings, ...demonyms.map(toPlural)],
+      abbreviations: toNameKeys(
+        countries.flatMap(({ aliases }) => aliases.filter(isAbbreviation)),
       ),
-    ),
-    createAbbreviationMatcher(abbreviations),
+      unrelatedNames: [...unrelatedNames, ...unrelatedNames.map(toPlural)],
+    }),
     // In English text, "Grenade" and "Island" are not Grenada and Iceland.
     event => event.language !== undefined && matchesTranslation(event),
   ]);
+};
+
+const createToponymMatcher = (
+  name: string,
+  locations: ResolvedLocation[],
+): EventMatcher => {
+  const countryCodes = locations.map(({ countryCode }) => countryCode);
+  const spellings = toNameKeys([name, ...locations.flatMap(getSpellings)]);
+  return matchAny(
+    createNameMatchers({
+      spellings,
+      abbreviations: spellings.filter(isToponymAbbreviation),
+      unrelatedNames: spellings.flatMap(key =>
+        findForeignNames(key, countryCodes),
+      ),
+    }),
+  );
 };
 
 /** Returns null unless `name` is a country, city, region or sea. A country takes precedence over its namesakes. */
@@ -80,15 +123,5 @@ export const createLocationMatcher = (name: string): EventMatcher | null => {
     return createCountryMatcher(name, countryCodes);
   }
   const locations = findToponyms(name).map(({ location }) => location);
-  if (locations.length === 0) {
-    return null;
-  }
-  const ownCodes = locations.map(({ countryCode }) => countryCode);
-  const spellings = toNameKeys([name, ...locations.flatMap(getSpellings)]);
-  return createTextMatcher(
-    createPhraseMatcher(
-      spellings,
-      spellings.flatMap(spelling => findForeignNames(spelling, ownCodes)),
-    ),
-  );
+  return locations.length > 0 ? createToponymMatcher(name, locations) : null;
 };

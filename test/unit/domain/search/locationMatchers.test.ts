@@ -82,6 +82,7 @@ it.each([
   ['Red Sea', 'Rescuers search for the injured'],
   ['Red Sea', 'Red Cross ship is at sea'],
   ['US', 'They left us nothing'],
+  ['Los Angeles', 'Blast in La Paz'],
   ['CAR', 'Car bomb explodes'],
   ['Sudan', 'South Sudanese troops clash in South Sudan'],
   ['Guinea', 'Landslide in Papua New Guinea'],

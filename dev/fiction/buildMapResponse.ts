@@ -13,12 +13,9 @@ const buildRecords = (
     case 'usgs':
       return buildEarthquakes(now);
     case 'gdacs':
-      return {
-        features: buildWildfires(sourceId, now),
-        hazards: buildDisasterAlerts(now),
-      };
+      return buildDisasterAlerts(now);
     case 'eonet':
-      return { features: buildWildfires(sourceId, now), hazards: [] };
+      return { features: buildWildfires(now), hazards: [] };
     case 'ioda':
       return { features: buildOutages(now), hazards: [] };
     case 'dshield':

@@ -94,7 +94,7 @@ export const buildQuoteResponse = (
   now: number,
 ): QuoteResponse => ({
   quotes: INSTRUMENTS.filter(
-    instrument => instrument.sourceId === sourceId,
+    ({ group }) => sourceId === 'yahoo' || group === 'crypto',
   ).map(instrument => buildQuote(instrument, now)),
   skipReasons: [],
 });

@@ -1,6 +1,7 @@
 import { FEED_SOURCES } from '../config/sources';
 import type { HttpClient } from '../types/http.types';
 import type { Source } from '../types/source.types';
+import { createCanadaAdvisorySource } from './sources/canadaAdvisorySource';
 import { createCoinGeckoSource } from './sources/coinGeckoSource';
 import { createDshieldSource } from './sources/dshieldSource';
 import { createEonetSource } from './sources/eonetSource';
@@ -8,6 +9,8 @@ import { createFeedSource } from './sources/feedSource';
 import { createGdacsSource } from './sources/gdacsSource';
 import { createGdeltSource } from './sources/gdeltSource';
 import { createIodaSource } from './sources/iodaSource';
+import { createPortWatchSource } from './sources/portWatchSource';
+import { createUsAdvisorySource } from './sources/usAdvisorySource';
 import { createUsgsSource } from './sources/usgsSource';
 import { createUsniSource } from './sources/usniSource';
 import { createYahooSource } from './sources/yahooSource';
@@ -27,4 +30,7 @@ export const createSources = (httpClient: HttpClient): Source[] => [
   createDshieldSource(httpClient),
   createYahooSource(httpClient),
   createCoinGeckoSource(httpClient),
+  createPortWatchSource(httpClient),
+  createCanadaAdvisorySource(httpClient),
+  createUsAdvisorySource(httpClient),
 ];

@@ -20,10 +20,20 @@ const LICENSES = {
     url: 'https://opendatacommons.org/licenses/odbl/1-0/',
   },
   ofl: { name: 'SIL OFL 1.1', url: 'https://openfontlicense.org/' },
+  oglCanada: {
+    name: 'Open Government Licence – Canada',
+    url: 'https://open.canada.ca/en/open-government-licence-canada',
+  },
   unicode: {
     name: 'Unicode License v3',
     url: 'https://www.unicode.org/license.txt',
   },
+};
+
+export const MARKET_PROVIDER_URLS = {
+  yahoo: 'https://finance.yahoo.com',
+  coingecko: 'https://www.coingecko.com',
+  portwatch: 'https://portwatch.imf.org',
 };
 
 /** Each `id` is the key of a description under `settings.credits.descriptions`. */
@@ -38,8 +48,11 @@ export const CREDIT_GROUPS = [
       { id: 'eonet', name: 'NASA EONET', url: 'https://eonet.gsfc.nasa.gov/', license: null },
       { id: 'ioda', name: 'IODA', url: 'https://ioda.inetintel.cc.gatech.edu/', license: null },
       { id: 'dshield', name: 'DShield', url: 'https://www.dshield.org/', license: LICENSES.ccByNcSa },
-      { id: 'yahoo', name: 'Yahoo Finance', url: 'https://finance.yahoo.com/', license: null },
-      { id: 'coingecko', name: 'CoinGecko', url: 'https://www.coingecko.com/', license: null },
+      { id: 'yahoo', name: 'Yahoo Finance', url: MARKET_PROVIDER_URLS.yahoo, license: null },
+      { id: 'coingecko', name: 'CoinGecko', url: MARKET_PROVIDER_URLS.coingecko, license: null },
+      { id: 'portwatch', name: 'IMF PortWatch', url: MARKET_PROVIDER_URLS.portwatch, license: null },
+      { id: 'us-advisories', name: 'U.S. Department of State', url: 'https://travel.state.gov/', license: null },
+      { id: 'canada-advisories', name: 'Government of Canada', url: 'https://travel.gc.ca/', license: LICENSES.oglCanada },
     ],
   },
   {

@@ -1,58 +1,74 @@
-import type { HazardRecord } from '../../../src/types/source.types';
+import { createAlertRecords } from '../../../src/api/hazards/alertRecords';
+import { splitHazardRecords } from '../../../src/api/hazards/hazardRecords';
+import { getCountryName } from '../../../src/domain/geo/countries';
+import type { AlertHazard } from '../../../src/types/hazard.types';
 import { subtractHours } from '../subtractHours';
 
-type Alert = Omit<
-  HazardRecord,
-  'id' | 'url' | 'publishedAt' | 'locationName' | 'layer'
-> & {
-  ageHours: number;
-};
-
-const ALERTS: Alert[] = [
-  {
-    title: 'Red alert: Tropical cyclone in Mozambique',
-    summary: 'Winds of up to 165 km/h. About 1.2 million people are exposed.',
-    ageHours: 9,
-    severity: 5,
-    lat: -19.8,
-    lon: 35.1,
-    countryCode: 'MZ',
-  },
-  {
-    title: 'Orange alert: Flood in Indonesia',
-    summary: 'About 41,000 people have been displaced.',
-    ageHours: 47,
-    severity: 4,
-    lat: -6.9,
-    lon: 110.4,
-    countryCode: 'ID',
-  },
-  {
-    title: 'Orange alert: Tropical cyclone in Fiji',
-    summary: 'Winds of up to 130 km/h. About 180,000 people are exposed.',
-    ageHours: 88,
-    severity: 4,
-    lat: -17.2,
-    lon: 178.6,
-    countryCode: 'FJ',
-  },
-  {
-    title: 'Orange alert: Flood in Bolivia',
-    summary: 'About 16,000 people have been displaced.',
-    ageHours: 131,
-    severity: 4,
-    lat: -14.8,
-    lon: -64.9,
-    countryCode: 'BO',
-  },
+type AlertRow = [
+  countryCodes: string,
+  lat: number,
+  lon: number,
+  ageHours: number,
+  fields: Partial<AlertHazard>,
 ];
 
-export const buildDisasterAlerts = (now: number): HazardRecord[] =>
-  ALERTS.map(({ ageHours, ...alert }, index) => ({
-    ...alert,
-    id: `gdacs:AL${index + 1}`,
-    url: `https://alerts.example/report/${index + 1}`,
-    publishedAt: subtractHours(now, ageHours),
-    locationName: null,
-    layer: null,
-  }));
+const BURN_DURATION_HOURS = 60;
+
+// prettier-ignore
+const ALERTS: AlertRow[] = [
+  ['MZ', -19.8, 35.1, 9, { kind: 'cyclone', alertLevel: 'red', name: 'TAMARA', peakWindKmh: 165 }],
+  ['ID', -6.9, 110.4, 47, { kind: 'flood', alertLevel: 'orange' }],
+  ['FJ', -17.2, 178.6, 88, { kind: 'cyclone', alertLevel: 'orange', name: 'OSKAR', peakWindKmh: 130 }],
+  ['BO BR', -14.8, -64.9, 131, { kind: 'flood', alertLevel: 'orange' }],
+  ['AU', -37.2, 142.4, 3, { burnedHectares: 48200 }],
+  ['AU', -36.6, 147.3, 9, { burnedHectares: 12900 }],
+  ['AU', -32.1, 117.2, 31, { burnedHectares: 7400 }],
+  ['AU', -19.8, 133.5, 52, { burnedHectares: 22600 }],
+  ['AU', -21.4, 120.9, 118, { burnedHectares: 9100 }],
+  ['CL', -33.1, -71.4, 5, { burnedHectares: 8600 }],
+  ['CL', -37.4, -72.5, 44, { burnedHectares: 6100 }],
+  ['AR', -42.2, -71.4, 20, { burnedHectares: 5300 }],
+  ['VE', 7.6, -68.4, 97, { burnedHectares: 5900 }],
+  ['SS', 7.4, 27.6, 11, { burnedHectares: 14800 }],
+  ['SS', 6.5, 32.9, 27, { burnedHectares: 10200 }],
+  ['SS', 8.3, 25.9, 64, { burnedHectares: 6700 }],
+  ['CF', 8.1, 22.3, 14, { burnedHectares: 17300 }],
+  ['CF', 6.7, 24.1, 38, { burnedHectares: 8800 }],
+  ['TD', 9.6, 19.4, 22, { burnedHectares: 7200 }],
+  ['ET', 7.9, 34.2, 57, { burnedHectares: 6400 }],
+  ['GH', 9.5, -1.7, 83, { burnedHectares: 5500 }],
+  ['KH', 13.7, 105.2, 141, { burnedHectares: 5100 }],
+];
+
+/** A row without a kind is a green fire. */
+export const buildDisasterAlerts = (now: number) =>
+  splitHazardRecords(
+    ALERTS.map(([countryCodes, lat, lon, ageHours, fields], index) => {
+      const observedAt = subtractHours(now, ageHours);
+      const startedAt = subtractHours(
+        observedAt,
+        fields.kind ? 0 : BURN_DURATION_HOURS,
+      );
+      return createAlertRecords({
+        id: `gdacs:AL${index + 1}`,
+        url: `https://alerts.example/report/${index + 1}`,
+        coordinates: { lat, lon },
+        publishedAt: startedAt,
+        observedAt,
+        hazard: {
+          kind: 'wildfire',
+          startedAt,
+          lastActiveAt: observedAt,
+          alertLevel: 'green',
+          name: null,
+          areas: countryCodes.split(' ').map(countryCode => ({
+            name: getCountryName(countryCode, 'en'),
+            countryCode,
+          })),
+          peakWindKmh: null,
+          burnedHectares: null,
+          ...fields,
+        },
+      });
+    }),
+  );

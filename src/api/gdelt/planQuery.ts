@@ -14,7 +14,10 @@ export interface GdeltQuery {
 interface QueryPlan {
   query: GdeltQuery;
   url: string;
-  nextCursor: SourceCursor;
+  /** Counts failed requests too, so that a rejected query blocks no other. */
+  requestIndex: number;
+  isBackfill: boolean;
+  isBackfillPending: boolean;
 }
 
 // GDELT rejects a query of more than about 240 characters.
@@ -42,26 +45,38 @@ const buildQueryUrl = (query: GdeltQuery, timespan: string, sort: string) =>
     sort,
   });
 
-/** Samples the week after a gap, and otherwise takes the next query in rotation. */
+/**
+ * Takes the next query in rotation. After a gap, every second request samples
+ * the last week, until one of them returns articles.
+ */
 export const planQuery = ({
   now,
   lastSuccessAt,
+  consecutiveErrorCount,
   cursor,
 }: SourceRequest): QueryPlan => {
-  if (lastSuccessAt === null || now - lastSuccessAt > DAY_MS) {
-    const [query] = QUERY_ROTATION;
-    return {
-      query,
-      url: buildQueryUrl(query, '7d', 'hybridrel'),
-      nextCursor: { queryIndex: '0' },
-    };
-  }
-  const queryIndex = (Number(cursor.queryIndex) || 0) % QUERY_ROTATION.length;
-  const query = QUERY_ROTATION[queryIndex];
+  const hasGap = lastSuccessAt === null || now - lastSuccessAt > DAY_MS;
+  const isBackfillPending = hasGap || cursor.backfill === 'pending';
+  const requestIndex =
+    (hasGap ? 0 : Number(cursor.queryIndex) || 0) + consecutiveErrorCount;
+  const isBackfill = isBackfillPending && requestIndex % 2 === 0;
+  const query =
+    QUERY_ROTATION[isBackfill ? 0 : requestIndex % QUERY_ROTATION.length];
+  // GDELT's index lags by hours, so a timespan under 24 hours is often empty.
+  const url = isBackfill
+    ? buildQueryUrl(query, '7d', 'hybridrel')
+    : buildQueryUrl(query, '24h', 'datedesc');
+  return { query, url, requestIndex, isBackfill, isBackfillPending };
+};
+
+export const createNextCursor = (
+  { requestIndex, isBackfill, isBackfillPending }: QueryPlan,
+  articleCount: number,
+): SourceCursor => {
+  // GDELT also sends an empty result when it is overloaded.
+  const isComplete = !isBackfillPending || (isBackfill && articleCount > 0);
   return {
-    query,
-    // GDELT's index lags by hours, so a shorter timespan is often empty.
-    url: buildQueryUrl(query, '24h', 'datedesc'),
-    nextCursor: { queryIndex: String(queryIndex + 1) },
+    queryIndex: String(requestIndex + 1),
+    backfill: isComplete ? 'complete' : 'pending',
   };
 };

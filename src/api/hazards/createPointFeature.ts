@@ -12,7 +12,7 @@ type PointFields = Pick<
   | 'countryCode'
   | 'details'
 > &
-  Partial<Pick<MapFeature, 'magnitude' | 'eventId'>>;
+  Partial<Pick<MapFeature, 'magnitude' | 'eventId' | 'hazard'>>;
 
 export const createPointFeature = (
   { lat, lon }: Coordinates,

@@ -1,36 +1,39 @@
 import { array, number, object, string, type InferType } from 'yup';
 import { EVENT_RETENTION_MS } from '../../config/events';
 import { API_SOURCES } from '../../config/sources';
-import type { MapFeature } from '../../types/map.types';
-import type { HazardRecord } from '../../types/source.types';
+import type { AlertArea, AlertHazard } from '../../types/hazard.types';
 import { collapseWhitespace } from '../../utils/text';
 import { DAY_MS } from '../../utils/time';
 import { MAX_NAME_LENGTH } from '../limits';
+import { findCountryCode } from '../parsing/findCountryCode';
 import {
   requireCoordinates,
   requireDate,
   webUrlSchema,
 } from '../parsing/validation';
-import { createPointFeature } from './createPointFeature';
-import { parseLocationLabel } from './parseLocationLabel';
+import { createAlertRecords } from './alertRecords';
+import type { HazardRecords } from './hazardRecords';
 
-export const WILDFIRE_TYPE = 'WF';
-/** Cyclones, floods, eruptions and fires. Earthquakes come from the USGS. */
-export const EVENT_TYPES = ['TC', 'FL', 'VO', WILDFIRE_TYPE];
+/** Earthquakes come from the USGS. */
+export const KINDS_BY_EVENT_TYPE = new Map<string, AlertHazard['kind']>([
+  ['TC', 'cyclone'],
+  ['FL', 'flood'],
+  ['VO', 'eruption'],
+  ['WF', 'wildfire'],
+]);
 
-const MAX_TITLE_COUNTRY_COUNT = 3;
+const ALERT_LEVELS = { Green: 'green', Orange: 'orange', Red: 'red' } as const;
 
-const ALERT_LEVELS = {
-  Green: { alertLevel: 'green', severity: null },
-  Orange: { alertLevel: 'orange', severity: 4 },
-  Red: { alertLevel: 'red', severity: 5 },
-} as const;
+/** Matches "Tropical Cyclone SAMPLE-27" and "Eruption Etna", but not "Eruption in Italy". */
+const PROPER_NAME_PATTERN =
+  /^(?:Tropical Cyclone|Eruption(?: of)?) (?!in )([^,]+)/;
 
 export const gdacsEventSchema = object({
   geometry: object({ coordinates: array().required() }).required(),
   properties: object({
     eventtype: string().required(),
     eventid: number().integer().required(),
+    eventname: string().max(MAX_NAME_LENGTH).nullable(),
     name: string().max(MAX_NAME_LENGTH).required(),
     alertlevel: string()
       .oneOf(['Green', 'Orange', 'Red'] as const)
@@ -39,6 +42,7 @@ export const gdacsEventSchema = object({
     todate: string().required(),
     country: string().nullable(),
     url: object({ report: webUrlSchema.required() }).required(),
+    // `severitytext` is not read: it pairs a storm's current class with its peak wind.
     severitydata: object({ severity: number().min(0).nullable() })
       .default(undefined)
       .nullable(),
@@ -48,118 +52,58 @@ export const gdacsEventSchema = object({
 type GdacsEvent = InferType<typeof gdacsEventSchema>;
 type Properties = GdacsEvent['properties'];
 
-interface MappedGdacsEvent {
-  feature: MapFeature | null;
-  hazard: HazardRecord | null;
-}
-
-/** Lists in names have double spaces, empty entries and trailing commas. */
-const splitList = (text: string): string[] =>
-  text
+/**
+ * The list has double spaces, empty entries and trailing commas.
+ * `affectedcountries` is not read, because it omits some of the listed countries.
+ */
+const readAreas = ({ country, name }: Properties): AlertArea[] =>
+  (country || name.split(' in ')[1] || '')
     .split(',')
     .map(collapseWhitespace)
-    .filter(entry => entry !== '');
+    .filter(areaName => areaName !== '')
+    .map(areaName => ({
+      name: areaName,
+      countryCode: findCountryCode(areaName),
+    }));
 
-const getName = ({ name }: Properties): string =>
-  splitList(name)
-    .join(', ')
-    .replace(/^Eruption (?!in |of )/, 'Eruption of ');
-
-/** The name of a cyclone or a volcano has no location, unlike "Flood in Chad". */
-const appendCountries = (name: string, countryNames: string[]): string => {
-  if (name.includes(' in ') || countryNames.length === 0) {
-    return name;
-  }
-  const list = countryNames.slice(0, MAX_TITLE_COUNTRY_COUNT).join(', ');
-  const otherCount = countryNames.length - MAX_TITLE_COUNTRY_COUNT;
-  return `${name} (${list}${otherCount > 0 ? ` and ${otherCount} more` : ''})`;
-};
-
-/** Returns the UTC day, such as "4 Oct 2026". */
-const formatUtcDay = (time: number): string =>
-  new Date(time).toUTCString().slice(5, 16).replace(/^0/, '');
-
-const formatInteger = (value: number): string =>
-  value.toFixed(0).replace(/\B(?=(?:\d{3})+$)/g, ',');
-
-// `severitytext` is not used: it pairs a storm's current class with its peak wind.
-const describeMagnitude = ({ eventtype, severitydata }: Properties): string => {
-  const value = severitydata?.severity;
-  if (value && eventtype === 'TC') {
-    return `Peak wind speed ${formatInteger(value)} km/h.`;
-  }
-  if (value && eventtype === WILDFIRE_TYPE) {
-    return `Burned area ${formatInteger(value)} hectares.`;
-  }
-  return '';
-};
+const readProperName = ({ name, eventname }: Properties): string | null =>
+  PROPER_NAME_PATTERN.exec(collapseWhitespace(name))?.[1] ??
+  (collapseWhitespace(eventname ?? '') || null);
 
 export const mapGdacsEvent = (
   { geometry, properties }: GdacsEvent,
   now: number,
-): MappedGdacsEvent | null => {
+): HazardRecords | null => {
   const { eventtype, eventid, alertlevel, severitydata } = properties;
-  const isWildfire = eventtype === WILDFIRE_TYPE;
+  const kind = KINDS_BY_EVENT_TYPE.get(eventtype);
   const startedAt = requireDate(properties.fromdate, 'fromdate');
   // A flood's `todate` can be a forecast.
   const endedAt = Math.min(now, requireDate(properties.todate, 'todate'));
   // A fire's `todate` is the start of the last day on which it was detected.
-  const observedAt = isWildfire ? Math.min(now, endedAt + DAY_MS) : endedAt;
-  if (
-    !EVENT_TYPES.includes(eventtype) ||
-    now - observedAt > EVENT_RETENTION_MS
-  ) {
+  const observedAt =
+    kind === 'wildfire' ? Math.min(now, endedAt + DAY_MS) : endedAt;
+  if (!kind || now - observedAt > EVENT_RETENTION_MS) {
     return null;
   }
 
-  const id = `${API_SOURCES.gdacs.id}:${eventtype}${eventid}`;
-  const coordinates = requireCoordinates(geometry.coordinates);
-  const name = getName(properties);
-  const url = properties.url.report;
-  const { alertLevel, severity } = ALERT_LEVELS[alertlevel];
-  const countryNames = splitList(properties.country ?? '');
-  const countryCode =
-    countryNames.length === 1
-      ? parseLocationLabel(countryNames[0], coordinates).countryCode
-      : null;
+  const measurement = severitydata?.severity || null;
   const isLongRunning = now - startedAt > EVENT_RETENTION_MS;
-  const summarySentences = [
-    isLongRunning &&
-      `Active since ${formatUtcDay(startedAt)}, as of ${formatUtcDay(endedAt)}.`,
-    describeMagnitude(properties),
-    countryNames.length > 0 && `Alert area: ${countryNames.join(', ')}.`,
-    'GDACS alerts are automatic estimates of impact.',
-  ];
-
-  const hazard: HazardRecord | null = severity && {
-    id,
-    url,
-    title: `${alertlevel} alert: ${appendCountries(name, countryNames)}`,
-    summary: summarySentences.filter(Boolean).join(' '),
+  return createAlertRecords({
+    id: `${API_SOURCES.gdacs.id}:${eventtype}${eventid}`,
+    url: properties.url.report,
+    coordinates: requireCoordinates(geometry.coordinates),
     publishedAt: isLongRunning ? endedAt : startedAt,
-    severity,
-    ...coordinates,
-    locationName: null,
-    countryCode,
-    layer: isWildfire ? 'wildfires' : null,
-  };
-  const feature = isWildfire
-    ? createPointFeature(coordinates, {
-        id,
-        layer: 'wildfires',
-        name,
-        observedAt,
-        source: API_SOURCES.gdacs.name,
-        url,
-        countryCode,
-        eventId: hazard && id,
-        details: {
-          kind: 'wildfire',
-          areaHectares: severitydata?.severity || null,
-          alertLevel,
-          startedAt,
-        },
-      })
-    : null;
-  return { feature, hazard };
+    observedAt,
+    hazard: {
+      kind,
+      startedAt,
+      // Whole days, so that an ongoing event does not change with each refresh.
+      lastActiveAt: endedAt - (endedAt % DAY_MS),
+      alertLevel: ALERT_LEVELS[alertlevel],
+      name: readProperName(properties),
+      areas: readAreas(properties),
+      peakWindKmh: kind === 'cyclone' ? measurement : null,
+      burnedHectares: kind === 'wildfire' ? measurement : null,
+    },
+  });
 };

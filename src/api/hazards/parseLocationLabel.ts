@@ -1,5 +1,6 @@
 import { locateText } from '../../domain/headlines/locateText';
 import type { Coordinates } from '../../types/geo.types';
+import { findCountryCode } from '../parsing/findCountryCode';
 
 interface LocationLabel {
   countryCode: string | null;
@@ -15,8 +16,9 @@ const findCountry = (suffix: string, { lon }: Coordinates) => {
   if (/^[A-Z]{2}$/.test(suffix) || (suffix === 'Georgia' && lon < 0)) {
     return { countryCode: 'US', isCountryName: false };
   }
-  if (suffix === 'Georgia') {
-    return { countryCode: 'GE', isCountryName: true };
+  const countryCode = findCountryCode(suffix);
+  if (countryCode) {
+    return { countryCode, isCountryName: true };
   }
   // "south of Panama" and "West Chile Rise" are in the open ocean.
   if (/^[a-z]+ of |\b(?:Ridge|Rise|Sea|Ocean)\b/.test(suffix)) {

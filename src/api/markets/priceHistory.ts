@@ -20,7 +20,8 @@ export const createPricePoints = (
 ): PricePoint[] => {
   const points: PricePoint[] = [];
   for (const { t, v } of candidates) {
-    if (isFiniteNumber(t) && isFiniteNumber(v)) {
+    // Yahoo sends 0 as well as null for a bar without a trade.
+    if (isFiniteNumber(t) && isFiniteNumber(v) && v !== 0) {
       points.push({ t, v: Number(v.toPrecision(SIGNIFICANT_DIGIT_COUNT)) });
     }
   }

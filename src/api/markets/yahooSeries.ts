@@ -1,19 +1,11 @@
-import {
-  array,
-  number,
-  object,
-  string,
-  ValidationError,
-  type InferType,
-} from 'yup';
-import type { InstrumentDefinition } from '../../config/instruments';
+import { array, number, object, string, type InferType } from 'yup';
 import { SourceError } from '../../domain/sources/SourceError';
-import type { PricePoint, Quote } from '../../types/market.types';
-import { DAY_MS, SECOND_MS } from '../../utils/time';
+import type { PricePoint } from '../../types/market.types';
+import { SECOND_MS } from '../../utils/time';
 import { getExcerpt } from '../parsing/createBodyError';
 import { parseJson } from '../parsing/parseJson';
 import { epochSecondsSchema, validateEnvelope } from '../parsing/validation';
-import { createPricePoints, createQuoteHistory } from './priceHistory';
+import { createPricePoints } from './priceHistory';
 
 const resultSchema = object({
   result: array().nullable(),
@@ -44,7 +36,7 @@ export const seriesSchema = object({
   }).default(undefined),
 }).required();
 
-type Series = InferType<typeof seriesSchema>;
+export type Series = InferType<typeof seriesSchema>;
 
 /** Returns the unvalidated series of a v7 spark or a v8 chart response. */
 export const parseSeriesList = (body: string): unknown[] => {
@@ -74,63 +66,4 @@ export const readPricePoints = (series: Series): PricePoint[] => {
       v: closes[index],
     })),
   );
-};
-
-const findPreviousClose = (
-  {
-    regularMarketTime,
-    regularMarketPrice,
-    previousClose,
-    gmtoffset,
-  }: Series['meta'],
-  points: PricePoint[],
-) => {
-  const offsetMs = (gmtoffset ?? 0) * SECOND_MS;
-  const quoteTime = regularMarketTime * SECOND_MS;
-  const exchangeMidnight = quoteTime - ((quoteTime + offsetMs) % DAY_MS);
-  const priorPoint = points.filter(point => point.t < exchangeMidnight).pop();
-  // Between sessions, Yahoo sets `previousClose` to the current price.
-  return (
-    priorPoint?.v ??
-    (previousClose === regularMarketPrice ? null : previousClose)
-  );
-};
-
-const computeChangePct = (meta: Series['meta'], points: PricePoint[]) => {
-  const previousClose = findPreviousClose(meta, points);
-  if (!previousClose) {
-    return null;
-  }
-  const change = meta.regularMarketPrice - previousClose;
-  return Number(((100 * change) / Math.abs(previousClose)).toFixed(3));
-};
-
-/** An index is in points, whatever currency Yahoo gives it. */
-const assertCurrency = (
-  { currency }: Series['meta'],
-  { symbol, unit }: InstrumentDefinition,
-): void => {
-  const expectedCurrency = unit === 'usCentsPerBushel' ? 'USX' : 'USD';
-  if (unit !== 'points' && currency && currency !== expectedCurrency) {
-    throw new ValidationError(
-      `${symbol} is quoted in ${currency}, expected ${expectedCurrency}`,
-    );
-  }
-};
-
-export const readQuote = (
-  series: Series,
-  instrument: InstrumentDefinition,
-): Quote => {
-  const { meta } = series;
-  assertCurrency(meta, instrument);
-  const points = readPricePoints(series);
-  return {
-    symbol: instrument.symbol,
-    price: meta.regularMarketPrice,
-    changePct:
-      meta.regularMarketChangePercent ?? computeChangePct(meta, points),
-    history: createQuoteHistory(points),
-    updatedAt: meta.regularMarketTime * SECOND_MS,
-  };
 };

@@ -1,11 +1,14 @@
-import { number, string, ValidationError, type Schema } from 'yup';
+import { number, string, type Schema } from 'yup';
 import { parseCoordinates } from '../../domain/geo/parseCoordinates';
 import { SourceError } from '../../domain/sources/SourceError';
+import { validateEach } from '../../domain/sources/validateEach';
 import type { Coordinates } from '../../types/geo.types';
+import { getErrorMessage } from '../../utils/errors';
 import { SECOND_MS } from '../../utils/time';
 import { parseWebUrl } from '../../utils/url';
 import { MAX_RECORD_COUNT } from '../limits';
 import { getExcerpt } from './createBodyError';
+import { mapInBatches, type BatchOptions } from './mapInBatches';
 import { parseDate } from './parseDate';
 
 // Without strict mode, yup converts values such as "5" to the declared type.
@@ -27,12 +30,11 @@ export const webUrlSchema = string().test({
   test: url => parseWebUrl(url ?? '') !== null,
 });
 
-const describeValidationError = (error: unknown): string => {
-  if (ValidationError.isError(error)) {
-    return getExcerpt(error.message);
-  }
-  throw error;
-};
+/** Returns `value` with the type of `schema`, or throws. */
+export const validateStrictly = <Value>(
+  value: unknown,
+  schema: Schema<Value>,
+): Value => schema.validateSync(value, VALIDATION_OPTIONS);
 
 /** Validates the part of a response that encloses its records. */
 export const validateEnvelope = <Envelope>(
@@ -40,60 +42,79 @@ export const validateEnvelope = <Envelope>(
   schema: Schema<Envelope>,
 ): Envelope => {
   try {
-    return schema.validateSync(value, VALIDATION_OPTIONS);
+    return validateStrictly(value, schema);
   } catch (error) {
     throw new SourceError(
       'invalidResponse',
-      `Unexpected response structure: ${describeValidationError(error)}`,
+      `Unexpected response structure: ${getExcerpt(getErrorMessage(error))}`,
     );
   }
 };
 
+export interface MappedRecords<Output> {
+  records: Output[];
+  skipReasons: string[];
+}
+
 /**
- * Validates and maps each of `values` on its own. A `ValidationError` from
- * `schema` or `mapRecord` skips the record. `mapRecord` returns null for a valid
- * record that the app does not use, which is not a skip.
+ * Validates and maps each of `values` on its own. An error from `schema` or
+ * `mapRecord` skips the record. `mapRecord` returns null for a valid record that
+ * the app does not use, which is not a skip.
  */
-export const mapRecords = <Input, Output>(
+export const mapRecords = async <Input, Output>(
   values: readonly unknown[],
   schema: Schema<Input>,
   mapRecord: (record: Input) => Output | null,
-): { records: Output[]; skipReasons: string[] } => {
+  batchOptions: BatchOptions,
+): Promise<MappedRecords<Output>> => {
   if (values.length > MAX_RECORD_COUNT) {
     throw new SourceError(
       'responseTooLarge',
       `Response has ${values.length} records; the limit is ${MAX_RECORD_COUNT}`,
     );
   }
-  const records: Output[] = [];
-  const skipReasons: string[] = [];
-  values.forEach((value, index) => {
-    try {
-      const record = mapRecord(schema.validateSync(value, VALIDATION_OPTIONS));
-      if (record !== null) {
-        records.push(record);
-      }
-    } catch (error) {
-      skipReasons.push(`At index ${index}, ${describeValidationError(error)}`);
-    }
-  });
-  return { records, skipReasons };
+  const batches = await mapInBatches(
+    values,
+    batch =>
+      validateEach(batch, value => mapRecord(validateStrictly(value, schema))),
+    batchOptions,
+  );
+  return {
+    records: batches
+      .flatMap(batch => batch.validRecords)
+      .filter(record => record !== null),
+    skipReasons: batches.flatMap(batch => batch.skipReasons).map(getExcerpt),
+  };
 };
 
-/** Parses a date field of a record, or throws a `ValidationError`. */
+/** For a provider whose response is never empty unless something is wrong. */
+export const assertHasRecords = (
+  { records, skipReasons }: MappedRecords<unknown>,
+  recordName: string,
+): void => {
+  if (records.length === 0) {
+    const cause = skipReasons.length > 0 ? `. First: ${skipReasons[0]}` : '';
+    throw new SourceError(
+      'noValidRecords',
+      `Response has no valid ${recordName}${cause}`,
+    );
+  }
+};
+
+/** Parses a date field of a record, or throws. */
 export const requireDate = (text: string, fieldName: string): number => {
   const time = parseDate(text);
   if (time === null) {
-    throw new ValidationError(`${fieldName} "${text}" is not a valid date`);
+    throw new Error(`${fieldName} "${text}" is not a valid date`);
   }
   return time;
 };
 
-/** Parses a GeoJSON position of a record, or throws a `ValidationError`. */
+/** Parses a GeoJSON position of a record, or throws. */
 export const requireCoordinates = ([lon, lat]: unknown[]): Coordinates => {
   const coordinates = parseCoordinates(lon, lat);
   if (!coordinates) {
-    throw new ValidationError(
+    throw new Error(
       `coordinates ${JSON.stringify([lon, lat])} are not a valid [lon, lat]`,
     );
   }

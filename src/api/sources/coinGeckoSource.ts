@@ -1,6 +1,5 @@
 import { array, number, object, string, type InferType } from 'yup';
 import { API_SOURCES } from '../../config/sources';
-import { SourceError } from '../../domain/sources/SourceError';
 import type { HttpClient } from '../../types/http.types';
 import type { Quote } from '../../types/market.types';
 import type { MarketSource } from '../../types/source.types';
@@ -9,6 +8,7 @@ import { buildUrl } from '../buildUrl';
 import { createPricePoints, createMonthHistory } from '../markets/priceHistory';
 import { parseJson } from '../parsing/parseJson';
 import {
+  assertHasRecords,
   mapRecords,
   requireDate,
   validateEnvelope,
@@ -73,20 +73,17 @@ export const createCoinGeckoSource = (
   kind: 'market',
   id: coingecko.id,
 
-  async fetchQuotes({ scheduleRequest }) {
+  async fetchQuotes({ scheduleRequest, yieldToEventLoop }) {
     const { body } = await httpClient.fetchText({
       url: MARKETS_URL,
       scheduleRequest,
     });
     const coins = validateEnvelope(parseJson(body), array().required());
-    const { records, skipReasons } = mapRecords(coins, coinSchema, mapCoin);
-    if (records.length === 0) {
-      throw new SourceError(
-        'noValidRecords',
-        'Response has no valid quote for a requested coin',
-      );
-    }
-    return { quotes: records, skipReasons };
+    const result = await mapRecords(coins, coinSchema, mapCoin, {
+      yieldToEventLoop,
+    });
+    assertHasRecords(result, 'quote for a requested coin');
+    return { quotes: result.records, skipReasons: result.skipReasons };
   },
 
   async fetchMonthHistory({ symbol, scheduleRequest }) {

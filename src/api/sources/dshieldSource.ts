@@ -35,7 +35,7 @@ const splitRows = (body: string) =>
 export const createDshieldSource = (httpClient: HttpClient): MapSource => ({
   kind: 'map',
   id: dshield.id,
-  async fetchFeatures({ now, scheduleRequest }) {
+  async fetchFeatures({ now, scheduleRequest, yieldToEventLoop }) {
     const { body } = await httpClient.fetchText({
       url: dshield.url,
       scheduleRequest,
@@ -45,7 +45,12 @@ export const createDshieldSource = (httpClient: HttpClient): MapSource => ({
     if (updatedAt === null || rows.length === 0) {
       throw createBodyError(body, 'a block list with an update time and rows');
     }
-    const { records, skipReasons } = mapRecords(rows, rowSchema, row => row);
+    const { records, skipReasons } = await mapRecords(
+      rows,
+      rowSchema,
+      row => row,
+      { yieldToEventLoop },
+    );
     const rowsByCountry = groupBy(records, row => row.countryCode);
     const features = Array.from(rowsByCountry).flatMap(
       ([countryCode, countryRows]) =>

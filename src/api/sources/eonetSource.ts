@@ -67,6 +67,11 @@ const computeAreaHectares = ({
   return magnitudeValue && factor ? Math.round(magnitudeValue * factor) : null;
 };
 
+// The links of IRWIN lead to a sign-in page.
+const findPublicUrl = ({ sources }: EonetEvent): string | null =>
+  sources?.find(({ id, url }) => id !== 'IRWIN' && parseWebUrl(url ?? ''))
+    ?.url ?? null;
+
 const mapWildfire = (event: EonetEvent): MapFeature | null => {
   // Polygons are not read, because their axis order varies.
   const points = event.geometry.filter(({ type }) => type === 'Point');
@@ -78,14 +83,13 @@ const mapWildfire = (event: EonetEvent): MapFeature | null => {
   const latestPoint = points[times.indexOf(observedAt)];
   const coordinates = requireCoordinates(latestPoint.coordinates);
   const name = collapseWhitespace(event.title);
-  const url = event.sources?.[0]?.url ?? '';
   return createPointFeature(coordinates, {
     id: `${eonet.id}:${event.id}`,
     layer: 'wildfires',
     name,
     observedAt,
     source: eonet.name,
-    url: parseWebUrl(url) ? url : null,
+    url: findPublicUrl(event),
     countryCode: name.includes(', ')
       ? parseLocationLabel(name, coordinates).countryCode
       : null,
@@ -101,16 +105,17 @@ const mapWildfire = (event: EonetEvent): MapFeature | null => {
 export const createEonetSource = (httpClient: HttpClient): MapSource => ({
   kind: 'map',
   id: eonet.id,
-  async fetchFeatures({ scheduleRequest }) {
+  async fetchFeatures({ scheduleRequest, yieldToEventLoop }) {
     const { body } = await httpClient.fetchText({
       url: EVENTS_URL,
       scheduleRequest,
     });
     const { events } = validateEnvelope(parseJson(body), envelopeSchema);
-    const { records, skipReasons } = mapRecords(
+    const { records, skipReasons } = await mapRecords(
       events,
       eventSchema,
       mapWildfire,
+      { yieldToEventLoop },
     );
     return { features: records, hazards: [], completeSince: null, skipReasons };
   },

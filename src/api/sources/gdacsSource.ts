@@ -1,6 +1,7 @@
 import { array, object } from 'yup';
 import { EVENT_RETENTION_MS } from '../../config/events';
 import { API_SOURCES } from '../../config/sources';
+import { SourceError } from '../../domain/sources/SourceError';
 import type { HttpClient } from '../../types/http.types';
 import type {
   HazardRecord,
@@ -10,11 +11,13 @@ import type {
 } from '../../types/source.types';
 import { DAY_MS } from '../../utils/time';
 import { buildUrl } from '../buildUrl';
+import { formatIsoDay } from '../formatIsoDay';
+import { catchSourceError } from '../catchSourceError';
+import { splitHazardRecords } from '../hazards/hazardRecords';
 import {
-  EVENT_TYPES,
   gdacsEventSchema,
+  KINDS_BY_EVENT_TYPE,
   mapGdacsEvent,
-  WILDFIRE_TYPE,
 } from '../hazards/mapGdacsEvent';
 import { parseJson } from '../parsing/parseJson';
 import { mapRecords, validateEnvelope } from '../parsing/validation';
@@ -25,43 +28,63 @@ const MAX_PAGE_COUNT = 4;
 // Green fires fill several pages in no fixed order, so the page limit must not
 // cut off an orange or red alert.
 const SEARCHES = [
-  { eventlist: WILDFIRE_TYPE, alertlevel: 'Green;Orange;Red' },
-  { eventlist: EVENT_TYPES.join(';'), alertlevel: 'Orange;Red' },
+  {
+    eventlist: [...KINDS_BY_EVENT_TYPE.keys()].join(';'),
+    alertlevel: 'Orange;Red',
+  },
+  { eventlist: 'WF', alertlevel: 'Green;Orange;Red' },
 ];
+
+interface SearchResult {
+  pages: unknown[][];
+  /** The error that ended the search before its last page. */
+  error?: SourceError;
+}
 
 const envelopeSchema = object({ features: array().required() });
 
-const formatIsoDay = (time: number): string =>
-  new Date(time).toISOString().slice(0, 10);
+const fetchPage = async (
+  httpClient: HttpClient,
+  url: string,
+  { scheduleRequest }: SourceRequest,
+): Promise<unknown[]> => {
+  const sendRequest = () => httpClient.fetchText({ url, scheduleRequest });
+  const { status, body } = await sendRequest().catch(error => {
+    // A timeout of GDACS's database appears as status 400, and is transient.
+    if (error instanceof SourceError && error.httpStatus === 400) {
+      return sendRequest();
+    }
+    throw error;
+  });
+  // The status is 204 when nothing matches, and past the last page.
+  return status === 204
+    ? []
+    : validateEnvelope(parseJson(body), envelopeSchema).features;
+};
 
-const fetchAllPages = async (
+const fetchSearch = async (
   httpClient: HttpClient,
   search: Record<string, string>,
-  { now, scheduleRequest }: SourceRequest,
-): Promise<unknown[]> => {
+  request: SourceRequest,
+): Promise<SearchResult> => {
   const pages: unknown[][] = [];
-  for (let pageNumber = 1; pageNumber <= MAX_PAGE_COUNT; pageNumber += 1) {
+  while (pages.length < MAX_PAGE_COUNT) {
     const url = buildUrl(API_SOURCES.gdacs.url, {
       ...search,
-      fromDate: formatIsoDay(now - EVENT_RETENTION_MS),
-      toDate: formatIsoDay(now + DAY_MS),
-      pagenumber: pageNumber,
+      fromDate: formatIsoDay(request.now - EVENT_RETENTION_MS),
+      toDate: formatIsoDay(request.now + DAY_MS),
+      pagenumber: pages.length + 1,
     });
-    const { status, body } = await httpClient.fetchText({
-      url,
-      scheduleRequest,
-    });
-    // GDACS answers 204 when nothing matches, and past the last page.
-    const page =
-      status === 204
-        ? []
-        : validateEnvelope(parseJson(body), envelopeSchema).features;
+    const page = await catchSourceError(fetchPage(httpClient, url, request));
+    if (page instanceof SourceError) {
+      return { pages, error: page };
+    }
     pages.push(page);
     if (page.length < PAGE_SIZE) {
       break;
     }
   }
-  return pages.flat();
+  return { pages };
 };
 
 /** Fires share their sort key, so one fire can be on two pages. */
@@ -77,40 +100,50 @@ const getAlertKey = ({ id, severity }: HazardRecord): string =>
  * The cursor holds the first date of each alert. Without it, a long-running
  * event would return as new each time that the cache has pruned it.
  */
-const applyFirstDates = (alerts: HazardRecord[], cursor: SourceCursor) => {
-  const hazards = alerts.map(alert => ({
-    ...alert,
-    publishedAt: Math.min(
-      alert.publishedAt,
-      Number(cursor[getAlertKey(alert)] ?? Infinity),
-    ),
-  }));
-  return {
-    hazards,
-    cursor: Object.fromEntries(
-      hazards.map(hazard => [getAlertKey(hazard), String(hazard.publishedAt)]),
-    ),
-  };
-};
+const applyFirstDate = (
+  alert: HazardRecord,
+  cursor: SourceCursor,
+): HazardRecord => ({
+  ...alert,
+  publishedAt: Math.min(
+    alert.publishedAt,
+    Number(cursor[getAlertKey(alert)] ?? Infinity),
+  ),
+});
+
+const createCursor = (alerts: HazardRecord[]): SourceCursor =>
+  Object.fromEntries(
+    alerts.map(alert => [getAlertKey(alert), String(alert.publishedAt)]),
+  );
 
 export const createGdacsSource = (httpClient: HttpClient): MapSource => ({
   kind: 'map',
   id: API_SOURCES.gdacs.id,
   async fetchFeatures(request) {
     const results = await Promise.all(
-      SEARCHES.map(search => fetchAllPages(httpClient, search, request)),
+      SEARCHES.map(search => fetchSearch(httpClient, search, request)),
     );
-    const { records, skipReasons } = mapRecords(
-      removeDuplicates(results.flat()),
+    const pages = results.flatMap(result => result.pages);
+    const partialError = results.find(result => result.error)?.error;
+    if (pages.length === 0) {
+      throw partialError;
+    }
+    const { records, skipReasons } = await mapRecords(
+      removeDuplicates(pages.flat()),
       gdacsEventSchema,
       event => mapGdacsEvent(event, request.now),
+      request,
     );
-    const alerts = records.flatMap(record => record.hazard ?? []);
+    const { features, hazards } = splitHazardRecords(records);
+    const alerts = hazards.map(alert => applyFirstDate(alert, request.cursor));
     return {
-      features: records.flatMap(record => record.feature ?? []),
-      ...applyFirstDates(alerts, request.cursor),
-      completeSince: null,
+      features,
+      hazards: alerts,
+      // An event that a partial result lacks has not necessarily ended.
+      completeSince: partialError ? Infinity : null,
+      cursor: { ...(partialError && request.cursor), ...createCursor(alerts) },
       skipReasons,
+      partialError,
     };
   },
 });

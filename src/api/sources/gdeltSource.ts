@@ -1,13 +1,16 @@
 import { object, string, type InferType } from 'yup';
 import { API_SOURCES } from '../../config/sources';
 import type { DatedRecord } from '../../domain/events/validateRecord';
-import { analyzeHeadline } from '../../domain/headlines/analyzeHeadline';
 import type { HttpClient } from '../../types/http.types';
 import type { EventSource } from '../../types/source.types';
 import { groupBy } from '../../utils/collections';
 import { getDomain } from '../../utils/url';
 import { parseArticleList } from '../gdelt/parseArticleList';
-import { planQuery, type GdeltQuery } from '../gdelt/planQuery';
+import {
+  createNextCursor,
+  planQuery,
+  type GdeltQuery,
+} from '../gdelt/planQuery';
 import { repairTitle } from '../gdelt/repairTitle';
 import { mapRecords, requireDate, webUrlSchema } from '../parsing/validation';
 
@@ -37,48 +40,37 @@ const mapArticle = (
         queriedTone: query.maxTone,
       };
 
-/**
- * Returns the earliest copy of each of the most syndicated headlines. GDELT
- * matches on an article's body, so headlines that have a category rank first.
- */
-const selectMostSyndicated = (records: DatedRecord[]): DatedRecord[] => {
+/** Returns the earliest copy of each headline, with the most syndicated first. */
+const rankBySyndication = (records: DatedRecord[]): DatedRecord[] => {
   const oldestFirst = [...records].sort(
     (a, b) => a.publishedAt - b.publishedAt,
   );
   const groups = groupBy(oldestFirst, record => record.title.toLowerCase());
-  return Array.from(groups.values(), copies => ({
-    record: copies[0],
-    copyCount: copies.length,
-    hasCategory: analyzeHeadline(copies[0]).category !== 'breaking',
-  }))
-    .sort(
-      (a, b) =>
-        Number(b.hasCategory) - Number(a.hasCategory) ||
-        b.copyCount - a.copyCount ||
-        b.record.publishedAt - a.record.publishedAt,
-    )
-    .slice(0, MAX_ARTICLE_COUNT)
-    .map(({ record }) => record);
+  return Array.from(groups.values())
+    .sort((a, b) => b.length - a.length || b[0].publishedAt - a[0].publishedAt)
+    .map(([earliestCopy]) => earliestCopy);
 };
 
 export const createGdeltSource = (httpClient: HttpClient): EventSource => ({
   kind: 'event',
   id: API_SOURCES.gdelt.id,
   async fetchEvents(request) {
-    const { query, url, nextCursor } = planQuery(request);
+    const plan = planQuery(request);
     const { body } = await httpClient.fetchText({
-      url,
+      url: plan.url,
       scheduleRequest: request.scheduleRequest,
     });
-    const { records, skipReasons } = mapRecords(
+    const { records, skipReasons } = await mapRecords(
       parseArticleList(body),
       articleSchema,
-      article => mapArticle(article, query),
+      article => mapArticle(article, plan.query),
+      request,
     );
     return {
-      records: selectMostSyndicated(records),
+      records: rankBySyndication(records),
+      maxKeptCount: MAX_ARTICLE_COUNT,
       skipReasons,
-      cursor: nextCursor,
+      cursor: createNextCursor(plan, records.length),
     };
   },
 });

@@ -114,7 +114,7 @@ const createOutageFeature = (outage: SignalDrop, windowEnd: number) => {
 export const createIodaSource = (httpClient: HttpClient): MapSource => ({
   kind: 'map',
   id: ioda.id,
-  async fetchFeatures({ now, scheduleRequest }) {
+  async fetchFeatures({ now, scheduleRequest, yieldToEventLoop }) {
     const until = toEpochSeconds(now);
     const url = buildUrl(ioda.url, {
       entityType: 'country',
@@ -126,14 +126,15 @@ export const createIodaSource = (httpClient: HttpClient): MapSource => ({
     });
     const { body } = await httpClient.fetchText({ url, scheduleRequest });
     const envelope = validateEnvelope(parseJson(body), envelopeSchema);
-    const { records, skipReasons } = mapRecords(
+    const { records, skipReasons } = await mapRecords(
       envelope.data,
       eventSchema,
       mapEvent,
+      { yieldToEventLoop },
     );
     // A cached response describes an earlier window than the requested one.
-    const answeredUntil = Number(envelope.requestParameters?.until) || until;
-    const windowEnd = Math.min(until, answeredUntil) * SECOND_MS;
+    const responseUntil = Number(envelope.requestParameters?.until) || until;
+    const windowEnd = Math.min(until, responseUntil) * SECOND_MS;
     return {
       features: selectOutages(records).flatMap(
         outage => createOutageFeature(outage, windowEnd) ?? [],

@@ -1,13 +1,17 @@
 import { array, number, object, string, type InferType } from 'yup';
 import { API_SOURCES } from '../../config/sources';
-import type { Severity } from '../../types/event.types';
 import type { HttpClient } from '../../types/http.types';
-import type { HazardRecord, MapSource } from '../../types/source.types';
+import type { MapSource } from '../../types/source.types';
 import { collapseWhitespace } from '../../utils/text';
 import { DAY_MS, HOUR_MS } from '../../utils/time';
-import { createPointFeature } from '../hazards/createPointFeature';
-import { parseLocationLabel } from '../hazards/parseLocationLabel';
+import { splitHazardRecords } from '../hazards/hazardRecords';
+import {
+  mergeSeismicDuplicates,
+  type SeismicSolution,
+} from '../hazards/mergeSeismicDuplicates';
+import { createSeismicRecords } from '../hazards/seismicRecords';
 import { MAX_NAME_LENGTH } from '../limits';
+import { mapInBatches } from '../parsing/mapInBatches';
 import { parseJson } from '../parsing/parseJson';
 import {
   epochMsSchema,
@@ -19,18 +23,11 @@ import {
 
 const { usgs } = API_SOURCES;
 const EVENT_PAGE_URL = 'https://earthquake.usgs.gov/earthquakes/eventpage';
+const NUCLEAR_EXPLOSION_TYPE = 'nuclear explosion';
+const IMPACT_ALERTS = ['green', 'yellow', 'orange', 'red'] as const;
 const MIN_MAP_MAGNITUDE = 2.5;
-const MIN_FEED_MAGNITUDE = 4.5;
 /** After a longer gap, the day feed no longer overlaps the cached earthquakes. */
 const MAX_DAY_FEED_GAP_MS = 23 * HOUR_MS;
-
-/** `alert` is the USGS's estimate of fatalities and economic loss. */
-const SEVERITY_BANDS = [
-  { severity: 5, minMagnitude: 7.5, alert: 'red' },
-  { severity: 4, minMagnitude: 7, alert: 'orange' },
-  { severity: 3, minMagnitude: 6, alert: 'yellow' },
-] as const;
-const MIN_SEVERITY_2_MAGNITUDE = 5.5;
 
 const envelopeSchema = object({
   metadata: object({ generated: epochMsSchema }).default(undefined),
@@ -47,6 +44,8 @@ const featureSchema = object({
     mag: number().max(10).nullable().defined(),
     place: string().max(MAX_NAME_LENGTH).nullable(),
     time: epochMsSchema.required(),
+    updated: number().nullable(),
+    ids: string().max(MAX_NAME_LENGTH).nullable(),
     url: webUrlSchema.nullable(),
     type: string().nullable(),
     status: string().nullable(),
@@ -59,97 +58,87 @@ const roundMagnitude = (value: number): number => Math.round(value * 10) / 10;
 
 /** True for three quarters of the day feed, whose validation would take most of the adapter's time. */
 const isBelowMapMagnitude = (
-  feature: { properties?: { mag?: unknown } } | null,
+  feature: { properties?: { mag?: unknown; type?: unknown } } | null,
 ): boolean => {
-  const value = feature?.properties?.mag;
-  return typeof value === 'number' && roundMagnitude(value) < MIN_MAP_MAGNITUDE;
+  const { mag, type } = feature?.properties ?? {};
+  return (
+    typeof mag === 'number' &&
+    roundMagnitude(mag) < MIN_MAP_MAGNITUDE &&
+    type !== NUCLEAR_EXPLOSION_TYPE
+  );
 };
 
-const computeSeverity = (magnitude: number, alert?: string | null): Severity =>
-  SEVERITY_BANDS.find(
-    band => magnitude >= band.minMagnitude || alert === band.alert,
-  )?.severity ?? (magnitude >= MIN_SEVERITY_2_MAGNITUDE ? 2 : 1);
+const toEventId = (providerId: string): string => `${usgs.id}:${providerId}`;
 
-const buildSummary = (depthKm: number | null, alert?: string | null): string =>
-  [
-    depthKm !== null && `Depth ${Math.round(depthKm)} km.`,
-    alert && `USGS impact alert: ${alert}.`,
-  ]
-    .filter(Boolean)
-    .join(' ');
-
-const mapEarthquake = (record: InferType<typeof featureSchema>) => {
-  const { mag, time, type, status, alert } = record.properties;
-  const isEarthquake = (type ?? 'earthquake') === 'earthquake';
-  if (!isEarthquake || status === 'deleted' || mag === null) {
+const mapSolution = ({
+  id,
+  geometry,
+  properties,
+}: InferType<typeof featureSchema>): SeismicSolution | null => {
+  const { mag, time, type, status, alert } = properties;
+  const isEarthquake = (type ?? 'earthquake') === 'earthquake' && mag !== null;
+  const isNuclearExplosion = type === NUCLEAR_EXPLOSION_TYPE;
+  if (!(isEarthquake || isNuclearExplosion) || status === 'deleted') {
     return null;
   }
-
-  const magnitude = roundMagnitude(mag);
-  const id = `${usgs.id}:${record.id}`;
-  const url = record.properties.url ?? `${EVENT_PAGE_URL}/${record.id}`;
-  const coordinates = requireCoordinates(record.geometry.coordinates);
-  const depth: unknown = record.geometry.coordinates[2];
-  const depthKm = Number.isFinite(depth) ? Number(depth) : null;
-  const label = collapseWhitespace(record.properties.place ?? '');
-  const { countryCode, locationName } = parseLocationLabel(label, coordinates);
-  const title = [`M ${magnitude.toFixed(1)} earthquake`, label]
-    .filter(Boolean)
-    .join(', ');
-
-  const hazard: HazardRecord | null =
-    magnitude >= MIN_FEED_MAGNITUDE
-      ? {
-          id,
-          url,
-          title,
-          summary: buildSummary(depthKm, alert),
-          publishedAt: time,
-          severity: computeSeverity(magnitude, alert),
-          ...coordinates,
-          locationName,
-          countryCode,
-          layer: 'earthquakes',
-        }
-      : null;
-  const feature = createPointFeature(coordinates, {
-    id,
-    layer: 'earthquakes',
-    name: title,
-    magnitude,
-    observedAt: time,
-    source: usgs.name,
-    url,
-    countryCode,
-    eventId: hazard && id,
-    details: { kind: 'earthquake', depthKm },
-  });
-  return { feature, hazard };
+  const depth: unknown = geometry.coordinates[2];
+  return {
+    // An id starts with the code of its network.
+    network: id.slice(0, 2),
+    updatedAt: properties.updated ?? time,
+    event: {
+      id: toEventId(id),
+      aliasIds: (properties.ids ?? '')
+        .split(',')
+        .filter(aliasId => aliasId !== '' && aliasId !== id)
+        .map(toEventId),
+      url: properties.url ?? `${EVENT_PAGE_URL}/${id}`,
+      coordinates: requireCoordinates(geometry.coordinates),
+      hazard: {
+        kind: isEarthquake ? 'earthquake' : 'nuclearExplosion',
+        startedAt: time,
+        magnitude: mag === null ? null : roundMagnitude(mag),
+        depthKm: Number.isFinite(depth) ? Number(depth) : null,
+        impactAlert: IMPACT_ALERTS.find(level => level === alert) ?? null,
+        locationLabel: collapseWhitespace(properties.place ?? ''),
+      },
+    },
+  };
 };
 
 export const createUsgsSource = (httpClient: HttpClient): MapSource => ({
   kind: 'map',
   id: usgs.id,
-  async fetchFeatures({ now, scheduleRequest, lastSuccessAt }) {
+  async fetchFeatures({
+    now,
+    scheduleRequest,
+    yieldToEventLoop,
+    lastSuccessAt,
+  }) {
     const needsWeek =
       lastSuccessAt === null ||
       Math.abs(now - lastSuccessAt) > MAX_DAY_FEED_GAP_MS;
     const { body } = await httpClient.fetchText({
       url: `${usgs.url}/${needsWeek ? '2.5_week' : 'all_day'}.geojson`,
-      signal,
+      scheduleRequest,
     });
     const envelope = validateEnvelope(parseJson(body), envelopeSchema);
-    const { records, skipReasons } = mapRecords(
+    const { records: solutions, skipReasons } = await mapRecords(
       envelope.features.filter(feature => !isBelowMapMagnitude(feature)),
       featureSchema,
-      mapEarthquake,
+      mapSolution,
+      { yieldToEventLoop },
+    );
+    const recordBatches = await mapInBatches(
+      mergeSeismicDuplicates(solutions),
+      events => events.map(createSeismicRecords),
+      { yieldToEventLoop },
     );
     // Replacing the period drops earthquakes that were deleted or given a new
     // id. The period ends at the server's time, since the device's can differ.
     const generatedAt = envelope.metadata?.generated ?? now;
     return {
-      features: records.map(record => record.feature),
-      hazards: records.flatMap(record => record.hazard ?? []),
+      ...splitHazardRecords(recordBatches.flat()),
       completeSince: needsWeek ? null : generatedAt - DAY_MS,
       skipReasons,
     };

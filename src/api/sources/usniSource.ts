@@ -2,7 +2,7 @@ import type { HttpClient } from '../../types/http.types';
 import type { EventSource } from '../../types/source.types';
 import { parseWebUrl } from '../../utils/url';
 import { decodeXml } from '../feeds/markup';
-import type { FeedItem } from '../feeds/parseFeed';
+import type { FeedItem } from '../feeds/feedItem';
 import { parseFleetTracker } from '../usni/parseFleetTracker';
 import { createFeedSource } from './feedSource';
 

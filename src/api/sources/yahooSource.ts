@@ -1,34 +1,49 @@
+import { range } from 'd3-array';
 import {
   INSTRUMENTS,
   type InstrumentDefinition,
 } from '../../config/instruments';
 import { API_SOURCES } from '../../config/sources';
 import { SourceError } from '../../domain/sources/SourceError';
-import type { HttpClient, RequestScheduler } from '../../types/http.types';
-import type { MarketSource, QuoteResponse } from '../../types/source.types';
+import type { HttpClient } from '../../types/http.types';
+import type { Quote } from '../../types/market.types';
+import type { MarketSource, SourceRequest } from '../../types/source.types';
 import { buildUrl } from '../buildUrl';
+import { catchSourceError } from '../catchSourceError';
 import { createMonthHistory } from '../markets/priceHistory';
+import { readQuote } from '../markets/yahooQuote';
 import {
   parseSeriesList,
   readPricePoints,
-  readQuote,
   seriesSchema,
 } from '../markets/yahooSeries';
-import { mapRecords } from '../parsing/validation';
+import {
+  assertHasRecords,
+  mapRecords,
+  validateEnvelope,
+  type MappedRecords,
+} from '../parsing/validation';
 
-interface QuoteRequest {
-  url: string;
-  instruments: InstrumentDefinition[];
-}
-
-type BatchResult = QuoteResponse & { partialError?: SourceError };
+type BatchResult = MappedRecords<Quote> | SourceError;
 
 const { yahoo } = API_SOURCES;
 const MAX_SPARK_SYMBOL_COUNT = 20;
+/** A series has up to 480 bars. */
+const SERIES_PER_TASK = 4;
 
 // A one-day series can be empty or under an hour long, so 1D comes from this too.
 const WEEK_PARAMETERS = { range: '5d', interval: '15m' };
 const MONTH_PARAMETERS = { range: '1mo', interval: '1d' };
+
+const SPARK_BATCHES = range(0, INSTRUMENTS.length, MAX_SPARK_SYMBOL_COUNT).map(
+  start => INSTRUMENTS.slice(start, start + MAX_SPARK_SYMBOL_COUNT),
+);
+
+const buildSparkUrl = (instruments: InstrumentDefinition[]): string =>
+  buildUrl(`${yahoo.url}/v7/finance/spark`, {
+    symbols: instruments.map(({ symbol }) => symbol).join(','),
+    ...WEEK_PARAMETERS,
+  });
 
 const buildChartUrl = (
   symbol: string,
@@ -39,115 +54,97 @@ const buildChartUrl = (
     parameters,
   );
 
-const createSparkRequests = (): QuoteRequest[] => {
-  const remaining = INSTRUMENTS.filter(({ sourceId }) => sourceId === yahoo.id);
-  const requests: QuoteRequest[] = [];
-  while (remaining.length > 0) {
-    const instruments = remaining.splice(0, MAX_SPARK_SYMBOL_COUNT);
-    const url = buildUrl(`${yahoo.url}/v7/finance/spark`, {
-      symbols: instruments.map(({ symbol }) => symbol).join(','),
-      ...WEEK_PARAMETERS,
-    });
-    requests.push({ url, instruments });
-  }
-  return requests;
-};
+/** Results are not in request order, and omit unknown symbols. */
+const parseQuotes = (
+  body: string,
+  instruments: InstrumentDefinition[],
+  { yieldToEventLoop }: SourceRequest,
+) =>
+  mapRecords(
+    parseSeriesList(body),
+    seriesSchema,
+    series => {
+      const instrument = instruments.find(
+        ({ symbol }) => symbol === series.meta.symbol,
+      );
+      return instrument ? readQuote(series, instrument) : null;
+    },
+    { yieldToEventLoop, batchSize: SERIES_PER_TASK },
+  );
 
-/** Resolves with a failure too, so that it does not discard other results. */
-const fetchBatchResult = async (
-  httpClient: HttpClient,
-  { url, instruments }: QuoteRequest,
-  scheduleRequest: RequestScheduler,
-): Promise<BatchResult> => {
-  try {
-    const { body } = await httpClient.fetchText({ url, scheduleRequest });
-    // Results are not in request order, and omit unknown symbols.
-    const { records, skipReasons } = mapRecords(
-      parseSeriesList(body),
-      seriesSchema,
-      series => {
-        const instrument = instruments.find(
-          ({ symbol }) => symbol === series.meta.symbol,
-        );
-        return instrument ? readQuote(series, instrument) : null;
-      },
-    );
-    return { quotes: records, skipReasons };
-  } catch (error) {
-    if (!(error instanceof SourceError)) {
-      throw error;
-    }
-    return { quotes: [], skipReasons: [], partialError: error };
-  }
-};
+const isError = (result: BatchResult) => result instanceof SourceError;
+
+const isRateLimit = (result: BatchResult) =>
+  isError(result) && result.code === 'rateLimited';
+
+const isRefusal = (result: BatchResult) =>
+  isError(result) && result.code !== 'network' && result.code !== 'timeout';
 
 /** If Yahoo refuses a spark request, the chart endpoint supplies its conflict signals. */
-const fetchWithFallback = async (
+const fetchBatch = async (
   httpClient: HttpClient,
-  request: QuoteRequest,
-  scheduleRequest: RequestScheduler,
+  batch: InstrumentDefinition[],
+  request: SourceRequest,
 ): Promise<BatchResult[]> => {
-  const result = await fetchBatchResult(httpClient, request, scheduleRequest);
-  const code = result.partialError?.code;
-  if (code !== 'httpStatus' && code !== 'invalidResponse') {
-    return [result];
-  }
-  const chartResults = request.instruments
-    .filter(instrument => instrument.isConflictSignal)
-    .map(instrument => ({
-      url: buildChartUrl(instrument.symbol, WEEK_PARAMETERS),
-      instruments: [instrument],
-    }))
-    .map(chartRequest =>
-      fetchBatchResult(httpClient, chartRequest, scheduleRequest),
+  const fetchResult = (url: string, instruments: InstrumentDefinition[]) =>
+    catchSourceError(
+      httpClient
+        .fetchText({ url, scheduleRequest: request.scheduleRequest })
+        .then(({ body }) => parseQuotes(body, instruments, request)),
     );
-  return [result, ...(await Promise.all(chartResults))];
+
+  const results = [await fetchResult(buildSparkUrl(batch), batch)];
+  if (!isRefusal(results[0])) {
+    return results;
+  }
+  for (const instrument of batch.filter(row => row.isConflictSignal)) {
+    const url = buildChartUrl(instrument.symbol, WEEK_PARAMETERS);
+    const result = await fetchResult(url, [instrument]);
+    results.push(result);
+    // If both endpoints are rate limited, each further request can extend the block.
+    if (isRateLimit(result)) {
+      break;
+    }
+  }
+  return results;
 };
 
 export const createYahooSource = (httpClient: HttpClient): MarketSource => ({
   kind: 'market',
   id: yahoo.id,
 
-  async fetchQuotes({ scheduleRequest }) {
-    const batches = await Promise.all(
-      createSparkRequests().map(request =>
-        fetchWithFallback(httpClient, request, scheduleRequest),
-      ),
+  async fetchQuotes(request) {
+    const batchResults = await Promise.all(
+      SPARK_BATCHES.map(batch => fetchBatch(httpClient, batch, request)),
     );
-    const results = batches.flat();
-    const quotes = results.flatMap(result => result.quotes);
-    const errors = results.flatMap(result => result.partialError ?? []);
+    const results = batchResults.flat();
+    const errors = results.filter(isError);
+    const successes = results.flatMap(result =>
+      isError(result) ? [] : result,
+    );
+    const records = successes.flatMap(result => result.records);
+    const skipReasons = [
+      ...new Set(successes.flatMap(result => result.skipReasons)),
+    ];
     // A rate limit takes precedence, since it starts a backoff.
-    const partialError =
-      errors.find(({ code }) => code === 'rateLimited') ?? errors[0];
-    if (quotes.length === 0) {
-      throw (
-        partialError ??
-        new SourceError(
-          'noValidRecords',
-          'Response has no valid quote for a requested symbol',
-        )
-      );
+    const partialError = errors.find(isRateLimit) ?? errors[0];
+    if (partialError && records.length === 0) {
+      throw partialError;
     }
-    const skipReasons = new Set(results.flatMap(result => result.skipReasons));
-    return { quotes, skipReasons: Array.from(skipReasons), partialError };
+    assertHasRecords({ records, skipReasons }, 'quote for a requested symbol');
+    return { quotes: records, skipReasons, partialError };
   },
 
   async fetchMonthHistory({ symbol, scheduleRequest }) {
     const url = buildChartUrl(symbol, MONTH_PARAMETERS);
     const { body } = await httpClient.fetchText({ url, scheduleRequest });
-    const { records } = mapRecords(
-      parseSeriesList(body),
-      seriesSchema,
-      series =>
-        series.meta.symbol === symbol ? readPricePoints(series) : null,
-    );
-    if (records.length === 0) {
+    const series = validateEnvelope(parseSeriesList(body)[0], seriesSchema);
+    if (series.meta.symbol !== symbol) {
       throw new SourceError(
         'noValidRecords',
-        `Response has no valid series for ${symbol}`,
+        `Response has no series for ${symbol}`,
       );
     }
-    return createMonthHistory(records[0]);
+    return createMonthHistory(readPricePoints(series));
   },
 });

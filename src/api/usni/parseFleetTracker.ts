@@ -31,12 +31,21 @@ const TRACKER_SEAS: { keyword: string; name: string; theaterId: TheaterId }[] =
   ];
 
 const HEADING_PATTERN = /^(?:In|Near|Off) (?:the )?(.{1,80})$/i;
+// Matches a subheading, or bold text that is the whole first line of a paragraph.
+const MINOR_HEADING_PATTERN =
+  /(?:<h[3-6]\b[^<>]*>|<p\b[^<>]*>\s*(?:<span\b[^<>]*>)?<(?:strong|b)\b[^<>]*>)(?:<(?:strong|b|span)\b[^<>]*>)*([^<>]{1,120})(?:<\/(?:strong|b|span)>|\s|&nbsp;)*(?:<\/h[3-6]>|<\/p>|<br\b[^<>]*>)/gi;
 // A caption names the ship in a photograph, which can be weeks old.
 const FIGURE_PATTERN =
   /<figure\b[^]*?(?:<\/figure>|$)|wp-caption-text[^]*?(?:<\/p>|$)/gi;
 
+/** Editors also set an area heading as a bold paragraph or as a subheading. */
+const promoteAreaHeadings = (html: string): string =>
+  html.replace(MINOR_HEADING_PATTERN, (match, text: string) =>
+    HEADING_PATTERN.test(convertHtmlToText(text)) ? `<h2>${text}</h2>` : match,
+  );
+
 const splitSections = (html: string): TrackerSection[] =>
-  html
+  promoteAreaHeadings(html)
     .split(/<h2\b[^<>]*>/i)
     .slice(1)
     .flatMap(sectionHtml => {

@@ -1,7 +1,7 @@
 import { pairs, quantile, range as createRange } from 'd3-array';
 import type { HistoryRange, PricePoint, Quote } from '../../types/market.types';
 import { memoizeByObject } from '../../utils/memoizeByObject';
-import { DAY_MS } from '../../utils/time';
+import { DAY_MS, HOUR_MS } from '../../utils/time';
 
 export const MIN_CHART_POINT_COUNT = 2;
 
@@ -22,6 +22,10 @@ export const computeRegularStepMs = (points: readonly PricePoint[]): number =>
     pairs(points, (a, b) => b.t - a.t),
     REGULAR_STEP_QUANTILE,
   ) ?? 0;
+
+/** A day that changes to summer time has 23 hours. */
+export const isDailySeries = (points: readonly PricePoint[]): boolean =>
+  computeRegularStepMs(points) >= 23 * HOUR_MS;
 
 const trimToRange = (points: readonly PricePoint[], range: HistoryRange) =>
   points.filter(

@@ -18,3 +18,11 @@ export const CHOKEPOINTS: readonly ChokepointDefinition[] = [
   // Taiwan Strait
   { id: 'chokepoint11', lat: 24.72, lon: 119.83, referenceMeanShipsPerDay: 238.8, referenceMeanTankersPerDay: 51.6, theaterIds: ['taiwan-strait'] },
 ];
+
+export const getChokepointDefinition = (id: string): ChokepointDefinition => {
+  const definition = CHOKEPOINTS.find(chokepoint => chokepoint.id === id);
+  if (!definition) {
+    throw new Error(`id is not a listed chokepoint: ${id}`);
+  }
+  return definition;
+};

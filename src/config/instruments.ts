@@ -63,7 +63,6 @@ export interface InstrumentDefinition {
   /** In English. */
   name: string;
   group: InstrumentGroup;
-  sourceId: 'yahoo' | 'coingecko';
   unit: InstrumentUnit;
   /** The market of an index, as ISO 3166-1 alpha-2. Null in other groups. */
   countryCode: string | null;
@@ -79,7 +78,6 @@ export const INSTRUMENTS: readonly InstrumentDefinition[] = INSTRUMENT_ROWS.map(
     id,
     name,
     group,
-    sourceId: group === 'crypto' ? 'coingecko' : 'yahoo',
     unit,
     countryCode,
     isConflictSignal: SIGNAL_SYMBOLS.includes(symbol),

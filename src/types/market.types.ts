@@ -18,3 +18,12 @@ export interface Quote {
   /** The provider's quote time, never the fetch time. */
   updatedAt: number;
 }
+
+/** CoinGecko supplies only the coins, and only while Yahoo fails. */
+export type MarketSourceId = 'yahoo' | 'coingecko';
+
+export interface CachedQuote extends Quote {
+  sourceId: MarketSourceId;
+  /** True if the latest response of the source lacked this instrument. */
+  isOmitted?: boolean;
+}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../contexts/ThemeContext';
-import { PLOT_HEIGHT } from '../../domain/markets/chartLayout';
+import { PLOT_HEIGHT } from './chartLayout';
 import { spacing } from '../../theme/metrics';
 import type { Theme } from '../../theme/themes';
 import { AppText } from '../common/AppText';
@@ -20,7 +20,7 @@ export const estimateLabelWidth = (labels: readonly string[]): number =>
   );
 
 interface ChartAxesProps {
-  priceLabels: readonly { text: string; y: number }[];
+  valueLabels: readonly { text: string; y: number }[];
   timeLabels: readonly { text: string; x: number }[];
 }
 
@@ -38,14 +38,14 @@ const AxisLabel = ({ text }: { text: string }) => (
   </AppText>
 );
 
-export const ChartAxes = ({ priceLabels, timeLabels }: ChartAxesProps) => {
+export const ChartAxes = ({ valueLabels, timeLabels }: ChartAxesProps) => {
   const styles = useThemedStyles(createStyles);
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      {priceLabels.map(({ text, y }) => (
+      {valueLabels.map(({ text, y }) => (
         <View
           key={y}
-          style={[styles.priceLabel, { top: y - LABEL_HEIGHT / 2 }]}
+          style={[styles.valueLabel, { top: y - LABEL_HEIGHT / 2 }]}
         >
           <AxisLabel text={text} />
         </View>
@@ -62,7 +62,7 @@ export const ChartAxes = ({ priceLabels, timeLabels }: ChartAxesProps) => {
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     text: { fontSize: LABEL_FONT_SIZE, lineHeight: LABEL_HEIGHT },
-    priceLabel: { position: 'absolute', right: 0 },
+    valueLabel: { position: 'absolute', right: 0 },
     // The left border is the label's tick.
     timeLabel: {
       position: 'absolute',

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppTheme, useThemedStyles } from '../../contexts/ThemeContext';
-import { PLOT_HEIGHT, type ChartPoint } from '../../domain/markets/chartLayout';
+import { PLOT_HEIGHT, type ChartPoint } from './chartLayout';
 import type { Hue } from '../../theme/colors';
 import { radius, spacing } from '../../theme/metrics';
 import type { Theme } from '../../theme/themes';

@@ -5,7 +5,7 @@ import type { IconSymbol } from '../../theme/symbols';
 import { AppText } from '../common/AppText';
 import { FilledButton } from '../common/FilledButton';
 import { IconTile } from '../common/IconTile';
-import { CHART_HEIGHT } from './PriceChart';
+import { CHART_HEIGHT } from './TimeChart';
 
 interface ChartMessageProps {
   symbol: IconSymbol;

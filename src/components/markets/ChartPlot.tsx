@@ -2,7 +2,7 @@ import { area, line } from 'd3-shape';
 import { useId } from 'react';
 import Svg, { Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 import { useAppTheme } from '../../contexts/ThemeContext';
-import { PLOT_HEIGHT, type ChartPoint } from '../../domain/markets/chartLayout';
+import { PLOT_HEIGHT, type ChartPoint } from './chartLayout';
 import type { Hue } from '../../theme/colors';
 
 const buildLinePath = line<ChartPoint>(
@@ -15,12 +15,26 @@ const buildAreaPath = area<ChartPoint>(
   ({ y }) => y,
 );
 
+/** The share of a bar's column that the bar fills. */
+const BAR_WIDTH_RATIO = 0.7;
+const MAX_BAR_WIDTH = 8;
+
+interface Bars {
+  /** One for each point. */
+  topYs: readonly number[];
+  bottomY: number;
+}
+
+const buildBarPath = (points: ChartPoint[], { topYs, bottomY }: Bars): string =>
+  points.map(({ x }, index) => `M${x},${bottomY}V${topYs[index]}`).join('');
+
 interface ChartPlotProps {
   points: ChartPoint[];
   width: number;
   hue: Hue;
   gridYs: readonly number[];
   baselineY: number | null;
+  bars?: Bars;
 }
 
 export const ChartPlot = ({
@@ -29,6 +43,7 @@ export const ChartPlot = ({
   hue,
   gridYs,
   baselineY,
+  bars,
 }: ChartPlotProps) => {
   const { colors, hues } = useAppTheme();
   const gradientId = useId();
@@ -44,7 +59,19 @@ export const ChartPlot = ({
         </LinearGradient>
       </Defs>
       <Path d={gridPath} fill="none" stroke={colors.border} />
-      <Path d={buildAreaPath(points) ?? ''} fill={`url(#${gradientId})`} />
+      {bars ? (
+        <Path
+          d={buildBarPath(points, bars)}
+          stroke={fill}
+          strokeOpacity={0.35}
+          strokeWidth={Math.min(
+            MAX_BAR_WIDTH,
+            (BAR_WIDTH_RATIO * width) / points.length,
+          )}
+        />
+      ) : (
+        <Path d={buildAreaPath(points) ?? ''} fill={`url(#${gradientId})`} />
+      )}
       {baselineY !== null && (
         <Line
           x2={width}

@@ -1,10 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import {
-  findNearestIndex,
-  type ChartPoint,
-} from '../../domain/markets/chartLayout';
+import { findNearestIndex, type ChartPoint } from './chartLayout';
 import type { Hue } from '../../theme/colors';
 import { ChartCursor } from './ChartCursor';
 
@@ -34,7 +31,7 @@ interface ChartScrubberProps {
   chartWidth: number;
   hue: Hue;
   label: string;
-  formatPoint(point: ChartPoint): string;
+  formatPoint(point: ChartPoint, index: number): string;
 }
 
 /** Holds the selection itself, so that scrubbing does not render the plot again. */
@@ -48,7 +45,7 @@ export const ChartScrubber = ({
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const lastIndex = points.length - 1;
   const index = Math.max(0, Math.min(selectedIndex ?? lastIndex, lastIndex));
-  const pointLabel = formatPoint(points[index]);
+  const pointLabel = formatPoint(points[index], index);
 
   const gesture = useMemo(
     () =>

@@ -1,25 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { QuoteState } from '../../domain/markets/quoteState';
+import type { QuoteDelay } from '../../domain/markets/quoteState';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
 /** A clock and "Delayed" for an old quote. A stale source turns the clock amber, at any age. */
-export const DelayMark = ({ state }: { state: QuoteState }) => {
+export const DelayMark = ({ delay }: { delay: QuoteDelay }) => {
   const { t } = useTranslation();
-  if (state.status !== 'quoted' || !(state.isDelayed || state.isSourceStale)) {
+  if (!delay.isDelayed && !delay.isSourceStale) {
     return null;
   }
-  const color = state.isSourceStale ? 'amber' : 'secondaryText';
+  const color = delay.isSourceStale ? 'amber' : 'secondaryText';
   return (
     <View style={styles.mark}>
       <Icon
         name="clock-outline"
         size={12}
         color={color}
-        label={state.isSourceStale ? t('common.staleSource') : undefined}
+        label={delay.isSourceStale ? t('common.staleSource') : undefined}
       />
-      {state.isDelayed && (
+      {delay.isDelayed && (
         <AppText variant="caption" color={color} style={styles.text}>
           {t('markets.delayed')}
         </AppText>

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { Surface } from '../common/Surface';
-import { CHART_HEIGHT } from './PriceChart';
+import { CHART_HEIGHT } from './TimeChart';
 
 export const QuoteDetailSkeleton = () => (
   <Surface>

@@ -18,10 +18,15 @@ const COMPACT_SPARKLINE_SIZE = { width: 30, height: 16 };
 interface QuoteFiguresProps {
   instrument: InstrumentDefinition;
   state: QuoteState;
+  showsDelay: boolean;
 }
 
 /** The sparkline, price and change at the right of a row. A compact layout stacks them, to leave room for the name. */
-export const QuoteFigures = ({ instrument, state }: QuoteFiguresProps) => {
+export const QuoteFigures = ({
+  instrument,
+  state,
+  showsDelay,
+}: QuoteFiguresProps) => {
   const { t } = useTranslation();
   const { formatPrice } = useMarketFormatters(instrument);
   const isCompact = useIsCompactLayout();
@@ -35,6 +40,9 @@ export const QuoteFigures = ({ instrument, state }: QuoteFiguresProps) => {
     );
   }
 
+  const delayMark = showsDelay && state.status === 'quoted' && (
+    <DelayMark delay={state} />
+  );
   const sparkline = (
     <QuoteSparkline
       instrument={instrument}
@@ -47,7 +55,7 @@ export const QuoteFigures = ({ instrument, state }: QuoteFiguresProps) => {
       {!isCompact && (
         <View style={styles.chart}>
           {sparkline}
-          <DelayMark state={state} />
+          {delayMark}
         </View>
       )}
       <View style={styles.values}>
@@ -67,7 +75,7 @@ export const QuoteFigures = ({ instrument, state }: QuoteFiguresProps) => {
             />
           )}
         </View>
-        {isCompact && <DelayMark state={state} />}
+        {isCompact && delayMark}
       </View>
     </View>
   );

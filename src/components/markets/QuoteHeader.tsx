@@ -42,7 +42,7 @@ export const QuoteHeader = ({
         {change.label}
       </AppText>
       <View style={styles.line}>
-        <DelayMark state={state} />
+        <DelayMark delay={state} />
         <AppText variant="caption" color="secondaryText" style={styles.time}>
           {t('markets.quoteTime', { time: timeLabel, unit: formatUnit() })}
         </AppText>

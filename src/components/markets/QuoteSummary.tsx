@@ -13,12 +13,14 @@ const MIN_NAME_WIDTH = 96;
 interface QuoteSummaryProps {
   instrument: InstrumentDefinition;
   state: QuoteState;
+  showsDelay: boolean;
   onPress(): void;
 }
 
 export const QuoteSummary = ({
   instrument,
   state,
+  showsDelay,
   onPress,
 }: QuoteSummaryProps) => {
   const { fontScale } = useWindowDimensions();
@@ -33,12 +35,15 @@ export const QuoteSummary = ({
     >
       <View style={[styles.names, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
         <AppText variant="headline">{name}</AppText>
-
         <AppText variant="caption" color="secondaryText">
           {formatSubtitle()}
         </AppText>
       </View>
-      <QuoteFigures instrument={instrument} state={state} />
+      <QuoteFigures
+        instrument={instrument}
+        state={state}
+        showsDelay={showsDelay}
+      />
     </Touchable>
   );
 };

@@ -17,11 +17,17 @@ const MIN_TILE_WIDTH = 88;
 interface QuoteTileProps {
   instrument: InstrumentDefinition;
   state: QuoteState;
+  showsDelay: boolean;
   onPress(): void;
 }
 
 /** Goes in a wrapping row: three fit side by side, and fewer with large text. */
-export const QuoteTile = ({ instrument, state, onPress }: QuoteTileProps) => {
+export const QuoteTile = ({
+  instrument,
+  state,
+  showsDelay,
+  onPress,
+}: QuoteTileProps) => {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const { name, formatAccessibilityLabel, formatShortPrice } =
@@ -54,7 +60,7 @@ export const QuoteTile = ({ instrument, state, onPress }: QuoteTileProps) => {
                 instrument={instrument}
                 changePct={state.quote.changePct}
               />
-              <DelayMark state={state} />
+              {showsDelay && <DelayMark delay={state} />}
             </View>
           </>
         )}

@@ -1,11 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useAppTheme } from '../../contexts/ThemeContext';
-import {
-  MARK_ROW_HEIGHT,
-  MARK_SIZE,
-  type ChartMark,
-} from '../../domain/markets/chartLayout';
+import { MARK_ROW_HEIGHT, MARK_SIZE, type ChartMark } from './chartLayout';
 import { AppText } from '../common/AppText';
 
 const buildLeaderPath = ({ x, y, labelX }: ChartMark): string =>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../contexts/FormattersContext';
-import { isDailySeries, toTradingDate } from '../../domain/markets/timeScale';
+import { isDailySeries } from '../../domain/markets/priceSeries';
 import type { HistoryRange, PricePoint } from '../../types/market.types';
 
 /** Formats the times of `points`. A daily bar has a date only, since its price is the day's close. */
@@ -9,11 +9,13 @@ export const useChartTimeFormatters = (
   range: HistoryRange,
 ) => {
   const { t } = useTranslation();
-  const { formatDate, formatTime, formatWeekday } = useFormatters();
+  const { formatDate, formatTime, formatUtcDate, formatWeekday } =
+    useFormatters();
   const isDaily = isDailySeries(points);
 
+  // A daily bar's trading day is its UTC date.
   const formatPointDate = (time: number) =>
-    formatDate(isDaily ? toTradingDate(time) : time, time);
+    isDaily ? formatUtcDate(time, time) : formatDate(time, time);
 
   return {
     formatPointDate,

@@ -3,9 +3,9 @@ import type { PricePoint, Quote } from '../../types/market.types';
 
 export const PERCENT_FRACTION_DIGITS = 2;
 
-/** Returns what the provider measures `Quote.changePct` against. */
-export const getChangeBasis = ({ sourceId }: InstrumentDefinition) =>
-  sourceId === 'coingecko' ? 'dayAgo' : 'previousClose';
+/** Returns what `Quote.changePct` is measured against. */
+export const getChangeBasis = ({ group }: InstrumentDefinition) =>
+  group === 'crypto' ? 'dayAgo' : 'previousClose';
 
 /** Returns 1, -1, or 0 for a change that is unknown or is displayed as zero. */
 export const getChangeSign = (changePct: number | null): number =>

@@ -1,13 +1,16 @@
-import type { Quote } from '../../types/market.types';
+import type { CachedQuote, Quote } from '../../types/market.types';
 import { MINUTE_MS } from '../../utils/time';
 
 const MAX_CURRENT_AGE_MS = 15 * MINUTE_MS;
 
-export interface QuotedState {
-  status: 'quoted';
-  quote: Quote;
+export interface QuoteDelay {
   isDelayed: boolean;
   isSourceStale: boolean;
+}
+
+export interface QuotedState extends QuoteDelay {
+  status: 'quoted';
+  quote: CachedQuote;
 }
 
 /** What is known about an instrument's price. A sample carries no figures. */

@@ -3,20 +3,20 @@ import { Footnote } from '../../components/common/Footnote';
 import { Skeleton, SkeletonBlock } from '../../components/common/Skeleton';
 import { TextButton } from '../../components/common/TextButton';
 import { ChartMessage } from '../../components/markets/ChartMessage';
-import { CHART_HEIGHT } from '../../components/markets/PriceChart';
+import { CHART_HEIGHT } from '../../components/markets/TimeChart';
 import type { HistoryStatus } from '../../store/selectors/marketSelectors';
 import type { IconName } from '../../theme/symbols';
 
-const PROBLEM_ICONS = {
+const FAILURE_ICONS = {
   disabled: 'toggle-switch-off-outline',
   offline: 'cloud-off-outline',
   rateLimited: 'timer-sand',
   failed: 'alert-circle-outline',
 } satisfies Partial<Record<HistoryStatus, IconName>>;
 
-const isProblem = (
+const isFailure = (
   status: HistoryStatus,
-): status is keyof typeof PROBLEM_ICONS => status in PROBLEM_ICONS;
+): status is keyof typeof FAILURE_ICONS => status in FAILURE_ICONS;
 
 interface HistoryStatusProps {
   status: HistoryStatus;
@@ -31,12 +31,12 @@ export const HistoryFallback = ({
   onRetry,
 }: HistoryStatusProps) => {
   const { t } = useTranslation();
-  if (isProblem(status)) {
+  if (isFailure(status)) {
     return (
       <ChartMessage
-        symbol={{ icon: PROBLEM_ICONS[status], hue: 'amber' }}
+        symbol={{ icon: FAILURE_ICONS[status], hue: 'amber' }}
         title={t('markets.history.unavailable')}
-        message={t(`markets.problems.${status}`, { source: sourceName })}
+        message={t(`markets.failureReasons.${status}`, { source: sourceName })}
         onRetry={status === 'failed' ? onRetry : undefined}
       />
     );
@@ -61,10 +61,12 @@ export const OutdatedHistoryNote = ({
   onRetry,
 }: HistoryStatusProps) => {
   const { t } = useTranslation();
-  if (!isProblem(status)) {
+  if (!isFailure(status)) {
     return null;
   }
-  const explanation = t(`markets.problems.${status}`, { source: sourceName });
+  const explanation = t(`markets.failureReasons.${status}`, {
+    source: sourceName,
+  });
   return (
     <>
       <Footnote

@@ -1,15 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Footnote } from '../../components/common/Footnote';
 import { NumberTile } from '../../components/common/IconTile';
-import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Section } from '../../components/common/Section';
-import { Surface } from '../../components/common/Surface';
-import { EventListSkeleton } from '../../components/events/EventListSkeleton';
-import {
-  countRelatedReports,
-  type Story,
-} from '../../domain/events/groupStories';
 import {
   findCoveringWindow,
   isBeforeRetainedNews,
@@ -17,31 +10,22 @@ import {
 import { useOpenFeed } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectNow } from '../../store/selectors/runtimeSelectors';
-import { selectEvaluationStatus } from '../../store/selectors/theaterSelectors';
-import { EventRow } from '../common/EventRow';
-
-const EmptyNews = () => {
-  const { t } = useTranslation();
-  return useAppSelector(selectEvaluationStatus) === 'loading' ? (
-    <EventListSkeleton rowCount={2} />
-  ) : (
-    <Surface>
-      <ListRow
-        symbol={{ icon: 'newspaper-variant-outline', hue: 'slate' }}
-        title={t('markets.news.empty')}
-        titleColor="secondaryText"
-      />
-    </Surface>
-  );
-};
+import type { Story } from '../../types/story.types';
+import { StoryRow } from '../common/StoryRow';
+import { EmptyNews } from './EmptyNews';
 
 interface LinkedNewsProps {
   /** In the order of the chart's marks. */
   stories: readonly Story[];
   startTime: number;
+  isCommodity: boolean;
 }
 
-export const LinkedNews = ({ stories, startTime }: LinkedNewsProps) => {
+export const LinkedNews = ({
+  stories,
+  startTime,
+  isCommodity,
+}: LinkedNewsProps) => {
   const { t } = useTranslation();
   const openFeed = useOpenFeed();
   const window = useAppSelector(state =>
@@ -50,33 +34,39 @@ export const LinkedNews = ({ stories, startTime }: LinkedNewsProps) => {
   const exceedsRetention = useAppSelector(state =>
     isBeforeRetainedNews(startTime, selectNow(state)),
   );
+  const scope = isCommodity ? 'commodity' : 'conflict';
   const feedLink = {
-    label: t('common.seeAll'),
+    label: t(isCommodity ? 'markets.news.allConflicts' : 'common.seeAll'),
     onPress: () => openFeed({ categories: ['conflict'], window }),
   };
 
   return (
     <Section
-      title={t('markets.news.title')}
-      link={stories.length > 0 ? feedLink : undefined}
+      title={t(`markets.news.${scope}.title`)}
+      link={isCommodity || stories.length > 0 ? feedLink : undefined}
     >
       {exceedsRetention && (
         <Footnote icon="calendar-range" text={t('markets.news.retention')} />
       )}
       {stories.length === 0 ? (
-        <EmptyNews />
+        <EmptyNews message={t(`markets.news.${scope}.empty`)} />
       ) : (
         <RowGroup>
           {stories.map((story, index) => (
-            <EventRow
-              key={story.lead.storyId}
-              event={story.lead}
-              relatedCount={countRelatedReports(story)}
+            <StoryRow
+              key={story.id}
+              story={story}
               leadingLabel={t('markets.news.mark', { value: index + 1 })}
               leading={<NumberTile value={String(index + 1)} hue="red" />}
             />
           ))}
         </RowGroup>
+      )}
+      {isCommodity && stories.length > 0 && (
+        <Footnote
+          icon="filter-outline"
+          text={t('markets.news.commodity.scope')}
+        />
       )}
     </Section>
   );

@@ -1,18 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { TextButton } from '../../components/common/TextButton';
-import type { InstrumentDefinition } from '../../config/instruments';
+import { MARKET_PROVIDER_URLS } from '../../config/credits';
 import { API_SOURCES } from '../../config/sources';
 import { useLinks } from '../../hooks/useLinks';
 
-const PROVIDER_URLS = {
-  yahoo: 'https://finance.yahoo.com',
-  coingecko: 'https://www.coingecko.com',
-};
+interface ProviderCreditProps {
+  sourceId: keyof typeof MARKET_PROVIDER_URLS;
+}
 
 /** CoinGecko requires this wording and a link beside its prices. */
-export const ProviderCredit = ({
-  sourceId,
-}: Pick<InstrumentDefinition, 'sourceId'>) => {
+export const ProviderCredit = ({ sourceId }: ProviderCreditProps) => {
   const { t } = useTranslation();
   const { openUrl } = useLinks();
   return (
@@ -21,7 +18,7 @@ export const ProviderCredit = ({
       label={t('markets.credit', { source: API_SOURCES[sourceId].name })}
       color="secondaryText"
       trailingIcon="open-in-new"
-      onPress={() => openUrl(PROVIDER_URLS[sourceId])}
+      onPress={() => openUrl(MARKET_PROVIDER_URLS[sourceId])}
     />
   );
 };

@@ -6,6 +6,7 @@ import { ChartCard } from '../../components/markets/ChartCard';
 import { PriceChart } from '../../components/markets/PriceChart';
 import { QuoteHeader } from '../../components/markets/QuoteHeader';
 import { SeriesFigures } from '../../components/markets/SeriesFigures';
+import { hasGaps } from '../../components/markets/timeScale';
 import { useRangeChange } from '../../components/markets/useRangeChange';
 import type { InstrumentDefinition } from '../../config/instruments';
 import { API_SOURCES } from '../../config/sources';
@@ -14,15 +15,14 @@ import { findLinkedStories } from '../../domain/markets/linkedStories';
 import { estimateBasisPrice } from '../../domain/markets/priceChange';
 import { MIN_CHART_POINT_COUNT } from '../../domain/markets/priceSeries';
 import type { QuotedState } from '../../domain/markets/quoteState';
-import { hasGaps } from '../../domain/markets/timeScale';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useTimeLabel } from '../../hooks/useTimeLabel';
-import { selectEvents } from '../../store/selectors/eventSelectors';
+import { selectStories } from '../../store/selectors/storySelectors';
 import type { HistoryRange } from '../../types/market.types';
 import { HistoryFallback, OutdatedHistoryNote } from './HistoryFallback';
 import { LinkedNews } from './LinkedNews';
 import { ProviderCredit } from './ProviderCredit';
-import { QuoteProblemNotice } from './QuoteProblemNotice';
+import { QuoteFailureNotice } from './QuoteFailureNotice';
 import { usePriceHistory } from './usePriceHistory';
 
 interface QuoteDetailProps {
@@ -44,16 +44,16 @@ export const QuoteDetail = ({ instrument, state }: QuoteDetailProps) => {
     quote.updatedAt,
     useFormatters().formatTimestamp,
   );
-  const events = useAppSelector(selectEvents);
+  const allStories = useAppSelector(selectStories);
   const stories = useMemo(
-    () => findLinkedStories(events, series),
-    [events, series],
+    () => findLinkedStories(allStories, instrument, series),
+    [allStories, instrument, series],
   );
 
   const hasChart = series.length >= MIN_CHART_POINT_COUNT;
   const statusProps = {
     status,
-    sourceName: API_SOURCES[instrument.sourceId].name,
+    sourceName: API_SOURCES[quote.sourceId].name,
     onRetry: requestHistory,
   };
   const chartNotes = hasChart && (
@@ -76,7 +76,7 @@ export const QuoteDetail = ({ instrument, state }: QuoteDetailProps) => {
 
   return (
     <>
-      <QuoteProblemNotice instruments={[instrument]} />
+      <QuoteFailureNotice instruments={[instrument]} />
       <QuoteHeader
         instrument={instrument}
         state={state}
@@ -98,8 +98,14 @@ export const QuoteDetail = ({ instrument, state }: QuoteDetailProps) => {
         )}
       </ChartCard>
       {hasChart && <SeriesFigures instrument={instrument} series={series} />}
-      {hasChart && <LinkedNews stories={stories} startTime={series[0].t} />}
-      <ProviderCredit sourceId={instrument.sourceId} />
+      {hasChart && (
+        <LinkedNews
+          isCommodity={instrument.group === 'commodity'}
+          stories={stories}
+          startTime={series[0].t}
+        />
+      )}
+      <ProviderCredit sourceId={quote.sourceId} />
     </>
   );
 };

@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StatusMessage } from '../../components/common/StatusMessage';
 import { SampleChart } from '../../components/markets/SampleChart';
 import type { InstrumentDefinition } from '../../config/instruments';
+import { API_SOURCES } from '../../config/sources';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useQuoteProblems } from './useQuoteProblems';
+import { useQuoteFailures } from './useQuoteFailures';
 
 export const SampleDetail = ({
   instrument,
@@ -12,8 +13,8 @@ export const SampleDetail = ({
 }) => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { explanation } = useQuoteProblems([instrument]);
-  const { sourceId } = instrument;
+  const { explanation } = useQuoteFailures([instrument]);
+  const sourceId = API_SOURCES.yahoo.id;
   return (
     <>
       <SampleChart instrument={instrument} />

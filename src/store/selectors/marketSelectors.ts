@@ -5,27 +5,26 @@ import {
 } from '../../domain/markets/instrumentLists';
 import {
   isQuoteDelayed,
+  type QuoteDelay,
   type QuoteState,
 } from '../../domain/markets/quoteState';
-import { isInBackoff } from '../../domain/sources/refreshSchedule';
+import type { MarketSourceId } from '../../types/market.types';
 import { HOUR_MS } from '../../utils/time';
 import type { RootState } from '../store.types';
 import { createAppSelector } from './createAppSelector';
 import {
-  selectIsOnline,
-  selectNow,
-  selectPendingSourceIds,
-} from './runtimeSelectors';
+  selectFailureReason,
+  selectIsFirstRequestPending,
+  selectRequestBlocker,
+  type FailureReason,
+  type RequestBlocker,
+} from './failureReasonSelectors';
+import { selectNow } from './runtimeSelectors';
 import { selectIsSourceStale } from './sourceSelectors';
 import { selectPinnedSymbols } from './userSelectors';
 
 /** The current quote supplies the last point, and earlier points do not change. */
 const MAX_HISTORY_AGE_MS = 6 * HOUR_MS;
-
-type RequestBlocker = 'disabled' | 'offline' | 'rateLimited';
-
-export type QuoteProblem =
-  RequestBlocker | 'failed' | 'omitted' | 'notRequested';
 
 export type HistoryStatus =
   RequestBlocker | 'current' | 'due' | 'pending' | 'failed';
@@ -49,17 +48,28 @@ export const selectKeyInstruments = createAppSelector(
     Array.from(new Set([...SIGNAL_INSTRUMENTS, ...pinnedInstruments])),
 );
 
-const selectIsFirstRequestPending = (state: RootState, sourceId: string) =>
-  !state.runtime.hasStarted ||
-  (selectPendingSourceIds(state).includes(sourceId) &&
-    state.sources.statuses[sourceId] === undefined);
+/** Returns the source of the cached quote, and without one the primary source. */
+export const selectQuoteSourceId = (
+  state: RootState,
+  symbol: string,
+): MarketSourceId => selectQuote(state, symbol)?.sourceId ?? 'yahoo';
+
+/** CoinGecko must be credited wherever its prices are shown. */
+export const selectHasCoinGeckoQuote = (
+  state: RootState,
+  instruments: readonly InstrumentDefinition[],
+): boolean =>
+  instruments.some(
+    ({ symbol }) => selectQuoteSourceId(state, symbol) === 'coingecko',
+  );
 
 /** Compare the result with `shallowEqual`. */
 export const selectQuoteState = (
   state: RootState,
-  { symbol, sourceId }: InstrumentDefinition,
+  { symbol }: InstrumentDefinition,
 ): QuoteState => {
   const quote = selectQuote(state, symbol);
+  const sourceId = selectQuoteSourceId(state, symbol);
   if (!quote) {
     const isLoading = selectIsFirstRequestPending(state, sourceId);
     return { status: isLoading ? 'loading' : 'sample' };
@@ -68,50 +78,44 @@ export const selectQuoteState = (
     status: 'quoted',
     quote,
     isDelayed: isQuoteDelayed(quote, selectNow(state)),
-    isSourceStale: selectIsSourceStale(state, sourceId),
+    isSourceStale: quote.isOmitted || selectIsSourceStale(state, sourceId),
   };
 };
 
-/** Returns why the source must not be requested now, or null if it may be. */
-const selectRequestBlocker = (
+/** Returns the delay that every quote of `instruments` has, or null if they differ. Compare with `shallowEqual`. */
+export const selectSharedDelay = (
   state: RootState,
-  sourceId: string,
-): RequestBlocker | null => {
-  if (state.preferences.disabledSourceIds.includes(sourceId)) {
-    return 'disabled';
+  instruments: readonly InstrumentDefinition[],
+): QuoteDelay | null => {
+  const [first, ...others] = instruments
+    .map(instrument => selectQuoteState(state, instrument))
+    .filter(quoteState => quoteState.status === 'quoted');
+  if (!first) {
+    return null;
   }
-  if (!selectIsOnline(state)) {
-    return 'offline';
-  }
-  const status = state.sources.statuses[sourceId];
-  return status?.lastError?.code === 'rateLimited' &&
-    isInBackoff(status, selectNow(state))
-    ? 'rateLimited'
-    : null;
+  const { isDelayed, isSourceStale } = first;
+  const isShared = others.every(
+    other =>
+      other.isDelayed === isDelayed && other.isSourceStale === isSourceStale,
+  );
+  return isShared ? { isDelayed, isSourceStale } : null;
 };
 
 /** Returns why the instrument's quote is absent or is not being updated, or null. */
-export const selectQuoteProblem = (
+export const selectQuoteFailureReason = (
   state: RootState,
-  { symbol, sourceId }: InstrumentDefinition,
-): QuoteProblem | null => {
-  if (selectIsFirstRequestPending(state, sourceId)) {
-    return null;
-  }
-  const status = state.sources.statuses[sourceId];
-  const sourceProblem =
-    selectRequestBlocker(state, sourceId) ??
-    (status?.lastError ? 'failed' : null);
-  if (selectQuote(state, symbol)) {
-    // The offline banner already explains a cached quote.
-    return sourceProblem === 'offline' ? null : sourceProblem;
-  }
-  return sourceProblem ?? (status ? 'omitted' : 'notRequested');
+  { symbol }: InstrumentDefinition,
+): FailureReason | null => {
+  const quote = selectQuote(state, symbol);
+  return selectFailureReason(state, selectQuoteSourceId(state, symbol), {
+    isCached: quote !== undefined,
+    isOmitted: quote?.isOmitted,
+  });
 };
 
 export const selectHistoryStatus = (
   state: RootState,
-  { symbol, sourceId }: InstrumentDefinition,
+  { symbol }: InstrumentDefinition,
 ): HistoryStatus => {
   const history = selectMonthHistory(state, symbol);
   if (
@@ -121,7 +125,7 @@ export const selectHistoryStatus = (
     return 'current';
   }
   return (
-    selectRequestBlocker(state, sourceId) ??
+    selectRequestBlocker(state, selectQuoteSourceId(state, symbol)) ??
     state.historyRequests[symbol] ??
     'due'
   );

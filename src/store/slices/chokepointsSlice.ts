@@ -11,6 +11,9 @@ interface ChokepointsState {
 
 const initialState: ChokepointsState = { trafficById: {} };
 
+const getLastDate = (traffic?: ChokepointTraffic): number =>
+  traffic?.days[traffic.days.length - 1].date ?? 0;
+
 export const chokepointsSlice = createSlice({
   name: 'chokepoints',
   initialState,
@@ -19,8 +22,13 @@ export const chokepointsSlice = createSlice({
     builder
       .addCase(sourceSucceeded, (state, { payload: { chokepoints = [] } }) => {
         for (const traffic of chokepoints) {
-          // A shallow freeze stops Immer from visiting every day.
-          state.trafficById[traffic.id] = freeze(traffic);
+          // A partial page can end earlier than the cached days.
+          if (
+            getLastDate(traffic) >= getLastDate(state.trafficById[traffic.id])
+          ) {
+            // A shallow freeze stops Immer from visiting every day.
+            state.trafficById[traffic.id] = freeze(traffic);
+          }
         }
       })
       .addMatcher(isCacheReset, () => initialState),

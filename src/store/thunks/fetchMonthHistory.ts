@@ -6,7 +6,10 @@ import { SourceError, toSourceFailure } from '../../domain/sources/SourceError';
 import { getErrorMessage } from '../../utils/errors';
 import { sourceFailed } from '../actions';
 import { RequestCanceledError } from '../requestRunner';
-import { selectHistoryStatus } from '../selectors/marketSelectors';
+import {
+  selectHistoryStatus,
+  selectQuoteSourceId,
+} from '../selectors/marketSelectors';
 import {
   historyCanceled,
   historyFailed,
@@ -35,7 +38,8 @@ const reportHistoryError =
 export const fetchMonthHistory =
   (instrument: InstrumentDefinition): AppThunk<Promise<void>> =>
   async (dispatch, getState, { clock, runRequest, sources }) => {
-    const { symbol, sourceId } = instrument;
+    const { symbol } = instrument;
+    const sourceId = selectQuoteSourceId(getState(), symbol);
     const source = sources.find(({ id }) => id === sourceId);
     const status = selectHistoryStatus(getState(), instrument);
     if (

@@ -1,10 +1,9 @@
 import { bisectRight, cumsum, pairs } from 'd3-array';
 import { isSameDay } from 'date-fns/isSameDay';
-import type { HistoryRange, PricePoint } from '../../types/market.types';
-import { HOUR_MS, MINUTE_MS } from '../../utils/time';
-import { computeRegularStepMs } from './priceSeries';
+import type { PricePoint } from '../../types/market.types';
+import { HOUR_MS } from '../../utils/time';
+import { computeRegularStepMs } from '../../domain/markets/priceSeries';
 
-const MIN_DAILY_STEP_MS = 23 * HOUR_MS;
 const MIN_GAP_STEP_COUNT = 2;
 
 interface TimeTick {
@@ -22,13 +21,6 @@ export const hasGaps = (points: readonly PricePoint[]): boolean => {
   const maxStepMs = computeMaxStepMs(points);
   return pairs(points).some(([a, b]) => b.t - a.t > maxStepMs);
 };
-
-export const isDailySeries = (points: readonly PricePoint[]): boolean =>
-  computeRegularStepMs(points) >= MIN_DAILY_STEP_MS;
-
-/** A daily bar's trading day is its UTC date. Returns a time with that date in the phone's zone. */
-export const toTradingDate = (time: number): number =>
-  time + new Date(time).getTimezoneOffset() * MINUTE_MS;
 
 /**
  * Maps a time within `points` to `[0, width]`. A period without prices is as
@@ -72,14 +64,29 @@ const listDayTicks = (points: readonly PositionedPoint[]): TimeTick[] =>
     ({ t }, index) => index === 0 || !isSameDay(t, points[index - 1].t),
   );
 
-/** Returns the hours (1D) or days that have `labelWidth` free to their right. */
+const getUtcMonth = (time: number): number => new Date(time).getUTCMonth();
+
+/** Returns the first point of each month, except that of the partial first month. */
+const listMonthTicks = (points: readonly PositionedPoint[]): TimeTick[] =>
+  pairs(points).flatMap(([start, end]) =>
+    getUtcMonth(start.t) === getUtcMonth(end.t) ? [] : end,
+  );
+
+const TICK_LISTERS = {
+  hour: listHourTicks,
+  day: listDayTicks,
+  month: listMonthTicks,
+};
+
+export type TickUnit = keyof typeof TICK_LISTERS;
+
+/** Returns the ticks that have `labelWidth` free to their right. */
 export const chooseTimeTicks = (
   points: readonly PositionedPoint[],
-  range: HistoryRange,
+  unit: TickUnit,
   { labelWidth, maxX }: { labelWidth: number; maxX: number },
 ): TimeTick[] => {
-  const candidates =
-    range === '1D' ? listHourTicks(points) : listDayTicks(points);
+  const candidates = TICK_LISTERS[unit](points);
   const ticks: TimeTick[] = [];
   // Going backwards drops a short partial day, and not the full day after it.
   for (const candidate of candidates.reverse()) {

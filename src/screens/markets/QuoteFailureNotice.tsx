@@ -3,19 +3,20 @@ import { ListRow } from '../../components/common/ListRow';
 import { Surface } from '../../components/common/Surface';
 import type { InstrumentDefinition } from '../../config/instruments';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useQuoteProblems } from './useQuoteProblems';
+import { useQuoteFailures } from './useQuoteFailures';
 
-interface QuoteProblemNoticeProps {
+interface QuoteFailureNoticeProps {
   instruments: readonly InstrumentDefinition[];
 }
 
 /** Says why prices are absent or not updating, and leads to Sources. */
-export const QuoteProblemNotice = ({
+export const QuoteFailureNotice = ({
   instruments,
-}: QuoteProblemNoticeProps) => {
+}: QuoteFailureNoticeProps) => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { explanation, sampleCount } = useQuoteProblems(instruments);
+  const { explanation, failureCount, sampleCount } =
+    useQuoteFailures(instruments);
   if (explanation === '') {
     return null;
   }
@@ -26,7 +27,11 @@ export const QuoteProblemNotice = ({
       {sampleCount === 0 ? (
         <ListRow
           symbol={{ icon: 'clock-outline', hue: 'amber' }}
-          title={t('markets.notices.notUpdating')}
+          title={t(
+            failureCount === instruments.length
+              ? 'markets.notices.notUpdating'
+              : 'markets.notices.someNotUpdating',
+          )}
           subtitle={explanation}
           onPress={handlePress}
         />

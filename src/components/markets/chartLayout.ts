@@ -9,9 +9,9 @@ export const MARK_ROW_HEIGHT = 32;
 
 const MARK_SPACING = MARK_SIZE + 3;
 const PLOT_PADDING = 10;
-const PRICE_TICK_COUNT = 4;
-/** The axis spans at least this share of the price, so that noise does not look like a trend. */
-const MIN_PRICE_SPAN_RATIO = 0.002;
+const VALUE_TICK_COUNT = 4;
+/** The axis spans at least this share of the highest value, so that noise does not look like a trend. */
+const MIN_SPAN_RATIO = 0.002;
 
 interface Position {
   x: number;
@@ -25,21 +25,21 @@ export interface ChartMark extends Position {
   labelX: number;
 }
 
-/** Returns round tick values, and a scale that fits `prices` between `top` and PLOT_HEIGHT. */
-export const createPriceAxis = (prices: readonly number[], top: number) => {
-  const low = Math.min(...prices);
-  const high = Math.max(...prices);
-  const span = Math.max(high - low, Math.abs(high) * MIN_PRICE_SPAN_RATIO) || 1;
+/** Returns round tick values, and a scale that fits `values` between `top` and PLOT_HEIGHT. */
+export const createValueAxis = (values: readonly number[], top: number) => {
+  const low = Math.min(...values);
+  const high = Math.max(...values);
+  const span = Math.max(high - low, Math.abs(high) * MIN_SPAN_RATIO) || 1;
   const min = (low + high - span) / 2;
   const max = min + span;
-  const step = tickStep(min, max, PRICE_TICK_COUNT);
+  const step = tickStep(min, max, VALUE_TICK_COUNT);
   const height = PLOT_HEIGHT - top - 2 * PLOT_PADDING;
   return {
-    tickValues: ticks(min, max, PRICE_TICK_COUNT),
+    tickValues: ticks(min, max, VALUE_TICK_COUNT),
     // A step of 0.5 still has two digits, as prices do.
     fractionDigits: step >= 1 ? 0 : Math.max(2, -Math.floor(Math.log10(step))),
-    getY: (price: number) =>
-      top + PLOT_PADDING + (height * (max - price)) / span,
+    getY: (value: number) =>
+      top + PLOT_PADDING + (height * (max - value)) / span,
   };
 };
 
@@ -60,7 +60,7 @@ const interpolateY = (points: readonly ChartPoint[], x: number): number => {
 export const computeChartLayout = (
   series: readonly PricePoint[],
   markTimes: readonly number[],
-  { width, getY }: { width: number; getY(price: number): number },
+  { width, getY }: { width: number; getY(value: number): number },
 ) => {
   const getX = createTimeScale(series, width);
   const points = series.map(({ t, v }) => ({ t, v, x: getX(t), y: getY(v) }));

@@ -2,25 +2,25 @@ import { pairs } from 'd3-array';
 import fc from 'fast-check';
 import {
   computeChartLayout,
-  createPriceAxis,
+  createValueAxis,
   MARK_SIZE,
   PLOT_HEIGHT,
-} from '../../../../src/domain/markets/chartLayout';
+} from '../../../../src/components/markets/chartLayout';
 import { HOUR_MS } from '../../../../src/utils/time';
 
-describe('createPriceAxis', () => {
+describe('createValueAxis', () => {
   it('chooses round tick values', () => {
-    expect(createPriceAxis([79.2, 86.9], 0).tickValues).toEqual([
+    expect(createValueAxis([79.2, 86.9], 0).tickValues).toEqual([
       80, 82, 84, 86,
     ]);
   });
 
   it('has enough fraction digits to distinguish its ticks', () => {
-    expect(createPriceAxis([1.381, 1.389], 0).fractionDigits).toBe(3);
+    expect(createValueAxis([1.381, 1.389], 0).fractionDigits).toBe(3);
   });
 
   it('centers a constant price', () => {
-    expect(createPriceAxis([50, 50], 0).getY(50)).toBeCloseTo(PLOT_HEIGHT / 2);
+    expect(createValueAxis([50, 50], 0).getY(50)).toBeCloseTo(PLOT_HEIGHT / 2);
   });
 });
 

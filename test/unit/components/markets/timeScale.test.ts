@@ -2,11 +2,11 @@ import {
   chooseTimeTicks,
   createTimeScale,
   hasGaps,
-} from '../../../../src/domain/markets/timeScale';
+} from '../../../../src/components/markets/timeScale';
 import type { PricePoint } from '../../../../src/types/market.types';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../../src/utils/time';
 import { NOW } from '../../../builders';
-import { buildPoints } from './buildPoints';
+import { buildPoints } from '../../domain/markets/buildPoints';
 
 const TWO_SESSIONS = [
   ...buildPoints(5, { endTime: NOW - DAY_MS }),
@@ -48,7 +48,7 @@ describe('chooseTimeTicks', () => {
   const chooseHourTicks = (series: PricePoint[]) =>
     chooseTimeTicks(
       series.map((point, index) => ({ ...point, x: index * 10 })),
-      '1D',
+      'hour',
       { labelWidth: 1, maxX: Infinity },
     );
 
@@ -74,7 +74,7 @@ describe('chooseTimeTicks', () => {
     // One pixel an hour, from 22:00 on 5 January.
     const points = buildPoints(63).map((point, x) => ({ ...point, x }));
 
-    const ticks = chooseTimeTicks(points, '1W', { labelWidth: 20, maxX: 80 });
+    const ticks = chooseTimeTicks(points, 'day', { labelWidth: 20, maxX: 80 });
 
     expect(ticks.map(({ x }) => x)).toEqual([2, 26, 50]);
   });

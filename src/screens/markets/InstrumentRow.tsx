@@ -1,24 +1,32 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { RowGroup } from '../../components/common/RowGroup';
 import { QuoteSummary } from '../../components/markets/QuoteSummary';
 import type { InstrumentDefinition } from '../../config/instruments';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { PinButton } from '../common/PinButton';
-import { useQuoteState } from './useQuoteState';
+import { useQuoteState, useSharedDelay } from './useQuoteState';
 
-const InstrumentRow = memo(
-  ({ instrument }: { instrument: InstrumentDefinition }) => {
+export interface GroupMemberProps {
+  instrument: InstrumentDefinition;
+  /** The instruments under the same label, which shows a delay that they all have. */
+  groupInstruments: readonly InstrumentDefinition[];
+}
+
+/** Opens Instrument detail, and has a pin star. */
+export const InstrumentRow = memo(
+  ({ instrument, groupInstruments }: GroupMemberProps) => {
     const { t } = useTranslation();
     const navigation = useAppNavigation();
     const state = useQuoteState(instrument);
+    const sharedDelay = useSharedDelay(groupInstruments);
     const { id, symbol } = instrument;
     return (
       <View style={styles.row}>
         <QuoteSummary
           instrument={instrument}
           state={state}
+          showsDelay={sharedDelay === null}
           onPress={() => navigation.navigate('InstrumentDetail', { symbol })}
         />
         <PinButton
@@ -29,19 +37,6 @@ const InstrumentRow = memo(
       </View>
     );
   },
-);
-
-interface InstrumentListProps {
-  instruments: readonly InstrumentDefinition[];
-}
-
-/** A card of rows, each of which opens Instrument detail and has a pin star. */
-export const InstrumentList = ({ instruments }: InstrumentListProps) => (
-  <RowGroup>
-    {instruments.map(instrument => (
-      <InstrumentRow key={instrument.symbol} instrument={instrument} />
-    ))}
-  </RowGroup>
 );
 
 const styles = StyleSheet.create({

@@ -12,9 +12,9 @@ import {
   getLocationId,
 } from '../../domain/locations/locationRefs';
 import {
-  suggestLocations,
+  buildSuggestionGroups,
   type SuggestionGroup,
-} from '../../domain/locations/suggestLocations';
+} from '../../domain/locations/buildSuggestionGroups';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useLocationFormatters } from '../../hooks/useLocationFormatters';
 import { selectRankedCountryCodes } from '../../store/selectors/locationSelectors';
@@ -53,7 +53,7 @@ const MostAffectedCountries = () => {
 const SearchResults = memo(({ query }: { query: string }) => {
   const { language } = useLocationFormatters();
   const groups = useMemo(
-    () => suggestLocations(query, language),
+    () => buildSuggestionGroups(query, language),
     [query, language],
   );
   return groups.length > 0 ? (

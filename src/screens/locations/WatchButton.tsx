@@ -25,7 +25,7 @@ const getIcon = (watchedLocation: WatchedLocation | undefined): IconName => {
 /** Watches a country at once. For a city, which needs a radius, and for a watched location, it opens the options. */
 export const WatchButton = ({ location, isOnHero }: WatchButtonProps) => {
   const { t } = useTranslation();
-  const { formatLocationName } = useLocationFormatters();
+  const { formatQualifiedName } = useLocationFormatters();
   const { checkCapacity, watchLocation } = useWatchlistActions();
   const hidesLabel = useIsCompactLayout() && !isOnHero;
   const watchedLocation = useAppSelector(state =>
@@ -52,7 +52,7 @@ export const WatchButton = ({ location, isOnHero }: WatchButtonProps) => {
         icon={getIcon(watchedLocation)}
         label={hidesLabel ? undefined : t(`watchlist.button.${status}`)}
         aria-label={t(`watchlist.named.${status}`, {
-          name: formatLocationName(location),
+          name: formatQualifiedName(location),
         })}
         variant={isOnHero ? 'onHero' : surfaceVariant}
         onPress={handlePress}

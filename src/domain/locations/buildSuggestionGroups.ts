@@ -17,7 +17,7 @@ export interface SuggestionGroup {
  * Groups the matches of `text`, the group with the best match first, and adds
  * the main cities of the best countries. Without a match, it corrects a typing error.
  */
-export const suggestLocations = (
+export const buildSuggestionGroups = (
   text: string,
   language: Language,
 ): SuggestionGroup[] => {

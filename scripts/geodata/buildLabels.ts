@@ -1,4 +1,7 @@
-import { isInsideRings } from '../../src/domain/map/geometry';
+import {
+  computeSegmentDistance,
+  isInsideRings,
+} from '../../src/domain/map/geometry';
 import {
   clampNumber,
   computeZoom,
@@ -25,20 +28,15 @@ const STRAIT_ZOOM = 4.2;
 const toWorldUnits = (value: number): number =>
   Number((value / PATH_EXTENT).toFixed(5));
 
-/** Returns the distance from the origin to the segment. */
-const computeSegmentDistance = ([x1, y1]: number[], [x2, y2]: number[]) => {
-  const [dx, dy] = [x2 - x1, y2 - y1];
-  const projection = -(x1 * dx + y1 * dy) / (dx * dx + dy * dy || 1);
-  const fraction = clampNumber(projection, 0, 1);
-  return Math.hypot(x1 + fraction * dx, y1 + fraction * dy);
-};
-
 /** Returns the width of the largest ellipse of aspect ratio 2:1 around a point that does not cross `ring`. */
 const computeEllipseWidth = ([centerX, centerY]: number[], ring: Ring) => {
-  const vertices = ring.map(([x, y]) => [(x - centerX) / 2, y - centerY]);
+  const vertices = ring.map(([x, y]) => ({ x: x / 2, y }));
+  const center = { x: centerX / 2, y: centerY };
   const distances = vertices
     .slice(1)
-    .map((vertex, index) => computeSegmentDistance(vertices[index], vertex));
+    .map((vertex, index) =>
+      computeSegmentDistance(center, vertices[index], vertex),
+    );
   return 4 * Math.min(...distances);
 };
 

@@ -1,6 +1,7 @@
 import type { MapLayer } from '../types/map.types';
 
 export const MAP_LAYERS: readonly MapLayer[] = [
+  'incidents',
   'bases',
   'conflictZones',
   'pipelines',
@@ -11,6 +12,7 @@ export const MAP_LAYERS: readonly MapLayer[] = [
 ];
 
 export const DEFAULT_MAP_LAYERS: readonly MapLayer[] = [
+  'incidents',
   'conflictZones',
   'earthquakes',
   'wildfires',
@@ -22,3 +24,11 @@ export const BUNDLED_LAYERS_MONTH = Date.UTC(2026, 11, 15);
 
 /** From the Sahel to South Asia, which holds most theaters and conflict zones. */
 export const INITIAL_MAP_VIEW = { lat: 28, lon: 37, lonSpan: 68 };
+
+/** A less precise location gets a wider mini-map, so that its marker implies no exact position. */
+export const MINI_MAP_RADII_KM = {
+  exact: 300,
+  city: 250,
+  region: 450,
+  sea: 700,
+};

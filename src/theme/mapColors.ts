@@ -1,6 +1,8 @@
+import { isSerious } from '../domain/events/eventPredicates';
+import type { Severity } from '../types/event.types';
 import type { MapFeature } from '../types/map.types';
 import { applyOpacity, HUES, LIGHT_COLORS, type Hue } from './colors';
-import { LAYER_SYMBOLS } from './symbols';
+import { LAYER_SYMBOLS } from './mapSymbols';
 import type { Theme } from './themes';
 
 export interface BaseMapColors {
@@ -8,6 +10,9 @@ export interface BaseMapColors {
   land: string;
   border: string;
   label: string;
+  seaLabel: string;
+  /** For the name of a location that has a marker. */
+  strongLabel: string;
 }
 
 const LIGHT_BASE = {
@@ -16,12 +21,16 @@ const LIGHT_BASE = {
     land: '#F6F8FB',
     border: '#B4C2D6',
     label: '#52627A',
+    seaLabel: '#3B5E92',
+    strongLabel: '#0F172A',
   },
   gray: {
     sea: '#D4D7DC',
     land: '#ECEDEF',
     border: '#B8BCC4',
     label: '#565C66',
+    seaLabel: '#565C66',
+    strongLabel: '#17191D',
   },
 };
 
@@ -31,25 +40,56 @@ const DARK_BASE = {
     land: '#202C40',
     border: '#41516A',
     label: '#9DABBF',
+    seaLabel: '#6886B5',
+    strongLabel: '#F8FAFC',
   },
   gray: {
     sea: '#17191D',
     land: '#2B2E34',
     border: '#4A4F58',
     label: '#A5AAB3',
+    seaLabel: '#858A93',
+    strongLabel: '#F4F4F5',
   },
 };
 
 export const getBaseMapColors = (theme: Theme, isGray = false): BaseMapColors =>
   (theme.isDark ? DARK_BASE : LIGHT_BASE)[isGray ? 'gray' : 'themed'];
 
-export const MARKER_RING_COLOR = LIGHT_COLORS.surface;
+const createSolidColors = (fill: string, text = LIGHT_COLORS.onDanger) => ({
+  fill,
+  text,
+  ring: LIGHT_COLORS.surface,
+  halo: applyOpacity(fill, 0.28),
+});
 
-/** The pair has a contrast of at least 4.5:1. An amber that dark would look brown. */
-export const getMarkerColors = (hue: Hue) =>
-  hue === 'amber'
-    ? { background: HUES.amber.fill, foreground: LIGHT_COLORS.text }
-    : { background: HUES[hue].onLight, foreground: LIGHT_COLORS.surface };
+/**
+ * As in a story's row, a serious marker is solid in the color of its severity.
+ * Any other has its `hue`: solid if `isEmphasized`, and otherwise outlined.
+ */
+export const getMarkerColors = (
+  { colors, hues }: Theme,
+  hue: Hue,
+  severity: Severity,
+  isEmphasized: boolean,
+) => {
+  if (isSerious({ severity })) {
+    return createSolidColors(severity === 5 ? colors.danger : colors.warning);
+  }
+  if (isEmphasized) {
+    // An amber that is dark enough for white text would look brown.
+    return hue === 'amber'
+      ? createSolidColors(HUES.amber.fill, LIGHT_COLORS.text)
+      : createSolidColors(HUES[hue].onLight);
+  }
+  const { fill, text } = hues[hue];
+  return {
+    fill: colors.surface,
+    text,
+    ring: fill,
+    halo: applyOpacity(fill, 0.28),
+  };
+};
 
 export const getShapeStyle = (
   { hues }: Theme,
@@ -58,8 +98,17 @@ export const getShapeStyle = (
 ) => {
   const { fill, text } = hues[LAYER_SYMBOLS[layer].hue];
   return {
-    fillColor: applyOpacity(fill, isSelected ? 0.36 : 0.2),
-    strokeColor: isSelected ? text : applyOpacity(fill, 0.75),
+    fillColor: applyOpacity(fill, isSelected ? 0.32 : 0.15),
+    strokeColor: isSelected
+      ? text
+      : applyOpacity(fill, geometryType === 'line' ? 0.75 : 0.55),
     strokeWidth: (geometryType === 'line' ? 1.3 : 1) * (isSelected ? 2.4 : 1),
   };
 };
+
+/** For the outline of a selected country, or the radius of a selected city. */
+export const getLocationStyle = ({ colors }: Theme) => ({
+  fillColor: applyOpacity(colors.accent, 0.08),
+  strokeColor: applyOpacity(colors.accent, 0.8),
+  strokeWidth: 1.3,
+});

@@ -2,6 +2,7 @@ import type { Position } from './geo.types';
 import type { HazardDetails } from './hazard.types';
 
 export type MapLayer =
+  | 'incidents'
   | 'bases'
   | 'conflictZones'
   | 'pipelines'
@@ -47,7 +48,7 @@ export type FeatureDetails =
       alertLevel: AlertLevel | null;
       startedAt: number;
     }
-  | { kind: 'cyberReport' }
+  | { kind: 'story' }
   | { kind: 'scanOrigin'; networkCount: number }
   | {
       kind: 'outage';

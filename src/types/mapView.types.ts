@@ -1,5 +1,8 @@
 import type { Ref } from 'react';
+import type { WorldEvent } from './event.types';
+import type { LocationRef } from './location.types';
 import type { MapFeature, MapLayer } from './map.types';
+import type { Story } from './story.types';
 
 /**
  * In world units unless stated otherwise: Web Mercator scaled to a unit square,
@@ -30,14 +33,25 @@ export interface Viewport extends Camera, Size {}
 
 export type FeaturesByLayer = Record<MapLayer, readonly MapFeature[]>;
 
-/** One point feature, or a cluster of one layer. */
-export interface MapMarker extends Point {
-  id: string;
-  layer: MapLayer;
-  /** The members that are in view. */
+/** Derived from the events, and never stored. */
+export interface StoryFeature extends MapFeature {
+  story: Story;
+  /** The report that gives the story its location. */
+  report: WorldEvent;
+}
+
+/** `countryLabel` is a country's name with the count of the incidents that have no closer location. */
+export type MarkerShape = 'dot' | 'disc' | 'capsule' | 'countryLabel';
+
+/** One point feature, or a cluster of one layer. Its size is that of the visible symbol. */
+export interface MapMarker extends Point, Size {
+  /** The most important member, which gives the marker its identity, position and color. */
+  lead: MapFeature;
+  /** The members that are in view, `lead` included. */
   features: MapFeature[];
-  /** The zoom at which a cluster splits. Null for a single feature. */
-  expansionZoom: number | null;
+  shape: MarkerShape;
+  /** The text of a country label: "Sudan", or "Sudan +2" if it includes neighbors. */
+  name?: string;
 }
 
 export interface MapOverlays {
@@ -57,6 +71,8 @@ export interface MapViewProps {
   viewport: Viewport;
   overlays: MapOverlays;
   selectedFeatureId: string | null;
+  /** The country or city to outline. */
+  selectedLocation?: LocationRef;
   /** Called when the camera stops moving. */
   onCameraChange(camera: Camera): void;
   onMarkerPress(marker: MapMarker): void;

@@ -4,7 +4,7 @@ import { BUNDLED_LAYERS_MONTH } from '../../config/mapLayers';
 import { useFormatters } from '../../contexts/FormattersContext';
 import type { LayerStatus } from '../../domain/map/layerStatus';
 import { spacing } from '../../theme/metrics';
-import { LAYER_SYMBOLS } from '../../theme/symbols';
+import { LAYER_SYMBOLS } from '../../theme/mapSymbols';
 import type { MapLayer } from '../../types/map.types';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -18,11 +18,13 @@ export const LAYER_WARNING_ICONS = {
 
 /** With less room, as with large text, the layer's name needs the width of the icon and the count. */
 const MIN_FULL_ROW_WIDTH = 300;
+const MAX_NAMED_SOURCE_COUNT = 2;
 
 interface LayerRowProps {
   layer: MapLayer;
   status: LayerStatus;
-  featureCount: number;
+  /** Null if it is unknown. */
+  featureCount: number | null;
   isActive: boolean;
   now: number;
   onToggle(): void;
@@ -43,6 +45,11 @@ const useStatusText = (
       ? text
       : `${text} · ${t('map.layers.dataFrom', { time: formatTimestamp(updatedAt, now) })}`;
 
+  const formatSources = () =>
+    sources.length > MAX_NAMED_SOURCE_COUNT
+      ? t('map.layers.sourceCount', { value: sources.length })
+      : formatList(sources.map(source => source.name));
+
   switch (state) {
     case 'bundled':
       return t(
@@ -53,25 +60,24 @@ const useStatusText = (
       );
     case 'ok': {
       const names = new Set(
-        sources.map(({ group, name }) =>
-          group === 'cyber' ? t('map.layers.newsReports') : name,
+        sources.map(({ kind, name }) =>
+          kind === 'event' ? t('map.layers.newsReports') : name,
         ),
       );
       const nameList = Array.from(names).join(t('common.listSeparator'));
       return `${nameList} · ${formatTimeAgo(updatedAt ?? now, now)}`;
     }
     case 'failed':
+    case 'stale':
       return appendDataTime(
         isPartial
-          ? t('map.layers.failedSources', {
-              sources: formatList(sources.map(source => source.name)),
-            })
-          : t('map.layers.failed'),
+          ? t(`map.layers.${state}Sources`, { sources: formatSources() })
+          : t(`map.layers.${state}`),
       );
     case 'loading':
       return t('common.loading');
     default:
-      return appendDataTime(t(`map.layers.${state}`));
+      return t(`map.layers.${state}`);
   }
 };
 
@@ -86,9 +92,9 @@ export const LayerRow = ({
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const statusText = useStatusText(layer, status, now);
-  const { state, hasData } = status;
+  const { state } = status;
   const hasWarning = state === 'failed' || state === 'stale';
-  const isCountKnown = hasData || featureCount > 0;
+  const isCountKnown = featureCount !== null;
   const countLabel = isCountKnown
     ? t('map.layers.count', { value: featureCount })
     : t('common.noData');

@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { MIN_TOUCH_SIZE } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
-import { Badge } from '../common/Badge';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 import { FloatingPanel } from './FloatingPanel';
 import { LAYER_WARNING_ICONS } from './LayerRow';
 
 /** In a narrower window the title does not fit beside the time window control. */
-const MIN_WIDTH_FOR_TITLE = 375;
+const MIN_WIDTH_FOR_TITLE = 350;
 
 interface LayersButtonProps {
+  /** Only screen readers announce it. */
   activeLayerCount: number;
   warning?: keyof typeof LAYER_WARNING_ICONS;
   onPress(): void;
@@ -40,11 +40,9 @@ export const LayersButton = ({
             {t('map.layers.title')}
           </AppText>
         )}
-        <Badge
-          label={String(activeLayerCount)}
-          hue={warning ? 'amber' : 'blue'}
-          icon={warning && LAYER_WARNING_ICONS[warning]}
-        />
+        {warning && (
+          <Icon name={LAYER_WARNING_ICONS[warning]} size={18} color="amber" />
+        )}
       </Touchable>
     </FloatingPanel>
   );
@@ -56,6 +54,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     height: MIN_TOUCH_SIZE,
-    paddingHorizontal: 10,
+    paddingHorizontal: spacing.md,
   },
 });

@@ -28,6 +28,7 @@ export const MapButtons = ({
           size={ICON_SIZE}
           label={t('map.zoomIn')}
           isDisabled={!canZoom(1)}
+          isRepeatable
           onPress={() => onZoom(1)}
         />
         <Divider />
@@ -36,6 +37,7 @@ export const MapButtons = ({
           size={ICON_SIZE}
           label={t('map.zoomOut')}
           isDisabled={!canZoom(-1)}
+          isRepeatable
           onPress={() => onZoom(-1)}
         />
       </FloatingPanel>

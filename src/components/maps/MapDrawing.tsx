@@ -1,18 +1,22 @@
 import { memo, useMemo } from 'react';
-import Svg, { Path, Rect, type PathProps } from 'react-native-svg';
+import Svg, { Circle, Path, Rect, type PathProps } from 'react-native-svg';
 import { useAppTheme } from '../../contexts/ThemeContext';
-import {
-  filterByBox,
-  getShapePath,
-  projectFeature,
-} from '../../domain/map/featureGeometry';
+import { getShapePath, projectFeature } from '../../domain/map/featureGeometry';
 import { getLandPaths } from '../../domain/map/outlines';
 import {
   getViewBox,
+  getWorldSizeKm,
   getWorldSizePx,
   PATH_EXTENT,
+  projectPosition,
+  toScreenPoint,
 } from '../../domain/map/projection';
-import { getShapeStyle, type BaseMapColors } from '../../theme/mapColors';
+import {
+  getLocationStyle,
+  getShapeStyle,
+  type BaseMapColors,
+} from '../../theme/mapColors';
+import type { LocationRef } from '../../types/location.types';
 import type { MapFeature } from '../../types/map.types';
 import type { Viewport } from '../../types/mapView.types';
 
@@ -23,18 +27,20 @@ interface MapDrawingProps {
   colors: BaseMapColors;
   shapes?: readonly MapFeature[];
   selectedFeatureId?: string | null;
-  /** The factor by which the parent enlarges the drawing. Strokes compensate for it. */
-  magnification?: number;
+  selectedLocation?: LocationRef;
+  /** The backdrop is magnified, so it has thinner borders. */
+  borderWidth?: number;
 }
 
-/** Draws the sea, the countries and the shapes that are in `viewport`. */
+/** Draws the sea, the countries in `viewport`, and `shapes`. */
 export const MapDrawing = memo(
   ({
     viewport,
     colors,
     shapes = [],
     selectedFeatureId,
-    magnification = 1,
+    selectedLocation,
+    borderWidth = BORDER_WIDTH_PX,
   }: MapDrawingProps) => {
     const theme = useAppTheme();
     const landPaths = useMemo(() => getLandPaths(viewport), [viewport]);
@@ -51,7 +57,7 @@ export const MapDrawing = memo(
       const top = -view.minY * worldSizePx;
       return {
         transform: [scale, 0, 0, scale, left, top],
-        strokeWidth: strokeWidthPx / scale / magnification,
+        strokeWidth: strokeWidthPx / scale,
         strokeLinejoin: 'round',
         strokeLinecap: 'round',
       };
@@ -73,6 +79,35 @@ export const MapDrawing = memo(
       );
     };
 
+    const renderLocation = (location: LocationRef) => {
+      const { fillColor, strokeColor, strokeWidth } = getLocationStyle(theme);
+      const paint = { fill: fillColor, stroke: strokeColor };
+      if (location.kind === 'country') {
+        return getLandPaths(viewport, location.countryCode).map(
+          ({ worldIndex, path }) => (
+            <Path
+              key={worldIndex}
+              d={path}
+              {...paint}
+              {...getPathProps(worldIndex, strokeWidth)}
+            />
+          ),
+        );
+      }
+      const { lat, lon, radiusKm } = location;
+      const { x, y } = toScreenPoint(projectPosition([lon, lat]), viewport);
+      const radiusPx = (radiusKm / getWorldSizeKm(lat)) * worldSizePx;
+      return (
+        <Circle
+          cx={x}
+          cy={y}
+          r={radiusPx}
+          strokeWidth={strokeWidth}
+          {...paint}
+        />
+      );
+    };
+
     return (
       <Svg width={width} height={height}>
         <Rect width={width} height={height} fill={colors.sea} />
@@ -82,10 +117,11 @@ export const MapDrawing = memo(
             d={path}
             fill={colors.land}
             stroke={colors.border}
-            {...getPathProps(worldIndex, BORDER_WIDTH_PX)}
+            {...getPathProps(worldIndex, borderWidth)}
           />
         ))}
-        {filterByBox(shapes, view).map(renderShape)}
+        {shapes.map(renderShape)}
+        {selectedLocation && renderLocation(selectedLocation)}
       </Svg>
     );
   },

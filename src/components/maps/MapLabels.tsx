@@ -1,70 +1,59 @@
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useFormatters } from '../../contexts/FormattersContext';
-import { LABEL_LINE_HEIGHT_PX, layOutLabels } from '../../domain/map/mapLabels';
 import type { BaseMapColors } from '../../theme/mapColors';
-import { radius } from '../../theme/metrics';
 import { fonts } from '../../theme/typography';
-import type { Point, Viewport } from '../../types/mapView.types';
+import type { MapMarker, Viewport } from '../../types/mapView.types';
+import { LABEL_LINE_HEIGHT_PX } from './layout/labelCandidate';
+import { layOutLabels, type MapLabel } from './layout/mapLabels';
 
 /** Prevents a line break when a name is wider than its estimate. */
 const EXTRA_WIDTH_PX = 40;
-const CITY_DOT_SIZE = 4;
+/** Centers a city's bullet on its coordinates. */
+const BULLET_OFFSET_PX = 3;
+
+const getFrame = ({ kind, box }: MapLabel) => {
+  const width = box.maxX - box.minX + EXTRA_WIDTH_PX;
+  return kind === 'city'
+    ? {
+        top: (box.minY + box.maxY - LABEL_LINE_HEIGHT_PX) / 2,
+        left: box.minX - BULLET_OFFSET_PX,
+        width,
+      }
+    : { top: box.minY, left: box.minX - EXTRA_WIDTH_PX / 2, width };
+};
 
 interface MapLabelsProps {
   viewport: Viewport;
-  markers: readonly Point[];
+  markers: readonly MapMarker[];
   colors: BaseMapColors;
 }
 
 export const MapLabels = memo(
   ({ viewport, markers, colors }: MapLabelsProps) => {
     const { formatCountry } = useFormatters();
-    const { countries, cities } = layOutLabels(
-      viewport,
-      markers,
-      formatCountry,
-    );
-    const textStyle = [
-      styles.halo,
-      { color: colors.label, textShadowColor: colors.land },
-    ];
+    const landColors = { color: colors.label, textShadowColor: colors.land };
+    const colorsByKind = {
+      country: landColors,
+      city: landColors,
+      site: { ...landColors, color: colors.strongLabel },
+      sea: { color: colors.seaLabel, textShadowColor: colors.sea },
+    };
     return (
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        {countries.map(({ text, box }) => (
+        {layOutLabels(viewport, markers, formatCountry).map(label => (
           <Text
-            key={text}
+            key={label.text}
             allowFontScaling={false}
             style={[
-              styles.country,
-              textStyle,
-              {
-                top: box.minY,
-                left: box.minX - EXTRA_WIDTH_PX / 2,
-                width: box.maxX - box.minX + EXTRA_WIDTH_PX,
-              },
+              styles.label,
+              styles[label.kind],
+              colorsByKind[label.kind],
+              getFrame(label),
             ]}
           >
-            {text}
+            {label.kind === 'city' ? `•\u2009${label.text}` : label.text}
           </Text>
-        ))}
-        {cities.map(({ text, box }, index) => (
-          <View
-            key={index}
-            style={[
-              styles.city,
-              { top: box.minY, left: box.minX, height: box.maxY - box.minY },
-            ]}
-          >
-            <View style={[styles.cityDot, { backgroundColor: colors.label }]} />
-            <Text
-              allowFontScaling={false}
-              numberOfLines={1}
-              style={[styles.cityName, textStyle]}
-            >
-              {text}
-            </Text>
-          </View>
         ))}
       </View>
     );
@@ -72,28 +61,22 @@ export const MapLabels = memo(
 );
 
 const styles = StyleSheet.create({
-  // iOS draws no text shadow without an offset.
-  halo: { textShadowOffset: { width: 0, height: 0 }, textShadowRadius: 2 },
-  country: {
+  label: {
     position: 'absolute',
+    fontSize: 11,
+    lineHeight: LABEL_LINE_HEIGHT_PX,
+    textAlign: 'center',
+    // iOS draws no text shadow without an offset.
+    textShadowOffset: { width: 0, height: 0 },
+    textShadowRadius: 2,
+  },
+  country: {
     fontFamily: fonts.semiBold,
     fontSize: 10,
-    lineHeight: LABEL_LINE_HEIGHT_PX,
     letterSpacing: 0.6,
-    textAlign: 'center',
     textTransform: 'uppercase',
   },
-  city: {
-    position: 'absolute',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 3,
-    marginLeft: -CITY_DOT_SIZE / 2,
-  },
-  cityDot: {
-    width: CITY_DOT_SIZE,
-    height: CITY_DOT_SIZE,
-    borderRadius: radius.pill,
-  },
-  cityName: { fontFamily: fonts.regular, fontSize: 11 },
+  sea: { fontFamily: fonts.regular, fontSize: 10, letterSpacing: 0.6 },
+  city: { fontFamily: fonts.regular, textAlign: 'left' },
+  site: { fontFamily: fonts.semiBold },
 });

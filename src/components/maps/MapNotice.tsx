@@ -1,6 +1,7 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../../contexts/ThemeContext';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
+import { MAX_CONTROL_FONT_SCALE } from '../../theme/typography';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { TextButton } from '../common/TextButton';
@@ -8,12 +9,18 @@ import { FloatingPanel } from './FloatingPanel';
 
 interface MapNoticeProps {
   message: string;
+  detail?: string;
   /** Replaces the warning icon with a spinner. */
   isBusy?: boolean;
   action?: { label: string; onPress(): void };
 }
 
-export const MapNotice = ({ message, isBusy, action }: MapNoticeProps) => {
+export const MapNotice = ({
+  message,
+  detail,
+  isBusy,
+  action,
+}: MapNoticeProps) => {
   const { colors } = useAppTheme();
   return (
     <FloatingPanel style={styles.notice}>
@@ -22,15 +29,24 @@ export const MapNotice = ({ message, isBusy, action }: MapNoticeProps) => {
       ) : (
         <Icon name="alert-outline" color="amber" />
       )}
-      <AppText
-        variant="headline"
-        weight="medium"
-        aria-live="polite"
-        maxFontSizeMultiplier={1.5}
-        style={styles.message}
-      >
-        {message}
-      </AppText>
+      <View accessible aria-live="polite" style={styles.message}>
+        <AppText
+          variant="secondary"
+          weight="semiBold"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        >
+          {message}
+        </AppText>
+        {detail !== undefined && (
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
+            {detail}
+          </AppText>
+        )}
+      </View>
       {action && <TextButton {...action} />}
     </FloatingPanel>
   );

@@ -1,89 +1,173 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
-import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { applyOpacity, HUES } from '../../theme/colors';
-import { getMarkerColors, MARKER_RING_COLOR } from '../../theme/mapColors';
-import { MIN_TOUCH_SIZE, radius } from '../../theme/metrics';
-import type { IconSymbol } from '../../theme/symbols';
+import { useFormatters } from '../../contexts/FormattersContext';
+import { useAppTheme } from '../../contexts/ThemeContext';
+import { isSerious } from '../../domain/events/eventPredicates';
+import {
+  findTopMagnitude,
+  getFeatureSeverity,
+} from '../../domain/map/featureImportance';
+import { isStoryFeature } from '../../domain/map/featureKinds';
+import { applyOpacity } from '../../theme/colors';
+import { getMarkerColors } from '../../theme/mapColors';
+import { HAZARD_ICONS, LAYER_SYMBOLS } from '../../theme/mapSymbols';
+import { radius } from '../../theme/metrics';
+import {
+  CATEGORY_SYMBOLS,
+  SEVERITY_HUES,
+  type IconSymbol,
+} from '../../theme/symbols';
 import { fonts } from '../../theme/typography';
+import type { MapFeature } from '../../types/map.types';
+import type { MapMarker } from '../../types/mapView.types';
+import { COUNTRY_LABEL_FONT_SIZE } from './layout/countryCounts';
 
-/** Every symbol has this size, because Android clips a map marker to its layout. */
-export const MARKER_SIZE = MIN_TOUCH_SIZE;
+export const SELECTED_HALO_WIDTH = 10;
+const SERIOUS_HALO_WIDTH = 4;
 
-interface MarkerSymbolProps extends IconSymbol {
-  count: number;
-  /** The disc of a single earthquake grows with its magnitude. */
-  magnitude?: number | null;
-  isHighlighted?: boolean;
+interface MarkerSymbolProps {
+  marker: MapMarker;
+  isSelected: boolean;
 }
 
-const getDiscSize = ({
-  count,
-  magnitude,
-  isHighlighted,
-}: MarkerSymbolProps): number => {
-  if (count >= 100) {
-    return 36;
-  }
-  if (count > 1 || isHighlighted) {
-    return 32;
-  }
-  return magnitude ? Math.min(Math.round(14 + 2.8 * magnitude), 32) : 25;
+const getFeatureSymbol = (feature: MapFeature): IconSymbol => {
+  const symbol =
+    feature.layer === 'incidents' && isStoryFeature(feature)
+      ? CATEGORY_SYMBOLS[feature.story.lead.category]
+      : LAYER_SYMBOLS[feature.layer];
+  return feature.hazard
+    ? { ...symbol, icon: HAZARD_ICONS[feature.hazard.kind] }
+    : symbol;
 };
 
-/** A disc with an icon and, for a cluster, its count. */
-export const MarkerSymbol = memo((props: MarkerSymbolProps) => {
-  const { icon, hue, count, isHighlighted } = props;
-  const { background, foreground } = getMarkerColors(hue);
-  const isCluster = count > 1;
-  const discSize = getDiscSize(props);
-  const haloSize = isHighlighted ? MARKER_SIZE : discSize + (isCluster ? 7 : 2);
-  const haloColor = applyOpacity(HUES[hue].fill, isHighlighted ? 0.45 : 0.26);
+const CountryLabel = ({ marker, isSelected }: MarkerSymbolProps) => {
+  const { colors, hues } = useAppTheme();
+  const { lead, features, name, width, height } = marker;
+  const severity = getFeatureSeverity(lead);
+  const hue = hues[isSerious({ severity }) ? SEVERITY_HUES[severity] : 'slate'];
+  const backgroundColor = isSelected ? colors.accent : colors.surface;
+  const borderColor = isSelected ? colors.accent : applyOpacity(hue.fill, 0.6);
   return (
-    <View aria-hidden style={[styles.circle, styles.frame]}>
-      <View
+    <View
+      style={[styles.label, { width, height, backgroundColor, borderColor }]}
+    >
+      <Text
+        allowFontScaling={false}
         style={[
-          styles.circle,
-          { width: haloSize, height: haloSize, backgroundColor: haloColor },
+          styles.labelText,
+          { color: isSelected ? colors.onAccent : colors.text },
         ]}
       >
-        <View
-          style={[
-            styles.circle,
-            styles.disc,
-            {
-              width: discSize,
-              height: discSize,
-              backgroundColor: background,
-            },
-          ]}
-        >
-          <MaterialDesignIcons
-            name={icon}
-            size={isCluster ? 11 : Math.round(discSize * 0.58)}
-            color={foreground}
-          />
-          {isCluster && (
-            <Text
-              allowFontScaling={false}
-              style={[styles.count, { color: foreground }]}
-            >
-              {count}
-            </Text>
-          )}
-        </View>
+        {`${name}  `}
+        <Text style={!isSelected && { color: hue.text }}>
+          {features.length}
+        </Text>
+      </Text>
+    </View>
+  );
+};
+
+/** A single feature has its icon, and a cluster its count. A capsule adds the top magnitude, or else the layer's icon. */
+const SymbolContent = ({
+  marker,
+  color,
+}: {
+  marker: MapMarker;
+  color: string;
+}) => {
+  const { formatNumber } = useFormatters();
+  const { lead, features, shape, height } = marker;
+  const isCluster = features.length > 1;
+  const magnitude = lead.magnitude === null ? null : findTopMagnitude(features);
+  const hasIcon = !isCluster || (shape === 'capsule' && magnitude === null);
+  const textStyle = {
+    color,
+    fontSize: Math.max(Math.round(height * 0.43), 10),
+  };
+  return (
+    <>
+      {hasIcon && (
+        <MaterialDesignIcons
+          name={getFeatureSymbol(lead).icon}
+          size={Math.round(height * 0.6)}
+          color={color}
+        />
+      )}
+      {isCluster && (
+        <Text allowFontScaling={false} style={[styles.count, textStyle]}>
+          {features.length}
+        </Text>
+      )}
+      {magnitude !== null && (
+        <Text allowFontScaling={false} style={[styles.magnitude, textStyle]}>
+          {`${isCluster ? '· ' : ''}M${formatNumber(magnitude, 1)}`}
+        </Text>
+      )}
+    </>
+  );
+};
+
+const PointSymbol = ({ marker, isSelected }: MarkerSymbolProps) => {
+  const { lead, shape, width, height } = marker;
+  const severity = getFeatureSeverity(lead);
+  const isEmphasized =
+    isSelected ||
+    (severity > 1 && lead.layer !== 'incidents' && lead.layer !== 'cyber');
+  const { hue } = getFeatureSymbol(lead);
+  const colors = getMarkerColors(useAppTheme(), hue, severity, isEmphasized);
+  const haloStyle = (isSelected || isSerious({ severity })) && {
+    padding: isSelected ? SELECTED_HALO_WIDTH : SERIOUS_HALO_WIDTH,
+    backgroundColor: colors.halo,
+  };
+  const backgroundColor =
+    shape === 'dot' && !isEmphasized
+      ? applyOpacity(colors.ring, 0.55)
+      : colors.fill;
+  return (
+    <View style={[styles.halo, haloStyle]}>
+      <View
+        style={[
+          styles.body,
+          { width, height, backgroundColor, borderColor: colors.ring },
+        ]}
+      >
+        {shape !== 'dot' && (
+          <SymbolContent marker={marker} color={colors.text} />
+        )}
       </View>
     </View>
   );
-});
+};
+
+export const MarkerSymbol = (props: MarkerSymbolProps) =>
+  props.marker.shape === 'countryLabel' ? (
+    <CountryLabel {...props} />
+  ) : (
+    <PointSymbol {...props} />
+  );
 
 const styles = StyleSheet.create({
-  circle: {
+  halo: { borderRadius: radius.pill },
+  body: {
+    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
+    gap: 2,
     borderRadius: radius.pill,
+    borderWidth: 1.5,
   },
-  frame: { width: MARKER_SIZE, height: MARKER_SIZE },
-  disc: { borderWidth: 1.5, borderColor: MARKER_RING_COLOR },
-  count: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 13 },
+  count: { fontFamily: fonts.bold },
+  magnitude: { fontFamily: fonts.medium },
+  label: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 7,
+    borderWidth: 1,
+  },
+  labelText: {
+    // Prevents a line break when the text is wider than its estimate.
+    marginHorizontal: -20,
+    fontFamily: fonts.semiBold,
+    fontSize: COUNTRY_LABEL_FONT_SIZE,
+  },
 });

@@ -1,34 +1,91 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../../contexts/FormattersContext';
 import { useAppTheme } from '../../contexts/ThemeContext';
 import { fitBounds } from '../../domain/map/camera';
-import { mergeMarkers } from '../../domain/map/markerLayout';
-import { projectPosition, toScreenPoint } from '../../domain/map/projection';
+import { toScreenPoint } from '../../domain/map/projection';
 import { getBaseMapColors } from '../../theme/mapColors';
 import { spacing } from '../../theme/metrics';
-import type { IconSymbol } from '../../theme/symbols';
-import type { Bounds, Coordinates } from '../../types/geo.types';
+import type { Bounds } from '../../types/geo.types';
+import type { LocationRef } from '../../types/location.types';
 import type { MapFeature } from '../../types/map.types';
+import type { Viewport } from '../../types/mapView.types';
+import { groupBy } from '../../utils/collections';
+import { DeferredContent } from './DeferredContent';
+import { buildOverlays } from './layout/buildOverlays';
+import { containsFeature, getZIndex } from './layout/markers';
 import { MapDrawing } from './MapDrawing';
 import { MapLabels } from './MapLabels';
-import { MARKER_SIZE, MarkerSymbol } from './MarkerSymbol';
+import { MarkerSymbol } from './MarkerSymbol';
 import { useLayoutSize } from './useLayoutSize';
 
-const MIXED_SYMBOL: IconSymbol = { icon: 'newspaper-variant', hue: 'slate' };
-
-interface MiniMapMarker extends Coordinates {
-  id: string;
-  symbol: IconSymbol;
-  count?: number;
-  isHighlighted?: boolean;
+interface ContentProps {
+  /** Points and shapes of any layer. The array must keep its identity between renders. */
+  features: readonly MapFeature[];
+  selectedFeatureId?: string | null;
+  /** The country or city to outline. */
+  selectedLocation?: LocationRef;
 }
 
-interface MiniMapProps {
+const MiniMapContent = memo(
+  ({
+    viewport,
+    features,
+    selectedFeatureId = null,
+    selectedLocation,
+  }: ContentProps & { viewport: Viewport }) => {
+    const colors = getBaseMapColors(useAppTheme());
+    const { formatCountry } = useFormatters();
+    const { markers, shapes } = useMemo(
+      () =>
+        buildOverlays(
+          Object.fromEntries(groupBy(features, feature => feature.layer)),
+          viewport,
+          formatCountry,
+        ),
+      [features, viewport, formatCountry],
+    );
+    return (
+      <>
+        <View style={styles.drawing}>
+          <MapDrawing
+            viewport={viewport}
+            colors={colors}
+            shapes={shapes}
+            selectedFeatureId={selectedFeatureId}
+            selectedLocation={selectedLocation}
+          />
+        </View>
+        <MapLabels viewport={viewport} markers={markers} colors={colors} />
+        {markers.map(marker => {
+          const { lead, width, height } = marker;
+          const { x, y } = toScreenPoint(marker, viewport);
+          const frame = {
+            left: x - width / 2,
+            top: y - height / 2,
+            width,
+            height,
+          };
+          return (
+            <View
+              key={lead.id}
+              aria-hidden
+              style={[styles.marker, frame, { zIndex: getZIndex(marker) }]}
+            >
+              <MarkerSymbol
+                marker={marker}
+                isSelected={containsFeature(marker, selectedFeatureId)}
+              />
+            </View>
+          );
+        })}
+      </>
+    );
+  },
+);
+
+export interface MiniMapProps extends ContentProps {
   bounds: Bounds;
-  markers: readonly MiniMapMarker[];
-  shapes?: readonly MapFeature[];
-  /** The shape to emphasize. */
-  selectedFeatureId?: string;
   height: number;
   label: string;
 }
@@ -36,13 +93,11 @@ interface MiniMapProps {
 /** A static map that fills the width of its parent and fits `bounds`. */
 export const MiniMap = ({
   bounds: { minLat, minLon, maxLat, maxLon },
-  markers,
-  shapes,
-  selectedFeatureId,
   height,
   label,
+  ...contentProps
 }: MiniMapProps) => {
-  const colors = getBaseMapColors(useAppTheme());
+  const { land } = getBaseMapColors(useAppTheme());
   const {
     size: { width },
     handleLayout,
@@ -54,48 +109,17 @@ export const MiniMap = ({
     return { ...size, ...fitBounds(bounds, size, spacing.lg) };
   }, [minLat, minLon, maxLat, maxLon, width, height]);
 
-  const mergedMarkers = useMemo(
-    () =>
-      mergeMarkers(
-        markers.map(marker => ({
-          ...marker,
-          ...projectPosition([marker.lon, marker.lat]),
-          count: marker.count ?? 1,
-        })),
-        viewport,
-      ),
-    [markers, viewport],
-  );
-
   return (
     <View
       accessible
       role="img"
       aria-label={label}
       onLayout={handleLayout}
-      style={[styles.map, { height }]}
+      style={[styles.map, { height, backgroundColor: land }]}
     >
-      <View style={styles.drawing}>
-        <MapDrawing
-          viewport={viewport}
-          colors={colors}
-          shapes={shapes}
-          selectedFeatureId={selectedFeatureId}
-        />
-      </View>
-      <MapLabels viewport={viewport} markers={mergedMarkers} colors={colors} />
-      {mergedMarkers.map(marker => {
-        const { x, y } = toScreenPoint(marker, viewport);
-        return (
-          <View key={marker.id} style={[styles.marker, { left: x, top: y }]}>
-            <MarkerSymbol
-              {...(marker.majoritySymbol ?? MIXED_SYMBOL)}
-              count={marker.count}
-              isHighlighted={marker.isHighlighted}
-            />
-          </View>
-        );
-      })}
+      <DeferredContent>
+        <MiniMapContent {...contentProps} viewport={viewport} />
+      </DeferredContent>
     </View>
   );
 };
@@ -103,5 +127,9 @@ export const MiniMap = ({
 const styles = StyleSheet.create({
   map: { overflow: 'hidden', pointerEvents: 'box-only' },
   drawing: { position: 'absolute' },
-  marker: { position: 'absolute', margin: -MARKER_SIZE / 2 },
+  marker: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

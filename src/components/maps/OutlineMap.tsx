@@ -3,21 +3,22 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnUI } from 'react-native-worklets';
 import { useAppTheme } from '../../contexts/ThemeContext';
-import { containsFeature } from '../../domain/map/buildOverlays';
 import { MAX_ZOOM } from '../../domain/map/camera';
 import { wrapX } from '../../domain/map/projection';
 import { getBaseMapColors } from '../../theme/mapColors';
 import type { MapMarker, MapViewProps } from '../../types/mapView.types';
 import { CameraLayer, ViewportFrame } from './CameraLayer';
+import { containsFeature } from './layout/markers';
 import { MapDrawing } from './MapDrawing';
 import { MapLabels } from './MapLabels';
 import { OutlineMarker } from './OutlineMarker';
+import { useBackdropViewport } from './useBackdropViewport';
 import { useCameraGestures } from './useCameraGestures';
 
 // Android renders each SVG into a bitmap of its full size. So the sharp drawing
 // has only a small margin, and a magnified backdrop covers longer gestures.
 const OVERSCAN_PX = 96;
-const BACKDROP_MAGNIFICATION = 5;
+const BACKDROP_BORDER_WIDTH_PX = 0.14;
 
 interface OutlineMapProps extends MapViewProps {
   /** Marks the map as the substitute for tiles that failed. */
@@ -30,6 +31,7 @@ export const OutlineMap = ({
   viewport,
   overlays,
   selectedFeatureId,
+  selectedLocation,
   isGray,
   onCameraChange,
   onMarkerPress,
@@ -54,15 +56,13 @@ export const OutlineMap = ({
     }
   }, [animateCamera, viewport]);
 
-  const [backdropViewport, drawingViewport] = useMemo(
-    () => [
-      { ...viewport, zoom: viewport.zoom - Math.log2(BACKDROP_MAGNIFICATION) },
-      {
-        ...viewport,
-        width: viewport.width + 2 * OVERSCAN_PX,
-        height: viewport.height + 2 * OVERSCAN_PX,
-      },
-    ],
+  const backdropViewport = useBackdropViewport(viewport);
+  const drawingViewport = useMemo(
+    () => ({
+      ...viewport,
+      width: viewport.width + 2 * OVERSCAN_PX,
+      height: viewport.height + 2 * OVERSCAN_PX,
+    }),
     [viewport],
   );
 
@@ -82,19 +82,22 @@ export const OutlineMap = ({
         <GestureDetector gesture={tapGesture}>
           <View aria-hidden style={StyleSheet.absoluteFill}>
             <CameraLayer camera={camera}>
-              <ViewportFrame viewport={backdropViewport}>
-                <MapDrawing
-                  viewport={backdropViewport}
-                  colors={colors}
-                  magnification={BACKDROP_MAGNIFICATION}
-                />
-              </ViewportFrame>
+              {backdropViewport && (
+                <ViewportFrame viewport={backdropViewport}>
+                  <MapDrawing
+                    viewport={backdropViewport}
+                    colors={colors}
+                    borderWidth={BACKDROP_BORDER_WIDTH_PX}
+                  />
+                </ViewportFrame>
+              )}
               <ViewportFrame viewport={drawingViewport}>
                 <MapDrawing
                   viewport={drawingViewport}
                   colors={colors}
                   shapes={overlays.shapes}
                   selectedFeatureId={selectedFeatureId}
+                  selectedLocation={selectedLocation}
                 />
               </ViewportFrame>
               <ViewportFrame viewport={viewport}>
@@ -109,7 +112,7 @@ export const OutlineMap = ({
         </GestureDetector>
         {overlays.markers.map(marker => (
           <OutlineMarker
-            key={marker.id}
+            key={marker.lead.id}
             marker={marker}
             camera={camera}
             width={viewport.width}

@@ -7,9 +7,11 @@ import Animated, {
 import { toScreenPoint } from '../../domain/map/projection';
 import type { Camera, MapMarker, Size } from '../../types/mapView.types';
 import { Touchable } from '../common/Touchable';
-import { LayerMarkerSymbol } from './LayerMarkerSymbol';
-import { MARKER_SIZE } from './MarkerSymbol';
-import { useMarkerLabel } from './useFeatureTitle';
+import { areMarkerPropsEqual, getZIndex } from './layout/markers';
+import { MarkerSymbol } from './MarkerSymbol';
+import { useMarkerLabel } from './useMarkerLabel';
+
+const SELECTED_Z_INDEX = 10;
 
 interface OutlineMarkerProps extends Size {
   marker: MapMarker;
@@ -18,7 +20,11 @@ interface OutlineMarkerProps extends Size {
   onPress(marker: MapMarker): void;
 }
 
-/** Follows the camera at a constant size. `width` and `height` are those of the map. */
+/**
+ * Follows the camera at a constant size. `width` and `height` are those of the
+ * map. The button is no larger than its symbol, so that it covers no neighbor;
+ * the map's hit test extends it to the minimum touch size.
+ */
 export const OutlineMarker = memo(
   ({
     marker,
@@ -35,27 +41,31 @@ export const OutlineMarker = memo(
       const point = toScreenPoint({ x, y }, { ...camera.get(), width, height });
       return { transform: [{ translateX: point.x }, { translateY: point.y }] };
     });
+    const frameStyle = {
+      left: -marker.width / 2,
+      top: -marker.height / 2,
+      zIndex: isSelected ? SELECTED_Z_INDEX : getZIndex(marker),
+    };
     return (
-      <Animated.View
-        style={[styles.marker, isSelected && styles.selected, positionStyle]}
-      >
+      <Animated.View style={[styles.frame, frameStyle, positionStyle]}>
         <Touchable
           aria-label={label}
           aria-expanded={isSelected}
           onPress={() => onPress(marker)}
+          style={[
+            styles.button,
+            { width: marker.width, height: marker.height },
+          ]}
         >
-          <LayerMarkerSymbol marker={marker} isSelected={isSelected} />
+          <MarkerSymbol marker={marker} isSelected={isSelected} />
         </Touchable>
       </Animated.View>
     );
   },
+  areMarkerPropsEqual,
 );
 
 const styles = StyleSheet.create({
-  marker: {
-    position: 'absolute',
-    left: -MARKER_SIZE / 2,
-    top: -MARKER_SIZE / 2,
-  },
-  selected: { zIndex: 1 },
+  frame: { position: 'absolute' },
+  button: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,26 +1,30 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import MapView, { type MapPressEvent } from 'react-native-maps';
+import MapView, { Circle, type MapPressEvent } from 'react-native-maps';
 import { useAppTheme } from '../../contexts/ThemeContext';
-import { containsFeature } from '../../domain/map/buildOverlays';
 import { projectPosition } from '../../domain/map/projection';
+import { getLocationStyle } from '../../theme/mapColors';
 import type { MapViewProps } from '../../types/mapView.types';
-import { TileMarker, TileShape } from './TileOverlays';
+import { containsFeature } from './layout/markers';
+import { TileMarker } from './TileMarker';
 import { toCamera, toRegion } from './tileRegion';
+import { TileShape } from './TileShape';
 
 const MOVE_DURATION_MS = 280;
+const METERS_PER_KM = 1000;
 
 const NativeMap = ({
   ref,
   viewport,
   overlays,
   selectedFeatureId,
+  selectedLocation,
   onCameraChange,
   onMarkerPress,
   onMapPress,
   onBaseMapLoad,
 }: MapViewProps) => {
-  const { isDark } = useAppTheme();
+  const theme = useAppTheme();
   const mapRef = useRef<MapView>(null);
   const [initialRegion] = useState(() => toRegion(viewport));
 
@@ -46,7 +50,7 @@ const NativeMap = ({
       ref={mapRef}
       style={styles.map}
       initialRegion={initialRegion}
-      userInterfaceStyle={isDark ? 'dark' : 'light'}
+      userInterfaceStyle={theme.isDark ? 'dark' : 'light'}
       mapType={Platform.OS === 'ios' ? 'mutedStandard' : 'standard'}
       // The overlays are computed for a flat view with north up.
       rotateEnabled={false}
@@ -70,9 +74,19 @@ const NativeMap = ({
           isSelected={shape.id === selectedFeatureId}
         />
       ))}
+      {selectedLocation?.kind === 'city' && (
+        <Circle
+          center={{
+            latitude: selectedLocation.lat,
+            longitude: selectedLocation.lon,
+          }}
+          radius={selectedLocation.radiusKm * METERS_PER_KM}
+          {...getLocationStyle(theme)}
+        />
+      )}
       {overlays.markers.map(marker => (
         <TileMarker
-          key={marker.id}
+          key={marker.lead.id}
           marker={marker}
           isSelected={containsFeature(marker, selectedFeatureId)}
           onPress={onMarkerPress}

@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../contexts/ThemeContext';
-import { radius, spacing } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/metrics';
 import type { Theme } from '../../theme/themes';
 import { MAX_CONTROL_FONT_SCALE } from '../../theme/typography';
 import { AppText } from '../common/AppText';
@@ -57,11 +57,25 @@ export const SheetCloseButton = ({ onClose }: { onClose(): void }) => {
   );
 };
 
-interface SheetHeaderProps {
+/** The props of every sheet that shows a selection. */
+export interface SheetProps {
+  maxHeight: number;
+  onHeightChange(height: number): void;
+  onClose(): void;
+}
+
+export const SheetFooter = ({ children }: { children: ReactNode }) => (
+  <View style={useThemedStyles(createStyles).footer}>{children}</View>
+);
+
+export interface SheetHeaderProps {
   title: string;
-  subtitle?: string;
+  /** A string is set as a caption. */
+  subtitle?: ReactNode;
   /** A control before the close button. */
   action?: ReactNode;
+  /** A control below the title. */
+  toolbar?: ReactNode;
   onClose(): void;
 }
 
@@ -69,34 +83,35 @@ export const SheetHeader = ({
   title,
   subtitle,
   action,
+  toolbar,
   onClose,
 }: SheetHeaderProps) => {
   const styles = useThemedStyles(createStyles);
   return (
-    <View style={styles.header}>
-      <View style={styles.text}>
-        <View style={styles.titleLine}>
-          <AppText
-            variant="section"
-            role="heading"
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-            style={styles.title}
-          >
-            {title}
-          </AppText>
+    <View>
+      <View style={styles.header}>
+        <View style={styles.content}>
+          <View style={styles.text}>
+            <AppText
+              variant="section"
+              role="heading"
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            >
+              {title}
+            </AppText>
+            {typeof subtitle === 'string' ? (
+              <AppText variant="caption" color="secondaryText">
+                {subtitle}
+              </AppText>
+            ) : (
+              subtitle
+            )}
+          </View>
           {action}
         </View>
-        {subtitle !== undefined && (
-          <AppText
-            variant="caption"
-            color="secondaryText"
-            style={styles.subtitle}
-          >
-            {subtitle}
-          </AppText>
-        )}
+        <SheetCloseButton onClose={onClose} />
       </View>
-      <SheetCloseButton onClose={onClose} />
+      {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
     </View>
   );
 };
@@ -122,25 +137,22 @@ const createStyles = ({ colors, shadows }: Theme) =>
     },
     header: {
       flexDirection: 'row',
-      gap: spacing.xs,
+      paddingBottom: spacing.sm,
       paddingLeft: spacing.lg,
       paddingRight: spacing.xs,
       borderBottomWidth: 1,
       borderBottomColor: colors.border,
       backgroundColor: colors.surface,
     },
-    text: { flex: 1 },
-    titleLine: {
+    toolbar: { backgroundColor: colors.control },
+    footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+    content: {
+      flex: 1,
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',
-      justifyContent: 'space-between',
       columnGap: spacing.sm,
+      minHeight: MIN_TOUCH_SIZE,
     },
-    title: { flexShrink: 1, paddingVertical: 10 },
-    subtitle: {
-      marginTop: -spacing.sm,
-      marginBottom: 10,
-      pointerEvents: 'none',
-    },
+    text: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
   });

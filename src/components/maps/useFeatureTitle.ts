@@ -1,8 +1,9 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { isStoryFeature } from '../../domain/map/featureKinds';
+import type { Formatters } from '../../i18n/formatters';
 import type { MapFeature } from '../../types/map.types';
-import type { MapMarker } from '../../types/mapView.types';
 
 export const formatZoneName = (
   { id, name }: Pick<MapFeature, 'id' | 'name'>,
@@ -10,15 +11,16 @@ export const formatZoneName = (
 ): string =>
   t(`map.zoneNames.${id.replace('zone:', '')}`, { defaultValue: name });
 
-/** Returns a translated title for a conflict zone or a figure about a country, and otherwise the provider's name. */
-export const useFeatureTitle = ({
-  id,
-  name,
-  countryCode,
-  details,
-}: MapFeature): string => {
-  const { t } = useTranslation();
-  const { formatCountry } = useFormatters();
+/** Returns a translated title where the app composes it, and otherwise the provider's name. */
+export const formatFeatureTitle = (
+  feature: MapFeature,
+  t: TFunction,
+  { formatCountry, formatEventTitle, formatHazardName }: Formatters,
+): string => {
+  if (isStoryFeature(feature)) {
+    return formatEventTitle(feature.story.lead);
+  }
+  const { id, name, countryCode, details, hazard } = feature;
   const country = countryCode === null ? name : formatCountry(countryCode);
   switch (details.kind) {
     case 'conflictZone':
@@ -31,16 +33,9 @@ export const useFeatureTitle = ({
         count: details.networkCount,
       });
     default:
-      return name;
+      return hazard ? formatHazardName(hazard) : name;
   }
 };
 
-/** Returns the label of a marker for screen readers. */
-export const useMarkerLabel = ({ layer, features }: MapMarker): string => {
-  const { t } = useTranslation();
-  const title = useFeatureTitle(features[0]);
-  const layerName = t(`common.layers.${layer}`);
-  return features.length === 1
-    ? t('map.marker.single', { layer: layerName, title })
-    : t('map.marker.cluster', { layer: layerName, value: features.length });
-};
+export const useFeatureTitle = (feature: MapFeature): string =>
+  formatFeatureTitle(feature, useTranslation().t, useFormatters());

@@ -1,10 +1,10 @@
 import type { Bounds, Coordinates } from '../../types/geo.types';
 import type { LocationRef } from '../../types/location.types';
 import { getCountryPoint } from '../geo/countries';
+import { computeLongitudeScale, KM_PER_DEGREE } from '../geo/distance';
 
 type Extent = [minLon: number, minLat: number, maxLon: number, maxLat: number];
 
-const KM_PER_DEGREE = 111.2;
 /** For a territory that has no outline of its own, such as Gibraltar. */
 const FALLBACK_RADIUS_KM = 100;
 /** In Mercator, the Arctic islands of Canada and Russia would fill most of a view. */
@@ -17,7 +17,7 @@ export const getRadiusBounds = (
   radiusKm: number,
 ): Bounds => {
   const latRadius = radiusKm / KM_PER_DEGREE;
-  const lonRadius = latRadius / Math.cos((lat * Math.PI) / 180);
+  const lonRadius = latRadius / computeLongitudeScale(lat);
   return {
     minLat: lat - latRadius,
     minLon: lon - lonRadius,

@@ -49,6 +49,18 @@ export const toBounds = (box: Box): Bounds => {
   };
 };
 
+/** Returns the bounds of point features that are less than 180° apart, also across the antimeridian. */
+export const computeFeatureBounds = (
+  features: readonly MapFeature[],
+): Bounds => {
+  const points = features.map(({ coordinates }) =>
+    projectPosition(coordinates[0]),
+  );
+  return toBounds(
+    computeBox(points.map(({ x, y }) => ({ x: wrapX(x, points[0].x), y }))),
+  );
+};
+
 /** True if any repetition of `point` is in `box`. */
 export const isPointInBox = ({ x, y }: Point, box: Box): boolean =>
   y >= box.minY && y <= box.maxY && x - Math.floor(x - box.minX) <= box.maxX;

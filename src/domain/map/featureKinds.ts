@@ -1,4 +1,5 @@
 import type { MapFeature } from '../../types/map.types';
+import type { StoryFeature } from '../../types/mapView.types';
 
 export const isBundledFeature = ({ details: { kind } }: MapFeature): boolean =>
   kind === 'base' || kind === 'conflictZone' || kind === 'pipeline';
@@ -6,3 +7,12 @@ export const isBundledFeature = ({ details: { kind } }: MapFeature): boolean =>
 /** True for a figure about a whole country, whose marker is at the country's label point. */
 export const isCountryFeature = ({ details: { kind } }: MapFeature): boolean =>
   kind === 'outage' || kind === 'scanOrigin';
+
+export const isStoryFeature = (feature: MapFeature): feature is StoryFeature =>
+  feature.details.kind === 'story';
+
+/** Such an incident is counted on its country's label, because a pin would be a guess. */
+export const isCountryOnlyIncident = (feature: MapFeature): boolean =>
+  feature.layer === 'incidents' &&
+  isStoryFeature(feature) &&
+  feature.report.locationPrecision === 'country';

@@ -30,14 +30,34 @@ export const getBoxCenter = (box: Box): Point => ({
 export const intersectsBox = (a: Box, b: Box): boolean =>
   a.minX <= b.maxX && a.maxX >= b.minX && a.minY <= b.maxY && a.maxY >= b.minY;
 
-export const isWithinDistance = (
-  a: Point,
-  b: Point,
-  distance: number,
-): boolean => {
-  const dx = a.x - b.x;
-  const dy = a.y - b.y;
-  return dx * dx + dy * dy < distance * distance;
+export const containsBox = (outer: Box, inner: Box): boolean =>
+  outer.minX <= inner.minX &&
+  outer.maxX >= inner.maxX &&
+  outer.minY <= inner.minY &&
+  outer.maxY >= inner.maxY;
+
+export const expandBox = (box: Box, margin: number): Box => ({
+  minX: box.minX - margin,
+  minY: box.minY - margin,
+  maxX: box.maxX + margin,
+  maxY: box.maxY + margin,
+});
+
+export const computeSegmentDistance = (
+  point: Point,
+  start: Point,
+  end: Point,
+): number => {
+  const dx = end.x - start.x;
+  const dy = end.y - start.y;
+  const projection =
+    ((point.x - start.x) * dx + (point.y - start.y) * dy) /
+    (dx * dx + dy * dy || 1);
+  const fraction = Math.min(1, Math.max(0, projection));
+  return Math.hypot(
+    start.x + fraction * dx - point.x,
+    start.y + fraction * dy - point.y,
+  );
 };
 
 /** A separating axis test on the two axes of `box` and the normal of the segment. */

@@ -7,6 +7,7 @@ type OutlineRow = [
   maxX: number,
   maxY: number,
   path: string,
+  countryCode: string | null,
 ];
 
 interface LandPath {
@@ -28,9 +29,15 @@ const loadOutlines = (zoom: number): { polygons: OutlineRow[] } => {
     : require('../../assets/geo/outlinesLow.json');
 };
 
-/** Returns SVG path data for the countries in view, at the detail that the zoom needs. */
-export const getLandPaths = (viewport: Viewport): LandPath[] => {
+/** Returns SVG path data for all land in view, or for one country, at the detail that the zoom needs. */
+export const getLandPaths = (
+  viewport: Viewport,
+  countryCode?: string,
+): LandPath[] => {
   const { polygons } = loadOutlines(viewport.zoom);
+  const rows = countryCode
+    ? polygons.filter(row => row[5] === countryCode)
+    : polygons;
   const view = getViewBox(viewport);
   const minY = view.minY * PATH_EXTENT;
   const maxY = view.maxY * PATH_EXTENT;
@@ -41,7 +48,7 @@ export const getLandPaths = (viewport: Viewport): LandPath[] => {
   for (let worldIndex = firstIndex; worldIndex < view.maxX; worldIndex++) {
     const minX = (view.minX - worldIndex) * PATH_EXTENT;
     const maxX = (view.maxX - worldIndex) * PATH_EXTENT;
-    const path = polygons
+    const path = rows
       .filter(
         row => row[0] < maxX && row[1] < maxY && row[2] > minX && row[3] > minY,
       )

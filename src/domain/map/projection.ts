@@ -1,5 +1,6 @@
 import type { Coordinates, Position } from '../../types/geo.types';
 import type { Box, Point, Viewport } from '../../types/mapView.types';
+import { computeLongitudeScale, KM_PER_DEGREE } from '../geo/distance';
 import { createBox } from './geometry';
 
 /** The width of the world in the units of SVG path data. */
@@ -71,6 +72,10 @@ export const unprojectPoint = ({ x, y }: Point): Coordinates => ({
   lat: Math.asin(Math.tanh((0.5 - y) * 2 * Math.PI)) / RADIANS_PER_DEGREE,
   lon: (x - 0.5) * 360,
 });
+
+/** Returns the length of one world unit at `lat`. */
+export const getWorldSizeKm = (lat: number): number =>
+  360 * KM_PER_DEGREE * computeLongitudeScale(lat);
 
 /** The box extends below 0 or above 1 when the view crosses the antimeridian. */
 export const getViewBox = (viewport: Viewport, marginPx = 0): Box => {

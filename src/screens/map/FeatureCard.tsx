@@ -8,22 +8,21 @@ import { IconTile } from '../../components/common/IconTile';
 import {
   SHEET_PROPS,
   SheetCloseButton,
+  type SheetProps,
 } from '../../components/maps/sheetParts';
 import { useFeatureTitle } from '../../components/maps/useFeatureTitle';
+import { isBundledFeature } from '../../domain/map/featureKinds';
 import { spacing } from '../../theme/metrics';
-import { LAYER_SYMBOLS } from '../../theme/symbols';
+import { LAYER_SYMBOLS } from '../../theme/mapSymbols';
 import { MAX_CONTROL_FONT_SCALE } from '../../theme/typography';
 import type { MapFeature } from '../../types/map.types';
+import { RelatedStories } from './RelatedStories';
 import { useBackButton } from './useBackButton';
 import { useFeatureByline } from './useFeatureByline';
 import { useOpenFeature } from './useOpenFeature';
 
-interface FeatureCardProps {
+interface FeatureCardProps extends SheetProps {
   feature: MapFeature;
-  maxHeight: number;
-  /** Called for each new feature too. */
-  onHeightChange(height: number): void;
-  onClose(): void;
 }
 
 export const FeatureCard = ({
@@ -101,6 +100,7 @@ export const FeatureCard = ({
             label={t('map.viewDetails')}
             onPress={() => openFeature(feature)}
           />
+          {isBundledFeature(feature) && <RelatedStories feature={feature} />}
         </View>
       </BottomSheetScrollView>
     </BottomSheet>

@@ -6,9 +6,10 @@ import { Section } from '../../components/common/Section';
 import { StatusMessage } from '../../components/common/StatusMessage';
 import { DetailHeader } from '../../components/events/DetailHeader';
 import { ValueRow } from '../../components/common/ValueRow';
+import { isBundledFeature } from '../../domain/map/featureKinds';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectMapFeature } from '../../store/selectors/mapSelectors';
-import { LAYER_SYMBOLS } from '../../theme/symbols';
+import { LAYER_SYMBOLS } from '../../theme/mapSymbols';
 import type { MapFeature } from '../../types/map.types';
 import type { RootScreenProps } from '../../types/navigation.types';
 import { OpenSourceBar } from '../common/OpenSourceBar';
@@ -16,6 +17,7 @@ import { ScreenLayout } from '../common/ScreenLayout';
 import { ScrollContent } from '../common/ScrollContent';
 import { ShareButton } from '../common/ShareButton';
 import { FeatureLocation } from './FeatureLocation';
+import { RelatedStories } from './RelatedStories';
 import { useFeatureDescription } from './useFeatureDescription';
 
 const FeatureDetail = ({ feature }: { feature: MapFeature }) => {
@@ -46,6 +48,7 @@ const FeatureDetail = ({ feature }: { feature: MapFeature }) => {
           summary={note}
         />
         <FeatureLocation feature={feature} />
+        {isBundledFeature(feature) && <RelatedStories feature={feature} />}
         {facts.length > 0 && (
           <RowGroup>
             {facts.map(fact => (

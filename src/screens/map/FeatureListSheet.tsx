@@ -1,15 +1,26 @@
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import { memo, useMemo } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { Divider } from '../../components/common/Divider';
 import { ListRow } from '../../components/common/ListRow';
-import { SHEET_PROPS, SheetHeader } from '../../components/maps/sheetParts';
+import {
+  SHEET_PROPS,
+  SheetHeader,
+  type SheetHeaderProps,
+  type SheetProps,
+} from '../../components/maps/sheetParts';
 import { useFeatureTitle } from '../../components/maps/useFeatureTitle';
-import { LAYER_SYMBOLS } from '../../theme/symbols';
+import { isStoryFeature } from '../../domain/map/featureKinds';
+import { LAYER_SYMBOLS } from '../../theme/mapSymbols';
 import type { MapFeature } from '../../types/map.types';
+import { StoryRow } from '../common/StoryRow';
 import { useBackButton } from './useBackButton';
 import { useFeatureByline } from './useFeatureByline';
 import { useOpenFeature } from './useOpenFeature';
+
+/** More than a sheet shows at once. */
+const ROW_BATCH_SIZE = 7;
 
 const FeatureRow = memo(({ feature }: { feature: MapFeature }) => {
   const { t } = useTranslation();
@@ -27,35 +38,29 @@ const FeatureRow = memo(({ feature }: { feature: MapFeature }) => {
   );
 });
 
-const renderRow = ({ item }: { item: MapFeature }) => (
-  <FeatureRow feature={item} />
-);
-
-interface FeatureListSheetProps {
-  title: string;
-  subtitle?: string;
-  features: readonly MapFeature[];
-  maxHeight: number;
-  onHeightChange(height: number): void;
-  onClose(): void;
-}
-
-/** Lists features newest first, with the bundled ones last. */
-export const FeatureListSheet = ({
-  title,
-  subtitle,
-  features,
-  maxHeight,
-  onHeightChange,
-  onClose,
-}: FeatureListSheetProps) => {
-  const sortedFeatures = useMemo(
-    () =>
-      [...features].sort((a, b) => (b.observedAt ?? 0) - (a.observedAt ?? 0)),
-    [features],
+const renderRow = ({ item }: { item: MapFeature }) =>
+  isStoryFeature(item) ? (
+    <StoryRow story={item.story} />
+  ) : (
+    <FeatureRow feature={item} />
   );
 
+interface FeatureListSheetProps extends SheetProps, SheetHeaderProps {
+  features: readonly MapFeature[];
+  footer?: ReactElement;
+}
+
+export const FeatureListSheet = ({
+  features,
+  footer,
+  maxHeight,
+  onHeightChange,
+  ...headerProps
+}: FeatureListSheetProps) => {
+  const { title, onClose } = headerProps;
+
   useBackButton(onClose);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   return (
     <BottomSheet
@@ -64,12 +69,14 @@ export const FeatureListSheet = ({
       onClose={onClose}
     >
       <BottomSheetFlatList
-        data={sortedFeatures}
+        data={features}
         renderItem={renderRow}
+        initialNumToRender={ROW_BATCH_SIZE}
+        maxToRenderPerBatch={ROW_BATCH_SIZE}
+        windowSize={7}
         ItemSeparatorComponent={Divider}
-        ListHeaderComponent={
-          <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
-        }
+        ListHeaderComponent={<SheetHeader {...headerProps} />}
+        ListFooterComponent={footer}
         stickyHeaderIndices={[0]}
         onContentSizeChange={(_width: number, height: number) =>
           onHeightChange(Math.min(height, maxHeight))

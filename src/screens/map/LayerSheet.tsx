@@ -1,22 +1,29 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { Fragment, useCallback, useEffect, useRef } from 'react';
+import { Fragment, useCallback, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { shallowEqual } from 'react-redux';
 import { Divider } from '../../components/common/Divider';
 import { TextButton } from '../../components/common/TextButton';
+import { formatCoverage } from '../../components/coverage/formatCoverage';
 import { LayerRow } from '../../components/maps/LayerRow';
+import { MapKey } from '../../components/maps/MapKey';
 import {
   SHEET_PROPS,
   SheetBackdrop,
   SheetHeader,
 } from '../../components/maps/sheetParts';
+import { TIME_WINDOW_MS } from '../../config/events';
+import { MAP_LAYERS } from '../../config/mapLayers';
 import { filterByBox } from '../../domain/map/featureGeometry';
 import { getViewBox } from '../../domain/map/projection';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { selectLayerStatuses } from '../../store/selectors/mapSelectors';
+import { selectWindowCoverage } from '../../store/selectors/coverageSelectors';
+import { selectLayerStatuses } from '../../store/selectors/layerStatusSelectors';
 import { selectNow } from '../../store/selectors/runtimeSelectors';
 import { spacing } from '../../theme/metrics';
+import type { TimeWindow } from '../../types/event.types';
 import type { MapLayer } from '../../types/map.types';
 import type { FeaturesByLayer, Viewport } from '../../types/mapView.types';
 import { useBackButton } from './useBackButton';
@@ -24,6 +31,7 @@ import { useBackButton } from './useBackButton';
 interface LayerSheetProps {
   featuresByLayer: FeaturesByLayer;
   viewport: Viewport;
+  timeWindow: TimeWindow;
   activeLayers: readonly MapLayer[];
   onToggle(layer: MapLayer): void;
   onReset(): void;
@@ -34,6 +42,7 @@ interface LayerSheetProps {
 export const LayerSheet = ({
   featuresByLayer,
   viewport,
+  timeWindow,
   activeLayers,
   onToggle,
   onReset,
@@ -44,7 +53,29 @@ export const LayerSheet = ({
   const statuses = useAppSelector(selectLayerStatuses);
   const now = useAppSelector(selectNow);
   const sheetRef = useRef<BottomSheetModal>(null);
-  const viewBox = getViewBox(viewport);
+  const featureCounts = useMemo(
+    () =>
+      new Map(
+        MAP_LAYERS.map(layer => [
+          layer,
+          filterByBox(featuresByLayer[layer], getViewBox(viewport)).length,
+        ]),
+      ),
+    [featuresByLayer, viewport],
+  );
+  const coverage = useAppSelector(
+    state => selectWindowCoverage(state, TIME_WINDOW_MS[timeWindow]),
+    shallowEqual,
+  );
+
+  /** Returns null if a count of 0 could be due to missing data. */
+  const countFeatures = (layer: MapLayer): number | null => {
+    const count = featureCounts.get(layer) ?? 0;
+    const isComplete =
+      statuses[layer].isCurrent &&
+      !(layer === 'incidents' && coverage.isProvisional);
+    return count > 0 || isComplete ? count : null;
+  };
 
   const closeSheet = useCallback(() => sheetRef.current?.dismiss(), []);
   useEffect(() => sheetRef.current?.present(), []);
@@ -72,21 +103,21 @@ export const LayerSheet = ({
             }
             onClose={closeSheet}
           />
-          {statuses.map(({ layer, status }, index) => (
+          {MAP_LAYERS.map((layer, index) => (
             <Fragment key={layer}>
               {index > 0 && <Divider />}
               <LayerRow
                 layer={layer}
-                status={status}
-                featureCount={
-                  filterByBox(featuresByLayer[layer], viewBox).length
-                }
+                status={statuses[layer]}
+                featureCount={countFeatures(layer)}
                 isActive={activeLayers.includes(layer)}
                 now={now}
                 onToggle={() => onToggle(layer)}
               />
             </Fragment>
           ))}
+          <Divider />
+          <MapKey caveat={formatCoverage(coverage, t)} />
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>

@@ -1,10 +1,61 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BaseMapStatus } from '../../components/maps/BaseMap';
 import { MapNotice } from '../../components/maps/MapNotice';
+import { useFormatters } from '../../contexts/FormattersContext';
+import {
+  listLayerNotices,
+  type LayerNotice,
+} from '../../domain/map/layerNotices';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useManualRefresh } from '../../hooks/useManualRefresh';
-import { selectMissingDataReason } from '../../store/selectors/mapSelectors';
+import { useTimeLabel } from '../../hooks/useTimeLabel';
+import { selectLayerStatuses } from '../../store/selectors/layerStatusSelectors';
+import { selectIsOnline } from '../../store/selectors/runtimeSelectors';
 import type { MapLayer } from '../../types/map.types';
+
+const MAX_NAMED_LAYER_COUNT = 2;
+
+const LayerNoticeView = ({ cause, layers, dataEndedAt }: LayerNotice) => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatList, formatTimestamp } = useFormatters();
+  const { canRefresh, isRefreshing, refresh } = useManualRefresh();
+  const time = useTimeLabel(dataEndedAt, formatTimestamp);
+  const names = layers.map(layer => t(`common.layers.${layer}`));
+  const detail =
+    names.length > MAX_NAMED_LAYER_COUNT
+      ? t('map.notices.manyLayers', { name: names[0], value: names.length - 1 })
+      : formatList(names);
+
+  if (cause === 'loading' || isRefreshing) {
+    return <MapNotice message={t('map.notices.loading')} isBusy />;
+  }
+  if (cause === 'disabled') {
+    return (
+      <MapNotice
+        message={t('map.notices.disabled')}
+        detail={detail}
+        action={{
+          label: t('map.notices.openSources'),
+          onPress: () => navigation.navigate('Sources'),
+        }}
+      />
+    );
+  }
+  return (
+    <MapNotice
+      message={t(`map.notices.${cause}`, { time })}
+      detail={detail}
+      action={
+        canRefresh
+          ? { label: t('common.refresh'), onPress: refresh }
+          : undefined
+      }
+    />
+  );
+};
 
 interface MapNoticesProps {
   activeLayers: readonly MapLayer[];
@@ -12,42 +63,31 @@ interface MapNoticesProps {
   onRetryBaseMap(): void;
 }
 
-/** Says why data or the base map is missing. */
-export const MapNotices = ({
-  activeLayers,
-  baseMapStatus,
-  onRetryBaseMap,
-}: MapNoticesProps) => {
-  const { t } = useTranslation();
-  const { canRefresh, isRefreshing, refresh } = useManualRefresh();
-  const missingDataReason = useAppSelector(state =>
-    selectMissingDataReason(state, activeLayers),
-  );
-  const isLoadingData = isRefreshing || missingDataReason === 'loading';
-
-  const createAction = (label: string, onPress: () => void) =>
-    canRefresh ? { label, onPress } : undefined;
-
-  return (
-    <>
-      {missingDataReason &&
-        (isLoadingData ? (
-          <MapNotice message={t('map.notices.loading')} isBusy />
-        ) : (
-          <MapNotice
-            message={t(`map.notices.${missingDataReason}`)}
-            action={createAction(t('common.refresh'), refresh)}
-          />
+/** Says why data is missing or old, and why the base map is missing. */
+export const MapNotices = memo(
+  ({ activeLayers, baseMapStatus, onRetryBaseMap }: MapNoticesProps) => {
+    const { t } = useTranslation();
+    const isOnline = useAppSelector(selectIsOnline);
+    const statuses = useAppSelector(selectLayerStatuses);
+    return (
+      <>
+        {listLayerNotices(statuses, activeLayers, isOnline).map(notice => (
+          <LayerNoticeView key={notice.cause} {...notice} />
         ))}
-      {baseMapStatus === 'loading' && (
-        <MapNotice message={t('map.notices.baseMapLoading')} isBusy />
-      )}
-      {baseMapStatus === 'unavailable' && (
-        <MapNotice
-          message={t('map.notices.baseMapUnavailable')}
-          action={createAction(t('common.retry'), onRetryBaseMap)}
-        />
-      )}
-    </>
-  );
-};
+        {baseMapStatus === 'loading' && (
+          <MapNotice message={t('map.notices.baseMapLoading')} isBusy />
+        )}
+        {baseMapStatus === 'unavailable' && (
+          <MapNotice
+            message={t('map.notices.baseMapUnavailable')}
+            action={
+              isOnline
+                ? { label: t('common.retry'), onPress: onRetryBaseMap }
+                : undefined
+            }
+          />
+        )}
+      </>
+    );
+  },
+);

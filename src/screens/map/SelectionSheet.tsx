@@ -1,61 +1,97 @@
-import { useMemo } from 'react';
+import { greatest } from 'd3-array';
 import { useTranslation } from 'react-i18next';
-import { listOverlayFeatures } from '../../domain/map/buildOverlays';
+import { getLocationId } from '../../domain/locations/locationRefs';
+import {
+  computeImportance,
+  sortByImportance,
+} from '../../domain/map/featureImportance';
+import { isStoryFeature } from '../../domain/map/featureKinds';
+import type { TimeWindow } from '../../types/event.types';
 import type { MapOverlays } from '../../types/mapView.types';
 import { FeatureCard } from './FeatureCard';
 import { FeatureListSheet } from './FeatureListSheet';
+import { LocationStorySheet } from './LocationStorySheet';
+import { MarkerStorySheet } from './MarkerStorySheet';
 import type { useMapSelection } from './useMapSelection';
+import { ViewListSheet } from './ViewListSheet';
 
-const MAX_HEIGHT_RATIO = 0.6;
+/** The list of everything in view replaces the map, so it may cover more of it. */
+const VIEW_LIST_HEIGHT_RATIO = 1.4;
 
 interface SelectionSheetProps {
   selection: ReturnType<typeof useMapSelection>;
   overlays: MapOverlays;
-  mapHeight: number;
+  timeWindow: TimeWindow;
+  maxHeight: number;
 }
 
-/** Shows a card for one feature, and a list for several or for the whole view. */
+/** Shows the sheet that suits the selection. */
 export const SelectionSheet = ({
   selection,
   overlays,
-  mapHeight,
+  timeWindow,
+  maxHeight,
 }: SelectionSheetProps) => {
   const { t } = useTranslation();
-  const { selectedFeatures, isViewSelected } = selection;
-  const features = useMemo(
-    () => (isViewSelected ? listOverlayFeatures(overlays) : selectedFeatures),
-    [isViewSelected, overlays, selectedFeatures],
-  );
-  const count = features.length;
+  const {
+    selectedFeatures: features,
+    selectedLocation,
+    isViewSelected,
+  } = selection;
   const sheetProps = {
-    maxHeight: Math.round(mapHeight * MAX_HEIGHT_RATIO),
+    maxHeight,
     onHeightChange: selection.revealSelection,
     onClose: selection.clearSelection,
   };
 
   if (isViewSelected) {
     return (
-      <FeatureListSheet
+      <ViewListSheet
         {...sheetProps}
-        title={
-          count > 0
-            ? t('map.list.inView', { count })
-            : t('map.list.nothingInView')
-        }
-        subtitle={count > 0 ? undefined : t('map.list.nothingInViewHint')}
-        features={features}
+        maxHeight={maxHeight * VIEW_LIST_HEIGHT_RATIO}
+        overlays={overlays}
       />
     );
   }
-  if (count > 1) {
+  if (selectedLocation) {
+    return (
+      <LocationStorySheet
+        key={getLocationId(selectedLocation)}
+        {...sheetProps}
+        location={selectedLocation}
+        timeWindow={timeWindow}
+      />
+    );
+  }
+  const leadStory = greatest(
+    features.filter(isStoryFeature),
+    computeImportance,
+  );
+  if (leadStory) {
+    return (
+      <MarkerStorySheet
+        key={features[0].id}
+        {...sheetProps}
+        lead={leadStory}
+        features={features}
+        timeWindow={timeWindow}
+        onZoom={() => selection.zoomToFeatures(features)}
+      />
+    );
+  }
+  if (features.length > 1) {
     return (
       <FeatureListSheet
         key={features[0].id}
         {...sheetProps}
-        title={t('map.list.here', { count })}
-        features={features}
+        title={t('map.list.here', { count: features.length })}
+        features={sortByImportance(features)}
       />
     );
   }
-  return count === 1 && <FeatureCard {...sheetProps} feature={features[0]} />;
+  return (
+    features.length === 1 && (
+      <FeatureCard {...sheetProps} feature={features[0]} />
+    )
+  );
 };

@@ -1,45 +1,58 @@
-import { Surface } from '../../components/common/Surface';
-import { Touchable } from '../../components/common/Touchable';
-import { MiniMap } from '../../components/maps/MiniMap';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { getLocationBounds } from '../../domain/locations/locationBounds';
 import { getConflictZones } from '../../domain/map/bundledLayers';
-import { useOpenMap } from '../../hooks/useOpenMap';
-import { CATEGORY_SYMBOLS } from '../../theme/symbols';
+import { buildStoryFeatures } from '../../domain/map/storyFeatures';
 import type { Bounds } from '../../types/geo.types';
 import type { LocationRef } from '../../types/location.types';
 import type { Story } from '../../types/story.types';
+import { MiniMapCard } from './MiniMapCard';
+
+const DEFAULT_HEIGHT = 220;
 
 interface StoryMiniMapProps {
+  /** The array must keep its identity between renders. */
   stories: readonly Story[];
   area: LocationRef | Bounds;
   name: string;
   height?: number;
 }
 
+/** The stories and conflict zones of an area. A country's own map counts its country-only stories in the caption. */
 export const StoryMiniMap = ({
   stories,
   area,
   name,
-  height = 210,
+  height = DEFAULT_HEIGHT,
 }: StoryMiniMapProps) => {
-  const openMap = useOpenMap();
-  const bounds = 'kind' in area ? getLocationBounds(area) : area;
-  const markers = stories.flatMap(({ id, lead: { lat, lon, category } }) =>
-    lat === null || lon === null
-      ? []
-      : { id, lat, lon, symbol: CATEGORY_SYMBOLS[category] },
-  );
+  const { t } = useTranslation();
+  const isLocation = 'kind' in area;
+
+  const { features, countryOnlyCount } = useMemo(() => {
+    const storyFeatures = buildStoryFeatures(stories);
+    const mappedFeatures = isLocation
+      ? storyFeatures.filter(
+          ({ report }) => report.locationPrecision !== 'country',
+        )
+      : storyFeatures;
+    return {
+      features: [...getConflictZones(), ...mappedFeatures],
+      countryOnlyCount: storyFeatures.length - mappedFeatures.length,
+    };
+  }, [stories, isLocation]);
+
   return (
-    <Surface>
-      <Touchable onPress={() => openMap(bounds)}>
-        <MiniMap
-          bounds={bounds}
-          markers={markers}
-          shapes={getConflictZones()}
-          height={height}
-          label={name}
-        />
-      </Touchable>
-    </Surface>
+    <MiniMapCard
+      bounds={isLocation ? getLocationBounds(area) : area}
+      features={features}
+      selectedLocation={isLocation ? area : undefined}
+      height={height}
+      label={t('map.detail.mapLabel', { name })}
+      caption={
+        countryOnlyCount > 0
+          ? t('map.miniMap.countryOnly', { count: countryOnlyCount })
+          : t('map.miniMap.caption')
+      }
+    />
   );
 };

@@ -91,7 +91,7 @@ const listFactEntries = (
       ];
     case 'scanOrigin':
       return [['networks', formatNumber(details.networkCount)]];
-    case 'cyberReport':
+    case 'story':
       return [];
   }
 };

@@ -1,12 +1,19 @@
-import { useCallback, useMemo, useRef, useState } from 'react';
-import { useLayoutSize } from '../../components/maps/useLayoutSize';
+import { startTransition, useCallback, useMemo, useRef, useState } from 'react';
 import { INITIAL_MAP_VIEW } from '../../config/mapLayers';
+import { clampZoom, fitBounds, panCamera } from '../../domain/map/camera';
 import { computeZoom, projectPosition } from '../../domain/map/projection';
+import type { Bounds } from '../../types/geo.types';
 import type {
   Camera,
   MapViewHandle,
+  Size,
   Viewport,
 } from '../../types/mapView.types';
+
+/** Keeps the edges of fitted bounds clear of the map's controls. */
+const FIT_PADDING_PX = 72;
+/** Exceeds the time in which a map animates a zoom and reports it. */
+const ZOOM_TARGET_TIMEOUT_MS = 800;
 
 const createInitialCamera = (width: number): Camera => {
   const { lat, lon, lonSpan } = INITIAL_MAP_VIEW;
@@ -17,20 +24,68 @@ const createInitialCamera = (width: number): Camera => {
 };
 
 /** Holds the last resting view, which survives a switch between the two maps. */
-export const useViewport = () => {
+export const useViewport = (size: Size, hasTiles: boolean) => {
   const mapRef = useRef<MapViewHandle>(null);
-  const { size, handleLayout } = useLayoutSize();
-  const [{ x, y, zoom }, handleCameraChange] = useState(() =>
+  const [{ x, y, zoom }, setCamera] = useState(() =>
     createInitialCamera(size.width),
   );
   const viewport = useMemo<Viewport>(
     () => ({ x, y, zoom, ...size }),
     [x, y, zoom, size],
   );
-  const animateCamera = useCallback(
-    (camera: Camera) => mapRef.current?.animateCamera(camera),
+
+  // React renders a transition in slices, so the new markers delay no gesture or tap.
+  const handleCameraChange = useCallback(
+    (camera: Camera) => startTransition(() => setCamera(camera)),
     [],
   );
 
-  return { mapRef, viewport, animateCamera, handleLayout, handleCameraChange };
+  const zoomTarget = useRef<number | null>(null);
+  const zoomTargetTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  const animateCamera = useCallback((camera: Camera) => {
+    zoomTarget.current = camera.zoom;
+    clearTimeout(zoomTargetTimer.current);
+    zoomTargetTimer.current = setTimeout(() => {
+      zoomTarget.current = null;
+    }, ZOOM_TARGET_TIMEOUT_MS);
+    mapRef.current?.animateCamera(camera);
+  }, []);
+
+  /** Continues from the target of a running animation, so every quick tap counts. */
+  const changeZoom = (zoomDelta: number) => {
+    const target = (zoomTarget.current ?? zoom) + zoomDelta;
+    animateCamera({
+      x,
+      y,
+      zoom: hasTiles ? target : clampZoom(target, size.width),
+    });
+  };
+
+  /** Fits `bounds` into the part of the map above `coveredHeight`. */
+  const showBounds = useCallback(
+    (
+      bounds: Bounds,
+      { paddingPx = FIT_PADDING_PX, coveredHeight = 0 } = {},
+    ) => {
+      const visibleSize = { ...size, height: size.height - coveredHeight };
+      const camera = panCamera(fitBounds(bounds, visibleSize, paddingPx), {
+        x: 0,
+        y: -coveredHeight / 2,
+      });
+      // The destination is drawn during the animation, and tiles that load meanwhile start there.
+      handleCameraChange(camera);
+      animateCamera(camera);
+    },
+    [size, handleCameraChange, animateCamera],
+  );
+
+  return {
+    mapRef,
+    viewport,
+    animateCamera,
+    changeZoom,
+    showBounds,
+    handleCameraChange,
+  };
 };

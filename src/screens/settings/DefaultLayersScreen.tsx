@@ -3,7 +3,7 @@ import { AppText } from '../../components/common/AppText';
 import { RowGroup } from '../../components/common/RowGroup';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { MAP_LAYERS } from '../../config/mapLayers';
-import { LAYER_SYMBOLS } from '../../theme/symbols';
+import { LAYER_SYMBOLS } from '../../theme/mapSymbols';
 import { toggleItem } from '../../utils/collections';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { ScrollContent } from '../common/ScrollContent';

@@ -1,77 +1,91 @@
 import { TIME_WINDOW_MS } from '../../config/events';
-import { MAP_LAYERS } from '../../config/mapLayers';
 import {
   getBases,
   getConflictZones,
   getPipelines,
 } from '../../domain/map/bundledLayers';
-import { buildCyberReportFeatures } from '../../domain/map/cyberReports';
-import { computeLayerStatus } from '../../domain/map/layerStatus';
-import type { TimeWindow } from '../../types/event.types';
+import { findRelatedStories } from '../../domain/map/relatedStories';
+import {
+  buildStoryFeatures,
+  isStoryLayerFeature,
+} from '../../domain/map/storyFeatures';
+import type { TimeWindow, WorldEvent } from '../../types/event.types';
+import type { LocationRef } from '../../types/location.types';
 import type { MapFeature, MapLayer } from '../../types/map.types';
 import type { FeaturesByLayer } from '../../types/mapView.types';
+import { hasEqualItems } from '../../utils/hasEqualItems';
 import type { RootState } from '../store.types';
 import { createAppSelector } from './createAppSelector';
-import { selectEvents } from './eventSelectors';
-import { selectWindowEndTime } from './newsStatusSelectors';
-import { selectPendingSourceIds } from './runtimeSelectors';
-import { selectAllSourceHealth } from './sourceSelectors';
+import { selectLayerEndTime } from './layerStatusSelectors';
+import { selectLocationStories } from './locationSelectors';
+import { selectStories } from './storySelectors';
 
 export const selectDefaultLayers = (state: RootState) =>
   state.preferences.mapLayers;
 
+// The features of a disabled source are omitted, because they would age without a warning.
 const selectDisabledSourceIds = (state: RootState) =>
   state.preferences.disabledSourceIds;
 
-const selectCyberReportFeatures = createAppSelector(
-  [selectEvents, selectDisabledSourceIds],
-  buildCyberReportFeatures,
-);
-
-/** Omits the features of a disabled source, which would age without a warning. */
-const selectLiveFeatures = createAppSelector(
-  [
-    state => state.mapFeatures.bySourceId,
-    selectDisabledSourceIds,
-    selectCyberReportFeatures,
-  ],
-  (featuresBySourceId, disabledSourceIds, reportFeatures) =>
+const selectProviderFeatures = createAppSelector(
+  [state => state.mapFeatures.bySourceId, selectDisabledSourceIds],
+  (featuresBySourceId, disabledSourceIds) =>
     Object.entries(featuresBySourceId)
       .filter(([sourceId]) => !disabledSourceIds.includes(sourceId))
-      .flatMap(([, features]) => features ?? [])
-      .concat(reportFeatures),
+      .flatMap(([, features]) => features ?? []),
 );
 
-const hasEqualItems = (a: MapFeature[], b: MapFeature[]) =>
-  a.length === b.length && a.every((feature, index) => feature === b[index]);
+const selectStoryFeatures = createAppSelector(
+  [selectStories, selectDisabledSourceIds],
+  (stories, disabledSourceIds) => {
+    const isEnabled = (id: string) => !disabledSourceIds.includes(id);
+    const hasEnabledSource = (event: WorldEvent) =>
+      event.sourceIds.some(isEnabled);
+    return buildStoryFeatures(stories).filter(
+      feature =>
+        isStoryLayerFeature(feature) &&
+        feature.story.reports.some(hasEnabledSource),
+    );
+  },
+);
 
-// A cluster index is keyed by its array, which must therefore survive the
-// clock's tick and changes to other layers.
-const createLiveLayerSelector = (layer: MapLayer) =>
+const createLiveLayerSelector = (
+  layer: MapLayer,
+  selectFeatures: (state: RootState) => MapFeature[],
+) =>
   createAppSelector(
     [
-      selectLiveFeatures,
-      selectWindowEndTime,
-      (_state, window: TimeWindow) => window,
+      selectFeatures,
+      state => selectLayerEndTime(state, layer),
+      (_state, window: TimeWindow) => TIME_WINDOW_MS[window],
     ],
-    (features, endTime, window) =>
+    (features, endTime, windowMs) =>
       features.filter(
         feature =>
           feature.layer === layer &&
-          endTime - (feature.observedAt ?? endTime) <= TIME_WINDOW_MS[window],
+          endTime - (feature.observedAt ?? endTime) <= windowMs,
       ),
+    // Sites are cached by array, which must survive the clock's tick and changes to other layers.
     { memoizeOptions: { resultEqualityCheck: hasEqualItems } },
   );
 
 /** Takes a time window, which the bundled layers ignore. */
 export const selectFeaturesByLayer = createAppSelector(
   [
-    createLiveLayerSelector('earthquakes'),
-    createLiveLayerSelector('wildfires'),
-    createLiveLayerSelector('cyber'),
-    createLiveLayerSelector('outages'),
+    createLiveLayerSelector('incidents', selectStoryFeatures),
+    createLiveLayerSelector('earthquakes', selectProviderFeatures),
+    createLiveLayerSelector('wildfires', selectProviderFeatures),
+    createLiveLayerSelector('outages', selectProviderFeatures),
+    createAppSelector(
+      [
+        createLiveLayerSelector('cyber', selectStoryFeatures),
+        createLiveLayerSelector('cyber', selectProviderFeatures),
+      ],
+      (storyFeatures, scanOrigins) => storyFeatures.concat(scanOrigins),
+    ),
   ],
-  (earthquakes, wildfires, cyber, outages): FeaturesByLayer => ({
+  (incidents, earthquakes, wildfires, outages, cyber): FeaturesByLayer => ({
+    incidents,
     bases: getBases(),
     conflictZones: getConflictZones(),
     pipelines: getPipelines(),
@@ -82,50 +96,30 @@ export const selectFeaturesByLayer = createAppSelector(
   }),
 );
 
+/** Finds a provider's or a bundled feature. A story has Item detail instead. */
 export const selectMapFeature = createAppSelector(
-  [selectLiveFeatures, (_state, featureId: string) => featureId],
-  (liveFeatures, featureId) =>
-    liveFeatures
+  [selectProviderFeatures, (_state, featureId: string) => featureId],
+  (providerFeatures, featureId) =>
+    providerFeatures
       .concat(getBases(), getConflictZones(), getPipelines())
       .find(feature => feature.id === featureId),
 );
 
-/** In the order of `MAP_LAYERS`. */
-export const selectLayerStatuses = createAppSelector(
-  [selectAllSourceHealth, selectPendingSourceIds],
-  (sources, pendingSourceIds) =>
-    MAP_LAYERS.map(layer => ({
-      layer,
-      status: computeLayerStatus(
-        sources.filter(({ definition }) => definition.layer === layer),
-        pendingSourceIds,
-      ),
-    })),
+/** Takes a bundled feature. Newest first. */
+export const selectRelatedStories = createAppSelector(
+  [selectStories, (_state, feature: MapFeature) => feature],
+  findRelatedStories,
 );
 
-const selectActiveStatuses = (state: RootState, layers: readonly MapLayer[]) =>
-  selectLayerStatuses(state)
-    .filter(({ layer }) => layers.includes(layer))
-    .map(({ status }) => status);
-
-/** The worst problem among `layers`, if any. */
-export const selectLayerWarning = (
+/** Returns a new array on each call, so compare results with `shallowEqual`. */
+export const selectLocationStoriesInWindow = (
   state: RootState,
-  layers: readonly MapLayer[],
+  location: LocationRef,
+  window: TimeWindow,
 ) => {
-  const statuses = selectActiveStatuses(state, layers);
-  return (['failed', 'stale'] as const).find(warning =>
-    statuses.some(status => status.state === warning),
-  );
-};
-
-/** The reason why one of `layers` has no data at all, so that an empty map is not read as a quiet one. */
-export const selectMissingDataReason = (
-  state: RootState,
-  layers: readonly MapLayer[],
-) => {
-  const statuses = selectActiveStatuses(state, layers);
-  return (['loading', 'failed', 'empty'] as const).find(reason =>
-    statuses.some(status => !status.hasData && status.state === reason),
+  const startTime =
+    selectLayerEndTime(state, 'incidents') - TIME_WINDOW_MS[window];
+  return selectLocationStories(state, location).filter(
+    story => story.lead.publishedAt >= startTime,
   );
 };

@@ -1,0 +1,112 @@
+import { filterByBox } from '../../../domain/map/featureGeometry';
+import { isCountryOnlyIncident } from '../../../domain/map/featureKinds';
+import { getBoxCenter } from '../../../domain/map/geometry';
+import {
+  getViewBox,
+  toScreenPoint,
+  toWorldPoint,
+} from '../../../domain/map/projection';
+import { getSites, type Site } from '../../../domain/map/sites';
+import type { MapLayer } from '../../../types/map.types';
+import type {
+  FeaturesByLayer,
+  MapMarker,
+  MapOverlays,
+  Viewport,
+} from '../../../types/mapView.types';
+import { memoizeByObject } from '../../../utils/memoizeByObject';
+import { clusterSites } from './clusterSites';
+import { buildCountryLabels } from './countryCounts';
+import { createMarker } from './createMarker';
+import { createOccupiedArea, type OccupiedArea } from './occupiedArea';
+
+/** In drawing order. */
+const SHAPE_LAYERS = ['conflictZones', 'pipelines'] as const;
+const MEASUREMENT_LAYERS = [
+  'earthquakes',
+  'wildfires',
+  'cyber',
+  'outages',
+] as const;
+
+/** A capsule needs more room than a disc. Bases are context, so they form the fewest clusters. */
+export const CLUSTER_RADII_PX = {
+  incidents: 36,
+  outages: 36,
+  cyber: 40,
+  wildfires: 44,
+  earthquakes: 54,
+  bases: 60,
+};
+
+const BASE_OFFSET_DISTANCES_PX = [15, 30];
+const BASE_OFFSET_DIRECTION_COUNT = 8;
+
+/** The offsets that a base tries, shortest first. */
+const BASE_OFFSETS_PX = [
+  { x: 0, y: 0 },
+  ...BASE_OFFSET_DISTANCES_PX.flatMap(distance =>
+    Array.from({ length: BASE_OFFSET_DIRECTION_COUNT }, (_, index) => {
+      const angle = (2 * Math.PI * index) / BASE_OFFSET_DIRECTION_COUNT;
+      return { x: distance * Math.cos(angle), y: distance * Math.sin(angle) };
+    }),
+  ),
+];
+
+const splitIncidentSites = memoizeByObject((sites: Site[]) => ({
+  pointSites: sites.filter(site => !isCountryOnlyIncident(site.lead)),
+  countrySites: sites.filter(site => isCountryOnlyIncident(site.lead)),
+}));
+
+const moveToFreePoint = (
+  marker: MapMarker,
+  viewport: Viewport,
+  area: OccupiedArea,
+): MapMarker => {
+  const origin = toScreenPoint(marker, viewport);
+  const box = area.reserveBox(origin, marker, BASE_OFFSETS_PX);
+  return box
+    ? { ...marker, ...toWorldPoint(getBoxCenter(box), viewport) }
+    : marker;
+};
+
+/**
+ * Describes what a map draws. Each feature in view is in exactly one marker or
+ * shape. A live marker is at its coordinates; country labels and bases avoid it.
+ */
+export const buildOverlays = (
+  featuresByLayer: Partial<FeaturesByLayer>,
+  viewport: Viewport,
+  formatCountry: (countryCode: string) => string,
+): MapOverlays => {
+  const getFeatures = (layer: MapLayer) => featuresByLayer[layer] ?? [];
+  const buildMarkers = (
+    layer: keyof typeof CLUSTER_RADII_PX,
+    sites = getSites(getFeatures(layer)),
+  ) => clusterSites(sites, viewport, CLUSTER_RADII_PX[layer]).map(createMarker);
+
+  const { pointSites, countrySites } = splitIncidentSites(
+    getSites(getFeatures('incidents')),
+  );
+  const liveMarkers = [
+    ...MEASUREMENT_LAYERS.flatMap(layer => buildMarkers(layer)),
+    ...buildMarkers('incidents', pointSites),
+  ];
+  const area = createOccupiedArea(viewport, liveMarkers);
+  const labels = buildCountryLabels(
+    countrySites,
+    viewport,
+    area,
+    formatCountry,
+  );
+  const baseMarkers = buildMarkers('bases').map(marker =>
+    moveToFreePoint(marker, viewport, area),
+  );
+
+  return {
+    markers: [...baseMarkers, ...labels, ...liveMarkers],
+    shapes: SHAPE_LAYERS.flatMap(layer =>
+      filterByBox(getFeatures(layer), getViewBox(viewport)),
+    ),
+  };
+};

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { Footnote } from '../../components/common/Footnote';
+import { TextButton } from '../../components/common/TextButton';
+import { SheetFooter, type SheetProps } from '../../components/maps/sheetParts';
+import { toLocationRef } from '../../domain/locations/locationRefs';
+import { getSites } from '../../domain/map/sites';
+import { useLocationFormatters } from '../../hooks/useLocationFormatters';
+import type { TimeWindow } from '../../types/event.types';
+import type { MapFeature } from '../../types/map.types';
+import type { StoryFeature } from '../../types/mapView.types';
+import { StorySheet } from './StorySheet';
+
+interface MarkerStorySheetProps extends SheetProps {
+  /** The most important story, whose location names the sheet. */
+  lead: StoryFeature;
+  features: readonly MapFeature[];
+  timeWindow: TimeWindow;
+  onZoom(): void;
+}
+
+/** The stories of a marker or of a country's count. */
+export const MarkerStorySheet = ({
+  lead,
+  onZoom,
+  ...sheetProps
+}: MarkerStorySheetProps) => {
+  const { t } = useTranslation();
+  const { formatLocationName } = useLocationFormatters();
+  const { locationName, locationPrecision } = lead.report;
+  const location = toLocationRef(lead.report);
+  const siteCount = getSites(sheetProps.features).length;
+  const name =
+    location && locationPrecision !== 'region'
+      ? formatLocationName(location)
+      : (locationName ?? t(`common.layers.${lead.layer}`));
+
+  return (
+    <StorySheet
+      {...sheetProps}
+      title={siteCount > 1 ? t('map.stories.andNearby', { name }) : name}
+      location={location}
+      toolbar={
+        siteCount > 1 ? (
+          <TextButton
+            icon="magnify-plus-outline"
+            label={t('map.stories.zoomToSites', { value: siteCount })}
+            onPress={onZoom}
+          />
+        ) : undefined
+      }
+      footer={
+        <SheetFooter>
+          <Footnote
+            icon="information-outline"
+            text={t(`map.stories.precision.${locationPrecision ?? 'exact'}`)}
+          />
+        </SheetFooter>
+      }
+    />
+  );
+};

@@ -1,14 +1,15 @@
 import { EMPTY_EVENT_CACHE } from '../../../../src/domain/events/eventCache';
 import { ingestHazards } from '../../../../src/domain/events/ingestHazards';
+import { runSteps } from '../../../../src/utils/steps';
 import { DAY_MS, HOUR_MS } from '../../../../src/utils/time';
 import { buildEvent, buildHazardRecord, NOW } from '../../../builders';
 
 const ingestDay = (hazards, cache = EMPTY_EVENT_CACHE) =>
-  ingestHazards(
+  runSteps(ingestHazards(
     cache,
     { hazards, completeSince: NOW - DAY_MS },
-    { source: { id: 'usgs', group: 'hazard' }, now: NOW },
-  );
+    { source: { id: 'usgs' }, now: NOW },
+  ));
 
 it('keeps distinct hazards that share a title', () => {
   expect(
@@ -67,4 +68,25 @@ it('moves an earthquake out of its swarm when its severity rises', () => {
   const revised = ingestDay([first, { ...second, severity: 3 }], cache).cache;
 
   expect(revised.items[0].storyId).toBe(second.id);
+});
+
+it('returns the same list for an unchanged hazard after a restart', () => {
+  const hazard = buildHazardRecord();
+  const cache = JSON.parse(JSON.stringify(ingestDay([hazard]).cache));
+
+  expect(ingestDay([hazard], cache).cache.items).toBe(cache.items);
+});
+
+it('keeps the stored id of a renumbered earthquake', () => {
+  const { cache } = ingestDay([buildHazardRecord({ id: 'usgs:at1' })]);
+  const renumbered = buildHazardRecord({ id: 'usgs:us1', aliasIds: ['usgs:at1'], severity: 4 });
+
+  expect(ingestDay([renumbered], cache).cache.items).toMatchObject([{ id: 'usgs:at1', severity: 4 }]);
+});
+
+it('merges two stored earthquakes that turn out to be one', () => {
+  const [first, second] = [buildHazardRecord(), buildHazardRecord()];
+  const { cache } = ingestDay([first, second]);
+
+  expect(ingestDay([{ ...first, aliasIds: [second.id] }], cache).cache.items).toMatchObject([{ id: first.id }]);
 });

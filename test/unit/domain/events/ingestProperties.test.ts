@@ -42,7 +42,7 @@ const ingestRecords = (cache, records) =>
     ingestNews(
       cache,
       { records },
-      { source: { id: 'dw', group: 'world' }, now: NOW },
+      { source: { id: 'dw', suppliesBreaking: true }, now: NOW },
     ).cache,
     NOW,
   );

@@ -1,4 +1,4 @@
-import { isInNewsSection } from '../../../../src/domain/events/isInNewsSection';
+import { isInNewsSection, isInWorldSection } from '../../../../src/domain/events/newsSections';
 import { buildNewsRecord } from '../../../builders';
 
 it.each([
@@ -6,9 +6,15 @@ it.each([
   ['https://wire.example/en/culture-minister-resigns/a-1', true],
   ['https://wire.example/commentary/minister-resigns', false],
   ['https://wire.example/en/tv-shows/focus/minister-resigns', false],
+])('classifies %s as news: %s', (url, expected) => {
+  expect(isInNewsSection(buildNewsRecord({ url }))).toBe(expected);
+});
+
+it.each([
+  ['https://wire.example/singapore/bus-fares-rise', true],
   ['https://www.channelnewsasia.com/east-asia/minister-resigns', true],
   ['https://www.channelnewsasia.com/singapore/bus-fares-rise', false],
   ['https://cnalifestyle.channelnewsasia.com/dining/noodles', false],
-])('classifies %s as news: %s', (url, expected) => {
-  expect(isInNewsSection(buildNewsRecord({ url }))).toBe(expected);
+])('classifies %s as world news: %s', (url, expected) => {
+  expect(isInWorldSection(buildNewsRecord({ url }))).toBe(expected);
 });

@@ -92,6 +92,7 @@ it('stores the records and the source statuses in one transaction', async () => 
     events: 'events/1/0',
     mapFeatures: 'mapFeatures/1/0',
     quotes: 'quotes/1/0',
+    seenRecords: 'seenRecords/1/0',
     sources: 'sources/1/0',
   });
 });

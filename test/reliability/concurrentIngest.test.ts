@@ -2,7 +2,10 @@ import { createFakeEventSource } from '../../dev/fakes/fakeSources';
 import * as analysis from '../../src/domain/headlines/analyzeHeadline';
 import { customFeedRemoved } from '../../src/store/actions';
 import { clearCache, deleteAllData } from '../../src/store/thunks/deleteData';
-import { refreshAllSources, refreshSource } from '../../src/store/thunks/refreshSources';
+import {
+  refreshAllSources,
+  refreshSource,
+} from '../../src/store/thunks/refreshSources';
 import { buildNewsRecord } from '../builders';
 import { createTestDependencies } from '../createTestDependencies';
 import { startStore } from '../startStore';
@@ -72,9 +75,9 @@ it('does not restore the events of a feed that is removed during another’s ing
 
   await store.dispatch(refreshSource('dw'));
 
-  expect(store.getState().events.items.flatMap(event => event.sourceIds)).toEqual(
-    Array(RECORD_COUNT).fill('dw'),
-  );
+  expect(
+    store.getState().events.items.flatMap(event => event.sourceIds),
+  ).toEqual(Array(RECORD_COUNT).fill('dw'));
 });
 
 it('analyses no unchanged record after a restart', async () => {

@@ -27,7 +27,9 @@ export const createArticleIndex = (
     }
   };
   const indexTitle = (event: WorldEvent): void =>
-    appendToGroup(eventsByTitleKey, getTitleKey(event), event);
+    [event, ...(event.earlierVersions ?? [])].forEach(version =>
+      appendToGroup(eventsByTitleKey, getTitleKey(version), event),
+    );
   const getCurrentVersions = (events: WorldEvent[] = []): WorldEvent[] =>
     events.map(event => savedEventsById.get(event.id) ?? event);
 

@@ -39,7 +39,7 @@ const createHazardEvent = (
     ...validateRecord(record, now),
     storyId: record.id,
     sourceIds: [source.id],
-    severityReason: SEVERITY_REASONS[record.hazard?.kind],
+    severityReason: SEVERITY_REASONS[record.hazard.kind],
     deathCount: null,
     sourceDomain: getDomain(record.url),
     fetchedAt: now,

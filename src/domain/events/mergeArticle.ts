@@ -80,14 +80,14 @@ export const mergeArticle = (
 ): WorldEvent | null => {
   const { index, listedTitles } = context;
   const version = findStoredVersion(event, context);
-  const stored = version ?? index.findByTitle(event);
-  if (!stored && !isEligible) {
-    return null;
-  }
   const isCorrection =
     version !== undefined &&
     isPublisherOf(version, context) &&
     !listedTitles.has(version.title);
+  const stored = isCorrection ? version : (index.findByTitle(event) ?? version);
+  if (!stored && !isEligible) {
+    return null;
+  }
   const merged = stored
     ? mergeCopy(stored, event, isCorrection)
     : separateFromOthersAtUrl(event, context);

@@ -65,9 +65,10 @@ const mergeContent = (
   if (getTitleKey(copy) === getTitleKey(stored)) {
     return updateAnalysis(stored, copy);
   }
-  // Another feed can still list a headline that the first has corrected.
+  // Another feed can still list a replaced headline. Only the first source can restore one.
   const isOutdated =
-    copy.sourceIds[0] !== stored.sourceIds[0] && hasEarlierTitle(stored, copy);
+    hasEarlierTitle(stored, copy) &&
+    !(isCorrection && copy.sourceIds[0] === stored.sourceIds[0]);
   return !isOutdated && (isCorrection || isEscalation(copy, stored))
     ? replaceHeadline(stored, copy)
     : stored;

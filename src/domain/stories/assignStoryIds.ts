@@ -2,13 +2,8 @@ import type { WorldEvent } from '../../types/event.types';
 import type { Steps } from '../../utils/steps';
 import { sliceByTime } from '../events/sliceByTime';
 import { createEventIndex } from './matching/createEventIndex';
-import {
-  createStoryLimits,
-  extendStoryLimits,
-  isWithinStoryLimits,
-  MAX_STORY_SPAN_MS,
-  type StoryLimits,
-} from './storyLimits';
+import { createStoryIndex } from './matching/createStoryIndex';
+import { MAX_STORY_SPAN_MS } from './storyLimits';
 
 // A step ends after 100 checks, and the search for a story costs about 8.
 const STEP_COST = 100;
@@ -16,39 +11,6 @@ const SEARCH_COST = 8;
 
 const compareByTime = (first: WorldEvent, second: WorldEvent): number =>
   first.publishedAt - second.publishedAt || (first.id < second.id ? -1 : 1);
-
-/** Holds the stories of the events added so far, oldest first. */
-const createStoryIndex = () => {
-  const eventIndex = createEventIndex();
-  const limitsByStoryId = new Map<string, StoryLimits>();
-
-  /** False for a story whose first report was not added, since that report is too old. */
-  const canJoinStory = (event: WorldEvent, storyId: string): boolean => {
-    const limits = limitsByStoryId.get(storyId);
-    return limits !== undefined && isWithinStoryLimits(event, limits);
-  };
-
-  return {
-    addEvent: (event: WorldEvent): void => {
-      const limits = limitsByStoryId.get(event.storyId);
-      if (limits) {
-        limitsByStoryId.set(event.storyId, extendStoryLimits(limits, event));
-      } else if (event.storyId === event.id) {
-        limitsByStoryId.set(event.storyId, createStoryLimits(event));
-      }
-      eventIndex.addEvent(event);
-    },
-
-    hasValidStoryId: (event: WorldEvent): boolean =>
-      event.storyId === event.id || canJoinStory(event, event.storyId),
-
-    findStoryId: (event: WorldEvent): string =>
-      eventIndex
-        .findMatches(event)
-        .find(({ storyId }) => canJoinStory(event, storyId))?.storyId ??
-      event.id,
-  };
-};
 
 /**
  * In the order of publication, each event joins the story of its best earlier
@@ -69,6 +31,7 @@ export function* assignStoryIds(
   }
   const stories = createStoryIndex();
   const changedEvents = createEventIndex();
+  const reducedStoryIds = new Set<string>();
   const replacements = new Map<WorldEvent, WorldEvent>();
   const isAffected = (event: WorldEvent): boolean =>
     changedIds.has(event.id) ||
@@ -82,6 +45,11 @@ export function* assignStoryIds(
     const regrouped = storyId === event.storyId ? event : { ...event, storyId };
     if (regrouped !== event) {
       replacements.set(event, regrouped);
+    }
+    // A story that has lost a report can accept one that it refused.
+    if (regrouped !== event && !reducedStoryIds.has(event.storyId)) {
+      reducedStoryIds.add(event.storyId);
+      stories.listEvents(event.storyId).forEach(changedEvents.addEvent);
     }
     if (regrouped !== event || changedIds.has(event.id)) {
       changedEvents.addEvent(regrouped);

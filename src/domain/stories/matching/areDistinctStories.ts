@@ -1,9 +1,12 @@
 import { HOUR_MS } from '../../../utils/time';
-import { isIncident } from '../../events/eventPredicates';
+import {
+  isIncident,
+  MIN_MAJOR_DEATH_COUNT,
+} from '../../events/eventPredicates';
 import { hasSharedTerm } from './extractTerms';
 import type { ReportProfile } from './reportProfile';
 
-const MIN_SERIES_INTERVAL_MS = 18 * HOUR_MS;
+const MIN_DAILY_INTERVAL_MS = 18 * HOUR_MS;
 
 /** Countries and parties identify no story, and a generic term or a toponym only an incident. */
 const shareSubject = (first: ReportProfile, second: ReportProfile): boolean =>
@@ -17,6 +20,22 @@ const shareSubject = (first: ReportProfile, second: ReportProfile): boolean =>
 const hasOwnNumber = (report: ReportProfile, other: ReportProfile): boolean =>
   report.numbers.some(number => !other.numbers.includes(number));
 
+const isFromNextDay = (earlier: ReportProfile, later: ReportProfile): boolean =>
+  later.event.publishedAt - earlier.event.publishedAt >= MIN_DAILY_INTERVAL_MS;
+
+/** A city at war is struck daily, so another small death count is another strike, unless the title calls it a rise. */
+const areDailyStrikes = (
+  earlier: ReportProfile,
+  later: ReportProfile,
+): boolean =>
+  later.isWarReport &&
+  isFromNextDay(earlier, later) &&
+  earlier.event.deathCount !== null &&
+  later.event.deathCount !== null &&
+  earlier.event.deathCount !== later.event.deathCount &&
+  earlier.event.deathCount < MIN_MAJOR_DEATH_COUNT &&
+  !later.titleTerms.terms.includes('rise');
+
 /** A daily war bulletin repeats its wording and changes only its figures. */
 const areSeriesInstallments = (
   earlier: ReportProfile,
@@ -24,8 +43,7 @@ const areSeriesInstallments = (
 ): boolean =>
   later.event.category === 'conflict' &&
   later.event.sourceDomain === earlier.event.sourceDomain &&
-  later.event.publishedAt - earlier.event.publishedAt >=
-    MIN_SERIES_INTERVAL_MS &&
+  isFromNextDay(earlier, later) &&
   hasOwnNumber(earlier, later) &&
   hasOwnNumber(later, earlier);
 
@@ -66,6 +84,7 @@ export const areDistinctStories = (
   later: ReportProfile,
 ): boolean =>
   !shareSubject(earlier, later) ||
+  areDailyStrikes(earlier, later) ||
   areSeriesInstallments(earlier, later) ||
   areDifferentDisasters(earlier, later) ||
   nameDifferentProducts(earlier, later);

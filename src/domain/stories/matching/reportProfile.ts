@@ -1,5 +1,6 @@
 import type { WorldEvent } from '../../../types/event.types';
 import { memoizeByObject } from '../../../utils/memoizeByObject';
+import { MAJOR_WAR_COUNTRIES } from '../../headlines/location/countryGroups';
 import { parseSummary, parseTitle } from '../../headlines/parseHeadline';
 import { findMainClauseEnd } from '../../headlines/text/mainClause';
 import {
@@ -18,6 +19,7 @@ export interface ReportProfile {
   /** The terms of the title and of the summary's lead. */
   textTerms: TermSet;
   numbers: number[];
+  isWarReport: boolean;
   /** Keys of `DISASTER_KINDS`. Empty outside `disaster`. */
   disasterKinds: string[];
 }
@@ -45,6 +47,9 @@ export const getReportProfile = memoizeByObject(
         extractTerms(parseSummary(event.summary)),
       ),
       numbers: listTerms(title.terms, 'number').map(Number),
+      isWarReport:
+        event.category === 'conflict' &&
+        MAJOR_WAR_COUNTRIES.has(event.countryCode),
       disasterKinds:
         event.category === 'disaster'
           ? title.words.flatMap(word => disasterKinds.get(word) ?? [])

@@ -3,7 +3,6 @@ import {
   isIncident,
   MIN_MAJOR_DEATH_COUNT,
 } from '../../events/eventPredicates';
-import { MAJOR_WAR_COUNTRIES } from '../../headlines/location/countryGroups';
 import { computeSimilarity, listTerms } from './extractTerms';
 import type { ReportProfile } from './reportProfile';
 
@@ -59,19 +58,16 @@ const hasFallingDeathCount: Feature = ({ event: earlier }, { event: later }) =>
 const areIncidents: Feature = (earlier, later) =>
   isIncident(earlier.event) && isIncident(later.event);
 
-const isWarReport = ({ event }: ReportProfile): boolean =>
-  event.category === 'conflict' && MAJOR_WAR_COUNTRIES.has(event.countryCode);
-
 /** A war has many incidents a day, all in the same words. */
 const includeWarReport: Feature = (earlier, later) =>
-  isWarReport(earlier) || isWarReport(later);
+  earlier.isWarReport || later.isWarReport;
 
 const areRareIncidents: Feature = (earlier, later) =>
   areIncidents(earlier, later) &&
   earlier.event.category === later.event.category &&
   earlier.event.countryCode === later.event.countryCode &&
   earlier.event.countryCode !== null &&
-  !isWarReport(earlier);
+  !earlier.isWarReport;
 
 const isCommentary = ({ event }: ReportProfile): boolean =>
   event.category !== 'breaking' && event.severity === 1;

@@ -4,12 +4,20 @@ import * as analysis from '../../../../src/domain/headlines/analyzeHeadline';
 import { buildNewsRecord, NOW } from '../../../builders';
 import { ingestRecords } from './ingestRecords';
 
-const records = [buildNewsRecord(), buildNewsRecord({ title: 'Poland appoints a new culture minister' })];
+const records = [
+  buildNewsRecord(),
+  buildNewsRecord({ title: 'Poland appoints a new culture minister' }),
+];
 
 /** Yonhap supplies no breaking items, so the second record is dropped. */
 const ingestAgain = (options = {}) => {
   const { cache, seenRecords } = ingestRecords(records, { id: 'yonhap' });
-  return ingestRecords(records, { id: 'yonhap', cache, seenRecords, ...options });
+  return ingestRecords(records, {
+    id: 'yonhap',
+    cache,
+    seenRecords,
+    ...options,
+  });
 };
 
 it('analyses a kept and a dropped record only once', () => {
@@ -21,7 +29,11 @@ it('analyses a kept and a dropped record only once', () => {
 });
 
 it('still counts the unchanged records', () => {
-  expect(ingestAgain()).toMatchObject({ validCount: 2, keptCount: 1, uncategorizedCount: 1 });
+  expect(ingestAgain()).toMatchObject({
+    validCount: 2,
+    keptCount: 1,
+    uncategorizedCount: 1,
+  });
 });
 
 it('keeps a dropped record once its country is watched', () => {
@@ -31,9 +43,15 @@ it('keeps a dropped record once its country is watched', () => {
 });
 
 it('stops at maxKeptCount, in the order of the response', () => {
-  const response = { records: [records[1], records[0], buildNewsRecord()], maxKeptCount: 1 };
+  const response = {
+    records: [records[1], records[0], buildNewsRecord()],
+    maxKeptCount: 1,
+  };
 
-  const { cache } = ingestNews(EMPTY_EVENT_CACHE, response, { source: { id: 'gdelt' }, now: NOW });
+  const { cache } = ingestNews(EMPTY_EVENT_CACHE, response, {
+    source: { id: 'gdelt' },
+    now: NOW,
+  });
 
   expect(cache.items).toMatchObject([{ url: records[0].url }]);
 });

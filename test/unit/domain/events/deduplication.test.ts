@@ -109,5 +109,7 @@ it.each([
 ])('lists each source that delivered the same %s', (_description, copy) => {
   const { cache } = ingestRecords([original]);
 
-  expect(ingestEvents([copy], { cache, id: 'npr' })).toMatchObject([{ sourceIds: ['dw', 'npr'] }]);
+  expect(ingestEvents([copy], { cache, id: 'npr' })).toMatchObject([
+    { sourceIds: ['dw', 'npr'] },
+  ]);
 });

@@ -4,26 +4,38 @@ import { removeSourceEvents } from '../../../../src/domain/events/removeSourceEv
 import { buildNewsRecord } from '../../../builders';
 import { ingestRecords } from './ingestRecords';
 
-const LOCAL_FEED_ID = BUILT_IN_SOURCES.find(source => source.kind === 'event' && !source.isScored).id;
+const LOCAL_FEED_ID = BUILT_IN_SOURCES.find(
+  source => source.kind === 'event' && !source.isScored,
+).id;
 
-const record = buildNewsRecord({ title: 'Spain deploys fighter jets to Lithuania' });
+const record = buildNewsRecord({
+  title: 'Spain deploys fighter jets to Lithuania',
+});
 
 const deliverFrom = (...sourceIds) =>
-  sourceIds.reduce((cache, id) => ingestRecords([record], { cache, id }).cache, undefined);
+  sourceIds.reduce(
+    (cache, id) => ingestRecords([record], { cache, id }).cache,
+    undefined,
+  );
 
 describe('removing an own feed', () => {
   it('removes the article and the deployment that only it delivered', () => {
-    expect(removeSourceEvents(deliverFrom('own'), 'own')).toMatchObject({ items: [], deployments: [] });
+    expect(removeSourceEvents(deliverFrom('own'), 'own')).toMatchObject({
+      items: [],
+      deployments: [],
+    });
   });
 
   it.each([
     ['own', 'dw'],
     ['dw', 'own'],
   ])('keeps what %s and then %s delivered', (first, second) => {
-    expect(removeSourceEvents(deliverFrom(first, second), 'own')).toMatchObject({
-      items: [{ sourceIds: ['dw'] }],
-      deployments: [{ assetType: 'fighter' }],
-    });
+    expect(removeSourceEvents(deliverFrom(first, second), 'own')).toMatchObject(
+      {
+        items: [{ sourceIds: ['dw'] }],
+        deployments: [{ assetType: 'fighter' }],
+      },
+    );
   });
 });
 

@@ -9,9 +9,18 @@ describe('a live blog', () => {
   const STRIKE = 'Live: air strike kills 34 at market in Sudan';
   const blog = { url: 'https://desk.example/live/sudan', publishedAt: NOW };
 
-  const retitleBlog = (firstTitle, title, now = NOW + 2 * DAY_MS, id = 'dw') => {
-    const { cache, seenRecords } = ingestRecords([{ ...blog, title: firstTitle }], { id });
-    return ingestRecords([{ ...blog, title }], { cache, seenRecords, now, id }).cache;
+  const retitleBlog = (
+    firstTitle,
+    title,
+    now = NOW + 2 * DAY_MS,
+    id = 'dw',
+  ) => {
+    const { cache, seenRecords } = ingestRecords(
+      [{ ...blog, title: firstTitle }],
+      { id },
+    );
+    return ingestRecords([{ ...blog, title }], { cache, seenRecords, now, id })
+      .cache;
   };
 
   it('that is retitled with another incident is a new event at its fetch time', () => {
@@ -28,15 +37,24 @@ describe('a live blog', () => {
   it('is revised when the death count of its incident rises', () => {
     const title = 'Live: air strike kills 51 at market in Sudan';
 
-    expect(retitleBlog(STRIKE, title, NOW + HOUR_MS).items).toMatchObject([{ title, publishedAt: NOW }]);
+    expect(retitleBlog(STRIKE, title, NOW + HOUR_MS).items).toMatchObject([
+      { title, publishedAt: NOW },
+    ]);
   });
 
   it('is a new event when it reports a similar incident two days later', () => {
-    expect(retitleBlog(STRIKE, 'Live: air strike kills 51 at market in Sudan').items).toHaveLength(2);
+    expect(
+      retitleBlog(STRIKE, 'Live: air strike kills 51 at market in Sudan').items,
+    ).toHaveLength(2);
   });
 
   it('is dated at its fetch if its first headline was dropped', () => {
-    const { items } = retitleBlog('Live: Sudan’s cabinet meets', STRIKE, NOW + DAY_MS, 'dabanga');
+    const { items } = retitleBlog(
+      'Live: Sudan’s cabinet meets',
+      STRIKE,
+      NOW + DAY_MS,
+      'dabanga',
+    );
 
     expect(items).toMatchObject([{ title: STRIKE, publishedAt: NOW + DAY_MS }]);
   });
@@ -44,20 +62,35 @@ describe('a live blog', () => {
   it('adds no event when its second headline is delivered again', () => {
     const cache = retitleBlog(TALKS, STRIKE);
 
-    expect(ingestEvents([{ ...blog, title: STRIKE }], { cache, now: NOW + 3 * DAY_MS })).toBe(cache.items);
+    expect(
+      ingestEvents([{ ...blog, title: STRIKE }], {
+        cache,
+        now: NOW + 3 * DAY_MS,
+      }),
+    ).toBe(cache.items);
   });
 });
 
 describe.each([
-  ['one link and their own guids', index => ({ url: 'https://alerts.example/current', guid: `a-${index}` })],
+  [
+    'one link and their own guids',
+    index => ({ url: 'https://alerts.example/current', guid: `a-${index}` }),
+  ],
   ['one link and no guids', () => ({ url: 'https://alerts.example/current' })],
-  ['a route in the fragment', index => ({ url: `https://portal.example/#/story/${index}` })],
+  [
+    'a route in the fragment',
+    index => ({ url: `https://portal.example/#/story/${index}` }),
+  ],
 ])('items with %s', (_description, buildIdentity) => {
   const records = [
     'Flood forces 400 families from homes in Malawi',
     'Wildfire closes highway in Chile',
     'Landslide kills three in Nepal',
-  ].map((title, index) => ({ title, publishedAt: NOW - (3 - index) * HOUR_MS, ...buildIdentity(index) }));
+  ].map((title, index) => ({
+    title,
+    publishedAt: NOW - (3 - index) * HOUR_MS,
+    ...buildIdentity(index),
+  }));
 
   it('are separate events', () => {
     expect(listTitles(ingestEvents(records))).toEqual(listTitles(records));
@@ -66,10 +99,9 @@ describe.each([
   it('keep their own dates when each replaces the one before', () => {
     const { cache } = ingestRecords([records[0]]);
 
-    expect(ingestEvents([records[1]], { cache }).map(event => event.publishedAt)).toEqual([
-      records[1].publishedAt,
-      records[0].publishedAt,
-    ]);
+    expect(
+      ingestEvents([records[1]], { cache }).map(event => event.publishedAt),
+    ).toEqual([records[1].publishedAt, records[0].publishedAt]);
   });
 
   it('keep their ids when the first leaves the feed', () => {
@@ -80,7 +112,10 @@ describe.each([
 });
 
 it('separates similar items at one link by their guids', () => {
-  const records = ['Shelling wounds six in Kherson', 'Shelling kills two in Kherson'].map((title, index) => ({
+  const records = [
+    'Shelling wounds six in Kherson',
+    'Shelling kills two in Kherson',
+  ].map((title, index) => ({
     title,
     url: 'https://alerts.example/current',
     guid: `a-${index}`,
@@ -90,7 +125,10 @@ it('separates similar items at one link by their guids', () => {
 });
 
 it('merges an article whose link and guid vary only by fragment', () => {
-  const records = ['Shelling wounds six in Kherson', 'Shelling wounds seven in Kherson'].map((title, index) => {
+  const records = [
+    'Shelling wounds six in Kherson',
+    'Shelling wounds seven in Kherson',
+  ].map((title, index) => {
     const url = `https://wire.example/kherson#${index}`;
     return { title, url, guid: url };
   });

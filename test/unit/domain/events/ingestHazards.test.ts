@@ -5,11 +5,13 @@ import { DAY_MS, HOUR_MS } from '../../../../src/utils/time';
 import { buildEvent, buildHazardRecord, NOW } from '../../../builders';
 
 const ingestDay = (hazards, cache = EMPTY_EVENT_CACHE) =>
-  runSteps(ingestHazards(
-    cache,
-    { hazards, completeSince: NOW - DAY_MS },
-    { source: { id: 'usgs' }, now: NOW },
-  ));
+  runSteps(
+    ingestHazards(
+      cache,
+      { hazards, completeSince: NOW - DAY_MS },
+      { source: { id: 'usgs' }, now: NOW },
+    ),
+  );
 
 it('keeps distinct hazards that share a title', () => {
   expect(
@@ -79,14 +81,22 @@ it('returns the same list for an unchanged hazard after a restart', () => {
 
 it('keeps the stored id of a renumbered earthquake', () => {
   const { cache } = ingestDay([buildHazardRecord({ id: 'usgs:at1' })]);
-  const renumbered = buildHazardRecord({ id: 'usgs:us1', aliasIds: ['usgs:at1'], severity: 4 });
+  const renumbered = buildHazardRecord({
+    id: 'usgs:us1',
+    aliasIds: ['usgs:at1'],
+    severity: 4,
+  });
 
-  expect(ingestDay([renumbered], cache).cache.items).toMatchObject([{ id: 'usgs:at1', severity: 4 }]);
+  expect(ingestDay([renumbered], cache).cache.items).toMatchObject([
+    { id: 'usgs:at1', severity: 4 },
+  ]);
 });
 
 it('merges two stored earthquakes that turn out to be one', () => {
   const [first, second] = [buildHazardRecord(), buildHazardRecord()];
   const { cache } = ingestDay([first, second]);
 
-  expect(ingestDay([{ ...first, aliasIds: [second.id] }], cache).cache.items).toMatchObject([{ id: first.id }]);
+  expect(
+    ingestDay([{ ...first, aliasIds: [second.id] }], cache).cache.items,
+  ).toMatchObject([{ id: first.id }]);
 });

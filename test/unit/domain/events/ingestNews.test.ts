@@ -95,18 +95,33 @@ describe('a headline without a category', () => {
 });
 
 describe('a regional feed’s headline without a category', () => {
-  const BEIRUT = { kind: 'city', name: 'Beirut', countryCode: 'LB', lat: 33.89, lon: 35.5, radiusKm: 25 };
+  const BEIRUT = {
+    kind: 'city',
+    name: 'Beirut',
+    countryCode: 'LB',
+    lat: 33.89,
+    lon: 35.5,
+    radiusKm: 25,
+  };
   const LEBANON = { kind: 'country', countryCode: 'LB' };
 
   it.each([
     ['kept in a watched country', 'Banks stay shut in Lebanon', LEBANON, 0, 1],
     ['kept in a watched city', 'Banks stay shut in Beirut', BEIRUT, 0, 1],
-    ['dropped if it names only the city’s country', 'Banks stay shut in Lebanon', BEIRUT, 0, 0],
+    [
+      'dropped if it names only the city’s country',
+      'Banks stay shut in Lebanon',
+      BEIRUT,
+      0,
+      0,
+    ],
     ['dropped at 6 hours old', 'Banks stay shut in Beirut', BEIRUT, 6, 0],
   ])('is %s', (_description, title, location, ageHours, expectedCount) => {
     const record = { title, publishedAt: NOW - ageHours * HOUR_MS };
 
-    expect(ingestEvents([record], { id: 'al-monitor', watchlist: [location] })).toHaveLength(expectedCount);
+    expect(
+      ingestEvents([record], { id: 'al-monitor', watchlist: [location] }),
+    ).toHaveLength(expectedCount);
   });
 });
 

@@ -6,12 +6,24 @@ import { buildNewsRecord, NOW } from '../../../builders';
 /** `id` is that of a built-in source, or else stands for an own feed. */
 export const ingestRecords = (
   records,
-  { cache = EMPTY_EVENT_CACHE, id = 'dw', now = NOW, watchlist = [], seenRecords = {} } = {},
+  {
+    cache = EMPTY_EVENT_CACHE,
+    id = 'dw',
+    now = NOW,
+    watchlist = [],
+    seenRecords = {},
+  } = {},
 ) =>
   ingestNews(
     cache,
     { records: records.map(buildNewsRecord) },
-    { source: findBuiltInSource(id) ?? { id, suppliesBreaking: true }, now, watchlist, seenRecords },
+    {
+      source: findBuiltInSource(id) ?? { id, suppliesBreaking: true },
+      now,
+      watchlist,
+      seenRecords,
+    },
   );
 
-export const ingestEvents = (records, options?) => ingestRecords(records, options).cache.items;
+export const ingestEvents = (records, options?) =>
+  ingestRecords(records, options).cache.items;

@@ -39,8 +39,13 @@ it.each([
 
 it('withdraws a deployment when its headline is corrected', () => {
   const url = 'https://wire.example/jets';
-  const { cache } = ingestRecords([{ url, title: 'Spain deploys fighter jets to Lithuania' }]);
-  const correction = { url, title: 'Spain denies sending fighter jets to Lithuania' };
+  const { cache } = ingestRecords([
+    { url, title: 'Spain deploys fighter jets to Lithuania' },
+  ]);
+  const correction = {
+    url,
+    title: 'Spain denies sending fighter jets to Lithuania',
+  };
 
   expect(ingestRecords([correction], { cache }).cache.deployments).toEqual([]);
 });

@@ -1,4 +1,7 @@
-import { isInNewsSection, isInWorldSection } from '../../../../src/domain/events/newsSections';
+import {
+  isInNewsSection,
+  isInWorldSection,
+} from '../../../../src/domain/events/newsSections';
 import { buildNewsRecord } from '../../../builders';
 
 it.each([

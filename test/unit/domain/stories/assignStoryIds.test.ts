@@ -3,7 +3,12 @@ import { applyEventChanges } from '../../../../src/domain/events/applyEventChang
 import { groupStories } from '../../../../src/domain/stories/groupStories';
 import * as scoring from '../../../../src/domain/stories/matching/scoreMatch';
 import { runSteps } from '../../../../src/utils/steps';
-import { buildReport, deliverEvents, listStoryIndexes, shareStory } from './storyHelpers';
+import {
+  buildReport,
+  deliverEvents,
+  listStoryIndexes,
+  shareStory,
+} from './storyHelpers';
 
 const FERRY_TITLE = 'Ferry capsizes off Lombok, 14 dead';
 
@@ -33,10 +38,16 @@ it('does not join two cities through a report that names only their country', ()
 });
 
 it('names a story after its next report when the first is removed', () => {
-  const [first, second, third] = [0, 1, 2].map(hour => buildReport(FERRY_TITLE, hour));
+  const [first, second, third] = [0, 1, 2].map(hour =>
+    buildReport(FERRY_TITLE, hour),
+  );
 
   const events = runSteps(
-    applyEventChanges(deliverEvents([first, second, third]), [], new Set([first.id])),
+    applyEventChanges(
+      deliverEvents([first, second, third]),
+      [],
+      new Set([first.id]),
+    ),
   );
 
   expect(events.map(event => event.storyId)).toEqual([second.id, second.id]);
@@ -81,12 +92,17 @@ it('gives the same stories in any order of arrival', () => {
     .array(fc.tuple(titleArbitrary, fc.nat(60)), { maxLength: 10 })
     .map(rows => rows.map(([title, hour]) => buildReport(title, hour)))
     .chain(reports =>
-      fc.tuple(fc.constant(reports), fc.shuffledSubarray(reports, { minLength: reports.length })),
+      fc.tuple(
+        fc.constant(reports),
+        fc.shuffledSubarray(reports, { minLength: reports.length }),
+      ),
     );
 
   fc.assert(
     fc.property(deliveryArbitrary, ([reports, deliveryOrder]) => {
-      expect(listStoryIndexes(reports, deliveryOrder)).toEqual(listStoryIndexes(reports));
+      expect(listStoryIndexes(reports, deliveryOrder)).toEqual(
+        listStoryIndexes(reports),
+      );
     }),
     { seed: 1, numRuns: 300 },
   );

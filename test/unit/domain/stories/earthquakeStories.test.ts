@@ -1,7 +1,11 @@
 import type { WorldEvent } from '../../../../src/types/event.types';
 import { buildReport, listStoryIndexes, shareStory } from './storyHelpers';
 
-const buildEarthquake = (magnitude: number, hour = 0, overrides: Partial<WorldEvent> = {}): WorldEvent =>
+const buildEarthquake = (
+  magnitude: number,
+  hour = 0,
+  overrides: Partial<WorldEvent> = {},
+): WorldEvent =>
   buildReport(`M ${magnitude} earthquake, 48 km E of Hualien, Taiwan`, hour, {
     layer: 'earthquakes',
     locationPrecision: 'exact',
@@ -33,18 +37,28 @@ describe('a report of an earthquake', () => {
   });
 
   it('does not join a minor earthquake without giving its magnitude', () => {
-    expect(shareStory(buildEarthquake(4.6), buildReport('Quake kills nine in Taiwan', 2))).toBe(false);
+    expect(
+      shareStory(
+        buildEarthquake(4.6),
+        buildReport('Quake kills nine in Taiwan', 2),
+      ),
+    ).toBe(false);
   });
 });
 
 describe('a swarm', () => {
   it('takes a minor earthquake 110 km away', () => {
-    expect(shareStory(buildEarthquake(5.1), buildEarthquake(4.6, 1, { lat: 25 }))).toBe(true);
+    expect(
+      shareStory(buildEarthquake(5.1), buildEarthquake(4.6, 1, { lat: 25 })),
+    ).toBe(true);
   });
 
   it('crosses the antimeridian', () => {
     expect(
-      shareStory(buildEarthquake(5.1, 0, { lon: -179.8 }), buildEarthquake(4.6, 1, { lon: 179.8 })),
+      shareStory(
+        buildEarthquake(5.1, 0, { lon: -179.8 }),
+        buildEarthquake(4.6, 1, { lon: 179.8 }),
+      ),
     ).toBe(true);
   });
 
@@ -57,10 +71,14 @@ describe('a swarm', () => {
   });
 
   it('does not start with a stronger earthquake', () => {
-    expect(shareStory(buildEarthquake(6.1), buildEarthquake(4.6, 1))).toBe(false);
+    expect(shareStory(buildEarthquake(6.1), buildEarthquake(4.6, 1))).toBe(
+      false,
+    );
   });
 
   it('ends 24 hours after its first earthquake', () => {
-    expect(listStoryIndexes([0, 15, 30].map(hour => buildEarthquake(4.6, hour)))).toEqual([0, 0, 2]);
+    expect(
+      listStoryIndexes([0, 15, 30].map(hour => buildEarthquake(4.6, hour))),
+    ).toEqual([0, 0, 2]);
   });
 });

@@ -9,7 +9,11 @@ const buildReports = (oldestOverrides = {}) => [
   buildEvent({ sourceDomain: 'a.example', severity: 4 }),
   buildEvent({ sourceDomain: 'a.example', storyId: 'main' }),
   buildEvent({ sourceDomain: 'b.example', id: 'main' }),
-  buildEvent({ sourceDomain: 'c.example', publishedAt: NOW - 6 * HOUR_MS, ...oldestOverrides }),
+  buildEvent({
+    sourceDomain: 'c.example',
+    publishedAt: NOW - 6 * HOUR_MS,
+    ...oldestOverrides,
+  }),
 ];
 
 it('finds a surge, and its story with the most publishers', () => {
@@ -37,20 +41,29 @@ it.each([
 });
 
 it('finds none in breaking items', () => {
-  const events = buildReports().map(event => ({ ...event, category: 'breaking' }));
+  const events = buildReports().map(event => ({
+    ...event,
+    category: 'breaking',
+  }));
 
   expect(findSurges(events, CONTEXT)).toEqual([]);
 });
 
 it('finds none before two days are covered', () => {
-  expect(findSurges(buildReports(), { ...CONTEXT, coveredHours: 47 })).toEqual([]);
+  expect(findSurges(buildReports(), { ...CONTEXT, coveredHours: 47 })).toEqual(
+    [],
+  );
 });
 
 it.each([
   [24, 1],
   [25, 0],
 ])('with %d earlier reports in the week, finds %d', (length, expectedCount) => {
-  const earlierReports = Array.from({ length }, () => buildEvent({ publishedAt: NOW - DAY_MS }));
+  const earlierReports = Array.from({ length }, () =>
+    buildEvent({ publishedAt: NOW - DAY_MS }),
+  );
 
-  expect(findSurges([...buildReports(), ...earlierReports], CONTEXT)).toHaveLength(expectedCount);
+  expect(
+    findSurges([...buildReports(), ...earlierReports], CONTEXT),
+  ).toHaveLength(expectedCount);
 });

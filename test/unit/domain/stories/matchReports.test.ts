@@ -35,16 +35,23 @@ it.each([
 
 it.each([
   ['an explainer', 'Why do ferries keep capsizing in Indonesia?'],
-  ['a consequence', 'Port chief resigns over inspections after ferry capsizes off Lombok'],
+  [
+    'a consequence',
+    'Port chief resigns over inspections after ferry capsizes off Lombok',
+  ],
 ])('separates %s from its incident', (_description, title) => {
-  expect(shareStory(buildReport(FERRY_TITLE), buildReport(title, 12))).toBe(false);
+  expect(shareStory(buildReport(FERRY_TITLE), buildReport(title, 12))).toBe(
+    false,
+  );
 });
 
 it('separates the installments of a daily series', () => {
   const [first, second] = [
     'Shelling kills 3, injures 21 in border towns over past day',
     'Shelling kills 4, injures 34 in border towns over past day',
-  ].map((title, day) => buildReport(title, day * 24, { sourceDomain: 'daily.example' }));
+  ].map((title, day) =>
+    buildReport(title, day * 24, { sourceDomain: 'daily.example' }),
+  );
 
   expect(shareStory(first, second)).toBe(false);
 });
@@ -56,4 +63,14 @@ it('does not match the function words of another language', () => {
   ].map(title => buildReport(title, 0, { language: 'fr' }));
 
   expect(shareStory(first, second)).toBe(false);
+});
+
+it('joins the next day’s report that the death count of a strike rose', () => {
+  const strike = buildReport('Russian missile strike kills 3 in Kharkiv');
+  const update = buildReport(
+    'Death toll from Kharkiv missile strike rises to 7',
+    22,
+  );
+
+  expect(shareStory(strike, update)).toBe(true);
 });

@@ -1,5 +1,8 @@
 import { createStory } from '../../../../src/domain/stories/groupStories';
-import { computeProminence, rankByProminence } from '../../../../src/domain/stories/prominence';
+import {
+  computeProminence,
+  rankByProminence,
+} from '../../../../src/domain/stories/prominence';
 import { DAY_MS, HOUR_MS } from '../../../../src/utils/time';
 import { buildEvent, buildStory, NOW } from '../../../builders';
 
@@ -9,7 +12,9 @@ const computeRatio = (story, baseStory = buildStory()) =>
   computeProminence(story, CONTEXT) / computeProminence(baseStory, CONTEXT);
 
 it('halves after 12 hours', () => {
-  expect(computeRatio(buildStory({ publishedAt: NOW - 12 * HOUR_MS }))).toBe(0.5);
+  expect(computeRatio(buildStory({ publishedAt: NOW - 12 * HOUR_MS }))).toBe(
+    0.5,
+  );
 });
 
 it('doubles in a surge', () => {
@@ -17,15 +22,26 @@ it('doubles in a surge', () => {
 });
 
 it('grows with the death count', () => {
-  expect(computeRatio(buildStory({ deathCount: 300 }), buildStory({ deathCount: 12 }))).toBeGreaterThan(1);
+  expect(
+    computeRatio(
+      buildStory({ deathCount: 300 }),
+      buildStory({ deathCount: 12 }),
+    ),
+  ).toBeGreaterThan(1);
 });
 
 it('is higher for a breaking story of five publishers than for one report of a fatal incident', () => {
   const reports = Array.from('abcde', name =>
-    buildEvent({ category: 'breaking', severity: 1, sourceDomain: `${name}.example` }),
+    buildEvent({
+      category: 'breaking',
+      severity: 1,
+      sourceDomain: `${name}.example`,
+    }),
   );
 
-  expect(computeRatio(createStory(reports), buildStory({ severity: 4 }))).toBeGreaterThan(1);
+  expect(
+    computeRatio(createStory(reports), buildStory({ severity: 4 })),
+  ).toBeGreaterThan(1);
 });
 
 describe('the age of a hazard', () => {
@@ -46,5 +62,7 @@ it.each([
 ])('ranks at most %d stories', (maxCount, expected) => {
   const stories = [3, 5, 1, 4].map(severity => buildStory({ severity }));
 
-  expect(rankByProminence(stories, CONTEXT, maxCount).map(story => story.severity)).toEqual(expected);
+  expect(
+    rankByProminence(stories, CONTEXT, maxCount).map(story => story.severity),
+  ).toEqual(expected);
 });

@@ -1,5 +1,9 @@
 import { createStory } from '../../../../src/domain/stories/groupStories';
-import { countPublishers, countRelatedReports, getPublisher } from '../../../../src/domain/stories/publishers';
+import {
+  countPublishers,
+  countRelatedReports,
+  getPublisher,
+} from '../../../../src/domain/stories/publishers';
 import { buildEvent } from '../../../builders';
 
 it.each([
@@ -19,13 +23,17 @@ it('counts the feeds of one publisher once', () => {
 });
 
 it('counts the other publishers of a story', () => {
-  const reports = ['a.example', 'a.example', 'b.example'].map(sourceDomain => buildEvent({ sourceDomain }));
+  const reports = ['a.example', 'a.example', 'b.example'].map(sourceDomain =>
+    buildEvent({ sourceDomain }),
+  );
 
   expect(countRelatedReports(createStory(reports))).toBe(1);
 });
 
 it('counts the other earthquakes of a swarm', () => {
-  const reports = Array.from({ length: 3 }, () => buildEvent({ layer: 'earthquakes', severity: 1 }));
+  const reports = Array.from({ length: 3 }, () =>
+    buildEvent({ layer: 'earthquakes', severity: 1 }),
+  );
 
   expect(countRelatedReports(createStory(reports))).toBe(2);
 });

@@ -8,7 +8,10 @@ const scoreTitles = (
   second: string,
   overrides: Partial<WorldEvent> = {},
 ): number =>
-  scoreMatch(getReportProfile(buildReport(first, 0, overrides)), getReportProfile(buildReport(second, 0, overrides)));
+  scoreMatch(
+    getReportProfile(buildReport(first, 0, overrides)),
+    getReportProfile(buildReport(second, 0, overrides)),
+  );
 
 const PROTEST_TITLES = [
   'Miners protest in Chile',
@@ -31,7 +34,10 @@ describe('scoreMatch', () => {
   });
 
   it('is lower in a war', () => {
-    const titles = ['Rockets hit fuel depot', 'Depot ablaze after rocket attack'] as const;
+    const titles = [
+      'Rockets hit fuel depot',
+      'Depot ablaze after rocket attack',
+    ] as const;
 
     expect(scoreTitles(...titles, { countryCode: 'UA' })).toBeLessThan(
       scoreTitles(...titles, { countryCode: 'CL' }),

@@ -21,10 +21,16 @@ export const buildReport = (
 
 /** Delivers `events` one at a time, and returns the cache. */
 export const deliverEvents = (events: WorldEvent[]): WorldEvent[] =>
-  events.reduce((stored, event) => runSteps(applyEventChanges(stored, [event])), []);
+  events.reduce(
+    (stored, event) => runSteps(applyEventChanges(stored, [event])),
+    [],
+  );
 
 /** Returns, for each of `events`, the index of its story's first report. */
-export const listStoryIndexes = (events: WorldEvent[], deliveryOrder = events): number[] => {
+export const listStoryIndexes = (
+  events: WorldEvent[],
+  deliveryOrder = events,
+): number[] => {
   const stored = deliverEvents(deliveryOrder);
   return events.map(event => {
     const { storyId } = stored.find(({ id }) => id === event.id);

@@ -5,7 +5,13 @@ import { SourceError } from '../../src/domain/sources/SourceError';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/utils/time';
 import { buildEvent, buildNewsRecord, NOW } from '../builders';
 import { createTestDependencies, storeEvents } from '../createTestDependencies';
-import { advanceTime, openTab, pullToRefresh, renderApp } from '../renderApp';
+import {
+  advanceTime,
+  openTab,
+  pullToRefresh,
+  renderApp,
+  renderTab,
+} from '../renderApp';
 
 const CACHED_AT = NOW - HOUR_MS;
 
@@ -27,7 +33,10 @@ describe.each([
     'fails',
     () => Promise.reject(new SourceError('httpStatus', 'HTTP status 503', 503)),
   ],
-  ['hangs', () => new Promise(() => {})],
+  [
+    'hangs',
+    ({ scheduleRequest }) => scheduleRequest(() => new Promise(() => {})),
+  ],
   [
     'returns a sign-in page',
     async () => ({
@@ -76,15 +85,14 @@ it.each([
   },
 );
 
-describe('with a source that answers after 3 s', () => {
+describe('with a source that responds after 3 s', () => {
   const launchOnFeed = async () => {
     const source = createFakeEventSource('dw', {
       delayMs: 3 * SECOND_MS,
       records: [buildNewsRecord()],
     });
     const dependencies = createTestDependencies({ sources: [source] });
-    await renderApp(dependencies);
-    await openTab('Feed');
+    await renderTab(dependencies, 'Feed');
     return dependencies;
   };
 

@@ -1,4 +1,5 @@
 import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
+import { trackNetworkErrors } from '../../../src/api/trackNetworkErrors';
 
 // axios selects its adapter on import, so React Native's class is installed first.
 global.XMLHttpRequest = jest.requireActual(
@@ -8,6 +9,8 @@ const { createHttpClient }: typeof import('../../../src/api/httpClient') =
   jest.requireActual('../../../src/api/httpClient');
 
 const { sendRequest } = NativeModules.Networking;
+
+const waitForNextTask = () => new Promise(resolve => setImmediate(resolve));
 
 /** Android is given the request id. iOS returns one through a callback. */
 const acceptNativeRequest = () => {
@@ -23,44 +26,81 @@ const acceptNativeRequest = () => {
   return { id, incrementalUpdates, withCredentials };
 };
 
-/** Sends a request, and answers it as the native module does. */
-const fetchFeed = async () => {
-  const result = createHttpClient().fetchText({
+/** Sends a request, and returns a function that emits its native events. */
+const startRequest = async (
+  httpClient = createHttpClient(trackNetworkErrors()),
+) => {
+  const reportProgress = jest.fn();
+  const result = httpClient.fetchText({
     url: 'https://wire.example/feed',
-    signal: new AbortController().signal,
+    scheduleRequest: send =>
+      send({ signal: new AbortController().signal, reportProgress }),
   });
-  await new Promise(resolve => setImmediate(resolve));
+  const outcome = result.catch(error => error);
+  await waitForNextTask();
   const { id, ...nativeOptions } = acceptNativeRequest();
-  DeviceEventEmitter.emit('didReceiveNetworkResponse', [
-    id,
-    200,
-    { ETag: '"v1"' },
-  ]);
-  DeviceEventEmitter.emit('didReceiveNetworkData', [id, '<rss/>']);
-  DeviceEventEmitter.emit('didCompleteNetworkResponse', [id, '', false]);
-  return { nativeOptions, response: await result };
+  const emitEvent = (name: string, ...values: unknown[]) => {
+    DeviceEventEmitter.emit(name, [id, ...values]);
+    return waitForNextTask();
+  };
+  return { outcome, nativeOptions, reportProgress, emitEvent };
 };
 
 describe("createHttpClient over React Native's XMLHttpRequest", () => {
-  it('returns the status, headers and body', async () => {
-    const { response } = await fetchFeed();
+  it('returns the status, headers, decoded body and final URL', async () => {
+    const body = '<?xml version="1.0" encoding="ISO-8859-1"?><a>Bogotá</a>';
+    const finalUrl = 'https://wire.example/rss';
+    const { outcome, emitEvent } = await startRequest();
 
-    expect(response).toEqual({
+    await emitEvent(
+      'didReceiveNetworkResponse',
+      200,
+      { ETag: '"v1"' },
+      finalUrl,
+    );
+    await emitEvent(
+      'didReceiveNetworkData',
+      Buffer.from(body, 'latin1').toString('base64'),
+    );
+    await emitEvent('didCompleteNetworkResponse', '', false);
+
+    expect(await outcome).toEqual({
       status: 200,
       headers: { etag: '"v1"' },
-      body: '<rss/>',
+      body,
+      finalUrl,
     });
   });
 
   it('disables cookies', async () => {
-    const { nativeOptions } = await fetchFeed();
+    const { nativeOptions } = await startRequest();
 
     expect(nativeOptions.withCredentials).toBe(false);
   });
 
-  it('disables incremental decoding, which drops text around an invalid byte', async () => {
-    const { nativeOptions } = await fetchFeed();
+  it('reports progress before the response is complete', async () => {
+    const { nativeOptions, reportProgress, emitEvent } = await startRequest();
 
-    expect(nativeOptions.incrementalUpdates).toBe(false);
+    await emitEvent('didReceiveNetworkDataProgress', 1400, -1);
+
+    expect(nativeOptions.incrementalUpdates).toBe(true);
+    expect(reportProgress).toHaveBeenCalled();
+  });
+
+  it('rejects each failed request with its own native message', async () => {
+    const httpClient = createHttpClient(trackNetworkErrors());
+    const first = await startRequest(httpClient);
+    const second = await startRequest(httpClient);
+
+    await second.emitEvent('didCompleteNetworkResponse', 'Certificate expired');
+    await first.emitEvent(
+      'didCompleteNetworkResponse',
+      'Unable to resolve host',
+    );
+
+    expect([await first.outcome, await second.outcome]).toMatchObject([
+      { code: 'network', message: 'Unable to resolve host' },
+      { code: 'network', message: 'Certificate expired' },
+    ]);
   });
 });

@@ -2,26 +2,31 @@ import type { RequestListener } from 'node:http';
 import { gzipSync } from 'node:zlib';
 import { version } from '../../../package.json';
 import { createHttpClient } from '../../../src/api/httpClient';
-import { MAX_RESPONSE_LENGTH } from '../../../src/api/limits';
-import type { HttpRequest } from '../../../src/types/http.types';
+import { MAX_RESPONSE_BYTES } from '../../../src/api/limits';
+import type { HttpRequest, Transfer } from '../../../src/types/http.types';
 import {
   startLoopbackServer,
   type LoopbackServer,
 } from './startLoopbackServer';
 
-const OVERSIZED_BODY = 'x'.repeat(MAX_RESPONSE_LENGTH + 1);
+const OVERSIZED_BODY = 'x'.repeat(MAX_RESPONSE_BYTES + 1);
 
 let server: LoopbackServer;
 
 const fetchFromServer = async (
   handleRequest: RequestListener,
-  overrides: Partial<HttpRequest> = {},
+  { headers, ...transfer }: Partial<HttpRequest & Transfer> = {},
 ) => {
   server = await startLoopbackServer(handleRequest);
   return createHttpClient().fetchText({
     url: server.origin,
-    signal: new AbortController().signal,
-    ...overrides,
+    headers,
+    scheduleRequest: send =>
+      send({
+        signal: new AbortController().signal,
+        reportProgress: () => {},
+        ...transfer,
+      }),
   });
 };
 

@@ -3,7 +3,12 @@ import { replayResponse } from '../../../scripts/sources/replayResponse';
 import { NOW } from '../../builders';
 import { getFixturePath, readFixture } from '../api/httpStubs';
 
-const runReplay = (sourceId: string, fileName: string, now: string) =>
+const runReplay = (
+  sourceId: string,
+  fileName: string,
+  now: string,
+  ...options: string[]
+) =>
   spawnSync(
     process.execPath,
     [
@@ -12,9 +17,13 @@ const runReplay = (sourceId: string, fileName: string, now: string) =>
       sourceId,
       getFixturePath(fileName),
       `--now=${now}`,
+      ...options,
     ],
     { encoding: 'utf8' },
   );
+
+const replayText = (sourceId: string, body: string, now: number) =>
+  replayResponse(sourceId, Buffer.from(body), now);
 
 describe('sources:replay', () => {
   it('prints the stored records with ISO times', () => {
@@ -44,9 +53,23 @@ describe('sources:replay', () => {
           updatedAt: '2027-01-08T11:50:00.000Z',
         },
       ]),
+      advisories: [],
+      chokepoints: [],
       skippedCount: 0,
       error: null,
     });
+  });
+
+  it('accepts a --query that starts with a minus sign', () => {
+    const { stdout } = runReplay(
+      'feed',
+      'atom.xml',
+      '2027-01-08T12:00:00Z',
+      '--query',
+      '-ransomware',
+    );
+
+    expect(JSON.parse(stdout)).toMatchObject({ events: [], error: null });
   });
 
   it('exits with 1 and names an invalid --now', () => {
@@ -59,11 +82,7 @@ describe('sources:replay', () => {
 
 describe('replayResponse', () => {
   it("reads a reader's own feed under the id feed", async () => {
-    const { events } = await replayResponse(
-      'feed',
-      readFixture('atom.xml'),
-      NOW,
-    );
+    const { events } = await replayText('feed', readFixture('atom.xml'), NOW);
 
     expect(events).toMatchObject([
       { sourceId: 'feed', category: 'cyber', countryCode: 'NO' },
@@ -71,7 +90,7 @@ describe('replayResponse', () => {
   });
 
   it('starts the error of a failed source with its code', async () => {
-    expect(await replayResponse('dw', '<html></html>', NOW)).toMatchObject({
+    expect(await replayText('dw', '<html></html>', NOW)).toMatchObject({
       events: [],
       error: expect.stringMatching(/^htmlResponse: /),
     });
@@ -83,14 +102,14 @@ describe('replayResponse', () => {
       'Yesterday',
     );
 
-    expect(await replayResponse('npr', body, NOW)).toMatchObject({
+    expect(await replayText('npr', body, NOW)).toMatchObject({
       skippedCount: 1,
       error: null,
     });
   });
 
   it("locates a GDELT article by its headline, not by its publisher's country", async () => {
-    const { events } = await replayResponse(
+    const { events } = await replayText(
       'gdelt',
       readFixture('gdelt.json'),
       NOW,
@@ -103,7 +122,7 @@ describe('replayResponse', () => {
   });
 
   it('stores no fleet tracker that is dated in the future', async () => {
-    const { deployments } = await replayResponse(
+    const { deployments } = await replayText(
       'usni',
       readFixture('usni.xml').replace('04 Jan 2027', '20 Jan 2027'),
       NOW,
@@ -115,7 +134,7 @@ describe('replayResponse', () => {
   });
 
   it('rejects an unknown source id', async () => {
-    await expect(replayResponse('unknown', '', NOW)).rejects.toThrow(
+    await expect(replayText('unknown', '', NOW)).rejects.toThrow(
       'SOURCE_ID "unknown" is not one of: dw,',
     );
   });

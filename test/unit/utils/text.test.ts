@@ -1,4 +1,4 @@
-import { foldText, truncateText } from '../../../src/utils/text';
+import { cleanText, foldText, truncateText } from '../../../src/utils/text';
 
 it.each([
   ['TÜRKİYE', 'turkiye'],
@@ -8,6 +8,18 @@ it.each([
   ['台北', '台北'],
 ])('folds %s to %s', (text, expected) => {
   expect(foldText(text)).toBe(expected);
+});
+
+it('removes control and direction characters', () => {
+  expect(cleanText('Port\u202e\u0000 \u2066closes\u2069\n')).toBe(
+    'Port closes',
+  );
+});
+
+it('keeps the joiners that Persian and emoji need', () => {
+  const text = 'می\u200cرود 👩\u200d🚒';
+
+  expect(cleanText(text)).toBe(text);
 });
 
 it('does not truncate text of exactly maxLength', () => {

@@ -1,10 +1,12 @@
-import {
-  readPlainTitle,
-  readSummary,
-} from '../../../../src/api/feeds/feedText';
+import { readPlainTitle } from '../../../../src/api/feeds/feedText';
 import { MAX_SUMMARY_HTML_LENGTH } from '../../../../src/api/limits';
+import { parseItem } from './feedHelpers';
 
 const TITLE = 'Port closes';
+
+const readSummary = async (xml: string) =>
+  (await parseItem(`<title>${TITLE}</title><description>${xml}</description>`))
+    .summary;
 
 describe('readPlainTitle', () => {
   it.each([
@@ -38,6 +40,14 @@ describe('readPlainTitle', () => {
     );
   });
 
+  it.each([
+    '&lt;div class="x"&gt;Port closes',
+    '<h2>Port</h2><mark>closes</mark>',
+    'Port closes<script>run()</script>',
+  ])('removes the markup of %j', xml => {
+    expect(readPlainTitle(xml)).toBe('Port closes');
+  });
+
   it('keeps a tag that is the subject of the headline', () => {
     expect(readPlainTitle('Flaw in &lt;script&gt; parsing')).toBe(
       'Flaw in <script> parsing',
@@ -45,7 +55,7 @@ describe('readPlainTitle', () => {
   });
 });
 
-describe('readSummary', () => {
+describe('summary', () => {
   it.each([
     [
       '&lt;p&gt;One.&lt;/p&gt;&lt;p&gt;Two &amp;amp; three.&lt;/p&gt;',
@@ -67,8 +77,8 @@ describe('readSummary', () => {
       '<![CDATA[<figure><img src="a"><figcaption>Photo</figcaption></figure>Text.]]>',
       'Text.',
     ],
-  ])('converts %j to text', (xml, expected) => {
-    expect(readSummary(xml, TITLE)).toBe(expected);
+  ])('converts %j to text', async (xml, expected) => {
+    expect(await readSummary(xml)).toBe(expected);
   });
 
   it.each([
@@ -79,35 +89,36 @@ describe('readSummary', () => {
     'Continue reading...',
     'Read more »',
     'DW has more.',
-  ])('removes the tail %j', tail => {
-    expect(readSummary(`Ships wait. ${tail}`, TITLE)).toBe('Ships wait.');
+  ])('removes the tail %j', async tail => {
+    expect(await readSummary(`Ships wait. ${tail}`)).toBe('Ships wait.');
   });
 
-  it('removes the dateline of a news agency', () => {
-    expect(
-      readSummary('WASHINGTON, Jan. 8 (Yonhap) -- Ships wait.', TITLE),
-    ).toBe('Ships wait.');
-  });
+  it.each(['WASHINGTON, Jan. 8 (Yonhap) --', 'Taipei, Oct. 16 (CNA)'])(
+    'removes the dateline %j',
+    async dateline => {
+      expect(await readSummary(`${dateline} Ships wait.`)).toBe('Ships wait.');
+    },
+  );
 
-  it('keeps a sentence that only starts like an attribution', () => {
+  it('keeps a sentence that only starts like an attribution', async () => {
     const text = 'Ships wait. The post office is shut.';
 
-    expect(readSummary(text, TITLE)).toBe(text);
+    expect(await readSummary(text)).toBe(text);
   });
 
-  it('marks a sentence that the publisher truncated', () => {
-    expect(readSummary('Ships wait outside the [...]', TITLE)).toBe(
+  it('marks a sentence that the publisher truncated', async () => {
+    expect(await readSummary('Ships wait outside the [...]')).toBe(
       'Ships wait outside the…',
     );
   });
 
-  it('returns nothing for a summary that repeats the title', () => {
-    expect(readSummary(TITLE, TITLE)).toBe('');
+  it('returns nothing for a summary that repeats the title', async () => {
+    expect(await readSummary(TITLE)).toBe('');
   });
 
-  it('leaves no partial tag where it truncates long markup', () => {
+  it('leaves no partial tag where it truncates long markup', async () => {
     const image = `<img src="data:${'A'.repeat(MAX_SUMMARY_HTML_LENGTH)}">`;
 
-    expect(readSummary(`<![CDATA[Text.${image}]]>`, TITLE)).toBe('Text.');
+    expect(await readSummary(`<![CDATA[Text.${image}]]>`)).toBe('Text.');
   });
 });

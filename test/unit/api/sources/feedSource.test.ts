@@ -35,6 +35,32 @@ describe('createFeedSource', () => {
     ]);
   });
 
+  it('ignores the language that a built-in feed declares', async () => {
+    const client = createStubClient(
+      '<rss><channel><language>ko</language><item></item></channel></rss>',
+    );
+
+    const { records } = await createFeedSource(client, {
+      ...FEED,
+      id: 'yonhap',
+    }).fetchEvents(buildSourceRequest());
+
+    expect(records).toMatchObject([{ language: 'en' }]);
+  });
+
+  it('resolves a link against the URL after redirects', async () => {
+    const client = createStubClient({
+      body: '<rss><channel><item><link>1</link></item></channel></rss>',
+      finalUrl: 'https://new.example/en/feed',
+    });
+
+    const { records } = await createFeedSource(client, FEED).fetchEvents(
+      buildSourceRequest(),
+    );
+
+    expect(records).toMatchObject([{ url: 'https://new.example/en/1' }]);
+  });
+
   it('treats 304 as a success that keeps the cursor', async () => {
     const source = createFeedSource(createStubClient({ status: 304 }), FEED);
 

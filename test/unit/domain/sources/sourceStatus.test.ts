@@ -1,22 +1,27 @@
 import { API_SOURCES } from '../../../../src/config/sources';
 import {
-  applyFailure,
-  applySuccess,
   createSourceStatus,
+  recordFailure,
+  recordSuccess,
 } from '../../../../src/domain/sources/sourceStatus';
 import { MINUTE_MS } from '../../../../src/utils/time';
 import { NOW } from '../../../builders';
 
+const buildOutcome = sourceId => ({
+  source: API_SOURCES[sourceId],
+  requestedAt: NOW,
+  now: NOW,
+});
+
 const applyError = (sourceId, code, consecutiveErrorCount) =>
-  applyFailure(
-    API_SOURCES[sourceId],
+  recordFailure(
     { ...createSourceStatus(sourceId), consecutiveErrorCount },
-    { code, httpStatus: null },
-    NOW,
+    { ...buildOutcome(sourceId), failure: { code, httpStatus: null } },
   );
 
 it.each([
-  ['gdelt', 'rateLimited', [5, 5, 15, 30, 60, 60]],
+  ['usgs', 'rateLimited', [5, 5, 15, 30, 60, 60]],
+  ['gdelt', 'rateLimited', [5, 5, 15, 15, 15]],
   ['yahoo', 'rateLimited', [15, 30, 60, 60]],
   ['usgs', 'timeout', [0, 0, 1, 2, 5, 15, 15]],
 ])(
@@ -32,8 +37,13 @@ it.each([
 );
 
 it('clears the errors and the backoff on success', () => {
-  expect(applySuccess(applyError('usgs', 'timeout', 3), NOW)).toEqual({
+  const status = applyError('usgs', 'timeout', 3);
+
+  expect(
+    recordSuccess(status, { ...buildOutcome('usgs'), skipReasons: [] }),
+  ).toEqual({
     ...createSourceStatus('usgs'),
+    lastAttemptAt: NOW,
     lastSuccessAt: NOW,
   });
 });

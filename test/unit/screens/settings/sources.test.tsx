@@ -1,12 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeEventSource } from '../../../../dev/fakes/fakeSources';
+import { SourceError } from '../../../../src/domain/sources/SourceError';
 import type { Source } from '../../../../src/types/source.types';
-import { MINUTE_MS, SECOND_MS } from '../../../../src/utils/time';
-import { buildNewsRecord } from '../../../builders';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../../../src/utils/time';
+import { buildNewsRecord, NOW } from '../../../builders';
 import { createTestDependencies } from '../../../createTestDependencies';
-import { advanceTime, pressButton } from '../../../renderApp';
-import { storePreferences } from '../../../settingsFixtures';
-import { openSettings, openSources } from './openScreens';
+import {
+  advanceTime,
+  pressButton,
+  pressByRole,
+  renderScreen,
+} from '../../../renderApp';
+import { createSpySource, storePreferences } from '../../../settingsFixtures';
+
+const openSources = dependencies => renderScreen(dependencies, 'Sources');
 
 const openSourcesWith = (...sources: Source[]) =>
   openSources(createTestDependencies({ sources }));
@@ -22,19 +29,25 @@ it('summarizes the sources in Settings', async () => {
   });
   await storePreferences(dependencies, { disabledSourceIds: ['cna'] });
 
-  await openSettings(dependencies);
+  await renderScreen(dependencies, 'Settings');
 
   expect(getRow('Sources')).toHaveTextContent(
     /1 working, 1 needs attention, 1 off/,
   );
 });
 
-it('shows the record and skipped counts of a working source', async () => {
-  const records = [buildNewsRecord(), buildNewsRecord({ publishedAt: null })];
+it('shows the record, kept and skipped counts of a working source', async () => {
+  const records = [
+    buildNewsRecord(),
+    buildNewsRecord({ publishedAt: NOW - 8 * DAY_MS }),
+    buildNewsRecord({ publishedAt: null }),
+  ];
 
   await openSourcesWith(createFakeEventSource('dw', { records }));
 
-  expect(getRow('DW')).toHaveTextContent(/1 record, 1 skipped · just now/);
+  expect(getRow('DW')).toHaveTextContent(
+    /2 records, 1 kept, 1 skipped · just now/,
+  );
 });
 
 it('does not count an unchecked source as working', async () => {
@@ -57,7 +70,7 @@ it('lists a source that needs attention first', async () => {
 
   const [firstRow] = screen.getAllByRole('button', { name: /^(DW|TWZ)$/ });
 
-  expect(firstRow).toHaveTextContent(/TWZ.*Service error.*Stale/);
+  expect(firstRow).toHaveTextContent(/TWZ.*Service error.*No answer yet/);
 });
 
 it('describes a timeout in plain words', async () => {
@@ -70,10 +83,10 @@ it('describes a timeout in plain words', async () => {
 });
 
 it('gives the time of the data that a failed source last delivered', async () => {
-  const reply = { status: 200 };
-  await openSourcesWith(createFakeEventSource('dw', reply));
+  const response = { status: 200 };
+  await openSourcesWith(createFakeEventSource('dw', response));
 
-  reply.status = 403;
+  response.status = 403;
   await advanceTime(5 * MINUTE_MS);
 
   expect(getRow('DW')).toHaveTextContent(/Access refused · data from 12:00/);
@@ -105,6 +118,41 @@ it('counts a source as failing after three errors', async () => {
   await pressButton('Refresh');
 
   expect(screen.getByLabelText('Failing: 1')).toBeVisible();
+});
+
+it('describes a partial response', async () => {
+  const partialError = new SourceError('httpStatus', 'HTTP status 400', 400);
+
+  await openSourcesWith(createFakeEventSource('dw', { partialError }));
+
+  expect(getRow('DW')).toHaveTextContent(/some data is missing.*Partial/);
+});
+
+describe('a local feed', () => {
+  const openLocalFeeds = async () => {
+    const source = createSpySource('meduza');
+    await openSourcesWith(source);
+    await pressButton('Show all 18 local feeds');
+    return source;
+  };
+
+  it('is listed with its host', async () => {
+    await openLocalFeeds();
+
+    expect(
+      screen.getByRole('switch', { name: 'Meduza', checked: false }),
+    ).toHaveTextContent(/meduza\.io/);
+  });
+
+  it('is not requested until it is switched on', async () => {
+    const { fetchEvents } = await openLocalFeeds();
+    await pressButton('Refresh');
+    expect(fetchEvents).not.toHaveBeenCalled();
+
+    await pressByRole('switch', 'Meduza');
+
+    expect(fetchEvents).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe('Log', () => {

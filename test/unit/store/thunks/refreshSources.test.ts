@@ -1,10 +1,14 @@
 import {
   createFakeEventSource,
   createFakeMapSource,
+  createFakeMarketSource,
 } from '../../../../dev/fakes/fakeSources';
+import { refreshSources } from '../../../../src/store/thunks/refreshSources';
 import { toggleSource } from '../../../../src/store/thunks/toggleSource';
 import { SECOND_MS } from '../../../../src/utils/time';
 import { buildHazardRecord, buildNewsRecord } from '../../../builders';
+import { createTestDependencies } from '../../../createTestDependencies';
+import { startStore } from '../../../startStore';
 import { startWithSources } from './startWithSources';
 
 it('stores a response without waiting for a slower source', async () => {
@@ -19,7 +23,7 @@ it('stores a response without waiting for a slower source', async () => {
   expect(getState().events.items).toHaveLength(1);
 });
 
-it('keeps the events of two sources that answer at the same time', async () => {
+it('keeps the events of two sources that respond at the same time', async () => {
   const { refreshAll, getState } = await startWithSources(
     createFakeEventSource('dw', { records: [buildNewsRecord()] }),
     createFakeMapSource('usgs', { hazards: [buildHazardRecord()] }),
@@ -33,6 +37,9 @@ it('keeps the events of two sources that answer at the same time', async () => {
 it.each([
   ['dw', 10],
   ['gdelt', 30],
+  ['gdacs', 30],
+  ['eonet', 30],
+  ['ioda', 30],
 ])('times out %s after %d s', async (sourceId, timeoutSeconds) => {
   const { refreshAll, getHealth } = await startWithSources(
     createFakeEventSource(sourceId, { delayMs: Infinity }),
@@ -46,7 +53,20 @@ it.each([
   expect(getHealth().status.lastError.code).toBe('timeout');
 });
 
-it('resolves while GDELT is still pending', async () => {
+it('resolves refreshSources only when a slow source has settled', async () => {
+  const { dispatch, getHealth } = await startWithSources(
+    createFakeEventSource('gdelt', { delayMs: 14 * SECOND_MS }),
+  );
+
+  const finalState = dispatch(refreshSources(() => true)).then(
+    () => getHealth().state,
+  );
+  await jest.advanceTimersByTimeAsync(14 * SECOND_MS);
+
+  expect(await finalState).toBe('ok');
+});
+
+it('resolves a manual refresh while GDELT is still pending', async () => {
   const { refreshAll, getState } = await startWithSources(
     createFakeEventSource('gdelt', { delayMs: 14 * SECOND_MS }),
   );
@@ -117,4 +137,53 @@ it('does not request a disabled source', async () => {
   await refreshAll();
 
   expect(source.fetchEvents).not.toHaveBeenCalled();
+});
+
+it('discards a response that is canceled during ingest', async () => {
+  const dependencies = createTestDependencies({
+    sources: [
+      createFakeEventSource('dw', {
+        records: Array.from({ length: 60 }, () => buildNewsRecord()),
+      }),
+    ],
+    yieldToEventLoop: () => new Promise(resolve => setTimeout(resolve, 10)),
+  });
+  const { dispatch, getState } = await startStore(dependencies);
+  dispatch(refreshSources(() => true));
+  await jest.advanceTimersByTimeAsync(5);
+
+  dispatch(toggleSource('dw'));
+  await jest.advanceTimersByTimeAsync(SECOND_MS);
+
+  expect(getState().events.items).toEqual([]);
+});
+
+describe('a fallback source', () => {
+  it.each([
+    [200, false],
+    [503, true],
+  ])(
+    'after status %d from its primary source, is requested: %s',
+    async (status, isRequested) => {
+      const { refreshAll, getHealth } = await startWithSources(
+        createFakeMarketSource('coingecko'),
+        createFakeMarketSource('yahoo', { status }),
+      );
+
+      await refreshAll();
+
+      expect(getHealth().status.lastAttemptAt !== null).toBe(isRequested);
+    },
+  );
+
+  it('is requested while its primary source is disabled', async () => {
+    const { refreshAll, dispatch, getHealth } = await startWithSources(
+      createFakeMarketSource('coingecko'),
+    );
+    dispatch(toggleSource('yahoo'));
+
+    await refreshAll();
+
+    expect(getHealth().state).toBe('ok');
+  });
 });

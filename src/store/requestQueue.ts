@@ -21,6 +21,9 @@ export const SLOT_COUNT = 4;
 /** On a good connection, a request is complete after this time. */
 export const SLOW_REQUEST_MS = 2 * SECOND_MS;
 
+/** For a bulk request that is still receiving data at its timeout. 118 KB take over 7 s at 128 kbit/s. */
+export const MAX_DOWNLOAD_MS = 30 * SECOND_MS;
+
 interface QueuedRequest {
   priority: RequestPriority;
   /** The slots that the request needs to be sent, and then occupies. */
@@ -28,20 +31,28 @@ interface QueuedRequest {
   start(): void;
 }
 
-/** Aborts the signal of `run` if it rejects or exceeds `timeoutMs`. */
+/** Aborts the signal of `run` if it rejects or times out. If `canExtend` holds after `timeoutMs`, the limit is `MAX_DOWNLOAD_MS`. */
 const runWithTimeout = async <Result>(
   timeoutMs: number,
+  canExtend: () => boolean,
   run: (signal: AbortSignal) => Promise<Result>,
 ): Promise<Result> => {
   const controller = new AbortController();
   const timeout = createDeferred<never>();
-  const timer = setTimeout(
-    () =>
-      timeout.reject(
-        new SourceError('timeout', `No response within ${timeoutMs} ms`),
-      ),
-    timeoutMs,
-  );
+  const rejectRequest = (elapsedMs: number) =>
+    timeout.reject(
+      new SourceError('timeout', `No response within ${elapsedMs} ms`),
+    );
+  let timer = setTimeout(() => {
+    if (canExtend()) {
+      timer = setTimeout(
+        () => rejectRequest(MAX_DOWNLOAD_MS),
+        MAX_DOWNLOAD_MS - timeoutMs,
+      );
+    } else {
+      rejectRequest(timeoutMs);
+    }
+  }, timeoutMs);
   try {
     return await Promise.race([timeout.promise, run(controller.signal)]);
   } catch (error) {
@@ -124,7 +135,8 @@ export const createRequestQueue = () => {
     try {
       await Promise.race([cancellation, admission.promise]);
       const { reportProgress, stopMonitoring } = monitorProgress(request);
-      return await runWithTimeout(timeoutMs, signal =>
+      const isBulkDownload = () => priority === 'bulk' && request.slotCount > 0;
+      return await runWithTimeout(timeoutMs, isBulkDownload, signal =>
         Promise.race([cancellation, send({ signal, reportProgress })]),
       ).finally(stopMonitoring);
     } finally {

@@ -1,9 +1,6 @@
 import type { Hue } from '../../theme/colors';
-import {
-  CATEGORY_SYMBOLS,
-  LAYER_SYMBOLS,
-  type IconSymbol,
-} from '../../theme/symbols';
+import { LAYER_SYMBOLS } from '../../theme/mapSymbols';
+import { CATEGORY_SYMBOLS, type IconSymbol } from '../../theme/symbols';
 import type {
   SourceDefinition,
   SourceGroup,

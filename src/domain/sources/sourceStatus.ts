@@ -29,11 +29,6 @@ export const createSourceStatus = (sourceId: string): SourceStatus => ({
   skippedCount: 0,
 });
 
-export const isScoringSource = ({
-  group,
-}: Pick<SourceDefinition, 'group'>): boolean =>
-  group === 'world' || group === 'regional' || group === 'aggregator';
-
 export const computeIntervalMs = (
   source: SourceDefinition,
   refreshMinutes: number,
@@ -104,25 +99,6 @@ export const recordSuccess = (
     }),
   };
 };
-
-export const applySuccess = (
-  status: SourceStatus,
-  now: number,
-): SourceStatus => ({
-  ...status,
-  lastSuccessAt: now,
-  lastError: null,
-  consecutiveErrorCount: 0,
-  backoffUntil: null,
-});
-
-export const applyFailure = (
-  source: SourceDefinition,
-  status: SourceStatus,
-  failure: SourceFailure,
-  now: number,
-): SourceStatus =>
-  recordFailure(status, { source, failure, now, requestedAt: now });
 
 export const resetSuccess = (status: SourceStatus): SourceStatus => ({
   ...status,

@@ -41,6 +41,7 @@ describe('sources:replay', () => {
       instruments: expect.arrayContaining([
         {
           symbol: 'BZ=F',
+          sourceId: 'yahoo',
           name: 'Brent oil',
           group: 'commodity',
           price: 82,

@@ -128,14 +128,34 @@ describe('the timeout', () => {
     expect(request.error).toBeNull();
   });
 
-  it('rejects the request and aborts its transfer', async () => {
-    const request = queueRequest();
+  it.each([
+    ['normal', TIMEOUT_MS],
+    ['bulk', MAX_DOWNLOAD_MS],
+  ] as const)(
+    'of a %s request that is receiving data is %d ms',
+    async (priority, expectedMs) => {
+      const request = queueRequest(priority);
+      setInterval(() => request.transfer.reportProgress(), 500);
 
-    await advanceTime(TIMEOUT_MS);
+      await advanceTime(expectedMs - 1);
+      expect(request.error).toBeNull();
 
-    expect(request.error).toMatchObject({ code: 'timeout' });
-    expect(request.transfer.signal.aborted).toBe(true);
-  });
+      await advanceTime(1);
+      expect(request.error).toMatchObject({ code: 'timeout' });
+    },
+  );
+
+  it.each(['normal', 'bulk'] as const)(
+    'aborts a %s request that has received nothing',
+    async priority => {
+      const request = queueRequest(priority);
+
+      await advanceTime(TIMEOUT_MS);
+
+      expect(request.error).toMatchObject({ code: 'timeout' });
+      expect(request.transfer.signal.aborted).toBe(true);
+    },
+  );
 });
 
 describe('cancellation', () => {

@@ -86,7 +86,7 @@ describe('parseFeed', () => {
 
   it('reads the fields after a description with unbalanced HTML', async () => {
     const record = await parseItem(
-      '<description>One<br>two <b>three</b></description><link>https://a.example/1</link>',
+      '<title>Count</title><description>One<br>two <b>three</b></description><link>https://a.example/1</link>',
     );
 
     expect(record).toMatchObject({

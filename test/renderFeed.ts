@@ -23,6 +23,8 @@ interface FeedSetup {
   bookmarks?: Bookmark[];
   savedSearches?: SavedSearch[];
   sources?: Source[];
+  /** Defaults to complete coverage. */
+  collectionStartedAt?: number;
 }
 
 /** Launches the app on the Feed tab, over the given stored records. */
@@ -31,10 +33,11 @@ export const renderFeed = async ({
   bookmarks = [],
   savedSearches = [],
   sources = [],
+  collectionStartedAt,
 }: FeedSetup = {}) => {
   const dependencies = createTestDependencies({ sources });
   const { userStorage } = dependencies;
-  await storeEvents(dependencies, { items: events });
+  await storeEvents(dependencies, { items: events, collectionStartedAt });
   await storeSlice(userStorage, bookmarksSlice, { items: bookmarks });
   await storeSlice(userStorage, savedSearchesSlice, { items: savedSearches });
   await renderTab(dependencies, 'Feed');

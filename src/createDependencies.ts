@@ -5,9 +5,12 @@ import { createFeedSource } from './api/sources/feedSource';
 import { trackNetworkErrors } from './api/trackNetworkErrors';
 import { TileMap } from './components/maps/TileMap';
 import { appLifecycle } from './services/appLifecycle';
+import { createBackgroundTasks } from './services/backgroundTasks';
 import { createConnectivity } from './services/connectivity';
 import { deviceLocale } from './services/deviceLocale';
+import { files } from './services/files';
 import { links } from './services/links';
+import { notifications } from './services/notifications';
 import { setSystemAppearance } from './services/setSystemAppearance';
 import { isTileMapSupported } from './services/tileMapSupport';
 import type { Dependencies } from './types/dependencies.types';
@@ -24,6 +27,9 @@ export const createDependencies = (): Dependencies => {
     connectivity: createConnectivity(),
     appLifecycle,
     links,
+    files,
+    notifications,
+    backgroundTasks: createBackgroundTasks(),
     deviceLocale,
     setSystemAppearance,
     TileMap: isTileMapSupported() ? TileMap : null,

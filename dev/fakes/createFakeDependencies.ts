@@ -1,5 +1,10 @@
 import type { Dependencies } from '../../src/types/dependencies.types';
-import { createFakeConnectivity, createFakeLifecycle } from './fakeDevice';
+import {
+  createFakeBackgroundTasks,
+  createFakeConnectivity,
+  createFakeLifecycle,
+} from './fakeDevice';
+import { createFakeNotifications } from './fakeNotifications';
 import { createFakeEventSource } from './fakeSources';
 import { createMemoryStorage } from './memoryStorage';
 
@@ -20,8 +25,15 @@ export const createFakeDependencies = (
   links: {
     openUrl: ignoreCall,
     shareText: ignoreCall,
-    shareTextFile: ignoreCall,
+    openSystemSettings: ignoreCall,
   },
+  files: {
+    shareFile: ignoreCall,
+    pickFile: async () => null,
+    removeTemporaryFiles: ignoreCall,
+  },
+  notifications: createFakeNotifications(),
+  backgroundTasks: createFakeBackgroundTasks(),
   deviceLocale: {
     getLanguageTags: () => ['en-GB'],
     uses24HourClock: () => true,

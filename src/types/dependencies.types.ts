@@ -21,9 +21,12 @@ export interface Clock {
 export interface Connectivity {
   /** Calls `listener` with the current state, and then on each change. */
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+  /** A metered Wi-Fi network, such as a phone's hotspot, is `other`. */
+  getConnectionType(): Promise<'none' | 'wifi' | 'other'>;
 }
 
 export interface AppLifecycle {
+  /** Calls `listener` with the current state, and then on each change. */
   subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
 }
 
@@ -34,10 +37,65 @@ export interface ShareContent {
 
 export interface Links {
   openUrl(url: string): Promise<void>;
+  /** Opens the app's page in the system settings. */
+  openSystemSettings(): Promise<void>;
   /** Resolves when the reader cancels, too. */
   shareText(content: ShareContent): Promise<void>;
-  /** Shares `message` as `<baseName>.txt`, since Android limits the size of shared text. */
-  shareTextFile(content: ShareContent & { baseName: string }): Promise<void>;
+}
+
+export interface SharedFile {
+  title: string;
+  baseName: string;
+  extension: 'txt' | 'json';
+  text: string;
+}
+
+export interface PickedFile {
+  name: string;
+  sizeBytes: number;
+  readBytes(): Promise<Uint8Array>;
+}
+
+export interface Files {
+  /** Resolves when the reader cancels, too. */
+  shareFile(file: SharedFile): Promise<void>;
+  /** Resolves to null when the reader cancels. */
+  pickFile(): Promise<PickedFile | null>;
+  /** Removes the copies that sharing and picking leave in the app's directories. */
+  removeTemporaryFiles(): Promise<void>;
+}
+
+export type NotificationPermission = 'undetermined' | 'granted' | 'denied';
+
+export interface LocalNotification {
+  /** A notification replaces a shown one that has the same id. */
+  id: string;
+  title: string;
+  body: string;
+  isSilent: boolean;
+  /** Names the notification's channel in Android's settings. */
+  channelName: string;
+}
+
+export interface Notifications {
+  getPermission(): Promise<NotificationPermission>;
+  requestPermission(): Promise<NotificationPermission>;
+  showNotification(notification: LocalNotification): Promise<void>;
+  removeAllNotifications(): Promise<void>;
+  /** Resolves to a press that launched the app and that listeners may have missed. */
+  getLaunchNotificationId(): Promise<string | null>;
+  subscribeToPresses(listener: (notificationId: string) => void): void;
+}
+
+/** `signal` is aborted when the system ends the task's time. */
+export type BackgroundTask = (signal: AbortSignal) => Promise<void>;
+
+export interface BackgroundTasks {
+  /** Call once, while the entry point is evaluated. */
+  registerTask(task: BackgroundTask): void;
+  setScheduled(isScheduled: boolean): Promise<void>;
+  /** True if the system settings forbid the app to run in the background. */
+  isRestricted(): Promise<boolean>;
 }
 
 export interface DeviceLocale {
@@ -58,6 +116,9 @@ export interface Dependencies {
   connectivity: Connectivity;
   appLifecycle: AppLifecycle;
   links: Links;
+  files: Files;
+  notifications: Notifications;
+  backgroundTasks: BackgroundTasks;
   deviceLocale: DeviceLocale;
   /** Applies the app's appearance to the keyboard, the share sheet and the system bars. */
   setSystemAppearance(appearance: Preferences['appearance']): void;

@@ -1,11 +1,11 @@
 import { Platform } from 'react-native';
 
 /** Loads the service with the native module that a build for this platform has. */
-const checkTileMapSupport = (hasApiKey: boolean): boolean => {
+const checkTileMapSupport = (hasMapsApiKey: boolean): boolean => {
   jest.resetModules();
   if (Platform.OS === 'android') {
-    require('react-native').NativeModules.MapsConfigAndroid = {
-      hasApiKey: () => hasApiKey,
+    require('react-native').NativeModules.AppConfigAndroid = {
+      hasMapsApiKey: () => hasMapsApiKey,
     };
   }
   return require('../../../src/services/tileMapSupport').isTileMapSupported();

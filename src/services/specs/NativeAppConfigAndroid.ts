@@ -1,8 +1,9 @@
 import { TurboModuleRegistry, type TurboModule } from 'react-native';
 
 export interface Spec extends TurboModule {
-  hasApiKey(): boolean;
+  hasMapsApiKey(): boolean;
+  isBackgroundRestricted(): boolean;
 }
 
 // Codegen skips iOS for a module name that ends in `Android`, so this is null there.
-export default TurboModuleRegistry.get<Spec>('MapsConfigAndroid');
+export default TurboModuleRegistry.get<Spec>('AppConfigAndroid');

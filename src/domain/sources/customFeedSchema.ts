@@ -11,7 +11,7 @@ export const MAX_CUSTOM_FEED_COUNT = 20;
 const CREDENTIALS_PATTERN = /^https:\/\/[^/?:@]*:[^/?@]*@/;
 const HOST_PATTERN = /^[\p{L}\p{M}\d_-]+(\.[\p{L}\p{M}\d_-]+)+$/u;
 
-const findSyntaxError = (url: string): FeedErrorCode | null => {
+export const findSyntaxError = (url: string): FeedErrorCode | null => {
   if (url === '') {
     return 'missingUrl';
   }

@@ -2,10 +2,10 @@ import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import { App } from './src/App';
 import { createDependencies } from './src/createDependencies';
-import { createAppStore } from './src/store/createAppStore';
+import { startAppStore } from './src/store/startAppStore';
 
 const dependencies = createDependencies();
-const appStore = createAppStore(dependencies);
+const appStore = startAppStore(dependencies);
 
 AppRegistry.registerComponent(appName, () => () => (
   <App dependencies={dependencies} appStore={appStore} />

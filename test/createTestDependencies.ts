@@ -1,8 +1,10 @@
 import { createFakeDependencies } from '../dev/fakes/createFakeDependencies';
 import {
+  createFakeBackgroundTasks,
   createFakeConnectivity,
   createFakeLifecycle,
 } from '../dev/fakes/fakeDevice';
+import { createFakeNotifications } from '../dev/fakes/fakeNotifications';
 import {
   createMemoryStorage,
   type MemoryStorage,
@@ -57,8 +59,15 @@ export const createTestDependencies = (
     links: {
       openUrl: jest.fn().mockResolvedValue(undefined),
       shareText: jest.fn().mockResolvedValue(undefined),
-      shareTextFile: jest.fn().mockResolvedValue(undefined),
+      openSystemSettings: jest.fn().mockResolvedValue(undefined),
     },
+    files: {
+      shareFile: jest.fn().mockResolvedValue(undefined),
+      pickFile: jest.fn().mockResolvedValue(null),
+      removeTemporaryFiles: jest.fn().mockResolvedValue(undefined),
+    },
+    notifications: createFakeNotifications(),
+    backgroundTasks: createFakeBackgroundTasks(),
   };
   return createFakeDependencies({
     ...controllable,

@@ -10,7 +10,7 @@ import {
 import { RefreshControl } from 'react-native';
 import { App } from '../src/App';
 import { TAB_ROLE } from '../src/navigation/TabBar';
-import { createAppStore } from '../src/store/createAppStore';
+import { startAppStore } from '../src/store/startAppStore';
 import type { Dependencies } from '../src/types/dependencies.types';
 
 /** Long enough for writes of user records and for animations to finish. */
@@ -24,7 +24,7 @@ export const renderApp = async (
   dependencies: Dependencies,
   initialNavigationState?: InitialState,
 ) => {
-  const appStore = createAppStore(dependencies);
+  const appStore = startAppStore(dependencies);
   render(
     <App
       dependencies={dependencies}

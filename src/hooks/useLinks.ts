@@ -26,8 +26,8 @@ export const useLinks = (): Links => {
           : reportLinkError();
       },
       shareText: content => links.shareText(content).catch(reportShareError),
-      shareTextFile: content =>
-        links.shareTextFile(content).catch(reportShareError),
+      openSystemSettings: () =>
+        links.openSystemSettings().catch(reportLinkError),
     };
   }, [links, t]);
 };

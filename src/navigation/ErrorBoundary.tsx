@@ -1,10 +1,9 @@
 import { Component, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusMessage } from '../components/common/StatusMessage';
-import { useDependencies } from '../contexts/DependenciesContext';
 import { useAppDispatch } from '../hooks/useAppStore';
 import { useStatusBarStyle } from '../hooks/useStatusBarStyle';
-import { errorLogged } from '../store/slices/logSlice';
+import { logAppError } from '../store/thunks/logAppError';
 import { getErrorMessage } from '../utils/errors';
 
 interface CrashMessageProps {
@@ -14,18 +13,12 @@ interface CrashMessageProps {
 
 const CrashMessage = ({ errorMessage, onRetry }: CrashMessageProps) => {
   const { t } = useTranslation();
-  const { clock } = useDependencies();
   const dispatch = useAppDispatch();
 
-  useEffect(() => {
-    dispatch(
-      errorLogged({
-        loggedAt: clock.getNow(),
-        scope: 'app',
-        message: errorMessage,
-      }),
-    );
-  }, [dispatch, clock, errorMessage]);
+  useEffect(
+    () => dispatch(logAppError(errorMessage)),
+    [dispatch, errorMessage],
+  );
 
   useStatusBarStyle();
 

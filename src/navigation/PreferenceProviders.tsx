@@ -8,6 +8,7 @@ import { useAppSelector } from '../hooks/useAppStore';
 import { createI18n } from '../i18n/createI18n';
 import { createFormatters } from '../i18n/formatters';
 import { resolveLanguage } from '../i18n/languages';
+import { selectIsForeground } from '../store/selectors/runtimeSelectors';
 import { selectPreferences } from '../store/selectors/userSelectors';
 import { DARK_THEME, LIGHT_THEME } from '../theme/themes';
 
@@ -15,6 +16,8 @@ import { DARK_THEME, LIGHT_THEME } from '../theme/themes';
 export const PreferenceProviders = ({ children }: { children: ReactNode }) => {
   const { deviceLocale, setSystemAppearance } = useDependencies();
   const preferences = useAppSelector(selectPreferences);
+  // Android changes the language without a restart, so it is read again on each return to the app.
+  useAppSelector(selectIsForeground);
   const systemScheme = useColorScheme();
   const scheme =
     preferences.appearance === 'system' ? systemScheme : preferences.appearance;

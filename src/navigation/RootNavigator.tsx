@@ -7,6 +7,11 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useAppTheme } from '../contexts/ThemeContext';
+import { AlertHost } from '../screens/alerts/AlertHost';
+import { AlertOptionsScreen } from '../screens/alerts/AlertOptionsScreen';
+import { AlertsScreen } from '../screens/alerts/AlertsScreen';
+import { RecoveryScreen } from '../screens/backup/RecoveryScreen';
+import { RestoreBackupScreen } from '../screens/backup/RestoreBackupScreen';
 import { BriefScreen } from '../screens/brief/BriefScreen';
 import { BookmarksScreen } from '../screens/bookmarks/BookmarksScreen';
 import { ItemDetailScreen } from '../screens/item/ItemDetailScreen';
@@ -108,7 +113,18 @@ export const RootNavigator = ({
           getComponent={() => ChokepointDetailScreen}
         />
         <Stack.Screen name="BriefShare" getComponent={() => BriefShareScreen} />
+        <Stack.Screen
+          name="AlertOptions"
+          getComponent={() => AlertOptionsScreen}
+        />
+        <Stack.Screen name="Alerts" getComponent={() => AlertsScreen} />
+        <Stack.Screen name="Recovery" getComponent={() => RecoveryScreen} />
+        <Stack.Screen
+          name="RestoreBackup"
+          getComponent={() => RestoreBackupScreen}
+        />
       </Stack.Navigator>
+      <AlertHost />
     </NavigationContainer>
   );
 };

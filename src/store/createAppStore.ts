@@ -1,10 +1,15 @@
 import { configureStore, type UnknownAction } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
+import { createAlertListeners } from './createAlertListeners';
 import { createIngestQueue } from './ingestQueue';
-import { createPersistence } from './persistence/createPersistence';
+import {
+  createPersistence,
+  type DatabaseName,
+} from './persistence/createPersistence';
 import { createRequestRunner } from './requestRunner';
 import { clockTicked } from './slices/runtimeSlice';
 import type { StoreDependencies, ThunkExtra } from './store.types';
+import { applyLateRead } from './thunks/backupThunks';
 
 /** Creates the store and starts reading stored state. Dispatch nothing before `rehydration` resolves. */
 export const createAppStore = (dependencies: StoreDependencies) => {
@@ -13,11 +18,23 @@ export const createAppStore = (dependencies: StoreDependencies) => {
     (action: UnknownAction): void => {
       store.dispatch(action);
     },
+    (states): void => {
+      store.dispatch(applyLateRead(states));
+      persistor.flush();
+    },
   );
 
-  const flushStorage = async (): Promise<void> => {
+  const flushDatabase = (name: DatabaseName): Promise<boolean> => {
     // `flush` passes the current state to the databases synchronously.
-    await Promise.all([persistor.flush(), persistence.flushWrites()]);
+    persistor.flush();
+    return persistence.flushWrites(name);
+  };
+
+  const flushStorage = async (): Promise<void> => {
+    await Promise.all([
+      flushDatabase('userStorage'),
+      flushDatabase('cacheStorage'),
+    ]);
   };
 
   const extraArgument: ThunkExtra = {
@@ -25,6 +42,7 @@ export const createAppStore = (dependencies: StoreDependencies) => {
     ...createRequestRunner(),
     ...createIngestQueue(),
     flushStorage,
+    flushUserStorage: () => flushDatabase('userStorage'),
     eraseDatabases: persistence.eraseDatabases,
   };
 
@@ -36,7 +54,7 @@ export const createAppStore = (dependencies: StoreDependencies) => {
         thunk: { extraArgument },
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(createAlertListeners()),
   });
 
   let resolveRehydration: () => void;

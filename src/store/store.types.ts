@@ -11,7 +11,7 @@ import type { rootReducer } from './rootReducer';
 
 export type StoreDependencies = Omit<
   Dependencies,
-  'links' | 'deviceLocale' | 'setSystemAppearance' | 'TileMap'
+  'links' | 'setSystemAppearance' | 'TileMap'
 >;
 
 export interface ThunkExtra
@@ -19,8 +19,10 @@ export interface ThunkExtra
     StoreDependencies,
     ReturnType<typeof createIngestQueue>,
     ReturnType<typeof createRequestRunner> {
-  /** Writes pending changes without their delay, and retries failed writes. */
+  /** Writes pending changes without their delay, and retries failed reads and writes. */
   flushStorage(): Promise<void>;
+  /** The same for the reader's records alone. Resolves to false if the write fails. */
+  flushUserStorage(): Promise<boolean>;
   /** Resolves to false if a database could not be erased. */
   eraseDatabases(names: DatabaseName[]): Promise<boolean>;
 }

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { RecoverableSliceName } from './backup.types';
 import type { WorldEvent } from './event.types';
 import type { Bounds } from './geo.types';
 import type { LocationRef } from './location.types';
@@ -30,7 +31,11 @@ export type RootStackParamList = {
   TheaterDetail: { theaterId: TheaterId };
   ScoringMethod: undefined;
   InstrumentDetail: { symbol: string };
+  Alerts: undefined;
+  AlertOptions: undefined;
   Settings: undefined;
+  RestoreBackup: undefined;
+  Recovery: { sliceName: RecoverableSliceName };
   DefaultLayers: undefined;
   Sources: undefined;
   SourceDetail: { sourceId: string };

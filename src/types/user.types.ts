@@ -29,6 +29,15 @@ export type Language = 'en' | 'es' | 'fr' | 'de' | 'zh';
 
 export type RefreshMinutes = 1 | 5 | 15;
 
+export type BackgroundRefreshMode = 'off' | 'wifi' | 'always';
+
+/** Hours of the phone's local time, from 0 to 23. The period can span midnight. */
+export interface QuietHours {
+  isEnabled: boolean;
+  startHour: number;
+  endHour: number;
+}
+
 export interface Preferences {
   mapLayers: MapLayer[];
   refreshMinutes: RefreshMinutes;
@@ -39,4 +48,9 @@ export interface Preferences {
   /** Sources that are off by default and that the reader has switched on. */
   enabledSourceIds: string[];
   customFeeds: CustomFeed[];
+  backgroundRefresh: BackgroundRefreshMode;
+  isBackgroundOfferDismissed: boolean;
+  areAlertsPaused: boolean;
+  isWorldAlertEnabled: boolean;
+  quietHours: QuietHours;
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { AppText } from './AppText';
 import { Dialog } from './Dialog';
 import { FilledButton } from './FilledButton';
 import { RadioRow } from './RadioRow';
@@ -7,6 +8,7 @@ import type { Option } from './SegmentedControl';
 
 interface OptionDialogProps<Value> {
   title: string;
+  message?: string;
   options: readonly Option<Value>[];
   selectedValue: Value;
   onSelect(value: Value): void;
@@ -16,6 +18,7 @@ interface OptionDialogProps<Value> {
 
 export const OptionDialog = <Value,>({
   title,
+  message,
   options,
   selectedValue,
   onSelect,
@@ -38,6 +41,11 @@ export const OptionDialog = <Value,>({
         />
       }
     >
+      {message !== undefined && (
+        <AppText variant="secondary" color="secondaryText" isCentered>
+          {message}
+        </AppText>
+      )}
       <RowGroup>
         {options.map(({ value, label }) => (
           <RadioRow

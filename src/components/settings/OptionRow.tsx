@@ -6,6 +6,8 @@ import type { Option } from '../common/SegmentedControl';
 
 interface OptionRowProps<Value> {
   title: string;
+  /** Shown in the dialog. */
+  message?: string;
   symbol: IconSymbol;
   options: readonly Option<Value>[];
   selectedValue: Value;
@@ -13,7 +15,7 @@ interface OptionRowProps<Value> {
 }
 
 /** A row that shows the selected option and opens a dialog to change it. */
-export const OptionRow = <Value extends string>({
+export const OptionRow = <Value extends string | number>({
   symbol,
   ...dialogProps
 }: OptionRowProps<Value>) => {

@@ -1,9 +1,8 @@
-import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { formatBookmarkExport } from '../../domain/feed/shareText';
-import { useLinks } from '../../hooks/useLinks';
+import { useShareFile } from '../../hooks/useShareFile';
 import type { Bookmark } from '../../types/user.types';
 
 /** Returns a function that offers bookmarks, with their notes and links, to the share sheet as a text file. */
@@ -11,14 +10,15 @@ export const useExportBookmarks = () => {
   const { t } = useTranslation();
   const { clock } = useDependencies();
   const { formatUtcTimestamp } = useFormatters();
-  const { shareTextFile } = useLinks();
+  const shareFile = useShareFile();
   return (bookmarks: readonly Bookmark[]) => {
     const now = clock.getNow();
     const title = t('feed.bookmarks.exportTitle');
-    return shareTextFile({
+    return shareFile({
       title,
-      baseName: `terrabrief-bookmarks-${format(now, 'yyyy-MM-dd')}`,
-      message: formatBookmarkExport(bookmarks, {
+      baseName: 'bookmarks',
+      extension: 'txt',
+      text: formatBookmarkExport(bookmarks, {
         heading: `${title}\n${formatUtcTimestamp(now)}`,
         noteLabel: t('feed.bookmarks.exportNoteLabel'),
         formatTime: formatUtcTimestamp,

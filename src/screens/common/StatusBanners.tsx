@@ -1,14 +1,14 @@
+import { useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/common/Banner';
+import { Touchable } from '../../components/common/Touchable';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useTimeLabel } from '../../hooks/useTimeLabel';
-import {
-  selectArePreferencesUnreadable,
-  selectIsOnline,
-  selectStorageFailure,
-} from '../../store/selectors/runtimeSelectors';
+import { selectIsOnline } from '../../store/selectors/runtimeSelectors';
 import { selectLastUpdatedAt } from '../../store/selectors/sourceSelectors';
+import { selectArePreferencesUnreadable, selectQuarantinedSliceNames, selectStorageFailure } from '../../store/slices/storageSlice';
 
 export const OfflineBanner = () => {
   const { t } = useTranslation();
@@ -27,6 +27,9 @@ export const OfflineBanner = () => {
 
 export const StorageBanner = () => {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const route = useRoute();
+  const sliceName = useAppSelector(selectQuarantinedSliceNames).at(0);
   const failure = useAppSelector(selectStorageFailure);
   const arePreferencesUnreadable = useAppSelector(
     selectArePreferencesUnreadable,
@@ -37,14 +40,19 @@ export const StorageBanner = () => {
         <Banner
           icon="content-save-alert-outline"
           hue="red"
-          message={t(`common.storage.${failure}`)}
+          message={t(`backup.storage.${failure}`)}
         />
+      )}
+      {sliceName && route.name !== 'Recovery' && (
+        <Touchable onPress={() => navigation.navigate('Recovery', { sliceName })}>
+          <Banner icon="database-alert-outline" hue="red" message={t('backup.storage.damaged', { collection: t(`backup.collections.${sliceName}`) })} />
+        </Touchable>
       )}
       {arePreferencesUnreadable && (
         <Banner
           icon="cog-off-outline"
           hue="amber"
-          message={t('common.storage.preferences')}
+          message={t('backup.storage.preferences')}
         />
       )}
     </>

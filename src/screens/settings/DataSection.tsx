@@ -39,7 +39,7 @@ const SourcesRow = () => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const workingCount = useSourceCount('ok');
-  const attentionCount = useSourceCount('stale') + useSourceCount('failing');
+  const attentionCount = useSourceCount('attention');
   const counts = [
     ['working', workingCount],
     ['needAttention', attentionCount],

@@ -7,6 +7,7 @@ import { RefreshIntervalRow } from '../../components/settings/RefreshIntervalRow
 import { MAP_LAYERS } from '../../config/mapLayers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { isLanguage, LANGUAGE_NAMES } from '../../i18n/languages';
+import { BackgroundRefreshRow } from '../alerts/BackgroundRefreshRow';
 import { usePreference } from './usePreference';
 
 const APPEARANCES = ['system', 'light', 'dark'] as const;
@@ -29,6 +30,12 @@ export const GeneralSection = () => {
         <RefreshIntervalRow
           selectedMinutes={refreshMinutes}
           onSelect={setRefreshMinutes}
+        />
+        <BackgroundRefreshRow />
+        <ListRow
+          title={t('alerts.title')}
+          symbol={{ icon: 'bell-outline', hue: 'blue' }}
+          onPress={() => navigation.navigate('Alerts')}
         />
         <ListRow
           title={t('settings.layers.title')}

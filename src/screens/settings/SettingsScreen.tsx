@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { BackupSection } from '../backup/BackupSection';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { ScrollContent } from '../common/ScrollContent';
 import { AboutSection } from './AboutSection';
@@ -11,6 +12,7 @@ export const SettingsScreen = () => {
     <ScreenLayout title={t('common.settings')} hidesOfflineBanner>
       <ScrollContent>
         <GeneralSection />
+        <BackupSection />
         <DataSection />
         <AboutSection />
       </ScrollContent>

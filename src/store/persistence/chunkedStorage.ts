@@ -23,6 +23,21 @@ const splitIntoChunks = (value: string): string[] => {
 const parseGeneration = (chunkKey: string): number =>
   Number(chunkKey.split('/')[1]);
 
+const parseIndex = (chunkKey: string): number => Number(chunkKey.split('/')[2]);
+
+/** Lists the stored chunks of `keys` in order, whether or not a manifest refers to them. */
+const listChunkKeys = async (
+  storage: KeyValueStorage,
+  keys: string[],
+): Promise<string[]> =>
+  (await storage.getAllKeys())
+    .filter(storedKey => keys.some(key => storedKey.startsWith(`${key}/`)))
+    .sort(
+      (a, b) =>
+        parseGeneration(a) - parseGeneration(b) ||
+        parseIndex(a) - parseIndex(b),
+    );
+
 export const readChunkedValue = async (
   storage: KeyValueStorage,
   key: string,
@@ -49,9 +64,7 @@ export const writeChunkedValues = async (
   storage: KeyValueStorage,
   values: Record<string, string>,
 ): Promise<void> => {
-  const oldChunkKeys = (await storage.getAllKeys()).filter(storedKey =>
-    Object.keys(values).some(key => storedKey.startsWith(`${key}/`)),
-  );
+  const oldChunkKeys = await listChunkKeys(storage, Object.keys(values));
   const generation = Math.max(0, ...oldChunkKeys.map(parseGeneration)) + 1;
   const chunks: Record<string, string> = {};
   const manifests: Record<string, string> = {};
@@ -68,3 +81,19 @@ export const writeChunkedValues = async (
   await storage.setMany(manifests);
   await storage.removeMany(oldChunkKeys);
 };
+
+/** Reads what is left of a corrupt value, without relying on its manifest. */
+export const readRemainingChunks = async (
+  storage: KeyValueStorage,
+  key: string,
+): Promise<string> => {
+  const chunkKeys = await listChunkKeys(storage, [key]);
+  const chunks = await storage.getMany(chunkKeys);
+  return chunkKeys.map(chunkKey => chunks[chunkKey]).join('');
+};
+
+export const removeChunkedValue = async (
+  storage: KeyValueStorage,
+  key: string,
+): Promise<void> =>
+  storage.removeMany([key, ...(await listChunkKeys(storage, [key]))]);

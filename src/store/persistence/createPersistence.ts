@@ -3,7 +3,11 @@ import { persistReducer } from 'redux-persist';
 import type { Dependencies } from '../../types/dependencies.types';
 import { SECOND_MS } from '../../utils/time';
 import { rootReducer } from '../rootReducer';
-import { storageFailed, storageWritten } from '../slices/runtimeSlice';
+import {
+  sliceQuarantined,
+  storageFailed,
+  storageSucceeded,
+} from '../slices/storageSlice';
 import type { RootState } from '../store.types';
 import { createSliceDatabase } from './sliceDatabase';
 import { STORAGE_VERSION } from './migrations';
@@ -12,7 +16,6 @@ export type DatabaseName = 'userStorage' | 'cacheStorage';
 
 interface DatabaseDefinition {
   sliceGroups: (keyof RootState)[][];
-  isDisposable: boolean;
   writeDelayMs: number;
 }
 
@@ -25,8 +28,8 @@ const DATABASES: Record<DatabaseName, DatabaseDefinition> = {
       ['preferences'],
       ['visit'],
       ['watchlist'],
+      ['alerts'],
     ],
-    isDisposable: false,
     writeDelayMs: 0,
   },
   cacheStorage: {
@@ -43,7 +46,6 @@ const DATABASES: Record<DatabaseName, DatabaseDefinition> = {
       ],
       ['log'],
     ],
-    isDisposable: true,
     // The delay merges the responses of one refresh into few writes.
     writeDelayMs: 2 * SECOND_MS,
   },
@@ -53,15 +55,18 @@ const DATABASES: Record<DatabaseName, DatabaseDefinition> = {
 export const createPersistence = (
   dependencies: Pick<Dependencies, DatabaseName>,
   dispatch: (action: UnknownAction) => void,
+  onLateRead: (states: Partial<RootState>) => void,
 ) => {
   const createDatabase = (name: DatabaseName) =>
     createSliceDatabase({
       ...DATABASES[name],
       storage: dependencies[name],
       initialStates: rootReducer(undefined, { type: 'persistence/init' }),
+      onLateRead,
+      onQuarantine: sliceName => dispatch(sliceQuarantined(sliceName)),
       onFailure: (sliceNames, failure) =>
         dispatch(storageFailed({ sliceNames, failure })),
-      onSuccess: sliceNames => dispatch(storageWritten(sliceNames)),
+      onSuccess: sliceNames => dispatch(storageSucceeded(sliceNames)),
     });
   const databasesByName = {
     userStorage: createDatabase('userStorage'),
@@ -107,8 +112,7 @@ export const createPersistence = (
 
   return {
     reducer,
-    flushWrites: () =>
-      Promise.all(databases.map(database => database.flushWrites())),
+    flushWrites: (name: DatabaseName) => databasesByName[name].flushWrites(),
     eraseDatabases,
   };
 };

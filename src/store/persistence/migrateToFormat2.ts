@@ -72,7 +72,13 @@ export const MIGRATION_TO_FORMAT_2 = {
   }),
   preferences: (state: StoredState) => ({
     ...state,
+    mapLayers: ['incidents', ...(state.mapLayers as string[])],
     enabledSourceIds: [],
+    backgroundRefresh: 'off',
+    isBackgroundOfferDismissed: false,
+    areAlertsPaused: false,
+    isWorldAlertEnabled: false,
+    quietHours: { isEnabled: false, startHour: 22, endHour: 7 },
   }),
   events: (state: StoredState) => ({
     ...state,
@@ -84,9 +90,10 @@ export const MIGRATION_TO_FORMAT_2 = {
   }),
   quotes: (state: StoredState) => ({
     ...state,
-    bySymbol: mapValues<StoredState>(state.bySymbol, (quote, symbol) =>
-      symbol.endsWith('-USD') ? { ...quote, sourceId: 'coingecko' } : quote,
-    ),
+    bySymbol: mapValues<StoredState>(state.bySymbol, (quote, symbol) => ({
+      ...quote,
+      sourceId: symbol.endsWith('-USD') ? 'coingecko' : 'yahoo',
+    })),
   }),
   // A 304 response covers nothing until a full one has, so the validators are dropped.
   sources: (state: StoredState) => ({ ...state, coverage: {}, cursors: {} }),

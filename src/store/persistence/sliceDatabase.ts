@@ -1,3 +1,4 @@
+import type { RecoverableSliceName } from '../../types/backup.types';
 import type { KeyValueStorage } from '../../types/dependencies.types';
 import { hasEqualFields } from '../../utils/collections';
 import {
@@ -5,58 +6,92 @@ import {
   readChunkedValue,
   writeChunkedValues,
 } from './chunkedStorage';
+import { isRecoverableSlice, listQuarantinedSlices, quarantineSlice } from './quarantine';
 import { decodeSlice, encodeSlice, NewerVersionError } from './storageFormat';
 
 export type StorageFailure = 'read' | 'newerVersion' | 'write';
 
 type StatesBySliceName = Record<string, object>;
 
+/** What the database knows of a slice's stored value. */
+type StoredValue =
+  /** It may hold the reader's records, so it must not be overwritten. */
+  | { status: 'unread' }
+  /** It is corrupt and disposable, or its last write failed, so it must be written. */
+  | { status: 'outdated' }
+  | { status: 'known'; state: object };
+
 interface SliceDatabaseOptions {
   storage: KeyValueStorage;
   /** The slices of a group are restored together or not at all. */
   sliceGroups: string[][];
   initialStates: StatesBySliceName;
-  /** True for data that can be downloaded again, whose corrupt value may be replaced. */
-  isDisposable: boolean;
   writeDelayMs: number;
+  /** Receives a group that was read after `readStates` had failed on it. */
+  onLateRead(states: StatesBySliceName): void;
+  onQuarantine(sliceName: RecoverableSliceName): void;
   onFailure(sliceNames: string[], failure: StorageFailure): void;
   onSuccess(sliceNames: string[]): void;
 }
 
-/** Stores slices in one database. A write is atomic, and omits any slice that could not be read. No method rejects. */
+/** Stores slices in one database. A write is atomic, and omits any unread slice. No method rejects. */
 export const createSliceDatabase = ({
   storage,
   sliceGroups,
   initialStates,
-  isDisposable,
   writeDelayMs,
+  onLateRead,
+  onQuarantine,
   onFailure,
   onSuccess,
 }: SliceDatabaseOptions) => {
   const sliceNames = sliceGroups.flat();
-  // A slice without an entry must not be written. Null means that its stored value is unknown.
-  const storedStates = new Map<string, object | null>();
+  const storedValues: Record<string, StoredValue> = Object.fromEntries(
+    sliceNames.map(name => [name, { status: 'unread' }]),
+  );
   let latestStates = initialStates;
   let writeQueue = Promise.resolve(true);
   let writeTimer: ReturnType<typeof setTimeout> | undefined;
 
-  const setStoredStates = (names: string[], states: StatesBySliceName | null) =>
-    names.forEach(name => storedStates.set(name, states && states[name]));
+  const markKnown = (names: string[], states: StatesBySliceName) =>
+    names.forEach(
+      name => (storedValues[name] = { status: 'known', state: states[name] }),
+    );
 
-  const readGroup = async (names: string[]): Promise<void> => {
+  const markOutdated = (names: string[]) =>
+    names.forEach(name => (storedValues[name] = { status: 'outdated' }));
+
+  const pickLatestStates = (names: string[]): StatesBySliceName =>
+    Object.fromEntries(names.map(name => [name, latestStates[name]]));
+
+  const readSlice = async (name: string): Promise<[string, object]> => {
     try {
-      const texts = await Promise.all(
-        names.map(name => readChunkedValue(storage, name)),
-      );
-      const entries = names.map((name, index) => [
-        name,
-        decodeSlice(name, texts[index], initialStates[name]),
-      ]);
-      latestStates = { ...latestStates, ...Object.fromEntries(entries) };
-      setStoredStates(names, latestStates);
+      const text = await readChunkedValue(storage, name);
+      return [name, decodeSlice(name, text, initialStates[name])];
     } catch (error) {
-      if (isDisposable && error instanceof CorruptValueError) {
-        setStoredStates(names, null);
+      if (!(error instanceof CorruptValueError && isRecoverableSlice(name))) {
+        throw error;
+      }
+      await quarantineSlice(storage, name);
+      return [name, initialStates[name]];
+    }
+  };
+
+  const readGroup = async (
+    names: string[],
+    onRead?: typeof onLateRead,
+  ): Promise<void> => {
+    try {
+      const entries = await Promise.all(names.map(readSlice));
+      const quarantinedNames = await listQuarantinedSlices(storage, names);
+      latestStates = { ...latestStates, ...Object.fromEntries(entries) };
+      markKnown(names, latestStates);
+      onRead?.(pickLatestStates(names));
+      quarantinedNames.forEach(onQuarantine);
+      onSuccess(names);
+    } catch (error) {
+      if (error instanceof CorruptValueError) {
+        markOutdated(names);
       } else {
         onFailure(
           names,
@@ -65,6 +100,13 @@ export const createSliceDatabase = ({
       }
     }
   };
+
+  const readUnreadGroups = (onRead?: typeof onLateRead) =>
+    Promise.all(
+      sliceGroups
+        .filter(([name]) => storedValues[name].status === 'unread')
+        .map(names => readGroup(names, onRead)),
+    );
 
   /** Runs `write`, which stores `states` for the slices in `names`. Resolves to false if it fails. */
   const runWrite = async (
@@ -75,23 +117,24 @@ export const createSliceDatabase = ({
     try {
       await write();
     } catch {
-      setStoredStates(names, null);
+      markOutdated(names);
       onFailure(names, 'write');
       return false;
     }
-    setStoredStates(names, states);
+    markKnown(names, states);
     onSuccess(names);
     return true;
   };
 
   const needsWrite = (name: string): boolean => {
-    const storedState = storedStates.get(name);
-    return storedState
-      ? !hasEqualFields(latestStates[name], storedState)
-      : storedState === null;
+    const storedValue = storedValues[name];
+    return storedValue.status === 'known'
+      ? !hasEqualFields(latestStates[name], storedValue.state)
+      : storedValue.status === 'outdated';
   };
 
   const writeChangedSlices = async (): Promise<boolean> => {
+    await readUnreadGroups(onLateRead);
     const names = sliceNames.filter(needsWrite);
     const encodeStates = () =>
       Object.fromEntries(
@@ -110,7 +153,7 @@ export const createSliceDatabase = ({
       storage.removeMany(await storage.getAllKeys()),
     );
 
-  /** Writes every changed slice now, including any whose last write failed. */
+  /** Retries failed reads and writes, and writes every changed slice now. */
   const flushWrites = (): Promise<boolean> => {
     clearTimeout(writeTimer);
     writeTimer = undefined;
@@ -119,19 +162,21 @@ export const createSliceDatabase = ({
   };
 
   return {
+    /** Retries a failed read once. An unread slice has its initial state. */
     readStates: async (): Promise<StatesBySliceName> => {
-      await Promise.all(sliceGroups.map(readGroup));
-      return Object.fromEntries(
-        sliceNames.map(name => [name, latestStates[name]]),
-      );
+      await readUnreadGroups();
+      await readUnreadGroups();
+      return pickLatestStates(sliceNames);
     },
     scheduleWrite: (states: StatesBySliceName): void => {
       latestStates = states;
       writeTimer ??= setTimeout(flushWrites, writeDelayMs);
     },
     flushWrites,
-    /** Removes even unreadable values, which makes their slices writable. Resolves to false on failure. */
+    /** Removes even unread values, which makes their slices writable. Resolves to false on failure. */
     eraseDatabase: (): Promise<boolean> => {
+      // A retried read must not bring the erased records back.
+      markOutdated(sliceNames);
       writeQueue = writeQueue.then(removeAllKeys);
       return writeQueue;
     },

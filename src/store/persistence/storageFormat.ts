@@ -7,21 +7,22 @@ export class NewerVersionError extends Error {}
 const getJsonType = (value: unknown): string =>
   Object.prototype.toString.call(value);
 
-const parseEnvelope = (
-  text: string,
-): { version?: unknown; state?: Record<string, unknown> } => {
+const parseEnvelope = (sliceName: string, text: string) => {
   try {
-    return JSON.parse(text) ?? {};
+    const { version, state } = JSON.parse(text);
+    return { version, state: migrateState(sliceName, { ...state }, version) };
   } catch {
     // The parser's message can quote a private note, so it is not logged.
-    throw new CorruptValueError('The stored value is not valid JSON');
+    throw new CorruptValueError(
+      `The value of "${sliceName}" cannot be parsed or migrated`,
+    );
   }
 };
 
 export const encodeSlice = (state: object): string =>
   JSON.stringify({ version: STORAGE_VERSION, state });
 
-/** Checks the top-level fields against `initialState`. Records were validated before they were stored. */
+/** Migrates a value, and checks its top-level fields against `initialState`. Records were validated before they were stored. */
 export const decodeSlice = <State extends object>(
   sliceName: string,
   text: string | null,
@@ -30,21 +31,20 @@ export const decodeSlice = <State extends object>(
   if (text === null) {
     return initialState;
   }
-  const { version, state: storedState } = parseEnvelope(text);
-  if (typeof version === 'number' && version > STORAGE_VERSION) {
+  const { version, state } = parseEnvelope(sliceName, text);
+  if (version > STORAGE_VERSION) {
     throw new NewerVersionError(
-      `The stored version ${version} is newer than ${STORAGE_VERSION}`,
+      `The version ${version} of "${sliceName}" is newer than ${STORAGE_VERSION}`,
     );
   }
-  const state = migrateState(sliceName, storedState ?? {}, Number(version));
   const hasExpectedFields = Object.entries(initialState).every(
     ([field, initialValue]) =>
       initialValue === null ||
-      getJsonType(state?.[field]) === getJsonType(initialValue),
+      getJsonType(state[field]) === getJsonType(initialValue),
   );
-  if (typeof version !== 'number' || !hasExpectedFields) {
+  if (!Number.isInteger(version) || !hasExpectedFields) {
     throw new CorruptValueError(
-      `The stored value does not have the fields of version ${STORAGE_VERSION}`,
+      `The value of "${sliceName}" lacks the fields of version ${STORAGE_VERSION}`,
     );
   }
   const decodedState = { ...initialState, ...state };

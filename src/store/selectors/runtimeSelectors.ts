@@ -1,11 +1,5 @@
-import type { StorageFailure } from '../persistence/sliceDatabase';
+import { selectArePreferencesUnreadable } from '../slices/storageSlice';
 import type { RootState } from '../store.types';
-
-const FAILURES_BY_PRIORITY: StorageFailure[] = [
-  'newerVersion',
-  'read',
-  'write',
-];
 
 export const selectNow = (state: RootState) => state.runtime.now;
 
@@ -18,16 +12,8 @@ export const selectPendingSourceIds = (state: RootState) =>
 export const selectIsLoading = (state: RootState) =>
   !state.runtime.hasStarted || state.runtime.pendingSourceIds.length > 0;
 
-export const selectStorageFailure = (
-  state: RootState,
-): StorageFailure | null => {
-  const failures = Object.values(state.runtime.storageFailures);
-  return (
-    FAILURES_BY_PRIORITY.find(failure => failures.includes(failure)) ?? null
-  );
-};
+export const selectIsAutoRefreshSuspended = (state: RootState) =>
+  state.runtime.isAutoRefreshSuspended || selectArePreferencesUnreadable(state);
 
-export const selectArePreferencesUnreadable = (state: RootState): boolean => {
-  const failure = state.runtime.storageFailures.preferences;
-  return failure === 'read' || failure === 'newerVersion';
-};
+export const selectIsForeground = (state: RootState) =>
+  state.runtime.isForeground;

@@ -13,6 +13,11 @@ const initialState: Preferences = {
   disabledSourceIds: [],
   enabledSourceIds: [],
   customFeeds: [],
+  backgroundRefresh: 'off',
+  isBackgroundOfferDismissed: false,
+  areAlertsPaused: false,
+  isWorldAlertEnabled: false,
+  quietHours: { isEnabled: false, startHour: 22, endHour: 7 },
 };
 
 export const preferencesSlice = createSlice({

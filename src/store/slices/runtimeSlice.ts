@@ -1,6 +1,5 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { allDataDeleted, sourceFailed, sourceSucceeded } from '../actions';
-import type { StorageFailure } from '../persistence/sliceDatabase';
 
 /** State that lasts until the app exits. */
 interface RuntimeState {
@@ -10,18 +9,11 @@ interface RuntimeState {
   hasStarted: boolean;
   isOnline: boolean;
   pendingSourceIds: string[];
-  /**
-   * Lasts until a manual refresh. Set by "Delete all my data", so that the cache
-   * stays empty, and by unreadable preferences, whose disabled sources are unknown.
-   */
+  /** Keeps the cache empty from "Delete all my data" until a manual refresh. */
   isAutoRefreshSuspended: boolean;
-  /** By slice name. */
-  storageFailures: Partial<Record<string, StorageFailure>>;
-}
-
-interface FailedSlices {
-  sliceNames: string[];
-  failure: StorageFailure;
+  isForeground: boolean;
+  /** Waits here until the navigator can open it, as after a cold start. */
+  pressedNotificationId: string | null;
 }
 
 const initialState: RuntimeState = {
@@ -30,7 +22,8 @@ const initialState: RuntimeState = {
   isOnline: true,
   pendingSourceIds: [],
   isAutoRefreshSuspended: false,
-  storageFailures: {},
+  isForeground: false,
+  pressedNotificationId: null,
 };
 
 export const runtimeSlice = createSlice({
@@ -64,22 +57,18 @@ export const runtimeSlice = createSlice({
     autoRefreshResumed: state => {
       state.isAutoRefreshSuspended = false;
     },
-    storageFailed: (state, { payload }: PayloadAction<FailedSlices>) => {
-      const { sliceNames, failure } = payload;
-      for (const sliceName of sliceNames) {
-        state.storageFailures[sliceName] = failure;
-      }
-      if (sliceNames.includes('preferences') && failure !== 'write') {
-        state.isAutoRefreshSuspended = true;
-      }
-    },
-    storageWritten: (
+    foregroundChanged: (
       state,
-      { payload: sliceNames }: PayloadAction<string[]>,
+      { payload: isForeground }: PayloadAction<boolean>,
     ) => {
-      for (const sliceName of sliceNames) {
-        delete state.storageFailures[sliceName];
-      }
+      state.isForeground = isForeground;
+    },
+    /** Null marks the press as handled. */
+    notificationPressed: (
+      state,
+      { payload: id }: PayloadAction<string | null>,
+    ) => {
+      state.pressedNotificationId = id;
     },
   },
   extraReducers: builder =>
@@ -104,6 +93,6 @@ export const {
   requestsStarted,
   requestsCanceled,
   autoRefreshResumed,
-  storageFailed,
-  storageWritten,
+  foregroundChanged,
+  notificationPressed,
 } = runtimeSlice.actions;

@@ -23,5 +23,15 @@ const resetData =
 
 export const clearCache = () => resetData(cacheCleared(), ['cacheStorage']);
 
-export const deleteAllData = () =>
-  resetData(allDataDeleted(), ['cacheStorage', 'userStorage']);
+/** Resetting the preferences also stops the background task. */
+export const deleteAllData =
+  (): AppThunk<Promise<boolean>> =>
+  (dispatch, _getState, { files, notifications }) =>
+    Promise.all([
+      dispatch(resetData(allDataDeleted(), ['cacheStorage', 'userStorage'])),
+      files.removeTemporaryFiles(),
+      notifications.removeAllNotifications(),
+    ]).then(
+      ([isErased]) => isErased,
+      () => false,
+    );

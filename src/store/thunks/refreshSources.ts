@@ -9,6 +9,7 @@ import type {
   SourceHealth,
 } from '../../types/sourceStatus.types';
 import {
+  selectIsAutoRefreshSuspended,
   selectIsOnline,
   selectPendingSourceIds,
 } from '../selectors/runtimeSelectors';
@@ -84,13 +85,12 @@ export const refreshSources =
 export const refreshDueSources =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, { clock }) => {
-    const { runtime, preferences } = getState();
-    if (runtime.isAutoRefreshSuspended) {
+    if (selectIsAutoRefreshSuspended(getState())) {
       return;
     }
     const timing = {
       now: clock.getNow(),
-      refreshMinutes: preferences.refreshMinutes,
+      refreshMinutes: getState().preferences.refreshMinutes,
     };
     await dispatch(
       refreshSources(({ definition, status }) =>

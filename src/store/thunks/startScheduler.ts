@@ -1,6 +1,10 @@
 import { SECOND_MS } from '../../utils/time';
-import { selectStorageFailure } from '../selectors/runtimeSelectors';
-import { clockTicked, connectivityChanged } from '../slices/runtimeSlice';
+import {
+  clockTicked,
+  connectivityChanged,
+  foregroundChanged,
+} from '../slices/runtimeSlice';
+import { selectStorageFailure } from '../slices/storageSlice';
 import type { AppThunk } from '../store.types';
 import { cancelRefresh, refreshDueSources } from './refreshSources';
 import { endVisit, startVisit } from './visitThunks';
@@ -27,6 +31,7 @@ export const startScheduler =
     const enterForeground = () => {
       if (timer === null) {
         timer = setInterval(runTick, TICK_INTERVAL_MS);
+        dispatch(foregroundChanged(true));
         dispatch(startVisit());
         runTick();
       }
@@ -36,6 +41,7 @@ export const startScheduler =
       if (timer !== null) {
         clearInterval(timer);
         timer = null;
+        dispatch(foregroundChanged(false));
         // The system suspends background requests, which would then count as timeouts.
         dispatch(cancelRefresh());
         dispatch(endVisit());
@@ -53,12 +59,11 @@ export const startScheduler =
       }
     };
 
-    enterForeground();
-    const unsubscribeConnectivity = connectivity.subscribe(
-      handleConnectivityChange,
-    );
     const unsubscribeLifecycle = appLifecycle.subscribe(isForeground =>
       isForeground ? enterForeground() : leaveForeground(),
+    );
+    const unsubscribeConnectivity = connectivity.subscribe(
+      handleConnectivityChange,
     );
 
     return () => {

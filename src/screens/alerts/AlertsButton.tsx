@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/common/AppText';
+import { IconButton } from '../../components/common/IconButton';
+import { useThemedStyles } from '../../contexts/ThemeContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { selectUnreadAlerts } from '../../store/selectors/alertSelectors';
+import { radius, spacing } from '../../theme/metrics';
+import type { Theme } from '../../theme/themes';
+
+const MAX_BADGE_COUNT = 9;
+
+/** Opens Alerts from a hero top bar, and counts the unread ones. */
+export const AlertsButton = () => {
+  const { t } = useTranslation();
+  const styles = useThemedStyles(createStyles);
+  const navigation = useAppNavigation();
+  const count = useAppSelector(state => selectUnreadAlerts(state).length);
+  return (
+    <View>
+      <IconButton
+        icon="bell-outline"
+        label={
+          count > 0
+            ? `${t('alerts.title')}: ${t('alerts.newAlerts', { count })}`
+            : t('alerts.title')
+        }
+        color="onHero"
+        onPress={() => navigation.navigate('Alerts')}
+      />
+      {count > 0 && (
+        <View aria-hidden style={styles.badge}>
+          <AppText
+            variant="label"
+            color="onDanger"
+            isCentered
+            maxFontSizeMultiplier={1.2}
+          >
+            {count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+};
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    badge: {
+      position: 'absolute',
+      top: 5,
+      right: 3,
+      minWidth: 16,
+      paddingHorizontal: spacing.xs,
+      borderRadius: radius.pill,
+      backgroundColor: colors.danger,
+      pointerEvents: 'none',
+    },
+  });

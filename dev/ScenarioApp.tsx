@@ -1,33 +1,28 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Text } from 'react-native';
 import { App } from '../src/App';
-import { createAppStore } from '../src/store/createAppStore';
-import {
-  createScenarioDependencies,
-  type ScenarioHost,
-} from './scenarios/scenarios';
+import { startAppStore } from '../src/store/startAppStore';
+import type { startScenario } from './scenarios/startScenario';
 
 export const ScenarioApp = ({
-  name,
-  host,
+  scenario,
 }: {
-  name: string;
-  host: ScenarioHost;
+  scenario: ReturnType<typeof startScenario>;
 }) => {
   const [content, setContent] = useState<ReactNode>(null);
 
   useEffect(() => {
-    createScenarioDependencies(name, host).then(
-      dependencies =>
+    scenario.then(
+      ({ dependencies }) =>
         setContent(
           <App
             dependencies={dependencies}
-            appStore={createAppStore(dependencies)}
+            appStore={startAppStore(dependencies)}
           />,
         ),
       (error: Error) => setContent(<Text>{error.message}</Text>),
     );
-  }, [name, host]);
+  }, [scenario]);
 
   return content;
 };

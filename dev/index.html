@@ -25,6 +25,31 @@
       padding: 4px;
       font: inherit;
     }
+    #controls {
+      display: flex;
+      flex-wrap: wrap;
+      gap: 8px;
+    }
+    button {
+      padding: 6px 12px;
+      border: 0;
+      border-radius: 12px;
+      background: #fff;
+      color: inherit;
+      font: inherit;
+      cursor: pointer;
+    }
+    #notifications button {
+      width: 100%;
+      margin-top: 12px;
+      padding: 12px;
+      box-shadow: 0 4px 12px #0f172a29;
+      text-align: left;
+      white-space: pre-line;
+    }
+    #notifications button::first-line {
+      font-weight: 600;
+    }
     pre {
       max-height: 40vh;
       overflow: auto;
@@ -59,6 +84,8 @@
       }
       h1,
       pre,
+      #controls,
+      #notifications,
       #description {
         display: none;
       }
@@ -78,6 +105,17 @@
       <select id="scenario"></select
     ></label>
     <p id="description"></p>
+    <div id="controls">
+      <button data-command="advanceClock" value="1">Advance 1 h</button>
+      <button data-command="advanceClock" value="13">Advance 13 h</button>
+      <button data-command="publishSeriousStory">
+        Deliver a serious story
+      </button>
+      <button data-command="runBackgroundRefresh">
+        Run a background refresh
+      </button>
+    </div>
+    <div id="notifications" aria-label="Notifications"></div>
     <pre id="output"></pre>
   </aside>
   <iframe title="Terrabrief"></iframe>
@@ -99,10 +137,31 @@
         'Recorded data, not live.';
     }
 
+    const sendCommand = (command, argument) =>
+      frames[0].postMessage({ command, argument }, location.origin);
+    for (const button of document.querySelectorAll('#controls button')) {
+      button.onclick = () =>
+        sendCommand(button.dataset.command, Number(button.value));
+    }
+
+    const createNotification = ({ id, title, body, isSilent }) =>
+      Object.assign(document.createElement('button'), {
+        textContent: `${title}${isSilent ? ' (silent)' : ''}\n${body}`,
+        onclick: () => sendCommand('pressNotification', id),
+      });
+
     addEventListener('message', ({ origin, data }) => {
-      if (origin === location.origin && data.action) {
+      if (origin !== location.origin) {
+        return;
+      }
+      if (data.text) {
         document.querySelector('#output').textContent =
           `${data.action}:\n${data.text}`;
+      }
+      if (data.notifications) {
+        document
+          .querySelector('#notifications')
+          .replaceChildren(...data.notifications.map(createNotification));
       }
     });
   </script>

@@ -3,19 +3,32 @@ import { AppRegistry } from 'react-native';
 import { name as appName } from '../app.json';
 import { createDependencies } from '../src/createDependencies';
 import { ScenarioApp } from './ScenarioApp';
-import type { ScenarioHost } from './scenarios/scenarios';
+import { startScenario } from './scenarios/startScenario';
 
 const SCENARIO_NAME = 'default';
 
-const { appLifecycle, links, deviceLocale, setSystemAppearance, TileMap } =
-  createDependencies();
+const {
+  appLifecycle,
+  links,
+  files,
+  deviceLocale,
+  setSystemAppearance,
+  TileMap,
+} = createDependencies();
 
-const host: ScenarioHost = {
-  device: { appLifecycle, links, deviceLocale, setSystemAppearance, TileMap },
-  persistentStorage: createAsyncStorage('terrabrief-dev'),
+const scenario = startScenario(SCENARIO_NAME, {
+  device: {
+    appLifecycle,
+    links,
+    files,
+    deviceLocale,
+    setSystemAppearance,
+    TileMap,
+  },
+  createPersistentStorage: createAsyncStorage,
   devServerUrl: 'http://localhost:8081',
-};
+});
 
 AppRegistry.registerComponent(appName, () => () => (
-  <ScenarioApp name={SCENARIO_NAME} host={host} />
+  <ScenarioApp scenario={scenario} />
 ));

@@ -1,36 +1,30 @@
 import './shareAssetRegistry';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { AppRegistry } from 'react-native';
-import { appLifecycle } from '../src/services/appLifecycle';
+import { browserDevice, postToPreviewPage } from './browserDevice';
 import { ScenarioApp } from './ScenarioApp';
-
-/** The preview page shows, outside the frame, what a phone would open or share. */
-const postToPreviewPage = async (action, text) =>
-  window.parent.postMessage({ action, text }, window.location.origin);
-
-const host = {
-  device: {
-    appLifecycle,
-    links: {
-      openUrl: url => postToPreviewPage('Opened in the browser', url),
-      shareText: ({ message }) => postToPreviewPage('Shared', message),
-      shareTextFile: ({ baseName, message }) =>
-        postToPreviewPage(`Shared as ${baseName}.txt`, message),
-    },
-    deviceLocale: {
-      getLanguageTags: () => [...window.navigator.languages],
-      uses24HourClock: () => true,
-    },
-  },
-  persistentStorage: createAsyncStorage('terrabrief-dev'),
-  devServerUrl: window.location.origin,
-};
+import { startScenario } from './scenarios/startScenario';
 
 const scenarioName =
   new URLSearchParams(window.location.search).get('scenario') ?? 'default';
 
+const scenario = startScenario(scenarioName, {
+  device: browserDevice,
+  createPersistentStorage: createAsyncStorage,
+  devServerUrl: window.location.origin,
+  onNotificationsChange: notifications => postToPreviewPage({ notifications }),
+});
+
+// Each control of the preview page names a function of the scenario.
+window.addEventListener('message', async ({ origin, data }) => {
+  if (origin === window.location.origin && data.command) {
+    const text = await (await scenario)[data.command](data.argument);
+    postToPreviewPage({ action: 'Simulation', text });
+  }
+});
+
 AppRegistry.registerComponent('Preview', () => () => (
-  <ScenarioApp name={scenarioName} host={host} />
+  <ScenarioApp scenario={scenario} />
 ));
 AppRegistry.runApplication('Preview', {
   rootTag: window.document.getElementById('root'),

@@ -3,31 +3,24 @@ import type {
   Dependencies,
   KeyValueStorage,
 } from '../../src/types/dependencies.types';
-import { createFakeDependencies } from '../fakes/createFakeDependencies';
 import { createFakeConnectivity } from '../fakes/fakeDevice';
 import { createFakeEventSource, type FakeBehavior } from '../fakes/fakeSources';
 import { createMemoryStorage } from '../fakes/memoryStorage';
-import { buildNewsResponse } from '../fiction/buildNewsResponse';
 import { generateNewsRecords } from '../fiction/generateNewsRecords';
+import { createDamagedStorage } from './createDamagedStorage';
 import descriptions from './descriptions.json';
 import { createFictionalSources } from './fictionalSources';
 import { loadRecordings } from './recordedSources';
-import { simulateVisits } from './simulateVisits';
-
-/** What the phone entry and the preview entry each supply. */
-export interface ScenarioHost {
-  device: Partial<Dependencies>;
-  /** Survives a reload, unlike the scenarios' memory storage. */
-  persistentStorage: KeyValueStorage;
-  devServerUrl: string;
-}
 
 interface Scenario {
   /** Starts from the storage of a week of earlier visits. */
   hasHistory?: boolean;
+  isPersistent?: boolean;
+  /** The system denies notifications and background activity. */
+  isRestricted?: boolean;
   getBehavior?(sourceId: string, index: number): FakeBehavior;
   createOverrides?(
-    host: ScenarioHost,
+    devServerUrl: string,
   ): Partial<Dependencies> | Promise<Partial<Dependencies>>;
 }
 
@@ -62,7 +55,7 @@ const createLargeSources = () => {
 const SCENARIOS: Record<keyof typeof descriptions, Scenario> = {
   default: {
     hasHistory: true,
-    createOverrides: host => ({ userStorage: host.persistentStorage }),
+    isPersistent: true,
   },
   'first-launch': {
     getBehavior: (_id, index) => ({ delayMs: 300 + index * 60 }),
@@ -80,37 +73,25 @@ const SCENARIOS: Record<keyof typeof descriptions, Scenario> = {
   'disk-full': {
     createOverrides: () => ({ cacheStorage: createFullStorage() }),
   },
+  restricted: { hasHistory: true, isRestricted: true },
+  'damaged-storage': {
+    createOverrides: async () => ({
+      userStorage: await createDamagedStorage(),
+    }),
+  },
   crash: { createOverrides: () => ({ TileMap: CrashingMap }) },
   large: { createOverrides: () => ({ sources: createLargeSources() }) },
-  recorded: { createOverrides: host => loadRecordings(host.devServerUrl) },
+  recorded: { createOverrides: loadRecordings },
 };
 
 const isScenarioName = (name: string): name is keyof typeof SCENARIOS =>
   name in SCENARIOS;
 
-export const createScenarioDependencies = async (
-  name: string,
-  host: ScenarioHost,
-): Promise<Dependencies> => {
+export const getScenario = (name: string): Scenario => {
   if (!isScenarioName(name)) {
     throw new Error(
       `Unknown scenario "${name}". Expected one of: ${Object.keys(descriptions).join(', ')}`,
     );
   }
-  const { hasHistory, getBehavior, createOverrides } = SCENARIOS[name];
-  const now = Date.now();
-  const dependencies = createFakeDependencies({
-    sources: createFictionalSources({ now, getBehavior }),
-    createFeedSource: ({ id }) =>
-      createFakeEventSource(id, {
-        ...buildNewsResponse(id, now),
-        delayMs: 400,
-      }),
-    ...host.device,
-    ...(await createOverrides?.(host)),
-  });
-  if (hasHistory) {
-    await simulateVisits(dependencies);
-  }
-  return dependencies;
+  return SCENARIOS[name];
 };

@@ -9,8 +9,6 @@ const transformedPackages = [
   'react-redux',
   '@reduxjs/toolkit',
   'immer',
-  'supercluster',
-  'kdbush',
   'd3-[^/]*',
   'internmap',
   '@exodus/bytes',

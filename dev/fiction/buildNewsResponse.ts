@@ -1,6 +1,7 @@
 import type { EventResponse, NewsRecord } from '../../src/types/source.types';
 import { buildArticleUrl } from './buildArticleUrl';
 import { buildFleetDeployments } from './buildFleetDeployments';
+import { buildLocalNewsRecords } from './buildLocalNewsRecords';
 import { AFRICA_REPORTS } from './headlines/africa';
 import { AMERICAS_REPORTS } from './headlines/americas';
 import { ASIA_REPORTS } from './headlines/asia';
@@ -25,13 +26,8 @@ const REPORTS = [
   ...GENERAL_REPORTS,
 ].sort(([ageHoursA], [ageHoursB]) => ageHoursA - ageHoursB);
 
-// prettier-ignore
-const CUSTOM_FEED_ARTICLES: Article[] = [
-  [0.4, 'Dock workers protest outside parliament in Lisbon', 'Unions say talks over night shifts have broken down.'],
-  [2.5, 'Iceland opens consultation on a second undersea power link'],
-  [11, 'Avalanche closes mountain road near Innsbruck', 'No vehicles were caught. Crews expect to reopen one lane by the weekend.'],
-  [37, 'Phishing campaign targets harbour authorities in Ireland'],
-];
+const SPORT_INTERVAL_HOURS = 16;
+const SPORT_ARTICLE_COUNT = 14;
 
 const buildRecord = (
   domain: string,
@@ -44,25 +40,36 @@ const buildRecord = (
   publishedAt: subtractHours(now, ageHours),
 });
 
-/** A `sourceId` that is not built in is answered as a custom feed. */
+/** The app keeps none of these. They show that a feed with few incidents has not stopped. */
+const buildSportRecords = (domain: string, now: number): NewsRecord[] =>
+  Array.from({ length: SPORT_ARTICLE_COUNT }, (_, index) => ({
+    ...buildRecord(
+      domain,
+      [index * SPORT_INTERVAL_HOURS, `League results, round ${40 - index}`],
+      now,
+    ),
+    sections: ['Sport'],
+  }));
+
+const isOutletId = (
+  sourceId: string,
+): sourceId is keyof typeof OUTLET_DOMAINS => sourceId in OUTLET_DOMAINS;
+
+/** A `sourceId` without an outlet is a local feed. */
 export const buildNewsResponse = (
   sourceId: string,
   now: number,
 ): EventResponse => {
-  if (!(sourceId in OUTLET_DOMAINS)) {
-    return {
-      records: CUSTOM_FEED_ARTICLES.map(article =>
-        buildRecord('fieldnotes.example', article, now),
-      ),
-      feedTitle: 'Field Notes',
-      skipReasons: [],
-    };
+  if (!isOutletId(sourceId)) {
+    return { records: buildLocalNewsRecords(sourceId, now), skipReasons: [] };
   }
+  const domain = OUTLET_DOMAINS[sourceId];
+  const reports = REPORTS.filter(([, outletId]) => outletId === sourceId).map(
+    ([ageHours, , title, summary]) =>
+      buildRecord(domain, [ageHours, title, summary], now),
+  );
   return {
-    records: REPORTS.filter(([, outletId]) => outletId === sourceId).map(
-      ([ageHours, outletId, title, summary]) =>
-        buildRecord(OUTLET_DOMAINS[outletId], [ageHours, title, summary], now),
-    ),
+    records: [...reports, ...buildSportRecords(domain, now)],
     deployments: sourceId === 'usni' ? buildFleetDeployments(now) : undefined,
     skipReasons: [],
   };

@@ -29,11 +29,15 @@ export const simulateVisits = async (
   const now = dependencies.clock.getNow();
   for (const ageHours of [...EARLIER_VISIT_AGES_HOURS, LAST_VISIT_AGE_HOURS]) {
     const until = now - ageHours * HOUR_MS;
+    // Travel advice is requested twice a day, and its changes must arrive at this launch.
+    const sources = createFictionalSources({ now, until }).filter(
+      ({ kind }) => kind !== 'advisory' || ageHours !== LAST_VISIT_AGE_HOURS,
+    );
     await runEarlierLaunch(
       {
         ...dependencies,
         clock: { getNow: () => until },
-        sources: createFictionalSources({ now, until }),
+        sources,
       },
       [refreshAllSources(), endVisit()],
     );

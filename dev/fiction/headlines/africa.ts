@@ -3,10 +3,11 @@ import type { ReportRow } from '../outlets';
 // prettier-ignore
 export const AFRICA_REPORTS: ReportRow[] = [
   // Sudan
-  [2.1, 'un-news', 'Shelling kills 23 at El Obeid market as aid convoys stall', 'Forty lorries of food have waited outside the city for nine days. The main hospital is treating more than 80 wounded.'],
-  [2.8, 'dabanga', 'El Obeid market shelling leaves 23 dead, doctors say', 'Traders said five shells landed within minutes.'],
-  [3.9, 'africanews', 'At least 23 killed in shelling of market in El Obeid'],
-  [5.1, 'france24', 'Dozens killed or wounded as shelling hits El Obeid market', 'Phone and internet links to the city are down.'],
+  [0.6, 'dw', 'Shelling kills 34 at El Obeid market as aid convoys stall', 'Forty lorries of food have waited outside the city for nine days. The main hospital is treating more than 80 wounded.'],
+  [1.3, 'africanews', 'At least 23 killed in shelling of market in El Obeid'],
+  [1.7, 'france24', 'El Obeid market shelling leaves 15 dead, doctors say', 'Phone and internet links to the city are down.'],
+  [2.1, 'un-news', 'Aid groups report many wounded in shelling of El Obeid market'],
+  [2.8, 'dabanga', 'Shelling hits main market in El Obeid', 'Traders said five shells landed within minutes.'],
   [9.5, 'dabanga', 'Drone strike hits power station in Omdurman', 'Most of the capital lost electricity and running water.'],
   [28, 'dabanga', 'Gunmen kill 15 in raid on village near Nyala', 'Survivors said the attackers took livestock and burned grain stores.'],
   [32.8, 'npr', 'Shelling kills 8 at displacement camp in West Darfur'],

@@ -48,6 +48,10 @@ export const MIDDLE_EAST_REPORTS: ReportRow[] = [
   [185, 'france24-middle-east', 'Air strike on Beit Lahia kills 12'],
 
   // Persian Gulf
+  [0.25, 'cna', 'Missile attack on two tankers off Oman kills three crew', 'Both ships were leaving the Strait of Hormuz. Tugs are trying to keep them clear of the coast.'],
+  [0.8, 'npr', 'Crews abandon two tankers off Oman after missile attack'],
+  [1.2, 'dw', 'Two tankers ablaze off Oman after missile attack', 'The coast guard has rescued 38 seafarers so far.'],
+  [1.6, 'al-monitor', 'Missile attack sets two tankers on fire off Oman'],
   [6.2, 'naval-news', 'Gunboats seize tanker in Strait of Hormuz', 'The ship changed course after armed men boarded it. Its 23 crew are reported safe.'],
   [7.1, 'cna', 'Tanker seized by gunboats in Strait of Hormuz as oil climbs', 'Insurers are reviewing cover for the route.'],
   [25, 'france24-middle-east', 'Shopkeepers protest in Tehran as currency hits new low', 'Much of the main bazaar stayed shut for a second day.'],

@@ -1,47 +1,43 @@
-import type { Posture, TheaterId } from '../../types/theater.types';
-import { HOUR_MS } from '../../utils/time';
-import type { CollectionPeriod } from '../theaters/evaluateTheaters';
-import { POSTURES } from '../theaters/posture';
+import type {
+  CoveredScore,
+  Posture,
+  Theater,
+  TheaterId,
+} from '../../types/theater.types';
+import { computeTrend, type CompareScores } from '../theaters/computeTrend';
+import { getPosture } from '../theaters/posture';
 
-/** Feeds reach back only hours or days, so scores climb for this long after collection starts. */
-const SCORE_WARM_UP_MS = 72 * HOUR_MS;
-
-export interface VisitSnapshot {
-  endedAt: number;
-  /** The postures that the app showed at `endedAt`. */
-  postures: Partial<Record<TheaterId, Posture>>;
-}
+export type TheaterScores = Partial<Record<TheaterId, CoveredScore>>;
 
 export interface PostureChange {
-  theaterId: TheaterId;
-  from: Posture;
-  to: Posture;
+  theater: Theater;
+  previousPosture: Posture;
   isRise: boolean;
 }
 
-/** Returns the changes since `previousVisit`, rises first, without those that missing data would explain. */
-export const findPostureChanges = (
-  theaters: readonly { id: TheaterId; posture: Posture }[],
-  previousVisit: VisitSnapshot,
-  { collectionStartedAt, evaluatedAt }: CollectionPeriod,
-): PostureChange[] => {
-  if (collectionStartedAt > previousVisit.endedAt) {
-    return [];
+const compareByPosture: CompareScores = (previous, current) => {
+  if (getPosture(previous) === getPosture(current)) {
+    return 'flat';
   }
-  const changes = theaters.flatMap(({ id, posture: to }) => {
-    const from = previousVisit.postures[id] ?? to;
-    return from === to
-      ? []
-      : [
-          {
-            theaterId: id,
-            from,
-            to,
-            isRise: POSTURES.indexOf(to) > POSTURES.indexOf(from),
-          },
-        ];
-  });
-  const isWarmingUp = evaluatedAt - collectionStartedAt < SCORE_WARM_UP_MS;
-  const rises = isWarmingUp ? [] : changes.filter(change => change.isRise);
-  return [...rises, ...changes.filter(change => !change.isRise)];
+  return current > previous ? 'up' : 'down';
 };
+
+/** Returns the changes since `previousScores`, rises first, without those that missing news could explain. */
+export const findPostureChanges = (
+  theaters: readonly Theater[],
+  previousScores: TheaterScores,
+): PostureChange[] =>
+  theaters
+    .flatMap(theater => {
+      const previous = previousScores[theater.id];
+      const trend =
+        previous && computeTrend({ ...theater, previous }, compareByPosture);
+      return previous && (trend === 'up' || trend === 'down')
+        ? {
+            theater,
+            previousPosture: getPosture(previous.score),
+            isRise: trend === 'up',
+          }
+        : [];
+    })
+    .sort((a, b) => Number(b.isRise) - Number(a.isRise));

@@ -1,49 +1,39 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/common/AppText';
-import { Icon } from '../../components/common/Icon';
 import { Touchable } from '../../components/common/Touchable';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useTimeLabel } from '../../hooks/useTimeLabel';
-import { selectBrief } from '../../store/selectors/briefSelectors';
-import { spacing } from '../../theme/metrics';
-import { formatBriefSummary } from './briefText';
+import {
+  selectDefaultPeriodName,
+  selectPeriodStories,
+} from '../../store/selectors/briefPeriodSelectors';
+import { selectPreviousVisitEndedAt } from '../../store/selectors/userSelectors';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
+import { LastUpdated } from '../coverage/LastUpdated';
 
 /** The row on Overview that leads to the brief. */
 export const BriefTeaser = () => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const brief = useAppSelector(selectBrief);
-  const formatters = useFormatters();
-  const time = useTimeLabel(
-    brief?.period.startedAt ?? null,
-    formatters.formatTimestamp,
+  const periodName = useAppSelector(selectDefaultPeriodName);
+  const count = useAppSelector(
+    state => selectPeriodStories(state, periodName).length,
   );
-  if (!brief) {
-    return null;
-  }
-  const hasStories = brief.storyCount > 0;
-
+  const time = useTimeLabel(
+    useAppSelector(selectPreviousVisitEndedAt),
+    useFormatters().formatTimestamp,
+  );
   return (
     <Touchable onPress={() => navigation.navigate('Brief')} style={styles.row}>
-      <View style={styles.text}>
-        <AppText variant="secondary" weight="semiBold" color="accent">
-          {hasStories
-            ? t(`brief.teaser.${brief.period.kind}`, {
-                count: brief.storyCount,
-                time,
-              })
-            : t('brief.title')}
-        </AppText>
-        <AppText variant="headline" weight="medium" numberOfLines={2}>
-          {hasStories
-            ? brief.topStories[0].lead.title
-            : formatBriefSummary(brief, t, formatters)}
-        </AppText>
-      </View>
-      <Icon name="chevron-right" />
+      <AppText variant="secondary" weight="semiBold" color="accent">
+        {count > 0
+          ? t(`brief.teaser.${periodName}`, { count, time })
+          : t('brief.title')}
+      </AppText>
+      <LastUpdated color="secondaryText" />
     </Touchable>
   );
 };
@@ -51,10 +41,13 @@ export const BriefTeaser = () => {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingLeft: spacing.lg,
-    padding: spacing.md,
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    rowGap: 2,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 13,
   },
-  text: { flex: 1, gap: 2 },
 });

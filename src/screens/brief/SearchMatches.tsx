@@ -5,36 +5,43 @@ import { Chip } from '../../components/common/Chip';
 import { Section } from '../../components/common/Section';
 import { useApplySavedSearch } from '../../hooks/useApplySavedSearch';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { selectSavedSearchSummaries } from '../../store/selectors/savedSearchSelectors';
+import { selectBriefPeriod } from '../../store/selectors/briefPeriodSelectors';
+import { selectBriefSearchCounts } from '../../store/selectors/briefSelectors';
 import { spacing } from '../../theme/metrics';
+import type { BriefPeriodName } from '../../types/brief.types';
 
-/** The saved searches that have new matches. Renders nothing if there are none. */
-export const SearchMatches = () => {
+/** The saved searches that match stories of the period. Renders nothing if there are none. */
+export const SearchMatches = ({
+  periodName,
+}: {
+  periodName: BriefPeriodName;
+}) => {
   const { t } = useTranslation();
   const applySavedSearch = useApplySavedSearch();
-  const summaries = useAppSelector(selectSavedSearchSummaries).filter(
-    ({ newMatchCount }) => newMatchCount > 0,
+  const startedAt = useAppSelector(
+    state => selectBriefPeriod(state, periodName).startedAt,
   );
-  if (summaries.length === 0) {
+  const matches = useAppSelector(state =>
+    selectBriefSearchCounts(state, periodName),
+  ).filter(({ storyCount }) => storyCount > 0);
+  if (matches.length === 0) {
     return null;
   }
   return (
     <Section title={t('brief.searches')}>
       <View style={styles.chips}>
-        {summaries.map(({ search, newMatchCount }) => (
+        {matches.map(({ search, storyCount }) => (
           <Chip
             key={search.id}
             label={search.name}
             variant="outlined"
             trailing={
               <Badge
-                label={t('feed.savedSearches.newMatches', {
-                  count: newMatchCount,
-                })}
+                label={t('brief.storyCount', { count: storyCount })}
                 hue="blue"
               />
             }
-            onPress={() => applySavedSearch(search)}
+            onPress={() => applySavedSearch(search, startedAt)}
           />
         ))}
       </View>

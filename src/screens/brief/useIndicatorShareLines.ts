@@ -9,11 +9,13 @@ import {
   selectQuote,
 } from '../../store/selectors/marketSelectors';
 
-/** Returns a line of plain text for each conflict signal and pinned instrument that has a quote. */
-export const useIndicatorShareLines = (): string[] => {
+/** Returns a line of plain text for each key indicator that has a quote. */
+export const useIndicatorShareLines = (includesPins: boolean): string[] => {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const instruments = useAppSelector(selectKeyInstruments);
+  const instruments = useAppSelector(selectKeyInstruments).filter(
+    instrument => includesPins || instrument.isConflictSignal,
+  );
   const quotes = useAppSelector(
     state => instruments.map(({ symbol }) => selectQuote(state, symbol)),
     shallowEqual,
@@ -31,7 +33,7 @@ export const useIndicatorShareLines = (): string[] => {
       price: formatBarePrice(quote.price),
       unit: formatUnit(),
       change: formatDayChange(quote),
-      source: API_SOURCES[instrument.sourceId].name,
+      source: API_SOURCES[quote.sourceId].name,
       time: formatters.formatUtcTimestamp(quote.updatedAt),
     });
   });

@@ -1,41 +1,45 @@
 import { useTranslation } from 'react-i18next';
 import { FigureRow } from '../../components/common/FigureRow';
-import { UNKNOWN_FIGURE } from '../../components/common/unknownFigure';
-import { useFormatters } from '../../contexts/FormattersContext';
+import { useCountFigure } from '../../components/coverage/useCountFigure';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { selectIsBriefComplete } from '../../store/selectors/briefPeriodSelectors';
+import { selectWorldCoverage } from '../../store/selectors/coverageSelectors';
 import {
   selectActiveConflictCount,
   selectRisingTheaterCount,
   selectSeriousStoryCount,
 } from '../../store/selectors/overviewSelectors';
-import type { Hue } from '../../theme/colors';
 
 export const OverviewFigures = () => {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
   const conflictCount = useAppSelector(selectActiveConflictCount);
   const seriousCount = useAppSelector(selectSeriousStoryCount);
   const risingCount = useAppSelector(selectRisingTheaterCount);
-
-  const createFigure = (label: string, count: number | null, color: Hue) =>
-    count === null
-      ? { label, ...UNKNOWN_FIGURE }
-      : { label, value: formatNumber(count), color };
+  const createWeekFigure = useCountFigure(
+    useAppSelector(state => selectWorldCoverage(state).isProvisional),
+  );
+  const createDayFigure = useCountFigure(
+    useAppSelector(state => !selectIsBriefComplete(state, '24h')),
+  );
 
   return (
     <FigureRow
       figures={[
-        createFigure(
+        createWeekFigure(
           t('overview.figures.activeConflicts'),
           conflictCount,
           'red',
         ),
-        createFigure(
+        createDayFigure(
           t('overview.figures.seriousStories'),
           seriousCount,
           'orange',
         ),
-        createFigure(t('overview.figures.risingTheaters'), risingCount, 'blue'),
+        createWeekFigure(
+          t('overview.figures.risingTheaters'),
+          risingCount,
+          'blue',
+        ),
       ]}
     />
   );

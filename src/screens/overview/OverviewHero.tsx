@@ -1,85 +1,101 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
+import { Skeleton, SkeletonBlock } from '../../components/common/Skeleton';
 import { Touchable } from '../../components/common/Touchable';
 import { DottedWorld } from '../../components/theaters/DottedWorld';
-import { PostureGauge } from '../../components/theaters/PostureGauge';
+import { PostureHeading } from '../../components/theaters/PostureHeading';
 import { useOpenTab } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
-import {
-  selectGlobalThreat,
-  selectTheaters,
-} from '../../store/selectors/theaterSelectors';
+import { useAllTheaterFigures } from '../../hooks/useTheaterFigures';
+import { selectLeadStory } from '../../store/selectors/overviewSelectors';
+import { selectGlobalThreat } from '../../store/selectors/theaterSelectors';
 import { spacing } from '../../theme/metrics';
-import type { TheaterId } from '../../types/theater.types';
-import { UpdateStatus } from './UpdateStatus';
+import { LeadStory } from './LeadStory';
+import { SourceIndicator } from './SourceIndicator';
 
 const MAX_NAMED_DRIVER_COUNT = 2;
 
-const Drivers = ({ theaterIds }: { theaterIds: readonly TheaterId[] }) => {
+interface LoadingProps {
+  isLoading: boolean;
+}
+
+const ThreatLevel = ({ isLoading }: LoadingProps) => {
   const { t } = useTranslation();
-  const names = theaterIds
+  const threat = useAppSelector(selectGlobalThreat);
+  const driverIds = threat?.driverIds ?? [];
+  const names = driverIds
     .slice(0, MAX_NAMED_DRIVER_COUNT)
     .map(id => t(`common.theaters.${id}`))
     .join(t('common.listSeparator'));
-  const otherCount = theaterIds.length - MAX_NAMED_DRIVER_COUNT;
+  const otherCount = driverIds.length - MAX_NAMED_DRIVER_COUNT;
+  const drivers = otherCount > 0 ? `${names}\u00A0+${otherCount}` : names;
   return (
-    <View accessible style={styles.drivers}>
-      <AppText
-        variant="caption"
-        color="onHeroSecondary"
-        maxFontSizeMultiplier={1.3}
-        style={styles.driverText}
-      >
-        {t('overview.drivenBy')}
-      </AppText>
-      <AppText
-        variant="secondary"
-        weight="semiBold"
-        color="onHero"
-        maxFontSizeMultiplier={1.3}
-        style={styles.driverText}
-      >
-        {otherCount > 0 ? `${names}\u00A0+${otherCount}` : names}
-      </AppText>
-    </View>
+    <PostureHeading
+      label={t('overview.threatLevel')}
+      rating={threat}
+      isLoading={isLoading}
+    >
+      {driverIds.length > 0 && (
+        <AppText
+          variant="secondary"
+          weight="medium"
+          color="onHero"
+          maxFontSizeMultiplier={1.3}
+          aria-label={`${t('overview.drivenBy')} ${drivers}`}
+        >
+          {drivers}
+        </AppText>
+      )}
+    </PostureHeading>
   );
 };
 
-export const OverviewHero = ({ isLoading }: { isLoading: boolean }) => {
+const World = () => {
   const { t } = useTranslation();
   const openTab = useOpenTab();
-  const theaters = useAppSelector(selectTheaters);
-  const threat = useAppSelector(selectGlobalThreat);
   return (
-    <>
-      <PostureGauge
-        label={t('overview.threatLevel')}
-        score={threat?.maxScore ?? null}
-        isLoading={isLoading}
-      >
-        {threat && threat.driverIds.length > 0 && (
-          <Drivers theaterIds={threat.driverIds} />
-        )}
-      </PostureGauge>
-      <Touchable
-        aria-label={t('overview.worldMap')}
-        onPress={() => openTab('Theaters')}
-        style={styles.world}
-      >
-        <DottedWorld theaters={theaters ?? []} />
-      </Touchable>
-      <UpdateStatus />
-    </>
+    <Touchable
+      aria-label={t('overview.worldMap')}
+      onPress={() => openTab('Theaters')}
+    >
+      <DottedWorld theaters={useAllTheaterFigures()} />
+    </Touchable>
   );
 };
 
+const Lead = ({ isLoading }: LoadingProps) => {
+  const story = useAppSelector(selectLeadStory);
+  if (story) {
+    return <LeadStory story={story} />;
+  }
+  return (
+    isLoading && (
+      <Skeleton style={styles.leadSkeleton}>
+        <SkeletonBlock width="40%" color="heroControl" />
+        <SkeletonBlock height={18} color="heroControl" />
+        <SkeletonBlock width="70%" height={18} color="heroControl" />
+      </Skeleton>
+    )
+  );
+};
+
+export const OverviewHero = ({ isLoading }: LoadingProps) => (
+  <>
+    <ThreatLevel isLoading={isLoading} />
+    <View style={styles.world}>
+      <World />
+      <View style={styles.sources}>
+        <SourceIndicator />
+      </View>
+    </View>
+    <Lead isLoading={isLoading} />
+  </>
+);
+
 const styles = StyleSheet.create({
-  world: {
-    marginHorizontal: -spacing.lg,
-    marginTop: spacing.sm,
-    marginBottom: spacing.xs,
-  },
-  drivers: { alignSelf: 'stretch' },
-  driverText: { textAlign: 'right' },
+  world: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  // This corner of the map is ocean.
+  sources: { position: 'absolute', right: 0, bottom: 0 },
+  leadSkeleton: { gap: spacing.md, paddingBottom: spacing.sm },
 });

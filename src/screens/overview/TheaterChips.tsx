@@ -10,6 +10,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useTheaterFigures } from '../../hooks/useTheaterFigures';
 import { selectOrderedTheaterIds } from '../../store/selectors/theaterSelectors';
+import { selectIsPinned } from '../../store/selectors/userSelectors';
 import { spacing } from '../../theme/metrics';
 import type { TheaterId } from '../../types/theater.types';
 
@@ -18,8 +19,12 @@ const ROW_COUNT = 2;
 const ConnectedChip = memo(({ theaterId }: { theaterId: TheaterId }) => {
   const navigation = useAppNavigation();
   const theater = useTheaterFigures(theaterId);
+  const isPinned = useAppSelector(state =>
+    selectIsPinned(state, 'theater', theaterId),
+  );
   return (
     <TheaterChip
+      isPinned={isPinned}
       theaterId={theaterId}
       theater={theater}
       onPress={() => navigation.navigate('TheaterDetail', { theaterId })}

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Section } from '../../components/common/Section';
 import { EventListSkeleton } from '../../components/events/EventListSkeleton';
 import { useOpenFeed } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { selectIsBriefComplete } from '../../store/selectors/briefPeriodSelectors';
 import { selectTopStories } from '../../store/selectors/overviewSelectors';
 import { selectEvaluationStatus } from '../../store/selectors/theaterSelectors';
 import { StoryList } from '../common/StoryList';
@@ -13,7 +15,10 @@ export const TopDevelopments = () => {
   const { t } = useTranslation();
   const openFeed = useOpenFeed();
   const status = useAppSelector(selectEvaluationStatus);
-  const stories = useAppSelector(selectTopStories);
+  const stories = useAppSelector(selectTopStories, shallowEqual);
+  const emptyKey = useAppSelector(state =>
+    selectIsBriefComplete(state, '7d') ? 'title' : 'provisionalTitle',
+  );
   const title = t('overview.topDevelopments');
 
   // A hazard source can supply stories even if no news source has answered.
@@ -39,7 +44,7 @@ export const TopDevelopments = () => {
         <RowGroup>
           <ListRow
             symbol={{ icon: 'newspaper-variant-outline', hue: 'slate' }}
-            title={t('overview.noSeriousStories.title')}
+            title={t(`overview.noSeriousStories.${emptyKey}`)}
             subtitle={t('overview.noSeriousStories.message')}
             onPress={() => openFeed({})}
           />

@@ -1,88 +1,105 @@
-import {
-  computeBriefPeriod,
-  type BriefPeriod,
-} from '../../domain/brief/computeBriefPeriod';
-import { findNewStories } from '../../domain/brief/findNewStories';
+import { shallowEqual } from 'react-redux';
+import { composeBrief } from '../../domain/brief/composeBrief';
 import {
   findPostureChanges,
-  type PostureChange,
+  type TheaterScores,
 } from '../../domain/brief/findPostureChanges';
-import { isSerious } from '../../domain/events/eventPredicates';
+import type { Brief, BriefPeriodName } from '../../types/brief.types';
+import { DAY_MS, HOUR_MS } from '../../utils/time';
+import type { RootState } from '../store.types';
+import { selectAdvisoryChanges } from './advisorySelectors';
 import {
-  findTopStories,
-  groupStories,
-  type Story,
-} from '../../domain/events/groupStories';
-import { createNewEventPredicate } from '../../domain/feed/createNewEventPredicate';
-import { countEventsSince } from '../../domain/feed/filterEvents';
+  selectBriefPeriod,
+  selectDefaultPeriodName,
+  selectPeriodStories,
+} from './briefPeriodSelectors';
 import { createAppSelector } from './createAppSelector';
-import { selectEvents } from './eventSelectors';
-import {
-  selectCollectionStartedAt,
-  selectEvaluatedAt,
-} from './sourceSelectors';
-import { selectCollectionPeriod, selectTheaters } from './theaterSelectors';
-import { selectPreviousVisitEndedAt } from './userSelectors';
+import { selectSavedSearchCounts } from './savedSearchSelectors';
+import { selectDevelopingStoryIds } from './storySelectors';
+import { selectTheaters } from './theaterSelectors';
+import { selectWatchlistStories } from './watchlistSelectors';
 
-const TOP_STORY_COUNT = 5;
+/** In a longer period, an older story stays prominent for longer. */
+const HALF_LIFE_MS_PER_DAY = 12 * HOUR_MS;
 
-export interface Brief {
-  period: BriefPeriod;
-  /** The time of the data. */
-  updatedAt: number;
-  /** False if no news has been downloaded in the period, so "nothing new" would be a guess. */
-  isCurrent: boolean;
-  storyCount: number;
-  seriousStoryCount: number;
-  topStories: Story[];
-  postureChanges: PostureChange[];
-}
+const getPeriodName = (_state: RootState, periodName: BriefPeriodName) =>
+  periodName;
 
-const selectPostureChanges = createAppSelector(
-  [selectTheaters, state => state.visit.previous, selectCollectionPeriod],
-  (theaters, previousVisit, period) =>
-    theaters && previousVisit && period
-      ? findPostureChanges(theaters, previousVisit, period)
-      : [],
+const selectHalfLifeMs = (state: RootState, periodName: BriefPeriodName) => {
+  const { startedAt, endedAt } = selectBriefPeriod(state, periodName);
+  const dayCount = Math.max(1, Math.round((endedAt - startedAt) / DAY_MS));
+  return dayCount * HALF_LIFE_MS_PER_DAY;
+};
+
+// Exponential decay gives one order at any time, so the clock is not an input.
+const selectProminenceContext = createAppSelector(
+  [selectPeriodStories, selectDevelopingStoryIds, selectHalfLifeMs],
+  (stories, developingStoryIds, halfLifeMs) => ({
+    now: stories[0]?.lead.publishedAt ?? 0,
+    developingStoryIds,
+    halfLifeMs,
+  }),
 );
 
-/** Null until a news source has answered. */
+const selectPeriodAdvisoryChanges = createAppSelector(
+  [
+    selectAdvisoryChanges,
+    (state, periodName: BriefPeriodName) =>
+      selectBriefPeriod(state, periodName).startedAt,
+  ],
+  (changes, startedAt) =>
+    changes.filter(change => change.fetchedAt > startedAt),
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
+
 export const selectBrief = createAppSelector(
   [
-    selectEvents,
-    selectPreviousVisitEndedAt,
-    selectCollectionStartedAt,
-    selectEvaluatedAt,
-    selectPostureChanges,
+    selectPeriodStories,
+    selectWatchlistStories,
+    selectPeriodAdvisoryChanges,
+    selectProminenceContext,
   ],
-  (
-    events,
-    previousVisitEndedAt,
-    collectionStartedAt,
-    updatedAt,
-    postureChanges,
-  ): Brief | null => {
-    if (updatedAt === null) {
-      return null;
+  (stories, watchlist, advisoryChanges, context): Brief =>
+    composeBrief({ stories, watchlist, advisoryChanges }, context),
+);
+
+/** The brief of a reader without a watchlist, so neither its content nor its order reveals one. */
+export const selectPublicBrief = createAppSelector(
+  [selectPeriodStories, selectProminenceContext],
+  (stories, context): Brief =>
+    composeBrief({ stories, watchlist: [], advisoryChanges: [] }, context),
+);
+
+/** None for 7 days, since the score of a week ago would need 14 days of events. */
+export const selectPostureChanges = createAppSelector(
+  [selectTheaters, state => state.visit.previous, getPeriodName],
+  (theaters, previousVisit, periodName) => {
+    if (theaters === null) {
+      return [];
     }
-    const period = computeBriefPeriod(previousVisitEndedAt, updatedAt);
-    const stories =
-      period.kind === 'sinceVisit'
-        ? findNewStories(
-            events,
-            createNewEventPredicate(period.startedAt, collectionStartedAt),
-          )
-        : groupStories(
-            events.slice(0, countEventsSince(events, period.startedAt)),
-          );
-    return {
-      period,
-      updatedAt,
-      isCurrent: updatedAt > period.startedAt,
-      storyCount: stories.length,
-      seriousStoryCount: stories.filter(({ lead }) => isSerious(lead)).length,
-      topStories: findTopStories(stories, TOP_STORY_COUNT),
-      postureChanges,
+    const previousScores: Record<BriefPeriodName, TheaterScores> = {
+      lastVisit: previousVisit?.scores ?? {},
+      '24h': Object.fromEntries(
+        theaters.map(({ id, previous }) => [id, previous]),
+      ),
+      '7d': {},
     };
+    return findPostureChanges(theaters, previousScores[periodName]);
   },
+);
+
+const selectPeriodReports = createAppSelector([selectPeriodStories], stories =>
+  stories.flatMap(story => story.reports),
+);
+
+/** How many of the period's stories each saved search matches. */
+export const selectBriefSearchCounts = (
+  state: RootState,
+  periodName: BriefPeriodName,
+) => selectSavedSearchCounts(state, selectPeriodReports(state, periodName));
+
+/** The stories of the period that the brief opens on, which other screens count as new. */
+export const selectVisitStoryIds = createAppSelector(
+  [state => selectPeriodStories(state, selectDefaultPeriodName(state))],
+  (stories): ReadonlySet<string> => new Set(stories.map(({ id }) => id)),
 );

@@ -1,46 +1,43 @@
-import { TIME_WINDOW_MS } from '../../config/events';
 import { isSerious } from '../../domain/events/eventPredicates';
-import { groupStories } from '../../domain/events/groupStories';
 import { hasExtendedTimeout } from '../../domain/sources/refreshSchedule';
+import { rankByProminence } from '../../domain/stories/prominence';
+import { countPublishers } from '../../domain/stories/publishers';
 import { hasActiveConflict } from '../../domain/theaters/globalThreat';
-import { isInWindow } from '../../domain/theaters/riskScore';
+import type { Story } from '../../types/story.types';
+import { selectPeriodStories } from './briefPeriodSelectors';
+import { selectWorldCoverage } from './coverageSelectors';
 import { createAppSelector } from './createAppSelector';
-import { selectEvents } from './eventSelectors';
 import { selectPendingSourceIds } from './runtimeSelectors';
-import { selectAllSourceHealth, selectEvaluatedAt } from './sourceSelectors';
+import { selectAllSourceHealth } from './sourceSelectors';
+import { selectDevelopingStoryIds, selectStories } from './storySelectors';
 import { selectTheaters } from './theaterSelectors';
 
 const TOP_STORY_COUNT = 5;
+/** GDELT refuses most requests, so one or two failures are normal. */
+const MIN_HEALTHY_SOURCE_SHARE = 0.9;
 
-const selectSeriousEvents = createAppSelector([selectEvents], events =>
-  events.filter(isSerious),
+/** A minor story from one publisher would make missing news look like a calm day. */
+const canLead = (story: Story): boolean =>
+  isSerious(story) || countPublishers(story) > 1;
+
+export const selectLeadStory = createAppSelector(
+  [selectStories, selectDevelopingStoryIds],
+  (stories, developingStoryIds): Story | undefined =>
+    rankByProminence(
+      stories.filter(canLead),
+      { now: stories[0]?.lead.publishedAt ?? 0, developingStoryIds },
+      1,
+    )[0],
 );
 
-/** The newest high-severity stories, each with its reports of any severity. */
-export const selectTopStories = createAppSelector(
-  [selectEvents, selectSeriousEvents],
-  (events, seriousEvents) => {
-    const storyIds = new Set(
-      groupStories(seriousEvents)
-        .slice(0, TOP_STORY_COUNT)
-        .map(({ lead }) => lead.storyId),
-    );
-    return groupStories(events.filter(({ storyId }) => storyIds.has(storyId)));
-  },
+/** The newest serious stories. */
+export const selectTopStories = createAppSelector([selectStories], stories =>
+  stories.filter(isSerious).slice(0, TOP_STORY_COUNT),
 );
 
-/** The stories with a high-severity report in the 24 h before the evaluation. */
 export const selectSeriousStoryCount = createAppSelector(
-  [selectSeriousEvents, selectEvaluatedAt],
-  (events, evaluatedAt): number | null => {
-    if (evaluatedAt === null) {
-      return null;
-    }
-    const recentEvents = events.filter(({ publishedAt }) =>
-      isInWindow(evaluatedAt - publishedAt, TIME_WINDOW_MS['24h']),
-    );
-    return new Set(recentEvents.map(({ storyId }) => storyId)).size;
-  },
+  [state => selectPeriodStories(state, '24h')],
+  stories => stories.filter(isSerious).length,
 );
 
 export const selectActiveConflictCount = createAppSelector(
@@ -48,32 +45,48 @@ export const selectActiveConflictCount = createAppSelector(
   theaters => theaters && theaters.filter(hasActiveConflict).length,
 );
 
-/** Null until trends are known. */
+/** Null instead of 0 while any trend is unknown. */
 export const selectRisingTheaterCount = createAppSelector(
   [selectTheaters],
-  (theaters): number | null =>
-    theaters?.every(({ scoreChange }) => scoreChange !== null)
-      ? theaters.filter(({ trend }) => trend === 'up').length
-      : null,
+  (theaters): number | null => {
+    const trends = theaters?.map(({ trend }) => trend) ?? [null];
+    const count = trends.filter(trend => trend === 'up').length;
+    return count === 0 && trends.includes(null) ? null : count;
+  },
 );
 
+const getSourceStatus = (currentShare: number, isNewsCurrent: boolean) => {
+  if (!isNewsCurrent) {
+    return 'failing';
+  }
+  return currentShare >= MIN_HEALTHY_SOURCE_SHARE ? 'healthy' : 'degraded';
+};
+
+/** `count` is of the settled sources during a refresh, and otherwise of the current ones. */
 export const selectSourceProgress = createAppSelector(
-  [selectAllSourceHealth, selectPendingSourceIds],
-  (allHealth, pendingIds) => {
-    const enabledSources = allHealth.filter(({ isEnabled }) => isEnabled);
-    const pendingSources = enabledSources.filter(({ definition }) =>
-      pendingIds.includes(definition.id),
+  [
+    selectAllSourceHealth,
+    selectPendingSourceIds,
+    state => state.runtime.hasStarted,
+    selectWorldCoverage,
+  ],
+  (allHealth, pendingIds, hasStarted, coverage) => {
+    const sources = allHealth.filter(
+      ({ isEnabled, isOnStandby }) => isEnabled && !isOnStandby,
     );
-    return {
-      enabledCount: enabledSources.length,
-      okCount: enabledSources.filter(({ state }) => state === 'ok').length,
-      completedCount: enabledSources.filter(
-        health => health.state !== null && !pendingSources.includes(health),
-      ).length,
-      /** Like the refresh indicator, ignores a source with an extended timeout. */
-      isChecking: pendingSources.some(
-        ({ definition }) => !hasExtendedTimeout(definition),
-      ),
-    };
+    const totalCount = sources.length;
+    const pendingSources = sources.filter(
+      ({ definition }) => !hasStarted || pendingIds.includes(definition.id),
+    );
+    // Like the refresh indicator, this does not wait for a source with an extended timeout.
+    if (
+      pendingSources.some(({ definition }) => !hasExtendedTimeout(definition))
+    ) {
+      const count = totalCount - pendingSources.length;
+      return { status: 'checking', count, totalCount } as const;
+    }
+    const count = sources.filter(({ state }) => state === 'ok').length;
+    const status = getSourceStatus(count / totalCount, coverage.isCurrent);
+    return { status, count, totalCount } as const;
   },
 );

@@ -1,32 +1,40 @@
 import { findPostureChanges } from '../../../../src/domain/brief/findPostureChanges';
-import { HOUR_MS } from '../../../../src/utils/time';
-import { NOW } from '../../../builders';
+import {
+  buildEvents,
+  evaluateAtNow,
+  IN_KHARTOUM,
+} from '../../../theaterBuilders';
 
-const THEATERS = [
-  { id: 'levant', posture: 'High' },
-  { id: 'sudan', posture: 'High' },
-  { id: 'sahel', posture: 'Low' },
-];
+/** Eastern Europe scores 45, and Sudan 24. */
+const EVENTS = [...buildEvents(15), ...buildEvents(8, IN_KHARTOUM)];
 
-const PREVIOUS_VISIT = {
-  endedAt: NOW - 5 * HOUR_MS,
-  postures: { levant: 'Severe', sudan: 'Elevated', sahel: 'Low' },
-};
-
-const findChangedTheaterIds = (collectedHours: number) =>
-  findPostureChanges(THEATERS, PREVIOUS_VISIT, {
-    evaluatedAt: NOW,
-    collectionStartedAt: NOW - collectedHours * HOUR_MS,
-  }).map(change => change.theaterId);
+const findChanges = (previousScores, options?) =>
+  findPostureChanges(evaluateAtNow(EVENTS, options), previousScores).map(
+    ({ theater, previousPosture }) => [
+      theater.id,
+      previousPosture,
+      theater.posture,
+    ],
+  );
 
 it('lists rises before falls', () => {
-  expect(findChangedTheaterIds(72)).toEqual(['sudan', 'levant']);
+  const changes = findChanges({
+    'eastern-europe': { score: 70, coverageShare: 1 },
+    sudan: { score: 10, coverageShare: 1 },
+  });
+
+  expect(changes).toEqual([
+    ['sudan', 'Low', 'Guarded'],
+    ['eastern-europe', 'High', 'Elevated'],
+  ]);
 });
 
-it('reports no rise during the first 72 hours of collection', () => {
-  expect(findChangedTheaterIds(71)).toEqual(['levant']);
+it('ignores a change within a posture', () => {
+  expect(findChanges({ sudan: { score: 38, coverageShare: 1 } })).toEqual([]);
 });
 
-it('reports no change if collection restarted after the previous visit', () => {
-  expect(findChangedTheaterIds(1)).toEqual([]);
+it('ignores a rise that growing coverage explains', () => {
+  const previousScores = { sudan: { score: 12, coverageShare: 0.3 } };
+
+  expect(findChanges(previousScores, { collectedHours: 72 })).toEqual([]);
 });

@@ -1,6 +1,9 @@
-import { selectBrief } from '../../../../src/store/selectors/briefSelectors';
+import {
+  selectDefaultPeriodName,
+  selectPeriodStories,
+} from '../../../../src/store/selectors/briefPeriodSelectors';
+import { clockTicked } from '../../../../src/store/slices/runtimeSlice';
 import { visitSlice } from '../../../../src/store/slices/visitSlice';
-import type { Severity } from '../../../../src/types/event.types';
 import { DAY_MS, HOUR_MS } from '../../../../src/utils/time';
 import { buildEvent, NOW } from '../../../builders';
 import {
@@ -13,85 +16,79 @@ import { startStore } from '../../../startStore';
 const VISIT_ENDED_AT = NOW - HOUR_MS;
 const BEFORE_VISIT = VISIT_ENDED_AT - HOUR_MS;
 
-const computeBrief = async (
-  cache: Parameters<typeof storeEvents>[1],
-  endedAt: number | null = VISIT_ENDED_AT,
-) => {
+const createState = async (cache, endedAt: number | null = VISIT_ENDED_AT) => {
   const dependencies = createTestDependencies();
   await storeEvents(dependencies, cache);
   await storeSlice(dependencies.userStorage, visitSlice, {
-    previous: endedAt === null ? null : { endedAt, postures: {} },
+    previous: endedAt === null ? null : { endedAt, scores: {} },
   });
-  const { getState } = await startStore(dependencies);
-  return selectBrief(getState());
+  const { dispatch, getState } = await startStore(dependencies);
+  dispatch(clockTicked(NOW));
+  return getState();
 };
 
-it.each<[Severity, number]>([
-  [2, 0],
-  [3, 0],
-  [4, 1],
-])(
-  'counts a known story of severity 3 with a new report of severity %i as %i',
-  async (severity, expectedCount) => {
-    const knownReport = buildEvent({
-      severity: 3,
-      publishedAt: BEFORE_VISIT,
-      fetchedAt: BEFORE_VISIT,
-    });
-
-    const brief = await computeBrief({
-      items: [
-        knownReport,
-        buildEvent({ storyId: knownReport.storyId, severity }),
-      ],
-    });
-
-    expect(brief.storyCount).toBe(expectedCount);
-  },
-);
-
-it('counts a story that was published before the visit but arrived after it', async () => {
-  const brief = await computeBrief({
-    items: [buildEvent({ publishedAt: BEFORE_VISIT })],
-  });
-
-  expect(brief.storyCount).toBe(1);
+it.each([
+  ['no previous visit', '24h', null],
+  ['a visit an hour ago', 'lastVisit', VISIT_ENDED_AT],
+  ['a visit before the cached week', '7d', NOW - 30 * DAY_MS],
+])('after %s opens on %s', async (_description, expectedName, endedAt) => {
+  expect(selectDefaultPeriodName(await createState({}, endedAt))).toBe(
+    expectedName,
+  );
 });
 
-it('does not count an earlier story that is fetched again after the cache was cleared', async () => {
-  const brief = await computeBrief({
-    items: [buildEvent({ publishedAt: BEFORE_VISIT })],
-    collectionStartedAt: NOW,
-  });
+describe('the stories since the last visit', () => {
+  it.each([
+    [{ severity: 3 }, 0],
+    [{ severity: 4, deathCount: 2 }, 0],
+    [{ severity: 4, deathCount: 7 }, 1],
+    [{ severity: 5 }, 1],
+  ])(
+    'count a known story of 2 dead with a new report %j as %i',
+    async (report, expectedCount) => {
+      const knownReport = buildEvent({
+        severity: 4,
+        deathCount: 2,
+        publishedAt: BEFORE_VISIT,
+        fetchedAt: BEFORE_VISIT,
+      });
+      const newReport = buildEvent({ storyId: knownReport.storyId, ...report });
 
-  expect(brief.storyCount).toBe(0);
-});
+      const state = await createState({ items: [knownReport, newReport] });
 
-it('counts a story as serious from severity 4', async () => {
-  const brief = await computeBrief({
-    items: [buildEvent({ severity: 3 }), buildEvent({ severity: 4 })],
-  });
-
-  expect(brief.seriousStoryCount).toBe(1);
-});
-
-it('counts a story with older reports on the first visit', async () => {
-  const earlierReport = buildEvent({ publishedAt: NOW - 2 * DAY_MS });
-  const items = [earlierReport, buildEvent({ storyId: earlierReport.storyId })];
-
-  const brief = await computeBrief({ items }, null);
-
-  expect(brief.storyCount).toBe(1);
-});
-
-it('claims no more than the cached 7 days after a longer absence', async () => {
-  const brief = await computeBrief(
-    { items: [buildEvent()] },
-    NOW - 30 * DAY_MS,
+      expect(selectPeriodStories(state, 'lastVisit')).toHaveLength(
+        expectedCount,
+      );
+    },
   );
 
-  expect(brief.period).toEqual({
-    kind: 'lastWeek',
-    startedAt: NOW - 7 * DAY_MS,
+  it('include one that was published before the visit but arrived after it', async () => {
+    const state = await createState({
+      items: [buildEvent({ publishedAt: BEFORE_VISIT })],
+    });
+
+    expect(selectPeriodStories(state, 'lastVisit')).toHaveLength(1);
   });
+
+  it('omit an earlier one that is fetched again after the cache was cleared', async () => {
+    const state = await createState({
+      items: [buildEvent({ publishedAt: BEFORE_VISIT })],
+      collectionStartedAt: NOW,
+    });
+
+    expect(selectPeriodStories(state, 'lastVisit')).toEqual([]);
+  });
+});
+
+it('counts a story in 24 hours only if it has a report in them', async () => {
+  const publishedAt = NOW - 30 * HOUR_MS;
+  const state = await createState({
+    items: [
+      buildEvent({ storyId: 'ongoing', publishedAt }),
+      buildEvent({ storyId: 'ongoing' }),
+      buildEvent({ storyId: 'ended', publishedAt }),
+    ],
+  });
+
+  expect(selectPeriodStories(state, '24h')).toMatchObject([{ id: 'ongoing' }]);
 });

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/common/AppText';
+import { Touchable } from '../../components/common/Touchable';
+import { useLocationFormatters } from '../../hooks/useLocationFormatters';
+import { useOpenLocation } from '../../hooks/useOpenLocation';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
+import type { LocationRef } from '../../types/location.types';
+
+interface LocationHeadingProps {
+  location: LocationRef;
+  /** Shown opposite the name. */
+  children: ReactNode;
+}
+
+/** A section heading that opens the location's page. */
+export const LocationHeading = ({
+  location,
+  children,
+}: LocationHeadingProps) => {
+  const { formatLocationLabel } = useLocationFormatters();
+  const openLocation = useOpenLocation();
+  return (
+    <Touchable onPress={() => openLocation(location)} style={styles.heading}>
+      <AppText variant="section" role="heading" style={styles.name}>
+        {formatLocationLabel(location)}
+      </AppText>
+      {children}
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: spacing.sm,
+  },
+  name: { flexShrink: 1 },
+});

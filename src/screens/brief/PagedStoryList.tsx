@@ -1,0 +1,33 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ExpandRow } from '../../components/events/ExpandRow';
+import type { Story } from '../../types/story.types';
+import { StoryList } from '../common/StoryList';
+
+const INITIAL_STORY_COUNT = 3;
+const PAGE_SIZE = 10;
+
+interface PagedStoryListProps {
+  stories: readonly Story[];
+  /** Further rows, below the stories. */
+  children?: ReactNode;
+}
+
+/** The first of `stories`, with a row that shows the next page. A week can hold hundreds for one country. */
+export const PagedStoryList = ({ stories, children }: PagedStoryListProps) => {
+  const { t } = useTranslation();
+  const [visibleCount, setVisibleCount] = useState(INITIAL_STORY_COUNT);
+  const hiddenCount = stories.length - visibleCount;
+  return (
+    <StoryList stories={stories.slice(0, visibleCount)}>
+      {hiddenCount > 0 && (
+        <ExpandRow
+          label={t('brief.moreStories', { count: hiddenCount })}
+          isExpanded={false}
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+      {children}
+    </StoryList>
+  );
+};

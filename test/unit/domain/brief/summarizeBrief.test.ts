@@ -1,0 +1,36 @@
+import { summarizeBrief } from '../../../../src/domain/brief/summarizeBrief';
+import { createI18n } from '../../../../src/i18n/createI18n';
+import { createFormatters } from '../../../../src/i18n/formatters';
+import { formatStatements } from '../../../../src/screens/brief/formatSummary';
+import { buildStory } from '../../../builders';
+
+const { t } = createI18n('en');
+
+const buildStories = (...countryCodes: string[]) =>
+  countryCodes.map(countryCode => buildStory({ countryCode, severity: 4 }));
+
+const MAJOR_STORY = buildStory({
+  countryCode: 'SD',
+  severity: 5,
+  deathCount: 34,
+});
+const LEVANT = {
+  id: 'levant',
+  posture: 'High',
+  coverage: { isProvisional: false },
+};
+
+// prettier-ignore
+it.each([
+  ['', {}],
+  ['Serious news in Sudan and Mali.', { seriousStories: buildStories('SD', 'ML', 'SD') }],
+  ['Serious news in the Philippines.', { seriousStories: buildStories('PH') }],
+  ['Serious news in the Red Sea.', { seriousStories: [buildStory({ countryCode: null, locationName: 'Red Sea' })] }],
+  ['34 reported dead in Sudan. Serious news in Mali.', { seriousStories: [MAJOR_STORY, ...buildStories('ML')] }],
+  ['Serious news in Sudan. Reporting on Oman is surging.', { seriousStories: buildStories('SD'), surges: [{ countryCode: 'SD' }, { countryCode: 'OM' }] }],
+  ['Levant rose to High.', { postureChanges: [{ theater: LEVANT, isRise: true }] }],
+])('composes the heading "%s"', (expectedHeading, input) => {
+  const statements = summarizeBrief({ seriousStories: [], surges: [], postureChanges: [], ...input });
+
+  expect(formatStatements(statements, t, createFormatters(t, 'en', true))).toBe(expectedHeading);
+});

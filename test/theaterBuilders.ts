@@ -1,4 +1,7 @@
+import { BUILT_IN_SOURCES } from '../src/config/sources';
+import type { CoverageFeed } from '../src/domain/coverage/coverageFeeds';
 import { evaluateTheaters } from '../src/domain/theaters/evaluateTheaters';
+import { sumTheaterEvents } from '../src/domain/theaters/sumTheaterEvents';
 import type { WorldEvent, PrunedEvent } from '../src/types/event.types';
 import type { Deployment } from '../src/types/deployment.types';
 import { HOUR_MS } from '../src/utils/time';
@@ -38,12 +41,25 @@ export const buildDeployment = (
   theaterId: 'eastern-europe',
   assetType: 'airDefense',
   unitName: null,
+  operatorCode: null,
   locationName: 'Lviv',
   countryCode: 'UA',
   lat: 49.84,
   lon: 24.03,
   reportedAt: NOW,
   sourceUrl: 'https://defence.example/battery',
+  ...overrides,
+});
+
+/** Builds a current world feed that covers all time. */
+export const buildCoverageFeed = (
+  overrides: Partial<CoverageFeed> = {},
+): CoverageFeed => ({
+  definition: BUILT_IN_SOURCES.find(({ id }) => id === 'dw'),
+  itemsPerDay: 25,
+  periods: [{ startedAt: 0, endedAt: Infinity }],
+  isCurrent: true,
+  cause: 'newInstall',
   ...overrides,
 });
 
@@ -56,10 +72,15 @@ export const evaluateAtNow = (
   items: WorldEvent[],
   { prunedItems = [], collectedHours = 192 }: EvaluationOptions = {},
 ) =>
-  evaluateTheaters(
-    { items, prunedItems },
-    { evaluatedAt: NOW, collectionStartedAt: NOW - collectedHours * HOUR_MS },
-  );
+  evaluateTheaters(sumTheaterEvents({ items, prunedItems }, NOW), {
+    feeds: [
+      buildCoverageFeed({
+        periods: [{ startedAt: NOW - collectedHours * HOUR_MS, endedAt: NOW }],
+      }),
+    ],
+    evaluatedAt: NOW,
+    windowEndedAt: NOW,
+  });
 
 export const evaluateEasternEurope = (
   items: WorldEvent[],

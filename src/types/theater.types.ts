@@ -1,3 +1,4 @@
+import type { Coverage } from './coverage.types';
 import type { Bounds } from './geo.types';
 
 export type TheaterId =
@@ -25,21 +26,31 @@ export interface TheaterDefinition {
   bounds: Bounds;
 }
 
-/** Derived from the event cache. Its name and assessment are translated for display. */
-export interface Theater extends TheaterDefinition {
+/** An uncapped score, and the share of the news that it was computed from. */
+export interface CoveredScore {
+  score: number;
+  coverageShare: number;
+}
+
+/** A posture with everything that qualifies its label and color. */
+export interface PostureRating {
   posture: Posture;
+  coverage: Coverage;
+  hasWar: boolean;
+}
+
+/** Derived from the event cache. Its name and assessment are translated for display. */
+export interface Theater extends TheaterDefinition, PostureRating {
   riskScore: number;
-  uncappedScore: number;
-  /** As of 24 h earlier. Null until news has been collected for 24 h. */
-  previousUncappedScore: number | null;
-  /** The change of `riskScore` in 24 h. Null until news has been collected for 24 h. */
-  scoreChange: number | null;
-  /** `flat` while `scoreChange` is null. */
-  trend: Trend;
+  current: CoveredScore;
+  /** As of 24 h earlier. */
+  previous: CoveredScore;
+  /** Compares uncapped scores. Null if missing news could explain the change. */
+  trend: Trend | null;
   eventCount7d: number;
   conflictCount72h: number;
-  /** The severity reported in a sliding 24 h window, across 7 days, oldest first. */
-  activity: number[];
+  /** True if disasters account for more than half of the score. */
+  isDisasterDriven: boolean;
   /** The evaluation time. */
   updatedAt: number;
 }

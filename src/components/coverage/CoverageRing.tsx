@@ -1,11 +1,9 @@
 import Svg, { Circle } from 'react-native-svg';
-import { useAppTheme } from '../../contexts/ThemeContext';
-import type { Hue } from '../../theme/colors';
 
-const SIZE = 22;
-const STROKE_WIDTH = 3.5;
-const CENTER = SIZE / 2;
-const RADIUS = (SIZE - STROKE_WIDTH) / 2;
+const VIEW_BOX_SIZE = 22;
+const STROKE_WIDTH = 4;
+const CENTER = VIEW_BOX_SIZE / 2;
+const RADIUS = (VIEW_BOX_SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const CIRCLE_PROPS = {
   cx: CENTER,
@@ -18,20 +16,23 @@ const CIRCLE_PROPS = {
 interface CoverageRingProps {
   /** From 0 to 1. */
   share: number;
-  hue: Hue;
+  size: number;
+  color: string;
 }
 
-export const CoverageRing = ({ share, hue }: CoverageRingProps) => {
-  const { colors, hues } = useAppTheme();
-  return (
-    <Svg width={SIZE} height={SIZE} aria-hidden>
-      <Circle {...CIRCLE_PROPS} stroke={colors.skeleton} />
-      <Circle
-        {...CIRCLE_PROPS}
-        stroke={hues[hue].fill}
-        strokeDasharray={[share * CIRCUMFERENCE, CIRCUMFERENCE]}
-        transform={`rotate(-90 ${CENTER} ${CENTER})`}
-      />
-    </Svg>
-  );
-};
+export const CoverageRing = ({ share, size, color }: CoverageRingProps) => (
+  <Svg
+    width={size}
+    height={size}
+    viewBox={`0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`}
+    aria-hidden
+  >
+    <Circle {...CIRCLE_PROPS} stroke={color} strokeOpacity={0.25} />
+    <Circle
+      {...CIRCLE_PROPS}
+      stroke={color}
+      strokeDasharray={[share * CIRCUMFERENCE, CIRCUMFERENCE]}
+      transform={`rotate(-90 ${CENTER} ${CENTER})`}
+    />
+  </Svg>
+);

@@ -44,7 +44,8 @@ export const BreakdownCard = ({ theater, breakdown }: BreakdownCardProps) => {
   const { t } = useTranslation();
   const { formatDate, formatNumber, formatSignedNumber, formatWeekday } =
     useFormatters();
-  const { riskScore, uncappedScore, updatedAt } = theater;
+  const { riskScore, updatedAt } = theater;
+  const uncappedScore = theater.current.score;
 
   if (theater.eventCount7d === 0) {
     return (

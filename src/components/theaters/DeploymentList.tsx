@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../contexts/FormattersContext';
-import { getCountryName } from '../../domain/geo/countries';
 import type { IconName } from '../../theme/symbols';
 import type { AssetType, Deployment } from '../../types/deployment.types';
 import { getDomain } from '../../utils/url';
@@ -36,16 +35,7 @@ export const DeploymentList = ({
   onOpenSource,
 }: DeploymentListProps) => {
   const { t } = useTranslation();
-  const { formatCountry, formatDate } = useFormatters();
-
-  const formatLocation = ({ locationName, countryCode }: Deployment) => {
-    if (countryCode === null) {
-      return locationName;
-    }
-    return locationName === getCountryName(countryCode, 'en')
-      ? formatCountry(countryCode)
-      : `${locationName}, ${formatCountry(countryCode)}`;
-  };
+  const { formatCountry, formatDate, formatLocation } = useFormatters();
 
   return (
     <RowGroup>
@@ -57,8 +47,10 @@ export const DeploymentList = ({
         />
       )}
       {deployments.map(deployment => {
-        const { assetType, unitName, reportedAt, sourceUrl } = deployment;
+        const { assetType, unitName, operatorCode, reportedAt, sourceUrl } =
+          deployment;
         const assetLabel = t(`theaters.assetTypes.${assetType}`);
+        const name = unitName ?? assetLabel;
         const facts = [
           ...(unitName === null ? [] : [assetLabel]),
           formatLocation(deployment),
@@ -70,7 +62,14 @@ export const DeploymentList = ({
             key={deployment.id}
             role="link"
             symbol={{ icon: ASSET_ICONS[assetType], hue: 'slate' }}
-            title={unitName ?? assetLabel}
+            title={
+              operatorCode
+                ? t('theaters.deployments.withOperator', {
+                    operator: formatCountry(operatorCode),
+                    name,
+                  })
+                : name
+            }
             subtitle={facts.join(' · ')}
             trailing={<Icon name="open-in-new" size={18} />}
             onPress={() => onOpenSource(sourceUrl)}

@@ -7,12 +7,10 @@ import Svg, {
   RadialGradient,
   Stop,
 } from 'react-native-svg';
-import { useAppTheme } from '../../contexts/ThemeContext';
-import { POSTURES } from '../../domain/theaters/posture';
 import { MAX_RISK_SCORE } from '../../domain/theaters/riskScore';
-import { HUES } from '../../theme/colors';
-import { POSTURE_HUES } from '../../theme/symbols';
-import type { Posture, Theater } from '../../types/theater.types';
+import { HUES, LIGHT_COLORS, type Hue } from '../../theme/colors';
+import type { Theater } from '../../types/theater.types';
+import { getPostureHue } from './formatPosture';
 import { buildDotPaths, projectBounds, projectCenter } from './worldDots';
 
 /** Omits the Pacific and the Arctic, which hold no theater. */
@@ -33,30 +31,59 @@ const scaleRadius = ({ min, max }: typeof GLOW_RADIUS, riskScore: number) =>
 interface DotsProps {
   path: string;
   /** Undefined outside the theaters, and without data. */
-  posture: Posture | undefined;
+  hue: Hue | undefined;
 }
 
-const Dots = memo(({ path, posture }: DotsProps) => {
-  const { colors } = useAppTheme();
-  return (
-    <Path
-      d={path}
-      fill="none"
-      stroke={
-        posture ? HUES[POSTURE_HUES[posture]].onDark : colors.onHeroSecondary
-      }
-      strokeOpacity={posture ? 0.9 : 0.4}
-      strokeWidth={DOT_DIAMETER}
-      strokeLinecap="round"
-    />
-  );
-});
+const Dots = memo(({ path, hue }: DotsProps) => (
+  <Path
+    d={path}
+    fill="none"
+    stroke={hue ? HUES[hue].onDark : LIGHT_COLORS.onHeroSecondary}
+    strokeOpacity={hue ? 0.9 : 0.4}
+    strokeWidth={DOT_DIAMETER}
+    strokeLinecap="round"
+  />
+));
+
+const GlowGradient = memo(({ hue }: { hue: Hue }) => (
+  <RadialGradient id={`glow-${hue}`}>
+    <Stop offset={0} stopColor={HUES[hue].fill} stopOpacity={0.85} />
+    <Stop offset={0.45} stopColor={HUES[hue].fill} stopOpacity={0.35} />
+    <Stop offset={1} stopColor={HUES[hue].fill} stopOpacity={0} />
+  </RadialGradient>
+));
+
+interface MarkerProps extends Pick<Theater, 'bounds' | 'riskScore'> {
+  hue: Hue;
+}
+
+const Glow = memo(({ bounds, riskScore, hue }: MarkerProps) => (
+  <Circle
+    {...projectCenter(bounds)}
+    r={scaleRadius(GLOW_RADIUS, riskScore)}
+    fill={`url(#glow-${hue})`}
+  />
+));
+
+const Point = memo(({ bounds, riskScore, hue }: MarkerProps) => (
+  <Circle
+    {...projectCenter(bounds)}
+    r={scaleRadius(POINT_RADIUS, riskScore)}
+    fill={HUES[hue].fill}
+    stroke={LIGHT_COLORS.onHero}
+    strokeWidth={0.25}
+  />
+));
 
 /** The world on the hero. Each theater glows in its posture's color, and grows with its score. */
 export const DottedWorld = ({ theaters }: { theaters: readonly Theater[] }) => {
-  const { colors, hues } = useAppTheme();
   // The highest score is drawn last, on top.
-  const points = [...theaters].reverse();
+  const markers = [...theaters].reverse().map(theater => ({
+    id: theater.id,
+    bounds: theater.bounds,
+    riskScore: theater.riskScore,
+    hue: getPostureHue(theater),
+  }));
   return (
     <View style={styles.world}>
       <Svg
@@ -65,41 +92,22 @@ export const DottedWorld = ({ theaters }: { theaters: readonly Theater[] }) => {
         viewBox={`${VIEW_BOX.x} ${VIEW_BOX.y} ${VIEW_BOX.width} ${VIEW_BOX.height}`}
       >
         <Defs>
-          {POSTURES.map(posture => {
-            const { fill } = hues[POSTURE_HUES[posture]];
-            return (
-              <RadialGradient key={posture} id={`glow${posture}`}>
-                <Stop offset={0} stopColor={fill} stopOpacity={0.85} />
-                <Stop offset={0.45} stopColor={fill} stopOpacity={0.35} />
-                <Stop offset={1} stopColor={fill} stopOpacity={0} />
-              </RadialGradient>
-            );
-          })}
+          {Array.from(new Set(markers.map(({ hue }) => hue)), hue => (
+            <GlowGradient key={hue} hue={hue} />
+          ))}
         </Defs>
         {DOT_PATHS.map(([theaterId, path]) => (
           <Dots
             key={theaterId}
             path={path}
-            posture={theaters.find(({ id }) => id === theaterId)?.posture}
+            hue={markers.find(({ id }) => id === theaterId)?.hue}
           />
         ))}
-        {points.map(({ id, bounds, posture, riskScore }) => (
-          <Circle
-            key={id}
-            {...projectCenter(bounds)}
-            r={scaleRadius(GLOW_RADIUS, riskScore)}
-            fill={`url(#glow${posture})`}
-          />
+        {markers.map(({ id, ...marker }) => (
+          <Glow key={id} {...marker} />
         ))}
-        {points.map(({ id, bounds, posture, riskScore }) => (
-          <Circle
-            key={id}
-            {...projectCenter(bounds)}
-            r={scaleRadius(POINT_RADIUS, riskScore)}
-            fill={hues[POSTURE_HUES[posture]].fill}
-            stroke={colors.onHero}
-            strokeWidth={0.25}
-          />
+        {markers.map(({ id, ...marker }) => (
+          <Point key={id} {...marker} />
         ))}
       </Svg>
     </View>

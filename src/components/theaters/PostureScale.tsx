@@ -7,9 +7,10 @@ import {
   POSTURES,
 } from '../../domain/theaters/posture';
 import { radius, spacing } from '../../theme/metrics';
-import { POSTURE_HUES } from '../../theme/symbols';
 import type { Theme } from '../../theme/themes';
+import type { Theater } from '../../types/theater.types';
 import { AppText } from '../common/AppText';
+import { getPostureHue } from './formatPosture';
 
 const TRACK_HEIGHT = 5;
 const MARKER_SIZE = 15;
@@ -26,23 +27,22 @@ const ScoreMarker = ({ score }: { score: number }) => {
   );
 };
 
-/** The five posture bands, with a marker at `score`. Gray if `score` is null. */
-export const PostureScale = ({ score }: { score: number | null }) => {
+/** The five posture bands, with a marker at the theater's score. */
+export const PostureScale = ({ theater }: { theater: Theater }) => {
   const { t } = useTranslation();
   const { hues } = useAppTheme();
   const styles = useThemedStyles(createStyles);
   return (
     <View aria-hidden style={styles.scale}>
       {POSTURES.map(posture => {
-        const isCurrent = score !== null && getPosture(score) === posture;
-        const backgroundColor = hues[POSTURE_HUES[posture]].fill;
+        const isCurrent = theater.posture === posture;
+        const backgroundColor =
+          hues[getPostureHue({ ...theater, posture })].fill;
         return (
           <View key={posture} style={styles.band}>
-            <View
-              style={[styles.track, score !== null && { backgroundColor }]}
-            />
+            <View style={[styles.track, { backgroundColor }]} />
             <View style={styles.markerRow}>
-              {isCurrent && <ScoreMarker score={score} />}
+              {isCurrent && <ScoreMarker score={theater.riskScore} />}
             </View>
             <AppText
               variant="caption"

@@ -1,41 +1,22 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { spacing } from '../../theme/metrics';
-import { POSTURE_HUES } from '../../theme/symbols';
+import { StyleSheet, View } from 'react-native';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
 import type { Theater, TheaterId } from '../../types/theater.types';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
-import { Sparkline } from '../common/Sparkline';
 import { Surface } from '../common/Surface';
 import { Touchable } from '../common/Touchable';
-import { describeTheater, formatPosture } from './describeTheater';
+import { describeTheater, formatEventCount } from './describeTheater';
+import { formatPosture, formatRiskScore, getPostureHue } from './formatPosture';
 import { TrendArrow } from './TrendArrow';
-
-/** In a narrower window, the longest badge and count do not fit beside the sparkline and the score. */
-const MIN_SIDE_BY_SIDE_WIDTH = 390;
-/** Keeps a single report from filling the height of the sparkline. */
-const MIN_ACTIVITY_RANGE = 12;
-
-const Score = ({ theater }: { theater: Theater }) => (
-  <View style={styles.score}>
-    <AppText
-      variant="title"
-      weight="bold"
-      color={POSTURE_HUES[theater.posture]}
-      isNumeric
-      maxFontSizeMultiplier={1.3}
-    >
-      {theater.riskScore}
-    </AppText>
-    <TrendArrow theater={theater} size={18} />
-  </View>
-);
 
 interface TheaterCardProps {
   theaterId: TheaterId;
   /** Null without data. */
   theater: Theater | null;
+  /** The title of the theater's main story, if it has one. */
+  headline: string | undefined;
   pinButton: ReactNode;
   onPress(): void;
 }
@@ -43,82 +24,84 @@ interface TheaterCardProps {
 export const TheaterCard = ({
   theaterId,
   theater,
+  headline,
   pinButton,
   onPress,
 }: TheaterCardProps) => {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
-  const hue = theater ? POSTURE_HUES[theater.posture] : 'slate';
-
-  const name = (
-    <AppText variant="headline">{t(`common.theaters.${theaterId}`)}</AppText>
-  );
-  const details = (
-    <View style={styles.details}>
-      <Badge label={formatPosture(t, theater)} hue={hue} />
-      {theater && (
-        <AppText variant="caption" color="secondaryText">
-          {t('theaters.eventCount', { count: theater.eventCount7d })}
-        </AppText>
-      )}
-    </View>
-  );
-  const score = theater && <Score theater={theater} />;
-  const sparkline = theater && (
-    <Sparkline
-      values={theater.activity}
-      hue={theater.scoreChange === null ? 'slate' : hue}
-      width={44}
-      height={isNarrow ? 20 : 28}
-      minRange={MIN_ACTIVITY_RANGE}
-    />
-  );
+  const hue = getPostureHue(theater);
+  const disasterNote =
+    theater?.isDisasterDriven && `${t('theaters.mostlyDisasters')} `;
+  const description = describeTheater(theaterId, theater, t);
 
   return (
-    <Surface edgeHue={hue} style={styles.card}>
+    <Surface edgeHue={hue}>
       <Touchable
-        aria-label={describeTheater(t, theaterId, theater)}
+        aria-label={
+          headline
+            ? `${description}. ${disasterNote || ''}${headline}`
+            : description
+        }
         testID="theater-row"
         onPress={onPress}
         style={styles.content}
       >
-        {isNarrow ? (
-          <>
-            <View style={styles.line}>
-              <View style={styles.text}>{name}</View>
-              {score}
+        <View style={styles.heading}>
+          <View style={styles.text}>
+            <AppText variant="headline">
+              {t(`common.theaters.${theaterId}`)}
+            </AppText>
+            <View style={styles.details}>
+              <Badge label={formatPosture(theater, t)} hue={hue} />
+              {theater && (
+                <AppText variant="caption" color="secondaryText">
+                  {formatEventCount(theater, t)}
+                </AppText>
+              )}
             </View>
-            <View style={styles.line}>
-              <View style={styles.text}>{details}</View>
-              {sparkline}
-            </View>
-          </>
-        ) : (
-          <View style={styles.line}>
-            <View style={styles.text}>
-              {name}
-              {details}
-            </View>
-            {sparkline}
-            {score}
           </View>
+          {theater && (
+            <View style={styles.score}>
+              <AppText
+                variant="title"
+                weight="bold"
+                color={hue}
+                isNumeric
+                maxFontSizeMultiplier={1.3}
+              >
+                {formatRiskScore(theater)}
+              </AppText>
+              <TrendArrow theater={theater} />
+            </View>
+          )}
+        </View>
+        {headline !== undefined && (
+          <AppText variant="secondary" color="secondaryText" numberOfLines={3}>
+            {disasterNote && (
+              <AppText variant="secondary" weight="medium">
+                {disasterNote}
+              </AppText>
+            )}
+            {headline}
+          </AppText>
         )}
       </Touchable>
-      {pinButton}
+      <View style={styles.pin}>{pinButton}</View>
     </Surface>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingRight: 2 },
   content: {
-    flex: 1,
-    gap: 2,
-    paddingLeft: spacing.lg,
+    gap: 6,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  heading: {
+    flexDirection: 'row',
+    gap: spacing.xs,
+    marginRight: MIN_TOUCH_SIZE - spacing.md,
+  },
   text: { flex: 1, gap: spacing.xs },
   details: {
     flexDirection: 'row',
@@ -127,11 +110,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  score: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: 2,
-    minWidth: 70,
-  },
+  score: { alignItems: 'flex-end' },
+  pin: { position: 'absolute', top: spacing.md, right: 2 },
 });

@@ -1,51 +1,57 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing } from '../../theme/metrics';
-import { POSTURE_HUES } from '../../theme/symbols';
 import type { Theater, TheaterId } from '../../types/theater.types';
 import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
 import { NumberTile, TILE_SIZE } from '../common/IconTile';
 import { SkeletonBlock } from '../common/Skeleton';
 import { Surface } from '../common/Surface';
 import { Touchable } from '../common/Touchable';
-import { UNKNOWN_FIGURE } from '../common/unknownFigure';
-import { describeTheater, formatPosture } from './describeTheater';
+import { describeTheater } from './describeTheater';
+import { formatPosture, formatRiskScore, getPostureHue } from './formatPosture';
 import { TrendArrow } from './TrendArrow';
 
 interface TheaterChipProps {
   theaterId: TheaterId;
   /** Null without data. */
   theater: Theater | null;
+  isPinned: boolean;
   onPress(): void;
 }
 
 export const TheaterChip = ({
   theaterId,
   theater,
+  isPinned,
   onPress,
 }: TheaterChipProps) => {
   const { t } = useTranslation();
-  const hue = theater ? POSTURE_HUES[theater.posture] : 'slate';
+  const hue = getPostureHue(theater);
+  const description = describeTheater(theaterId, theater, t);
+  const hasMoved = theater?.trend === 'up' || theater?.trend === 'down';
   return (
     <Touchable
-      aria-label={describeTheater(t, theaterId, theater)}
+      aria-label={
+        isPinned ? `${description}. ${t('theaters.pinned')}` : description
+      }
       testID="theater-chip"
       onPress={onPress}
     >
       <Surface style={styles.chip}>
-        <NumberTile
-          value={theater ? String(theater.riskScore) : UNKNOWN_FIGURE.value}
-          hue={hue}
-        />
+        <NumberTile value={formatRiskScore(theater)} hue={hue} />
         <View>
-          <AppText variant="secondary" weight="semiBold">
-            {t(`common.theaters.${theaterId}`)}
-          </AppText>
-          <View style={styles.posture}>
-            <AppText variant="caption" weight="medium" color={hue}>
-              {formatPosture(t, theater)}
+          <View style={styles.line}>
+            <AppText variant="secondary" weight="semiBold">
+              {t(`common.theaters.${theaterId}`)}
             </AppText>
-            {theater && <TrendArrow theater={theater} size={14} />}
+            {isPinned && <Icon name="star" size={14} color="accent" />}
+          </View>
+          <View style={styles.line}>
+            <AppText variant="caption" weight="medium" color={hue}>
+              {formatPosture(theater, t)}
+            </AppText>
+            {hasMoved && <TrendArrow theater={theater} color={hue} />}
           </View>
         </View>
       </Surface>
@@ -73,6 +79,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     borderRadius: radius.card - 2,
   },
-  posture: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   placeholderLines: { gap: spacing.sm },
 });

@@ -1,41 +1,35 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../contexts/FormattersContext';
-import { POSTURE_HUES } from '../../theme/symbols';
-import type { ColorName } from '../../theme/themes';
-import type { Theater, Trend } from '../../types/theater.types';
+import type { Theater } from '../../types/theater.types';
 import { FigureRow } from '../common/FigureRow';
 import { Surface } from '../common/Surface';
 import { UNKNOWN_FIGURE } from '../common/unknownFigure';
-
-const TREND_COLORS: Record<Trend, ColorName> = {
-  up: 'orange',
-  flat: 'text',
-  down: 'green',
-};
+import { useCountFigure } from '../coverage/useCountFigure';
+import { getPostureHue } from './formatPosture';
 
 export const TheaterFigures = ({ theater }: { theater: Theater }) => {
   const { t } = useTranslation();
-  const { formatNumber, formatSignedNumber } = useFormatters();
-  const { riskScore, posture, scoreChange, trend, eventCount7d } = theater;
-  const change =
-    scoreChange === null
-      ? UNKNOWN_FIGURE
-      : { value: formatSignedNumber(scoreChange), color: TREND_COLORS[trend] };
+  const { formatSignedNumber } = useFormatters();
+  const { riskScore, current, previous, trend, eventCount7d } = theater;
+  const createFigure = useCountFigure(theater.coverage.isProvisional);
+  const change = trend && {
+    value: formatSignedNumber(current.score - previous.score),
+    color: trend === 'up' ? ('orange' as const) : undefined,
+  };
   return (
     <Surface>
       <FigureRow
         figures={[
+          createFigure(
+            t('theaters.figures.riskScore'),
+            riskScore,
+            getPostureHue(theater),
+          ),
           {
-            label: t('theaters.figures.riskScore'),
-            value: formatNumber(riskScore),
-            color: POSTURE_HUES[posture],
+            label: t('theaters.figures.change'),
+            ...(change ?? UNKNOWN_FIGURE),
           },
-          { label: t('theaters.figures.change'), ...change },
-          {
-            label: t('theaters.figures.events'),
-            value: formatNumber(eventCount7d),
-            color: 'blue',
-          },
+          createFigure(t('theaters.figures.events'), eventCount7d, 'blue'),
         ]}
       />
     </Surface>

@@ -1,25 +1,29 @@
 import type { TFunction } from 'i18next';
 import type { Theater, TheaterId } from '../../types/theater.types';
+import { formatPosture, formatRiskScore } from './formatPosture';
 
-export const formatPosture = (t: TFunction, theater: Theater | null): string =>
-  t(theater ? `common.postures.${theater.posture}` : 'common.noData');
+export const formatEventCount = (
+  { eventCount7d: count, coverage }: Theater,
+  t: TFunction,
+): string =>
+  count === 0 && coverage.isProvisional
+    ? t('theaters.unknownEventCount')
+    : t('theaters.eventCount', { count });
 
-const describeFigures = (t: TFunction, theater: Theater): string[] => [
-  t('theaters.scoreLabel', { score: theater.riskScore }),
-  t(
-    `theaters.trends.${theater.scoreChange === null ? 'unknown' : theater.trend}`,
-  ),
-  t('theaters.eventCount', { count: theater.eventCount7d }),
+const describeFigures = (theater: Theater, t: TFunction): string[] => [
+  t('theaters.scoreLabel', { score: formatRiskScore(theater) }),
+  t(`theaters.trends.${theater.trend ?? 'unknown'}`),
+  formatEventCount(theater, t),
 ];
 
 /** Returns the screen reader label of a theater's chip or row. `theater` is null without data. */
 export const describeTheater = (
-  t: TFunction,
   theaterId: TheaterId,
   theater: Theater | null,
+  t: TFunction,
 ): string =>
   [
     t(`common.theaters.${theaterId}`),
-    formatPosture(t, theater),
-    ...(theater ? describeFigures(t, theater) : []),
+    formatPosture(theater, t),
+    ...(theater ? describeFigures(theater, t) : []),
   ].join('. ');

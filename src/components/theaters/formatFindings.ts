@@ -13,9 +13,28 @@ const getCategorySentenceKey = (count: number, totalCount: number) => {
 const formatFinding = (
   finding: Finding,
   t: TFunction,
-  { formatCountry, formatList }: Formatters,
+  formatters: Formatters,
 ): string => {
   switch (finding.kind) {
+    case 'worstIncident': {
+      const { lead, firstReport, deathCount } = finding.story;
+      const date = formatters.formatDate(
+        lead.hazard?.startedAt ?? firstReport.publishedAt,
+        finding.evaluatedAt,
+      );
+      const location = formatters.formatLocation(lead);
+      return deathCount && location
+        ? t('theaters.assessment.fatalIncident', {
+            count: deathCount,
+            deathCount: formatters.formatNumber(deathCount),
+            location,
+            date,
+          })
+        : t('theaters.assessment.worstIncident', {
+            title: formatters.formatEventTitle(lead),
+            date,
+          });
+    }
     case 'change':
       return t(`theaters.assessment.change.${finding.trend}`, finding);
     case 'uncappedChange':
@@ -27,18 +46,6 @@ const formatFinding = (
         count: part.eventCount,
         total: totalCount,
         topic: t(`theaters.assessment.topics.${part.category}`),
-      });
-    }
-    case 'locations': {
-      const labels = finding.locations.map(({ countryCode, name, count }) =>
-        t('theaters.assessment.locationCount', {
-          name: countryCode === null ? name : formatCountry(countryCode),
-          count,
-        }),
-      );
-      return t('theaters.assessment.locations', {
-        count: labels.length,
-        locations: formatList(labels),
       });
     }
     case 'conflictZones':

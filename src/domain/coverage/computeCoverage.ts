@@ -6,7 +6,7 @@ import type {
 } from '../../types/coverage.types';
 import { computeDecay } from '../theaters/riskScore';
 
-const MIN_COMPLETE_SHARE = 0.85;
+export const MIN_COMPLETE_SHARE = 0.85;
 const MIN_CURRENT_WEIGHT_SHARE = 0.5;
 
 export interface WeightedFeed {
@@ -80,3 +80,8 @@ export const computeCoveredDurationMs = (
   computeWeightedMean(feeds, ({ periods }) =>
     computeCoveredShare(periods, window, ageMs => ageMs),
   );
+
+export const hasTooLittleData = ({
+  isProvisional,
+  isCurrent,
+}: Coverage): boolean => isProvisional && !isCurrent;

@@ -36,7 +36,8 @@ const findOldestRegularTime = (times: readonly number[]): number => {
   );
   const fence =
     lowerQuartile - OUTLIER_IQR_FACTOR * (upperQuartile - lowerQuartile);
-  return times[times.findLastIndex(time => time >= fence)];
+  const regularTimes = times.filter(time => time >= fence);
+  return regularTimes[regularTimes.length - 1];
 };
 
 /** Drops whatever lies after `period`, which a clock that was ahead has left. */
@@ -49,6 +50,16 @@ const appendPeriod = (periods: readonly Period[], period: Period): Period[] => {
   );
   return [...earlierPeriods, { startedAt, endedAt: period.endedAt }];
 };
+
+/**
+ * A feed lists an item some time after its date. So unless the new items reach
+ * back to the previous newest one, the earlier coverage holds only until that item.
+ */
+const confirmPeriods = ({ periods, newestItemAt }: FeedCoverage): Period[] =>
+  periods.map(({ startedAt, endedAt }) => ({
+    startedAt,
+    endedAt: Math.min(endedAt, newestItemAt),
+  }));
 
 /** Returns the time span of the feed's regular items. HTTP 304 repeats the previous newest item. */
 const findItemSpan = (
@@ -86,7 +97,10 @@ export const createCoverageUpdate = (
     state.evaluatedAt === null && now - newestItemAt <= EVENT_RETENTION_MS;
   return {
     feedCoverage: {
-      periods: appendPeriod(previous?.periods ?? [], { startedAt, endedAt }),
+      periods: appendPeriod(previous ? confirmPeriods(previous) : [], {
+        startedAt,
+        endedAt,
+      }),
       newestItemAt,
     },
     evaluatedAt: endedAt === now || isFirstNews ? now : undefined,

@@ -1,118 +1,100 @@
-import type { WorldEvent } from '../../types/event.types';
+import { greatest } from 'd3-array';
 import type { MapFeature } from '../../types/map.types';
+import type { Story } from '../../types/story.types';
 import type { Theater, Trend } from '../../types/theater.types';
 import { hasActiveConflict } from './globalThreat';
-import {
-  findMainLocality,
-  findMainLocations,
-  type LocationCount,
-} from './mainLocations';
 import type { CategoryPart } from './riskBreakdown';
-import { getTrend, MAX_RISK_SCORE } from './riskScore';
+import { MAX_RISK_SCORE } from './riskScore';
 
 const MIN_SUFFICIENT_REPORT_COUNT = 5;
 
-export type ConflictZone = Pick<MapFeature, 'id' | 'name'>;
+type NamedZone = Pick<MapFeature, 'id' | 'name'>;
 
 /** One sentence of an assessment, before translation. */
 export type Finding =
+  | { kind: 'worstIncident'; story: Story; evaluatedAt: number }
   | { kind: 'change'; trend: Trend; points: number }
   | { kind: 'uncappedChange'; trend: Trend; previous: number; current: number }
   | { kind: 'uncappedScore'; current: number }
-  | { kind: 'mainCategory'; part: CategoryPart; totalCount: number }
-  | { kind: 'locations'; locations: LocationCount[] }
-  | { kind: 'mainLocality'; name: string; count: number }
+  | { kind: 'disasterDriven' }
   | { kind: 'noReports' }
   | { kind: 'fewReports' }
   | { kind: 'lowDespiteConflict' }
+  | { kind: 'mainCategory'; part: CategoryPart; totalCount: number }
   | { kind: 'activeConflict'; count: number }
-  | { kind: 'deployments'; count: number }
-  | { kind: 'conflictZones'; zones: ConflictZone[] };
+  | { kind: 'conflictZones'; zones: NamedZone[] };
 
 interface AssessmentInput {
   theater: Theater;
-  /** The cached events that the score counts. */
-  events: readonly WorldEvent[];
+  worstIncident: Story | undefined;
   categories: readonly CategoryPart[];
-  deploymentCount: number;
-  conflictZones: ConflictZone[];
+  conflictZones: NamedZone[];
 }
 
-const assessScore = ({
-  uncappedScore: current,
-  previousUncappedScore: previous,
-}: Theater): Finding[] => {
-  if (previous === null) {
-    return current > MAX_RISK_SCORE ? [{ kind: 'uncappedScore', current }] : [];
+type Assess = (input: AssessmentInput) => Finding | null;
+
+const assessWorstIncident: Assess = ({ worstIncident: story, theater }) =>
+  story
+    ? { kind: 'worstIncident', story, evaluatedAt: theater.updatedAt }
+    : null;
+
+const assessScore: Assess = ({ theater }) => {
+  const { trend } = theater;
+  const current = theater.current.score;
+  const previous = theater.previous.score;
+  if (trend === null || theater.eventCount7d === 0) {
+    return current > MAX_RISK_SCORE ? { kind: 'uncappedScore', current } : null;
   }
-  const trend = getTrend(current - previous);
   return Math.max(current, previous) > MAX_RISK_SCORE
-    ? [{ kind: 'uncappedChange', trend, previous, current }]
-    : [{ kind: 'change', trend, points: Math.abs(current - previous) }];
+    ? { kind: 'uncappedChange', trend, previous, current }
+    : { kind: 'change', trend, points: Math.abs(current - previous) };
 };
 
-const assessLocations = (events: readonly WorldEvent[]): Finding[] => {
-  const locations = findMainLocations(events);
-  if (locations.length === 0) {
-    return [];
+const assessDisasterShare: Assess = ({ theater }) =>
+  theater.isDisasterDriven ? { kind: 'disasterDriven' } : null;
+
+const assessReportCount: Assess = ({ theater, conflictZones }) => {
+  if (theater.eventCount7d === 0) {
+    return { kind: 'noReports' };
   }
-  const findings: Finding[] = [{ kind: 'locations', locations }];
-  const locality = findMainLocality(events, locations[0]);
-  if (locality) {
-    findings.push({
-      kind: 'mainLocality',
-      name: locality.name,
-      count: locality.count,
-    });
+  if (theater.eventCount7d < MIN_SUFFICIENT_REPORT_COUNT) {
+    return { kind: 'fewReports' };
   }
-  return findings;
+  return theater.posture === 'Low' && conflictZones.length > 0
+    ? { kind: 'lowDespiteConflict' }
+    : null;
 };
 
-const assessReports = ({
-  theater: { eventCount7d: totalCount, posture },
-  events,
-  categories,
-  conflictZones,
-}: AssessmentInput): Finding[] => {
-  const part = categories.reduce((largest, other) =>
-    other.eventCount > largest.eventCount ? other : largest,
-  );
-  const mainCategory: Finding = { kind: 'mainCategory', part, totalCount };
-  if (totalCount < MIN_SUFFICIENT_REPORT_COUNT) {
-    return [mainCategory, { kind: 'fewReports' }];
-  }
-  const findings = [mainCategory, ...assessLocations(events)];
-  if (posture === 'Low' && conflictZones.length > 0) {
-    findings.push({ kind: 'lowDespiteConflict' });
-  }
-  return findings;
+const assessMainCategory: Assess = ({ theater, categories }) => {
+  const part = greatest(categories, ({ eventCount }) => eventCount);
+  return part
+    ? { kind: 'mainCategory', part, totalCount: theater.eventCount7d }
+    : null;
 };
 
-const assessSummary = (input: AssessmentInput): Finding[] =>
-  input.theater.eventCount7d === 0
-    ? [{ kind: 'noReports' }]
-    : [...assessScore(input.theater), ...assessReports(input)];
+const assessActiveConflict: Assess = ({ theater }) =>
+  hasActiveConflict(theater)
+    ? { kind: 'activeConflict', count: theater.conflictCount72h }
+    : null;
 
-const assessContext = ({
-  theater,
-  deploymentCount,
-  conflictZones,
-}: AssessmentInput): Finding[] => {
-  const findings: Finding[] = [];
-  if (hasActiveConflict(theater)) {
-    findings.push({ kind: 'activeConflict', count: theater.conflictCount72h });
-  }
-  if (deploymentCount > 0) {
-    findings.push({ kind: 'deployments', count: deploymentCount });
-  }
-  if (conflictZones.length > 0) {
-    findings.push({ kind: 'conflictZones', zones: conflictZones });
-  }
-  return findings;
+const assessConflictZones: Assess = ({ conflictZones: zones }) =>
+  zones.length > 0 ? { kind: 'conflictZones', zones } : null;
+
+/** `summary` says what happened and explains the score. `context` adds what else is known of the theater. */
+export const assessTheater = (input: AssessmentInput) => {
+  const listFindings = (rules: Assess[]) =>
+    rules.flatMap(assess => assess(input) ?? []);
+  return {
+    summary: listFindings([
+      assessWorstIncident,
+      assessScore,
+      assessDisasterShare,
+      assessReportCount,
+    ]),
+    context: listFindings([
+      assessMainCategory,
+      assessActiveConflict,
+      assessConflictZones,
+    ]),
+  };
 };
-
-/** `summary` explains the score, and `context` adds what else is known of the theater. */
-export const assessTheater = (input: AssessmentInput) => ({
-  summary: assessSummary(input),
-  context: assessContext(input),
-});

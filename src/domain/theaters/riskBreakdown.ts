@@ -6,9 +6,9 @@ import type {
   WorldEvent,
   PrunedEvent,
 } from '../../types/event.types';
+import type { Story } from '../../types/story.types';
 import type { Theater } from '../../types/theater.types';
 import { groupBy } from '../../utils/collections';
-import { groupStories, type Story } from '../events/groupStories';
 import { apportionTotal } from './apportionTotal';
 import { computeWeight, SCORE_WINDOW_MS } from './riskScore';
 
@@ -43,7 +43,7 @@ export interface RiskBreakdown {
 
 export interface Contribution {
   story: Story;
-  weight: number;
+  points: number;
 }
 
 const sumWeights = (
@@ -102,22 +102,31 @@ const assignPoints = <Part extends { weight: number }>(
 
 /** `events` must be exactly the events that the theater's score counts. */
 export const computeRiskBreakdown = (
-  { uncappedScore, updatedAt }: Theater,
+  { current, updatedAt }: Theater,
   events: readonly PrunedEvent[],
 ): RiskBreakdown => ({
-  days: assignPoints(sumByDay(events, updatedAt), uncappedScore),
+  days: assignPoints(sumByDay(events, updatedAt), current.score),
   categories: assignPoints(
     sumByCategory(events, updatedAt).sort((a, b) => b.weight - a.weight),
-    uncappedScore,
+    current.score,
   ),
 });
 
-/** Returns the stories whose reports together add most to the score. */
+/** Returns the stories whose reports among `events` together add most to the score. */
 export const findLargestContributions = (
   events: readonly WorldEvent[],
+  storiesById: ReadonlyMap<string, Story>,
   evaluatedAt: number,
 ): Contribution[] =>
-  groupStories(events)
-    .map(story => ({ story, weight: sumWeights(story.reports, evaluatedAt) }))
+  Array.from(
+    groupBy(events, event => event.storyId),
+    ([storyId, reports]) => ({
+      story: storiesById.get(storyId),
+      weight: sumWeights(reports, evaluatedAt),
+    }),
+  )
     .sort((a, b) => b.weight - a.weight)
-    .slice(0, MAX_CONTRIBUTION_COUNT);
+    .slice(0, MAX_CONTRIBUTION_COUNT)
+    .flatMap(({ story, weight }) =>
+      story ? { story, points: Math.round(weight) } : [],
+    );

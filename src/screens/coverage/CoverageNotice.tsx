@@ -7,11 +7,18 @@ import { Touchable } from '../../components/common/Touchable';
 import { CoverageRing } from '../../components/coverage/CoverageRing';
 import { formatCoverage } from '../../components/coverage/formatCoverage';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { HUES } from '../../theme/colors';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
 import type { Coverage } from '../../types/coverage.types';
 
+interface CoverageNoticeProps {
+  coverage: Coverage;
+  /** Names the only figure on the screen that `coverage` applies to. */
+  subject?: string;
+}
+
 /** Says why a screen's figures are provisional. Renders nothing if they are not. */
-export const CoverageNotice = ({ coverage }: { coverage: Coverage }) => {
+export const CoverageNotice = ({ coverage, subject }: CoverageNoticeProps) => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { cause, share, isProvisional } = coverage;
@@ -28,12 +35,17 @@ export const CoverageNotice = ({ coverage }: { coverage: Coverage }) => {
         }
         style={styles.row}
       >
-        <CoverageRing share={share} hue={isSourceCause ? 'amber' : 'blue'} />
+        <CoverageRing
+          share={share}
+          size={22}
+          color={HUES[isSourceCause ? 'amber' : 'blue'].fill}
+        />
         <AppText
           variant="secondary"
           color={isSourceCause ? 'amber' : 'secondaryText'}
           style={styles.message}
         >
+          {subject !== undefined && `${subject} · `}
           {formatCoverage(coverage, t)}
         </AppText>
         <Icon name="chevron-right" />

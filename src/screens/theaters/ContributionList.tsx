@@ -4,35 +4,25 @@ import { LabeledGroup } from '../../components/common/GroupLabel';
 import { NumberTile } from '../../components/common/IconTile';
 import { RowGroup } from '../../components/common/RowGroup';
 import { formatPoints } from '../../components/theaters/formatPoints';
-import { countRelatedReports } from '../../domain/events/groupStories';
 import type { Contribution } from '../../domain/theaters/riskBreakdown';
 import { CATEGORY_SYMBOLS } from '../../theme/symbols';
-import type { WorldEvent } from '../../types/event.types';
-import { EventRow } from '../common/EventRow';
+import { StoryRow } from '../common/StoryRow';
 
-interface ContributionRowProps {
-  event: WorldEvent;
-  relatedCount: number;
-  points: number;
-}
-
-const ContributionRow = memo(
-  ({ points, ...rowProps }: ContributionRowProps) => {
-    const { t } = useTranslation();
-    return (
-      <EventRow
-        {...rowProps}
-        leadingLabel={t('theaters.breakdown.points', { count: points })}
-        leading={
-          <NumberTile
-            value={formatPoints(points)}
-            hue={CATEGORY_SYMBOLS[rowProps.event.category].hue}
-          />
-        }
-      />
-    );
-  },
-);
+const ContributionRow = memo(({ story, points }: Contribution) => {
+  const { t } = useTranslation();
+  return (
+    <StoryRow
+      story={story}
+      leadingLabel={t('theaters.breakdown.points', { count: points })}
+      leading={
+        <NumberTile
+          value={formatPoints(points)}
+          hue={CATEGORY_SYMBOLS[story.lead.category].hue}
+        />
+      }
+    />
+  );
+});
 
 interface ContributionListProps {
   contributions: readonly Contribution[];
@@ -43,13 +33,8 @@ export const ContributionList = ({ contributions }: ContributionListProps) => {
   return (
     <LabeledGroup title={t('theaters.contributions')}>
       <RowGroup>
-        {contributions.map(({ story, weight }) => (
-          <ContributionRow
-            key={story.lead.storyId}
-            event={story.lead}
-            relatedCount={countRelatedReports(story)}
-            points={Math.round(weight)}
-          />
+        {contributions.map(contribution => (
+          <ContributionRow key={contribution.story.id} {...contribution} />
         ))}
       </RowGroup>
     </LabeledGroup>

@@ -15,6 +15,7 @@ const TOPIC_SYMBOLS = {
   events: { icon: 'newspaper-variant-outline', hue: 'blue' },
   decay: { icon: 'timer-sand', hue: 'blue' },
   posture: { icon: 'sigma', hue: 'blue' },
+  coverage: { icon: 'chart-donut', hue: 'slate' },
   trend: { icon: 'trending-up', hue: 'teal' },
   threatLevel: { icon: 'earth', hue: 'violet' },
   activeConflict: CATEGORY_SYMBOLS.conflict,
@@ -72,6 +73,7 @@ export const ScoringMethodScreen = () => {
           <Topic name="activeConflict" />
         </RowGroup>
         <RowGroup>
+          <Topic name="coverage" />
           <Topic name="limits" />
         </RowGroup>
       </ScrollContent>

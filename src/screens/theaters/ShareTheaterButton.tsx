@@ -1,35 +1,40 @@
 import { useTranslation } from 'react-i18next';
+import { formatSharedCoverage } from '../../components/coverage/formatCoverage';
 import { formatFindings } from '../../components/theaters/formatFindings';
 import { useFormatters } from '../../contexts/FormattersContext';
-import { useCollectionMessage } from '../../hooks/useCollectionMessage';
 import type { TheaterDetail } from '../../store/selectors/theaterDetailSelectors';
 import { ShareButton } from '../common/ShareButton';
+import {
+  formatSharedList,
+  formatSharedStory,
+  formatSharedTheater,
+  joinParagraphs,
+} from '../common/shareText';
 
 export const ShareTheaterButton = ({ detail }: { detail: TheaterDetail }) => {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const collectionMessage = useCollectionMessage();
-  const { theater, assessment } = detail;
+  const { theater, assessment, seriousStories } = detail;
 
   const buildContent = () => {
-    const title = t('theaters.share.headline', {
-      name: t(`common.theaters.${theater.id}`),
-      posture: t(`common.postures.${theater.posture}`),
-      score: theater.riskScore,
-    });
-    const paragraphs = [
+    const title = formatSharedTheater(theater, t);
+    const message = joinParagraphs([
       title,
       formatFindings(
         [...assessment.summary, ...assessment.context],
         t,
         formatters,
       ),
-      collectionMessage,
+      formatSharedCoverage(theater.coverage, t),
+      formatSharedList(
+        t('theaters.mostSerious'),
+        seriousStories.map(story => formatSharedStory(story, t, formatters)),
+      ),
       t('theaters.share.footer', {
         time: formatters.formatUtcTimestamp(theater.updatedAt),
       }),
-    ];
-    return { title, message: paragraphs.filter(Boolean).join('\n\n') };
+    ]);
+    return { title, message };
   };
 
   return <ShareButton color="onHero" buildContent={buildContent} />;

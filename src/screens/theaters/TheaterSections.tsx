@@ -1,59 +1,124 @@
 import { useTranslation } from 'react-i18next';
+import { RowGroup } from '../../components/common/RowGroup';
 import { Section } from '../../components/common/Section';
 import { BreakdownCard } from '../../components/theaters/BreakdownCard';
 import { DeploymentList } from '../../components/theaters/DeploymentList';
 import { TheaterFigures } from '../../components/theaters/TheaterFigures';
-import { TheaterMap } from '../../components/theaters/TheaterMap';
+import { createCountryRef } from '../../domain/locations/locationRefs';
 import { useAppNavigation, useOpenFeed } from '../../hooks/useAppNavigation';
 import { useLinks } from '../../hooks/useLinks';
 import type { TheaterDetail } from '../../store/selectors/theaterDetailSelectors';
+import { formatGroupCounts } from '../brief/formatSummary';
+import { DeferredContent } from '../common/DeferredContent';
 import { StoryList } from '../common/StoryList';
+import { CoverageNotice } from '../coverage/CoverageNotice';
+import { LocationRow } from '../locations/LocationRow';
+import { StoryMiniMap } from '../map/StoryMiniMap';
+import { TheaterChokepoints } from '../markets/TheaterChokepoints';
 import { ContributionList } from './ContributionList';
-import { CollectionNotice } from './ScoreNotices';
 
-export const TheaterSections = ({ detail }: { detail: TheaterDetail }) => {
+interface SectionProps {
+  detail: TheaterDetail;
+}
+
+const SeriousStories = ({ detail }: SectionProps) => {
+  const { t } = useTranslation();
+  const openFeed = useOpenFeed();
+  const link = {
+    label: t('common.seeAll'),
+    onPress: () =>
+      openFeed({ regionId: detail.theater.id, isSeriousOnly: true }),
+  };
+  return (
+    <Section title={t('theaters.mostSerious')} link={link}>
+      <StoryList stories={detail.seriousStories} />
+    </Section>
+  );
+};
+
+const LatestStories = ({ detail }: SectionProps) => {
+  const { t } = useTranslation();
+  const openFeed = useOpenFeed();
+  const link = {
+    label: t('common.seeAll'),
+    onPress: () => openFeed({ regionId: detail.theater.id }),
+  };
+  return (
+    <Section title={t('theaters.latest')} link={link}>
+      <StoryList stories={detail.latestStories} />
+    </Section>
+  );
+};
+
+const Countries = ({ detail }: SectionProps) => {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('theaters.lists.countries')}>
+      <RowGroup>
+        {detail.countries.map(
+          group =>
+            group.countryCode !== null && (
+              <LocationRow
+                key={group.countryCode}
+                location={createCountryRef(group.countryCode)}
+                subtitle={formatGroupCounts(group, t)}
+              />
+            ),
+        )}
+      </RowGroup>
+    </Section>
+  );
+};
+
+const Breakdown = ({ detail }: SectionProps) => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const openFeed = useOpenFeed();
-  const { openUrl } = useLinks();
-  const { theater, contributions, latestStories } = detail;
+  const { theater, breakdown, contributions } = detail;
+  const link = {
+    label: t('theaters.method.title'),
+    onPress: () => navigation.navigate('ScoringMethod'),
+  };
   return (
     <>
-      <TheaterFigures theater={theater} />
-      <CollectionNotice />
-      <Section
-        title={t('theaters.breakdown.title')}
-        link={{
-          label: t('theaters.method.title'),
-          onPress: () => navigation.navigate('ScoringMethod'),
-        }}
-      >
-        <BreakdownCard theater={theater} breakdown={detail.breakdown} />
+      <Section title={t('theaters.breakdown.title')} link={link}>
+        <BreakdownCard theater={theater} breakdown={breakdown} />
       </Section>
       {contributions.length > 0 && (
         <ContributionList contributions={contributions} />
       )}
-      <Section title={t('theaters.map.title')}>
-        <TheaterMap theater={theater} events={detail.events} />
-      </Section>
-      <Section title={t('theaters.deployments.title')}>
-        <DeploymentList
-          deployments={detail.deployments}
-          evaluatedAt={theater.updatedAt}
-          onOpenSource={openUrl}
-        />
-      </Section>
-      {latestStories.length > 0 && (
-        <Section
-          title={t('theaters.latest')}
-          link={{
-            label: t('common.seeAll'),
-            onPress: () => openFeed({ regionId: theater.id }),
-          }}
-        >
-          <StoryList stories={latestStories} />
+    </>
+  );
+};
+
+export const TheaterSections = ({ detail }: SectionProps) => {
+  const { t } = useTranslation();
+  const { openUrl } = useLinks();
+  const { theater } = detail;
+  return (
+    <>
+      <TheaterFigures theater={theater} />
+      <CoverageNotice coverage={theater.coverage} />
+      {detail.seriousStories.length > 0 && <SeriousStories detail={detail} />}
+      <DeferredContent>
+        {detail.latestStories.length > 0 && <LatestStories detail={detail} />}
+        <Section title={t('theaters.map.title')}>
+          <StoryMiniMap
+            stories={detail.stories}
+            area={theater.bounds}
+            name={t(`common.theaters.${theater.id}`)}
+          />
         </Section>
-      )}
+        <TheaterChokepoints theaterId={theater.id} />
+        {detail.countries[0]?.countryCode && <Countries detail={detail} />}
+        <Section title={t('theaters.deployments.title')}>
+          <DeploymentList
+            deployments={detail.deployments}
+            evaluatedAt={theater.updatedAt}
+            onOpenSource={openUrl}
+          />
+        </Section>
+        <Breakdown detail={detail} />
+      </DeferredContent>
     </>
   );
 };

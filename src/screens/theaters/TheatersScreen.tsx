@@ -1,20 +1,22 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/common/IconButton';
-import { Surface } from '../../components/common/Surface';
-import { EventListSkeleton } from '../../components/events/EventListSkeleton';
+import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useAppSelector } from '../../hooks/useAppStore';
-import { selectEvaluationStatus } from '../../store/selectors/theaterSelectors';
-import { NoDataMessage } from '../common/NoDataMessage';
+import { spacing } from '../../theme/metrics';
 import { ScreenLayout } from '../common/ScreenLayout';
-import { ScrollContent } from '../common/ScrollContent';
-import { CollectionNotice, StaleScoresNotice } from './ScoreNotices';
+import { CountryList } from '../locations/CountryList';
 import { TheaterList } from './TheaterList';
+
+const LIST_NAMES = ['theaters', 'countries'] as const;
+
+type ListName = (typeof LIST_NAMES)[number];
 
 export const TheatersScreen = () => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const status = useAppSelector(selectEvaluationStatus);
+  const [listName, setListName] = useState<ListName>('theaters');
   return (
     <ScreenLayout
       title={t('common.tabs.Theaters')}
@@ -25,21 +27,24 @@ export const TheatersScreen = () => {
           onPress={() => navigation.navigate('ScoringMethod')}
         />
       }
+      toolbar={
+        <SegmentedControl<ListName>
+          label={t('theaters.lists.label')}
+          options={LIST_NAMES.map(value => ({
+            value,
+            label: t(`theaters.lists.${value}`),
+          }))}
+          selectedValue={listName}
+          style={styles.listControl}
+          onSelect={setListName}
+        />
+      }
     >
-      <ScrollContent isRefreshable>
-        {status === 'noData' && (
-          <Surface>
-            <NoDataMessage />
-          </Surface>
-        )}
-        {status === 'ready' && <StaleScoresNotice />}
-        <CollectionNotice />
-        {status === 'loading' ? (
-          <EventListSkeleton rowCount={7} />
-        ) : (
-          <TheaterList hasScores={status === 'ready'} />
-        )}
-      </ScrollContent>
+      {listName === 'theaters' ? <TheaterList /> : <CountryList />}
     </ScreenLayout>
   );
 };
+
+const styles = StyleSheet.create({
+  listControl: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+});

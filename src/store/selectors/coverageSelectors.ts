@@ -1,3 +1,4 @@
+import { shallowEqual } from 'react-redux';
 import {
   computeCoverage,
   computeCoveredDurationMs,
@@ -56,6 +57,13 @@ export const selectWindowCoverage = (
     endedAt,
   });
 };
+
+/** The coverage of the whole world's news in the score window. */
+export const selectWorldCoverage = createAppSelector(
+  [selectCoverageFeeds, selectWindowEndTime],
+  (feeds, endedAt) => computeCoverage(feeds, getScoreWindow(endedAt)),
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
 
 /** `period` defaults to the last 7 days. Compare results with `shallowEqual`. */
 export const selectCountryCoverage = (

@@ -1,4 +1,3 @@
-import { isScoringSource } from '../../domain/sources/sourceStatus';
 import type { RootState } from '../store.types';
 import { createAppSelector } from './createAppSelector';
 import { selectIsOnline, selectNow } from './runtimeSelectors';
@@ -10,25 +9,16 @@ export const selectWindowEndTime = (state: RootState): number =>
     ? selectNow(state)
     : (selectLastUpdatedAt(state) ?? selectNow(state));
 
-/**
- * `failed` if every enabled scoring source failed its last request, `stale` if
- * no scoring source is current, and otherwise null. Ignores sources not yet requested.
- */
-export const selectNewsProblem = createAppSelector(
+/** True if every enabled world and regional feed failed its last request. Ignores feeds not yet requested. */
+export const selectHasNewsFailed = createAppSelector(
   [selectAllSourceHealth],
-  (allHealth): 'failed' | 'stale' | null => {
-    const sources = allHealth.filter(
-      ({ definition, state }) => isScoringSource(definition) && state !== null,
+  allHealth => {
+    const feeds = allHealth.filter(
+      ({ definition, isEnabled, status }) =>
+        definition.givesCoverage && isEnabled && status.lastAttemptAt !== null,
     );
-    const enabledSources = sources.filter(({ isEnabled }) => isEnabled);
-    if (
-      enabledSources.length > 0 &&
-      enabledSources.every(({ status }) => status.lastError !== null)
-    ) {
-      return 'failed';
-    }
-    return sources.length > 0 && sources.every(({ state }) => state !== 'ok')
-      ? 'stale'
-      : null;
+    return (
+      feeds.length > 0 && feeds.every(({ status }) => status.lastError !== null)
+    );
   },
 );

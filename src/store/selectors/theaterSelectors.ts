@@ -1,40 +1,47 @@
 import { THEATERS } from '../../config/theaters';
-import {
-  countCollectedDays,
-  evaluateTheaters,
-  type CollectionPeriod,
-} from '../../domain/theaters/evaluateTheaters';
+import { evaluateTheaters } from '../../domain/theaters/evaluateTheaters';
 import { computeGlobalThreat } from '../../domain/theaters/globalThreat';
+import { sumTheaterEvents } from '../../domain/theaters/sumTheaterEvents';
 import type { Theater, TheaterId } from '../../types/theater.types';
 import type { RootState } from '../store.types';
+import { selectCoverageFeeds, selectWorldCoverage } from './coverageSelectors';
 import { createAppSelector } from './createAppSelector';
 import { selectEvents } from './eventSelectors';
+import { selectWindowEndTime } from './newsStatusSelectors';
 import { selectIsLoading } from './runtimeSelectors';
-import {
-  selectCollectionStartedAt,
-  selectEvaluatedAt,
-} from './sourceSelectors';
+import { selectEvaluatedAt } from './sourceSelectors';
 import { selectPinnedTheaterIds } from './userSelectors';
+
+/** Keeps the identity of a small result of plain data through the clock's ticks. */
+const COMPARE_BY_VALUE = {
+  memoizeOptions: {
+    resultEqualityCheck: (a: unknown, b: unknown) =>
+      JSON.stringify(a) === JSON.stringify(b),
+  },
+};
 
 export const selectPrunedEvents = (state: RootState) =>
   state.events.prunedItems;
 
-export const selectCollectionPeriod = createAppSelector(
-  [selectCollectionStartedAt, selectEvaluatedAt],
-  (collectionStartedAt, evaluatedAt): CollectionPeriod | null =>
-    evaluatedAt === null
-      ? null
-      : {
-          collectionStartedAt: collectionStartedAt ?? evaluatedAt,
-          evaluatedAt,
-        },
+const selectTheaterTotals = createAppSelector(
+  [selectEvents, selectPrunedEvents, selectEvaluatedAt],
+  (items, prunedItems, evaluatedAt) =>
+    sumTheaterEvents({ items, prunedItems }, evaluatedAt ?? 0),
 );
 
-/** Sorted by uncapped score, highest first. Null until a scoring source has supplied news. */
+/** Sorted by uncapped score, highest first. Null until a source has supplied news. */
 export const selectTheaters = createAppSelector(
-  [selectEvents, selectPrunedEvents, selectCollectionPeriod],
-  (items, prunedItems, period): Theater[] | null =>
-    period && evaluateTheaters({ items, prunedItems }, period),
+  [
+    selectTheaterTotals,
+    selectCoverageFeeds,
+    selectEvaluatedAt,
+    selectWindowEndTime,
+  ],
+  (totals, feeds, evaluatedAt, windowEndedAt): Theater[] | null =>
+    evaluatedAt === null
+      ? null
+      : evaluateTheaters(totals, { feeds, evaluatedAt, windowEndedAt }),
+  COMPARE_BY_VALUE,
 );
 
 export const selectTheater = (state: RootState, theaterId: TheaterId) =>
@@ -53,14 +60,13 @@ export const selectOrderedTheaterIds = createAppSelector(
 );
 
 export const selectGlobalThreat = createAppSelector(
-  [selectTheaters],
-  theaters => theaters && computeGlobalThreat(theaters),
+  [selectTheaters, selectWorldCoverage],
+  (theaters, coverage) => theaters && computeGlobalThreat(theaters, coverage),
+  COMPARE_BY_VALUE,
 );
 
-export const selectCollectedDayCount = (state: RootState): number | null => {
-  const period = selectCollectionPeriod(state);
-  return period && countCollectedDays(period);
-};
+export const selectFirstProvisionalTheater = (state: RootState) =>
+  selectTheaters(state)?.find(({ coverage }) => coverage.isProvisional);
 
 export const selectEvaluationStatus = (state: RootState) => {
   if (selectEvaluatedAt(state) !== null) {

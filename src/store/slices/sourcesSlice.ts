@@ -79,6 +79,7 @@ export const sourcesSlice = createSlice({
       .addCase(customFeedRemoved, (state, { payload: sourceId }) => {
         delete state.statuses[sourceId];
         delete state.cursors[sourceId];
+        delete state.coverage[sourceId];
       })
       .addCase(cacheCleared, state => ({
         ...initialState,

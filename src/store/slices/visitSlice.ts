@@ -1,10 +1,16 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { VisitSnapshot } from '../../domain/brief/findPostureChanges';
+import type { TheaterScores } from '../../domain/brief/findPostureChanges';
 import { MINUTE_MS } from '../../utils/time';
 import { allDataDeleted } from '../actions';
 
 /** A return within this time continues the same visit. */
 const VISIT_TIMEOUT_MS = 30 * MINUTE_MS;
+
+interface VisitSnapshot {
+  endedAt: number;
+  /** The scores that the app showed at `endedAt`. */
+  scores: TheaterScores;
+}
 
 interface VisitState {
   /** The current visit as of the last time that the app left the foreground. */

@@ -14,9 +14,9 @@ export const endVisit =
   (dispatch, getState, { clock }) => {
     const theaters = selectTheaters(getState());
     if (theaters) {
-      const postures = Object.fromEntries(
-        theaters.map(({ id, posture }) => [id, posture]),
+      const scores = Object.fromEntries(
+        theaters.map(({ id, current }) => [id, current]),
       );
-      dispatch(appClosed({ endedAt: clock.getNow(), postures }));
+      dispatch(appClosed({ endedAt: clock.getNow(), scores }));
     }
   };

@@ -1,6 +1,7 @@
 import { sum } from 'd3-array';
 import { startOfDay } from 'date-fns/startOfDay';
 import fc from 'fast-check';
+import { indexStories } from '../../../../src/domain/stories/groupStories';
 import {
   computeRiskBreakdown,
   findLargestContributions,
@@ -45,7 +46,7 @@ describe.each(['days', 'categories'] as const)('the points of the %s', key => {
     assertForAnyEvents(events => {
       const points = computeBreakdown(events)[key].map(part => part.points);
 
-      expect(sum(points)).toBe(evaluateEasternEurope(events).uncappedScore);
+      expect(sum(points)).toBe(evaluateEasternEurope(events).current.score);
     });
   });
 
@@ -79,11 +80,13 @@ it('ranks stories by the summed weight of their reports', () => {
     ...buildEvents(2, { storyId: 'old', severity: 4, ageHours: 72 }),
   ];
 
-  const contributions = findLargestContributions(events, NOW);
+  const contributions = findLargestContributions(
+    events,
+    indexStories(events),
+    NOW,
+  );
 
-  expect(
-    contributions.map(({ story, weight }) => [story.lead.storyId, weight]),
-  ).toEqual([
+  expect(contributions.map(({ story, points }) => [story.id, points])).toEqual([
     ['repeated', 6],
     ['single', 5],
     ['old', 4],

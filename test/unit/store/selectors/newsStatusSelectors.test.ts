@@ -1,10 +1,8 @@
 import { createFakeEventSource } from '../../../../dev/fakes/fakeSources';
-import { selectNewsProblem } from '../../../../src/store/selectors/newsStatusSelectors';
-import { sourceToggled } from '../../../../src/store/slices/preferencesSlice';
-import { clockTicked } from '../../../../src/store/slices/runtimeSlice';
+import { selectHasNewsFailed } from '../../../../src/store/selectors/newsStatusSelectors';
 import { refreshAllSources } from '../../../../src/store/thunks/refreshSources';
-import { HOUR_MS } from '../../../../src/utils/time';
-import { buildNewsRecord, NOW } from '../../../builders';
+import { toggleSource } from '../../../../src/store/thunks/toggleSource';
+import { buildNewsRecord } from '../../../builders';
 import { createTestDependencies } from '../../../createTestDependencies';
 import { startStore } from '../../../startStore';
 
@@ -19,24 +17,16 @@ const startRefreshedStore = async () => {
   return store;
 };
 
-it('reports no problem while one news source is current', async () => {
+it('reports no failure while one news source is current', async () => {
   const { getState } = await startRefreshedStore();
 
-  expect(selectNewsProblem(getState())).toBeNull();
-});
-
-it('reports stale news when the last current source has aged', async () => {
-  const { dispatch, getState } = await startRefreshedStore();
-
-  dispatch(clockTicked(NOW + HOUR_MS));
-
-  expect(selectNewsProblem(getState())).toBe('stale');
+  expect(selectHasNewsFailed(getState())).toBe(false);
 });
 
 it('reports a failure when the only working source is switched off', async () => {
   const { dispatch, getState } = await startRefreshedStore();
 
-  dispatch(sourceToggled('dw'));
+  dispatch(toggleSource('dw'));
 
-  expect(selectNewsProblem(getState())).toBe('failed');
+  expect(selectHasNewsFailed(getState())).toBe(true);
 });

@@ -3,7 +3,7 @@ import { selectTheaterDetail } from '../../../../src/store/selectors/theaterDeta
 import { selectTheaters } from '../../../../src/store/selectors/theaterSelectors';
 import { clockTicked } from '../../../../src/store/slices/runtimeSlice';
 import type { RootState } from '../../../../src/store/store.types';
-import { HOUR_MS } from '../../../../src/utils/time';
+import { MINUTE_MS } from '../../../../src/utils/time';
 import { NOW } from '../../../builders';
 import {
   createTestDependencies,
@@ -23,9 +23,10 @@ it.each([
   const dependencies = createTestDependencies();
   await storeEvents(dependencies, { items: buildEvents(3, { severity: 4 }) });
   const { dispatch, getState } = await startStore(dependencies);
+  dispatch(clockTicked(NOW));
   const initialResult = selector(getState());
 
-  dispatch(clockTicked(NOW + HOUR_MS));
+  dispatch(clockTicked(NOW + MINUTE_MS));
 
   expect(initialResult).not.toBeNull();
   expect(selector(getState())).toBe(initialResult);

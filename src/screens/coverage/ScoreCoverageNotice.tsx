@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { selectWorldCoverage } from '../../store/selectors/coverageSelectors';
+import { selectFirstProvisionalTheater } from '../../store/selectors/theaterSelectors';
+import { CoverageNotice } from './CoverageNotice';
+
+/** A regional feed can leave one theater provisional while the world's coverage is complete. */
+const TheaterCoverageNotice = () => {
+  const { t } = useTranslation();
+  const theater = useAppSelector(selectFirstProvisionalTheater);
+  return (
+    theater && (
+      <CoverageNotice
+        coverage={theater.coverage}
+        subject={t(`common.theaters.${theater.id}`)}
+      />
+    )
+  );
+};
+
+/** The coverage notice of a screen that shows every theater. */
+export const ScoreCoverageNotice = () => {
+  const coverage = useAppSelector(selectWorldCoverage);
+  return coverage.isProvisional ? (
+    <CoverageNotice coverage={coverage} />
+  ) : (
+    <TheaterCoverageNotice />
+  );
+};

@@ -1,14 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { decodeEntities } from '../src/api/feeds/markup';
-import {
-  createNewsEvent,
-  type IngestContext,
-} from '../src/domain/events/createNewsEvent';
 import { EMPTY_EVENT_CACHE } from '../src/domain/events/eventCache';
 import { ingestNews } from '../src/domain/events/ingestNews';
-import { createTitleIndex } from '../src/domain/events/titleIndex';
 import { analyzeHeadline } from '../src/domain/headlines/analyzeHeadline';
-import type { WorldEvent } from '../src/types/event.types';
+import type { IngestContext } from '../src/types/ingest.types';
+import type { NewsRecord } from '../src/types/source.types';
 
 interface InputRow {
   id: string;
@@ -18,7 +14,10 @@ interface InputRow {
   publishedAt: string;
 }
 
-const SOURCE: IngestContext['source'] = { id: 'headlines', group: 'world' };
+const SOURCE: IngestContext['source'] = {
+  id: 'headlines',
+  suppliesBreaking: true,
+};
 
 const readRows = (path: string): InputRow[] =>
   readFileSync(path, 'utf8')
@@ -27,13 +26,28 @@ const readRows = (path: string): InputRow[] =>
     .filter(line => line !== '')
     .map(line => JSON.parse(line));
 
-/** Returns the stored form of `event`, or the event that ingest merged it into. */
-const findStoredEvent = (
-  event: WorldEvent,
-  storedEvents: WorldEvent[],
-): WorldEvent | undefined =>
-  storedEvents.find(({ id }) => id === event.id) ??
-  createTitleIndex(storedEvents, event.publishedAt).findDuplicate(event);
+/** Ingests each record at its own time. A later record can regroup earlier ones, so the last stored id counts. */
+const findStoryIds = (
+  records: (NewsRecord & { id: string; publishedAt: number })[],
+): Map<string, string | undefined> => {
+  const storyIdsByEventId = new Map<string, string>();
+  let cache = EMPTY_EVENT_CACHE;
+  const eventIds = records.map(record => {
+    const context = { source: SOURCE, now: record.publishedAt };
+    const result = ingestNews(cache, { records: [record] }, context);
+    cache = result.cache;
+    cache.items.forEach(({ id, storyId }) =>
+      storyIdsByEventId.set(id, storyId),
+    );
+    return result.keptEventIds[0];
+  });
+  return new Map(
+    records.map(({ id }, index) => [
+      id,
+      storyIdsByEventId.get(eventIds[index]),
+    ]),
+  );
+};
 
 /** Prints a line for each row, oldest first. A row that ingest drops has a null `storyId`. */
 const analyzeRows = (rows: InputRow[]): void => {
@@ -47,23 +61,28 @@ const analyzeRows = (rows: InputRow[]): void => {
     }))
     .sort((first, second) => first.publishedAt - second.publishedAt);
 
-  let cache = EMPTY_EVENT_CACHE;
+  const storyIdsByRowId = findStoryIds(records);
   for (const { id, ...record } of records) {
-    const context = { source: SOURCE, now: record.publishedAt };
-    cache = ingestNews(cache, { records: [record] }, context).cache;
-    const event = createNewsEvent(record, context)?.event;
-    const storedEvent = event && findStoredEvent(event, cache.items);
     // Ingest keeps a deployment only inside a theater, so the analysis is read directly.
-    const { category, location, severity, deployment } =
-      analyzeHeadline(record);
+    const {
+      category,
+      location,
+      severity,
+      severityReason,
+      deathCount,
+      deployment,
+    } = analyzeHeadline(record);
     console.log(
       JSON.stringify({
         id,
         category,
         countryCode: location?.countryCode ?? null,
         severity,
+        severityReason,
+        deathCount,
         isDeployment: deployment !== null,
-        storyId: storedEvent?.storyId ?? null,
+        operatorCode: deployment?.operatorCode ?? null,
+        storyId: storyIdsByRowId.get(id) ?? null,
       }),
     );
   }

@@ -6,7 +6,7 @@ import { readToponyms } from './readToponyms';
 
 interface Entry {
   name: string;
-  kind: 'capital' | 'prominent' | 'ambiguous' | 'translation' | 'excluded';
+  kind: 'capital' | 'prominent' | 'ambiguous' | 'translation';
   toponym: SourceToponym;
 }
 
@@ -20,24 +20,21 @@ const ambiguousNames = readRuleSet('ambiguousNames');
 const excludedNames = readRuleSet('excludedNames');
 
 const getKind = (toponym: SourceToponym, name: string): Entry['kind'] => {
-  if (excludedNames.has(name)) {
-    return 'excluded';
-  }
   if (!toponym.isProminent || ambiguousNames.has(name)) {
     return 'ambiguous';
   }
   return toponym.isCapital ? 'capital' : 'prominent';
 };
 
-/** An excluded city stays, so that it can be added to the watchlist. */
 const createEntries = (toponym: SourceToponym): Entry[] =>
   toponym.names
-    .map(name => ({ name, kind: getKind(toponym, name), toponym }))
-    .filter(({ kind }) => kind !== 'excluded' || toponym.precision === 'city');
+    .filter(name => !excludedNames.has(name))
+    .map(name => ({ name, kind: getKind(toponym, name), toponym }));
 
 const readTranslations = (toponyms: SourceToponym[]): Entry[] =>
-  readCsv('data/translatedNames.csv').flatMap(
-    ([englishName, countryCode, translations]) => {
+  ['data/cityTranslations.csv', 'data/regionTranslations.csv']
+    .flatMap(readCsv)
+    .flatMap(([countryCode, englishName, ...columns]) => {
       const toponym = toponyms.find(
         candidate =>
           candidate.countryCode === countryCode &&
@@ -48,11 +45,11 @@ const readTranslations = (toponyms: SourceToponym[]): Entry[] =>
           `No toponym for name=${englishName} countryCode=${countryCode}`,
         );
       }
-      return translations
-        .split(';')
+      return columns
+        .flatMap(column => column.split(';'))
+        .filter(name => name !== '')
         .map((name): Entry => ({ name, kind: 'translation', toponym }));
-    },
-  );
+    });
 
 /** `parseToponym` in src/domain/headlines/location/gazetteer.ts reads this format. */
 const formatEntry = ({ toponym, kind }: Entry): string =>
@@ -63,7 +60,6 @@ const formatEntry = ({ toponym, kind }: Entry): string =>
     Number(toponym.lon.toFixed(2)),
     toponym.precision[0],
     kind[0],
-    Math.round((toponym.population ?? 0) / 1000),
     stateCountryCodes.has(toponym.countryCode) ? toponym.stateCode : '',
   ].join('|');
 

@@ -46,6 +46,4 @@ export type SeverityReason =
   // Hazards: USGS, GDACS, and the other providers' measurements.
   | 'magnitude'
   | 'alertLevel'
-  | 'measurement'
-  // Stored in format 1, which has no reason.
-  | 'unknown';
+  | 'measurement';

@@ -8,12 +8,12 @@ import {
   type ReportedDeployment,
 } from './deployment/detectDeployment';
 import { isOperatingArea } from './deployment/operatingAreas';
+import { getReportedQuantity } from './facts/extractFacts';
 import { locateHeadline } from './location/locateHeadline';
 import { locateTranslatedText } from './location/locateTranslatedText';
 import { parseHeadline } from './parseHeadline';
 import { computeSeverity } from './severity/computeSeverity';
-import { estimateTone } from './severity/estimateTone';
-import { TONES } from './severity/tones';
+import { rateFacts } from './severity/rateFacts';
 
 interface HeadlineAnalysis {
   /** `breaking` when no other category matches. */
@@ -26,26 +26,9 @@ interface HeadlineAnalysis {
   deployment: ReportedDeployment | null;
 }
 
-/** GDELT's tone describes the whole article, so it applies only if the headline reports an incident. */
-const chooseTone = (
-  estimatedTone: number,
-  queriedTone = estimatedTone,
-): number =>
-  estimatedTone <= TONES.incident
-    ? queriedTone
-    : Math.max(estimatedTone, queriedTone);
-
 /** The term tables are English. `language` is a BCP 47 tag; an undeclared language counts as English. */
 export const isAnalyzedLanguage = (language?: string | null): boolean =>
   !language || language.toLowerCase().startsWith('en');
-
-const REASONS: Record<Severity, SeverityReason> = {
-  1: 'commentary',
-  2: 'development',
-  3: 'incident',
-  4: 'deaths',
-  5: 'massCasualties',
-};
 
 export const analyzeHeadline = (
   record: Pick<
@@ -69,7 +52,7 @@ export const analyzeHeadline = (
   const deployment = topic === 'cyber' ? null : detectDeployment(headline);
   // A military move is conflict news even when it has no word of violence.
   const category = deployment && topic === 'breaking' ? 'conflict' : topic;
-  const tone = chooseTone(estimateTone(headline, category), record.queriedTone);
+  const { tone, reason } = rateFacts(headline.facts, record.queriedTone);
   const location =
     deployment?.location ?? locateHeadline(headline, category, record.summary);
   return {
@@ -78,11 +61,8 @@ export const analyzeHeadline = (
     location:
       deployment && isOperatingArea(deployment.location) ? null : location,
     severity: computeSeverity(tone, category),
-    severityReason:
-      category === 'breaking'
-        ? 'uncategorized'
-        : REASONS[computeSeverity(tone, category)],
-    deathCount: (tone <= TONES.deadly && headline.deathCount) || null,
+    severityReason: category === 'breaking' ? 'uncategorized' : reason,
+    deathCount: getReportedQuantity(headline.facts, 'deaths') || null,
     deployment,
   };
 };

@@ -1,4 +1,7 @@
 import { getEvidenceIndex } from './category/findEvidence';
+import { getAssetIndex, getMovementIndex } from './deployment/findMovement';
+import { getFactIndex } from './facts/extractFacts';
+import { getEventIndex } from './facts/findEventClaims';
 import { getCountryIndex } from './location/toponymIndex';
 
 /**
@@ -7,5 +10,9 @@ import { getCountryIndex } from './location/toponymIndex';
  */
 export const HEADLINE_INDEX_LOADERS: readonly (() => unknown)[] = [
   getCountryIndex,
+  getFactIndex,
+  getEventIndex,
   getEvidenceIndex,
+  getAssetIndex,
+  getMovementIndex,
 ];

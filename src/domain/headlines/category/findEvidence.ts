@@ -1,7 +1,7 @@
 import type { EventCategory } from '../../../types/event.types';
 import { createLazyGetter } from '../../../utils/createLazyGetter';
-import { addPhrase, createPhraseIndex, findPhrases } from '../text/phraseIndex';
-import { expandTermList, type TermList } from '../text/termList';
+import { createPhraseIndex, findPhrases } from '../text/phraseIndex';
+import type { TermList } from '../text/termList';
 import type { CategoryTerms } from './categoryTerms.types';
 import { CONFLICT_TERMS } from './conflictTerms';
 import { CYBER_TERMS } from './cyberTerms';
@@ -35,28 +35,23 @@ const TOPIC_TERMS: [Topic, CategoryTerms][] = [
   ['disaster', DISASTER_TERMS],
 ];
 
-export const getEvidenceIndex = createLazyGetter(() => {
-  const index = createPhraseIndex<Evidence[]>();
-  const addTerms = (termList: TermList, ...evidence: Evidence[]) =>
-    expandTermList(termList).forEach(phrase =>
-      addPhrase(
-        index,
-        phrase,
-        index.values.get(phrase)?.concat(evidence) ?? evidence,
-      ),
-    );
+type Entry = [TermList, Evidence | null];
 
-  addTerms(IDIOM_TERMS);
-  addTerms(CASUALTY_TERMS, { topic: 'casualty', strength: 'weak' });
-  for (const [topic, terms] of TOPIC_TERMS) {
-    addTerms(OFF_TOPIC_TERMS, { topic, strength: 'contrary' });
-    STRENGTHS.forEach(strength =>
-      addTerms(terms[strength], { topic, strength }),
-    );
-  }
-  return index;
-});
+const createEntries = ([topic, terms]: [Topic, CategoryTerms]): Entry[] => [
+  [OFF_TOPIC_TERMS, { topic, strength: 'contrary' }],
+  ...STRENGTHS.map((strength): Entry => [terms[strength], { topic, strength }]),
+];
+
+export const getEvidenceIndex = createLazyGetter(() =>
+  createPhraseIndex<Evidence | null>([
+    [IDIOM_TERMS, null],
+    [CASUALTY_TERMS, { topic: 'casualty', strength: 'weak' }],
+    ...TOPIC_TERMS.flatMap(createEntries),
+  ]),
+);
 
 /** Returns the evidence of each term in `words`, in reading order. */
 export const findEvidence = (words: readonly string[]): Evidence[] =>
-  findPhrases(getEvidenceIndex(), words).flatMap(match => match.value);
+  findPhrases(getEvidenceIndex(), words)
+    .map(match => match.value)
+    .filter(evidence => evidence !== null);

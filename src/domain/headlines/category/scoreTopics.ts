@@ -1,3 +1,4 @@
+import type { Fact } from '../facts/facts.types';
 import {
   BELLIGERENT_COUNTRIES,
   MAJOR_WAR_COUNTRIES,
@@ -22,8 +23,12 @@ export const WEIGHTS: Record<Strength, number> = {
 /** The limit of all `weak` terms together, and of all setting terms together. */
 const MAX_GROUP_WEIGHT = WEIGHTS.moderate;
 
-/** Fewer deaths are as often a crime or an ordinary accident. */
-const MIN_NOTABLE_DEATH_COUNT = 3;
+/** Fewer victims are as often those of a crime or an ordinary accident. */
+const MIN_NOTABLE_VICTIM_COUNT = 3;
+
+const isNotableLoss = ({ type, quantity }: Fact): boolean =>
+  (type === 'deaths' || type === 'endangered') &&
+  quantity >= MIN_NOTABLE_VICTIM_COUNT;
 
 const createScores = (): Scores => ({
   conflict: 0,
@@ -74,14 +79,13 @@ const weighBelligerents = (mentions: readonly Mention[]): number =>
 
 /** Sums the terms of each topic, and adds what only supports them: casualties and countries at war. */
 export const scoreTopics = (
-  { mentions, deathCount }: Headline,
+  { mentions, facts }: Headline,
   evidence: readonly Evidence[],
 ): Scores => {
   const scores = sumWeights(evidence);
-  const casualtyWeight =
-    deathCount >= MIN_NOTABLE_DEATH_COUNT
-      ? WEIGHTS.moderate
-      : Math.min(scores.casualty, WEIGHTS.weak);
+  const casualtyWeight = facts.some(isNotableLoss)
+    ? WEIGHTS.moderate
+    : Math.min(scores.casualty, WEIGHTS.weak);
   const countryWeight =
     scores.conflict > 0 || (scores.conflict === 0 && casualtyWeight > 0)
       ? weighBelligerents(mentions)

@@ -1,7 +1,11 @@
 import type { AssetType } from '../../../types/deployment.types';
 import { createLazyGetter } from '../../../utils/createLazyGetter';
-import { findPhrases, type PhraseMatch } from '../text/phraseIndex';
-import { createWordSet, indexTermLists } from '../text/termList';
+import {
+  findPhrases,
+  indexTermLists,
+  type PhraseMatch,
+} from '../text/phraseIndex';
+import { createWordSet } from '../text/termList';
 import { ASSET_TERMS, MOVEMENT_TERMS } from './deploymentTerms';
 
 export interface Movement {
@@ -19,8 +23,12 @@ const MAX_ASSET_DISTANCE = 6;
 
 const PUNCTUATION = createWordSet(', : ;');
 
-const getAssetIndex = createLazyGetter(() => indexTermLists(ASSET_TERMS));
-const getMovementIndex = createLazyGetter(() => indexTermLists(MOVEMENT_TERMS));
+export const getAssetIndex = createLazyGetter(() =>
+  indexTermLists(ASSET_TERMS),
+);
+export const getMovementIndex = createLazyGetter(() =>
+  indexTermLists(MOVEMENT_TERMS),
+);
 
 /** An infinitive is a plan. Punctuation ends the scope of a framing term: "Peru rejects talks, sends troops". */
 const isFramed = (

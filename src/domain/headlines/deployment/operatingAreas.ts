@@ -1,12 +1,10 @@
 import type { ResolvedLocation } from '../../../types/geo.types';
 import { createLazyGetter } from '../../../utils/createLazyGetter';
 import {
-  addPhrase,
   createPhraseIndex,
   findPhrases,
   type PhraseMatch,
 } from '../text/phraseIndex';
-import { expandTermList } from '../text/termList';
 
 const createArea = (
   name: string,
@@ -41,13 +39,9 @@ const OPERATING_AREAS: Record<string, ResolvedLocation> = {
   europe: createArea('Europe', 50, 10),
 };
 
-const getAreaIndex = createLazyGetter(() => {
-  const index = createPhraseIndex<ResolvedLocation>();
-  for (const [terms, area] of Object.entries(OPERATING_AREAS)) {
-    expandTermList(terms).forEach(phrase => addPhrase(index, phrase, area));
-  }
-  return index;
-});
+const getAreaIndex = createLazyGetter(() =>
+  createPhraseIndex(Object.entries(OPERATING_AREAS)),
+);
 
 export const findOperatingAreas = (
   words: readonly string[],

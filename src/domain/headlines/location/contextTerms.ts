@@ -118,3 +118,15 @@ export const PHRASE_BOUNDARIES = createWordSet(`
   , : ; 's a the on in at to for of by with after as since this last that which
   who where was were is are has have had it
 `);
+
+/** Beside these, "Georgia" is the country. */
+export const SOVEREIGN_STATE_WORDS = createWordSet(`
+  russia russian moscow putin kremlin eu nato armenia azerbaijan ukraine caucasus
+  parliament pm minister opposition ruling
+`);
+
+/** After "Mexico, Texas", these show that the state does not qualify the name. */
+export const LIST_OR_SPEECH_WORDS = createWordSet(`
+  and or says say warns urges sign agree senator governor lawmaker lawmakers
+  congressman
+`);

@@ -11,3 +11,15 @@ export const MAJOR_WAR_COUNTRIES = toCodeSet('PS SD UA YE');
 
 /** Other parties to a war or a military standoff. */
 export const BELLIGERENT_COUNTRIES = toCodeSet('CU ER IL KP RU SA TW VE');
+
+/** Pairs in which one country strikes in the other, or both do, every few days. */
+const WARRING_PAIRS = toCodeSet(
+  'RU-UA IL-PS IL-LB IL-SY IL-YE SA-YE US-SO TR-IQ',
+);
+
+export const areAtWar = (
+  firstCode?: string | null,
+  secondCode?: string | null,
+): boolean =>
+  WARRING_PAIRS.has(`${firstCode}-${secondCode}`) ||
+  WARRING_PAIRS.has(`${secondCode}-${firstCode}`);

@@ -1,5 +1,11 @@
-import { isCapitalized, type Tokens } from '../text/tokenize';
-import { ACRONYMS, NAME_PREFIXES, PERSONAL_NAMES } from './contextTerms';
+import { isCapitalized, isUpperCase, type Tokens } from '../text/tokenize';
+import {
+  ACRONYMS,
+  NAME_PREFIXES,
+  PERSONAL_NAMES,
+  SOVEREIGN_STATE_WORDS,
+} from './contextTerms';
+import { resolveQualifiedNames } from './resolveQualifiedNames';
 import { findNames, type Name, type Referent } from './toponymIndex';
 import {
   findContext,
@@ -14,8 +20,6 @@ export interface Mention extends Referent, WordContext {
   start: number;
   end: number;
 }
-
-const isUpperCase = (text: string): boolean => text === text.toUpperCase();
 
 const isProperNoun = (
   { texts, words }: Tokens,
@@ -73,7 +77,8 @@ const resolveName = (
   const isDefaultReliable =
     defaultReferent.kind === 'ambiguous'
       ? isLocative(findContext(words, name))
-      : defaultReferent.kind !== 'country';
+      : defaultReferent.kind !== 'country' ||
+        words.some(word => SOVEREIGN_STATE_WORDS.has(word));
   return (
     findConfirmedReferent(name, names) ??
     (isDefaultReliable ? defaultReferent : undefined)
@@ -83,21 +88,23 @@ const resolveName = (
 /** Returns the names in a text that refer to a location, and omits the doubtful ones. */
 export const findMentions = (tokens: Tokens): Mention[] => {
   const { words } = tokens;
-  const names = findNames(tokens).filter(
+  const properNames = findNames(tokens).filter(
     name =>
       name.value.length > 0 &&
       isProperNoun(tokens, name) &&
       !NAME_PREFIXES.has(words[name.start - 1]),
   );
+  const names = resolveQualifiedNames(properNames, tokens);
   const mentions: Mention[] = [];
   names.forEach(name => {
     const referent = resolveName(words, name, names);
     if (referent && !isPartOfPersonalName(tokens, name, names)) {
-      const { kind, location } = referent;
+      const { kind, location, isLeader } = referent;
       const { preceding, following } = findContext(words, name);
       mentions.push({
         kind,
         location,
+        isLeader,
         start: name.start,
         end: name.end,
         preceding,

@@ -9,17 +9,14 @@ import { toPhrase } from '../text/tokenize';
 /**
  * How reliably a name identifies its toponym in an English text. An `ambiguous`
  * name is a small town, or also a common word or a personal name. A
- * `translation` ("Moscou") or an `excluded` name ("Reading") never does.
+ * `translation` ("Moscou") never does.
  */
-export type ToponymKind =
-  'capital' | 'prominent' | 'ambiguous' | 'translation' | 'excluded';
+export type ToponymKind = 'capital' | 'prominent' | 'ambiguous' | 'translation';
 
 /** A city, region or sea, under one of its names. */
 export interface Toponym {
   kind: ToponymKind;
   location: ResolvedLocation;
-  /** Rounded to thousands. 0 for a region, a sea, or a town that GeoNames lacks. */
-  population: number;
   /** The state or province, such as `US.TX`. Only in Australia, Canada and the United States. */
   stateCode?: string;
 }
@@ -34,11 +31,10 @@ const KINDS: Record<string, ToponymKind> = {
   p: 'prominent',
   a: 'ambiguous',
   t: 'translation',
-  e: 'excluded',
 };
 
 const parseToponym = (entry: string): Toponym => {
-  const [name, countryCode, lat, lon, precision, kind, thousands, stateCode] =
+  const [name, countryCode, lat, lon, precision, kind, stateCode] =
     entry.split('|');
   return {
     kind: KINDS[kind],
@@ -49,7 +45,6 @@ const parseToponym = (entry: string): Toponym => {
       lon: Number(lon),
       precision: PRECISIONS[precision],
     },
-    population: Number(thousands) * 1000,
     stateCode: stateCode || undefined,
   };
 };
@@ -98,40 +93,19 @@ export const findToponyms = (name: string): Toponym[] => {
   const phrase = toPhrase(name);
   const rowIndex = findLowerBound(phrase);
   return gazetteer.phrases[rowIndex] === phrase
-    ? parseRow(gazetteer.rows[rowIndex]).filter(
-        ({ kind }) => kind !== 'excluded',
-      )
+    ? parseRow(gazetteer.rows[rowIndex])
     : [];
 };
 
-const toEntryPrefix = ({
-  name,
-  countryCode,
-}: Pick<ResolvedLocation, 'name' | 'countryCode'>): string =>
-  `${name}|${countryCode ?? ''}|`;
-
-/** Returns each toponym that has a spelling or translation starting with `prefix`, the most populous first. */
-export const findToponymsByPrefix = (prefix: string): Toponym[] => {
-  const phrase = toPhrase(prefix);
-  if (phrase === '') {
-    return [];
-  }
-  const toponyms = gazetteer.rows
-    .slice(findLowerBound(phrase), findLowerBound(`${phrase}\uffff`))
-    .flatMap(parseRow);
-  const toponymsByKey = new Map(
-    toponyms.map(toponym => [toEntryPrefix(toponym.location), toponym]),
-  );
-  return [...toponymsByKey.values()].sort(
-    (first, second) => second.population - first.population,
-  );
-};
+/** Returns the phrases that contain `text`: "new mexico" for "mexico". */
+export const findPhrasesContaining = (text: string): string[] =>
+  gazetteer.phrases.filter(phrase => phrase.includes(text));
 
 /** Returns the English spellings of a toponym, as `toPhrase` writes them: "kiev", "kyiv". */
 export const getSpellings = (
   location: Pick<ResolvedLocation, 'name' | 'countryCode'>,
 ): string[] => {
-  const entryPrefix = toEntryPrefix(location);
+  const entryPrefix = `${location.name}|${location.countryCode ?? ''}|`;
   const row = gazetteer.spellings.find(other => other.startsWith(entryPrefix));
   return row
     ? row.slice(entryPrefix.length).split('|')

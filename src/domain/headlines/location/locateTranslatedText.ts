@@ -1,35 +1,54 @@
 import type { ResolvedLocation } from '../../../types/geo.types';
 import { createLazyGetter } from '../../../utils/createLazyGetter';
 import { COUNTRIES } from '../../geo/countries';
-import { addPhrase, createPhraseIndex, findPhrases } from '../text/phraseIndex';
+import { createPhraseIndex, findPhrases } from '../text/phraseIndex';
+import { createWordSet } from '../text/termList';
 import { isCapitalized, tokenize, toPhrase } from '../text/tokenize';
 import { getCountryLocation } from './toponymIndex';
 
 /** "L'Ukraine", "d'Iran". */
 const ELISION_PATTERN = /\b(?:[dl]|qu)['’]/gi;
 
+const CHINESE_PATTERN = /[\u4e00-\u9fff]/;
+
+const SITE_WORDS = createWordSet('en au aux in im');
+
 const removeElisions = (text: string): string =>
   text.replace(ELISION_PATTERN, '');
 
-const getLatinNameIndex = createLazyGetter(() => {
-  const index = createPhraseIndex<string>();
-  COUNTRIES.forEach(({ names }, countryCode) =>
-    [names.en, names.es, names.fr, names.de].forEach(name =>
-      addPhrase(index, toPhrase(removeElisions(name)), countryCode),
+const getLatinNameIndex = createLazyGetter(() =>
+  createPhraseIndex(
+    [...COUNTRIES].flatMap(([countryCode, { names }]) =>
+      [names.en, names.es, names.fr, names.de].map(
+        name => [toPhrase(removeElisions(name)), countryCode] as const,
+      ),
     ),
-  );
-  return index;
-});
+  ),
+);
 
 const findLatinCountryCode = (text: string): string | undefined => {
   const { texts, words } = tokenize(removeElisions(text));
-  return findPhrases(getLatinNameIndex(), words).find(({ start }) =>
+  const names = findPhrases(getLatinNameIndex(), words).filter(({ start }) =>
     isCapitalized(texts[start]),
-  )?.value;
+  );
+  const site = names.find(({ start }) => SITE_WORDS.has(words[start - 1]));
+  return (site ?? names[0])?.value;
 };
 
-/** Returns the first country that `text` names in one of the app's languages. */
+/** Chinese has no spaces. Of names at one offset, the longest is meant: 印度尼西亚, not 印度. */
+const findChineseCountryCode = (text: string): string | undefined =>
+  [...COUNTRIES]
+    .filter(([, { names }]) => text.includes(names.zh))
+    .sort(
+      ([, { names: first }], [, { names: second }]) =>
+        text.indexOf(first.zh) - text.indexOf(second.zh) ||
+        second.zh.length - first.zh.length,
+    )[0]?.[0];
+
+/** Returns the country that `text` names in one of the app's languages: the first after "in", or else the first. */
 export const locateTranslatedText = (text: string): ResolvedLocation | null => {
-  const countryCode = findLatinCountryCode(text);
+  const countryCode = CHINESE_PATTERN.test(text)
+    ? findChineseCountryCode(text)
+    : findLatinCountryCode(text);
   return countryCode ? getCountryLocation(countryCode) : null;
 };

@@ -11,7 +11,6 @@ const KIND_SCORES: Record<ReferentKind, number> = {
   demonym: 2,
   actor: 1,
   translation: 0,
-  excluded: 0,
 };
 /** A sea is often only the subject of a dispute. */
 const SEA_SCORE = 3;

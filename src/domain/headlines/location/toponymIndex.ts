@@ -2,14 +2,17 @@ import type { ResolvedLocation } from '../../../types/geo.types';
 import { createLazyGetter } from '../../../utils/createLazyGetter';
 import { COUNTRIES, type Country } from '../../geo/countries';
 import {
-  addPhrase,
   createPhraseIndex,
-  matchPhrase,
+  findPhrases,
   type PhraseMatch,
 } from '../text/phraseIndex';
-import { expandTermList } from '../text/termList';
+import type { TermList } from '../text/termList';
 import { isCapitalized, toPhrase, type Tokens } from '../text/tokenize';
-import { ACTOR_TERMS, NON_LOCATION_TERMS } from './actorTerms';
+import {
+  LEADER_TERMS,
+  NON_LOCATION_TERMS,
+  ORGANIZATION_TERMS,
+} from './actorTerms';
 import { findToponyms, matchToponyms, type ToponymKind } from './gazetteer';
 
 export type ReferentKind = 'country' | 'demonym' | 'actor' | ToponymKind;
@@ -19,6 +22,8 @@ export interface Referent {
   kind: ReferentKind;
   location: ResolvedLocation;
   stateCode?: string;
+  /** True for an `actor` who is a person. */
+  isLeader?: boolean;
 }
 
 /** The possible referents of a name, the most likely first. */
@@ -42,40 +47,48 @@ export const getCountryLocation = (
   return country ? toCountryLocation(countryCode, country) : null;
 };
 
-export const getCountryIndex = createLazyGetter(() => {
-  const index = createPhraseIndex<Referent[]>();
-  const addPhrases = (phrases: string[], referents: Referent[]) =>
-    phrases.forEach(phrase => addPhrase(index, phrase, referents));
-
-  COUNTRIES.forEach((country, countryCode) => {
-    const { names, aliases, demonyms } = country;
-    const location = toCountryLocation(countryCode, country);
-    const actorTerms = ACTOR_TERMS[countryCode];
-    addPhrases(
-      demonyms.map(toPhrase).flatMap(demonym => [demonym, `${demonym}s`]),
+const createCountryEntries = ([countryCode, country]: [string, Country]): [
+  TermList,
+  Referent[],
+][] => {
+  const { names, aliases, demonyms } = country;
+  const location = toCountryLocation(countryCode, country);
+  // A country overrides its namesakes. Only Georgia's is as frequent in the news.
+  const namesakes = countryCode === 'GE' ? findToponyms(names.en) : [];
+  return [
+    [
+      [names.en, ...aliases].map(toPhrase).join('\n'),
+      [{ kind: 'country', location }, ...namesakes],
+    ],
+    [
+      demonyms.map(demonym => `${toPhrase(demonym)}+`).join('\n'),
       [{ kind: 'demonym', location }],
-    );
-    // A country overrides its namesakes. Only Georgia's is as frequent in the news.
-    addPhrases([names.en, ...aliases].map(toPhrase), [
-      { kind: 'country', location },
-      ...(countryCode === 'GE' ? findToponyms(names.en) : []),
-    ]);
-    addPhrases(actorTerms ? expandTermList(actorTerms) : [], [
-      { kind: 'actor', location },
-    ]);
-  });
-  addPhrases(expandTermList(NON_LOCATION_TERMS), []);
-  return index;
-});
+    ],
+    [
+      LEADER_TERMS[countryCode] ?? '',
+      [{ kind: 'actor', location, isLeader: true }],
+    ],
+    [ORGANIZATION_TERMS[countryCode] ?? '', [{ kind: 'actor', location }]],
+  ];
+};
 
-const isEnglishName = ({ kind }: Referent): boolean =>
-  kind !== 'translation' && kind !== 'excluded';
+export const getCountryIndex = createLazyGetter(() =>
+  createPhraseIndex([
+    [NON_LOCATION_TERMS, []],
+    ...[...COUNTRIES].flatMap(createCountryEntries),
+  ]),
+);
 
-const matchName = (words: readonly string[], start: number): Name | null => {
-  const country = matchPhrase(getCountryIndex(), words, start);
+/** Returns the longer of the country name and the toponym that start at `start`. */
+const matchName = (
+  words: readonly string[],
+  start: number,
+  countryNames: Name[],
+): Name | undefined => {
+  const country = countryNames.find(name => name.start === start);
   const toponym = matchToponyms(words, start);
-  const referents = toponym?.value.filter(isEnglishName) ?? [];
-  return toponym && referents.length > 0 && toponym.end > (country?.end ?? 0)
+  const referents = toponym?.value.filter(({ kind }) => kind !== 'translation');
+  return toponym && referents?.length && toponym.end > (country?.end ?? 0)
     ? { value: referents, start, end: toponym.end }
     : country;
 };
@@ -87,10 +100,12 @@ const canStartName = (texts: readonly string[], index: number): boolean =>
 
 /** Returns the longest names of a text, from left to right, without overlap. */
 export const findNames = ({ texts, words }: Tokens): Name[] => {
+  const countryNames = findPhrases(getCountryIndex(), words);
   const names: Name[] = [];
   let start = 0;
   while (start < words.length) {
-    const name = canStartName(texts, start) ? matchName(words, start) : null;
+    const name =
+      canStartName(texts, start) && matchName(words, start, countryNames);
     if (name) {
       names.push(name);
     }

@@ -1,5 +1,5 @@
 import { createLazyGetter } from '../../../utils/createLazyGetter';
-import { expandTermList, indexTermLists } from '../text/termList';
+import { expandTermList, mapTermLists } from '../text/termList';
 import {
   FOLLOWING_TERMS,
   NON_NAME_TERMS,
@@ -14,11 +14,11 @@ export interface WordContext {
   following: FollowingClass | undefined;
 }
 
-const getPrecedingClasses = createLazyGetter(
-  () => indexTermLists(PRECEDING_TERMS).values,
+const getPrecedingClasses = createLazyGetter(() =>
+  mapTermLists(PRECEDING_TERMS),
 );
-const getFollowingClasses = createLazyGetter(
-  () => indexTermLists(FOLLOWING_TERMS).values,
+const getFollowingClasses = createLazyGetter(() =>
+  mapTermLists(FOLLOWING_TERMS),
 );
 const getNonNameWords = createLazyGetter(
   () => new Set(expandTermList(NON_NAME_TERMS)),

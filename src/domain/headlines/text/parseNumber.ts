@@ -11,10 +11,14 @@ const NUMBERS_BY_WORD = new Map([
   ...enumerateWords(SMALL_NUMBER_WORDS, 1),
   ...enumerateWords(TENS_WORDS, 10),
   ['dozen', 12],
+  ['tens', 20],
   ['dozens', 24],
   ['scores', 40],
   ['hundreds', 200],
+  ['thousand', 1000],
   ['thousands', 2000],
+  ['million', 1_000_000],
+  ['millions', 2_000_000],
 ]);
 
 /** Some European publishers write "1.200" in English too. */
@@ -27,4 +31,35 @@ export const parseNumber = (word: string): number | null => {
   }
   const value = Number(word.replace(THOUSANDS_SEPARATOR_PATTERN, ''));
   return Number.isNaN(value) ? null : value;
+};
+
+const MULTIPLIERS_BY_WORD = new Map([
+  ['dozen', 12],
+  ['hundred', 100],
+  ['thousand', 1000],
+  ['thousands', 1000],
+  ['million', 1_000_000],
+  ['millions', 1_000_000],
+]);
+
+/** Reads the number at `words[start]`, which can span words: "ninety five", "two dozen", "tens of thousands of". */
+export const readNumber = (
+  words: readonly string[],
+  start: number,
+): { value: number; end: number } | null => {
+  let value = parseNumber(words[start]);
+  if (value === null) {
+    return null;
+  }
+  for (let end = start + 1; ; end++) {
+    const multiplier = MULTIPLIERS_BY_WORD.get(words[end]);
+    const units = NUMBERS_BY_WORD.get(words[end]);
+    if (multiplier) {
+      value = Math.round(value * multiplier);
+    } else if (units && words[end - 1].endsWith('ty')) {
+      value += units;
+    } else if (words[end] !== 'of') {
+      return { value, end };
+    }
+  }
 };

@@ -1,10 +1,12 @@
-/**
- * Maps a phrase (words joined by spaces) to its value. A proper prefix of a
- * phrase is also a key of `prefixes`, so a search knows when to stop.
- */
+import { expandWord, splitTerms, type TermList } from './termList';
+
+/** A trie of words. A node's children are built when a text first reaches it. */
 export interface PhraseIndex<Value> {
-  values: Map<string, Value>;
-  prefixes: Set<string>;
+  /** The values of the terms that end at this node. */
+  values: Value[];
+  /** The remaining words of the terms that continue. */
+  suffixes: { term: string; value: Value }[];
+  children?: Map<string, PhraseIndex<Value>>;
 }
 
 /** The words from `start` up to but excluding `end`. */
@@ -14,47 +16,64 @@ export interface PhraseMatch<Value> {
   end: number;
 }
 
-export const createPhraseIndex = <Value>(): PhraseIndex<Value> => ({
-  values: new Map(),
-  prefixes: new Set(),
-});
+const buildChildren = <Value>({ suffixes }: PhraseIndex<Value>) => {
+  const children = new Map<string, PhraseIndex<Value>>();
+  suffixes.forEach(({ term, value }) => {
+    const [firstWord] = term.split(' ', 1);
+    const suffix = { term: term.slice(firstWord.length + 1), value };
+    expandWord(firstWord).forEach(word => {
+      const child = children.get(word) ?? { values: [], suffixes: [] };
+      children.set(word, child);
+      if (suffix.term === '') {
+        child.values.push(value);
+      } else {
+        child.suffixes.push(suffix);
+      }
+    });
+  });
+  return children;
+};
 
-export const addPhrase = <Value>(
+const getChild = <Value>(node: PhraseIndex<Value>, word: string) =>
+  (node.children ??= buildChildren(node)).get(word);
+
+export const createPhraseIndex = <Value>(
+  entries: readonly (readonly [TermList, Value])[],
+): PhraseIndex<Value> => {
+  const suffixes = entries.flatMap(([termList, value]) =>
+    splitTerms(termList).map(term => ({ term, value })),
+  );
+  const root = { values: [], suffixes };
+  return { ...root, children: buildChildren(root) };
+};
+
+/** Indexes each phrase of `termLists` under the key of its list. */
+export const indexTermLists = <Label extends string>(
+  termLists: Record<Label, TermList>,
+): PhraseIndex<Label> =>
+  createPhraseIndex(
+    (Object.keys(termLists) as Label[]).map(label => [termLists[label], label]),
+  );
+
+/** Returns a match for each value of each phrase of `index` in `words`, ordered by start, then by end. */
+export const findOverlappingPhrases = <Value>(
   index: PhraseIndex<Value>,
-  phrase: string,
-  value: Value,
-): void => {
-  index.values.set(phrase, value);
-  for (
-    let offset = phrase.indexOf(' ');
-    offset !== -1;
-    offset = phrase.indexOf(' ', offset + 1)
-  ) {
-    index.prefixes.add(phrase.slice(0, offset));
-  }
-};
-
-/** Returns the longest phrase of `index` that starts at `words[start]`. */
-export const matchPhrase = <Value>(
-  { values, prefixes }: PhraseIndex<Value>,
   words: readonly string[],
-  start: number,
-): PhraseMatch<Value> | null => {
-  let match: PhraseMatch<Value> | null = null;
-  let phrase = words[start];
-  for (let end = start + 1; ; end++) {
-    const value = values.get(phrase);
-    if (value !== undefined) {
-      match = { value, start, end };
+): PhraseMatch<Value>[] => {
+  const matches: PhraseMatch<Value>[] = [];
+  for (let start = 0; start < words.length; start++) {
+    let node = getChild(index, words[start]);
+    for (let end = start + 1; node; end++) {
+      for (const value of node.values) {
+        matches.push({ value, start, end });
+      }
+      node = getChild(node, words[end]);
     }
-    if (end === words.length || !prefixes.has(phrase)) {
-      return match;
-    }
-    phrase += ' ' + words[end];
   }
+  return matches;
 };
 
-/** Returns the longest phrases of `index` in `words`, from left to right, without overlap. */
+/** Returns the matches of the longest phrases, from left to right, without overlap between phrases. */
 export const findPhrases = <Value>(
   index: PhraseIndex<Value>,
   words: readonly string[],
@@ -62,11 +81,18 @@ export const findPhrases = <Value>(
   const matches: PhraseMatch<Value>[] = [];
   let start = 0;
   while (start < words.length) {
-    const match = matchPhrase(index, words, start);
-    if (match) {
-      matches.push(match);
+    let values: Value[] | undefined;
+    let end = start + 1;
+    let node = getChild(index, words[start]);
+    for (let nodeEnd = end; node; nodeEnd++) {
+      if (node.values.length > 0) {
+        values = node.values;
+        end = nodeEnd;
+      }
+      node = getChild(node, words[nodeEnd]);
     }
-    start = match ? match.end : start + 1;
+    values?.forEach(value => matches.push({ value, start, end }));
+    start = end;
   }
   return matches;
 };

@@ -8,25 +8,24 @@ export interface Tokens {
   words: string[];
 }
 
-// GDELT puts spaces around punctuation: "U . S .", "6 . 4", "1 , 200".
-const INITIALISM_PATTERN = /\b[A-Z](?: ?\. ?[A-Z]\b)+/g;
-const SPACED_NUMBER_PATTERN = /\d (?:\. \d|, \d{3}\b)/g;
+const INITIALISM_PATTERN = /\b[A-Z](?:\.[A-Z]\b)+/g;
+// A shorter word before a full stop is often an abbreviation: "Gen. Example".
+const SENTENCE_END_PATTERN = /([a-z]{5})\. (?=[A-Z])/g;
 
-// A hyphen or full stop only separates tokens, so "cease-fire" and GDELT's
-// "cease - fire" are the same phrase. A word keeps an inner apostrophe ("Sana'a").
+// A hyphen or full stop only separates tokens. A word keeps an inner apostrophe ("Sana'a").
 // The suffix of "F-35As" stays with its number, or it would be the word "as".
 const TOKEN_PATTERN =
-  /[A-Za-zÀ-ɏḀ-ỿ][A-Za-z0-9À-ɏḀ-ỿ]*(?:['’](?![sS]\b)[A-Za-z]+)?|\d+(?:[.,]\d+)*(?:st|nd|rd|th|As)?|\b['’][sS]\b|[,:;?|$%]/g;
+  /[A-Za-zÀ-ɏḀ-ỿ][A-Za-z0-9À-ɏḀ-ỿ]*(?:['’](?![sS]\b)[A-Za-z]+)?|\d+(?:[.,]\d+)*(?:st|nd|rd|th|As)?|\b['’][sS]\b|[,:;?|$%—]|–(?= )/g;
 
-const joinDottedTokens = (text: string): string =>
-  text.includes('.') || text.includes(' , ')
+const resolveFullStops = (text: string): string =>
+  text.includes('.')
     ? text
-        .replace(INITIALISM_PATTERN, match => match.replace(/[ .]/g, ''))
-        .replace(SPACED_NUMBER_PATTERN, match => match.replace(/ /g, ''))
+        .replace(INITIALISM_PATTERN, match => match.replace(/\./g, ''))
+        .replace(SENTENCE_END_PATTERN, '$1; ')
     : text;
 
 export const tokenize = (text: string): Tokens => {
-  const texts = joinDottedTokens(text).match(TOKEN_PATTERN);
+  const texts = resolveFullStops(text).match(TOKEN_PATTERN);
   // One foldText call for the whole text is much faster than one for each token.
   return texts
     ? { texts, words: foldText(texts.join(' ')).split(' ') }
@@ -39,3 +38,6 @@ export const toPhrase = (name: string): string =>
 
 export const isCapitalized = (text: string): boolean =>
   text[0] !== text[0].toLowerCase();
+
+export const isUpperCase = (text: string): boolean =>
+  text === text.toUpperCase();

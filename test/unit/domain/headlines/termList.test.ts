@@ -1,8 +1,8 @@
-import { findPhrases } from '../../../../src/domain/headlines/text/phraseIndex';
 import {
-  expandTermList,
+  findPhrases,
   indexTermLists,
-} from '../../../../src/domain/headlines/text/termList';
+} from '../../../../src/domain/headlines/text/phraseIndex';
+import { expandTermList } from '../../../../src/domain/headlines/text/termList';
 
 describe('expandTermList', () => {
   it.each([

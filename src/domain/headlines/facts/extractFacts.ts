@@ -1,0 +1,82 @@
+import { createLazyGetter } from '../../../utils/createLazyGetter';
+import type { Mention } from '../location/findMentions';
+import { createPhraseIndex, findPhrases } from '../text/phraseIndex';
+import { CLAIM_RULES, NEUTRAL_TERMS, type ClaimRule } from './claimTerms';
+import { CUE_RULES } from './cueRules';
+import { CUE_TERMS, type CueClass } from './cueTerms';
+import type { Claim, Fact } from './facts.types';
+import { findEventClaims } from './findEventClaims';
+import { findStatus, type Cue } from './findStatus';
+import { readClaim } from './readClaim';
+import { toSymbols } from './toSymbols';
+
+const MIN_RUNNING_TOTAL = 1000;
+
+export const getFactIndex = createLazyGetter(() =>
+  createPhraseIndex<ClaimRule | CueClass | null>([
+    ...CLAIM_RULES.map(rule => [rule.terms, rule] as const),
+    ...(Object.keys(CUE_TERMS) as CueClass[]).map(
+      cueClass => [CUE_TERMS[cueClass], cueClass] as const,
+    ),
+    [NEUTRAL_TERMS, null],
+  ]),
+);
+
+const removeCancelledCues = (cues: Cue[]): Cue[] =>
+  cues.some(({ value }) => value === 'superlative')
+    ? cues.filter(({ value }) => value !== 'period')
+    : cues;
+
+/** Without an event that explains it, a count of thousands is that of a whole war or season. */
+const isRunningTotal = ({ type, quantity }: Claim, eventClaims: Claim[]) =>
+  (type === 'deaths' || type === 'endangered' || type === 'injured') &&
+  quantity >= MIN_RUNNING_TOTAL &&
+  eventClaims.every(claim => claim.type === 'deaths');
+
+/** Returns the events and scales that a title names, each with whether it happened. */
+export const extractFacts = (
+  words: readonly string[],
+  mentions: readonly Mention[],
+): Fact[] => {
+  const text = toSymbols(words, mentions);
+  const eventClaims = findEventClaims(text);
+  const claims = [...eventClaims];
+  const allCues: Cue[] = [];
+  findPhrases(getFactIndex(), text.symbols).forEach(({ value, start, end }) => {
+    if (typeof value === 'string') {
+      allCues.push({ value, start, end });
+    } else {
+      const claim = value && readClaim(text, { value, start, end });
+      if (claim) {
+        claims.push(claim);
+      }
+    }
+  });
+  const cues = removeCancelledCues(allCues);
+  const facts = claims.map((claim): Fact => ({
+    type: claim.type,
+    quantity: claim.quantity,
+    status: isRunningTotal(claim, eventClaims)
+      ? 'cumulative'
+      : findStatus(claim, cues, text.symbols),
+  }));
+  const isCommentary =
+    words[0] === 'the' ||
+    cues.some(({ value }) => CUE_RULES[value].status === 'discussed');
+  return isCommentary
+    ? [...facts, { type: 'topic', quantity: 0, status: 'discussed' }]
+    : facts;
+};
+
+/** Returns the largest quantity of `type` that is reported as news, or 0. */
+export const getReportedQuantity = (
+  facts: readonly Fact[],
+  type: Fact['type'],
+): number =>
+  facts.reduce(
+    (maxQuantity, fact) =>
+      fact.type === type && fact.status === 'occurred'
+        ? Math.max(maxQuantity, fact.quantity)
+        : maxQuantity,
+    0,
+  );

@@ -1,0 +1,77 @@
+import { createLazyGetter } from '../../../utils/createLazyGetter';
+import { mapTermLists } from '../text/termList';
+import { isCapitalized, isUpperCase, type Tokens } from '../text/tokenize';
+import { LIST_OR_SPEECH_WORDS } from './contextTerms';
+import { findToponyms } from './gazetteer';
+import { STATE_ABBREVIATIONS } from './stateAbbreviations';
+import type { Name, Referent } from './toponymIndex';
+
+const POSTAL_CODE_LENGTH = 2;
+
+const getStateNames = createLazyGetter(() => mapTermLists(STATE_ABBREVIATIONS));
+
+const isState = ({ location, stateCode }: Referent): boolean =>
+  location.precision === 'region' &&
+  (stateCode !== undefined || location.countryCode === 'GB');
+
+/** "TX" and "Tenn", but not the words "in" and "OR" of a title in capitals. */
+const isAbbreviation = (texts: string[], index: number): boolean =>
+  texts[index].length > POSTAL_CODE_LENGTH
+    ? isCapitalized(texts[index])
+    : isUpperCase(texts[index]) && !texts.every(isUpperCase);
+
+const findAbbreviatedState = (
+  { texts, words }: Tokens,
+  start: number,
+): Name | undefined => {
+  const stateName = getStateNames().get(words[start]);
+  return stateName && isAbbreviation(texts, start)
+    ? { value: findToponyms(stateName), start, end: start + 1 }
+    : undefined;
+};
+
+/** Returns `name` with the state after its comma, as one name. */
+const qualifyName = (name: Name, names: Name[], tokens: Tokens): Name => {
+  if (tokens.words[name.end] !== ',') {
+    return name;
+  }
+  const qualifier =
+    names.find(({ start }) => start === name.end + 1) ??
+    findAbbreviatedState(tokens, name.end + 1);
+  const state = qualifier?.value.find(isState);
+  if (
+    !qualifier ||
+    !state ||
+    LIST_OR_SPEECH_WORDS.has(tokens.words[qualifier.end])
+  ) {
+    return name;
+  }
+  const isEnumeration =
+    name.value[0].location.precision === 'region' ||
+    // "Armenia, Georgia" and "Tbilisi, Georgia".
+    (qualifier.value[0].kind === 'country' &&
+      (name.value[0].kind === 'country' ||
+        name.value[0].location.countryCode ===
+          qualifier.value[0].location.countryCode));
+  const city = name.value.find(
+    ({ location, stateCode = state.stateCode }) =>
+      location.countryCode === state.location.countryCode &&
+      stateCode === state.stateCode,
+  );
+  return isEnumeration || name.value[0].kind === 'actor'
+    ? name
+    : {
+        value: [{ ...(city ?? state), kind: 'prominent' }],
+        start: name.start,
+        end: qualifier.end,
+      };
+};
+
+/** A state or province after a name decides its referent: "Lebanon, Tennessee", "London, Ont." */
+export const resolveQualifiedNames = (names: Name[], tokens: Tokens): Name[] =>
+  names
+    .map(name => qualifyName(name, names, tokens))
+    .filter(
+      ({ start }, index, qualifiedNames) =>
+        index === 0 || start >= qualifiedNames[index - 1].end,
+    );

@@ -6,13 +6,15 @@ import type {
 } from '../../types/coverage.types';
 import type { EventResponse } from '../../types/source.types';
 import type { SourceDefinition } from '../../types/sourceStatus.types';
-import { DAY_MS } from '../../utils/time';
+import { DAY_MS, HOUR_MS } from '../../utils/time';
 import { isValidTime } from '../events/validateRecord';
 
 /** A feed without a newer item may have stopped, or the phone's clock may be wrong. */
 const MAX_FEED_SILENCE_MS = DAY_MS;
 /** The trend evaluates the 7-day score as of one day earlier. */
 const PERIOD_RETENTION_MS = EVENT_RETENTION_MS + DAY_MS;
+/** A feed overflows in its busiest hours, so a gap loses more news than its length implies. See docs/scoring.md. */
+const GAP_MARGIN_MS = 1.5 * HOUR_MS;
 const OUTLIER_IQR_FACTOR = 3;
 
 interface CoverageState {
@@ -43,7 +45,9 @@ const findOldestRegularTime = (times: readonly number[]): number => {
 /** Drops whatever lies after `period`, which a clock that was ahead has left. */
 const appendPeriod = (periods: readonly Period[], period: Period): Period[] => {
   const overlap = periods.find(({ endedAt }) => endedAt >= period.startedAt);
-  const startedAt = Math.min(period.startedAt, overlap?.startedAt ?? Infinity);
+  const startedAt = overlap
+    ? Math.min(period.startedAt, overlap.startedAt)
+    : Math.min(period.startedAt + GAP_MARGIN_MS, period.endedAt);
   const earlierPeriods = periods.filter(
     ({ endedAt }) =>
       endedAt < startedAt && period.endedAt - endedAt < PERIOD_RETENTION_MS,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
 import { Surface } from '../../components/common/Surface';
@@ -10,6 +10,9 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { HUES } from '../../theme/colors';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
 import type { Coverage } from '../../types/coverage.types';
+import { BackgroundRefreshButton } from '../alerts/BackgroundRefreshOffer';
+
+const RING_SIZE = 22;
 
 interface CoverageNoticeProps {
   coverage: Coverage;
@@ -37,7 +40,7 @@ export const CoverageNotice = ({ coverage, subject }: CoverageNoticeProps) => {
       >
         <CoverageRing
           share={share}
-          size={22}
+          size={RING_SIZE}
           color={HUES[isSourceCause ? 'amber' : 'blue'].fill}
         />
         <AppText
@@ -50,6 +53,11 @@ export const CoverageNotice = ({ coverage, subject }: CoverageNoticeProps) => {
         </AppText>
         <Icon name="chevron-right" />
       </Touchable>
+      {cause === 'gap' && (
+        <View style={styles.offer}>
+          <BackgroundRefreshButton />
+        </View>
+      )}
     </Surface>
   );
 };
@@ -63,6 +71,10 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
+  },
+  offer: {
+    alignItems: 'flex-start',
+    paddingLeft: spacing.lg + RING_SIZE + spacing.md,
   },
   message: { flex: 1 },
 });

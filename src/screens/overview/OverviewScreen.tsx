@@ -6,6 +6,8 @@ import { APP_NAME } from '../../config/appInfo';
 import { useOpenTab } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectEvaluationStatus } from '../../store/selectors/theaterSelectors';
+import { AlertsButton } from '../alerts/AlertsButton';
+import { BackgroundRefreshOffer } from '../alerts/BackgroundRefreshOffer';
 import { BriefTeaser } from '../brief/BriefTeaser';
 import { DeferredContent } from '../common/DeferredContent';
 import { NoDataMessage } from '../common/NoDataMessage';
@@ -25,7 +27,7 @@ export const OverviewScreen = () => {
   const status = useAppSelector(selectEvaluationStatus);
   const isLoading = status === 'loading';
   return (
-    <ScreenLayout title={APP_NAME} isHero>
+    <ScreenLayout title={APP_NAME} isHero actions={<AlertsButton />}>
       <ScrollContent
         hero={<OverviewHero isLoading={isLoading} />}
         heroOverlap={36}
@@ -41,6 +43,7 @@ export const OverviewScreen = () => {
         <DeferredContent>
           <WatchlistSection />
           <TopDevelopments />
+          {status === 'ready' && <BackgroundRefreshOffer />}
           <Section
             title={t('overview.theaterPosture')}
             link={{

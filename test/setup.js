@@ -14,6 +14,28 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
 );
+jest.mock('react-native-notify-kit', () =>
+  require('react-native-notify-kit/jest-mock'),
+);
+jest.mock('react-native-file-access', () =>
+  require('react-native-file-access/jest/mock'),
+);
+jest.mock('react-native-share', () => ({
+  __esModule: true,
+  default: { open: jest.fn() },
+}));
+// The library ships no mock, so its JavaScript runs over a mock of its native module.
+jest.mock('react-native-background-fetch/src/NativeBackgroundFetch', () => ({
+  __esModule: true,
+  default: {
+    addListener: jest.fn(),
+    removeListeners: jest.fn(),
+    configure: jest.fn(),
+    stop: jest.fn(),
+    finish: jest.fn(),
+    status: jest.fn(async () => 2),
+  },
+}));
 
 // The test renderer has no native views, so a sheet's scroll view has no handle.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({

@@ -23,12 +23,14 @@ interface FictionOptions {
   now: number;
   /** Omits news that is published later than this time. */
   until?: number;
+  /** Omits news that is older, as a real feed does. */
+  maxNewsAgeMs?: number;
   getBehavior?(sourceId: string, index: number): FakeBehavior;
 }
 
 const createFictionalSource = (
   { id, kind }: SourceDefinition,
-  { now, until = now }: FictionOptions,
+  { now, until = now, maxNewsAgeMs = Infinity }: FictionOptions,
   behavior?: FakeBehavior,
 ): Source => {
   switch (kind) {
@@ -37,7 +39,10 @@ const createFictionalSource = (
       return createFakeEventSource(id, {
         ...behavior,
         ...response,
-        records: records.filter(record => (record.publishedAt ?? 0) <= until),
+        records: records.filter(({ publishedAt }) => {
+          const ageMs = until - (publishedAt ?? 0);
+          return ageMs >= 0 && ageMs <= maxNewsAgeMs;
+        }),
       });
     }
     case 'map': {

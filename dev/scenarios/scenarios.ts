@@ -3,6 +3,7 @@ import type {
   Dependencies,
   KeyValueStorage,
 } from '../../src/types/dependencies.types';
+import { HOUR_MS } from '../../src/utils/time';
 import { createFakeConnectivity } from '../fakes/fakeDevice';
 import { createFakeEventSource, type FakeBehavior } from '../fakes/fakeSources';
 import { createMemoryStorage } from '../fakes/memoryStorage';
@@ -15,6 +16,7 @@ import { loadRecordings } from './recordedSources';
 interface Scenario {
   /** Starts from the storage of a week of earlier visits. */
   hasHistory?: boolean;
+  maxNewsAgeMs?: number;
   isPersistent?: boolean;
   /** The system denies notifications and background activity. */
   isRestricted?: boolean;
@@ -23,6 +25,8 @@ interface Scenario {
     devServerUrl: string,
   ): Partial<Dependencies> | Promise<Partial<Dependencies>>;
 }
+
+const FEED_DEPTH_MS = 30 * HOUR_MS;
 
 const DEGRADED_STATUSES: Record<string, number> = {
   gdelt: 429,
@@ -58,9 +62,13 @@ const SCENARIOS: Record<keyof typeof descriptions, Scenario> = {
     isPersistent: true,
   },
   'first-launch': {
+    maxNewsAgeMs: FEED_DEPTH_MS,
     getBehavior: (_id, index) => ({ delayMs: 300 + index * 60 }),
   },
-  slow: { getBehavior: (_id, index) => ({ delayMs: 6000 + index * 130 }) },
+  slow: {
+    maxNewsAgeMs: FEED_DEPTH_MS,
+    getBehavior: (_id, index) => ({ delayMs: 6000 + index * 130 }),
+  },
   offline: { hasHistory: true, createOverrides: createOfflineOverrides },
   'offline-first-launch': { createOverrides: createOfflineOverrides },
   degraded: {

@@ -37,7 +37,7 @@ export const startScenario = async (name: string, host: ScenarioHost) => {
   const now = timeline.startedAt;
 
   const baseDependencies = createFakeDependencies({
-    sources: createFictionalSources({ now, getBehavior: scenario.getBehavior }),
+    sources: createFictionalSources({ ...scenario, now }),
     createFeedSource: feed => createFictionalFeedSource(feed, now),
     userStorage: createStorage('terrabrief-dev'),
     cacheStorage: createStorage('terrabrief-dev-cache'),

@@ -45,7 +45,7 @@ export const loadTimeline = async (storage: KeyValueStorage) => {
       const title =
         SERIOUS_HEADLINES[state.records.length % SERIOUS_HEADLINES.length];
       state.records.unshift({
-        url: `https://wire.example/urgent-${publishedAt}`,
+        url: `https://wire.example/urgent-${state.startedAt}-${state.records.length}`,
         title,
         summary: '',
         publishedAt,

@@ -1,4 +1,5 @@
 import { openScenario, test } from '../e2e/preview';
+import { ALERT_FLOWS } from './alertFlows';
 import { createDriver } from './createDriver';
 import { FEED_FLOWS } from './feedFlows';
 import { ITEM_FLOWS } from './itemFlows';
@@ -10,6 +11,7 @@ import { SETTINGS_FLOWS } from './settingsFlows';
 import { SOURCE_FLOWS } from './sourceFlows';
 
 const FLOWS = [
+  ...ALERT_FLOWS,
   ...FEED_FLOWS,
   ...ITEM_FLOWS,
   ...LOCATION_FLOWS,

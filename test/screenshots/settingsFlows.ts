@@ -1,3 +1,5 @@
+import { buildBackupText } from '../backupFixtures';
+import { buildBookmark, buildSavedSearch } from '../builders';
 import type { Driver, Flow } from './createDriver';
 
 const screenshotSettings = async (app: Driver) => {
@@ -22,34 +24,45 @@ const screenshotSettings = async (app: Driver) => {
   await app.takeScreenshot('licenses');
 };
 
-const screenshotSources = async (app: Driver) => {
-  await app.pressKey('overview.sources');
-  await app.takeScreenshot('sources');
-  await app.pressLabel(/^GDELT/);
-  await app.takeScreenshot('source-detail');
-  await app.goBack();
-  await app.pressKey('settings.log.title');
-  await app.takeScreenshot('log');
-  await app.goBack();
-  await app.pressKey('settings.addFeed.title');
-  await app.fillField(
-    'settings.addFeed.label',
-    'http://fieldnotes.example/feed',
-  );
-  await app.pressKey('settings.addFeed.submit');
-  await app.takeScreenshot('add-feed');
-  await app.fillField(
-    'settings.addFeed.label',
-    'https://fieldnotes.example/feed',
-  );
-  await app.pressKey('settings.addFeed.submit');
-  await app.pressLabel(/^Field Notes/);
-  await app.takeScreenshot('source-detail-custom');
-  await app.pressKey('settings.sourceDetail.remove');
-  await app.takeScreenshot('remove-feed-dialog');
+const screenshotRestore = async (app: Driver) => {
+  const chooseFile = async (key: string, text: string) => {
+    const fileChooser = app.page.waitForEvent('filechooser');
+    await app.pressKey(key);
+    await (
+      await fileChooser
+    ).setFiles({
+      name: 'terrabrief-backup-2027-01-04.json',
+      mimeType: 'application/json',
+      buffer: Buffer.from(text),
+    });
+  };
+  const text = buildBackupText({
+    bookmarks: [null, ...Array.from({ length: 42 }, () => buildBookmark())],
+    savedSearches: [buildSavedSearch(), buildSavedSearch()],
+    watchlist: ['SD', 'LB', 'MX'].map(code => ({
+      kind: 'country',
+      countryCode: code,
+      alertLevel: 'off',
+      createdAt: 0,
+    })),
+    customFeeds: [{ url: 'https://notes.example/feed', name: 'Field notes' }],
+  });
+  await app.pressKey('common.settings');
+  await app.pressKey('backup.restore.title');
+  await app.takeScreenshot('restore-start');
+  await chooseFile('backup.restore.choose', text.slice(0, -1));
+  await app.takeScreenshot('restore-rejected');
+  await chooseFile('backup.restore.chooseAnother', text);
+  await app.takeScreenshot('restore-preview');
+};
+
+const screenshotRecovery = async (app: Driver) => {
+  await app.pressKey('backup.collections.bookmarks');
+  await app.takeScreenshot('recovery');
 };
 
 export const SETTINGS_FLOWS: Flow[] = [
   ['settings', screenshotSettings, ['default']],
-  ['sources', screenshotSources, ['degraded']],
+  ['restore', screenshotRestore, ['default']],
+  ['recovery', screenshotRecovery, ['damaged-storage']],
 ];

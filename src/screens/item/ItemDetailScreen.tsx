@@ -1,8 +1,12 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusMessage } from '../../components/common/StatusMessage';
 import { SeverityNote } from '../../components/item/SeverityNote';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { formatEventText } from '../../domain/feed/shareText';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { selectIsForeground } from '../../store/selectors/runtimeSelectors';
+import { markEventOpened } from '../../store/thunks/alertThunks';
 import type { RootScreenProps } from '../../types/navigation.types';
 import { BookmarkButton } from '../bookmarks/BookmarkButton';
 import { StoryNotes } from '../bookmarks/StoryNotes';
@@ -22,6 +26,15 @@ export const ItemDetailScreen = ({
   const { t } = useTranslation();
   const { formatEventTitle, formatUtcTimestamp } = useFormatters();
   const { event, story } = useDetailEvent(route.params);
+  const dispatch = useAppDispatch();
+  const isForeground = useAppSelector(selectIsForeground);
+
+  // A background refresh can revise the event while this screen is mounted and unseen.
+  useEffect(() => {
+    if (event && isForeground) {
+      dispatch(markEventOpened(event));
+    }
+  }, [dispatch, event, isForeground]);
 
   if (!event) {
     return (

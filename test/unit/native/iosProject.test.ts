@@ -40,6 +40,17 @@ describe('Info.plist', () => {
     },
   );
 
+  it('declares background fetch and its task', () => {
+    expect(info).toMatchObject({
+      UIBackgroundModes: ['fetch'],
+      BGTaskSchedulerPermittedIdentifiers: ['com.transistorsoft.fetch'],
+    });
+  });
+
+  it('lets each screen set the status bar style', () => {
+    expect(info.UIViewControllerBasedStatusBarAppearance).toBe(true);
+  });
+
   it('adopts the scene life cycle', () => {
     expect(info.UIApplicationSceneManifest).toHaveProperty(
       'UISceneConfigurations.UIWindowSceneSessionRoleApplication.0.UISceneDelegateClassName',

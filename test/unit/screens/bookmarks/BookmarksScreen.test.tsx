@@ -1,12 +1,20 @@
 import { act, screen } from '@testing-library/react-native';
+import { bookmarksSlice } from '../../../../src/store/slices/bookmarksSlice';
 import type { Bookmark } from '../../../../src/types/user.types';
 import { buildBookmark } from '../../../builders';
-import { advanceTime, pressButton } from '../../../renderApp';
-import { getRowTitles, renderFeed, saveNote } from '../../../renderFeed';
+import {
+  createTestDependencies,
+  storeSlice,
+} from '../../../createTestDependencies';
+import { advanceTime, pressButton, renderScreen } from '../../../renderApp';
+import { getRowTitles, saveNote } from '../../../renderFeed';
 
 const openBookmarks = async (bookmarks: Bookmark[]) => {
-  const dependencies = await renderFeed({ bookmarks });
-  await pressButton('Bookmarks');
+  const dependencies = createTestDependencies();
+  await storeSlice(dependencies.userStorage, bookmarksSlice, {
+    items: bookmarks,
+  });
+  await renderScreen(dependencies, 'Bookmarks');
   return dependencies;
 };
 
@@ -83,12 +91,12 @@ describe('with 2,000 bookmarks', () => {
   });
 
   it('exports every note as one dated text file', async () => {
-    const { links } = await openBookmarks(bookmarks);
+    const { files } = await openBookmarks(bookmarks);
 
     await pressButton('Export bookmarks');
 
-    const [{ baseName, message }] = links.shareTextFile.mock.calls[0];
+    const [{ baseName, text }] = files.shareFile.mock.calls[0];
     expect(baseName).toBe('terrabrief-bookmarks-2027-01-08');
-    expect(message.match(/Remark \d+/g)).toHaveLength(2000);
+    expect(text.match(/Remark \d+/g)).toHaveLength(2000);
   });
 });

@@ -1,13 +1,21 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildEvent } from '../../../builders';
-import { advanceTime, pressButton, typeText } from '../../../renderApp';
-import { renderFeed } from '../../../renderFeed';
+import { createTestDependencies } from '../../../createTestDependencies';
+import {
+  advanceTime,
+  pressButton,
+  renderScreen,
+  typeText,
+} from '../../../renderApp';
 
 const typeNote = (note: string) => typeText('Your note', note);
 
 beforeEach(async () => {
-  await renderFeed({ events: [buildEvent({ title: 'Port closed' })] });
-  await pressButton(/Port closed/);
+  const snapshot = buildEvent();
+  await renderScreen(createTestDependencies(), 'ItemDetail', {
+    eventId: snapshot.id,
+    snapshot,
+  });
   await pressButton(/Add note/);
 });
 

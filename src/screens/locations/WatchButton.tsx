@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsCompactLayout } from '../../components/common/useIsCompactLayout';
 import { PillButton } from '../../components/locations/PillButton';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useLocationFormatters } from '../../hooks/useLocationFormatters';
 import { selectWatchedLocation } from '../../store/selectors/watchlistSelectors';
@@ -25,6 +26,7 @@ const getIcon = (watchedLocation: WatchedLocation | undefined): IconName => {
 /** Watches a country at once. For a city, which needs a radius, and for a watched location, it opens the options. */
 export const WatchButton = ({ location, isOnHero }: WatchButtonProps) => {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { formatQualifiedName } = useLocationFormatters();
   const { checkCapacity, watchLocation } = useWatchlistActions();
   const hidesLabel = useIsCompactLayout() && !isOnHero;
@@ -42,7 +44,10 @@ export const WatchButton = ({ location, isOnHero }: WatchButtonProps) => {
     if (watchedLocation || location.kind === 'city') {
       setSheetLocation(location);
     } else {
-      watchLocation(location, 'off');
+      watchLocation(location, 'off', {
+        label: t('watchlist.setAlerts'),
+        onPress: () => navigation.navigate('AlertOptions'),
+      });
     }
   };
 

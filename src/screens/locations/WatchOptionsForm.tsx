@@ -2,17 +2,16 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FilledButton } from '../../components/common/FilledButton';
-import { LabeledGroup } from '../../components/common/GroupLabel';
-import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { TextButton } from '../../components/common/TextButton';
 import { SheetHeader } from '../../components/maps/sheetParts';
-import { RADIUS_OPTIONS_KM } from '../../domain/locations/locationRefs';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useLocationFormatters } from '../../hooks/useLocationFormatters';
 import { selectWatchedLocation } from '../../store/selectors/watchlistSelectors';
 import { watchedLocationUpdated } from '../../store/slices/watchlistSlice';
 import { spacing } from '../../theme/metrics';
 import type { LocationRef, RadiusKm } from '../../types/location.types';
+import { AlertLevelOptions } from '../alerts/AlertLevelOptions';
+import { RadiusOptions } from './RadiusOptions';
 import { useWatchlistActions } from './useWatchlistActions';
 
 interface WatchOptionsFormProps {
@@ -33,7 +32,7 @@ export const WatchOptionsForm = ({
   const [entry] = useState(
     useAppSelector(state => selectWatchedLocation(state, location)),
   );
-  const [alertLevel] = useState(entry?.alertLevel ?? 'off');
+  const [alertLevel, setAlertLevel] = useState(entry?.alertLevel ?? 'off');
   const [radiusKm, setRadiusKm] = useState<RadiusKm>();
   const draft = useMemo(() => {
     const initial = entry ?? location;
@@ -57,18 +56,13 @@ export const WatchOptionsForm = ({
       <SheetHeader title={entry ? name : watchLabel} onClose={onClose} />
       <View style={styles.content}>
         {draft.kind === 'city' && (
-          <LabeledGroup title={t('watchlist.options.distance')}>
-            <SegmentedControl<RadiusKm>
-              label={t('watchlist.options.distance')}
-              options={RADIUS_OPTIONS_KM.map(value => ({
-                value,
-                label: t('locations.kilometers', { value }),
-              }))}
-              selectedValue={draft.radiusKm}
-              onSelect={setRadiusKm}
-            />
-          </LabeledGroup>
+          <RadiusOptions city={draft} onChange={setRadiusKm} />
         )}
+        <AlertLevelOptions
+          location={draft}
+          value={alertLevel}
+          onChange={setAlertLevel}
+        />
         <FilledButton
           label={entry ? t('common.save') : watchLabel}
           onPress={handleSubmit}

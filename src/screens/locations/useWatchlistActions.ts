@@ -46,6 +46,7 @@ export const useWatchlistActions = () => {
     const watchLocation = (
       location: LocationRef,
       alertLevel: WatchAlertLevel,
+      toastAction?: { label: string; onPress(): void },
     ) => {
       const id = getLocationId(location);
       const createdAt = clock.getNow();
@@ -56,6 +57,7 @@ export const useWatchlistActions = () => {
       );
       showToast({
         message: t('watchlist.added', { name: formatLocationName(location) }),
+        action: toastAction,
       });
     };
 

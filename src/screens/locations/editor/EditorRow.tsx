@@ -54,7 +54,8 @@ export const EditorRow = memo(
       useLocationFormatters();
     const { gesture, positionStyle } = useRowDrag(location.id, dragOptions);
     const name = formatQualifiedName(location);
-    const hasAlerts = location.alertLevel !== 'off';
+    const { alertLevel } = location;
+    const hasAlerts = alertLevel !== 'off';
 
     return (
       <Animated.View
@@ -82,7 +83,9 @@ export const EditorRow = memo(
                 style={styles.text}
                 {...SINGLE_LINE_PROPS}
               >
-                {t(`watchlist.alertLevels.${location.alertLevel}`)}
+                {hasAlerts
+                  ? t(`alerts.levels.${alertLevel}`)
+                  : t('alerts.options.noAlerts')}
               </AppText>
             </View>
           </View>

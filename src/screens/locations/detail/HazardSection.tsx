@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
+import { ListRow } from '../../../components/common/ListRow';
+import { RowGroup } from '../../../components/common/RowGroup';
+import { Section } from '../../../components/common/Section';
+import { useFeatureTitle } from '../../../components/maps/useFeatureTitle';
+import { useFormatters } from '../../../contexts/FormattersContext';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useAppSelector } from '../../../hooks/useAppStore';
+import { useTimeLabel } from '../../../hooks/useTimeLabel';
+import { selectCountryOutages } from '../../../store/selectors/locationDetailSelectors';
+import { LAYER_SYMBOLS } from '../../../theme/symbols';
+import type { MapFeature } from '../../../types/map.types';
+import type { Story } from '../../../types/story.types';
+import { PagedStoryList } from './PagedStoryList';
+
+interface HazardSectionProps {
+  countryCode: string;
+  stories: readonly Story[];
+}
+
+const OutageRow = ({ outage }: { outage: MapFeature }) => {
+  const { id, details, source, observedAt } = outage;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const time = useTimeLabel(observedAt, useFormatters().formatTimeAgo);
+  const isOngoing = details.kind === 'outage' && details.isOngoing;
+  return (
+    <ListRow
+      symbol={LAYER_SYMBOLS.outages}
+      title={useFeatureTitle(outage)}
+      subtitle={t(
+        isOngoing ? 'locations.outage.ongoing' : 'locations.outage.ended',
+        { source, time },
+      )}
+      onPress={() => navigation.push('FeatureDetail', { featureId: id })}
+    />
+  );
+};
+
+/** Renders nothing without a hazard or an outage, since the sources do not see every one. */
+export const HazardSection = ({ countryCode, stories }: HazardSectionProps) => {
+  const { t } = useTranslation();
+  const outages = useAppSelector(
+    state => selectCountryOutages(state, countryCode),
+    shallowEqual,
+  );
+  if (stories.length === 0 && outages.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={t('locations.sections.hazards')}>
+      {stories.length > 0 && <PagedStoryList stories={stories} />}
+      {outages.length > 0 && (
+        <RowGroup>
+          {outages.map(outage => (
+            <OutageRow key={outage.id} outage={outage} />
+          ))}
+        </RowGroup>
+      )}
+    </Section>
+  );
+};

@@ -1,0 +1,105 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { HeroTag } from '../../../components/locations/HeroTag';
+import { useFormatters } from '../../../contexts/FormattersContext';
+import type { LocationDetail } from '../../../domain/locations/buildLocationDetail';
+import { getSubregionId } from '../../../domain/locations/countryProfiles';
+import { hasOngoingWar } from '../../../domain/map/conflictZones';
+import { useAppSelector } from '../../../hooks/useAppStore';
+import { useLocationFormatters } from '../../../hooks/useLocationFormatters';
+import { selectCountryAdvisories } from '../../../store/selectors/advisorySelectors';
+import { selectCountryOutages } from '../../../store/selectors/locationDetailSelectors';
+import { selectDevelopingStoryIds } from '../../../store/selectors/storySelectors';
+import { spacing } from '../../../theme/metrics';
+import type { TravelAdvisory } from '../../../types/advisory.types';
+import { useTimeLabel } from '../../../hooks/useTimeLabel';
+import { WatchButton } from '../WatchButton';
+
+/** A lower level is routine, and would read as reassurance beside the name. */
+const MIN_TAGGED_ADVISORY_LEVEL = 3;
+
+const AdvisoryTag = ({ advisory }: { advisory: TravelAdvisory }) => {
+  const { t } = useTranslation();
+  const { formatAdvisory, formatDate } = useFormatters();
+  return (
+    <HeroTag
+      icon="alert-circle"
+      label={t('locations.advice.tag', {
+        advice: formatAdvisory(advisory),
+        issuer: t(`locations.advice.issuers.${advisory.issuerCode}`),
+        date: useTimeLabel(advisory.issuedAt, formatDate),
+      })}
+      isUrgent={advisory.level === 4}
+    />
+  );
+};
+
+export const LocationHero = memo(({ detail }: { detail: LocationDetail }) => {
+  const { location, stories } = detail;
+  const { countryCode } = location;
+  const { t } = useTranslation();
+  const { formatCountry } = useFormatters();
+  const { formatLocationName } = useLocationFormatters();
+  const advisory = useAppSelector(state =>
+    selectCountryAdvisories(state, countryCode).find(
+      ({ level }) => level >= MIN_TAGGED_ADVISORY_LEVEL,
+    ),
+  );
+  const hasOutage = useAppSelector(state =>
+    selectCountryOutages(state, countryCode).some(
+      ({ details }) => details.kind === 'outage' && details.isOngoing,
+    ),
+  );
+  const developingStoryIds = useAppSelector(selectDevelopingStoryIds);
+  const subregionId = getSubregionId(countryCode);
+  const overline =
+    location.kind === 'city'
+      ? t('locations.cityOverline', {
+          country: formatCountry(countryCode),
+          radiusKm: location.radiusKm,
+        })
+      : subregionId && t(`locations.subregions.${subregionId}`);
+
+  return (
+    <View>
+      <View style={styles.heading}>
+        <View style={styles.name}>
+          <AppText variant="label" color="onHeroSecondary">
+            {overline}
+          </AppText>
+          <AppText variant="display" color="onHero" role="heading">
+            {formatLocationName(location)}
+          </AppText>
+        </View>
+        <WatchButton location={location} isOnHero />
+      </View>
+      <View style={styles.tags}>
+        {advisory && <AdvisoryTag advisory={advisory} />}
+        {hasOngoingWar(countryCode) && (
+          <HeroTag icon="sword-cross" label={t('locations.ongoingWar')} />
+        )}
+        {stories.some(({ id }) => developingStoryIds.has(id)) && (
+          <HeroTag icon="trending-up" label={t('locations.developing')} />
+        )}
+        {hasOutage && (
+          <HeroTag icon="wifi-off" label={t('locations.outage.title')} />
+        )}
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+  name: { flexShrink: 1 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

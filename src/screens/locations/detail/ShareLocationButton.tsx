@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import { formatSharedCoverage } from '../../../components/coverage/formatCoverage';
+import { formatZoneName } from '../../../components/maps/useFeatureTitle';
+import { useFormatters } from '../../../contexts/FormattersContext';
+import type { LocationDetail } from '../../../domain/locations/buildLocationDetail';
+import { findMainStories } from '../../../domain/locations/summarizeStories';
+import { listCountryZones } from '../../../domain/map/conflictZones';
+import { useAppSelector } from '../../../hooks/useAppStore';
+import { useLocationFormatters } from '../../../hooks/useLocationFormatters';
+import { selectCountryAdvisories } from '../../../store/selectors/advisorySelectors';
+import { selectLastUpdatedAt } from '../../../store/selectors/sourceSelectors';
+import { formatEventText } from '../../../domain/feed/shareText';
+import type { Coverage } from '../../../types/coverage.types';
+import { ShareButton } from '../../common/ShareButton';
+
+const SHARED_STORY_COUNT = 5;
+
+interface ShareLocationButtonProps {
+  detail: LocationDetail;
+  coverage: Coverage;
+}
+
+/** Renders nothing until there is data. The text does not reveal whether the location is watched. */
+export const ShareLocationButton = ({
+  detail: { location, stories, seriousCount, publisherCount },
+  coverage,
+}: ShareLocationButtonProps) => {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const { formatLocationLabel } = useLocationFormatters();
+  const updatedAt = useAppSelector(selectLastUpdatedAt);
+  const advisories = useAppSelector(state =>
+    selectCountryAdvisories(state, location.countryCode),
+  );
+  if (updatedAt === null) {
+    return null;
+  }
+
+  const buildSummary = (): string =>
+    stories.length === 0
+      ? t('locations.share.noStories')
+      : t('locations.share.counts', {
+          storyCount: stories.length,
+          seriousCount,
+          publisherCount,
+        });
+
+  const buildConflicts = (): string | null => {
+    const names = listCountryZones(location.countryCode).map(zone =>
+      formatZoneName(zone, t),
+    );
+    return names.length === 0
+      ? null
+      : t('locations.share.conflicts', { names: formatters.formatList(names) });
+  };
+
+  const buildAdvice = (): string | null => {
+    const lines = advisories.map(
+      advisory =>
+        `• ${formatters.formatAdvisory(advisory)} (${formatters.formatAdvisoryByline(advisory, updatedAt)})`,
+    );
+    return lines.length === 0
+      ? null
+      : [t('locations.sections.advice'), ...lines].join('\n');
+  };
+
+  const buildContent = () => {
+    const title = t('locations.share.title', {
+      name: formatLocationLabel(location),
+    });
+    const paragraphs = [
+      title,
+      buildSummary(),
+      formatSharedCoverage(coverage, t),
+      buildConflicts(),
+      ...findMainStories(stories, SHARED_STORY_COUNT).map(({ lead }) =>
+        formatEventText(
+          { ...lead, title: formatters.formatEventTitle(lead) },
+          formatters.formatUtcTimestamp,
+        ),
+      ),
+      buildAdvice(),
+      t('locations.share.footer', {
+        time: formatters.formatUtcTimestamp(updatedAt),
+      }),
+    ];
+    return { title, message: paragraphs.filter(Boolean).join('\n\n') };
+  };
+
+  return <ShareButton color="onHero" buildContent={buildContent} />;
+};

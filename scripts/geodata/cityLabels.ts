@@ -14,8 +14,8 @@ const MAX_LABEL_ZOOM = 7.3;
 /** In path units: about 60 km at the equator. */
 const MIN_DISTANCE =
   (MIN_SEPARATION_PX * PATH_EXTENT) / getWorldSizePx(MAX_LABEL_ZOOM);
-/** However isolated, a city with a priority of 1 million is not named below zoom 3.6, and one of 1,000 not below 6. */
-const computeZoomFloor = (priority: number) => 8.4 - 0.8 * Math.log10(priority);
+/** However isolated, a city with a priority of 1 million is not named below zoom 3.6, and one of 1,000 not below 5.4. */
+const computeZoomFloor = (priority: number) => 7.2 - 0.6 * Math.log10(priority);
 
 // By GeoNames feature code. Some villages (PPL) carry the population of their district.
 const POPULATION_WEIGHTS: Partial<Record<string, number>> = {

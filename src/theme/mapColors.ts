@@ -3,6 +3,7 @@ import type { Severity } from '../types/event.types';
 import type { MapFeature } from '../types/map.types';
 import { applyOpacity, HUES, LIGHT_COLORS, type Hue } from './colors';
 import { LAYER_SYMBOLS } from './mapSymbols';
+import { SEVERITY_HUES } from './symbols';
 import type { Theme } from './themes';
 
 export interface BaseMapColors {
@@ -91,6 +92,35 @@ export const getMarkerColors = (
   };
 };
 
+export const getCountryLabelColors = (
+  { colors, hues }: Theme,
+  severity: Severity,
+  isSelected: boolean,
+) => {
+  if (isSelected) {
+    return {
+      backgroundColor: colors.accent,
+      borderColor: colors.accent,
+      nameColor: colors.onAccent,
+      countColor: colors.onAccent,
+    };
+  }
+  const hue = hues[SEVERITY_HUES[severity]];
+  return isSerious({ severity })
+    ? {
+        backgroundColor: colors.surface,
+        borderColor: applyOpacity(hue.fill, 0.75),
+        nameColor: colors.text,
+        countColor: hue.text,
+      }
+    : {
+        backgroundColor: applyOpacity(colors.surface, 0.85),
+        borderColor: applyOpacity(hues.slate.fill, 0.35),
+        nameColor: colors.secondaryText,
+        countColor: colors.text,
+      };
+};
+
 export const getShapeStyle = (
   { hues }: Theme,
   { layer, geometryType }: MapFeature,
@@ -108,7 +138,7 @@ export const getShapeStyle = (
 
 /** For the outline of a selected country, or the radius of a selected city. */
 export const getLocationStyle = ({ colors }: Theme) => ({
-  fillColor: applyOpacity(colors.accent, 0.08),
+  fillColor: applyOpacity(colors.accent, 0.05),
   strokeColor: applyOpacity(colors.accent, 0.8),
   strokeWidth: 1.3,
 });

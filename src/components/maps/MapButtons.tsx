@@ -54,5 +54,5 @@ export const MapButtons = ({
 };
 
 const styles = StyleSheet.create({
-  column: { alignSelf: 'flex-end', gap: spacing.sm },
+  column: { marginLeft: 'auto', gap: spacing.sm },
 });

@@ -9,18 +9,14 @@ import {
 } from '../../domain/map/featureImportance';
 import { isStoryFeature } from '../../domain/map/featureKinds';
 import { applyOpacity } from '../../theme/colors';
-import { getMarkerColors } from '../../theme/mapColors';
+import { getCountryLabelColors, getMarkerColors } from '../../theme/mapColors';
 import { HAZARD_ICONS, LAYER_SYMBOLS } from '../../theme/mapSymbols';
 import { radius } from '../../theme/metrics';
-import {
-  CATEGORY_SYMBOLS,
-  SEVERITY_HUES,
-  type IconSymbol,
-} from '../../theme/symbols';
+import { CATEGORY_SYMBOLS, type IconSymbol } from '../../theme/symbols';
 import { fonts } from '../../theme/typography';
 import type { MapFeature } from '../../types/map.types';
 import type { MapMarker } from '../../types/mapView.types';
-import { COUNTRY_LABEL_FONT_SIZE } from './layout/countryCounts';
+import { COUNTRY_LABEL_FONT_RATIO } from './layout/countryCounts';
 
 export const SELECTED_HALO_WIDTH = 10;
 const SERIOUS_HALO_WIDTH = 4;
@@ -41,25 +37,21 @@ const getFeatureSymbol = (feature: MapFeature): IconSymbol => {
 };
 
 const CountryLabel = ({ marker, isSelected }: MarkerSymbolProps) => {
-  const { colors, hues } = useAppTheme();
   const { lead, features, name, width, height } = marker;
-  const severity = getFeatureSeverity(lead);
-  const hue = hues[isSerious({ severity }) ? SEVERITY_HUES[severity] : 'slate'];
-  const backgroundColor = isSelected ? colors.accent : colors.surface;
-  const borderColor = isSelected ? colors.accent : applyOpacity(hue.fill, 0.6);
+  const { nameColor, countColor, ...boxColors } = getCountryLabelColors(
+    useAppTheme(),
+    getFeatureSeverity(lead),
+    isSelected,
+  );
+  const fontSize = height * COUNTRY_LABEL_FONT_RATIO;
   return (
-    <View
-      style={[styles.label, { width, height, backgroundColor, borderColor }]}
-    >
+    <View style={[styles.label, boxColors, { width, height }]}>
       <Text
         allowFontScaling={false}
-        style={[
-          styles.labelText,
-          { color: isSelected ? colors.onAccent : colors.text },
-        ]}
+        style={[styles.labelText, { color: nameColor, fontSize }]}
       >
-        {`${name}  `}
-        <Text style={!isSelected && { color: hue.text }}>
+        {`${name}\u2002`}
+        <Text style={[styles.count, { color: countColor }]}>
           {features.length}
         </Text>
       </Text>
@@ -161,13 +153,12 @@ const styles = StyleSheet.create({
   label: {
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: 7,
+    borderRadius: 6,
     borderWidth: 1,
   },
   labelText: {
     // Prevents a line break when the text is wider than its estimate.
     marginHorizontal: -20,
     fontFamily: fonts.semiBold,
-    fontSize: COUNTRY_LABEL_FONT_SIZE,
   },
 });

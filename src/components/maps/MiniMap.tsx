@@ -1,6 +1,5 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFormatters } from '../../contexts/FormattersContext';
 import { useAppTheme } from '../../contexts/ThemeContext';
 import { fitBounds } from '../../domain/map/camera';
 import { toScreenPoint } from '../../domain/map/projection';
@@ -12,12 +11,12 @@ import type { MapFeature } from '../../types/map.types';
 import type { Viewport } from '../../types/mapView.types';
 import { groupBy } from '../../utils/collections';
 import { DeferredContent } from './DeferredContent';
-import { buildOverlays } from './layout/buildOverlays';
 import { containsFeature, getZIndex } from './layout/markers';
 import { MapDrawing } from './MapDrawing';
 import { MapLabels } from './MapLabels';
 import { MarkerSymbol } from './MarkerSymbol';
 import { useLayoutSize } from './useLayoutSize';
+import { useOverlays } from './useOverlays';
 
 interface ContentProps {
   /** Points and shapes of any layer. The array must keep its identity between renders. */
@@ -35,16 +34,11 @@ const MiniMapContent = memo(
     selectedLocation,
   }: ContentProps & { viewport: Viewport }) => {
     const colors = getBaseMapColors(useAppTheme());
-    const { formatCountry } = useFormatters();
-    const { markers, shapes } = useMemo(
-      () =>
-        buildOverlays(
-          Object.fromEntries(groupBy(features, feature => feature.layer)),
-          viewport,
-          formatCountry,
-        ),
-      [features, viewport, formatCountry],
+    const featuresByLayer = useMemo(
+      () => Object.fromEntries(groupBy(features, feature => feature.layer)),
+      [features],
     );
+    const { markers, shapes } = useOverlays(featuresByLayer, viewport);
     return (
       <>
         <View style={styles.drawing}>

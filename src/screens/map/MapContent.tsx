@@ -3,11 +3,10 @@ import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BaseMap } from '../../components/maps/BaseMap';
 import { LayersButton } from '../../components/maps/LayersButton';
-import { buildOverlays } from '../../components/maps/layout/buildOverlays';
 import { MapButtons } from '../../components/maps/MapButtons';
 import { ScaleBar } from '../../components/maps/ScaleBar';
 import { TimeWindowControl } from '../../components/maps/TimeWindowControl';
-import { useFormatters } from '../../contexts/FormattersContext';
+import { useOverlays } from '../../components/maps/useOverlays';
 import { getLocationBounds } from '../../domain/locations/locationBounds';
 import { canZoomCamera } from '../../domain/map/camera';
 import { useAppSelector } from '../../hooks/useAppStore';
@@ -44,7 +43,6 @@ export const MapContent = ({
   onPanelChange,
 }: MapContentProps) => {
   const { params } = useRoute<RouteProp<TabParamList, 'Map'>>();
-  const { formatCountry } = useFormatters();
   const [timeWindow, setTimeWindow] = useState<TimeWindow>('72h');
   const { activeLayers, toggleLayer, resetLayers } = useActiveLayers();
   const { TileMap, ...baseMap } = useBaseMap();
@@ -65,10 +63,7 @@ export const MapContent = ({
       ),
     [activeLayers, featuresByLayer],
   );
-  const overlays = useMemo(
-    () => buildOverlays(activeFeatures, viewport, formatCountry),
-    [activeFeatures, viewport, formatCountry],
-  );
+  const overlays = useOverlays(activeFeatures, viewport);
   const selection = useMapSelection(activeFeatures, overlays, view);
 
   const closePanel = () => onPanelChange(null);
@@ -76,10 +71,7 @@ export const MapContent = ({
   const showLocation = (location: LocationRef) => {
     closePanel();
     selection.selectLocation(location);
-    view.showBounds(getLocationBounds(location), {
-      paddingPx: spacing.xxl,
-      coveredHeight: maxSheetHeight,
-    });
+    view.showBounds(getLocationBounds(location), maxSheetHeight);
   };
 
   // A mini-map shows the whole week, and so does the map that it opens.
@@ -87,7 +79,7 @@ export const MapContent = ({
     closePanel();
     selection.clearSelection();
     setTimeWindow('7d');
-    view.showBounds(bounds, { paddingPx: spacing.xl });
+    view.showBounds(bounds);
   });
 
   useEffect(() => {
@@ -128,13 +120,16 @@ export const MapContent = ({
               onPress={() => onPanelChange('layers')}
             />
           </View>
-          <MapButtons
-            canZoom={zoomDelta =>
-              TileMap !== null || canZoomCamera(viewport, zoomDelta)
-            }
-            onZoom={view.changeZoom}
-            onShowList={selection.selectView}
-          />
+          <View style={styles.controlRow}>
+            <ScaleBar camera={viewport} />
+            <MapButtons
+              canZoom={zoomDelta =>
+                TileMap !== null || canZoomCamera(viewport, zoomDelta)
+              }
+              onZoom={view.changeZoom}
+              onShowList={selection.selectView}
+            />
+          </View>
         </View>
         <View
           style={[
@@ -142,7 +137,6 @@ export const MapContent = ({
             TileMap ? styles.tileNotices : styles.notices,
           ]}
         >
-          <ScaleBar camera={viewport} />
           <MapNotices
             activeLayers={activeLayers}
             baseMapStatus={baseMap.status}

@@ -10,8 +10,9 @@ import type {
   Viewport,
 } from '../../types/mapView.types';
 
-/** Keeps the edges of fitted bounds clear of the map's controls. */
-const FIT_PADDING_PX = 72;
+/** The map's controls cover this much of its top and right edges. */
+const CONTROLS_INSET_PX = 52;
+const FIT_PADDING_PX = 34;
 /** Exceeds the time in which a map animates a zoom and reports it. */
 const ZOOM_TARGET_TIMEOUT_MS = 800;
 
@@ -62,16 +63,16 @@ export const useViewport = (size: Size, hasTiles: boolean) => {
     });
   };
 
-  /** Fits `bounds` into the part of the map above `coveredHeight`. */
+  /** Fits `bounds` into the part of the map that neither the controls nor a sheet of `coveredHeight` hide. */
   const showBounds = useCallback(
-    (
-      bounds: Bounds,
-      { paddingPx = FIT_PADDING_PX, coveredHeight = 0 } = {},
-    ) => {
-      const visibleSize = { ...size, height: size.height - coveredHeight };
-      const camera = panCamera(fitBounds(bounds, visibleSize, paddingPx), {
-        x: 0,
-        y: -coveredHeight / 2,
+    (bounds: Bounds, coveredHeight = 0) => {
+      const visibleSize = {
+        width: size.width - CONTROLS_INSET_PX,
+        height: size.height - CONTROLS_INSET_PX - coveredHeight,
+      };
+      const camera = panCamera(fitBounds(bounds, visibleSize, FIT_PADDING_PX), {
+        x: -CONTROLS_INSET_PX / 2,
+        y: (CONTROLS_INSET_PX - coveredHeight) / 2,
       });
       // The destination is drawn during the animation, and tiles that load meanwhile start there.
       handleCameraChange(camera);

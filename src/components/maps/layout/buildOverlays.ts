@@ -1,22 +1,16 @@
 import { filterByBox } from '../../../domain/map/featureGeometry';
 import { isCountryOnlyIncident } from '../../../domain/map/featureKinds';
-import { getBoxCenter } from '../../../domain/map/geometry';
-import {
-  getViewBox,
-  toScreenPoint,
-  toWorldPoint,
-} from '../../../domain/map/projection';
+import { getViewBox } from '../../../domain/map/projection';
 import { getSites, type Site } from '../../../domain/map/sites';
 import type { MapLayer } from '../../../types/map.types';
 import type {
   FeaturesByLayer,
-  MapMarker,
   MapOverlays,
   Viewport,
 } from '../../../types/mapView.types';
 import { memoizeByObject } from '../../../utils/memoizeByObject';
 import { clusterSites } from './clusterSites';
-import { buildCountryLabels } from './countryCounts';
+import { buildCountryLabels, type CountryFormatters } from './countryCounts';
 import { createMarker } from './createMarker';
 import { createOccupiedArea, type OccupiedArea } from './occupiedArea';
 
@@ -58,18 +52,6 @@ const splitIncidentSites = memoizeByObject((sites: Site[]) => ({
   countrySites: sites.filter(site => isCountryOnlyIncident(site.lead)),
 }));
 
-const moveToFreePoint = (
-  marker: MapMarker,
-  viewport: Viewport,
-  area: OccupiedArea,
-): MapMarker => {
-  const origin = toScreenPoint(marker, viewport);
-  const box = area.reserveBox(origin, marker, BASE_OFFSETS_PX);
-  return box
-    ? { ...marker, ...toWorldPoint(getBoxCenter(box), viewport) }
-    : marker;
-};
-
 /**
  * Describes what a map draws. Each feature in view is in exactly one marker or
  * shape. A live marker is at its coordinates; country labels and bases avoid it.
@@ -77,7 +59,7 @@ const moveToFreePoint = (
 export const buildOverlays = (
   featuresByLayer: Partial<FeaturesByLayer>,
   viewport: Viewport,
-  formatCountry: (countryCode: string) => string,
+  formatters: CountryFormatters,
 ): MapOverlays => {
   const getFeatures = (layer: MapLayer) => featuresByLayer[layer] ?? [];
   const buildMarkers = (
@@ -93,14 +75,9 @@ export const buildOverlays = (
     ...buildMarkers('incidents', pointSites),
   ];
   const area = createOccupiedArea(viewport, liveMarkers);
-  const labels = buildCountryLabels(
-    countrySites,
-    viewport,
-    area,
-    formatCountry,
-  );
-  const baseMarkers = buildMarkers('bases').map(marker =>
-    moveToFreePoint(marker, viewport, area),
+  const labels = buildCountryLabels(countrySites, viewport, area, formatters);
+  const baseMarkers = buildMarkers('bases').map(
+    marker => area.placeMarker(marker, BASE_OFFSETS_PX) ?? marker,
   );
 
   return {

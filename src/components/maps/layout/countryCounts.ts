@@ -1,6 +1,7 @@
-import { least } from 'd3-array';
-import { getBoxCenter } from '../../../domain/map/geometry';
-import { toScreenPoint, toWorldPoint } from '../../../domain/map/projection';
+import { isSerious } from '../../../domain/events/eventPredicates';
+import { isPointInBox } from '../../../domain/map/featureGeometry';
+import { getFeatureSeverity } from '../../../domain/map/featureImportance';
+import { getViewBox } from '../../../domain/map/projection';
 import type { Site } from '../../../domain/map/sites';
 import type { MapMarker, Point, Viewport } from '../../../types/mapView.types';
 import { clusterSites } from './clusterSites';
@@ -8,94 +9,110 @@ import { listSiteFeatures } from './createMarker';
 import type { OccupiedArea } from './occupiedArea';
 import { estimateTextWidth } from './textWidth';
 
-export const COUNTRY_LABEL_FONT_SIZE = 11;
-
-const HEIGHT_PX = 22;
-const PADDING_PX = 16;
-const GAP_PX = 2;
-/** Clears a marker that lies on the country's label point. */
-const MARKER_CLEARANCE_PX = 19;
-const VERTICAL_OFFSETS_PX = [0, -15, 15, -31, 31];
-/** Below this zoom a country is much smaller than its name, so its label has its code and includes its neighbors. */
-const MIN_NAME_ZOOM = 2.3;
-const NEIGHBOR_RADIUS_PX = 44;
-/** A label without room joins another that is at most this far away. */
-const MAX_MERGE_DISTANCE_PX = 90;
-
-interface Label {
-  /** One site for each country, most important first. */
-  sites: Site[];
-  centerPx: Point;
+export interface CountryFormatters {
+  formatCountry(countryCode: string): string;
+  /** "5 countries" */
+  formatCountryCount(count: number): string;
 }
 
-const listOffsets = (width: number): Point[] => {
-  const sideOffset = width / 2 + MARKER_CLEARANCE_PX;
-  return [
-    ...VERTICAL_OFFSETS_PX.map(y => ({ x: 0, y })),
-    ...VERTICAL_OFFSETS_PX.flatMap(y =>
-      [width / 2, -width / 2, sideOffset, -sideOffset].map(x => ({ x, y })),
-    ),
-  ];
+/** The font size of a label, as a share of its height. */
+export const COUNTRY_LABEL_FONT_RATIO = 0.56;
+
+const FULL_HEIGHT_PX = 20;
+const COMPACT_HEIGHT_PX = 17;
+
+/** Below this zoom most countries are smaller than their code, so neighbors share a label. */
+const MIN_SINGLE_COUNTRY_ZOOM = 2.3;
+/** Below this zoom, only a country with a serious story or with many has its full name. */
+const MIN_FULL_NAME_ZOOM = 3.6;
+const MIN_FULL_NAME_STORY_COUNT = 5;
+const GROUP_RADIUS_PX = 52;
+
+/** Returns a grid of offsets, shortest first. */
+const createOffsets = (xs: number[], ys: number[]): Point[] =>
+  [0, ...xs.flatMap(x => [-x, x])]
+    .flatMap(x => [0, ...ys.flatMap(y => [-y, y])].map(y => ({ x, y })))
+    .sort((a, b) => Math.hypot(a.x, a.y) - Math.hypot(b.x, b.y));
+
+/** A name can clear a marker that lies on its country. A code stays on its country. */
+const NAME_OFFSETS_PX = createOffsets([24, 48], [10, 20, 30]).filter(
+  ({ x, y }) => Math.abs(x) / 2 + Math.abs(y) <= 34,
+);
+const CODE_OFFSETS_PX = createOffsets([7, 14], [5, 10]);
+const GROUP_OFFSETS_PX = createOffsets([18, 36, 60], [12, 24, 36, 50]);
+
+const createLabel = (
+  sites: Site[],
+  name: string,
+  height: number,
+): MapMarker => {
+  const { x, y, lead } = sites[0];
+  const features = listSiteFeatures(sites);
+  const fontSize = height * COUNTRY_LABEL_FONT_RATIO;
+  const width =
+    estimateTextWidth(`${name} ${features.length}`, fontSize) + fontSize;
+  return { x, y, lead, features, shape: 'countryLabel', width, height, name };
 };
 
-const computeDistance = (a: Point, b: Point) =>
-  Math.hypot(a.x - b.x, a.y - b.y);
+const getCountryCode = ({ lead }: Site): string => lead.countryCode ?? '';
 
-/** Returns the labels of the countries in view. They avoid markers and each other, and no incident is left out. */
+/**
+ * Returns the labels that count the country-only incidents in view. A country has
+ * its name if there is room, or else its code, or else a label with its neighbors.
+ */
 export const buildCountryLabels = (
   countrySites: readonly Site[],
   viewport: Viewport,
   area: OccupiedArea,
-  formatCountry: (countryCode: string) => string,
+  { formatCountry, formatCountryCount }: CountryFormatters,
 ): MapMarker[] => {
-  const showsNames = viewport.zoom >= MIN_NAME_ZOOM;
-
-  const createLabelMarker = ({ sites, centerPx }: Label): MapMarker => {
-    const { lead } = sites[0];
-    const features = listSiteFeatures(sites);
-    const countryCode = lead.countryCode ?? '';
-    const country = showsNames ? formatCountry(countryCode) : countryCode;
-    const name = sites.length > 1 ? `${country} +${sites.length - 1}` : country;
-    const text = `${name} ${features.length}`;
-    const { x, y } = toWorldPoint(centerPx, viewport);
-    return {
-      x,
-      y,
-      lead,
-      features,
-      shape: 'countryLabel',
-      width: estimateTextWidth(text, COUNTRY_LABEL_FONT_SIZE) + PADDING_PX,
-      height: HEIGHT_PX,
-      name,
-    };
+  const placeName = (site: Site) => {
+    const isNamed =
+      viewport.zoom >= MIN_FULL_NAME_ZOOM ||
+      site.features.length >= MIN_FULL_NAME_STORY_COUNT ||
+      isSerious({ severity: getFeatureSeverity(site.lead) });
+    const name = formatCountry(getCountryCode(site));
+    return isNamed
+      ? area.placeMarker(
+          createLabel([site], name, FULL_HEIGHT_PX),
+          NAME_OFFSETS_PX,
+        )
+      : null;
   };
 
-  const labels: Label[] = [];
+  const createCompactLabel = (sites: Site[]) =>
+    createLabel(
+      sites,
+      sites.length > 1
+        ? formatCountryCount(sites.length)
+        : getCountryCode(sites[0]),
+      COMPACT_HEIGHT_PX,
+    );
 
-  const addLabel = (sites: Site[]) => {
-    const origin = toScreenPoint(sites[0], viewport);
-    const marker = createLabelMarker({ sites, centerPx: origin });
-    const size = { width: marker.width + GAP_PX, height: HEIGHT_PX + GAP_PX };
-    const box = area.reserveBox(origin, size, listOffsets(size.width));
-    if (box) {
-      labels.push({ sites, centerPx: getBoxCenter(box) });
-      return;
-    }
-    const getDistance = (label: Label) =>
-      computeDistance(label.centerPx, origin);
-    const neighbor = least(labels, getDistance);
-    if (neighbor && getDistance(neighbor) <= MAX_MERGE_DISTANCE_PX) {
-      neighbor.sites.push(...sites);
+  const placeCountry = (site: Site) =>
+    placeName(site) ??
+    area.placeMarker(createCompactLabel([site]), CODE_OFFSETS_PX);
+
+  const placeGroup = (sites: Site[]) => {
+    const label = createCompactLabel(sites);
+    return area.placeMarker(label, GROUP_OFFSETS_PX) ?? label;
+  };
+
+  const viewBox = getViewBox(viewport);
+  const labels: MapMarker[] = [];
+  const remainingSites: Site[] = [];
+  for (const site of countrySites.filter(point =>
+    isPointInBox(point, viewBox),
+  )) {
+    const label =
+      viewport.zoom >= MIN_SINGLE_COUNTRY_ZOOM && placeCountry(site);
+    if (label) {
+      labels.push(label);
     } else {
-      labels.push({ sites, centerPx: origin });
-      area.addMarker(marker);
+      remainingSites.push(site);
     }
-  };
-
-  clusterSites(
-    countrySites,
-    viewport,
-    showsNames ? HEIGHT_PX / 2 : NEIGHBOR_RADIUS_PX,
-  ).forEach(addLabel);
-  return labels.map(createLabelMarker);
+  }
+  return labels.concat(
+    clusterSites(remainingSites, viewport, GROUP_RADIUS_PX).map(placeGroup),
+  );
 };

@@ -1,5 +1,9 @@
-import { createBox, intersectsBox } from '../../../domain/map/geometry';
-import { toScreenPoint } from '../../../domain/map/projection';
+import {
+  createBox,
+  getBoxCenter,
+  intersectsBox,
+} from '../../../domain/map/geometry';
+import { toScreenPoint, toWorldPoint } from '../../../domain/map/projection';
 import type {
   Box,
   MapMarker,
@@ -9,6 +13,7 @@ import type {
 } from '../../../types/mapView.types';
 
 const ROW_HEIGHT_PX = 32;
+const MARKER_GAP_PX = 2;
 
 const getRowIndex = (y: number): number =>
   Math.max(Math.floor(y / ROW_HEIGHT_PX), 0);
@@ -59,11 +64,23 @@ export const createOccupiedArea = (
     return null;
   };
 
-  const addMarker = (marker: MapMarker) =>
+  /** Returns `marker` at the first of `offsets` at which it is free, or null. */
+  const placeMarker = (
+    marker: MapMarker,
+    offsets: readonly Point[],
+  ): MapMarker | null => {
+    const size = {
+      width: marker.width + MARKER_GAP_PX,
+      height: marker.height + MARKER_GAP_PX,
+    };
+    const box = reserveBox(toScreenPoint(marker, viewport), size, offsets);
+    return box && { ...marker, ...toWorldPoint(getBoxCenter(box), viewport) };
+  };
+
+  markers.forEach(marker =>
     addBox(
       createBox(toScreenPoint(marker, viewport), marker.width, marker.height),
-    );
-
-  markers.forEach(addMarker);
-  return { reserveBox, addMarker };
+    ),
+  );
+  return { reserveBox, placeMarker };
 };

@@ -1,6 +1,5 @@
 import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons/static';
 import type { EventCategory, Severity } from '../types/event.types';
-import type { MapLayer } from '../types/map.types';
 import type { Posture } from '../types/theater.types';
 import type { Hue } from './colors';
 
@@ -17,16 +16,6 @@ export const CATEGORY_SYMBOLS: Record<EventCategory, IconSymbol> = {
   cyber: { icon: 'shield-bug', hue: 'violet' },
   disaster: { icon: 'alert-rhombus', hue: 'teal' },
   breaking: { icon: 'flash', hue: 'blue' },
-};
-
-export const LAYER_SYMBOLS: Record<MapLayer, IconSymbol> = {
-  bases: { icon: 'shield-star', hue: 'slate' },
-  conflictZones: { icon: 'vector-polygon', hue: 'red' },
-  pipelines: { icon: 'pipe', hue: 'teal' },
-  earthquakes: { icon: 'pulse', hue: 'amber' },
-  wildfires: { icon: 'fire', hue: 'orange' },
-  cyber: CATEGORY_SYMBOLS.cyber,
-  outages: { icon: 'wifi-off', hue: 'pink' },
 };
 
 export const SEVERITY_HUES: Record<Severity, Hue> = {

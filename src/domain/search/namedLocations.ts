@@ -1,9 +1,11 @@
-import gazetteer from '../../assets/geo/gazetteer.json';
 import { createLazyGetter } from '../../utils/createLazyGetter';
 import { foldText } from '../../utils/text';
 import { COUNTRIES } from '../geo/countries';
 import { NON_LOCATION_TERMS } from '../headlines/location/actorTerms';
-import { findToponyms } from '../headlines/location/gazetteer';
+import {
+  findPhrasesContaining,
+  findToponyms,
+} from '../headlines/location/gazetteer';
 import { expandTermList } from '../headlines/text/termList';
 import { isShortWord } from './textMatchers';
 
@@ -91,7 +93,7 @@ export const findForeignNames = (
   spelling: string,
   countryCodes: readonly (string | null)[],
 ): string[] =>
-  [...getCountryKeys(), ...gazetteer.phrases].filter(
+  [...getCountryKeys(), ...findPhrasesContaining(spelling)].filter(
     key => containsWords(key, spelling) && isInOtherCountry(key, countryCodes),
   );
 

@@ -3,18 +3,18 @@ import { Banner } from '../../../components/common/Banner';
 import { useFormatters } from '../../../contexts/FormattersContext';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useTimeLabel } from '../../../hooks/useTimeLabel';
-import { selectNewsProblem } from '../../../store/selectors/newsStatusSelectors';
+import { selectHasNewsFailed } from '../../../store/selectors/newsStatusSelectors';
 import { selectIsOnline } from '../../../store/selectors/runtimeSelectors';
 import { selectEvaluatedAt } from '../../../store/selectors/sourceSelectors';
 
-/** Keeps a feed that cannot be refreshed from looking like a quiet day. */
+/** Shows the time of the cached news while the phone is online and every news source fails. */
 export const NewsUnavailableBanner = () => {
   const { t } = useTranslation();
   const isOnline = useAppSelector(selectIsOnline);
-  const isNewsUnavailable = useAppSelector(selectNewsProblem) === 'failed';
+  const hasNewsFailed = useAppSelector(selectHasNewsFailed);
   const refreshedAt = useAppSelector(selectEvaluatedAt);
   const time = useTimeLabel(refreshedAt, useFormatters().formatTimestamp);
-  if (!isOnline || !isNewsUnavailable || refreshedAt === null) {
+  if (!isOnline || !hasNewsFailed || refreshedAt === null) {
     return null;
   }
   return (

@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
+import { selectIsForeground } from '../../../store/selectors/runtimeSelectors';
 import { selectOpenSearch } from '../../../store/selectors/savedSearchSelectors';
 import { markSearchRead } from '../../../store/thunks/savedSearchThunks';
 import type { Story } from '../../../types/story.types';
@@ -12,7 +13,7 @@ import type { Story } from '../../../types/story.types';
 export const useMarkSearchRead = (shownStories: readonly Story[] | null) => {
   const dispatch = useAppDispatch();
   const searchId = useAppSelector(state => selectOpenSearch(state)?.id);
-  const isForeground = useAppSelector(state => state.runtime.isForeground);
+  const isForeground = useAppSelector(selectIsForeground);
 
   useFocusEffect(
     useCallback(() => {

@@ -1,13 +1,14 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/metrics';
 import { CATEGORY_SYMBOLS, type IconSymbol } from '../../theme/symbols';
 import type { SavedSearch } from '../../types/feed.types';
 import { Badge } from '../common/Badge';
-import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { Surface } from '../common/Surface';
+import { useIsCompactLayout } from '../common/useIsCompactLayout';
 import { SwipeableRow } from './SwipeableRow';
 import { useFilterLabels } from './useFilterLabels';
 
@@ -16,6 +17,7 @@ interface SavedSearchCardProps {
   newMatchCount: number;
   /** Shows the swipe actions as buttons. */
   isEditing: boolean;
+  alertButton: ReactNode;
   onApply(): void;
   onRename(): void;
   onDelete(): void;
@@ -30,17 +32,20 @@ export const SavedSearchCard = ({
   search,
   newMatchCount,
   isEditing,
+  alertButton,
   onApply,
   onRename,
   onDelete,
 }: SavedSearchCardProps) => {
   const { t } = useTranslation();
   const { describeFilters } = useFilterLabels();
+  const isCompact = useIsCompactLayout();
   const { name } = search;
   const rowProps = {
     title: name,
     subtitle: describeFilters(search),
-    symbol: getSearchSymbol(search),
+    // Beside the tile and the buttons, a long word would not fit a compact row.
+    symbol: isCompact ? undefined : getSearchSymbol(search),
   };
 
   if (isEditing) {
@@ -89,19 +94,17 @@ export const SavedSearchCard = ({
             onPress: onDelete,
           },
         ]}
+        trailing={<View style={styles.alertButton}>{alertButton}</View>}
         onPress={onApply}
       >
-        <ListRow
-          {...rowProps}
-          badge={badge}
-          trailing={!badge && <Icon name="chevron-right" />}
-        />
+        <ListRow {...rowProps} badge={badge} />
       </SwipeableRow>
     </Surface>
   );
 };
 
 const styles = StyleSheet.create({
+  alertButton: { marginLeft: -spacing.md, marginRight: spacing.xs },
   // The negative margins give the row the same height in both modes.
   buttons: {
     flexDirection: 'row',

@@ -26,6 +26,8 @@ interface SwipeableRowProps {
   actions: readonly SwipeAction[];
   /** Must contain no button. */
   children: ReactNode;
+  /** A button beside `children`, which moves with the row. */
+  trailing?: ReactNode;
   onPress(): void;
 }
 
@@ -73,6 +75,7 @@ const ActionPanel = ({ progress, isOpen, children }: ActionPanelProps) => {
 export const SwipeableRow = ({
   actions,
   children,
+  trailing,
   onPress,
 }: SwipeableRowProps) => {
   const { colors } = useAppTheme();
@@ -101,7 +104,7 @@ export const SwipeableRow = ({
     <ReanimatedSwipeable
       overshootRight={false}
       renderRightActions={renderActions}
-      childrenContainerStyle={{ backgroundColor: colors.surface }}
+      childrenContainerStyle={[styles.row, { backgroundColor: colors.surface }]}
       onSwipeableWillOpen={() => setIsOpen(true)}
       onSwipeableWillClose={() => setIsOpen(false)}
     >
@@ -111,14 +114,18 @@ export const SwipeableRow = ({
         accessibilityRole="button"
         underlayColor={colors.text}
         onPress={onPress}
+        style={styles.button}
       >
         {children}
       </RectButton>
+      {trailing}
     </ReanimatedSwipeable>
   );
 };
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  button: { flex: 1 },
   actions: { flexDirection: 'row' },
   action: {
     alignItems: 'center',

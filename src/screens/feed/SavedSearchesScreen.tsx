@@ -21,6 +21,7 @@ import {
 import { addSearch } from '../../store/thunks/savedSearchThunks';
 import { spacing } from '../../theme/metrics';
 import type { SavedSearch } from '../../types/feed.types';
+import { SearchAlertButton } from '../alerts/SearchAlertButton';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { ScrollContent } from '../common/ScrollContent';
 import { useUndoToast } from '../../hooks/useUndoToast';
@@ -86,6 +87,7 @@ export const SavedSearchesScreen = () => {
                 search={search}
                 newMatchCount={newMatchCount}
                 isEditing={isEditing}
+                alertButton={<SearchAlertButton search={search} />}
                 onApply={() => applySearch(search)}
                 onRename={() => setSearchToRename(search)}
                 onDelete={() => handleDelete(search)}

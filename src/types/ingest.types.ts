@@ -22,6 +22,8 @@ export interface Article {
 
 export interface IngestResult {
   cache: EventCache;
+  /** The events whose story must be found again. */
+  changedEventIds: string[];
   validCount: number;
   skipReasons: string[];
 }

@@ -1,7 +1,7 @@
+import { min } from 'd3-array';
 import type { WorldEvent } from '../../types/event.types';
-import type { Steps } from '../../utils/steps';
-import { assignStoryIds } from '../stories/assignStoryIds';
 import { insertEvents } from './eventCache';
+import { sliceByTime } from './sliceByTime';
 
 const affectsStories = (stored: WorldEvent, saved: WorldEvent): boolean =>
   saved.title !== stored.title ||
@@ -10,22 +10,26 @@ const affectsStories = (stored: WorldEvent, saved: WorldEvent): boolean =>
   saved.deathCount !== stored.deathCount;
 
 /**
- * Adds each of `savedEvents` to `events` or replaces the event with its id,
- * removes the events of `removedIds`, and updates the stories. Returns `events`
- * itself if there is no change.
+ * Adds each of `savedEvents` to `events` or replaces the event with its id, and
+ * removes the events of `removedIds`. Keeps `events` itself if there is no change.
  */
-export function* applyEventChanges(
+export const applyEventChanges = (
   events: WorldEvent[],
   savedEvents: readonly WorldEvent[],
   removedIds: ReadonlySet<string> = new Set(),
-): Steps<WorldEvent[]> {
+): { items: WorldEvent[]; changedEventIds: string[] } => {
   if (savedEvents.length === 0 && removedIds.size === 0) {
-    return events;
+    return { items: events, changedEventIds: [] };
   }
+  // A revision keeps its time, so it replaces none of the older events.
+  const affectedEvents =
+    removedIds.size > 0
+      ? events
+      : sliceByTime(events, min(savedEvents, event => event.publishedAt) ?? 0);
   const newEventsById = new Map(savedEvents.map(event => [event.id, event]));
   const changedStoryIds = new Set<string>();
   const keptEvents: WorldEvent[] = [];
-  events.forEach(stored => {
+  affectedEvents.forEach(stored => {
     const saved = newEventsById.get(stored.id);
     if (saved) {
       newEventsById.delete(stored.id);
@@ -40,15 +44,20 @@ export function* applyEventChanges(
     }
   });
 
-  // A revised or removed report can have been the link between the others of its story.
-  const changedIds = new Set(newEventsById.keys());
-  if (changedStoryIds.size > 0) {
-    keptEvents
-      .filter(({ storyId }) => changedStoryIds.has(storyId))
-      .forEach(({ id }) => changedIds.add(id));
-  }
-  return yield* assignStoryIds(
-    insertEvents(keptEvents, Array.from(newEventsById.values())),
-    changedIds,
+  const items = insertEvents(
+    keptEvents.concat(events.slice(affectedEvents.length)),
+    Array.from(newEventsById.values()),
   );
-}
+  // A revised or removed report can have been the link between the others of its story.
+  const regroupedEvents =
+    changedStoryIds.size > 0
+      ? items.filter(({ storyId }) => changedStoryIds.has(storyId))
+      : [];
+  return {
+    items,
+    changedEventIds: [
+      ...newEventsById.keys(),
+      ...regroupedEvents.map(({ id }) => id),
+    ],
+  };
+};

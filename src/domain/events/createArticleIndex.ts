@@ -36,11 +36,15 @@ export const createArticleIndex = (
   const incomingKeys = new Set(
     incomingEvents.flatMap(({ id, itemKey }) => (itemKey ? [id, itemKey] : id)),
   );
+  const incomingDomains = new Set(
+    incomingEvents.map(event => event.sourceDomain),
+  );
   storedEvents
     .filter(
       event =>
-        incomingKeys.has(getArticleId(event)) ||
-        (event.itemKey !== undefined && incomingKeys.has(event.itemKey)),
+        incomingDomains.has(event.sourceDomain) &&
+        (incomingKeys.has(getArticleId(event)) ||
+          (event.itemKey !== undefined && incomingKeys.has(event.itemKey))),
     )
     .forEach(indexIdentity);
   sliceByTime(

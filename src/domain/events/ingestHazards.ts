@@ -4,7 +4,6 @@ import type { HazardDetails } from '../../types/hazard.types';
 import type { IngestContext, IngestResult } from '../../types/ingest.types';
 import type { SeverityReason } from '../../types/severity.types';
 import type { HazardRecord, MapResponse } from '../../types/source.types';
-import type { Steps } from '../../utils/steps';
 import { getDomain } from '../../utils/url';
 import { parseCoordinates } from '../geo/parseCoordinates';
 import { validateEach } from '../sources/validateEach';
@@ -53,11 +52,11 @@ const createHazardEvent = (
  * Replaces the source's events in the period that `response` covers, since
  * providers withdraw hazards without notice. A renumbered hazard keeps its stored id.
  */
-export function* ingestHazards(
+export const ingestHazards = (
   cache: EventCache,
   { hazards, completeSince }: Pick<MapResponse, 'hazards' | 'completeSince'>,
   context: IngestContext,
-): Steps<HazardIngestResult> {
+): HazardIngestResult => {
   const { source, now } = context;
   const { validRecords, skipReasons } = validateEach(hazards, record =>
     createHazardEvent(record, context),
@@ -95,11 +94,16 @@ export function* ingestHazards(
     }
   }
 
-  const items = yield* applyEventChanges(cache.items, savedEvents, removedIds);
+  const { items, changedEventIds } = applyEventChanges(
+    cache.items,
+    savedEvents,
+    removedIds,
+  );
   return {
     cache: { ...cache, items },
+    changedEventIds,
     validCount: validRecords.length,
     skipReasons,
     eventIdsByRecordId,
   };
-}
+};

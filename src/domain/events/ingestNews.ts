@@ -7,6 +7,7 @@ import type {
 import type { EventResponse } from '../../types/source.types';
 import { runSteps, type Steps } from '../../utils/steps';
 import { validateEach } from '../sources/validateEach';
+import { assignStoryIds } from '../stories/assignStoryIds';
 import {
   analyzeChangedRecords,
   computeListingKey,
@@ -44,11 +45,16 @@ function* mergeArticles(
   articlesByFingerprint: ReadonlyMap<string, Article>,
   listedTitles: ReadonlySet<string>,
   context: IngestContext,
-): Steps<Pick<NewsIngestResult, 'cache' | 'keptEventIds' | 'seenRecords'>> {
+): Steps<
+  Pick<
+    NewsIngestResult,
+    'cache' | 'changedEventIds' | 'keptEventIds' | 'seenRecords'
+  >
+> {
   const keptEventIds: string[] = [];
   const seenRecords: SeenRecords = {};
   if (articlesByFingerprint.size === 0) {
-    return { cache, keptEventIds, seenRecords };
+    return { cache, changedEventIds: [], keptEventIds, seenRecords };
   }
   const entries = Array.from(
     articlesByFingerprint,
@@ -82,8 +88,16 @@ function* mergeArticles(
       yield;
     }
   }
-  const items = yield* applyEventChanges(cache.items, index.listSavedEvents());
-  return { cache: { ...cache, items, deployments }, keptEventIds, seenRecords };
+  const { items, changedEventIds } = applyEventChanges(
+    cache.items,
+    index.listSavedEvents(),
+  );
+  return {
+    cache: { ...cache, items, deployments },
+    changedEventIds,
+    keptEventIds,
+    seenRecords,
+  };
 }
 
 /** Validates, analyses and deduplicates a news response. Unchanged lists keep their identity. */
@@ -122,6 +136,7 @@ export function* ingestNewsInSteps(
       ...merged.cache,
       deployments: replaceFleetTracker(merged.cache.deployments, trackerRows),
     },
+    changedEventIds: merged.changedEventIds,
     validCount: validRecords.length,
     keptCount,
     expiredCount: validRecords.length - records.length,
@@ -132,8 +147,15 @@ export function* ingestNewsInSteps(
   };
 }
 
+/** Ingests a response and groups its stories without a pause. */
 export const ingestNews = (
   cache: EventCache,
   response: NewsResponse,
   context: IngestContext,
-): NewsIngestResult => runSteps(ingestNewsInSteps(cache, response, context));
+): NewsIngestResult => {
+  const result = runSteps(ingestNewsInSteps(cache, response, context));
+  const items = runSteps(
+    assignStoryIds(result.cache.items, new Set(result.changedEventIds)),
+  );
+  return { ...result, cache: { ...result.cache, items } };
+};

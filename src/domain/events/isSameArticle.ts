@@ -1,11 +1,10 @@
 import type { WorldEvent } from '../../types/event.types';
-import { computeSimilarity } from '../stories/matching/extractTerms';
-import { getParsedTitle } from '../stories/matching/reportProfile';
 import {
-  createStoryLimits,
-  haveDistantLocations,
-  isWithinStoryLimits,
-} from '../stories/storyLimits';
+  computeSimilarity,
+  listSharedKinds,
+} from '../stories/matching/extractTerms';
+import { getTitleTerms } from '../stories/matching/reportProfile';
+import { canJoinStory, haveDistantLocations } from '../stories/storyLimits';
 import { isIncident } from './eventPredicates';
 
 const LIVE_TITLE_PATTERN =
@@ -21,18 +20,13 @@ export const isLiveBlog = ({
   LIVE_TITLE_PATTERN.test(title) || LIVE_URL_PATTERN.test(url);
 
 const isRewording = (stored: WorldEvent, event: WorldEvent): boolean =>
-  computeSimilarity(
-    getParsedTitle(stored).terms,
-    getParsedTitle(event).terms,
-  ) >= MIN_REWORDING_SIMILARITY;
+  computeSimilarity(getTitleTerms(stored), getTitleTerms(event)) >=
+  MIN_REWORDING_SIMILARITY;
 
-const shareSubjectTerm = (stored: WorldEvent, event: WorldEvent): boolean => {
-  const { terms, kinds } = getParsedTitle(event).terms;
-  const storedTerms = getParsedTitle(stored).terms.terms;
-  return terms.some(
-    (term, index) => kinds[index] !== 'country' && storedTerms.includes(term),
+const shareSubjectTerm = (stored: WorldEvent, event: WorldEvent): boolean =>
+  listSharedKinds(getTitleTerms(stored), getTitleTerms(event)).some(
+    kind => kind !== 'country',
   );
-};
 
 const haveConflictingAnalyses = (
   first: WorldEvent,
@@ -55,10 +49,7 @@ const continuesLiveBlogIncident = (
   isRewording(stored, event) &&
   isIncident(stored) === isIncident(event) &&
   !haveConflictingAnalyses(stored, event) &&
-  isWithinStoryLimits(
-    { ...event, publishedAt: event.fetchedAt },
-    createStoryLimits(stored),
-  );
+  canJoinStory({ ...event, publishedAt: event.fetchedAt }, [stored]);
 
 /**
  * Decides whether two different headlines at one URL are versions of one

@@ -1,6 +1,7 @@
 import type { EventCache } from '../../types/event.types';
 import { filterStable } from '../../utils/collections';
 import { runSteps } from '../../utils/steps';
+import { assignStoryIds } from '../stories/assignStoryIds';
 import { applyEventChanges } from './applyEventChanges';
 
 /** Removes the events that no other source delivered, and the deployments that their headlines reported. */
@@ -22,8 +23,11 @@ export const removeSourceEvents = (
       .filter(({ sourceIds }) => sourceIds.length === 1)
       .map(({ id }) => id),
   );
+  const changes = applyEventChanges(items, sharedEvents, removedIds);
   return {
-    items: runSteps(applyEventChanges(items, sharedEvents, removedIds)),
+    items: runSteps(
+      assignStoryIds(changes.items, new Set(changes.changedEventIds)),
+    ),
     prunedItems,
     deployments: filterStable(deployments, ({ id }) => !removedIds.has(id)),
   };

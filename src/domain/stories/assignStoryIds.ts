@@ -9,8 +9,44 @@ import { MAX_STORY_SPAN_MS } from './storyLimits';
 const STEP_COST = 100;
 const SEARCH_COST = 8;
 
-const compareByTime = (first: WorldEvent, second: WorldEvent): number =>
-  first.publishedAt - second.publishedAt || (first.id < second.id ? -1 : 1);
+const compareIds = (first: WorldEvent, second: WorldEvent): number =>
+  first.id < second.id ? -1 : 1;
+
+/** Reverses `events`, which is newest first, and orders those of equal time by id. */
+const listOldestFirst = (events: readonly WorldEvent[]): WorldEvent[] => {
+  const ordered: WorldEvent[] = [];
+  let end = events.length;
+  for (let start = end - 1; start >= 0; start--) {
+    if (
+      start === 0 ||
+      events[start - 1].publishedAt !== events[start].publishedAt
+    ) {
+      if (end - start === 1) {
+        ordered.push(events[start]);
+      } else {
+        ordered.push(...events.slice(start, end).sort(compareIds));
+      }
+      end = start;
+    }
+  }
+  return ordered;
+};
+
+/** Returns the time of the oldest event of `ids`, without visiting any older event. */
+const findOldestTime = (
+  events: readonly WorldEvent[],
+  ids: ReadonlySet<string>,
+): number | null => {
+  let time: number | null = null;
+  let remainingCount = ids.size;
+  for (let index = 0; remainingCount > 0 && index < events.length; index++) {
+    if (ids.has(events[index].id)) {
+      time = events[index].publishedAt;
+      remainingCount--;
+    }
+  }
+  return time;
+};
 
 /**
  * In the order of publication, each event joins the story of its best earlier
@@ -22,11 +58,8 @@ export function* assignStoryIds(
   events: WorldEvent[],
   changedIds: ReadonlySet<string>,
 ): Steps<WorldEvent[]> {
-  const changeTime =
-    changedIds.size > 0
-      ? events.filter(({ id }) => changedIds.has(id)).pop()?.publishedAt
-      : undefined;
-  if (changeTime === undefined) {
+  const changeTime = findOldestTime(events, changedIds);
+  if (changeTime === null) {
     return events;
   }
   const stories = createStoryIndex();
@@ -36,9 +69,10 @@ export function* assignStoryIds(
   const isAffected = (event: WorldEvent): boolean =>
     changedIds.has(event.id) ||
     !stories.hasValidStoryId(event) ||
-    changedEvents
-      .findMatches(event)
-      .some(({ storyId }) => storyId !== event.storyId);
+    changedEvents.findMatch(
+      event,
+      ({ storyId }) => storyId !== event.storyId,
+    ) !== undefined;
 
   const regroupEvent = (event: WorldEvent): WorldEvent => {
     const storyId = stories.findStoryId(event);
@@ -57,11 +91,12 @@ export function* assignStoryIds(
     return regrouped;
   };
 
-  sliceByTime(events, changeTime - MAX_STORY_SPAN_MS, changeTime - 1)
-    .sort(compareByTime)
-    .forEach(stories.addEvent);
-  let cost = STEP_COST;
-  for (const event of sliceByTime(events, changeTime).sort(compareByTime)) {
+  yield;
+  listOldestFirst(
+    sliceByTime(events, changeTime - MAX_STORY_SPAN_MS, changeTime - 1),
+  ).forEach(stories.addEvent);
+  let cost = 0;
+  for (const event of listOldestFirst(sliceByTime(events, changeTime))) {
     if (cost >= STEP_COST) {
       cost = 0;
       yield;

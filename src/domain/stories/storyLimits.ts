@@ -1,7 +1,7 @@
 import type { WorldEvent } from '../../types/event.types';
 import type { Coordinates, LocationPrecision } from '../../types/geo.types';
 import { HOUR_MS } from '../../utils/time';
-import { computeDistanceKm } from '../geo/distance';
+import { computeDistanceKm, KM_PER_DEGREE } from '../geo/distance';
 
 export const MAX_STORY_SPAN_MS = 36 * HOUR_MS;
 
@@ -17,64 +17,61 @@ const LOCATION_RADIUS_KM: Record<LocationPrecision, number> = {
   country: Infinity,
 };
 
-/** What the reports of a story so far require of the next one. */
-export interface StoryLimits {
-  startedAt: number;
-  maxDeathCount: number;
-  /** The first of the most precisely located reports. */
-  locatedReport: WorldEvent;
-}
+type ToponymEvent = WorldEvent &
+  Coordinates & { locationName: string; locationPrecision: LocationPrecision };
 
-const getRadiusKm = ({ locationPrecision }: WorldEvent): number =>
-  LOCATION_RADIUS_KM[locationPrecision ?? 'country'];
-
-const hasToponym = (
-  event: WorldEvent,
-): event is WorldEvent & Coordinates & { locationName: string } =>
-  event.locationName !== null &&
-  event.lat !== null &&
-  event.locationPrecision !== 'country';
+const hasToponym = (event: WorldEvent): event is ToponymEvent =>
+  event.locationName !== null && event.locationPrecision !== 'country';
 
 /** Parses neither title, so it can run before they are compared. */
 export const haveDistantLocations = (
   first: WorldEvent,
   second: WorldEvent,
-): boolean =>
-  first.locationName !== second.locationName &&
-  hasToponym(first) &&
-  hasToponym(second) &&
-  computeDistanceKm(first, second) > getRadiusKm(first) + getRadiusKm(second) &&
-  // The analysis chose one of the locations that the title names.
-  !(
-    first.title.includes(second.locationName) &&
-    second.title.includes(first.locationName)
-  );
-
-export const createStoryLimits = (firstReport: WorldEvent): StoryLimits => ({
-  startedAt: firstReport.publishedAt,
-  maxDeathCount: firstReport.deathCount ?? 0,
-  locatedReport: firstReport,
-});
-
-export const extendStoryLimits = (
-  { startedAt, maxDeathCount, locatedReport }: StoryLimits,
-  report: WorldEvent,
-): StoryLimits => ({
-  startedAt,
-  maxDeathCount: Math.max(maxDeathCount, report.deathCount ?? 0),
-  locatedReport:
-    getRadiusKm(report) < getRadiusKm(locatedReport) ? report : locatedReport,
-});
-
-export const isWithinStoryLimits = (
-  report: WorldEvent,
-  limits: StoryLimits,
 ): boolean => {
-  const hasLowerCount =
-    report.deathCount !== null && report.deathCount < limits.maxDeathCount;
+  if (
+    first.locationName === second.locationName ||
+    !hasToponym(first) ||
+    !hasToponym(second)
+  ) {
+    return false;
+  }
+  const maxDistanceKm =
+    LOCATION_RADIUS_KM[first.locationPrecision] +
+    LOCATION_RADIUS_KM[second.locationPrecision];
+  // The latitudes decide most pairs without trigonometry.
+  const isDistant =
+    Math.abs(first.lat - second.lat) * KM_PER_DEGREE > maxDistanceKm ||
+    computeDistanceKm(first, second) > maxDistanceKm;
+  // Of the two locations in each title, the analysis can have chosen either.
   return (
-    report.publishedAt - limits.startedAt <=
-      (hasLowerCount ? MAX_LOWER_COUNT_DELAY_MS : MAX_STORY_SPAN_MS) &&
-    !haveDistantLocations(report, limits.locatedReport)
+    isDistant &&
+    !(
+      first.title.includes(second.locationName) &&
+      second.title.includes(first.locationName)
+    )
+  );
+};
+
+/** Applies the limits on a story's duration, death count and area. `earlierReports` is oldest first. */
+export const canJoinStory = (
+  report: WorldEvent,
+  earlierReports: readonly WorldEvent[],
+): boolean => {
+  const delayMs = report.publishedAt - earlierReports[0].publishedAt;
+  if (delayMs > MAX_STORY_SPAN_MS) {
+    return false;
+  }
+  const { deathCount } = report;
+  const hasLateLowerCount =
+    delayMs > MAX_LOWER_COUNT_DELAY_MS &&
+    deathCount !== null &&
+    earlierReports.some(earlier => (earlier.deathCount ?? 0) > deathCount);
+  // Without this, a report that names only the country would link two cities.
+  const firstCityReport = earlierReports.find(
+    earlier => earlier.locationPrecision === 'city',
+  );
+  return (
+    !hasLateLowerCount &&
+    !(firstCityReport && haveDistantLocations(report, firstCityReport))
   );
 };

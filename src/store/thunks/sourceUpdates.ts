@@ -6,8 +6,9 @@ import { ingestFeatures } from '../../domain/map/ingestFeatures';
 import type { IngestContext } from '../../types/ingest.types';
 import type { EventResponse, MapResponse } from '../../types/source.types';
 import type { SourceDefinition } from '../../types/sourceStatus.types';
-import { runStepsInTasks, type Steps } from '../../utils/steps';
+import type { Steps } from '../../utils/steps';
 import type { SourceUpdate } from '../actions';
+import type { UngroupedUpdate } from '../ingestQueue';
 import { selectEvaluatedAt } from '../selectors/sourceSelectors';
 import type { AppThunk, RootState } from '../store.types';
 
@@ -15,19 +16,25 @@ type UpdateCreator<Response> = (
   state: RootState,
   response: Response,
   context: IngestContext,
-) => Steps<SourceUpdate>;
+) => Steps<UngroupedUpdate>;
 
 function* createNewsUpdate(
   state: RootState,
   response: EventResponse,
   context: IngestContext,
-): Steps<SourceUpdate> {
-  const { cache, validCount, keptCount, seenRecords, skipReasons } =
-    yield* ingestNewsInSteps(state.events, response, {
-      ...context,
-      watchlist: state.watchlist.items,
-      seenRecords: state.seenRecords.bySourceId[context.source.id],
-    });
+): Steps<UngroupedUpdate> {
+  const {
+    cache,
+    changedEventIds,
+    validCount,
+    keptCount,
+    seenRecords,
+    skipReasons,
+  } = yield* ingestNewsInSteps(state.events, response, {
+    ...context,
+    watchlist: state.watchlist.items,
+    seenRecords: state.seenRecords.bySourceId[context.source.id],
+  });
   const coverageUpdate = createCoverageUpdate(state.sources, response, context);
 
   return {
@@ -39,6 +46,7 @@ function* createNewsUpdate(
     }),
     skipReasons: [...response.skipReasons, ...skipReasons],
     cursor: response.cursor,
+    changedEventIds,
     eventCache: pruneEventCache(
       cache,
       coverageUpdate.evaluatedAt ?? selectEvaluatedAt(state) ?? context.now,
@@ -50,9 +58,9 @@ function* createMapUpdate(
   state: RootState,
   response: MapResponse,
   context: IngestContext,
-): Steps<SourceUpdate> {
+): Steps<UngroupedUpdate> {
   const { source, now } = context;
-  const hazardResult = yield* ingestHazards(state.events, response, context);
+  const hazardResult = ingestHazards(state.events, response, context);
   yield;
   const features = response.features.map(feature => {
     const eventId = hazardResult.eventIdsByRecordId.get(feature.eventId ?? '');
@@ -81,6 +89,7 @@ function* createMapUpdate(
       hazardResult.cache,
       selectEvaluatedAt(state) ?? now,
     ),
+    changedEventIds: hazardResult.changedEventIds,
     features: featureResult.features,
   };
 }
@@ -91,28 +100,25 @@ function* createMapUpdate(
  */
 const createIngestThunk =
   <Response>(createUpdate: UpdateCreator<Response>) =>
-  <Result>(
+  (
     source: SourceDefinition,
     response: Response,
-    storeUpdate: (update: SourceUpdate) => Result,
-  ): AppThunk<Promise<Result>> =>
+    storeUpdate: (update: SourceUpdate) => void,
+    signal?: AbortSignal,
+  ): AppThunk<Promise<void>> =>
   (_dispatch, getState, { clock, enqueueIngest, yieldToEventLoop }) =>
-    enqueueIngest(async () => {
-      let state: RootState;
-      let update: SourceUpdate;
-      // Parsing the response and rendering the update each get a task of their own.
-      await yieldToEventLoop();
-      // The queue excludes other responses, but the reader can delete events between two steps.
-      do {
-        state = getState();
-        update = await runStepsInTasks(
-          createUpdate(state, response, { source, now: clock.getNow() }),
-          yieldToEventLoop,
-        );
-        await yieldToEventLoop();
-      } while (getState().events !== state.events);
-      return storeUpdate(update);
-    });
+    enqueueIngest(
+      {
+        signal,
+        storeUpdate,
+        createUpdate: events =>
+          createUpdate({ ...getState(), events }, response, {
+            source,
+            now: clock.getNow(),
+          }),
+      },
+      { getEventCache: () => getState().events, yieldToEventLoop },
+    );
 
 export const ingestNewsResponse = createIngestThunk(createNewsUpdate);
 

@@ -3,19 +3,22 @@ import {
   isIncident,
   MIN_MAJOR_DEATH_COUNT,
 } from '../../events/eventPredicates';
-import { hasSharedTerm } from './extractTerms';
+import { hasTerm, listSharedKinds } from './extractTerms';
 import type { ReportProfile } from './reportProfile';
 
 const MIN_DAILY_INTERVAL_MS = 18 * HOUR_MS;
 
 /** Countries and parties identify no story, and a generic term or a toponym only an incident. */
-const shareSubject = (first: ReportProfile, second: ReportProfile): boolean =>
-  hasSharedTerm(first.titleTerms, second.titleTerms, 'specific') ||
-  (isIncident(first.event) &&
-    isIncident(second.event) &&
-    (hasSharedTerm(first.titleTerms, second.titleTerms, 'generic') ||
-      hasSharedTerm(first.titleTerms, second.titleTerms, 'toponym')) &&
-    first.event.category === second.event.category);
+const shareSubject = (first: ReportProfile, second: ReportProfile): boolean => {
+  const sharedKinds = listSharedKinds(first.titleTerms, second.titleTerms);
+  return (
+    sharedKinds.includes('specific') ||
+    ((sharedKinds.includes('generic') || sharedKinds.includes('toponym')) &&
+      isIncident(first.event) &&
+      isIncident(second.event) &&
+      first.event.category === second.event.category)
+  );
+};
 
 const hasOwnNumber = (report: ReportProfile, other: ReportProfile): boolean =>
   report.numbers.some(number => !other.numbers.includes(number));
@@ -34,7 +37,7 @@ const areDailyStrikes = (
   later.event.deathCount !== null &&
   earlier.event.deathCount !== later.event.deathCount &&
   earlier.event.deathCount < MIN_MAJOR_DEATH_COUNT &&
-  !later.titleTerms.terms.includes('rise');
+  !hasTerm(later.titleTerms, 'rise');
 
 /** A daily war bulletin repeats its wording and changes only its figures. */
 const areSeriesInstallments = (
@@ -60,12 +63,13 @@ const hasOwnNames = (
   { event, titleTerms }: ReportProfile,
   other: ReportProfile,
 ): boolean => {
+  const [firstTerm] = titleTerms.terms;
   const names = event.title.match(/ [A-Z]\w+/g) ?? [];
   return (
     names.length > 0 &&
     names.every(name => !other.event.title.includes(name.trim())) &&
-    (titleTerms.kinds[0] === 'generic' ||
-      !other.titleTerms.terms.includes(titleTerms.terms[0]))
+    (titleTerms.kindsByTerm.get(firstTerm) === 'generic' ||
+      !hasTerm(other.titleTerms, firstTerm))
   );
 };
 

@@ -2,6 +2,7 @@ import type { WorldEvent } from '../../../types/event.types';
 import { isEarthquake, isHazard } from '../../events/eventPredicates';
 import { createReportIndex } from './createReportIndex';
 import { findEarthquakeMatches } from './findEarthquakeMatches';
+import { findMatchingReport } from './findMatchingReport';
 
 /** The stop words and synonyms are English. */
 const hasComparableTitle = (event: WorldEvent): boolean =>
@@ -11,20 +12,30 @@ const hasComparableTitle = (event: WorldEvent): boolean =>
 export const createEventIndex = () => {
   const reportIndex = createReportIndex();
   const earthquakes: WorldEvent[] = [];
+  let hasReports = false;
 
   return {
     addEvent: (event: WorldEvent): void => {
       if (hasComparableTitle(event)) {
         reportIndex.addReport(event);
+        hasReports = true;
       } else if (isEarthquake(event)) {
         earthquakes.push(event);
       }
     },
 
-    /** Returns the indexed events that tell the story of `event`, the likeliest first. */
-    findMatches: (event: WorldEvent): WorldEvent[] =>
-      findEarthquakeMatches(event, earthquakes).concat(
-        hasComparableTitle(event) ? reportIndex.findMatches(event) : [],
-      ),
+    /** Returns the likeliest indexed event that is acceptable and tells the story of `event`. */
+    findMatch: (
+      event: WorldEvent,
+      isAcceptable: (match: WorldEvent) => boolean,
+    ): WorldEvent | undefined =>
+      findEarthquakeMatches(event, earthquakes).find(isAcceptable) ??
+      (hasReports && hasComparableTitle(event)
+        ? findMatchingReport(
+            event,
+            reportIndex.listCandidates(event),
+            isAcceptable,
+          )
+        : undefined),
   };
 };

@@ -1,33 +1,21 @@
 import type { WorldEvent } from '../../../types/event.types';
 import { appendToGroup } from '../../../utils/collections';
-import {
-  createStoryLimits,
-  extendStoryLimits,
-  isWithinStoryLimits,
-  type StoryLimits,
-} from '../storyLimits';
+import { canJoinStory } from '../storyLimits';
 import { createEventIndex } from './createEventIndex';
 
-/** Holds the stories of the events added so far, oldest first. */
+/** Holds the stories of the events added so far, which must be added oldest first. */
 export const createStoryIndex = () => {
   const eventIndex = createEventIndex();
   const eventsByStoryId = new Map<string, WorldEvent[]>();
-  const limitsByStoryId = new Map<string, StoryLimits>();
 
   /** False for a story whose first report was not added, since that report is too old. */
-  const canJoinStory = (event: WorldEvent, storyId: string): boolean => {
-    const limits = limitsByStoryId.get(storyId);
-    return limits !== undefined && isWithinStoryLimits(event, limits);
+  const acceptsEvent = (storyId: string, event: WorldEvent): boolean => {
+    const reports = eventsByStoryId.get(storyId);
+    return reports?.[0].id === storyId && canJoinStory(event, reports);
   };
 
   return {
     addEvent: (event: WorldEvent): void => {
-      const limits = limitsByStoryId.get(event.storyId);
-      if (limits) {
-        limitsByStoryId.set(event.storyId, extendStoryLimits(limits, event));
-      } else if (event.storyId === event.id) {
-        limitsByStoryId.set(event.storyId, createStoryLimits(event));
-      }
       appendToGroup(eventsByStoryId, event.storyId, event);
       eventIndex.addEvent(event);
     },
@@ -36,12 +24,10 @@ export const createStoryIndex = () => {
       eventsByStoryId.get(storyId) ?? [],
 
     hasValidStoryId: (event: WorldEvent): boolean =>
-      event.storyId === event.id || canJoinStory(event, event.storyId),
+      event.storyId === event.id || acceptsEvent(event.storyId, event),
 
     findStoryId: (event: WorldEvent): string =>
-      eventIndex
-        .findMatches(event)
-        .find(({ storyId }) => canJoinStory(event, storyId))?.storyId ??
-      event.id,
+      eventIndex.findMatch(event, ({ storyId }) => acceptsEvent(storyId, event))
+        ?.storyId ?? event.id,
   };
 };

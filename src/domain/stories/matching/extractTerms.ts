@@ -13,10 +13,10 @@ import {
 type TermKind =
   'country' | 'actor' | 'toponym' | 'number' | 'generic' | 'specific';
 
-/** Distinct terms, in parallel arrays. */
 export interface TermSet {
+  /** Distinct, in the order of the text. */
   terms: string[];
-  kinds: TermKind[];
+  kindsByTerm: Map<string, TermKind>;
   totalWeight: number;
 }
 
@@ -47,10 +47,16 @@ const stemWord = (word: string): string => {
   return word.slice(0, Math.min(word.length - suffix.length, MAX_STEM_LENGTH));
 };
 
+const createTermSet = (): TermSet => ({
+  terms: [],
+  kindsByTerm: new Map(),
+  totalWeight: 0,
+});
+
 const addTerm = (termSet: TermSet, term: string, kind: TermKind): void => {
-  if (!termSet.terms.includes(term)) {
+  if (!termSet.kindsByTerm.has(term)) {
     termSet.terms.push(term);
-    termSet.kinds.push(kind);
+    termSet.kindsByTerm.set(term, kind);
     termSet.totalWeight += TERM_WEIGHTS[kind];
   }
 };
@@ -88,7 +94,7 @@ export const extractTerms = (
   { words, mentions }: ParsedText,
   wordCount = words.length,
 ): TermSet => {
-  const termSet: TermSet = { terms: [], kinds: [], totalWeight: 0 };
+  const termSet = createTermSet();
   let mentionIndex = 0;
   let wordIndex = 0;
   while (wordIndex < wordCount) {
@@ -105,44 +111,39 @@ export const extractTerms = (
 };
 
 export const mergeTerms = (first: TermSet, second: TermSet): TermSet => {
-  const merged = {
-    terms: first.terms.slice(),
-    kinds: first.kinds.slice(),
-    totalWeight: first.totalWeight,
-  };
-  second.terms.forEach((term, index) =>
-    addTerm(merged, term, second.kinds[index]),
-  );
+  if (second.terms.length === 0) {
+    return first;
+  }
+  const merged = createTermSet();
+  first.kindsByTerm.forEach((kind, term) => addTerm(merged, term, kind));
+  second.kindsByTerm.forEach((kind, term) => addTerm(merged, term, kind));
   return merged;
 };
 
 export const listTerms = (
-  { terms, kinds }: TermSet,
+  { terms, kindsByTerm }: TermSet,
   kind: TermKind,
-): string[] => terms.filter((_term, index) => kinds[index] === kind);
+): string[] => terms.filter(term => kindsByTerm.get(term) === kind);
 
-export const hasSharedTerm = (
-  first: TermSet,
-  second: TermSet,
-  kind: TermKind,
-): boolean =>
-  first.terms.some(
-    (term, index) => first.kinds[index] === kind && second.terms.includes(term),
-  );
+export const hasTerm = ({ kindsByTerm }: TermSet, term: string): boolean =>
+  kindsByTerm.has(term);
 
-const computeSharedWeight = (first: TermSet, second: TermSet): number => {
-  let weight = 0;
-  for (let index = 0; index < first.terms.length; index++) {
-    if (second.terms.includes(first.terms[index])) {
-      weight += TERM_WEIGHTS[first.kinds[index]];
-    }
-  }
-  return weight;
-};
+/** Returns the kind of each term that both sets have. */
+export const listSharedKinds = (first: TermSet, second: TermSet): TermKind[] =>
+  first.terms
+    .map(term => second.kindsByTerm.get(term))
+    .filter(kind => kind !== undefined);
 
 /** Returns the share of their weight, from 0 to 1, that two term sets have in common. */
 export const computeSimilarity = (first: TermSet, second: TermSet): number => {
-  const sharedWeight = computeSharedWeight(first, second);
+  const { terms } = first;
+  let sharedWeight = 0;
+  for (let index = 0; index < terms.length; index++) {
+    const kind = second.kindsByTerm.get(terms[index]);
+    if (kind !== undefined) {
+      sharedWeight += TERM_WEIGHTS[kind];
+    }
+  }
   return sharedWeight === 0
     ? 0
     : sharedWeight / Math.sqrt(first.totalWeight * second.totalWeight);

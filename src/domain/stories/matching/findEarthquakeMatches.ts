@@ -8,7 +8,8 @@ import {
 } from '../../events/eventPredicates';
 import { computeDistanceKm } from '../../geo/distance';
 import { MAX_STORY_SPAN_MS } from '../storyLimits';
-import { getParsedTitle, getReportProfile } from './reportProfile';
+import { hasTerm } from './extractTerms';
+import { getReportProfile, getTitleTerms } from './reportProfile';
 
 const MAX_SWARM_DISTANCE_KM = 150;
 const MAX_SWARM_SPAN_MS = DAY_MS;
@@ -43,10 +44,7 @@ const findReportedEarthquakes = (
       countryCode === report.countryCode &&
       report.publishedAt - publishedAt <= MAX_STORY_SPAN_MS,
   );
-  if (
-    candidates.length === 0 ||
-    !getParsedTitle(report).terms.terms.includes('quake')
-  ) {
+  if (candidates.length === 0 || !hasTerm(getTitleTerms(report), 'quake')) {
     return [];
   }
   const magnitude = getReportProfile(report).numbers.find(

@@ -1,5 +1,7 @@
+import { MAX_EVENT_COUNT } from '../../../config/events';
 import type { WorldEvent } from '../../../types/event.types';
 import { memoizeByObject } from '../../../utils/memoizeByObject';
+import { memoizeByText } from '../../../utils/memoizeByText';
 import { MAJOR_WAR_COUNTRIES } from '../../headlines/location/countryGroups';
 import { parseSummary, parseTitle } from '../../headlines/parseHeadline';
 import { findMainClauseEnd } from '../../headlines/text/mainClause';
@@ -19,20 +21,31 @@ export interface ReportProfile {
   /** The terms of the title and of the summary's lead. */
   textTerms: TermSet;
   numbers: number[];
+  countryTerms: string[];
   isWarReport: boolean;
   /** Keys of `DISASTER_KINDS`. Empty outside `disaster`. */
   disasterKinds: string[];
 }
 
-export const getParsedTitle = memoizeByObject((event: WorldEvent) => {
-  const { words, mentions } = parseTitle(event.title);
+// These caches are keyed by text, because an event is copied whenever its story changes.
+export const getParsedTitle = memoizeByText(title => {
+  const { words, mentions } = parseTitle(title);
   return { words, mentions, terms: extractTerms({ words, mentions }) };
-});
+}, MAX_EVENT_COUNT);
+
+const getSummaryTerms = memoizeByText(
+  summary => extractTerms(parseSummary(summary)),
+  MAX_EVENT_COUNT,
+);
+
+export const getTitleTerms = memoizeByObject(
+  (event: WorldEvent) => getParsedTitle(event.title).terms,
+);
 
 /** Computed only for the few reports whose titles are similar enough to score. */
 export const getReportProfile = memoizeByObject(
   (event: WorldEvent): ReportProfile => {
-    const title = getParsedTitle(event);
+    const title = getParsedTitle(event.title);
     const mainClauseEnd = findMainClauseEnd(title.words);
     const { disasterKinds } = getStoryVocabulary();
     return {
@@ -42,11 +55,9 @@ export const getReportProfile = memoizeByObject(
         mainClauseEnd < title.words.length
           ? extractTerms(title, mainClauseEnd)
           : title.terms,
-      textTerms: mergeTerms(
-        title.terms,
-        extractTerms(parseSummary(event.summary)),
-      ),
+      textTerms: mergeTerms(title.terms, getSummaryTerms(event.summary)),
       numbers: listTerms(title.terms, 'number').map(Number),
+      countryTerms: listTerms(title.terms, 'country'),
       isWarReport:
         event.category === 'conflict' &&
         MAJOR_WAR_COUNTRIES.has(event.countryCode),

@@ -3,7 +3,7 @@ import {
   isIncident,
   MIN_MAJOR_DEATH_COUNT,
 } from '../../events/eventPredicates';
-import { computeSimilarity, listTerms } from './extractTerms';
+import { computeSimilarity, hasTerm } from './extractTerms';
 import type { ReportProfile } from './reportProfile';
 
 /** True counts as 1. */
@@ -86,8 +86,8 @@ const namesOwnCountry = (
   report: ReportProfile,
   other: ReportProfile,
 ): boolean =>
-  listTerms(report.titleTerms, 'country').some(
-    countryCode => !other.textTerms.terms.includes(countryCode),
+  report.countryTerms.some(
+    countryCode => !hasTerm(other.textTerms, countryCode),
   );
 
 const nameDifferentCountries: Feature = (earlier, later) =>
@@ -99,22 +99,25 @@ const lackSummaries: Feature = (earlier, later) =>
 
 const BASE_SCORE = -2.4;
 
-export const FEATURE_WEIGHTS: readonly [feature: Feature, weight: number][] = [
-  [compareTitles, 2.9],
-  [compareMainClauses, 1],
-  [compareTexts, 5.8],
-  [shareDistinctiveCount, 2],
-  [haveMatchingDeathCounts, 1],
-  [areIncidents, 0.9],
-  [areRareIncidents, 0.8],
-  [sharePublisher, -0.5],
-  [lackSummaries, -0.5],
-  [hasFallingDeathCount, -0.8],
-  [includeWarReport, -0.8],
-  [haveDifferentCountries, -0.9],
-  [nameDifferentCountries, -2.2],
-  [countDaysApart, -2.2],
-  [includeCommentary, -3],
+export const WEIGHTED_FEATURES: readonly {
+  compute: Feature;
+  weight: number;
+}[] = [
+  { compute: compareTitles, weight: 2.9 },
+  { compute: compareMainClauses, weight: 1 },
+  { compute: compareTexts, weight: 5.8 },
+  { compute: shareDistinctiveCount, weight: 2 },
+  { compute: haveMatchingDeathCounts, weight: 1 },
+  { compute: areIncidents, weight: 0.9 },
+  { compute: areRareIncidents, weight: 0.8 },
+  { compute: sharePublisher, weight: -0.5 },
+  { compute: lackSummaries, weight: -0.5 },
+  { compute: hasFallingDeathCount, weight: -0.8 },
+  { compute: includeWarReport, weight: -0.8 },
+  { compute: haveDifferentCountries, weight: -0.9 },
+  { compute: nameDifferentCountries, weight: -2.2 },
+  { compute: countDaysApart, weight: -2.2 },
+  { compute: includeCommentary, weight: -3 },
 ];
 
 /** Returns a score above 0 for two reports of one story. */
@@ -122,8 +125,8 @@ export const scoreMatch = (
   earlier: ReportProfile,
   later: ReportProfile,
 ): number =>
-  FEATURE_WEIGHTS.reduce(
-    (score, [feature, weight]) =>
-      score + weight * Number(feature(earlier, later)),
+  WEIGHTED_FEATURES.reduce(
+    (score, { compute, weight }) =>
+      score + weight * Number(compute(earlier, later)),
     BASE_SCORE,
   );

@@ -1,16 +1,13 @@
 import { EMPTY_EVENT_CACHE } from '../../../../src/domain/events/eventCache';
 import { ingestHazards } from '../../../../src/domain/events/ingestHazards';
-import { runSteps } from '../../../../src/utils/steps';
 import { DAY_MS, HOUR_MS } from '../../../../src/utils/time';
 import { buildEvent, buildHazardRecord, NOW } from '../../../builders';
 
 const ingestDay = (hazards, cache = EMPTY_EVENT_CACHE) =>
-  runSteps(
-    ingestHazards(
-      cache,
-      { hazards, completeSince: NOW - DAY_MS },
-      { source: { id: 'usgs' }, now: NOW },
-    ),
+  ingestHazards(
+    cache,
+    { hazards, completeSince: NOW - DAY_MS },
+    { source: { id: 'usgs' }, now: NOW },
   );
 
 it('keeps distinct hazards that share a title', () => {

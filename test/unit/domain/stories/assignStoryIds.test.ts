@@ -1,9 +1,8 @@
 import fc from 'fast-check';
-import { applyEventChanges } from '../../../../src/domain/events/applyEventChanges';
 import { groupStories } from '../../../../src/domain/stories/groupStories';
 import * as scoring from '../../../../src/domain/stories/matching/scoreMatch';
-import { runSteps } from '../../../../src/utils/steps';
 import {
+  applyChanges,
   buildReport,
   deliverEvents,
   listStoryIndexes,
@@ -42,12 +41,10 @@ it('names a story after its next report when the first is removed', () => {
     buildReport(FERRY_TITLE, hour),
   );
 
-  const events = runSteps(
-    applyEventChanges(
-      deliverEvents([first, second, third]),
-      [],
-      new Set([first.id]),
-    ),
+  const events = applyChanges(
+    deliverEvents([first, second, third]),
+    [],
+    [first.id],
   );
 
   expect(events.map(event => event.storyId)).toEqual([second.id, second.id]);
@@ -108,14 +105,14 @@ it('gives the same stories in any order of arrival', () => {
   );
 });
 
-it('scores at most 8 pairs for each of 300 near-identical headlines', () => {
+it('scores at most 4 pairs for each of 300 near-identical headlines', () => {
   const reports = Array.from({ length: 300 }, (_, index) =>
     buildReport(`Drone strike hits depot D${index} in Odesa`, index / 60),
   );
   const scoreMatch = jest.spyOn(scoring, 'scoreMatch');
 
-  runSteps(applyEventChanges([], reports));
+  applyChanges([], reports);
 
   expect(scoreMatch.mock.calls.length).toBeGreaterThan(0);
-  expect(scoreMatch.mock.calls.length).toBeLessThanOrEqual(8 * 300);
+  expect(scoreMatch.mock.calls.length).toBeLessThanOrEqual(4 * 300);
 });

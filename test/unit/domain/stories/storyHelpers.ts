@@ -1,5 +1,6 @@
 import { createArticle } from '../../../../src/domain/events/createArticle';
 import { applyEventChanges } from '../../../../src/domain/events/applyEventChanges';
+import { assignStoryIds } from '../../../../src/domain/stories/assignStoryIds';
 import type { WorldEvent } from '../../../../src/types/event.types';
 import { runSteps } from '../../../../src/utils/steps';
 import { HOUR_MS } from '../../../../src/utils/time';
@@ -19,12 +20,22 @@ export const buildReport = (
   return { ...event, sourceDomain: `${event.id}.example`, ...overrides };
 };
 
+export const applyChanges = (
+  stored: WorldEvent[],
+  savedEvents: WorldEvent[],
+  removedIds: string[] = [],
+): WorldEvent[] => {
+  const { items, changedEventIds } = applyEventChanges(
+    stored,
+    savedEvents,
+    new Set(removedIds),
+  );
+  return runSteps(assignStoryIds(items, new Set(changedEventIds)));
+};
+
 /** Delivers `events` one at a time, and returns the cache. */
 export const deliverEvents = (events: WorldEvent[]): WorldEvent[] =>
-  events.reduce(
-    (stored, event) => runSteps(applyEventChanges(stored, [event])),
-    [],
-  );
+  events.reduce((stored, event) => applyChanges(stored, [event]), []);
 
 /** Returns, for each of `events`, the index of its story's first report. */
 export const listStoryIndexes = (

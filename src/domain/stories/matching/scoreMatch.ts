@@ -23,9 +23,15 @@ const areCloseCounts = (first: number, second: number): boolean =>
 const compareTitles: Feature = (earlier, later) =>
   computeSimilarity(earlier.titleTerms, later.titleTerms);
 
-/** A consequence repeats its incident as background: "Town mourns after ferry sinks". */
 const compareMainClauses: Feature = (earlier, later) =>
   computeSimilarity(earlier.mainTerms, later.mainTerms);
+
+/** A consequence repeats its incident only as background: "Town mourns after ferry sinks". */
+const reportsConsequence: Feature = (earlier, later) =>
+  isIncident(earlier.event) &&
+  !isIncident(later.event) &&
+  later.mainTerms !== later.titleTerms &&
+  computeSimilarity(later.mainTerms, earlier.titleTerms) === 0;
 
 const compareTexts: Feature = (earlier, later) =>
   computeSimilarity(earlier.textTerms, later.textTerms);
@@ -115,6 +121,7 @@ export const WEIGHTED_FEATURES: readonly {
   { compute: hasFallingDeathCount, weight: -0.8 },
   { compute: includeWarReport, weight: -0.8 },
   { compute: haveDifferentCountries, weight: -0.9 },
+  { compute: reportsConsequence, weight: -2 },
   { compute: nameDifferentCountries, weight: -2.2 },
   { compute: countDaysApart, weight: -2.2 },
   { compute: includeCommentary, weight: -3 },

@@ -1,5 +1,11 @@
 import type { WorldEvent } from '../../../../src/types/event.types';
-import { buildReport, listStoryIndexes, shareStory } from './storyHelpers';
+import {
+  applyChanges,
+  buildReport,
+  deliverEvents,
+  listStoryIndexes,
+  shareStory,
+} from './storyHelpers';
 
 const buildEarthquake = (
   magnitude: number,
@@ -74,6 +80,20 @@ describe('a swarm', () => {
     expect(shareStory(buildEarthquake(6.1), buildEarthquake(4.6, 1))).toBe(
       false,
     );
+  });
+
+  it('loses an earthquake whose severity is revised upward', () => {
+    const stored = deliverEvents([
+      buildEarthquake(4.6),
+      buildEarthquake(5.1, 1),
+    ]);
+
+    const [revised] = applyChanges(stored, [{ ...stored[0], severity: 3 }]);
+
+    expect([stored[0].storyId, revised.storyId]).toEqual([
+      stored[1].id,
+      revised.id,
+    ]);
   });
 
   it('ends 24 hours after its first earthquake', () => {

@@ -34,15 +34,12 @@ it.each([
 });
 
 it.each([
-  ['an explainer', 'Why do ferries keep capsizing in Indonesia?'],
-  [
-    'a consequence',
-    'Port chief resigns over inspections after ferry capsizes off Lombok',
-  ],
-])('separates %s from its incident', (_description, title) => {
-  expect(shareStory(buildReport(FERRY_TITLE), buildReport(title, 12))).toBe(
-    false,
-  );
+  ['an explainer', 'Why do ferries keep capsizing off Lombok?', 1],
+  ['a consequence', 'Port chief resigns after ferry capsizes off Lombok', 2],
+])('separates %s from its incident', (_description, title, severity) => {
+  expect(
+    shareStory(buildReport(FERRY_TITLE), buildReport(title, 6, { severity })),
+  ).toBe(false);
 });
 
 it('separates the installments of a daily series', () => {

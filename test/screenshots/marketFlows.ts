@@ -29,7 +29,21 @@ const screenshotMissingQuote = async (app: Driver, scenario: string) => {
   await app.takeScreenshot(`instrument-${scenario}`);
 };
 
+const screenshotShipping = async (app: Driver, scenario: string) => {
+  await app.openTab('Markets');
+  await app.takeTallScreenshot(`markets-list-${scenario}`, 2000);
+  await app.pressKey('shipping.names.chokepoint6');
+  await app.takeTallScreenshot(`chokepoint-${scenario}`, 1500);
+};
+
+const screenshotMissingShipping = async (app: Driver, scenario: string) => {
+  await app.openTab('Markets');
+  await app.takeScreenshot(`markets-list-${scenario}`);
+};
+
 export const MARKET_FLOWS: Flow[] = [
+  ['shipping', screenshotShipping, ['default', 'degraded', 'offline']],
+  ['missing shipping', screenshotMissingShipping, ['slow', 'failing']],
   ['markets', screenshotMarkets, ['default']],
   ['month chart', screenshotMonthChart, ['stale', 'offline']],
   ['missing quote', screenshotMissingQuote, ['slow', 'failing']],

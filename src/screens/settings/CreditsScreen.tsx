@@ -19,7 +19,9 @@ export const CreditsScreen = () => {
   const { formatList } = useFormatters();
   const { openUrl } = useLinks();
   const navigation = useAppNavigation();
-  const names = formatList(FEED_SOURCES.map(({ name }) => name));
+  const names = formatList([
+    ...new Set(FEED_SOURCES.map(({ publisher }) => publisher)),
+  ]);
 
   return (
     <ScreenLayout title={t('settings.credits.title')} hidesOfflineBanner>

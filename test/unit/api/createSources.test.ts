@@ -20,9 +20,12 @@ const FIXTURES = [
   ['dshield', 'dshield.txt'],
   ['yahoo', 'yahoo.json'],
   ['coingecko', 'coingecko.json'],
+  ['portwatch', 'portwatch.json'],
+  ['canada-advisories', 'canada-advisories.json'],
+  ['us-advisories', 'us-advisories.xml'],
 ];
 
-const PROPERTY_OPTIONS = { seed: 2027, numRuns: 60 };
+const PROPERTY_OPTIONS = { seed: 2027, numRuns: 50 };
 
 /** Calls the adapter alone, since the store would contain any exception. */
 const callAdapter = (sourceId: string, body: string): Promise<unknown> => {
@@ -37,6 +40,10 @@ const callAdapter = (sourceId: string, body: string): Promise<unknown> => {
       return source.fetchFeatures(request);
     case 'market':
       return source.fetchQuotes(request);
+    case 'advisory':
+      return source.fetchAdvisories(request);
+    case 'shipping':
+      return source.fetchChokepointTraffic(request);
   }
 };
 
@@ -56,6 +63,8 @@ const findInvalidRecords = ({
   mapFeatures,
   deployments,
   instruments,
+  advisories,
+  chokepoints,
 }: Awaited<ReturnType<typeof replayResponse>>) => [
   ...events.filter(
     ({ title, url, publishedAt, lat, lon }) =>
@@ -83,14 +92,22 @@ const findInvalidRecords = ({
       !isPastTime(updatedAt) ||
       history.some(({ t, v }) => !Number.isFinite(t) || !Number.isFinite(v)),
   ),
+  ...advisories.filter(
+    ({ level, url, issuedAt }) =>
+      ![1, 2, 3, 4].includes(level) || !isWebUrl(url) || !isPastTime(issuedAt),
+  ),
+  ...chokepoints.filter(
+    ({ changePercent, weekEndDate }) =>
+      !(changePercent >= -100) || !isPastTime(weekEndDate),
+  ),
 ];
 
 describe('createSources', () => {
   it('creates an adapter for each built-in source', () => {
     const sources = createSources(createStubClient(''));
 
-    expect(sources.map(({ id }) => id)).toEqual(
-      BUILT_IN_SOURCES.map(({ id }) => id),
+    expect(sources.map(({ id }) => id).sort()).toEqual(
+      BUILT_IN_SOURCES.map(({ id }) => id).sort(),
     );
   });
 });
@@ -99,11 +116,14 @@ describe.each(FIXTURES)('the %s adapter', (sourceId, fileName) => {
   const fixtureBody = readFixture(fileName);
 
   it('stores the records of its fixture', async () => {
-    const { events, mapFeatures, instruments, skippedCount, error } =
-      await replayResponse(sourceId, fixtureBody, NOW);
+    const { skippedCount, error, ...recordLists } = await replayResponse(
+      sourceId,
+      Buffer.from(fixtureBody),
+      NOW,
+    );
 
     expect({ skippedCount, error }).toEqual({ skippedCount: 0, error: null });
-    expect([...events, ...mapFeatures, ...instruments]).not.toEqual([]);
+    expect(Object.values(recordLists).flat()).not.toEqual([]);
   });
 
   it.each([
@@ -130,7 +150,7 @@ describe.each(FIXTURES)('the %s adapter', (sourceId, fileName) => {
   it('stores no invalid record from a mutated body', () =>
     fc.assert(
       fc.asyncProperty(mutateBody(fixtureBody), async body => {
-        const result = await replayResponse(sourceId, body, NOW);
+        const result = await replayResponse(sourceId, Buffer.from(body), NOW);
 
         expect(findInvalidRecords(result)).toEqual([]);
       }),

@@ -67,6 +67,14 @@ describe('createEonetSource', () => {
     });
   });
 
+  it('does not link to IRWIN, which needs a sign-in', async () => {
+    const sources = [{ id: 'IRWIN', url: 'https://fires.example/sign-in' }];
+
+    const { features } = await fetchEvent({ ...WILDFIRE, sources });
+
+    expect(features).toMatchObject([{ url: null }]);
+  });
+
   it('skips a wildfire without a geometry', async () => {
     expect(await fetchEvent({ ...WILDFIRE, geometry: [] })).toMatchObject({
       features: [],

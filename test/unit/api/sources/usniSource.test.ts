@@ -63,6 +63,8 @@ describe('createUsniSource', () => {
   it.each([
     ['Eastern Mediterranean', 'levant'],
     ['Caribbean', 'caribbean'],
+    ['St. Thomas, U.S. Virgin Islands', 'caribbean'],
+    ['Okinawa, Japan', 'taiwan-strait'],
     ['Busan, South Korea', 'korean-peninsula'],
   ])('assigns the area %s to %s', async (locationName, theaterId) => {
     const { deployments = [] } = await fetchUsni(
@@ -70,6 +72,21 @@ describe('createUsniSource', () => {
     );
 
     expect(deployments[0]).toMatchObject({ locationName, theaterId });
+  });
+
+  it.each([
+    '<p><strong>In the Arabian Sea</strong></p>',
+    '<p class="area"><b>In the Arabian Sea&nbsp;<br /></b></p>',
+    '<h3><strong>In the Arabian Sea</strong></h3>',
+  ])('reads %s as an area heading', async heading => {
+    const { deployments = [] } = await fetchUsni(
+      FEED_BODY.replace('<h2>In the Arabian Sea</h2>', heading),
+    );
+
+    expect(deployments[3]).toMatchObject({
+      id: 'usni:CVN-91',
+      theaterId: 'persian-gulf',
+    });
   });
 
   it('returns news and no deployments for a feed without a tracker', async () => {
@@ -80,7 +97,7 @@ describe('createUsniSource', () => {
   });
 
   it('reports a tracker whose layout it cannot read', async () => {
-    const response = await fetchUsni(FEED_BODY.replaceAll('h2>', 'h4>'));
+    const response = await fetchUsni(FEED_BODY.replaceAll('h2>', 'div>'));
 
     expect(response.deployments).toBeUndefined();
     expect(response.skipReasons).toEqual([

@@ -1,28 +1,37 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { SourceError } from '../../../../src/domain/sources/SourceError';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../../../../src/utils/time';
 import { buildEvent, buildQuote, NOW } from '../../../builders';
-import { advanceTime, getTab, pressButton } from '../../../renderApp';
+import {
+  advanceTime,
+  getTab,
+  pressButton,
+  pullToRefresh,
+} from '../../../renderApp';
 import { buildPoints } from '../../domain/markets/buildPoints';
-import { openInstrument, renderMarkets, selectRange } from './renderMarkets';
+import {
+  renderInstrument,
+  selectRange,
+  type MarketOptions,
+} from './renderMarkets';
 
 // Hourly prices that rise from 100 on 4 January at 08:00 to 200 now.
 const QUOTE = buildQuote({ price: 200, history: buildPoints(101) });
 const MONTH_CHANGE = '+$100.00 (+100.00%) since 9 Dec';
 
-const createReply = () => ({
+const createResponse = () => ({
   status: 200,
   delayMs: 0,
   quotes: [QUOTE],
   getHistory: jest.fn(() => buildPoints(31, { stepMs: DAY_MS })),
 });
 
-const renderOil = async (options: Parameters<typeof renderMarkets>[0] = {}) => {
-  const reply = createReply();
-  const { appLifecycle, connectivity } = await renderMarkets({
-    reply,
+const renderOil = async (options: MarketOptions = {}) => {
+  const response = createResponse();
+  const { appLifecycle, connectivity } = await renderInstrument('BZ=F', {
+    response,
     ...options,
   });
-  await openInstrument('Brent oil');
   const setOnline = async (isOnline: boolean) => {
     act(() => connectivity.setOnline(isOnline));
     await advanceTime();
@@ -31,7 +40,7 @@ const renderOil = async (options: Parameters<typeof renderMarkets>[0] = {}) => {
     act(() => appLifecycle.setForeground(isForeground));
     await advanceTime();
   };
-  return { reply, setForeground, setOnline };
+  return { response, setForeground, setOnline };
 };
 
 describe('the change', () => {
@@ -43,9 +52,8 @@ describe('the change', () => {
 
   it('is measured over 24 hours for a coin', async () => {
     const quotes = [buildQuote({ symbol: 'BTC-USD' })];
-    await renderMarkets({ sourceId: 'coingecko', reply: { quotes } });
 
-    await openInstrument('Bitcoin');
+    await renderInstrument('BTC-USD', { response: { quotes } });
 
     expect(screen.getByText('+2.50% in 24 h')).toBeOnTheScreen();
   });
@@ -59,6 +67,41 @@ describe('the change', () => {
       screen.getByText('+$100.00 (+100.00%) since 4 Jan, 08:00'),
     ).toBeOnTheScreen();
   });
+});
+
+describe('after a refresh in which one batch failed', () => {
+  const partialError = new SourceError('httpStatus', 'HTTP status 500', 500);
+
+  it('shows no notice above a price that the other batch delivered', async () => {
+    const { response } = await renderOil();
+
+    Object.assign(response, { partialError });
+    await pullToRefresh();
+
+    expect(screen.queryByText(/aren’t updating/)).toBeNull();
+  });
+
+  it('shows a notice above a price of the failed batch', async () => {
+    const { response } = await renderOil();
+
+    Object.assign(response, {
+      partialError,
+      quotes: [buildQuote({ symbol: 'XLE' })],
+    });
+    await pullToRefresh();
+
+    expect(screen.getByText('Prices aren’t updating')).toBeOnTheScreen();
+  });
+});
+
+it('shows no figure or news for a sample', async () => {
+  await renderOil({
+    response: { status: 503 },
+    events: [buildEvent({ title: 'Strike hits refinery' })],
+  });
+
+  expect(screen.getByText('Sample')).toBeOnTheScreen();
+  expect(screen.queryByText(/\d|refinery/)).toBeNull();
 });
 
 describe('the chart', () => {
@@ -84,7 +127,7 @@ describe('the chart', () => {
   });
 
   it('is replaced by a message for a quote without history', async () => {
-    await renderOil({ reply: { quotes: [buildQuote({ history: [] })] } });
+    await renderOil({ response: { quotes: [buildQuote({ history: [] })] } });
 
     expect(screen.getByText('No chart for this period')).toBeOnTheScreen();
   });
@@ -92,50 +135,52 @@ describe('the chart', () => {
 
 describe('the month', () => {
   it('is not requested for a day or a week', async () => {
-    const { reply } = await renderOil();
+    const { response } = await renderOil();
 
     await selectRange('1W');
 
-    expect(reply.getHistory).not.toHaveBeenCalled();
+    expect(response.getHistory).not.toHaveBeenCalled();
   });
 
   it('shows a skeleton until it arrives', async () => {
-    const { reply } = await renderOil();
-    reply.delayMs = 5 * SECOND_MS;
+    const { response } = await renderOil();
+    response.delayMs = 5 * SECOND_MS;
 
     await selectRange('1M');
     expect(screen.getByRole('progressbar')).toBeOnTheScreen();
 
-    await advanceTime(reply.delayMs);
+    await advanceTime(response.delayMs);
     expect(screen.getByText(MONTH_CHANGE)).toBeOnTheScreen();
   });
 
   it('loads on Retry after an error', async () => {
-    const { reply } = await renderOil();
-    reply.status = 503;
+    const { response } = await renderOil();
+    response.status = 503;
     await selectRange('1M');
 
-    reply.status = 200;
+    response.status = 200;
     await pressButton('Retry');
 
     expect(screen.getByText(MONTH_CHANGE)).toBeOnTheScreen();
   });
 
   it('loads on return to the foreground after its request was canceled', async () => {
-    const { reply, setForeground } = await renderOil();
-    reply.delayMs = 5 * SECOND_MS;
+    const { response, setForeground } = await renderOil();
+    response.delayMs = 5 * SECOND_MS;
     await selectRange('1M');
 
     await setForeground(false);
     await setForeground(true);
-    await advanceTime(reply.delayMs);
+    await advanceTime(response.delayMs);
 
     expect(screen.getByText(MONTH_CHANGE)).toBeOnTheScreen();
   });
 
   it('dates its change without a time of day', async () => {
-    const { reply } = await renderOil();
-    reply.getHistory.mockReturnValue(buildPoints(121, { stepMs: 6 * HOUR_MS }));
+    const { response } = await renderOil();
+    response.getHistory.mockReturnValue(
+      buildPoints(121, { stepMs: 6 * HOUR_MS }),
+    );
 
     await selectRange('1M');
 
@@ -171,7 +216,7 @@ describe('the month', () => {
 
 describe('linked news', () => {
   const events = [
-    buildEvent({ title: 'Strike hits port', publishedAt: NOW - HOUR_MS }),
+    buildEvent({ title: 'Strike hits refinery', publishedAt: NOW - HOUR_MS }),
     buildEvent({ title: 'Tanker is seized', publishedAt: NOW - 3 * DAY_MS }),
     buildEvent({ title: 'Storm floods town', category: 'disaster' }),
   ];
@@ -208,19 +253,17 @@ describe('linked news', () => {
   it('leads to the conflict items of the period in the Feed', async () => {
     await renderOil({ events });
 
-    await pressButton(/^See all/);
+    await pressButton(/^All conflicts/);
 
     expect(getTab('Feed')).toBeSelected();
     expect(screen.getByTestId('event-row')).toHaveTextContent(
-      /Strike hits port/,
+      /Strike hits refinery/,
     );
   });
 
-  it('says so when the period has no reports', async () => {
+  it('shows a message for a period without reports', async () => {
     await renderOil();
 
-    expect(
-      screen.getByText(/No conflict reports have been collected/),
-    ).toBeOnTheScreen();
+    expect(screen.getByText(/No reports on this commodity/)).toBeOnTheScreen();
   });
 });

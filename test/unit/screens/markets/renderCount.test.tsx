@@ -3,15 +3,15 @@ import { INSTRUMENTS } from '../../../../src/config/instruments';
 import { MINUTE_MS } from '../../../../src/utils/time';
 import { buildQuote } from '../../../builders';
 import { advanceTime, pressButton, pullToRefresh } from '../../../renderApp';
-import { renderMarkets } from './renderMarkets';
+import { ALL_BATCH_COUNT, renderMarkets } from './renderMarkets';
 
 const buildAllQuotes = () =>
   INSTRUMENTS.map(({ symbol }) => buildQuote({ symbol }));
 
 /** Every row, tile and star is a button, and each render gives a button a new props object. */
 const renderAndTrackButtons = async () => {
-  const reply = { quotes: buildAllQuotes() };
-  await renderMarkets({ reply });
+  const response = { quotes: buildAllQuotes() };
+  await renderMarkets({ response, batchCount: ALL_BATCH_COUNT });
   const getButtonProps = () =>
     screen.getAllByRole('button').map(button => button.props);
   const initialProps = new Set(getButtonProps());
@@ -19,7 +19,7 @@ const renderAndTrackButtons = async () => {
     getButtonProps()
       .filter(props => !initialProps.has(props))
       .map(props => props.accessibilityLabel);
-  return { reply, getRenderedLabels };
+  return { response, getRenderedLabels };
 };
 
 it('renders only the pressed star again when an instrument is pinned', async () => {
@@ -39,9 +39,9 @@ it('renders nothing again as the clock ticks', async () => {
 });
 
 it('renders only the row whose quote a refresh has changed', async () => {
-  const { reply, getRenderedLabels } = await renderAndTrackButtons();
+  const { response, getRenderedLabels } = await renderAndTrackButtons();
 
-  reply.quotes = buildAllQuotes().map(quote =>
+  response.quotes = buildAllQuotes().map(quote =>
     quote.symbol === 'SI=F' ? { ...quote, price: 51 } : quote,
   );
   await pullToRefresh();

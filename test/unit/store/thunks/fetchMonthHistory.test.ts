@@ -18,11 +18,11 @@ import { buildPoints } from '../../domain/markets/buildPoints';
 const OIL = getInstrument('BZ=F');
 
 const startWithYahoo = async (
-  reply: Parameters<typeof createFakeMarketSource>[1] = {},
+  response: Parameters<typeof createFakeMarketSource>[1] = {},
 ) => {
   const source = createFakeMarketSource('yahoo', {
     getHistory: () => buildPoints(3),
-    ...reply,
+    ...response,
   });
   const store = await startStore(createTestDependencies({ sources: [source] }));
   return {

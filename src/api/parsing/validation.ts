@@ -11,9 +11,6 @@ import { getExcerpt } from './createBodyError';
 import { mapInBatches, type BatchOptions } from './mapInBatches';
 import { parseDate } from './parseDate';
 
-// Without strict mode, yup converts values such as "5" to the declared type.
-const VALIDATION_OPTIONS = { strict: true, disableStackTrace: true };
-
 // The range also rejects seconds in a millisecond field, and the reverse.
 const MIN_TIME = Date.UTC(2000, 0);
 const MAX_TIME = Date.UTC(2100, 0);
@@ -30,11 +27,11 @@ export const webUrlSchema = string().test({
   test: url => parseWebUrl(url ?? '') !== null,
 });
 
-/** Returns `value` with the type of `schema`, or throws. */
+/** Returns `value` with the type of `schema`, or throws. Without strict mode, yup would convert "5" to a number. */
 export const validateStrictly = <Value>(
   value: unknown,
   schema: Schema<Value>,
-): Value => schema.validateSync(value, VALIDATION_OPTIONS);
+): Value => schema.validateSync(value, { strict: true });
 
 /** Validates the part of a response that encloses its records. */
 export const validateEnvelope = <Envelope>(

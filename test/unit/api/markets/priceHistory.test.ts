@@ -9,7 +9,7 @@ import { NOW } from '../../../builders';
 /** Five days of 15-minute points that end at `NOW`. */
 const POINTS = Array.from({ length: 5 * 96 + 1 }, (_, index) => ({
   t: NOW - 5 * DAY_MS + index * 15 * MINUTE_MS,
-  v: index,
+  v: index + 1,
 }));
 
 describe('createPricePoints', () => {

@@ -131,7 +131,7 @@ describe('Yahoo quotes', () => {
 
   it('returns one batch with the error of the other', async () => {
     const client = createStubClient(({ search }) =>
-      search.includes('GSPC') ? RATE_LIMIT_ERROR : SPARK_BODY,
+      search.includes('XLK') ? SPARK_BODY : RATE_LIMIT_ERROR,
     );
 
     expect(await fetchQuotes(client)).toMatchObject({

@@ -24,8 +24,6 @@ interface EventMetadataProps {
   ageLabel: string;
   /** Null unless the event's source is stale. */
   staleLabel: string | null;
-  /** Moves `attribution` below `location`. */
-  isCompact: boolean;
 }
 
 export const EventMetadata = ({
@@ -34,14 +32,12 @@ export const EventMetadata = ({
   attribution,
   ageLabel,
   staleLabel,
-  isCompact,
 }: EventMetadataProps) => {
   const { hues } = useAppTheme();
   const dotStyle = {
     backgroundColor: hues[SEVERITY_HUES[severity]].fill,
     transform: [{ scale: DOT_SCALES[severity] }],
   };
-  const separator = isCompact ? '\n' : ' · ';
 
   return (
     <View style={styles.line}>
@@ -50,7 +46,7 @@ export const EventMetadata = ({
         <AppText variant="caption" weight="medium">
           {location}
         </AppText>
-        {location === null ? attribution : separator + attribution}
+        {location === null ? attribution : `\u00a0· ${attribution}`}
       </AppText>
       {staleLabel !== null && (
         <Icon name="clock-outline" size={14} color="amber" label={staleLabel} />
@@ -63,10 +59,11 @@ export const EventMetadata = ({
 };
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
   dot: {
     width: DOT_SIZE,
     height: DOT_SIZE,
+    top: 1,
     marginRight: 1,
     borderRadius: radius.pill,
   },

@@ -110,7 +110,6 @@ export const EventSummary = ({
             .join(' ')}
           ageLabel={ageLabel}
           staleLabel={staleLabel}
-          isCompact={isCompact}
         />
       </View>
     </Touchable>

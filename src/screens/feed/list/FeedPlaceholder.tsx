@@ -42,7 +42,6 @@ const NoMatchMessage = ({ filters }: FeedPlaceholderProps) => {
     filters.regionId !== null || isKnownName(filters.query.trim());
   return (
     <View style={styles.noMatch}>
-      <FeedCoverageNotice />
       <StatusMessage
         icon="filter-off-outline"
         title={t('feed.list.noMatchTitle')}
@@ -56,6 +55,7 @@ const NoMatchMessage = ({ filters }: FeedPlaceholderProps) => {
           onPress: () => dispatch(filtersReplaced({})),
         }}
       />
+      <FeedCoverageNotice />
     </View>
   );
 };
@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
   noMatch: {
     flexGrow: 1,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg,
   },
   skeleton: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

@@ -1,4 +1,8 @@
-import { SLOT_COUNT, SLOW_REQUEST_MS } from '../../../src/store/requestQueue';
+import {
+  MAX_DOWNLOAD_MS,
+  SLOT_COUNT,
+  SLOW_REQUEST_MS,
+} from '../../../src/store/requestQueue';
 import {
   createRequestRunner,
   RequestCanceledError,

@@ -20,6 +20,8 @@ export const parseFeed = async (
   feedUrl: string,
   yieldToEventLoop: () => Promise<void>,
 ): Promise<Feed> => {
+  // Decoding a large response is a long task already.
+  await yieldToEventLoop();
   const readFeed = /^\s*\{/.test(body) ? readJsonFeed : readXmlFeed;
   const { title, itemReaders } = readFeed(body, feedUrl);
   const items: FeedItem[] = [];

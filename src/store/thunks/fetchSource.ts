@@ -24,22 +24,29 @@ const loadUpdate =
     source: Source,
     request: SourceRequest,
     storeUpdate: UpdateWriter,
+    signal: AbortSignal,
   ): AppThunk<Promise<void>> =>
   async (dispatch, _getState, { clock }) => {
     switch (source.kind) {
       case 'event': {
         const response = await source.fetchEvents(request);
         return dispatch(
-          ingestNewsResponse(definition, response, update =>
-            storeUpdate(update, response.partialError),
+          ingestNewsResponse(
+            definition,
+            response,
+            update => storeUpdate(update, response.partialError),
+            signal,
           ),
         );
       }
       case 'map': {
         const response = await source.fetchFeatures(request);
         return dispatch(
-          ingestMapResponse(definition, response, update =>
-            storeUpdate(update, response.partialError),
+          ingestMapResponse(
+            definition,
+            response,
+            update => storeUpdate(update, response.partialError),
+            signal,
           ),
         );
       }
@@ -112,13 +119,20 @@ export const fetchSource =
             consecutiveErrorCount,
             cursor: cursors[source.id] ?? {},
           };
+          // Adapters yield, so the request can be canceled after its response.
+          const storeUnlessCanceled: UpdateWriter = (...args) => {
+            if (!signal.aborted) {
+              storeUpdate(...args);
+            }
+          };
           return dispatch(
-            loadUpdate(definition, source, request, (update, partialError) => {
-              // Ingest yields, so the request can be canceled after its response.
-              if (!signal.aborted) {
-                storeUpdate(update, partialError);
-              }
-            }),
+            loadUpdate(
+              definition,
+              source,
+              request,
+              storeUnlessCanceled,
+              signal,
+            ),
           );
         },
       );

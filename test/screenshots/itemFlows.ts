@@ -1,3 +1,22 @@
-import type { Flow } from './createDriver';
+import type { Driver, Flow } from './createDriver';
 
-export const ITEM_FLOWS: Flow[] = [];
+/** The search that finds each item, and a pattern of its row in any language. */
+const ITEMS = {
+  'item-story': ['Odesa port', /Odesa port/],
+  'item-one-source': ['Druzhkivka', /bombs kill/],
+  'item-earthquake': ['earthquake', /USGS/],
+} as const;
+
+const screenshotItems = async (app: Driver) => {
+  await app.openTab('Feed');
+  for (const [name, [query, rowPattern]] of Object.entries(ITEMS)) {
+    await app.fillField('feed.search.label', query);
+    await app.pressLabel(rowPattern);
+    await app.takeTallScreenshot(name, 1400);
+    await app.goBack();
+  }
+};
+
+export const ITEM_FLOWS: Flow[] = [
+  ['item detail', screenshotItems, ['default']],
+];

@@ -15,6 +15,8 @@ import { setSystemAppearance } from './services/setSystemAppearance';
 import { isTileMapSupported } from './services/tileMapSupport';
 import type { Dependencies } from './types/dependencies.types';
 
+const FRAME_DURATION_MS = 16;
+
 export const createDependencies = (): Dependencies => {
   const httpClient = createHttpClient(trackNetworkErrors());
   return {
@@ -23,7 +25,8 @@ export const createDependencies = (): Dependencies => {
     userStorage: createAsyncStorage('terrabrief-user'),
     cacheStorage: createAsyncStorage('terrabrief-cache'),
     clock: { getNow: () => Date.now() },
-    yieldToEventLoop: () => new Promise(resolve => setTimeout(resolve, 0)),
+    yieldToEventLoop: () =>
+      new Promise(resolve => setTimeout(resolve, FRAME_DURATION_MS)),
     connectivity: createConnectivity(),
     appLifecycle,
     links,

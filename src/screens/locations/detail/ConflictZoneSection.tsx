@@ -5,7 +5,7 @@ import { Section } from '../../../components/common/Section';
 import { formatZoneName } from '../../../components/maps/useFeatureTitle';
 import { listCountryZones } from '../../../domain/map/conflictZones';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { LAYER_SYMBOLS } from '../../../theme/symbols';
+import { LAYER_SYMBOLS } from '../../../theme/mapSymbols';
 
 export const ConflictZoneSection = ({
   countryCode,

@@ -9,7 +9,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useTimeLabel } from '../../../hooks/useTimeLabel';
 import { selectCountryOutages } from '../../../store/selectors/locationDetailSelectors';
-import { LAYER_SYMBOLS } from '../../../theme/symbols';
+import { LAYER_SYMBOLS } from '../../../theme/mapSymbols';
 import type { MapFeature } from '../../../types/map.types';
 import type { Story } from '../../../types/story.types';
 import { PagedStoryList } from './PagedStoryList';

@@ -56,7 +56,7 @@ test('a pinned theater leads Overview after a reload', async ({ page }) => {
   await openScenario(page);
   await openTab(page, 'Theaters');
   await page.getByRole('button', { name: 'Pin Caribbean' }).click();
-  await page.getByRole('heading', { name: 'Pinned' }).waitFor();
+  await page.getByText('Caribbean is pinned to the top').waitFor();
 
   await page.reload();
 

@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { getCorroboratedDeathCount } from '../../domain/brief/getCorroboratedDeathCount';
 import type { Finding } from '../../domain/theaters/assessTheater';
 import type { Formatters } from '../../i18n/formatters';
 import { formatZoneName } from '../maps/useFeatureTitle';
@@ -17,13 +18,14 @@ const formatFinding = (
 ): string => {
   switch (finding.kind) {
     case 'worstIncident': {
-      const { lead, firstReport, deathCount } = finding.story;
+      const { lead, firstReport } = finding.story;
+      const deathCount = getCorroboratedDeathCount(finding.story);
       const date = formatters.formatDate(
         lead.hazard?.startedAt ?? firstReport.publishedAt,
         finding.evaluatedAt,
       );
       const location = formatters.formatLocation(lead);
-      return deathCount && location
+      return deathCount > 0 && location
         ? t('theaters.assessment.fatalIncident', {
             count: deathCount,
             deathCount: formatters.formatNumber(deathCount),

@@ -1,11 +1,15 @@
+import { greatest } from 'd3-array';
+import type { Brief } from '../../types/brief.types';
 import type { WorldEvent } from '../../types/event.types';
 import type { Story, Surge } from '../../types/story.types';
 import { groupBy } from '../../utils/collections';
-import { MIN_MAJOR_DEATH_COUNT } from '../events/eventPredicates';
+import { isSerious, MIN_MAJOR_DEATH_COUNT } from '../events/eventPredicates';
 import type { PostureChange } from './findPostureChanges';
+import { getCorroboratedDeathCount } from './getCorroboratedDeathCount';
 
 const MAX_STATEMENT_COUNT = 2;
 const MAX_AREA_COUNT = 3;
+const MAX_CANDIDATE_COUNT = 7;
 
 /** A country or, without one, a sea or a region. */
 export type Area = Pick<WorldEvent, 'countryCode' | 'locationName'>;
@@ -17,35 +21,52 @@ export type Statement =
   | { kind: 'surge'; area: Area }
   | { kind: 'posture'; change: PostureChange };
 
-interface SummaryInput {
-  /** Most important first. */
-  seriousStories: readonly Story[];
+interface SummaryInput extends Pick<
+  Brief,
+  'seriousStories' | 'watchedSections'
+> {
   surges: readonly Surge[];
   postureChanges: readonly PostureChange[];
 }
 
 const getAreaKey = ({ lead }: Story) => lead.countryCode ?? lead.locationName;
 
-/** Returns the first story of each area. */
-const listAreaLeads = (stories: readonly Story[]): Story[] =>
-  Array.from(groupBy(stories, getAreaKey))
-    .filter(([key]) => key !== null)
-    .map(([, group]) => group[0]);
+const describeAreas = (stories: readonly Story[]): Statement[] => {
+  const areas = Array.from(
+    groupBy(stories.filter(getAreaKey), getAreaKey).values(),
+    group => group[0].lead,
+  ).slice(0, MAX_AREA_COUNT);
+  return areas.length > 0 ? [{ kind: 'serious', areas }] : [];
+};
 
-const describeAreas = (stories: Story[]): Statement[] =>
-  stories.length > 0
-    ? [{ kind: 'serious', areas: stories.map(story => story.lead) }]
-    : [];
-
-const describeSeriousStories = (stories: readonly Story[]): Statement[] => {
-  const areaLeads = listAreaLeads(stories).slice(0, MAX_AREA_COUNT);
-  const deathCount = areaLeads[0]?.deathCount ?? 0;
-  return deathCount >= MIN_MAJOR_DEATH_COUNT
-    ? [
-        { kind: 'deaths', area: areaLeads[0].lead, deathCount },
-        ...describeAreas(areaLeads.slice(1)),
-      ]
-    : describeAreas(areaLeads);
+const describeSeriousStories = ({
+  seriousStories,
+  watchedSections,
+}: SummaryInput): Statement[] => {
+  const watchedStories = watchedSections
+    .flatMap(section => section.stories)
+    .filter(isSerious);
+  const candidates =
+    watchedStories.length > 0
+      ? watchedStories
+      : seriousStories.slice(0, MAX_CANDIDATE_COUNT);
+  const deadliest = greatest(candidates, getCorroboratedDeathCount);
+  const deathCount = deadliest ? getCorroboratedDeathCount(deadliest) : 0;
+  if (
+    !deadliest ||
+    !getAreaKey(deadliest) ||
+    deathCount < MIN_MAJOR_DEATH_COUNT
+  ) {
+    return describeAreas(seriousStories);
+  }
+  return [
+    { kind: 'deaths', area: deadliest.lead, deathCount },
+    ...describeAreas(
+      seriousStories.filter(
+        story => getAreaKey(story) !== getAreaKey(deadliest),
+      ),
+    ),
+  ];
 };
 
 const describePosture = (change: PostureChange): Statement => ({
@@ -54,12 +75,9 @@ const describePosture = (change: PostureChange): Statement => ({
 });
 
 /** Returns the statements that say what happened, most important first. None for an uneventful period. */
-export const summarizeBrief = ({
-  seriousStories,
-  surges,
-  postureChanges,
-}: SummaryInput): Statement[] => {
-  const storyStatements = describeSeriousStories(seriousStories);
+export const summarizeBrief = (input: SummaryInput): Statement[] => {
+  const { seriousStories, surges, postureChanges } = input;
+  const storyStatements = describeSeriousStories(input);
   const otherSurges = surges.filter(
     ({ countryCode }) => countryCode !== seriousStories[0]?.lead.countryCode,
   );

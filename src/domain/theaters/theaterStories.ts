@@ -1,17 +1,21 @@
 import type { Story } from '../../types/story.types';
+import { HOUR_MS } from '../../utils/time';
 import { isSerious } from '../events/eventPredicates';
 import {
   rankByProminence,
   type ProminenceContext,
 } from '../stories/prominence';
-import { SCORE_HALF_LIFE_MS } from './riskScore';
 
 const MIN_INCIDENT_SEVERITY = 3;
+const LEAD_HALF_LIFE_MS = 48 * HOUR_MS;
+
+const isIncident = ({ severity }: Story): boolean =>
+  severity >= MIN_INCIDENT_SEVERITY;
 
 /** Returns the incidents among `stories`, worst first. Of equal ones, the earlier in `stories` comes first. */
 export const rankIncidents = (stories: readonly Story[]): Story[] =>
   stories
-    .filter(({ severity }) => severity >= MIN_INCIDENT_SEVERITY)
+    .filter(isIncident)
     .sort(
       (a, b) =>
         b.severity - a.severity ||
@@ -19,7 +23,7 @@ export const rankIncidents = (stories: readonly Story[]): Story[] =>
         b.reports.length - a.reports.length,
     );
 
-/** Returns the story that a theater's row shows: the most prominent one that explains its score. */
+/** Returns the story that a theater's row shows: the most prominent incident, or else report, that explains its score. */
 export const findTheaterLead = (
   stories: readonly Story[],
   isDisasterDriven: boolean,
@@ -30,9 +34,10 @@ export const findTheaterLead = (
       ? lead.category === 'disaster' || isSerious(lead)
       : lead.category !== 'breaking',
   );
+  const incidents = candidates.filter(isIncident);
   return rankByProminence(
-    candidates,
-    { ...context, halfLifeMs: SCORE_HALF_LIFE_MS },
+    incidents.length > 0 ? incidents : candidates,
+    { ...context, halfLifeMs: LEAD_HALF_LIFE_MS },
     1,
   )[0];
 };

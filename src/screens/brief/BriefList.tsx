@@ -133,6 +133,7 @@ const createStyles = ({ colors }: Theme) =>
     // iOS reveals this area when the reader pulls past the top.
     overscrollArea: {
       position: 'absolute',
+      top: -1,
       width: '100%',
       height: '50%',
       backgroundColor: colors.hero,

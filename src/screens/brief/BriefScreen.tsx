@@ -6,6 +6,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectDefaultPeriodName } from '../../store/selectors/briefPeriodSelectors';
 import { selectEvaluationStatus } from '../../store/selectors/theaterSelectors';
+import type { BriefPeriodName } from '../../types/brief.types';
 import { NoDataMessage } from '../common/NoDataMessage';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { ScrollContent } from '../common/ScrollContent';
@@ -15,9 +16,9 @@ export const BriefScreen = () => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const status = useAppSelector(selectEvaluationStatus);
-  const [periodName, setPeriodName] = useState(
-    useAppSelector(selectDefaultPeriodName),
-  );
+  const defaultName = useAppSelector(selectDefaultPeriodName);
+  const [selectedName, setSelectedName] = useState<BriefPeriodName>();
+  const periodName = selectedName ?? defaultName;
 
   if (status !== 'ready') {
     return (
@@ -47,7 +48,7 @@ export const BriefScreen = () => {
         />
       }
     >
-      <BriefList periodName={periodName} onSelectPeriod={setPeriodName} />
+      <BriefList periodName={periodName} onSelectPeriod={setSelectedName} />
     </ScreenLayout>
   );
 };

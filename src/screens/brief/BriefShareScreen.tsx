@@ -17,6 +17,16 @@ import { ScreenLayout } from '../common/ScreenLayout';
 import { ScrollContent } from '../common/ScrollContent';
 import { useSharedBrief } from './useSharedBrief';
 
+/** Mutes the indented details of a story, so that its headline stands out. */
+const PreviewLine = ({ line }: { line: string }) =>
+  line.startsWith(' ') ? (
+    <AppText variant="secondary" color="secondaryText">
+      {line}
+    </AppText>
+  ) : (
+    line
+  );
+
 /** Shows the exact text before it leaves the app. */
 export const BriefShareScreen = ({ route }: RootScreenProps<'BriefShare'>) => {
   const { t } = useTranslation();
@@ -63,8 +73,15 @@ export const BriefShareScreen = ({ route }: RootScreenProps<'BriefShare'>) => {
           detail={t('brief.share.privacy')}
         >
           <Surface style={styles.preview}>
-            <AppText variant="secondary" testID="shared-text" selectable>
-              {message}
+            <AppText
+              variant="secondary"
+              weight="medium"
+              testID="shared-text"
+              selectable
+            >
+              {message.split(/^/m).map((line, index) => (
+                <PreviewLine key={index} line={line} />
+              ))}
             </AppText>
           </Surface>
         </LabeledGroup>

@@ -61,7 +61,9 @@ const formatCountryCounts = (
   const countries = groupByCountry(stories)
     .sort((a, b) => b.stories.length - a.stories.length)
     .flatMap(({ countryCode, stories: { length } }) =>
-      countryCode ? `${formatCountry(countryCode)} (${length})` : [],
+      countryCode && length > 1
+        ? `${formatCountry(countryCode)} (${length})`
+        : [],
     )
     .slice(0, MAX_COUNTRY_COUNT)
     .join(t('common.listSeparator'));

@@ -19,13 +19,13 @@ import { selectEvaluatedAt } from '../../store/selectors/sourceSelectors';
 import { selectGlobalThreat } from '../../store/selectors/theaterSelectors';
 import { selectPinnedTheaterIds } from '../../store/selectors/userSelectors';
 import type { BriefPeriodName } from '../../types/brief.types';
+import type { Theater } from '../../types/theater.types';
 import {
   formatSharedList,
   formatSharedTheater,
   joinParagraphs,
 } from '../common/shareText';
 import { formatSharedStories } from './formatSharedStories';
-import { formatPostureChange } from './formatSummary';
 import { useBriefSummary } from './useBriefSummary';
 import { useIndicatorShareLines } from './useIndicatorShareLines';
 
@@ -35,7 +35,7 @@ interface ShareOptions {
   includesPins: boolean;
 }
 
-/** The global level, the theaters that drive it, the pinned ones, and the changes. */
+/** The global level, the theaters that drive it, those that changed, and the pinned ones. */
 const useTheaterLines = ({
   periodName,
   includesPins,
@@ -49,14 +49,22 @@ const useTheaterLines = ({
   );
   const listedIds = [
     ...(threat?.driverIds ?? []),
+    ...changes.map(({ theater }) => theater.id),
     ...(includesPins ? pinnedIds : []),
   ];
+  const formatTheater = (theater: Theater) => {
+    const line = formatSharedTheater(theater, t);
+    const change = changes.find(other => other.theater.id === theater.id);
+    return change
+      ? t(`brief.share.${change.isRise ? 'upFrom' : 'downFrom'}`, {
+          line,
+          posture: t(`common.postures.${change.previousPosture}`),
+        })
+      : line;
+  };
   return [
     t('brief.share.threatLevel', { posture: formatPosture(threat, t) }),
-    ...theaters
-      .filter(({ id }) => listedIds.includes(id))
-      .map(theater => formatSharedTheater(theater, t)),
-    ...changes.map(change => formatPostureChange(change, t)),
+    ...theaters.filter(({ id }) => listedIds.includes(id)).map(formatTheater),
   ];
 };
 

@@ -3,6 +3,7 @@ import {
   formatPosture,
   formatRiskScore,
 } from '../../components/theaters/formatPosture';
+import { isHazard } from '../../domain/events/eventPredicates';
 import { countPublishers, getPublisher } from '../../domain/stories/publishers';
 import type { Formatters } from '../../i18n/formatters';
 import type { Story } from '../../types/story.types';
@@ -18,7 +19,8 @@ export const formatSharedStory = (
   const publisher = getPublisher(lead);
   const count = countPublishers(story) - 1;
   const facts = [
-    formatLocation(lead),
+    // A hazard's title names its location.
+    !isHazard(lead) && formatLocation(lead),
     count > 0 ? t('brief.share.publishers', { publisher, count }) : publisher,
     formatUtcTimestamp(lead.publishedAt),
   ];
@@ -36,14 +38,15 @@ export const formatSharedTheater = (theater: Theater, t: TFunction): string =>
     score: formatRiskScore(theater),
   });
 
-/** A heading above a bulleted list. Null without items. */
+/** A heading above a bulleted list, whose items are spaced if they span lines. Null without items. */
 export const formatSharedList = (
   title: string,
   items: readonly string[],
-): string | null =>
-  items.length > 0
-    ? [title.toUpperCase(), ...items.map(item => `• ${item}`)].join('\n')
-    : null;
+): string | null => {
+  const separator = items.some(item => item.includes('\n')) ? '\n\n' : '\n';
+  const list = items.map(item => `• ${item}`).join(separator);
+  return items.length > 0 ? `${title.toUpperCase()}\n${list}` : null;
+};
 
 export const joinParagraphs = (
   paragraphs: readonly (string | null)[],

@@ -94,8 +94,8 @@ export const OverviewHero = ({ isLoading }: LoadingProps) => (
 );
 
 const styles = StyleSheet.create({
-  world: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  world: { paddingTop: spacing.sm, paddingBottom: 20 },
   // This corner of the map is ocean.
-  sources: { position: 'absolute', right: 0, bottom: 0 },
+  sources: { position: 'absolute', right: 0, bottom: -spacing.sm },
   leadSkeleton: { gap: spacing.md, paddingBottom: spacing.sm },
 });

@@ -34,11 +34,6 @@ export const TheaterHero = ({ detail, isLoading }: TheaterHeroProps) => {
           </AppText>
         </>
       )}
-      {detail && detail.assessment.context.length > 0 && (
-        <AppText variant="secondary" color="onHeroSecondary">
-          {formatFindings(detail.assessment.context, t, formatters)}
-        </AppText>
-      )}
     </View>
   );
 };

@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/common/AppText';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Section } from '../../components/common/Section';
 import { BreakdownCard } from '../../components/theaters/BreakdownCard';
 import { DeploymentList } from '../../components/theaters/DeploymentList';
+import { formatFindings } from '../../components/theaters/formatFindings';
 import { TheaterFigures } from '../../components/theaters/TheaterFigures';
+import { useFormatters } from '../../contexts/FormattersContext';
 import { createCountryRef } from '../../domain/locations/locationRefs';
 import { useAppNavigation, useOpenFeed } from '../../hooks/useAppNavigation';
 import { useLinks } from '../../hooks/useLinks';
@@ -73,7 +76,8 @@ const Countries = ({ detail }: SectionProps) => {
 const Breakdown = ({ detail }: SectionProps) => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { theater, breakdown, contributions } = detail;
+  const formatters = useFormatters();
+  const { theater, assessment, breakdown, contributions } = detail;
   const link = {
     label: t('theaters.method.title'),
     onPress: () => navigation.navigate('ScoringMethod'),
@@ -81,6 +85,11 @@ const Breakdown = ({ detail }: SectionProps) => {
   return (
     <>
       <Section title={t('theaters.breakdown.title')} link={link}>
+        {assessment.context.length > 0 && (
+          <AppText variant="secondary" color="secondaryText">
+            {formatFindings(assessment.context, t, formatters)}
+          </AppText>
+        )}
         <BreakdownCard theater={theater} breakdown={breakdown} />
       </Section>
       {contributions.length > 0 && (

@@ -34,7 +34,15 @@ describe('the first sentence', () => {
   it('gives the highest death count among the most severe stories', () => {
     const events = [
       ...buildEvents(1, { severity: 5, deathCount: 12 }),
-      ...buildEvents(1, { severity: 5, deathCount: 150, ageHours: 96 }),
+      ...['wire.example', 'daily.example'].flatMap(sourceDomain =>
+        buildEvents(1, {
+          storyId: 'market',
+          sourceDomain,
+          severity: 5,
+          deathCount: 150,
+          ageHours: 96,
+        }),
+      ),
     ];
 
     expect(formatAssessment(events)).toMatch(
@@ -42,8 +50,11 @@ describe('the first sentence', () => {
     );
   });
 
-  it('quotes the headline of an incident without a death count', () => {
-    const events = buildEvents(1, { title: 'Shelling closes port' });
+  it('quotes the headline of an incident that one publisher reports', () => {
+    const events = buildEvents(1, {
+      title: 'Shelling closes port',
+      deathCount: 9,
+    });
 
     expect(formatAssessment(events)).toMatch(
       /^Worst incident this week: “Shelling closes port”/,

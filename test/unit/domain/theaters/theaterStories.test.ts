@@ -27,3 +27,11 @@ it('selects no breaking item', () => {
 
   expect(findTheaterLead(stories, false, CONTEXT)).toBeUndefined();
 });
+
+it('prefers an old incident to a new statement', () => {
+  const incident = buildStory({ publishedAt: NOW - 6 * DAY_MS });
+
+  expect(
+    findTheaterLead([buildStory({ severity: 2 }), incident], false, CONTEXT),
+  ).toBe(incident);
+});

@@ -1,4 +1,4 @@
-import type { Source } from '../../../../src/types/source.types';
+import type { Dependencies } from '../../../../src/types/dependencies.types';
 import {
   createTestDependencies,
   storeEvents,
@@ -7,13 +7,13 @@ import { renderApp } from '../../../renderApp';
 
 export type StoredEvents = Parameters<typeof storeEvents>[1];
 
-/** Launches the app over a stored event cache, and returns its dependencies. */
+/** Launches the app with `render` over a stored event cache, and returns its dependencies. */
 export const renderWithEvents = async (
   storedEvents: StoredEvents,
-  sources: Source[] = [],
+  render: (dependencies: Dependencies) => Promise<unknown> = renderApp,
 ) => {
-  const dependencies = createTestDependencies({ sources });
+  const dependencies = createTestDependencies({ sources: [] });
   await storeEvents(dependencies, storedEvents);
-  await renderApp(dependencies);
+  await render(dependencies);
   return dependencies;
 };

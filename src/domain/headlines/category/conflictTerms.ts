@@ -53,6 +53,13 @@ export const CONFLICT_TERMS: CategoryTerms = {
     send*/sent/station*/withdraw*/pull*/commit+ troops, show of force, military force
     military/army raid+, tanks/troops advance/storm, forces/troops shell, artillery duel+
     unidentified/mystery/suspicious/suspected drone+
+    combat operations, nuclear testing/doctrine, nuclear/atomic arms, military deterrence
+    coalition of the willing, dirty bomb, bomb plot, double tap
+    soldiers/troops/peacekeepers/convoy attacked/ambushed, army/military kills/shells/bombs
+    mass casualty attack, human shield+, child soldier+, war criminal+, drone war/warfare
+    air war/campaign, bombing campaign/attempt, proxy war, sabre/saber rattling, state of war
+    nerve agent+/gas, sarin
+    terror/terrorist/terrorism threat+/suspect+, gun attack+, rule* out force
   `,
   moderate: `
     war, wars, wartime, warring, conflict+, truce+, fighting, invasion, invade*, offensive
@@ -89,6 +96,14 @@ export const CONFLICT_TERMS: CategoryTerms = {
     chinese/russian aircraft/jets/ships/vessels, china/chinese coast guard, tigray, tigrayan, darfur
     kordofan, fasher, donbas, west bank, enrichment, depose*, non state weapons, children deported
     deported children, evacuation warning+, forceful/military measures
+    bioweapon+, biological weapon+, radar site+/system+/station, strait of hormuz, hormuz strait
+    extrajudicial, crimes against humanity, territorial waters/concessions, eastern flank, article 5
+    war machine/economy, shell+ island/town/village/city
+    crimea/crimean/kerch bridge
+    military service/draft/ties/cooperation, rearmament, rearm*, plan+/plot+ to attack, led forces
+    elite forces, ethnic armed, forced displacement, spy/smuggling balloon+
+    defence/defense guarantee+, cede* territory/land
+    gunman
   `,
   weak: `
     junta, regime, general staff, civilian+, hit, hits, struck, targets, targeting, pound*, raid*
@@ -105,12 +120,15 @@ export const CONFLICT_TERMS: CategoryTerms = {
     displacement, refugee+, flee, flees, fled, fleeing, evacuation+, evacuee+, humanitarian, aid
     hunger, starving, rubble, ruins, damage*, ablaze, blackout+, sirens, losses, refinery+, tanker+
     shadow fleet, undersea/subsea cable+, hormuz, shoal, war torn/hit/ravaged, target, patriot
-    gunman, fight, crossfire, oust*, foil*, torched, eliminate*, jamming, prisoners, remains of
+    fight, crossfire, oust*, foil*, torched, eliminate*, jamming, prisoners, remains of
     without heating/heat, sea cable+, water cannon+, presence, patrol*, pullout, infiltrate*, sunk
     deter, deterrence, provoke*, abduct, abducts, abduction+, hammer*, pummel+, slaughter*, storming
     buildup, boards, boarded, cross/crosses/crossed into, bullet+, close+/closing in on, treaty
     enmity, from their homes, uproot*, defect+, encounter, neutralization, reinforcements, detonate*
     wreckage, oversees, safe passage, baltic cable+, cable damage/cut+, frontier, arson
+    targeted, negotiate, concessions, reconstruction, starvation, tents, spying, capitulation
+    surrender, reprisal+, detonation, sinking, mediate*, mediation, diplomacy
+    worshippers, friday prayers, expel+, pull* out
   `,
   setting: `
     military, army, armies, forces, navy, naval, marines, air force, coast guard, commandos, nato
@@ -149,9 +167,12 @@ export const CONFLICT_TERMS: CategoryTerms = {
     murder+, rape, sexual, robbery, burglary, theft, lawsuit, homicide+, violent crime, drug lord
     scam+, fraud, hitman, crash*, accident+, road accident/crash, traffic, coach, overturn*, plunge*
     ravine, drown*, collide*, collision, capsize*, fuel tanker, gas cylinder/leak, midterm+
-    mass/school shooting+, sheriff, collapses, press freedom, reporter+, bullying, graft, corruption
-    bribe+, bribery, embezzlement, prize, scholarship+, tourism, dies at/aged, ai
+    sheriff, collapses, press freedom, reporter+, bullying, graft, corruption
+    bribe+, bribery, embezzlement, prize, scholarship+, tourism, dies at/aged, ai, trade
     oil price+/rises/falls/jumps/slips/steady, crude, dollar, bond yields, wall street
     missile/arms/submarine/jet/drone/fighter deal+, offshore patrol vessel+
+    stampede, crush, pile up, dam+ burst+, husband, wife, boyfriend, girlfriend, oil production
+    opec, spy claims, tariff+, visa+
+    candidates, drug smuggling, narco, influencer, viral
   `,
 };

@@ -45,6 +45,12 @@ export const CYBER_TERMS: CategoryTerms = {
     cut/cuts/shut/shuts/block*/restrict* internet, shut/shuts down internet
     internet outage+/cut/restrictions/disruption+, sever*/cut/cuts fibre/fiber, mobile internet cut
     internet restored/blocked/severed, switch*/turn* off internet
+    sextortion, cyberstalking, cryptocurrency/crypto hack+, pig butchering, exploited flaw+/bug+
+    flaw+/bug+ exploited, poc exploit, security researcher+ find+/warn+, it worker+ scheme/fraud
+    command and control server+, mfa fatigue, token theft, jailbreak attack+, side channel
+    rowhammer, stalkerware, deepfake scam+/fraud
+    crypto/cryptocurrency mixer+, computers/systems locked, it systems down/offline
+    extortion scheme/campaign/emails, internet kill switch
   `,
   moderate: `
     breach*, exploit*, exploitation, vulnerability+, flaw+, patch*, malicious, compromised
@@ -55,6 +61,8 @@ export const CYBER_TERMS: CategoryTerms = {
     data/details/information/records/emails/systems accessed, seize* servers/domains
     supply chain compromise, run/execute code/commands, gain+ root/admin/system, systems down
     network disruption
+    network outage+/disruptions, internal network, hijacked accounts/domains/sites
+    exposed data/records
   `,
   weak: `
     attack, attacks, attacker+, leak*, steal*, stole, stolen, theft, heist, drain*, hijack*, expose*
@@ -64,6 +72,7 @@ export const CYBER_TERMS: CategoryTerms = {
     notify*, spies, lurk*, trick*, poison*, siphon*, exfiltrate*, harvest*, snoop*, eavesdrop*
     tamper*, wipe+, wiped, target+, targeted, shutdown, in the wild, break/breaks/broke into
     intruder+, extradite*
+    locked
   `,
   setting: `
     bug+, fix/fixes, critical, incident, outage+, researchers, data, records, database+, password+
@@ -77,6 +86,8 @@ export const CYBER_TERMS: CategoryTerms = {
     security update+, third party, supplier, vendor, provider, extension, telco+, telecom+
     bluetooth, iphone+, phones, domains, repository+, packages, saas, iot, ics, details, shoppers
     subscribers, files, inbox+, mailbox+, chatbot+, ai assistant+, appliance+, portal
+    hosting, service, services, platform, installer+, update+, repo+, sdk, library, framework
+    driver+, chip+
   `,
   typicalSetting: `
     cybersecurity, cisa, ncsc, apt, pegasus, npm, pypi, credential+, private/api/signing key+

@@ -59,6 +59,15 @@ export const DISASTER_TERMS: CategoryTerms = {
     building+ crumble+/topple+, grid collapse*/failure, nationwide/islandwide blackout
     air/plane/stadium tragedy, cable car crash/accident, mine flood*/cave, trapped underground
     trapped under rubble/debris, ammonia/chlorine leak+/cloud/spill, tanker explosion
+    crowd surge, in crush, crush at/kills, deadly/stadium/festival/hajj/football crush
+    crushed/trampled to death, pile up, dams burst/collapse
+    nuclear accident/disaster/meltdown/emergency, traffic/boat/bus/mining/industrial accident
+    overturned boat, boat overturns
+    illicit/illegal/fake/counterfeit/poisonous alcohol/liquor, storm damage/deaths
+    monster/giant/huge waves, acute hunger/food/malnutrition, fire disaster/tragedy, grid breakdown
+    ship/ferry/boat collision
+    bridge/building/roof partly/partially collapses
+    virus case+, flu cases/admissions/wave/season/surge
   `,
   moderate: `
     disaster+, magnitude, richter, sinkhole+, storm, storms, gale+, gusts, landfall, lightning
@@ -70,6 +79,9 @@ export const DISASTER_TERMS: CategoryTerms = {
     mass evacuation+, state of emergency, give+/gave way, run/runs/ran aground
     told/ordered/urged to leave/evacuate/flee, declare* emergency, run/runs/running dry
     left homeless, under water, face+/facing hunger/starvation
+    explosion/blast at, small boat, radiation, radioactive, red alert/warning, malnutrition
+    food shortages/insecurity/crisis, toxic smoke
+    minibus/coach/truck crash
   `,
   weak: `
     missing, trapped, buried, stranded, strands, evacuate*, evacuation+, rescue*, damage*, destroy*
@@ -91,12 +103,15 @@ export const DISASTER_TERMS: CategoryTerms = {
     mine, miners, factory, chemical, crane, gas cylinder, power grid, canoe, dinghy, helicopter
     building, crop+, harvest, taps, slope, hillside, mud, boulders, roofs, trees, hikers, climbers
     skiers, pilgrims, quarry, flames, campers, pit, colliery
+    plant, steel, refinery, cruise ship/boat, ship, vessel, tanker, reactor, waves, apartment
+    channel, residents
   `,
   typicalSetting: `
     firefighter+, rescuers, search and rescue, evacuees, el nino, la nina, air quality, virus, etna
     kilauea, semeru, merapi, lewotobi, mayon, kanlaon, sakurajima, popocatepetl
     flood/quake/earthquake/drought/ebola/cholera hit/stricken/prone/ravaged, snow, flu, polio
     malaria, air pollution
+    vesuvius, stromboli, krakatoa, krakatau, taal, fuego, marapi, nyiragongo, campi flegrei
   `,
   contrary: `
     election+, vote+, voters, poll+, victory, win, wins, celebrate*, fans, stocks, shares, bitcoin
@@ -104,5 +119,7 @@ export const DISASTER_TERMS: CategoryTerms = {
     inquest, shooting, gunman, gunmen, attack*, airstrike+, bomb*, shelling, drone+, missile+
     exercise, russian/ukrainian/israeli strike+/attack+, shot, shootings, stabbing, profit+, sales
     maker+
+    driver, dui, fires at
+    heist, jewels, serial killer
   `,
 };

@@ -23,6 +23,8 @@ export const EVENT_TOPICS: Partial<Record<Fact['type'], Topic[]>> = {
   catastrophe: ['disaster', 'conflict'],
   airDisaster: ['disaster', 'conflict'],
   shipwreck: ['disaster', 'conflict'],
+  stampede: ['disaster'],
+  cityCapture: ['conflict'],
   damFailure: ['disaster', 'conflict'],
   blackout: ['disaster', 'conflict', 'cyber', 'unrest'],
   healthEmergency: ['disaster'],

@@ -40,6 +40,15 @@ export const IDIOM_TERMS: TermList = `
   cost explosion, fight for/to, title fight, trump/president/pm fires, spark* storm/firestorm
   spark* a storm, trojan horse, rally crowd+, blue/red tsunami, storm over, flood* into
   death penalty/sentence+/row, sentenced to death
+  armistice/remembrance/veterans day, post civil war, brexit/economic/fare/talent/meme war+
+  coup for, playing with fire, play* with the fire, independence day, pride march/parade
+  silent march, march of silence
+  war on junk/obesity/crime/corruption/plastic/inflation/cars/motorists/christmas/truth/women/journalism/press
+  foot soldier+, unknown soldier, monkey/coyote/cougar/swan attack+, mma/ufc fighter+
+  rsf calls/condemns, stampede for/to, flood insurance, tear+ into
+  front line staff/workers/services, frontline staff/workers/services, strike+ compromise
+  political attack+, battle lines, hospitality/tobacco/fashion war+, culture clash+
+  strikes late/twice, rally/rallies democrats/republicans/voters, final rally
 `;
 
 /** History, sport and entertainment, which count against every category. */
@@ -52,10 +61,12 @@ export const OFF_TOPIC_TERMS: TermList = `
   tournament, playoff+, semifinal+, semi final+, quarterback, striker, midfielder, hat trick, film+
   movie+, documentary, netflix, box office, trailer, actor, actress, singer, rapper, album, song+
   opera, novel, novelist, memoir, exhibition, artist+, comedy, comedian, oscar+, grammy+
-  video game+, gaming, recipe+, fashion, horoscope, quiz, on this day, formula one/1, footballer+
+  video game+, gaming, recipe+, fashion, horoscope, quiz, on this day, formula one/1
   musician+, overtime, innings, touchdown+, hitler, nazis, soviet era, anti soviet, century old
   bollywood, hollywood, superstar, author, motogp, la liga, laliga, bundesliga, serie a, wicket+
   t20, odi, super bowl, world series, atp, wta
+  afcon, qualifier+, ligue 1, grand slam, wimbledon, nazi, auction+, statue, painting+
+  sitcom, tv series, eurovision, wreck of
 `;
 
 /** Supports other evidence of a conflict or a disaster, and is none by itself. */

@@ -44,6 +44,9 @@ export const UNREST_TERMS: CategoryTerms = {
     strike paralyses/paralyzes/cancels/continues, stop+/halt+ work, days of strikes
     stay away strike, ghost town strike, sick out, go slow, caste/tribal/religious riots/violence
     prison/jail mutiny/uprising, warning/week/sympathy/rolling strike
+    anti protest, political violence, post election violence, activists break/chain/disrupt/glue
+    supporters vandalise/vandalize/clash, youths clash
+    hunger striker+, election/protest killings/deaths/crackdown, by mob, by a mob
   `,
   moderate: `
     strike, strikes, striking, walk/walks/walked out/off, demonstration, demonstrate, rally, rallies
@@ -57,6 +60,8 @@ export const UNREST_TERMS: CategoryTerms = {
     running battles, standoff with police, face*/square* off with, vent* anger/fury, mass arrests
     clampdown, effigy+, placards, slogans, hit/hits the streets, farmers demand
     refuse* to load/work/disperse, supporters converge/gather
+    demos, descend* into violence/chaos, maintain/restore order
+    student leader+, mobilisation, mobilization
   `,
   weak: `
     demand*, anger, angry, dissent, boycott*, vigil+, gather*, fill+, occupy*, blockade+, block

@@ -6,12 +6,12 @@ import { HOST_WORDS, OPERATOR_CODES_BY_WORD } from './deploymentTerms';
 import type { Movement } from './findMovement';
 
 interface Party {
-  code: string | null;
+  code: string;
   start: number;
 }
 
 const canBeOperator = (mention: Mention, words: readonly string[]): boolean => {
-  const { kind, end, following } = mention;
+  const { kind, start, end, following } = mention;
   if (following === 'affiliation' || following === 'border') {
     return false;
   }
@@ -20,7 +20,8 @@ const canBeOperator = (mention: Mention, words: readonly string[]): boolean => {
   }
   return (
     (kind === 'country' || kind === 'actor' || isGovernment(mention)) &&
-    !isLocative(mention) &&
+    (start === 0 || !isLocative(mention)) &&
+    words[start - 1] !== 'with' &&
     !isDateline(mention, words) &&
     !HOST_WORDS.has(words[end])
   );

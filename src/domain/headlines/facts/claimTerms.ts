@@ -29,13 +29,17 @@ export const CLAIM_RULES: readonly ClaimRule[] = [
     quantityPosition: 'after',
     quantified: 'count',
     unquantified: 'reference',
-    terms: 'killing, execute+',
+    terms: 'killing',
   },
   {
     type: 'deaths',
     quantityPosition: 'after',
     quantified: 'count',
-    terms: 'eliminate+, neutralise+, neutralize+, slaughter+, massacre+',
+    terms: `
+      forces/troops/soldiers/fighters/militants/gunmen/@actor execute+
+      eliminate+, neutralise+, neutralize+, slaughter+, massacre+
+      tragedy/disaster/accident/crash/fire/blast/stampede/violence/floods/storm claim+
+    `,
   },
   {
     type: 'deaths',
@@ -50,7 +54,8 @@ export const CLAIM_RULES: readonly ClaimRule[] = [
     unquantified: 'reference',
     terms: `
       killed, dead, die, dies, died, drown, drowns, drowned, slain, massacred, slaughtered, beheaded
-      perish*, gunned down, martyred, lynched, executed, electrocuted
+      perish*, gunned down, martyred, lynched, executed, electrocuted, assassinated, gassed, may/might dead/died/killed/drowned
+      die/dies/died/succumb+ of/from/to wounds/injuries
       feared/presumed/believed dead/killed/drowned, feared/believed/thought to died/drowned/killed
       lose/loses/lost lives/life, fatally shot/stabbed
       trampled/crushed/burned/burnt/burn/hacked/stabbed/beaten/shot/frozen/freeze to death
@@ -110,8 +115,10 @@ export const CLAIM_RULES: readonly ClaimRule[] = [
     quantityPosition: 'after',
     quantified: 'count',
     unquantified: 'reference',
-    terms:
-      'traps, trapping, abduct+, abducting, kidnap+, kidnapping, burying, sweep+/sweeping away',
+    terms: `
+      traps, trapping, abduct+, abducting, kidnap+, kidnapping, burying, sweep+/sweeping away
+      landslide+/mudslide+/avalanche/collapse bury/buries
+    `,
   },
   {
     type: 'injured',
@@ -167,11 +174,11 @@ export const CLAIM_RULES: readonly ClaimRule[] = [
       hijack*, damage, damaged, damaging, destroy, destroyed, destroying, stabbing, ram, rams, rammed
       barrage, blown/blow/blows up, push* back, overrun+, overran, infiltrate*, spotted, killings
       missile test+/launch, test fire*, airspace violation+, enter* airspace, missiles/drones slam
-      siege, displace*, flee, flees, repel+, repelled, exchange*/trade* fire, heavy losses, sirens
+      slam+ into, halt*/suspend* production/operations, siege, displace*, flee, flees, repel+, repelled, exchange*/trade* fire, heavy losses, sirens
 
       protest*, protesters, demonstrators, demonstrations, demonstrate*, march*, rally*, riot*, loot*
       erupted, storm*, tear gas, block*, blockade*, walk out, walkout, streets, gather*, disperse*
-      scuffles, unrest, disorder, hurl*, torch*, set/sets fire/alight, rise/rises up, rampage
+      scuffles, unrest, disorder, hurl*, torch*, set/sets fire/alight, set/sets fire to, rise/rises up, rampage
       demolish*, face off, turn* violent
 
       cyberattack+, hack*, hackers, breach*, exploit*, steal*, stole, stolen, theft, leak*, expose*
@@ -201,7 +208,7 @@ export const NEUTRAL_TERMS: TermList = `
   ${DISEASE}/flood/quake/riot/war/drought/storm hit/stricken/ravaged/torn, hit+ back/out
   ${DISEASE} centre/center/clinic/hospital/treatment/team/worker+/vaccination
   hit+ record/high/low, maritime strike, strike unit/group, air assault, strike*/struck deal
-  protest leader+/route/photos/note, no fly, no man 's, may/might/could died/killed/drowned
+  protest leader+/route/photos/note, no fly, no man 's
   family/total/reports/group/crew/mother/father of, say/says/said/confirm+/reports that
   . who, who declares/says/calls/labels/confirms/raises/chief/announces, lead+/led/up/close to
   to burst/collapse/sink/capsize/crash/explode, to @country/@capital/@city/@region/@demonym
@@ -209,4 +216,8 @@ export const NEUTRAL_TERMS: TermList = `
   in which, and die
   in january/february/april/june/july/august/september/october/november/december #1/#2/#10
   cost of living, displaced families/people/children/@demonym, rally* behind
+  return*/hand*/exchange*/swap+/receive*/repatriate* bodies
+  to level, attempt*/try* to seize/overthrow/topple/oust
+  animals/bears/birds/cattle/dogs/elephants/fish/whales/wolves killed/dead/die/died
+  kill/kills more
 `;

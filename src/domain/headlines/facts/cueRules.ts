@@ -66,6 +66,12 @@ export const CUE_RULES: Record<CueClass, CueRule> = {
     forward: { ...CLAUSE, count: 'adjacent' },
     backward: CLAUSE,
   },
+  retrospect: {
+    status: 'past',
+    forward: ALL_BUT_COUNTS,
+    backward: ALL_BUT_COUNTS,
+  },
+  elapsedTime: { status: 'past', forward: CLAUSE },
   circumstance: { status: 'past', forward: { reference: 'sameClause' } },
 
   sequel: { status: 'background', forward: { reference: 'sameClause' } },

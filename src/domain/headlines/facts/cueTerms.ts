@@ -28,6 +28,7 @@ export const CUE_TERMS = {
     attempt*/try* to, closer to, possibility/prospect+/event of, threatens, threatened
     to launch/hold/stage/send/address/retake/rescue/deploy/begin/start/carry/conduct/resume/impose
     to declare/use/stop/avoid/deter/decide/end
+    oppose+, backs, practise*/practice* for, chance+ that
   `,
   threat: `
     warn, warns, warned, threaten, threatening, fear, expect, expects, forecast+, possible, potential
@@ -59,19 +60,29 @@ export const CUE_TERMS = {
     truce, police/government accused, complaint+, analyze*, analyse*, leverage*, run up to, seize* on
     security measures/laws, exploit* unrest/riots/protests, raise* tensions, calls in, describe*
     outcry, outrage*, backlash, sack*, quits, introduce*, compensate*, admit+, confess*, widow, sorry
-    year+/decade+/months after/on/later, #year, last year 's, hit+ out at
+    #year, last year 's, hit+ out at
     gets/get/handed #2/#10 years, calls/pressure to quit/resign, guidelines
+    hand+ over/back, repatriate*, mass grave+, return+, remains of, scientists
+    reviews, closes/drops/reopens case, cleared, damages claim, pay+ damages, settlement with
+    report finds, count+ cost
   `,
   aftermathNoun: `
     trial, retrial, verdict, probe+, investigation, investigators, inquiry, inquest, lawsuit, suspect+
     survivor+, victim+, aftermath, recovery, compensation, clean up, cleanup, anniversary, memorial
     mastermind, plotter+, condemned, freed, spark*/draw* scrutiny, raise* questions/fears/concerns
     turning point, defining moment, wake up call, losing steam
+    cost, costs, report blames/shows, caused by
   `,
   history: `
     laid to rest, mourned, remembered, honoured, honored, identified, named as, exhume*, acquitted
     dig/digs/digging/dug up, found guilty, convicted of/for/over, sentenced/jailed for/over
     year+/decade+/months/century ago, on this day, world war, wwii, ww2
+    last spring/autumn
+    kidnapped/abducted/missing schoolchildren/children/students/pupils released/freed/rescued
+  `,
+  retrospect: 'year+/decade+/months on/later',
+  elapsedTime: `
+    year+/decade+/month+/week+/day+ after/since, before, where
   `,
   circumstance:
     'amid, despite, due to, because of, citing, over, against, about',
@@ -79,13 +90,14 @@ export const CUE_TERMS = {
   preposition: `
     of, for, on, from, into, behind, 's, for/behind/into ${LOCATION}/@demonym
   `,
-  relative: 'that, which, who',
+  relative: 'that, which, who, that/which left',
   harmlessness: `
     no/without casualties/injuries/damage/tsunami/victims, no major/serious/immediate/reported
     no reports of, no #1 hurt/injured, nobody hurt/injured, all safe/rescued/survive/survived
     all ${NUMBER}/passengers/crew/aboard safe/rescued/survive/survived/evacuated, unhurt, safely
     all ${NUMBER} passengers/crew/people/aboard safe/rescued/survive/survived/evacuated
     everyone/passengers survive+/survived, minor damage/injuries, little damage
+    tsunami warning/alert/threat lifted/cancelled/canceled/passes/passed
   `,
   period: `
     since, so far, to date, this/last/per/every/each year, in total, cumulative, yearly, annually
@@ -95,13 +107,14 @@ export const CUE_TERMS = {
     first half/quarter, in/between january/february/april/june/july/august/september/october
     in/between november/december, people year, worldwide, despite ceasefire agreement
     during ceasefire/truce/war, #2/#10/#100/#1000 days/weeks/months/years of war/conflict/fighting
+    bear/shark/dog/elephant/snake attacks
   `,
   superlative: `
     first, second, third, deadliest, bloodiest, worst, largest, biggest, strongest, heaviest, most
   `,
   epidemic: `${DISEASE}, epidemic, pandemic, from/of ${DISEASE}`,
   question: `
-    why, how, . what/where/when/did/does/do/should, what if/happens/happened
+    why, how, . what/where/when/did/does/do/should, what if/happens/happened, . who ${NUMBER}/victims/behind
   `,
   questionMark: '?',
   genre:
@@ -112,7 +125,7 @@ export const CUE_TERMS = {
     lessons, in pictures/photos/maps/charts/numbers, timeline, story of, history of, human cost, expert+
     analyst+, my, your, tips, guide, webinar, reflect+, highlight+, mirror+, haunt*, lifeline, legacy
     life on/in/under/near/during/after, dilemma, study, must, should, increasingly, we, our, i, i'm
-    i've, means for, bear+ brunt, divided over, ways to, warning signs, . inside/meet/from/yes
+    i've, means for, bear+ brunt, divided over, ways to, warning signs, . the/inside/meet/from/yes
     she, daily/troop/combat losses, lost #1000/#100000 troops/soldiers
   `,
 } satisfies Record<string, TermList>;

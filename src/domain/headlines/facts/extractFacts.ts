@@ -60,9 +60,9 @@ export const extractFacts = (
       ? 'cumulative'
       : findStatus(claim, cues, text.symbols),
   }));
-  const isCommentary =
-    words[0] === 'the' ||
-    cues.some(({ value }) => CUE_RULES[value].status === 'discussed');
+  const isCommentary = cues.some(
+    ({ value }) => CUE_RULES[value].status === 'discussed',
+  );
   return isCommentary
     ? [...facts, { type: 'topic', quantity: 0, status: 'discussed' }]
     : facts;

@@ -37,30 +37,41 @@ const getPatternsByFirstPart = createLazyGetter(() =>
   ),
 );
 
+const canFollow = (
+  previous: Match,
+  { start }: Match,
+  symbols: string[],
+  maxGap?: number,
+): boolean =>
+  maxGap === undefined ||
+  (start >= previous.end &&
+    start <= previous.end + maxGap &&
+    measureSeparation(symbols, previous.end, start) <= SEPARATIONS.acrossComma);
+
 /** Extends `sequence` by a match of each remaining part of `pattern`. */
 const completeSequence = (
   sequence: Match[],
   pattern: EventPattern,
   matches: Match[],
   symbols: string[],
-): Match[] | undefined => {
-  if (sequence.length === pattern.parts.length) {
-    return sequence;
-  }
-  const { end } = sequence[sequence.length - 1];
-  return matches
-    .filter(
-      ({ value, start }) =>
-        value === pattern.parts[sequence.length] &&
-        start >= end &&
-        start <= end + pattern.maxGap &&
-        measureSeparation(symbols, end, start) <= SEPARATIONS.acrossComma,
-    )
-    .map(match =>
-      completeSequence([...sequence, match], pattern, matches, symbols),
-    )
-    .find(Boolean);
-};
+): Match[] | undefined =>
+  sequence.length === pattern.parts.length
+    ? sequence
+    : matches
+        .filter(
+          match =>
+            match.value === pattern.parts[sequence.length] &&
+            canFollow(
+              sequence[sequence.length - 1],
+              match,
+              symbols,
+              pattern.maxGap,
+            ),
+        )
+        .map(match =>
+          completeSequence([...sequence, match], pattern, matches, symbols),
+        )
+        .find(Boolean);
 
 /** Strikes within one country, or in a war that is already being fought, are ordinary incidents. */
 const isRoutineStrike = ({ type, starts, end }: Claim, text: SymbolText) => {
@@ -88,8 +99,10 @@ export const findEventClaims = (text: SymbolText): Claim[] => {
           !matchedLists.has(excludes) &&
           completeSequence([match], pattern, matches, text.symbols);
         if (sequence) {
-          const starts = sequence.map(({ start }) => start);
-          const { end } = sequence[sequence.length - 1];
+          const starts = sequence
+            .map(({ start }) => start)
+            .sort((a, b) => a - b);
+          const end = Math.max(...sequence.map(part => part.end));
           claims.push({ type, quantity: 0, wording, starts, end });
         }
       }),

@@ -24,14 +24,16 @@ const isInScope = (claim: Claim, cue: Cue, symbols: string[]): boolean => {
 
 /** The label of "Peru protests: Minister meets unions" is read as if it also ended the title. */
 const extendLabel = (claim: Claim, symbols: string[]): Claim => {
+  const lastIndex = symbols.length - 1;
   const labelEnd = symbols.indexOf('.', 1);
   return claim.wording === 'reference' &&
-    claim.end <= labelEnd &&
-    labelEnd <= Math.min(MAX_LABEL_END, symbols.length / 2)
+    claim.starts[0] < labelEnd &&
+    labelEnd <= MAX_LABEL_END &&
+    labelEnd < lastIndex
     ? {
         ...claim,
-        starts: [...claim.starts, symbols.length - 2],
-        end: symbols.length - 2,
+        starts: [...claim.starts, lastIndex],
+        end: lastIndex,
       }
     : claim;
 };

@@ -1,12 +1,13 @@
-import { createWordSet } from '../text/termList';
+import { createWordSet, type TermList } from '../text/termList';
 
-/** Omitted from the symbols, so that "the dam has just burst" reads "dam burst". */
-export const FILLER_WORDS = createWordSet(`
-  a an the its their his her is are was were be been being has have had just now
-  also already reportedly apparently officially formally effectively successfully
-  completely potentially least more than nearly almost some around approximately
-  roughly estimated another
-`);
+/** Omitted from the symbols, so that "Army says it has just seized power" reads "army seized power". */
+export const FILLER_TERMS: TermList = `
+  a, an, the, its, their, his, her, another, is, are, was, were, be, been, being, has, have, had
+  just, now, also, already, reportedly, apparently, officially, formally, effectively, successfully
+  completely, potentially, partly, partially, allegedly, suddenly, at least, more than, nearly
+  almost, some, around, approximately, roughly, estimated, as many as
+  say/says/said/claim/claims/confirms/announces/admits it/they, claim/claims/appears to have
+`;
 
 export const SENTENCE_MARKS = createWordSet(': ; | -');
 
@@ -64,7 +65,7 @@ export const UNIT_WORDS = createWordSet(`
   buildings villages towns states provinces countries vehicle vehicles car cars
   jobs flights apps bills projects accounts files records animals birds cattle
   chickens cows dogs cats dolphins elephants fish horses koalas livestock pigs
-  bears wolves lions tigers deer camels poultry seals sheep trees whales
+  wild stray bears wolves lions tigers deer camels poultry seals sheep trees whales
 `);
 
 /** A number after one of these is a model, grade, date, age, price or subtotal. */

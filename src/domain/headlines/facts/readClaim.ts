@@ -67,11 +67,23 @@ const findQuantityIndex = (
       );
     case 'adjacent':
       return [start - 1, end].find(
-        index => (text.numbers[index] ?? Infinity) <= MAX_MAGNITUDE,
+        index => text.numbers[index] <= MAX_MAGNITUDE,
       );
     default:
       return undefined;
   }
+};
+
+/** Adds the other count of "six soldiers and five civilians killed". `step` leads away from the term. */
+const readQuantity = (
+  text: SymbolText,
+  index: number,
+  step: 1 | -1,
+): number => {
+  const otherIndex = findCountIndex(text, index + step, step, 'samePhrase');
+  const isSum =
+    otherIndex && text.symbols[Math.max(index, otherIndex) - 1] === 'and';
+  return text.numbers[index] + (isSum ? text.numbers[otherIndex] : 0);
 };
 
 /** Returns what a term claims, with its quantity. Null if the term needs a quantity and has none. */
@@ -90,7 +102,7 @@ export const readClaim = (
   return wording && !isAttributive
     ? {
         type: rule.type,
-        quantity: (index && text.numbers[index]) ?? 0,
+        quantity: index ? readQuantity(text, index, index < start ? -1 : 1) : 0,
         wording,
         starts: index && index < start ? [index, start] : [start],
         end,

@@ -10,6 +10,10 @@ export const COUNTRY = '@country/georgia';
 export const LOCATION = `${COUNTRY}/@capital/@region/@city`;
 export const PARTY = `${COUNTRY}/@demonym/@capital/@leader/@actor`;
 
+/** What follows a complete object: "attacks Peru with", but not "attacks Peru decision". */
+export const PHRASE_END =
+  './,/and/as/after/amid/with/in/from/near/following/overnight/again/despite';
+
 export const LAUNCH =
   'launch*/begin+/began/begun/start*/mount*/unleash*/stage*/conduct*/commence*/initiate*';
 export const TAKE = 'take+/took/taken/taking';

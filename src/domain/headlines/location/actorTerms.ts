@@ -162,7 +162,7 @@ export const NON_LOCATION_TERMS: TermList = `
   latin/south/central/north america/american/americans, indian ocean, new world, french open/fries
   spanish flu, guinea pig+, paris agreement/accord/olympics, geneva convention+, rome statute
   oslo accords, minsk agreement+, budapest memorandum, vienna convention, ottawa treaty
-  turkey dinner, lake victoria, west nile, congo basin/river, dutch oven, russian roulette
+  turkey dinner, lake victoria, west nile, congo basin, dutch oven, russian roulette
   palestine action, bank of america, palo alto, air france, hpe aruba
   aruba networking/networks/operating, manchester united/city, real/atletico madrid, bayern munich
   greenland sea, chile rise, africa cdc, black/baltic/red/caspian sea port+/resort+/fleet/city

@@ -25,6 +25,8 @@ export const PRECEDING_TERMS = {
     jolt*, lash*, sweep+, ravage*, devastate*, grip+, slam, engulf*, reach*, threaten+, pelt+
     invasion, siege, retake+, recapture*, seize, capture, wound*, injure*, flee+, fleeing, evacuate*
     approach*, blanket*, airstrike+, assault+, raid, bombing+, offensive, war, cyberattack+, nears
+    invaded, overrun+, overran, infiltrate*, storm, stormed, shell, shelled, bombard*, pounded
+    raided, plunge+, cripple+, paralyse+, paralyze+, flatten+, swamp+, inundate+, occupy+
   `,
   destination: `
     to, into, toward, towards, visit*, defend*, protect*, patrol*, transit*, patrolling, encircle+
@@ -62,12 +64,13 @@ export const FOLLOWING_TERMS = {
   military: `
     forces, troops, soldier+, mercenaries, settler+, unit, base+, jet+, warplane+, bomber+, aircraft
     warship+, submarine+, military
+    radar, airbase+
   `,
   /** "Near the Russian border" is outside Russia. */
   border: 'border, frontier',
   speech: `
     say+, said, warn+, condemn+, urge+, call+, vow+, slams, hails, denies, claims, sanctions
-    pledges, offers, backs, welcomes, rejects, demands, tells, announces, seeks, summons
+    pledges, offers, backs, welcomes, rejects, demands, tells, announces, seeks, summons, intelligence, request
   `,
   /** The name is the scene or the victim: "Kharkiv hit", "Kenya floods", "Poland intercepts". */
   scene: `
@@ -80,6 +83,7 @@ export const FOLLOWING_TERMS = {
     hospital, school, market, church, mosque, oil, refinery+, depot, plant, factory, hills, suburb+
     neighbourhood, neighborhood, gang+, rebels, militants, reel, mourn, blames, arrests, detains
     evacuation+, outbreak, storm, fire, blaze, ferry, mine, coup, curfew, blackout, grid, bridge
+    gunman, workers, students, police, thwarts, foils, repels
   `,
   region:
     'oblast+, region+, province+, governorate, prefecture, krai, district, county',

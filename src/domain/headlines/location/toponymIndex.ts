@@ -61,7 +61,10 @@ const createCountryEntries = ([countryCode, country]: [string, Country]): [
       [{ kind: 'country', location }, ...namesakes],
     ],
     [
-      demonyms.map(demonym => `${toPhrase(demonym)}+`).join('\n'),
+      demonyms
+        .map(toPhrase)
+        .map(demonym => `${demonym}, ${demonym}s`)
+        .join('\n'),
       [{ kind: 'demonym', location }],
     ],
     [

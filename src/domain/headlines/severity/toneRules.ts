@@ -36,7 +36,7 @@ export const TONE_RULES: readonly ToneRule[] = [
   ...rateEvents(-5, [
     'nuclearTest', 'assassinationAttempt', 'massAttack', 'parliamentStormed', 'healthEmergency',
     'airDisaster', 'shipwreck', 'damFailure', 'internetShutdown', 'cyberDisruption', 'blackout',
-    'infrastructureDamage',
+    'stampede', 'cityCapture', 'infrastructureDamage',
   ]),
   { status: 'occurred', type: 'endangered', minQuantity: 10, tone: -5, reason: 'livesAtRisk' },
   { status: 'occurred', type: 'injured', minQuantity: 100, tone: -5, reason: 'livesAtRisk' },

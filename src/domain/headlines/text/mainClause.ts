@@ -15,6 +15,7 @@ const SERIES_WORDS = new Set([
   'briefing',
   'updates',
   'update',
+  'war',
 ]);
 
 const MIN_MAIN_CLAUSE_LENGTH = 2;

@@ -2,12 +2,17 @@ import {
   COUNTRY,
   HIT,
   HUGE,
-  LOCATION,
   MANY,
+  PHRASE_END,
   SEVERAL,
   TAKE,
 } from '../wordClasses';
-import { defineReference, defineStatement, type EventRule } from './eventRule';
+import {
+  defineCombination,
+  defineReference,
+  defineStatement,
+  type EventRule,
+} from './eventRule';
 
 const HEAD_OF_STATE =
   'president/pm/premier/chancellor/king/emir/dictator/pope/@leader';
@@ -16,18 +21,21 @@ const LEADER = `
   supreme/opposition/former/ex/ousted/@demonym/@country/@actor leader, @country 's leader, ambassador
   presidential candidate/hopeful, opposition politician/figure, army/military/@actor chief
   top general, top @demonym general
+  presidential election/frontrunner, leader of @actor
+  vice president
 `;
 const ASSOCIATES = `
-  ${HEAD_OF_STATE}/minister/leader 's, shot down/back, shot at glory/redemption, flu/covid/booster shot
+  ${HEAD_OF_STATE}/minister/leader 's, shot down/back, shot to fame/power, shot at glory/redemption, flu/covid/booster shot
   aide+, adviser, bodyguard+, guard+, supporter+, critic+, ally, son, nephew, brother, club, gang, cartel
   company, union, university, files, kill* bill/deal/plan
 `;
 const ATTACKERS =
-  'gunmen/gunman/militants/attackers/terrorists/jihadists/insurgents/bombers/shooter+/assailants';
+  'gunmen/gunman/militants/attackers/terrorists/jihadists/insurgents/bombers/shooter+/assailants/extremists/rebels';
 const VENUE = `
   hotel+, mall, shopping centre/center, school, university, college, campus, church, mosque, synagogue
   temple, concert, theatre, theater, stadium, festival, airport, nightclub, hospital, market, resort
   parliament, embassy, crowd+, worshippers, tourists, parade, train, restaurant, cafe
+  trains, metro, subway, beach, museum, wedding, shrine, rally
 `;
 const VICTIMS = `
   ${SEVERAL} killed/dead/wounded/injured/hurt/shot/stabbed/victims/casualties/people/others/students/children
@@ -45,7 +53,7 @@ export const ATTACK_RULES: readonly EventRule[] = [
         `
           assassinated, shot dead, shot and killed, gunned down, fatally shot/stabbed, slain in
           murdered in/by/at, killed in/by/at/during/after/as/., stabbed/shot to death, beheaded
-          dies/died/dead after/in shot/shooting/stabbed/attack/assassination
+          dies/died/dead after/in/of/from shot/shooting/stabbed/attack/assassination/gunshot/bomb/bombing
         `,
       ),
       defineStatement(1, 'assassinate+, kill+, gun+ down, shoot+ dead', LEADER),
@@ -65,7 +73,23 @@ export const ATTACK_RULES: readonly EventRule[] = [
         'survive+, survived, escape+, unhurt/unharmed/wounded/injured/shot/safe in/after',
         'assassination, attempt on life',
       ),
-      defineStatement(0, `assassinated in/near/outside ${LOCATION}`),
+      defineStatement(
+        4,
+        LEADER,
+        'life, condition, surgery, hospital, hospitalised, hospitalized',
+        'after shot/stabbed/shooting/assassination',
+      ),
+      defineStatement(
+        2,
+        'shoots, stabs, wounds, fire+/fired at, open+ fire on',
+        LEADER,
+      ),
+      defineStatement(
+        2,
+        LEADER,
+        'survives, escapes',
+        'attack, bombing, blast, ambush, shooting',
+      ),
     ],
     excludes: ASSOCIATES,
   },
@@ -75,7 +99,7 @@ export const ATTACK_RULES: readonly EventRule[] = [
       defineStatement(
         1,
         'massacre*, slaughter*',
-        'villagers, civilians, worshippers, residents, children, families, protesters',
+        'people, teenagers, students, prisoners, villagers, civilians, worshippers, residents, children, families, protesters',
       ),
       defineStatement(
         1,
@@ -97,6 +121,12 @@ export const ATTACK_RULES: readonly EventRule[] = [
         'kill+/killing/massacre+/slaughter+ #1000, kill+/killing/massacre+/slaughter+ up to #1000',
       ),
       defineStatement(4, '#1000', 'killed, dead', 'massacre'),
+      defineReference(0, 'massacre . #1000'),
+      defineStatement(
+        1,
+        'show+, commit+, carry* out, report+ of, witnesses describe',
+        'mass killings/executions, massacre+',
+      ),
     ],
   },
   {
@@ -151,6 +181,45 @@ export const ATTACK_RULES: readonly EventRule[] = [
         '@capital, capital',
       ),
       defineStatement(3, 'airliner, passenger plane/jet, flight', 'hijacked'),
+      defineStatement(
+        1,
+        VENUE,
+        'rocked/hit by',
+        'explosions, blasts, bombs, bombings, suicide',
+      ),
+      defineStatement(
+        2,
+        `${HUGE}/powerful/twin bomb+/blasts/explosions/bombings`,
+        `${HIT}/rock+/target+/explode+, rip+/tear+ through`,
+      ),
+      defineStatement(
+        0,
+        'hostages taken/held at/in/inside/,/., take+/taking hostages',
+      ),
+      defineStatement(1, ATTACKERS, 'infiltrate*', COUNTRY),
+      defineStatement(
+        3,
+        'bomb+, blasts, explosions',
+        'explode+, go/goes off, rock+, rip+/tear+ through',
+        VENUE,
+      ),
+      defineStatement(
+        2,
+        'armed group/men/gang',
+        'storm*, seize*, besiege*',
+        VENUE,
+      ),
+      defineStatement(
+        2,
+        'car, truck, lorry, van, vehicle, driver',
+        'hits, rams, mows, ploughs, plows, strikes',
+        'pedestrians',
+        'terror, terrorist, attack, deliberately',
+      ),
+      defineReference(
+        0,
+        'hostage crisis/siege at/in, terror/terrorist siege, active shooter at/in',
+      ),
     ],
   },
   {
@@ -183,8 +252,26 @@ export const ATTACK_RULES: readonly EventRule[] = [
         'heard, reported, rock*, shake+, shook, rattle*, echo*, hit',
       ),
       defineStatement(0, 'explosion/blast/gunfire', 'heard'),
+      defineStatement(
+        0,
+        `rocked/shaken by explosions/blasts, assassinated ${PHRASE_END}/by/at`,
+      ),
+      defineStatement(
+        2,
+        'mp, lawmaker, senator, governor, minister, politician',
+        'shot dead, gunned down, shot and killed/stabbed, stabbed to death, dies after shot/stabbed',
+      ),
     ],
     excludes:
       'gas, factory, plant, fireworks, volcano, mine, chemical, arctic, warehouse',
+  },
+  {
+    type: 'massAttack',
+    patterns: [
+      defineStatement(1, 'many, #10/#100/#1000', 'injured, wounded, hurt'),
+      defineStatement(0, 'injure*/wound* many/#10/#100/#1000'),
+    ],
+    requires: `suicide, car/truck bomb+, bombing+, explosions, blasts, explode, terror, terrorist, ${ATTACKERS}`,
+    excludes: 'gas, factory, plant, fireworks, drone+, missile+',
   },
 ];

@@ -9,7 +9,12 @@ import {
   QUAKE,
   STORM,
 } from '../wordClasses';
-import { defineReference, defineStatement, type EventRule } from './eventRule';
+import {
+  defineCombination,
+  defineReference,
+  defineStatement,
+  type EventRule,
+} from './eventRule';
 
 const SETTLEMENT =
   'town+/village+/city/cities/neighbourhood+/neighborhood+/community+/island+';
@@ -32,22 +37,11 @@ export const CATASTROPHE_RULES: readonly EventRule[] = [
         '#1000/#100000',
         'dead, killed, die, died, missing, buried, trapped, injured, lives, deaths',
       ),
-      defineStatement(
-        6,
-        'kill*, toll, deaths, injure*',
-        '#1000/#100000 ./people/in/as/after/and/across',
-      ),
-      defineStatement(
-        1,
-        'kill*, toll, injure*, to, past, tops, passes, surpasses, exceeds, nears, above',
-        '#1000/#100000 dead',
-      ),
-      defineStatement(8, 'toll', '#1000/#100000'),
-      defineStatement(1, 'kill*', '#1000/#100000'),
+      defineStatement(8, 'toll, deaths', '#1000/#100000'),
+      defineStatement(2, 'kill*, injure*, wound*', '#1000/#100000'),
     ],
     requires: `${HAZARD}, explosion, blast, collapse, stampede, crush, dam`,
-    excludes:
-      'smoke, heat, study, animals, cattle, livestock, displace*, evacuate*, homeless, toll on, without',
+    excludes: 'smoke, heat, study, animals, cattle, livestock, toll on',
   },
   {
     type: 'catastrophe',
@@ -113,9 +107,46 @@ export const CATASTROPHE_RULES: readonly EventRule[] = [
         'super typhoon/cyclone, monster/catastrophic/strongest hurricane/typhoon/cyclone/storm',
         'landfall, hits, slams, strikes, batters, lashes, smashes',
       ),
+      defineStatement(
+        0,
+        `in ruins, devastated/ravaged/flattened by, entire/whole ${SETTLEMENT}`,
+      ),
+      defineStatement(
+        2,
+        'third, half, much, most, swathes',
+        `country, ${LOCATION}`,
+        'under water, underwater, submerged, flooded',
+      ),
+      defineStatement(
+        3,
+        `${HIT}/rocked/battered/suffers`,
+        `worst/strongest/biggest/deadliest ${HAZARD}, massive/huge/major ${QUAKE}`,
+      ),
+      defineStatement(
+        1,
+        `worst/strongest/massive/huge/major/giant ${QUAKE}`,
+        `${HIT}/rocks`,
+      ),
+      defineStatement(6, 'landfall, hits, slams, strikes', 'as category #2'),
+      defineStatement(4, 'category #2', 'landfall, hits, slams, strikes'),
+      defineStatement(1, '#100000', 'affected, displaced, homeless, stranded'),
+      defineStatement(
+        1,
+        'destroys, flattens, levels',
+        `#10 %, half/most/much of`,
+      ),
+      defineStatement(
+        1,
+        'declares',
+        'state of catastrophe/calamity, national disaster/catastrophe/calamity',
+      ),
+      defineCombination(
+        `massive/huge/major/powerful/devastating ${QUAKE}/tsunami/landslide/eruption`,
+        'collapse*, trapped, rubble, casualties, destruction, devastation, heavy/major/severe damage',
+      ),
     ],
     requires: `${HAZARD}, fire, fires, blaze`,
-    excludes: `political, election, ${STORM}/${QUAKE} of criticism`,
+    excludes: `political, election, small/minor tsunami, ${STORM}/${QUAKE} of criticism`,
   },
   {
     type: 'healthEmergency',
@@ -131,6 +162,7 @@ export const CATASTROPHE_RULES: readonly EventRule[] = [
         `${DISEASE}/outbreak`,
         'global/international emergency, global/international health emergency',
       ),
+      defineStatement(1, 'pandemic', 'says who, who says/declares'),
     ],
     requires: `who, world health, ${DISEASE}, virus, outbreak`,
     excludes:

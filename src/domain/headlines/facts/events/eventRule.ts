@@ -1,11 +1,12 @@
 import type { TermList } from '../../text/termList';
 import type { EventType, Wording } from '../facts.types';
 
-/** A term of each of `parts`, in order and in one clause, with at most `maxGap` symbols between two. */
+/** Matches a title that has a term of each of `parts`. */
 export interface EventPattern {
   wording: Wording;
-  maxGap: number;
   parts: TermList[];
+  /** If set, the terms must be in order and in one clause, with at most this many symbols between two. */
+  maxGap?: number;
 }
 
 export interface EventRule {
@@ -29,3 +30,9 @@ export const defineReference = (
   maxGap: number,
   ...parts: TermList[]
 ): EventPattern => ({ wording: 'reference', maxGap, parts });
+
+/** Defines a pattern whose terms can stand anywhere in the title. It yields to the same cues as a reference. */
+export const defineCombination = (...parts: TermList[]): EventPattern => ({
+  wording: 'reference',
+  parts,
+});

@@ -6,11 +6,13 @@ import type { EventRule } from './eventRule';
 import { GOVERNMENT_RULES } from './governmentRules';
 import { INFRASTRUCTURE_RULES } from './infrastructureRules';
 import { NUCLEAR_RULES } from './nuclearRules';
+import { STRIKE_RULES } from './strikeRules';
 import { WAR_RULES } from './warRules';
 
 export const EVENT_RULES: readonly EventRule[] = [
   ...NUCLEAR_RULES,
   ...WAR_RULES,
+  ...STRIKE_RULES,
   ...GOVERNMENT_RULES,
   ...ATTACK_RULES,
   ...CATASTROPHE_RULES,

@@ -1,5 +1,10 @@
-import { COUNTRY, DECLARE, LAUNCH, TAKE } from '../wordClasses';
-import { defineReference, defineStatement, type EventRule } from './eventRule';
+import { COUNTRY, DECLARE, LAUNCH, PHRASE_END, TAKE } from '../wordClasses';
+import {
+  defineCombination,
+  defineReference,
+  defineStatement,
+  type EventRule,
+} from './eventRule';
 
 const MILITARY = `
   army, military, soldiers, troops, officers, junta, general+, colonel+, armed/special/security forces
@@ -7,19 +12,19 @@ const MILITARY = `
 `;
 const REBELS = `
   rebel+, insurgents, militants, jihadists, islamists, fighters, militia+, paramilitary+, separatists
-  opposition forces, @actor, isis, isil, islamic state, @demonym/@country forces/troops/tanks/army
+  opposition/rebel/resistance forces, gangs, armed group+/men, @actor, isis, isil, islamic state, @demonym/@country forces/troops/tanks/army
 `;
 const RULER = `
   president, prime minister, pm, premier, dictator, strongman, ruler, king, head of state, @leader
   supreme/civilian/elected/longtime/@demonym/@country leader, @country 's leader
 `;
-const REGIME = `${RULER}, government, regime`;
+const REGIME = `${RULER}\ngovernment, regime`;
 const CAPITAL = `
-  @capital, capital, presidential palace, second/largest/biggest/major/key/strategic city
+  @capital, capital, presidential palace
 `;
 const CROWD = `
   protesters, protestors, demonstrators, rioters, supporters, crowd+, mob+, students, activists, farmers
-  loyalists, followers, youths, gunmen, militants, attackers, armed men, soldiers, #100/#1000
+  loyalists, followers, miners, workers, opposition, veterans, marchers, youths, gunmen, militants, attackers, armed men, soldiers, #100/#1000
 `;
 const GOVERNMENT_SEAT = `
   parliament, congress, capitol, senate, legislature, national/legislative assembly/council, palace
@@ -34,17 +39,17 @@ export const GOVERNMENT_RULES: readonly EventRule[] = [
     patterns: [
       defineStatement(
         3,
-        `${MILITARY}, soldiers/officers/army/military say/says`,
+        MILITARY,
         `
-          seize*/${TAKE}/grab+/grabbed/assume* power, seize*/${TAKE}/assume* control/charge ./in/after/as/and
+          seize*/${TAKE}/grab+/grabbed/assume* power, seize*/${TAKE}/assume* control/charge ./,/in/after/as/and
           seize*/${TAKE}/assume*/in control/charge of country/government/nation/state/${COUNTRY}
           ${TAKE} over country/government/${COUNTRY}/./in/after, suspend* constitution
-          dissolve* government/parliament/institutions, seize*/storm* state tv/television/broadcaster
+          claim*/declare* total/full control, dissolve* government/parliament/institutions, seize*/storm* state tv/television/broadcaster
         `,
       ),
       defineStatement(
-        2,
-        `${MILITARY}, soldiers/officers/army/military say/says`,
+        3,
+        MILITARY,
         `${OUST}/detain*/arrest*/seize*/capture*/remove*/hold/holding`,
         REGIME,
       ),
@@ -83,6 +88,27 @@ export const GOVERNMENT_RULES: readonly EventRule[] = [
         'martial law',
         'declared/imposed/announced/proclaimed',
       ),
+      defineStatement(1, 'ousted/toppled/overthrown/deposed by/in', MILITARY),
+      defineStatement(1, 'hands, handed, cedes', 'power to army/military'),
+      defineReference(0, `. ${COUNTRY} coup/mutiny .`),
+      defineStatement(
+        2,
+        MILITARY,
+        'surround*, storm*, besiege*, attack+',
+        "presidential palace/residence, president/pm 's residence/home/house",
+      ),
+      defineReference(
+        4,
+        MILITARY,
+        `${OUST}/dissolve+/suspend+/detain+/arrest+/remove+/sack+`,
+        'government, constitution, parliament, president, prime minister, civilian leaders',
+      ),
+      defineReference(
+        3,
+        MILITARY,
+        'announce+, declare+, stage+, claim+',
+        'takeover, seizure of power',
+      ),
     ],
     excludes: `
       accuse*, calls, extend*, coup leader+/plot+/plotter+/charges/case/trial, coup for, transfer, signing
@@ -102,8 +128,8 @@ export const GOVERNMENT_RULES: readonly EventRule[] = [
         CAPITAL,
       ),
       defineStatement(
-        0,
-        `${CAPITAL}, ${COUNTRY}/@city`,
+        3,
+        `${CAPITAL}\n${COUNTRY}`,
         'falls/fell/fallen to',
         REBELS,
       ),
@@ -120,12 +146,12 @@ export const GOVERNMENT_RULES: readonly EventRule[] = [
       ),
       defineStatement(
         1,
-        'regime, dictatorship',
+        'regime, dictatorship, junta',
         'falls, fell, fallen, collapses, collapsed, crumbles',
       ),
       defineStatement(
         2,
-        `${REBELS}, protesters, protests, uprising, revolution, revolt`,
+        `${REBELS}\nprotesters, protests, uprising, revolution, revolt`,
         OUST,
         REGIME,
       ),
@@ -134,6 +160,30 @@ export const GOVERNMENT_RULES: readonly EventRule[] = [
         `${COUNTRY}, forces`,
         'captures, captured',
         '@leader, president',
+      ),
+      defineStatement(
+        6,
+        `${OUST}/resigns/quits`,
+        `flees/fled country/capital/abroad/@capital, who flees/fled`,
+      ),
+      defineStatement(2, RULER, 'ousted/removed from power'),
+      defineStatement(
+        2,
+        REBELS,
+        'declare*/claim* victory',
+        'in/from @capital/capital/presidential',
+      ),
+      defineStatement(
+        4,
+        REBELS,
+        'overrun+, storm+, seize+, capture+',
+        'compound/palace/headquarters in @capital',
+      ),
+      defineStatement(0, 'government', 'flees, fled, surrenders'),
+      defineStatement(
+        2,
+        REBELS,
+        `seize*/${TAKE} power, ${TAKE} over ${COUNTRY}/country`,
       ),
     ],
     excludes: `
@@ -163,14 +213,14 @@ export const GOVERNMENT_RULES: readonly EventRule[] = [
         CROWD,
         `
           storm*, invade*, overrun+, overran, breach*, occupy*, seize*, ransack*, torch*, burn+, enter+
-          break+/broke/broken/burst+/smash* into, force* way into, set+ fire to, ${TAKE} over
+          break+/broke/broken/burst+/smash*/surge*/pour*/push* into, force*/smash*/push*/fight+ way into, set+ fire to, ${TAKE} over
         `,
         GOVERNMENT_SEAT,
       ),
       defineStatement(
         1,
         GOVERNMENT_SEAT,
-        'stormed, overrun, breached, ransacked, torched, invaded, set ablaze/alight, set on fire, seized/occupied by',
+        'stormed, overrun, breached, ransacked, torched, invaded, set ablaze/alight, set on fire, on fire, ablaze, in flames, burns, under siege, seized/occupied by',
       ),
       defineStatement(
         2,
@@ -183,5 +233,29 @@ export const GOVERNMENT_RULES: readonly EventRule[] = [
     excludes: `
       storm* out, outside/near parliament/congress/capitol/palace/senate, in front of, election win, seats
     `,
+  },
+  {
+    type: 'coup',
+    patterns: [defineReference(0, 'coup, putsch, mutiny, armed rebellion')],
+    requires: `
+      gunfire, shots, tanks, state tv/television, national tv/television, seize+, takeover, house arrest, curfew
+      president/pm/minister/leader detained/held/arrested/ousted/missing, borders closed, dissolved
+      soldiers/troops surround/block/storm/patrol, breaking, live
+    `,
+    excludes:
+      'coup leader+/plot+/plotter+/charges/case/trial, coup for, #year, prison, jail',
+  },
+  {
+    type: 'cityCapture',
+    patterns: [
+      defineStatement(
+        3,
+        `${REBELS}\nmercenaries, gunmen`,
+        `seize+, seized, capture+, captured, overrun+, overran, seize*/${TAKE}/in/claim* control of`,
+        `@city ${PHRASE_END}/city, second/largest/biggest/major/key/strategic city`,
+      ),
+      defineStatement(0, '@city falls/fell/fallen to', REBELS),
+    ],
+    excludes: 'in/near/outside/from @city',
   },
 ];

@@ -1,9 +1,18 @@
 import { COUNTRY, HIT, HUGE, LOCATION } from '../wordClasses';
-import { defineReference, defineStatement, type EventRule } from './eventRule';
+import {
+  defineCombination,
+  defineReference,
+  defineStatement,
+  type EventRule,
+} from './eventRule';
 
 const NATIONWIDE = `nationwide, countrywide, islandwide, national, total, widespread, mass, ${HUGE}, island/nation/country wide`;
 const POWER_FAILURE =
   'blackout+, power/electricity outage+/cut+/failure+, grid failure/collapse';
+const WHOLE_COUNTRY = `
+  nationwide, countrywide, islandwide, #100000, whole/entire country/nation/island/${COUNTRY}
+  across/throughout country/nation/${COUNTRY}, most/much/half/all/whole of country/${COUNTRY}
+`;
 const UTILITY = 'power/electricity/heat/heating/water';
 const DISABLE = `
   knock* out/offline, cripple*, paralyse*, paralyze*, shut+/shutting down, shuts, disable*, halt*
@@ -16,7 +25,8 @@ const CYBERATTACK =
 const ESSENTIAL_SERVICE = `
   hospitals, health service/system, pipeline, power grid, grid, airports, ports, railway+, trains, banks
   flights, water supply/system+, fuel/gas/petrol stations, government services/systems, emergency services
-  mobile/phone network/operator, payment system+, surgeries, @actor, nationwide, worldwide, #10/#100 countries
+  mobile/phone network/operator, payment system+, surgeries, nationwide, worldwide, #10/#100 countries
+  rail/transport/banking/telecom/telecoms/electricity network/system, air traffic, airline+
 `;
 const ATTACK = `
   attack+, strike+, airstrike+, drone+, missile+, shelling, barrage, bombing, explosion+, blast+, sabotage
@@ -44,7 +54,17 @@ export const INFRASTRUCTURE_RULES: readonly EventRule[] = [
       defineStatement(
         1,
         COUNTRY,
-        'goes/went/knocked/taken offline, disappear*/drop+/dropped/cut off/from internet, cut off from internet',
+        'offline, goes/went dark, disappear*/drop+/dropped/cut off/from internet, cut off from internet',
+      ),
+      defineStatement(
+        1,
+        'pull* plug on, loses, lost, without, disconnect* from',
+        'internet',
+      ),
+      defineCombination(
+        'internet',
+        'outage, shutdown, blackout, disrupted, restricted, blocked, down, lost',
+        WHOLE_COUNTRY,
       ),
     ],
     excludes:
@@ -75,6 +95,26 @@ export const INFRASTRUCTURE_RULES: readonly EventRule[] = [
         `#100000, most/much/half/all/swathes/swaths of, entire/whole country/island/nation/city, leave+/leaving city/cities/${LOCATION}`,
         `without/lose/loses/lost ${UTILITY}, in dark/darkness, blacked out`,
       ),
+      defineStatement(
+        0,
+        `${COUNTRY}/@capital/cities/country/nation/island`,
+        'without/loses/lose/lost power/electricity, left without power/electricity',
+      ),
+      defineStatement(
+        3,
+        POWER_FAILURE,
+        '#2/#10 provinces/states/countries/regions',
+      ),
+      defineStatement(
+        3,
+        'chaos, reel+, paralysed, paralyzed, standstill, halted, stranded',
+        `after/amid ${HUGE}/nationwide`,
+        POWER_FAILURE,
+      ),
+      defineCombination(
+        `${POWER_FAILURE}, power/electricity fails/out/lost/cut, grid shuts/down/breakdown, lights go/went out`,
+        WHOLE_COUNTRY,
+      ),
     ],
     excludes: `
       restore*, returns, media/news/tv/internet/communications/information blackout, in dark about/over/on
@@ -102,6 +142,21 @@ export const INFRASTRUCTURE_RULES: readonly EventRule[] = [
       defineStatement(2, 'hospitals, power grid', 'hit/struck/disrupted by/in'),
       defineStatement(0, 'cripples/paralyses/paralyzes', `${COUNTRY} ./as/and`),
       defineStatement(2, 'declares', 'emergency'),
+      defineStatement(1, 'cause*, trigger*', POWER_FAILURE),
+      defineStatement(
+        1,
+        'halt*, shut+ down, suspends',
+        'production, operations',
+      ),
+      defineStatement(
+        5,
+        'disrupt*, chaos',
+        'airports, flights, railway+, nationwide',
+      ),
+      defineCombination(
+        ESSENTIAL_SERVICE,
+        `${DISABLE} forces, chaos, standstill, offline, outage+`,
+      ),
     ],
     requires: CYBERATTACK,
     excludes: 'police, botnet, takedown, website+, gang, forum',
@@ -138,7 +193,7 @@ export const INFRASTRUCTURE_RULES: readonly EventRule[] = [
         'bridge',
       ),
       defineStatement(
-        1,
+        3,
         'bridge+',
         'hit, damaged, destroyed, shut, closed, blown up',
       ),
@@ -150,6 +205,9 @@ export const INFRASTRUCTURE_RULES: readonly EventRule[] = [
   },
   {
     type: 'infrastructureDamage',
-    patterns: [defineStatement(2, 'bridge', 'collapses, collapsed')],
+    patterns: [
+      defineStatement(2, 'bridge', 'collapses, collapsed'),
+      defineReference(0, 'bridge collapse'),
+    ],
   },
 ];

@@ -1,5 +1,10 @@
-import { DECLARE, HIT, LAUNCH, LOCATION, QUAKE } from '../wordClasses';
-import { defineReference, defineStatement, type EventRule } from './eventRule';
+import { COUNTRY, DECLARE, HIT, LAUNCH, LOCATION, QUAKE } from '../wordClasses';
+import {
+  defineCombination,
+  defineReference,
+  defineStatement,
+  type EventRule,
+} from './eventRule';
 
 const NUCLEAR_WEAPON = `
   nuclear/atomic/atom/hydrogen/thermonuclear/h bomb+/device/weapon+/warhead+, nuke+, dirty bomb
@@ -12,7 +17,7 @@ const UNCONVENTIONAL_ATTACK = `
   chemical weapon+ attack+, nerve agent attack+
 `;
 const NUCLEAR_TEST =
-  'nuclear/atomic/nuke/thermonuclear test, nuclear/hydrogen/h/atomic bomb/weapon test';
+  'nuclear/atomic/nuke/thermonuclear test+, nuclear/hydrogen/h/atomic bomb/weapon+ test, underground nuclear explosion/blast';
 const NUCLEAR_SITE = `
   nuclear/atomic/nuke plant+/reactor+/station/facility/site/complex, nuclear power plant+/station, reactor+
 `;
@@ -23,7 +28,7 @@ export const NUCLEAR_RULES: readonly EventRule[] = [
     patterns: [
       defineStatement(
         4,
-        `${LAUNCH}/confirm*/announce*/claim*/perform*/detect*, carry* out`,
+        `${LAUNCH}/confirm*/announce*/claim*/perform*/detect*, carry* out, set+ off`,
         NUCLEAR_TEST,
       ),
       defineStatement(
@@ -42,6 +47,12 @@ export const NUCLEAR_RULES: readonly EventRule[] = [
         `${NUCLEAR_TEST}, nuclear blast/explosion`,
       ),
       defineReference(0, 'suspected/apparent/successful', NUCLEAR_TEST),
+      defineStatement(
+        0,
+        `artificial/manmade/made ${QUAKE}`,
+        'detected, near, in, recorded',
+      ),
+      defineReference(0, `. ${COUNTRY} nuclear test .`),
     ],
     excludes:
       'test site/ban/treaty/veterans/victims/preparations, preparations, capable, missile, moratorium',
@@ -75,6 +86,10 @@ export const NUCLEAR_RULES: readonly EventRule[] = [
         'suspected/apparent/new/deadly',
         UNCONVENTIONAL_ATTACK,
       ),
+      defineCombination(
+        `${UNCONVENTIONAL_ATTACK}${CHEMICAL_WEAPON}`,
+        'sickened, suffocate+, choking, hospitalised, hospitalized, injured, dead, kills, casualties',
+      ),
     ],
     excludes:
       'tear gas, test, as pretext/leverage/cover, threat+, talks, programme, program, watchdog',
@@ -105,8 +120,34 @@ export const NUCLEAR_RULES: readonly EventRule[] = [
       ),
       defineStatement(2, DECLARE, 'nuclear/atomic/radiation emergency'),
       defineStatement(1, 'cooling system+, fuel rods', 'fail*, exposed, melt*'),
+      defineStatement(
+        3,
+        'raises, upgrades',
+        'nuclear crisis/accident/disaster',
+        'level',
+      ),
+      defineCombination(
+        NUCLEAR_SITE,
+        `
+          explosion, explodes, blows up, meltdown, melting, overheating, ablaze, on fire, leaking, spews
+          radiation leak/spike/release, out of control, state of emergency
+        `,
+      ),
     ],
     excludes:
       'no radiation/leak/danger/risk, small, minor, extinguished, put out, levels normal, fusion, data, chemical',
+  },
+  {
+    type: 'nuclearAccident',
+    patterns: [
+      defineReference(
+        0,
+        'meltdown+, radiation, radioactive, nuclear crisis/emergency/accident',
+      ),
+    ],
+    requires:
+      'evacuate*, evacuation, explosion, blast, under way, underway, indoors, worsens, out of control',
+    excludes:
+      'no radiation/leak/danger/risk, market+, stocks, travel, financial, political, therapy, waste',
   },
 ];

@@ -17,8 +17,10 @@ export interface ChokepointTopic {
   terms: string[];
   /** The gazetteer names of the chokepoint and its approaches. */
   seaNames: string[];
-  /** A story in one of these countries belongs to the chokepoint if it is about ships. */
+  /** A conflict story in one of these countries belongs to the chokepoint if it is about ships. */
   coastalCountryCodes: string[];
+  /** The same for the ports of a country whose ships are also attacked on other seas. */
+  portNames?: string[];
 }
 
 // prettier-ignore
@@ -26,12 +28,15 @@ export const SHIPPING_TERMS = [
   'ship', 'shipping', 'tanker', 'vessel', 'freighter', 'bulk carrier', 'seafarer', 'pirate', 'piracy', 'naval blockade',
 ];
 
+/** In a producing country, an attack on one of these is an attack on a route. */
+export const EXPORT_FACILITY_TERMS = ['tanker', 'ship', 'port', 'pipeline'];
+
 // prettier-ignore
 export const CHOKEPOINT_TOPICS: Record<ChokepointId, ChokepointTopic> = {
   chokepoint6: { terms: ['hormuz'], seaNames: ['Strait of Hormuz', 'Persian Gulf', 'Gulf of Oman'], coastalCountryCodes: ['IR', 'OM', 'AE', 'QA', 'BH', 'KW'] },
   chokepoint4: { terms: ['mandeb', 'mandab', 'red sea'], seaNames: ['Bab el-Mandeb', 'Red Sea', 'Gulf of Aden'], coastalCountryCodes: ['YE', 'DJ', 'ER', 'SO'] },
   chokepoint1: { terms: ['suez', 'red sea'], seaNames: ['Suez Canal', 'Gulf of Suez', 'Red Sea'], coastalCountryCodes: ['EG'] },
-  chokepoint3: { terms: ['bosporus', 'bosphorus', 'black sea'], seaNames: ['Bosporus', 'Dardanelles', 'Black Sea', 'Sea of Azov'], coastalCountryCodes: ['TR', 'UA', 'RO', 'BG'] },
+  chokepoint3: { terms: ['bosporus', 'bosphorus', 'black sea'], seaNames: ['Bosporus', 'Dardanelles', 'Black Sea', 'Sea of Azov'], coastalCountryCodes: ['TR', 'RO', 'BG'], portNames: ['Odesa', 'Chornomorsk', 'Sevastopol', 'Novorossiysk'] },
   chokepoint5: { terms: ['malacca strait', 'strait of malacca', 'singapore strait'], seaNames: ['Strait of Malacca'], coastalCountryCodes: ['MY', 'SG'] },
   chokepoint11: { terms: ['taiwan strait'], seaNames: ['Taiwan Strait'], coastalCountryCodes: ['TW'] },
 };
@@ -44,8 +49,8 @@ const GULF_EXPORT_ROUTE_NAMES = [
 
 // prettier-ignore
 const OIL: CommodityTopic = {
-  terms: ['oil', 'oilfield', 'crude', 'opec', 'refinery', 'refineries', 'tanker', 'aramco', 'hormuz'],
-  unrelatedTerms: ['palm oil', 'olive oil', 'cooking oil', 'crude bomb', 'water tanker', 'fuel tanker', 'tanker truck', 'tanker aircraft'],
+  terms: ['oil', 'oilfield', 'crude', 'opec', 'refinery', 'refineries', 'aramco', 'hormuz'],
+  unrelatedTerms: ['palm oil', 'olive oil', 'cooking oil', 'crude bomb'],
   routeNames: GULF_EXPORT_ROUTE_NAMES,
   producerCodes: ['SA', 'RU', 'IR', 'IQ', 'AE', 'KW', 'QA', 'OM', 'KZ', 'LY', 'VE'],
 };
@@ -75,7 +80,7 @@ export const COMMODITY_TOPICS: Partial<Record<InstrumentId, CommodityTopic>> = {
     terms: ['gold', 'bullion'],
     unrelatedTerms: ['gold medal', 'gold coast', 'wins gold', 'win gold', 'olympic gold', 'gold standard'],
     routeNames: [],
-    producerCodes: ['RU', 'GH', 'ML', 'BF', 'UZ', 'PE', 'ZA'],
+    producerCodes: ['RU', 'GH', 'ML', 'BF', 'UZ', 'PE'],
   },
   silver: { terms: ['silver mine', 'silver price', 'silver export'], routeNames: [], producerCodes: ['MX', 'PE', 'BO', 'CL'] },
   copper: { terms: ['copper'], routeNames: [], producerCodes: ['CL', 'PE', 'CD', 'ZM'] },

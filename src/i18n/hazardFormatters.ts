@@ -5,6 +5,7 @@ import type {
   HazardDetails,
   SeismicHazard,
 } from '../types/hazard.types';
+import { createLazyGetter } from '../utils/createLazyGetter';
 import { DAY_MS } from '../utils/time';
 
 interface BaseFormatters {
@@ -38,16 +39,18 @@ export const createHazardFormatters = (
     formatFullUtcDate,
   }: BaseFormatters,
 ) => {
-  const formatLocationLabel = (label: string): string => {
+  const getDirections = createLazyGetter((): Record<string, string> =>
+    t('hazards.directions', { returnObjects: true }),
+  );
+
+  const appendLocation = (name: string, label: string): string => {
     const match = OFFSET_LABEL_PATTERN.exec(label);
     if (!match) {
-      return label;
+      return t('hazards.nameAndLocation', { name, location: label });
     }
     const [, distance, compassPoint, location] = match;
-    const direction = t(`hazards.directions.${compassPoint}`, {
-      defaultValue: compassPoint,
-    });
-    return t('hazards.offsetLocation', { distance, direction, location });
+    const direction = getDirections()[compassPoint] ?? compassPoint;
+    return t('hazards.nameAndOffset', { name, distance, direction, location });
   };
 
   const formatSeismicName = (hazard: SeismicHazard): string => {
@@ -56,12 +59,7 @@ export const createHazardFormatters = (
       magnitude === null
         ? t('hazards.unmeasuredExplosion')
         : t(`hazards.${kind}`, { magnitude: formatNumber(magnitude, 1) });
-    return locationLabel === ''
-      ? name
-      : t('hazards.nameAndLocation', {
-          name,
-          location: formatLocationLabel(locationLabel),
-        });
+    return locationLabel === '' ? name : appendLocation(name, locationLabel);
   };
 
   const formatAreas = (areas: readonly AlertArea[]): string =>

@@ -1,6 +1,6 @@
 import type { SourceRequest } from '../../types/source.types';
 
-const DEFAULT_BATCH_SIZE = 40;
+const DEFAULT_BATCH_SIZE = 25;
 
 export interface BatchOptions extends Pick<SourceRequest, 'yieldToEventLoop'> {
   batchSize?: number;

@@ -115,7 +115,8 @@ export const createEonetSource = (httpClient: HttpClient): MapSource => ({
       events,
       eventSchema,
       mapWildfire,
-      { yieldToEventLoop },
+      // An event can have a track of a hundred positions.
+      { yieldToEventLoop, batchSize: 5 },
     );
     return { features: records, hazards: [], completeSince: null, skipReasons };
   },

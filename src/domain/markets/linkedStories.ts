@@ -6,6 +6,7 @@ import {
 import type { InstrumentDefinition } from '../../config/instruments';
 import {
   COMMODITY_TOPICS,
+  EXPORT_FACILITY_TERMS,
   type CommodityTopic,
 } from '../../config/marketTopics';
 import type { TimeWindow } from '../../types/event.types';
@@ -34,6 +35,7 @@ const WITHOUT_DECAY = {
 
 const createCommodityRater = (topic: CommodityTopic) => {
   const namesCommodity = createTitleMatcher(topic.terms, topic.unrelatedTerms);
+  const namesFacility = createTitleMatcher(EXPORT_FACILITY_TERMS);
   const routeNames = new Set<string | null>(topic.routeNames);
   const producerCodes = new Set<string | null>(topic.producerCodes);
   return (story: Story): number => {
@@ -44,12 +46,16 @@ const createCommodityRater = (topic: CommodityTopic) => {
     if (namesCommodity(story.lead)) {
       return RELEVANCE.commodity;
     }
-    if (routeNames.has(locationName)) {
+    const isProducerIncident =
+      (category === 'conflict' || category === 'unrest') &&
+      producerCodes.has(countryCode);
+    if (
+      routeNames.has(locationName) ||
+      (isProducerIncident && namesFacility(story.lead))
+    ) {
       return RELEVANCE.route;
     }
-    const isSecurityIncident =
-      category === 'conflict' || (category === 'unrest' && isSerious(story));
-    return isSecurityIncident && producerCodes.has(countryCode)
+    return isProducerIncident && isSerious(story)
       ? RELEVANCE.producer
       : RELEVANCE.none;
   };

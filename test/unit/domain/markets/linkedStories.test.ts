@@ -50,7 +50,18 @@ describe('on the chart of oil', () => {
       { title: 'Workers blockade refineries', category: 'unrest' as const },
     ],
     ['a route', { title: 'Drone boat explodes', locationName: 'Red Sea' }],
-    ['a producer', { title: 'Air strikes hit capital', countryCode: 'IR' }],
+    [
+      'the exports of a producer',
+      { title: 'Drone hits pipeline', countryCode: 'SA' },
+    ],
+    [
+      'a serious attack on a producer',
+      {
+        title: 'Air strikes hit capital',
+        countryCode: 'IR',
+        severity: 4 as const,
+      },
+    ],
   ])('links a story about %s', (_, overrides) => {
     expect(findLeadsOfLastDay([buildEvent(overrides)], 'BZ=F')).toHaveLength(1);
   });
@@ -58,6 +69,7 @@ describe('on the chart of oil', () => {
   it.each([
     'Air strike kills 20 at school',
     'Turmoil after foiled coup',
+    'Fuel tanker explodes on highway',
     'Clash at palm oil plantation',
   ])('omits %j in Myanmar', title => {
     const event = buildEvent({ title, countryCode: 'MM', severity: 5 });

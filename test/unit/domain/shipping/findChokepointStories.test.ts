@@ -20,6 +20,14 @@ it.each([
     'other news of a coastal country',
     { title: 'Leadership row deepens', countryCode: 'IR' },
   ],
+  [
+    'a road accident',
+    {
+      title: 'Tanker overturns on highway',
+      countryCode: 'IR',
+      category: 'disaster' as const,
+    },
+  ],
   ['ships elsewhere', { title: 'Two tankers seized', countryCode: 'VE' }],
   [
     'an earthquake at sea',

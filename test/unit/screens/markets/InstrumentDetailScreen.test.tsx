@@ -217,7 +217,10 @@ describe('the month', () => {
 describe('linked news', () => {
   const events = [
     buildEvent({ title: 'Strike hits refinery', publishedAt: NOW - HOUR_MS }),
-    buildEvent({ title: 'Tanker is seized', publishedAt: NOW - 3 * DAY_MS }),
+    buildEvent({
+      title: 'Oil tanker is seized',
+      publishedAt: NOW - 3 * DAY_MS,
+    }),
     buildEvent({ title: 'Storm floods town', category: 'disaster' }),
   ];
 
@@ -230,7 +233,7 @@ describe('linked news', () => {
       screen.getAllByTestId('story-mark', { includeHiddenElements: true })[1],
     ).toHaveTextContent('2');
     expect(screen.getAllByTestId('event-row')[1]).toHaveTextContent(
-      /^2Tanker is seized/,
+      /^2Oil tanker is seized/,
     );
   });
 

@@ -12,7 +12,7 @@ import { MAP_LAYERS } from '../../config/mapLayers';
 import { THEATERS } from '../../config/theaters';
 import type { Severity, WorldEvent } from '../../types/event.types';
 import type { AlertHazard, SeismicHazard } from '../../types/hazard.types';
-import type { SeverityReason } from '../../types/severity.types';
+import { SEVERITY_REASONS } from '../../types/severity.types';
 import { cleanText } from '../../utils/text';
 import { isValidTitle, isValidUrl } from '../events/validateRecord';
 import {
@@ -68,7 +68,7 @@ export const eventSchema: ObjectSchema<WorldEvent> = object({
   sourceIds: array(idSchema).required().min(1),
   category: string().oneOf(EVENT_CATEGORIES).required(),
   severity: number<Severity>().oneOf([1, 2, 3, 4, 5]).required(),
-  severityReason: string<SeverityReason>(),
+  severityReason: string().oneOf(SEVERITY_REASONS),
   deathCount: measurementSchema,
   title: titleSchema,
   summary: string().defined().max(2000),

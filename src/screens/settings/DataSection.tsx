@@ -7,10 +7,8 @@ import { ConfirmRow } from '../../components/settings/ConfirmRow';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import {
-  selectCachedItemCount,
-  selectUserRecordCounts,
-} from '../../store/selectors/settingsSelectors';
+import { selectCachedItemCount } from '../../store/selectors/settingsSelectors';
+import { selectUserRecordCounts } from '../../store/selectors/backupSelectors';
 import { clearCache, deleteAllData } from '../../store/thunks/deleteData';
 import { useSourceCount } from './useSourceSummary';
 

@@ -10,7 +10,13 @@ export const selectUserRecords = createAppSelector(
     state => state.pins.items,
     state => state.preferences.customFeeds,
   ],
-  (bookmarks, savedSearches, watchlist, pins, customFeeds): UserRecords => ({ bookmarks, savedSearches, watchlist, pins, customFeeds }),
+  (bookmarks, savedSearches, watchlist, pins, customFeeds): UserRecords => ({
+    bookmarks,
+    savedSearches,
+    watchlist,
+    pins,
+    customFeeds,
+  }),
 );
 
 export const selectSettings = ({ preferences }: RootState): Settings => {
@@ -18,3 +24,19 @@ export const selectSettings = ({ preferences }: RootState): Settings => {
   delete settings.customFeeds;
   return settings;
 };
+
+/** Omits the kinds of record that the reader does not have. */
+export const selectUserRecordCounts = createAppSelector(
+  [selectUserRecords, state => state.alerts.items],
+  ({ bookmarks, ...otherRecords }, alerts) => {
+    const recordsByKind = {
+      bookmarks,
+      notes: bookmarks.filter(({ note }) => note !== ''),
+      ...otherRecords,
+      alerts,
+    };
+    return (Object.keys(recordsByKind) as (keyof typeof recordsByKind)[])
+      .map(kind => ({ kind, count: recordsByKind[kind].length }))
+      .filter(({ count }) => count > 0);
+  },
+);

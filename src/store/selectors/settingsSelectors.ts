@@ -125,24 +125,3 @@ export const selectCachedItemCount = createAppSelector(
     );
   },
 );
-
-/** Omits each kind of which the reader has no record. */
-export const selectUserRecordCounts = createAppSelector(
-  [
-    state => state.bookmarks.items,
-    state => state.savedSearches.items,
-    state => state.pins.items,
-    selectCustomFeeds,
-  ],
-  (bookmarks, savedSearches, pins, customFeeds) => {
-    const noteCount = bookmarks.filter(({ note }) => note !== '').length;
-    const counts = [
-      { kind: 'bookmarks', count: bookmarks.length },
-      { kind: 'notes', count: noteCount },
-      { kind: 'savedSearches', count: savedSearches.length },
-      { kind: 'pins', count: pins.length },
-      { kind: 'feeds', count: customFeeds.length },
-    ] as const;
-    return counts.filter(({ count }) => count > 0);
-  },
-);

@@ -6,7 +6,7 @@ import {
 } from '../src/domain/locations/locationRefs';
 import type { TravelAdvisory } from '../src/types/advisory.types';
 import type { LocationRef, WatchedLocation } from '../src/types/location.types';
-import { NOW } from './builders';
+import { buildMapFeature, NOW } from './builders';
 
 export const LEBANON = createCountryRef('LB');
 export const SUDAN = createCountryRef('SD');
@@ -47,6 +47,13 @@ export const LEBANON_ADVISORY: TravelAdvisory = {
   issuedAt: Date.UTC(2027, 0, 2, 12),
   url: 'https://advice.example/lebanon',
 };
+
+export const LEBANON_OUTAGE = buildMapFeature({
+  layer: 'outages',
+  source: 'IODA',
+  countryCode: 'LB',
+  details: { kind: 'outage', dropPercent: 60, startedAt: NOW, isOngoing: true },
+});
 
 export const buildWatchedLocation = (
   location: LocationRef,

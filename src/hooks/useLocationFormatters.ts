@@ -1,7 +1,9 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../contexts/FormattersContext';
+import { getCountryName } from '../domain/geo/countries';
 import { hasLargerNamesake } from '../domain/locations/cities';
+import { getSubregionId } from '../domain/locations/countryProfiles';
 import { getLocationName } from '../domain/locations/locationNames';
 import type { LocationRef } from '../types/location.types';
 import type { Language } from '../types/user.types';
@@ -34,8 +36,18 @@ export const useLocationFormatters = () => {
           })
         : formatLocationName(location);
 
+    /** A city's country, or a country's part of the world. */
+    const formatParentArea = ({ kind, countryCode }: LocationRef): string => {
+      if (kind === 'city') {
+        return getCountryName(countryCode, language);
+      }
+      const subregionId = getSubregionId(countryCode);
+      return subregionId ? t(`locations.subregions.${subregionId}`) : '';
+    };
+
     return {
       language,
+      formatParentArea,
       formatLocationName,
       formatQualifiedName,
       formatLocationLabel,

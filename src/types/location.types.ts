@@ -36,7 +36,10 @@ export interface WatchSummary {
   /** Newest first. */
   newStories: Story[];
   newSeriousCount: number;
+  /** For a city, the new serious stories that name only its country. */
+  newCountryOnlySeriousCount: number;
   isDeveloping: boolean;
+  hasOutage: boolean;
   advisoryChange: AdvisoryChange | undefined;
   hasWar: boolean;
   hasFewPublishers: boolean;

@@ -1,8 +1,10 @@
 import type { Driver, Flow } from './createDriver';
 
+const SETTLE_TIME_MS = 1000;
+
 const searchLocations = async (app: Driver, query: string) => {
   await app.fillField('locations.search.label', query);
-  await app.page.waitForTimeout(300);
+  await app.page.waitForTimeout(SETTLE_TIME_MS);
 };
 
 /** Presses the first Watch button, or the last, which is that of an open sheet. */
@@ -11,7 +13,7 @@ const pressWatch = async (app: Driver, position: 'first' | 'last') => {
     `^${app.t('watchlist.named.watch', { name: '.+' })}$`,
   );
   await app.page.getByRole('button', { name })[position]().click();
-  await app.page.waitForTimeout(700);
+  await app.page.waitForTimeout(SETTLE_TIME_MS);
 };
 
 const screenshotWatchlist = async (app: Driver, scenario: string) => {

@@ -14,6 +14,9 @@ export const getWatchBadge = (
     const label = t('locations.seriousCount', { count: newSeriousCount });
     return { label, hue: 'red' };
   }
+  if (summary.newCountryOnlySeriousCount > 0) {
+    return { label: t('watchlist.badges.seriousInCountry'), hue: 'orange' };
+  }
   if (summary.isDeveloping) {
     return { label: t('locations.developing'), hue: 'amber' };
   }
@@ -22,12 +25,18 @@ export const getWatchBadge = (
       ? { label: t('watchlist.badges.adviceRaised'), hue: 'amber' }
       : { label: t('watchlist.badges.adviceLowered'), hue: 'blue' };
   }
+  if (summary.hasOutage) {
+    return { label: t('locations.outage.title'), hue: 'pink' };
+  }
   if (newStories.length > 0) {
     const label = t('watchlist.badges.new', { count: newStories.length });
     return { label, hue: 'blue' };
   }
   if (summary.hasWar) {
-    return { label: t('locations.ongoingWar'), hue: 'slate' };
+    return {
+      label: t(`locations.ongoingWar.${summary.location.kind}`),
+      hue: 'slate',
+    };
   }
   return summary.hasFewPublishers && isCurrent
     ? { label: t('watchlist.badges.fewSources'), hue: 'slate' }
@@ -36,10 +45,20 @@ export const getWatchBadge = (
 
 /** Describes a location without new stories. Only a covered week supports "No new reports". */
 export const describeWeek = (
-  { storyCount, seriousCount, hasDisabledLocalFeed }: WatchSummary,
+  {
+    storyCount,
+    seriousCount,
+    newCountryOnlySeriousCount,
+    hasDisabledLocalFeed,
+  }: WatchSummary,
   { cause, isProvisional, isCurrent }: Coverage,
   t: TFunction,
 ): string => {
+  if (newCountryOnlySeriousCount > 0) {
+    return t('watchlist.status.countryOnly', {
+      count: newCountryOnlySeriousCount,
+    });
+  }
   if (storyCount > 0) {
     const week =
       seriousCount > 0

@@ -6,7 +6,7 @@ import { isHazard } from '../events/eventPredicates';
 import { getCountryPoint } from '../geo/countries';
 import { findTheaterId } from '../theaters/findTheaterId';
 import { toLocationRef } from './locationRefs';
-import { isCountryOnlyEvent } from './matchLocation';
+import { isCountryOnlyStory } from './matchLocation';
 import { countNewsPublishers, countSeriousStories } from './summarizeStories';
 
 const MAX_CITY_COUNT = 3;
@@ -22,12 +22,15 @@ export interface LocationDetail {
   newsStories: Story[];
   /** Most severe first. */
   hazardStories: Story[];
-  /** For a city, the stories that name only its country, newest first. */
+  /** For a city, the stories that name only its country, most severe first. */
   countryOnlyStories: Story[];
   /** For a country, its cities with the most stories. */
   reportedCities: CityRef[];
   theaterIds: TheaterId[];
 }
+
+const compareBySeverity = (a: Story, b: Story): number =>
+  b.severity - a.severity || b.lead.publishedAt - a.lead.publishedAt;
 
 /** Returns the groups of `stories` with an equal key, the largest first. */
 const groupByFrequency = <Key>(
@@ -84,14 +87,11 @@ export const buildLocationDetail = (
     newsStories: stories.filter(({ lead }) => !isHazard(lead)),
     hazardStories: stories
       .filter(({ lead }) => isHazard(lead))
-      .sort(
-        (a, b) =>
-          b.severity - a.severity || b.lead.publishedAt - a.lead.publishedAt,
-      ),
+      .sort(compareBySeverity),
     countryOnlyStories: isCity
-      ? countryStories.filter(({ reports }) =>
-          reports.every(report => isCountryOnlyEvent(report, countryCode)),
-        )
+      ? countryStories
+          .filter(story => isCountryOnlyStory(story, countryCode))
+          .sort(compareBySeverity)
       : [],
     reportedCities: findReportedCities(domesticStories),
     theaterIds: findTheaterIds(location, domesticStories),

@@ -1,12 +1,13 @@
 import type { WorldEvent } from '../../types/event.types';
 import type { Coordinates } from '../../types/geo.types';
 import type { LocationRef } from '../../types/location.types';
+import type { Story } from '../../types/story.types';
 import { computeDistanceKm, KM_PER_DEGREE } from '../geo/distance';
 
 type EventLocation = Pick<
   WorldEvent,
-  'lat' | 'lon' | 'locationPrecision' | 'countryCode'
-> & { affectedCountryCodes?: string[] };
+  'lat' | 'lon' | 'locationPrecision' | 'countryCode' | 'affectedCountryCodes'
+>;
 
 /** False for an event that names only a country, whose coordinates are just that country's label point. */
 export const hasOwnCoordinates = <Event extends EventLocation>(
@@ -41,3 +42,8 @@ export const isCountryOnlyEvent = (
   countryCode: string,
 ): boolean =>
   event.locationPrecision === 'country' && event.countryCode === countryCode;
+
+export const isCountryOnlyStory = (
+  { reports }: Story,
+  countryCode: string,
+): boolean => reports.every(report => isCountryOnlyEvent(report, countryCode));

@@ -38,7 +38,10 @@ export const LocationWeekCard = memo(
         return { label, hue: 'red' } as const;
       }
       return hasOngoingWar(location.countryCode)
-        ? ({ label: t('locations.ongoingWar'), hue: 'slate' } as const)
+        ? ({
+            label: t(`locations.ongoingWar.${location.kind}`),
+            hue: 'slate',
+          } as const)
         : null;
     };
 

@@ -27,7 +27,8 @@ export const WatchOptionsForm = ({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { watchLocation, unwatchLocation } = useWatchlistActions();
-  const name = useLocationFormatters().formatLocationName(location);
+  const { formatLocationName, formatParentArea } = useLocationFormatters();
+  const name = formatLocationName(location);
   // The entry as of opening, so that the form does not change while it slides away.
   const [entry] = useState(
     useAppSelector(state => selectWatchedLocation(state, location)),
@@ -53,7 +54,11 @@ export const WatchOptionsForm = ({
 
   return (
     <>
-      <SheetHeader title={entry ? name : watchLabel} onClose={onClose} />
+      <SheetHeader
+        title={entry ? name : watchLabel}
+        subtitle={formatParentArea(location)}
+        onClose={onClose}
+      />
       <View style={styles.content}>
         {draft.kind === 'city' && (
           <RadiusOptions city={draft} onChange={setRadiusKm} />

@@ -21,9 +21,9 @@ const MAX_NAME_COUNT = 3;
 
 export const WatchSummaryRow = memo(
   ({ summary }: { summary: WatchSummary }) => {
-    const { location, newStories, newSeriousCount } = summary;
+    const { location, newStories, newSeriousCount, advisoryChange } = summary;
     const { t } = useTranslation();
-    const { formatEventTitle } = useFormatters();
+    const { formatEventTitle, formatAdvisoryChange } = useFormatters();
     const { language, formatLocationLabel } = useLocationFormatters();
     const openLocation = useOpenLocation();
     const leadStoryId = useAppSelector(state => selectLeadStory(state)?.id);
@@ -35,7 +35,9 @@ export const WatchSummaryRow = memo(
     const buildDescription = (): string => {
       const topStory = greatest(newStories, story => story.severity);
       if (!topStory) {
-        return describeWeek(summary, coverage, t);
+        return advisoryChange
+          ? formatAdvisoryChange(advisoryChange)
+          : describeWeek(summary, coverage, t);
       }
       // Overview shows the headlines of the lead story and of serious stories elsewhere.
       if (newSeriousCount === 0 && topStory.id !== leadStoryId) {

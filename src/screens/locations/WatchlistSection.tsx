@@ -16,7 +16,9 @@ const ALWAYS_VISIBLE_ROW_COUNT = 8;
 
 const isUrgent = (summary: WatchSummary): boolean =>
   summary.newSeriousCount > 0 ||
+  summary.newCountryOnlySeriousCount > 0 ||
   summary.isDeveloping ||
+  summary.hasOutage ||
   summary.advisoryChange !== undefined;
 
 /** A long watchlist is collapsed, but an urgent row is never hidden. */

@@ -1,4 +1,6 @@
+import { isSerious } from '../../domain/events/eventPredicates';
 import { listLocalFeeds } from '../../domain/locations/localFeeds';
+import { isCountryOnlyStory } from '../../domain/locations/matchLocation';
 import {
   countSeriousStories,
   hasFewPublishers,
@@ -8,6 +10,10 @@ import type { WatchSummary } from '../../types/location.types';
 import { selectAdvisoryChanges } from './advisorySelectors';
 import { selectVisitStoryIds } from './briefSelectors';
 import { createAppSelector } from './createAppSelector';
+import {
+  selectOutageCountryCodes,
+  selectStoriesByCountry,
+} from './locationSelectors';
 import { selectEnabledSourceIds } from './sourceSelectors';
 import { selectDevelopingStoryIds } from './storySelectors';
 import { selectPreviousVisitEndedAt } from './userSelectors';
@@ -17,6 +23,8 @@ import { selectWatchlistStories } from './watchlistSelectors';
 export const selectWatchSummaries = createAppSelector(
   [
     selectWatchlistStories,
+    selectStoriesByCountry,
+    selectOutageCountryCodes,
     selectVisitStoryIds,
     selectDevelopingStoryIds,
     selectAdvisoryChanges,
@@ -25,6 +33,8 @@ export const selectWatchSummaries = createAppSelector(
   ],
   (
     entries,
+    storiesByCountry,
+    outageCountryCodes,
     newStoryIds,
     developingStoryIds,
     advisoryChanges,
@@ -34,12 +44,23 @@ export const selectWatchSummaries = createAppSelector(
     entries.map(({ location, stories }): WatchSummary => {
       const { countryCode } = location;
       const newStories = stories.filter(({ id }) => newStoryIds.has(id));
+      const countryStories =
+        location.kind === 'city'
+          ? (storiesByCountry.get(countryCode) ?? [])
+          : [];
       return {
         location,
         storyCount: stories.length,
         seriousCount: countSeriousStories(stories),
         newStories,
         newSeriousCount: countSeriousStories(newStories),
+        newCountryOnlySeriousCount: countryStories.filter(
+          story =>
+            isSerious(story) &&
+            newStoryIds.has(story.id) &&
+            isCountryOnlyStory(story, countryCode),
+        ).length,
+        hasOutage: outageCountryCodes.includes(countryCode),
         isDeveloping:
           developingStoryIds.size > 0 &&
           stories.some(({ id }) => developingStoryIds.has(id)),

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { shallowEqual } from 'react-redux';
 import { ListRow } from '../../../components/common/ListRow';
 import { RowGroup } from '../../../components/common/RowGroup';
 import { Section } from '../../../components/common/Section';
@@ -8,7 +7,7 @@ import { useFormatters } from '../../../contexts/FormattersContext';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useTimeLabel } from '../../../hooks/useTimeLabel';
-import { selectCountryOutages } from '../../../store/selectors/locationDetailSelectors';
+import { selectOutages } from '../../../store/selectors/locationSelectors';
 import { LAYER_SYMBOLS } from '../../../theme/mapSymbols';
 import type { MapFeature } from '../../../types/map.types';
 import type { Story } from '../../../types/story.types';
@@ -41,9 +40,8 @@ const OutageRow = ({ outage }: { outage: MapFeature }) => {
 /** Renders nothing without a hazard or an outage, since the sources do not see every one. */
 export const HazardSection = ({ countryCode, stories }: HazardSectionProps) => {
   const { t } = useTranslation();
-  const outages = useAppSelector(
-    state => selectCountryOutages(state, countryCode),
-    shallowEqual,
+  const outages = useAppSelector(selectOutages).filter(
+    outage => outage.countryCode === countryCode,
   );
   if (stories.length === 0 && outages.length === 0) {
     return null;

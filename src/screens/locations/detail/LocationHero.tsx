@@ -5,16 +5,15 @@ import { AppText } from '../../../components/common/AppText';
 import { HeroTag } from '../../../components/locations/HeroTag';
 import { useFormatters } from '../../../contexts/FormattersContext';
 import type { LocationDetail } from '../../../domain/locations/buildLocationDetail';
-import { getSubregionId } from '../../../domain/locations/countryProfiles';
 import { hasOngoingWar } from '../../../domain/map/conflictZones';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useLocationFormatters } from '../../../hooks/useLocationFormatters';
+import { useTimeLabel } from '../../../hooks/useTimeLabel';
 import { selectCountryAdvisories } from '../../../store/selectors/advisorySelectors';
-import { selectCountryOutages } from '../../../store/selectors/locationDetailSelectors';
+import { selectOutageCountryCodes } from '../../../store/selectors/locationSelectors';
 import { selectDevelopingStoryIds } from '../../../store/selectors/storySelectors';
 import { spacing } from '../../../theme/metrics';
 import type { TravelAdvisory } from '../../../types/advisory.types';
-import { useTimeLabel } from '../../../hooks/useTimeLabel';
 import { WatchButton } from '../WatchButton';
 
 /** A lower level is routine, and would read as reassurance beside the name. */
@@ -40,27 +39,23 @@ export const LocationHero = memo(({ detail }: { detail: LocationDetail }) => {
   const { location, stories } = detail;
   const { countryCode } = location;
   const { t } = useTranslation();
-  const { formatCountry } = useFormatters();
-  const { formatLocationName } = useLocationFormatters();
+  const { formatLocationName, formatParentArea } = useLocationFormatters();
   const advisory = useAppSelector(state =>
     selectCountryAdvisories(state, countryCode).find(
       ({ level }) => level >= MIN_TAGGED_ADVISORY_LEVEL,
     ),
   );
-  const hasOutage = useAppSelector(state =>
-    selectCountryOutages(state, countryCode).some(
-      ({ details }) => details.kind === 'outage' && details.isOngoing,
-    ),
+  const hasOutage = useAppSelector(selectOutageCountryCodes).includes(
+    countryCode,
   );
   const developingStoryIds = useAppSelector(selectDevelopingStoryIds);
-  const subregionId = getSubregionId(countryCode);
   const overline =
     location.kind === 'city'
       ? t('locations.cityOverline', {
-          country: formatCountry(countryCode),
+          country: formatParentArea(location),
           radiusKm: location.radiusKm,
         })
-      : subregionId && t(`locations.subregions.${subregionId}`);
+      : formatParentArea(location);
 
   return (
     <View>
@@ -78,7 +73,10 @@ export const LocationHero = memo(({ detail }: { detail: LocationDetail }) => {
       <View style={styles.tags}>
         {advisory && <AdvisoryTag advisory={advisory} />}
         {hasOngoingWar(countryCode) && (
-          <HeroTag icon="sword-cross" label={t('locations.ongoingWar')} />
+          <HeroTag
+            icon="sword-cross"
+            label={t(`locations.ongoingWar.${location.kind}`)}
+          />
         )}
         {stories.some(({ id }) => developingStoryIds.has(id)) && (
           <HeroTag icon="trending-up" label={t('locations.developing')} />

@@ -42,11 +42,6 @@ export const LocationSections = memo(
           countryCode={countryCode}
           stories={detail.hazardStories}
         />
-        <StoryMiniMap
-          stories={stories}
-          area={location}
-          name={formatLocationName(location)}
-        />
         {location.kind === 'city' && (
           <Section title={t('locations.sections.countryOnly')}>
             {countryOnlyStories.length > 0 && (
@@ -57,6 +52,11 @@ export const LocationSections = memo(
             </RowGroup>
           </Section>
         )}
+        <StoryMiniMap
+          stories={stories}
+          area={location}
+          name={formatLocationName(location)}
+        />
         <AdvisorySection countryCode={countryCode} />
         <ConflictZoneSection countryCode={countryCode} />
         {stories.length > 0 && (

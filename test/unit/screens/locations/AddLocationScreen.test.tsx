@@ -48,6 +48,16 @@ it('watches a city with the chosen radius', async () => {
   ]);
 });
 
+it('watches a city with the chosen alert level', async () => {
+  const store = await searchFor('beirut');
+
+  await pressButton('Watch Beirut, Lebanon');
+  await pressByRole('radio', /^Major events/);
+  await pressButton('Watch Beirut');
+
+  expect(store.getState().watchlist.items[0].alertLevel).toBe('major');
+});
+
 it('names the limit when the watchlist is full', async () => {
   await searchFor('Sudan', { watchlist: buildWatchlist(50) });
 

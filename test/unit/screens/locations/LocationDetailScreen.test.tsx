@@ -9,6 +9,7 @@ import {
   IN_TYRE,
   LEBANON,
   LEBANON_ADVISORY,
+  LEBANON_OUTAGE,
   SUDAN,
 } from '../../../locationBuilders';
 import { pressButton, pressByRole, renderScreen } from '../../../renderApp';
@@ -98,6 +99,12 @@ describe('a country', () => {
     await renderLocation(SUDAN);
 
     expect(screen.getByText('Ongoing war')).toBeOnTheScreen();
+  });
+
+  it('lists an internet outage', async () => {
+    await renderLocation(LEBANON, { outages: [LEBANON_OUTAGE] });
+
+    expect(screen.getByText(/^IODA · ongoing/)).toBeOnTheScreen();
   });
 
   it('switches a local feed on', async () => {

@@ -3,12 +3,15 @@ import { createCountryRef } from '../../../../src/domain/locations/locationRefs'
 import { DAY_MS } from '../../../../src/utils/time';
 import { buildEvent, NOW } from '../../../builders';
 import {
+  BEIRUT,
   buildWatchedLocation,
   buildWatchlist,
+  IN_LEBANON_ONLY,
   IN_SIDON,
   IN_TYRE,
   LEBANON,
   LEBANON_ADVISORY,
+  LEBANON_OUTAGE,
 } from '../../../locationBuilders';
 import { pressButton, renderApp } from '../../../renderApp';
 import { prepareDependencies } from './prepareDependencies';
@@ -38,6 +41,23 @@ it('names the cities of new stories, the serious ones first', async () => {
   await renderOverview({ events, watchlist: [lebanon] });
 
   expect(screen.getByText('2 new stories · Tyre, Sidon')).toBeOnTheScreen();
+});
+
+it('tells a city of a serious story that names only its country', async () => {
+  await renderOverview({
+    events: [buildEvent({ ...IN_LEBANON_ONLY, severity: 4 })],
+    watchlist: [buildWatchedLocation(BEIRUT)],
+  });
+
+  expect(
+    screen.getByText('1 serious story names only the country'),
+  ).toBeOnTheScreen();
+});
+
+it('marks an ongoing internet outage', async () => {
+  await renderOverview({ outages: [LEBANON_OUTAGE], watchlist: [lebanon] });
+
+  expect(screen.getByText('Internet outage')).toBeOnTheScreen();
 });
 
 it('marks raised travel advice', async () => {

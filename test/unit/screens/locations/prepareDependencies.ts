@@ -1,4 +1,5 @@
 import { advisoriesSlice } from '../../../../src/store/slices/advisoriesSlice';
+import { mapFeaturesSlice } from '../../../../src/store/slices/mapFeaturesSlice';
 import { watchlistSlice } from '../../../../src/store/slices/watchlistSlice';
 import {
   createTestDependencies,
@@ -12,6 +13,7 @@ export const prepareDependencies = async ({
   watchlist = [],
   advisories = [],
   advisoryChanges = [],
+  outages = [],
   ...coverage
 } = {}) => {
   const dependencies = createTestDependencies();
@@ -22,6 +24,9 @@ export const prepareDependencies = async ({
   });
   await storeSlice(dependencies.userStorage, watchlistSlice, {
     items: watchlist,
+  });
+  await storeSlice(dependencies.cacheStorage, mapFeaturesSlice, {
+    bySourceId: { ioda: outages },
   });
   return dependencies;
 };

@@ -1,8 +1,12 @@
+import { buildOverlays } from '../src/components/maps/layout/buildOverlays';
+import { getCountryName, getCountryPoint } from '../src/domain/geo/countries';
 import { projectPosition } from '../src/domain/map/projection';
+import { buildStoryFeatures } from '../src/domain/map/storyFeatures';
+import type { WorldEvent } from '../src/types/event.types';
 import type { Position } from '../src/types/geo.types';
 import type { MapFeature } from '../src/types/map.types';
 import type { FeaturesByLayer, Viewport } from '../src/types/mapView.types';
-import { buildMapFeature, NOW } from './builders';
+import { buildMapFeature, buildStory, NOW } from './builders';
 
 export const buildViewport = (center: Position, zoom: number): Viewport => ({
   ...projectPosition(center),
@@ -11,18 +15,37 @@ export const buildViewport = (center: Position, zoom: number): Viewport => ({
   height: 700,
 });
 
-export const buildFeaturesByLayer = (
-  overrides: Partial<FeaturesByLayer>,
-): FeaturesByLayer => ({
-  bases: [],
-  conflictZones: [],
-  pipelines: [],
-  earthquakes: [],
-  wildfires: [],
-  cyber: [],
-  outages: [],
-  ...overrides,
+export const formatCountry = (countryCode: string) =>
+  getCountryName(countryCode, 'en');
+
+export const buildEnglishOverlays = (
+  featuresByLayer: Partial<FeaturesByLayer>,
+  viewport: Viewport,
+) =>
+  buildOverlays(featuresByLayer, viewport, {
+    formatCountry,
+    formatCountryCount: count => `${count} countries`,
+  });
+
+export const EL_OBEID = {
+  lat: 13.18,
+  lon: 30.22,
+  locationName: 'El Obeid',
+  locationPrecision: 'city',
+  countryCode: 'SD',
+  regionId: 'sudan',
+} as const;
+
+/** Returns the location fields of a report that names only the country. */
+export const buildCountryLocation = (countryCode: string) => ({
+  ...getCountryPoint(countryCode),
+  locationName: formatCountry(countryCode),
+  locationPrecision: 'country' as const,
+  countryCode,
 });
+
+export const buildIncident = (overrides: Partial<WorldEvent> = {}) =>
+  buildStoryFeatures([buildStory(overrides)])[0];
 
 export const buildEarthquake = (
   position: Position,

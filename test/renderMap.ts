@@ -1,39 +1,62 @@
 import { act, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { createFakeMapSource } from '../dev/fakes/fakeSources';
+import { BaseMap } from '../src/components/maps/BaseMap';
+import { isPointInBox } from '../src/domain/map/featureGeometry';
+import { getViewBox, projectPosition } from '../src/domain/map/projection';
 import type { Dependencies } from '../src/types/dependencies.types';
-import { createTestDependencies } from './createTestDependencies';
-import {
-  advanceTime,
-  openTab,
-  pressButton,
-  pressByRole,
-  renderApp,
-} from './renderApp';
+import type { WorldEvent } from '../src/types/event.types';
+import type { Position } from '../src/types/geo.types';
+import type { MapViewProps } from '../src/types/mapView.types';
+import { createTestDependencies, storeEvents } from './createTestDependencies';
+import { advanceTime, pressButton, pressByRole, renderTab } from './renderApp';
 
-/** A fake source reads its reply on each request, so a test can change it. */
-export type MapReply = NonNullable<Parameters<typeof createFakeMapSource>[1]>;
+/** A fake source reads its response on each request, so a test can change it. */
+export type FakeMapResponse = NonNullable<
+  Parameters<typeof createFakeMapSource>[1]
+>;
 
 export const createMapDependencies = (
-  repliesBySourceId: Record<string, MapReply>,
+  responsesBySourceId: Record<string, FakeMapResponse>,
   overrides: Partial<Dependencies> = {},
 ) =>
   createTestDependencies({
-    sources: Object.entries(repliesBySourceId).map(([sourceId, reply]) =>
-      createFakeMapSource(sourceId, reply),
+    sources: Object.entries(responsesBySourceId).map(([sourceId, response]) =>
+      createFakeMapSource(sourceId, response),
     ),
     ...overrides,
   });
 
 export const renderMap = async (dependencies: Dependencies) => {
-  await renderApp(dependencies);
-  await openTab('Map');
+  await renderTab(dependencies, 'Map');
+  await advanceTime(0);
 };
+
+export const renderEventMap = async (
+  events: WorldEvent[],
+  overrides: Partial<Dependencies> = {},
+) => {
+  const dependencies = createTestDependencies(overrides);
+  await storeEvents(dependencies, { items: events });
+  await renderMap(dependencies);
+};
+
+/** Returns the props that the Map screen last passed to its map. */
+export const getMapProps = (): MapViewProps =>
+  screen.UNSAFE_getByType(BaseMap).props;
+
+export const pressMap = async (position: Position) => {
+  await act(async () => getMapProps().onMapPress(projectPosition(position)));
+  await advanceTime();
+};
+
+export const isPositionInView = (position: Position) =>
+  isPointInBox(projectPosition(position), getViewBox(getMapProps().viewport));
 
 export const getMarkerLabels = (): string[] =>
   screen
     .queryAllByLabelText(
-      /^(Military bases|Earthquakes|Wildfires|Cyber threats|Internet outages): /,
+      /^(Reported incidents|Military bases|Earthquakes|Wildfires|Cyber threats|Internet outages): /,
     )
     .map(marker => marker.props.accessibilityLabel)
     .sort();

@@ -116,7 +116,7 @@ export const getCountryLabelColors = (
     : {
         backgroundColor: applyOpacity(colors.surface, 0.85),
         borderColor: applyOpacity(hues.slate.fill, 0.35),
-        nameColor: colors.secondaryText,
+        nameColor: hues.slate.text,
         countColor: colors.text,
       };
 };

@@ -26,6 +26,7 @@ it('check 5: with only Wildfires on, only wildfires remain and their count match
   );
 
   await openLayerSheet();
+  await toggleLayer('Reported incidents');
   await toggleLayer('Conflict zones');
   await toggleLayer('Earthquakes');
   await toggleLayer('Internet outages');

@@ -9,6 +9,8 @@ type Extent = [minLon: number, minLat: number, maxLon: number, maxLat: number];
 const FALLBACK_RADIUS_KM = 100;
 /** In Mercator, the Arctic islands of Canada and Russia would fill most of a view. */
 const MAX_COUNTRY_LAT = 74;
+/** At a pole, any distance spans every longitude. */
+const MAX_LON_RADIUS = 80;
 const WORLD_BOUNDS = { minLat: -56, minLon: -180, maxLat: 74, maxLon: 180 };
 
 /** The longitudes can exceed ±180 near the antimeridian. */
@@ -17,7 +19,10 @@ export const getRadiusBounds = (
   radiusKm: number,
 ): Bounds => {
   const latRadius = radiusKm / KM_PER_DEGREE;
-  const lonRadius = latRadius / computeLongitudeScale(lat);
+  const lonRadius = Math.min(
+    latRadius / computeLongitudeScale(lat),
+    MAX_LON_RADIUS,
+  );
   return {
     minLat: lat - latRadius,
     minLon: lon - lonRadius,

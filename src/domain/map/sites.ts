@@ -1,6 +1,5 @@
 import type { MapFeature } from '../../types/map.types';
 import type { Point } from '../../types/mapView.types';
-import { memoizeByObject } from '../../utils/memoizeByObject';
 import { computeImportance } from './featureImportance';
 import { isCountryOnlyIncident } from './featureKinds';
 import { projectPosition } from './projection';
@@ -10,11 +9,11 @@ const CELLS_PER_DEGREE = 1000;
 const CELLS_PER_COLUMN = 181 * CELLS_PER_DEGREE;
 
 /** The features at one position, such as every story about one city. No zoom separates them. */
-export interface Site extends Point {
+export interface Site<Feature = MapFeature> extends Point {
   /** The most important of `features`. */
-  lead: MapFeature;
+  lead: Feature;
   importance: number;
-  features: MapFeature[];
+  features: Feature[];
 }
 
 /** The index of a grid cell, or the code of the country whose label counts the feature. */
@@ -29,33 +28,33 @@ export const getSiteKey = (feature: MapFeature): SiteKey => {
   return column * CELLS_PER_COLUMN + Math.round(position[1] * CELLS_PER_DEGREE);
 };
 
-/** Returns the sites of point features, most important first. They are built once for each array. */
-export const getSites = memoizeByObject(
-  (features: readonly MapFeature[]): Site[] => {
-    const sitesByKey = new Map<SiteKey, Site>();
-    features.forEach(feature => {
-      const key = getSiteKey(feature);
-      const importance = computeImportance(feature);
-      const site = sitesByKey.get(key);
-      if (!site) {
-        const { x, y } = projectPosition(feature.coordinates[0]);
-        sitesByKey.set(key, {
-          x,
-          y,
-          lead: feature,
-          importance,
-          features: [feature],
-        });
-        return;
-      }
-      site.features.push(feature);
-      if (importance > site.importance) {
-        site.lead = feature;
-        site.importance = importance;
-      }
-    });
-    return Array.from(sitesByKey.values()).sort(
-      (a, b) => b.importance - a.importance,
-    );
-  },
-);
+/** Returns the sites of point features, most important first. */
+export const buildSites = <Feature extends MapFeature>(
+  features: readonly Feature[],
+): Site<Feature>[] => {
+  const sitesByKey = new Map<SiteKey, Site<Feature>>();
+  features.forEach(feature => {
+    const key = getSiteKey(feature);
+    const importance = computeImportance(feature);
+    const site = sitesByKey.get(key);
+    if (!site) {
+      const { x, y } = projectPosition(feature.coordinates[0]);
+      sitesByKey.set(key, {
+        x,
+        y,
+        lead: feature,
+        importance,
+        features: [feature],
+      });
+      return;
+    }
+    site.features.push(feature);
+    if (importance > site.importance) {
+      site.lead = feature;
+      site.importance = importance;
+    }
+  });
+  return Array.from(sitesByKey.values()).sort(
+    (a, b) => b.importance - a.importance,
+  );
+};

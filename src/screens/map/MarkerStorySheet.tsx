@@ -1,18 +1,17 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Footnote } from '../../components/common/Footnote';
 import { TextButton } from '../../components/common/TextButton';
 import { SheetFooter, type SheetProps } from '../../components/maps/sheetParts';
 import { toLocationRef } from '../../domain/locations/locationRefs';
-import { getSites } from '../../domain/map/sites';
+import { buildSites } from '../../domain/map/sites';
 import { useLocationFormatters } from '../../hooks/useLocationFormatters';
 import type { TimeWindow } from '../../types/event.types';
 import type { MapFeature } from '../../types/map.types';
-import type { StoryFeature } from '../../types/mapView.types';
 import { StorySheet } from './StorySheet';
 
 interface MarkerStorySheetProps extends SheetProps {
-  /** The most important story, whose location names the sheet. */
-  lead: StoryFeature;
+  /** Includes at least one story. */
   features: readonly MapFeature[];
   timeWindow: TimeWindow;
   onZoom(): void;
@@ -20,15 +19,24 @@ interface MarkerStorySheetProps extends SheetProps {
 
 /** The stories of a marker or of a country's count. */
 export const MarkerStorySheet = ({
-  lead,
   onZoom,
   ...sheetProps
 }: MarkerStorySheetProps) => {
   const { t } = useTranslation();
   const { formatLocationName } = useLocationFormatters();
+  const { features } = sheetProps;
+  const sites = useMemo(
+    () =>
+      buildSites(features.filter(isStoryFeature)).sort(
+        (a, b) => b.features.length - a.features.length,
+      ),
+    [features],
+  );
+  const siteCount = sites.length;
+  // The location with the most stories names the sheet.
+  const { lead } = sites[0];
   const { locationName, locationPrecision } = lead.report;
   const location = toLocationRef(lead.report);
-  const siteCount = getSites(sheetProps.features).length;
   const name =
     location && locationPrecision !== 'region'
       ? formatLocationName(location)

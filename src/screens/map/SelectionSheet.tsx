@@ -1,10 +1,6 @@
-import { greatest } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { getLocationId } from '../../domain/locations/locationRefs';
-import {
-  computeImportance,
-  sortByImportance,
-} from '../../domain/map/featureImportance';
+import { sortByImportance } from '../../domain/map/featureImportance';
 import { isStoryFeature } from '../../domain/map/featureKinds';
 import type { TimeWindow } from '../../types/event.types';
 import type { MapOverlays } from '../../types/mapView.types';
@@ -63,16 +59,11 @@ export const SelectionSheet = ({
       />
     );
   }
-  const leadStory = greatest(
-    features.filter(isStoryFeature),
-    computeImportance,
-  );
-  if (leadStory) {
+  if (features.some(isStoryFeature)) {
     return (
       <MarkerStorySheet
         key={features[0].id}
         {...sheetProps}
-        lead={leadStory}
         features={features}
         timeWindow={timeWindow}
         onZoom={() => selection.zoomToFeatures(features)}

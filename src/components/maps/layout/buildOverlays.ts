@@ -1,8 +1,8 @@
 import { filterByBox } from '../../../domain/map/featureGeometry';
 import { isCountryOnlyIncident } from '../../../domain/map/featureKinds';
 import { getViewBox } from '../../../domain/map/projection';
-import { getSites, type Site } from '../../../domain/map/sites';
-import type { MapLayer } from '../../../types/map.types';
+import { buildSites } from '../../../domain/map/sites';
+import type { MapFeature, MapLayer } from '../../../types/map.types';
 import type {
   FeaturesByLayer,
   MapOverlays,
@@ -14,13 +14,14 @@ import { buildCountryLabels, type CountryFormatters } from './countryCounts';
 import { createMarker } from './createMarker';
 import { createOccupiedArea, type OccupiedArea } from './occupiedArea';
 
-/** In drawing order. */
+// Both are in drawing order.
 const SHAPE_LAYERS = ['conflictZones', 'pipelines'] as const;
-const MEASUREMENT_LAYERS = [
+const LIVE_LAYERS = [
   'earthquakes',
   'wildfires',
   'cyber',
   'outages',
+  'incidents',
 ] as const;
 
 /** A capsule needs more room than a disc. Bases are context, so they form the fewest clusters. */
@@ -47,10 +48,14 @@ const BASE_OFFSETS_PX = [
   ),
 ];
 
-const splitIncidentSites = memoizeByObject((sites: Site[]) => ({
-  pointSites: sites.filter(site => !isCountryOnlyIncident(site.lead)),
-  countrySites: sites.filter(site => isCountryOnlyIncident(site.lead)),
-}));
+/** Does not depend on the view, so it runs once for each array. */
+const indexFeatures = memoizeByObject((features: readonly MapFeature[]) => {
+  const sites = buildSites(features);
+  return {
+    pointSites: sites.filter(site => !isCountryOnlyIncident(site.lead)),
+    countrySites: sites.filter(site => isCountryOnlyIncident(site.lead)),
+  };
+});
 
 /**
  * Describes what a map draws. Each feature in view is in exactly one marker or
@@ -62,20 +67,21 @@ export const buildOverlays = (
   formatters: CountryFormatters,
 ): MapOverlays => {
   const getFeatures = (layer: MapLayer) => featuresByLayer[layer] ?? [];
-  const buildMarkers = (
-    layer: keyof typeof CLUSTER_RADII_PX,
-    sites = getSites(getFeatures(layer)),
-  ) => clusterSites(sites, viewport, CLUSTER_RADII_PX[layer]).map(createMarker);
+  const buildMarkers = (layer: keyof typeof CLUSTER_RADII_PX) =>
+    clusterSites(
+      indexFeatures(getFeatures(layer)).pointSites,
+      viewport,
+      CLUSTER_RADII_PX[layer],
+    ).map(createMarker);
 
-  const { pointSites, countrySites } = splitIncidentSites(
-    getSites(getFeatures('incidents')),
-  );
-  const liveMarkers = [
-    ...MEASUREMENT_LAYERS.flatMap(layer => buildMarkers(layer)),
-    ...buildMarkers('incidents', pointSites),
-  ];
+  const liveMarkers = LIVE_LAYERS.flatMap(buildMarkers);
   const area = createOccupiedArea(viewport, liveMarkers);
-  const labels = buildCountryLabels(countrySites, viewport, area, formatters);
+  const labels = buildCountryLabels(
+    indexFeatures(getFeatures('incidents')).countrySites,
+    viewport,
+    area,
+    formatters,
+  );
   const baseMarkers = buildMarkers('bases').map(
     marker => area.placeMarker(marker, BASE_OFFSETS_PX) ?? marker,
   );

@@ -1,7 +1,9 @@
 import { isSerious } from '../../../domain/events/eventPredicates';
+import { getLocationBounds } from '../../../domain/locations/locationBounds';
+import { createCountryRef } from '../../../domain/locations/locationRefs';
 import { isPointInBox } from '../../../domain/map/featureGeometry';
 import { getFeatureSeverity } from '../../../domain/map/featureImportance';
-import { getViewBox } from '../../../domain/map/projection';
+import { getViewBox, getWorldSizePx } from '../../../domain/map/projection';
 import type { Site } from '../../../domain/map/sites';
 import type { MapMarker, Point, Viewport } from '../../../types/mapView.types';
 import { clusterSites } from './clusterSites';
@@ -23,7 +25,7 @@ const COMPACT_HEIGHT_PX = 17;
 
 /** Below this zoom most countries are smaller than their code, so neighbors share a label. */
 const MIN_SINGLE_COUNTRY_ZOOM = 2.3;
-/** Below this zoom, only a country with a serious story or with many has its full name. */
+/** Below this zoom, a name that is wider than its country needs a serious story, or many stories. */
 const MIN_FULL_NAME_ZOOM = 3.6;
 const MIN_FULL_NAME_STORY_COUNT = 5;
 const GROUP_RADIUS_PX = 52;
@@ -34,11 +36,11 @@ const createOffsets = (xs: number[], ys: number[]): Point[] =>
     .flatMap(x => [0, ...ys.flatMap(y => [-y, y])].map(y => ({ x, y })))
     .sort((a, b) => Math.hypot(a.x, a.y) - Math.hypot(b.x, b.y));
 
-/** A name can clear a marker that lies on its country. A code stays on its country. */
+/** A name can clear a marker that lies on its country. A code stays closer. */
 const NAME_OFFSETS_PX = createOffsets([24, 48], [10, 20, 30]).filter(
   ({ x, y }) => Math.abs(x) / 2 + Math.abs(y) <= 34,
 );
-const CODE_OFFSETS_PX = createOffsets([7, 14], [5, 10]);
+const CODE_OFFSETS_PX = createOffsets([7, 14, 21], [6, 12, 18]);
 const GROUP_OFFSETS_PX = createOffsets([18, 36, 60], [12, 24, 36, 50]);
 
 const createLabel = (
@@ -56,6 +58,11 @@ const createLabel = (
 
 const getCountryCode = ({ lead }: Site): string => lead.countryCode ?? '';
 
+const computeCountryWidthPx = (countryCode: string, zoom: number): number => {
+  const { minLon, maxLon } = getLocationBounds(createCountryRef(countryCode));
+  return ((maxLon - minLon) / 360) * getWorldSizePx(zoom);
+};
+
 /**
  * Returns the labels that count the country-only incidents in view. A country has
  * its name if there is room, or else its code, or else a label with its neighbors.
@@ -67,17 +74,18 @@ export const buildCountryLabels = (
   { formatCountry, formatCountryCount }: CountryFormatters,
 ): MapMarker[] => {
   const placeName = (site: Site) => {
+    const countryCode = getCountryCode(site);
+    const label = createLabel(
+      [site],
+      formatCountry(countryCode),
+      FULL_HEIGHT_PX,
+    );
     const isNamed =
       viewport.zoom >= MIN_FULL_NAME_ZOOM ||
       site.features.length >= MIN_FULL_NAME_STORY_COUNT ||
-      isSerious({ severity: getFeatureSeverity(site.lead) });
-    const name = formatCountry(getCountryCode(site));
-    return isNamed
-      ? area.placeMarker(
-          createLabel([site], name, FULL_HEIGHT_PX),
-          NAME_OFFSETS_PX,
-        )
-      : null;
+      isSerious({ severity: getFeatureSeverity(site.lead) }) ||
+      label.width <= computeCountryWidthPx(countryCode, viewport.zoom);
+    return isNamed ? area.placeMarker(label, NAME_OFFSETS_PX) : null;
   };
 
   const createCompactLabel = (sites: Site[]) =>

@@ -6,6 +6,7 @@ import {
   PATH_EXTENT,
   toScreenPoint,
 } from '../../../domain/map/projection';
+import { getSiteKey } from '../../../domain/map/sites';
 import type { MapMarker, Point, Viewport } from '../../../types/mapView.types';
 import {
   measureLines,
@@ -41,6 +42,15 @@ const toCity = (row: CityRow): Toponym => ({
   name: row[3],
 });
 
+/** Otherwise a name would attribute the whole count to one location. */
+const isMostlyAtLeadSite = ({ lead, features }: MapMarker): boolean => {
+  const leadKey = getSiteKey(lead);
+  return (
+    features.filter(feature => getSiteKey(feature) === leadKey).length >
+    features.length / 2
+  );
+};
+
 /** Names the city, region or sea of each story marker, beside the marker. */
 export const listSiteCandidates = (
   viewport: Viewport,
@@ -51,7 +61,8 @@ export const listSiteCandidates = (
     if (
       !report?.locationName ||
       report.locationPrecision === 'country' ||
-      report.locationPrecision === 'exact'
+      report.locationPrecision === 'exact' ||
+      !isMostlyAtLeadSite(marker)
     ) {
       return [];
     }

@@ -1,12 +1,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { Platform } from 'react-native';
-import MapView, { Marker, Polygon, Polyline } from 'react-native-maps';
+import { Platform, StyleSheet } from 'react-native';
+import MapView, { Circle, Marker, Polygon, Polyline } from 'react-native-maps';
 import { TileMap } from '../../../../src/components/maps/TileMap';
 import { FormattersContext } from '../../../../src/contexts/FormattersContext';
 import { ThemeContext } from '../../../../src/contexts/ThemeContext';
-import { buildOverlays } from '../../../../src/domain/map/buildOverlays';
 import { createI18n } from '../../../../src/i18n/createI18n';
 import { createFormatters } from '../../../../src/i18n/formatters';
 import { DARK_THEME, LIGHT_THEME } from '../../../../src/theme/themes';
@@ -15,7 +14,7 @@ import type {
   MapViewProps,
 } from '../../../../src/types/mapView.types';
 import {
-  buildFeaturesByLayer,
+  buildEnglishOverlays,
   buildPipeline,
   buildSquare,
   buildViewport,
@@ -28,12 +27,15 @@ jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({
   default: {},
 }));
 
+const MARKER_LABEL = 'Wildfires: Forest fire in Chad';
+
+const wildfire = buildWildfire([18, 12]);
 const i18n = createI18n('en');
 const formatters = createFormatters(i18n.t, 'en', true);
 const viewport = buildViewport([20, 10], 3);
-const overlays = buildOverlays(
-  buildFeaturesByLayer({
-    wildfires: [buildWildfire([18, 12])],
+const overlays = buildEnglishOverlays(
+  {
+    wildfires: [wildfire],
     pipelines: [
       buildPipeline([
         [10, 5],
@@ -46,11 +48,11 @@ const overlays = buildOverlays(
         [buildSquare(30, 10, 1)],
       ),
     ],
-  }),
-  ['wildfires', 'pipelines', 'conflictZones'],
+  },
   viewport,
 );
 
+const getMarker = () => screen.UNSAFE_getByType(Marker);
 const getMapView = () => screen.UNSAFE_getByType(MapView);
 
 /** Emits an event from the native view, through the handlers of react-native-maps. */
@@ -80,6 +82,7 @@ const renderTileMap = () => {
       </ThemeContext>
     </I18nextProvider>
   );
+  jest.spyOn(Marker.prototype, 'redraw').mockImplementation();
   render(createTree({}));
   const animateToRegion = jest
     .spyOn(getMapView().instance, 'animateToRegion')
@@ -141,19 +144,64 @@ it('draws a pipeline in latitude and longitude', () => {
   ]);
 });
 
-it('reports a marker press without passing it on to the map', () => {
-  const { onMarkerPress } = renderTileMap();
-  const stopPropagation = jest.fn();
+if (Platform.OS === 'android') {
+  it('reports a marker press without passing it on to the map', () => {
+    const { onMarkerPress } = renderTileMap();
+    const stopPropagation = jest.fn();
 
-  fireEvent.press(
-    screen.getByRole('button', { name: 'Wildfires: Forest fire in Chad' }),
-    {
-      stopPropagation,
-    },
+    fireEvent.press(screen.getByLabelText(MARKER_LABEL), { stopPropagation });
+
+    expect(onMarkerPress).toHaveBeenCalledWith(overlays.markers[0]);
+    expect(stopPropagation).toHaveBeenCalled();
+  });
+
+  it('redraws the bitmap of a marker when it is selected', () => {
+    const { createTree } = renderTileMap();
+    Marker.prototype.redraw.mockClear();
+
+    screen.rerender(createTree({ selectedFeatureId: wildfire.id }));
+
+    expect(Marker.prototype.redraw).toHaveBeenCalledTimes(1);
+  });
+} else {
+  it('leaves a tap on a marker to the map, so that it is handled once', () => {
+    renderTileMap();
+
+    expect(getMarker().props.onPress).toBeUndefined();
+  });
+
+  it('reports the activation of a marker by VoiceOver', () => {
+    const { onMarkerPress } = renderTileMap();
+
+    screen.getByLabelText(MARKER_LABEL).props.onAccessibilityTap();
+
+    expect(onMarkerPress).toHaveBeenCalledWith(overlays.markers[0]);
+  });
+
+  it('centers the symbol on an annotation of size 0', () => {
+    renderTileMap();
+
+    const { width, height, left, top } = StyleSheet.flatten(
+      screen.getByLabelText(MARKER_LABEL).props.style,
+    );
+
+    expect(getMarker().props.children.props.style).toMatchObject({
+      width: 0,
+      height: 0,
+    });
+    expect([left, top]).toEqual([-width / 2, -height / 2]);
+  });
+}
+
+it('draws the radius of a selected city in meters', () => {
+  const { createTree } = renderTileMap();
+  const city = { name: 'Abeche', countryCode: 'TD', lat: 13.83, lon: 20.83 };
+
+  screen.rerender(
+    createTree({ selectedLocation: { ...city, kind: 'city', radiusKm: 50 } }),
   );
 
-  expect(onMarkerPress).toHaveBeenCalledWith(overlays.markers[0]);
-  expect(stopPropagation).toHaveBeenCalled();
+  expect(screen.UNSAFE_getByType(Circle).props.radius).toBe(50_000);
 });
 
 it('reports a map press in world units', () => {
@@ -189,15 +237,14 @@ it('animates to a requested camera', () => {
   });
 });
 
-it('recreates a marker when it is selected, so that Android redraws its bitmap', () => {
+it('keeps the instance and zIndex of a marker when it is selected', () => {
   const { createTree } = renderTileMap();
-  const previousMarker = screen.UNSAFE_getByType(Marker).instance;
+  const { instance, props } = getMarker();
 
-  screen.rerender(createTree({ selectedFeatureId: overlays.markers[0].id }));
+  screen.rerender(createTree({ selectedFeatureId: wildfire.id }));
 
-  expect(screen.UNSAFE_getByType(Marker).instance === previousMarker).toBe(
-    false,
-  );
+  expect(getMarker().instance === instance).toBe(true);
+  expect(getMarker().props.zIndex).toBe(props.zIndex);
 });
 
 it('recreates the map at the current view when the theme changes', () => {

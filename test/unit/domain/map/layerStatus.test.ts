@@ -50,7 +50,7 @@ it('names the failed source when another one works', () => {
     state: 'failed',
     sources: [gdacs],
     isPartial: true,
-    hasData: true,
+    isCurrent: true,
   });
 });
 
@@ -72,10 +72,34 @@ it.each([
   { state: 'loading', pendingSourceIds: ['gdacs'] },
   { state: 'empty', pendingSourceIds: [] },
 ])(
-  'is $state before the first answer with pending sources $pendingSourceIds',
+  'is $state before the first response with pending sources $pendingSourceIds',
   ({ state, pendingSourceIds }) => {
     expect(
       computeLayerStatus([buildSource(gdacs)], pendingSourceIds),
-    ).toMatchObject({ state, hasData: false });
+    ).toMatchObject({ state, isCurrent: false });
   },
 );
+
+it('ends the data of a layer at its last success once most sources fail', () => {
+  const sources = [
+    buildSource(gdacs, { ...FAILURE, lastSuccessAt: NOW - 2 * DAY_MS }),
+    buildSource(eonet, { ...FAILURE, lastSuccessAt: NOW - DAY_MS }),
+  ];
+
+  expect(computeLayerStatus(sources, []).dataEndedAt).toBe(NOW - DAY_MS);
+});
+
+it('stays failed during a retry', () => {
+  expect(
+    computeLayerStatus([buildSource(gdacs, FAILURE)], ['gdacs']).state,
+  ).toBe('failed');
+});
+
+it('counts a partial response as a failure', () => {
+  const source = buildSource(gdacs, {
+    lastSuccessAt: NOW,
+    partialError: FAILURE.lastError,
+  });
+
+  expect(computeLayerStatus([source], []).state).toBe('failed');
+});

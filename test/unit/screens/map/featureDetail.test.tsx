@@ -1,5 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import de from '../../../../src/i18n/locales/de';
+import {
+  getBases,
+  getPipelines,
+} from '../../../../src/domain/map/bundledLayers';
 import type { WorldEvent } from '../../../../src/types/event.types';
 import type { MapFeature } from '../../../../src/types/map.types';
 import { MINUTE_MS } from '../../../../src/utils/time';
@@ -10,12 +13,7 @@ import {
   buildOutage,
   buildWildfire,
 } from '../../../mapBuilders';
-import {
-  advanceTime,
-  openTab,
-  pressButton,
-  renderApp,
-} from '../../../renderApp';
+import { advanceTime, pressButton, renderScreen } from '../../../renderApp';
 import {
   createMapDependencies,
   getMarkerLabels,
@@ -28,13 +26,13 @@ const earthquake = buildEarthquake([46.2, 37.2], {
 });
 
 const openDetails = async (feature: MapFeature, events: WorldEvent[] = []) => {
-  const reply = { features: [feature] };
-  const dependencies = createMapDependencies({ usgs: reply });
+  const response = { features: [feature] };
+  const dependencies = createMapDependencies({ usgs: response });
   await storeEvents(dependencies, { items: events });
   await renderMap(dependencies);
   await pressButton(getMarkerLabels()[0]);
   await pressButton('View details');
-  return { reply, links: dependencies.links };
+  return { response, links: dependencies.links };
 };
 
 it('opens the feed item of a feature whose event is cached', async () => {
@@ -78,25 +76,34 @@ it('shows no coordinates for a figure about a whole country', async () => {
 });
 
 it('shows the date and caveats of a bundled feature, and no source link', async () => {
-  const dependencies = createMapDependencies({});
-  await storePreferences(dependencies, { mapLayers: ['pipelines'] });
-  await renderMap(dependencies);
-
-  await pressButton('List everything in view');
-  await pressButton('Nord Stream 1');
+  await renderScreen(createMapDependencies({}), 'FeatureDetail', {
+    featureId: getPipelines()[0].id,
+  });
 
   expect(screen.getByText(/As of Dec 2026/)).toBeOnTheScreen();
   expect(screen.getByText(/schematic route/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Open source' })).toBeNull();
 });
 
+it('lists the stories near a base', async () => {
+  const [{ id, coordinates }] = getBases();
+  const [[lon, lat]] = coordinates;
+  const event = buildEvent({ lat: lat + 0.2, lon });
+  const dependencies = createMapDependencies({});
+  await storeEvents(dependencies, { items: [event] });
+
+  await renderScreen(dependencies, 'FeatureDetail', { featureId: id });
+
+  expect(screen.getByText(event.title)).toBeOnTheScreen();
+});
+
 it('translates the name of a conflict zone', async () => {
   const dependencies = createMapDependencies({});
   await storePreferences(dependencies, { language: 'de' });
-  await renderApp(dependencies);
-  await openTab('Karte');
 
-  await pressButton(de.map.listInView);
+  await renderScreen(dependencies, 'FeatureDetail', {
+    featureId: 'zone:russia-ukraine',
+  });
 
   expect(screen.getByText('Russisch-Ukrainischer Krieg')).toBeOnTheScreen();
 });
@@ -124,10 +131,10 @@ it('shares the facts with a UTC time, the caveat and the link', async () => {
   ]);
 });
 
-it('says so when a refresh removes the open feature', async () => {
-  const { reply } = await openDetails(earthquake);
+it('shows a message when a refresh removes the open feature', async () => {
+  const { response } = await openDetails(earthquake);
 
-  reply.features = [];
+  response.features = [];
   await advanceTime(6 * MINUTE_MS);
 
   expect(

@@ -1,15 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
-import { DAY_MS, HOUR_MS } from '../../../../src/utils/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../../src/utils/time';
 import { NOW } from '../../../builders';
 import { buildEarthquake, buildWildfire } from '../../../mapBuilders';
-import {
-  advanceTime,
-  openTab,
-  pressButton,
-  pressByRole,
-  renderApp,
-  restartApp,
-} from '../../../renderApp';
+import { advanceTime, pressButton } from '../../../renderApp';
 import {
   createMapDependencies,
   getLayerSwitch,
@@ -17,7 +10,7 @@ import {
   openLayerSheet,
   renderMap,
   toggleLayer,
-  type MapReply,
+  type FakeMapResponse,
 } from '../../../renderMap';
 import { storePreferences } from '../../../settingsFixtures';
 
@@ -34,71 +27,136 @@ it('counts only the features in view', async () => {
   ).toBeOnTheScreen();
 });
 
-it('shows the source and age of a live layer, and the date of a bundled one', async () => {
+it.each([
+  ['Earthquakes', /USGS · just now/],
+  ['Military bases', /Reference · Dec 2026/],
+])('shows the origin and date of %s', async (layerName, expectedText) => {
   await renderMap(createMapDependencies({ usgs: {} }));
 
   await openLayerSheet();
 
-  expect(getLayerSwitch('Earthquakes')).toHaveTextContent(/USGS · just now/);
-  expect(getLayerSwitch('Military bases')).toHaveTextContent(/Dec 2026/);
+  expect(getLayerSwitch(layerName)).toHaveTextContent(expectedText);
 });
 
-it('shows a warning and no count for a layer that has never loaded', async () => {
-  await renderMap(createMapDependencies({ usgs: { status: 503 } }));
-
-  await openLayerSheet();
-
-  expect(
-    getLayerRow('Earthquakes').getByLabelText('Warning'),
-  ).toBeOnTheScreen();
-  expect(getLayerRow('Earthquakes').queryByText('0')).toBeNull();
-});
-
-it('loads a failed layer from the notice on the map', async () => {
-  const usgs: MapReply = { status: 503, features: [buildEarthquake([46, 37])] };
-  await renderMap(createMapDependencies({ usgs }));
-  expect(screen.getByText('Some layers couldn’t load')).toBeOnTheScreen();
-
-  usgs.status = 200;
-  await pressButton('Refresh');
-
-  expect(getMarkerLabels()).toHaveLength(1);
-});
-
-it('says that all sources of a layer are switched off', async () => {
-  const dependencies = createMapDependencies({});
-  await storePreferences(dependencies, {
-    disabledSourceIds: ['gdacs', 'eonet'],
-  });
-  await renderMap(dependencies);
-
-  await openLayerSheet();
-
-  expect(getLayerSwitch('Wildfires')).toHaveTextContent(/switched off/);
-});
-
-it('regression stale-snapshot-as-live: dates old features and keeps them out of a shorter window', async () => {
-  const observedAt = NOW - 2 * DAY_MS - 2 * HOUR_MS;
-  const gdacs: MapReply = {
-    features: [buildWildfire([18, 12], { observedAt })],
+describe('a layer that has never loaded', () => {
+  const renderFailedLayer = async () => {
+    const usgs: FakeMapResponse = {
+      status: 503,
+      features: [buildEarthquake([46, 37])],
+    };
+    await renderMap(createMapDependencies({ usgs }));
+    return usgs;
   };
-  const dependencies = createMapDependencies({ gdacs });
-  jest.setSystemTime(NOW - 2 * DAY_MS);
-  await renderApp(dependencies);
-  await advanceTime(10_000);
 
-  gdacs.status = 429;
-  jest.setSystemTime(NOW);
-  await restartApp(dependencies);
-  await openTab('Map');
+  it('has a warning on its toggle', async () => {
+    await renderFailedLayer();
 
-  expect(getMarkerLabels()).toHaveLength(1);
-  await pressByRole('radio', '24 h');
-  expect(getMarkerLabels()).toHaveLength(0);
-  await pressButton('Layers, 4 on, some can’t update');
-  expect(getLayerSwitch('Wildfires')).toHaveTextContent(
-    /Can’t update GDACS · data from 6 Jan, 12:00/,
-  );
+    await openLayerSheet();
+
+    expect(
+      getLayerRow('Earthquakes').getByLabelText('Warning'),
+    ).toBeOnTheScreen();
+  });
+
+  it('has no count', async () => {
+    await renderFailedLayer();
+
+    await openLayerSheet();
+
+    expect(
+      getLayerRow('Earthquakes').getByLabelText('No data'),
+    ).toBeOnTheScreen();
+  });
+
+  it('puts no number on the Layers button', async () => {
+    await renderFailedLayer();
+
+    expect(
+      screen.getByLabelText(/^Layers, .* some can’t update/),
+    ).not.toHaveTextContent(/\d/);
+  });
+
+  it('is named in a notice on the map', async () => {
+    await renderFailedLayer();
+
+    expect(screen.getByText('Some layers couldn’t load')).toBeOnTheScreen();
+    expect(screen.getByText('Earthquakes')).toBeOnTheScreen();
+  });
+
+  it('loads on Refresh', async () => {
+    const usgs = await renderFailedLayer();
+
+    usgs.status = 200;
+    await pressButton('Refresh');
+
+    expect(getMarkerLabels()).toHaveLength(1);
+  });
+});
+
+describe('a layer whose sources are all disabled', () => {
+  beforeEach(async () => {
+    const dependencies = createMapDependencies({});
+    await storePreferences(dependencies, {
+      mapLayers: ['wildfires'],
+      disabledSourceIds: ['gdacs', 'eonet'],
+    });
+    await renderMap(dependencies);
+  });
+
+  it('is named in a notice on the map', () => {
+    expect(screen.getByText('Sources are switched off')).toBeOnTheScreen();
+    expect(screen.getByText('Wildfires')).toBeOnTheScreen();
+  });
+
+  it('has the cause on its toggle', async () => {
+    await openLayerSheet();
+
+    expect(getLayerSwitch('Wildfires')).toHaveTextContent(/switched off/);
+  });
+});
+
+describe('when every request has failed for longer than the window', () => {
+  beforeEach(async () => {
+    const lastSuccessAt = NOW - 4 * DAY_MS;
+    const gdacs: FakeMapResponse = {
+      features: [
+        buildWildfire([18, 12], { observedAt: lastSuccessAt - 2 * HOUR_MS }),
+      ],
+    };
+    const usgs: FakeMapResponse = {};
+    const dependencies = createMapDependencies({ gdacs, usgs });
+    jest.setSystemTime(lastSuccessAt);
+    await renderMap(dependencies);
+    await advanceTime(10_000);
+
+    gdacs.status = usgs.status = 503;
+    jest.setSystemTime(NOW);
+    await advanceTime(MINUTE_MS);
+  });
+
+  it('keeps the markers', () => {
+    expect(getMarkerLabels()).toEqual(['Wildfires: Forest fire in Chad']);
+  });
+
+  it('dates the data in a notice on the map', () => {
+    expect(
+      screen.getByText('Can’t update. Showing data from 4 Jan, 12:00'),
+    ).toBeOnTheScreen();
+  });
+
+  it('dates the data on the toggle', async () => {
+    await openLayerSheet();
+
+    expect(getLayerSwitch('Wildfires')).toHaveTextContent(
+      /Can’t update GDACS · data from 4 Jan, 12:00/,
+    );
+  });
+
+  it('shows no count of 0', async () => {
+    await openLayerSheet();
+
+    expect(screen.queryByLabelText('0 in view')).toBeNull();
+  });
 });
 
 describe('default layers', () => {
@@ -118,8 +176,8 @@ describe('default layers', () => {
     await openLayerSheet();
     await toggleLayer('Pipelines');
 
-    await restartApp(dependencies);
-    await openTab('Map');
+    screen.unmount();
+    await renderMap(dependencies);
     await openLayerSheet();
 
     expect(getLayerSwitch('Pipelines')).not.toBeChecked();

@@ -1,10 +1,9 @@
+import { createSourceStatus } from '../../../../src/domain/sources/sourceStatus';
 import { selectFeaturesByLayer } from '../../../../src/store/selectors/mapSelectors';
 import { mapFeaturesSlice } from '../../../../src/store/slices/mapFeaturesSlice';
 import { sourceToggled } from '../../../../src/store/slices/preferencesSlice';
-import {
-  clockTicked,
-  connectivityChanged,
-} from '../../../../src/store/slices/runtimeSlice';
+import { clockTicked } from '../../../../src/store/slices/runtimeSlice';
+import { sourcesSlice } from '../../../../src/store/slices/sourcesSlice';
 import type { WorldEvent } from '../../../../src/types/event.types';
 import { HOUR_MS } from '../../../../src/utils/time';
 import { buildEvent, buildMapFeature, NOW } from '../../../builders';
@@ -19,12 +18,13 @@ const earthquakes = [1, 30, 100].map(ageHours =>
   buildMapFeature({ observedAt: NOW - ageHours * HOUR_MS }),
 );
 
-const startMapStore = async (events: WorldEvent[] = []) => {
+const startMapStore = async (events: WorldEvent[] = [], statuses = {}) => {
   const dependencies = createTestDependencies();
   await storeEvents(dependencies, { items: events });
   await storeSlice(dependencies.cacheStorage, mapFeaturesSlice, {
     bySourceId: { usgs: earthquakes },
   });
+  await storeSlice(dependencies.cacheStorage, sourcesSlice, { statuses });
   const store = await startStore(dependencies);
   store.dispatch(clockTicked(NOW));
   return store;
@@ -62,13 +62,23 @@ it('drops a feature that has aged out of the window', async () => {
   expect(selectFeaturesByLayer(getState(), '24h').earthquakes).toEqual([]);
 });
 
-it('keeps the cached features in the window while offline', async () => {
-  const { dispatch, getState } = await startMapStore();
+it('counts the window of a stale layer back from its last success', async () => {
+  const usgs = { ...createSourceStatus('usgs'), lastSuccessAt: NOW };
+  const { dispatch, getState } = await startMapStore([], { usgs });
 
-  dispatch(connectivityChanged(false));
   dispatch(clockTicked(NOW + 24 * HOUR_MS));
 
   expect(selectFeaturesByLayer(getState(), '24h').earthquakes).toHaveLength(1);
+});
+
+it('keeps an incident that an enabled source also delivered', async () => {
+  const { dispatch, getState } = await startMapStore([
+    buildEvent({ sourceIds: ['dw', 'gdelt'] }),
+  ]);
+
+  dispatch(sourceToggled('dw'));
+
+  expect(selectFeaturesByLayer(getState(), '24h').incidents).toHaveLength(1);
 });
 
 it('drops the features of a disabled source', async () => {
@@ -94,7 +104,7 @@ it('maps one feature for each cyber story, from its lead report', async () => {
 });
 
 it('drops the cyber reports of a disabled source', async () => {
-  const event = buildEvent({ layer: 'cyber', sourceId: 'the-record' });
+  const event = buildEvent({ layer: 'cyber', sourceIds: ['the-record'] });
   const { dispatch, getState } = await startMapStore([event]);
 
   dispatch(sourceToggled('the-record'));

@@ -1,24 +1,33 @@
-import { getCountryName } from '../../../../src/domain/geo/countries';
+import { layOutLabels } from '../../../../../src/components/maps/layout/mapLabels';
 import {
   createBox,
   getBoxCenter,
   intersectsBox,
-} from '../../../../src/domain/map/geometry';
-import { layOutLabels } from '../../../../src/domain/map/mapLabels';
-import { toWorldPoint } from '../../../../src/domain/map/projection';
-import type { Position } from '../../../../src/types/geo.types';
-import type { Point, Viewport } from '../../../../src/types/mapView.types';
-import { buildViewport } from '../../../mapBuilders';
+} from '../../../../../src/domain/map/geometry';
+import {
+  toWorldPoint,
+  unprojectPoint,
+} from '../../../../../src/domain/map/projection';
+import type { Position } from '../../../../../src/types/geo.types';
+import type { MapFeature } from '../../../../../src/types/map.types';
+import type { Viewport } from '../../../../../src/types/mapView.types';
+import {
+  buildCountryLocation,
+  buildEnglishOverlays,
+  buildIncident,
+  buildViewport,
+  formatCountry,
+} from '../../../../mapBuilders';
 
-const listLabels = (viewport: Viewport, markers: Point[] = []) => {
-  const { countries, cities } = layOutLabels(viewport, markers, code =>
-    getCountryName(code, 'en'),
+const listLabels = (viewport: Viewport, incidents: MapFeature[] = []) =>
+  layOutLabels(
+    viewport,
+    buildEnglishOverlays({ incidents }, viewport).markers,
+    formatCountry,
   );
-  return [...countries, ...cities];
-};
 
-const listTexts = (center: Position, zoom: number) =>
-  listLabels(buildViewport(center, zoom)).map(({ text }) => text);
+const listTexts = (center: Position, zoom: number, incidents?: MapFeature[]) =>
+  listLabels(buildViewport(center, zoom), incidents).map(({ text }) => text);
 
 it.each(['Lebanon', 'Damascus'])('names %s only at a close zoom', name => {
   expect(listTexts([36, 34], 3)).not.toContain(name);
@@ -50,9 +59,49 @@ it('puts no label under a marker', () => {
   const viewport = buildViewport([20, 25], 4);
   const markerPx = getBoxCenter(listLabels(viewport)[0].box);
 
-  const labels = listLabels(viewport, [toWorldPoint(markerPx, viewport)]);
+  const labels = listLabels(viewport, [
+    buildIncident(unprojectPoint(toWorldPoint(markerPx, viewport))),
+  ]);
 
   expect(
-    labels.filter(({ box }) => intersectsBox(box, createBox(markerPx, 30))),
+    labels.filter(({ box }) => intersectsBox(box, createBox(markerPx, 20))),
   ).toEqual([]);
+});
+
+it.each([5, 6, 7])('names towns in Tibet at zoom %d', zoom => {
+  const labels = listLabels(buildViewport([88, 31], zoom));
+
+  expect(labels.filter(({ kind }) => kind === 'city').length).toBeGreaterThan(
+    1,
+  );
+});
+
+it.each([
+  ['Red Sea', [39, 20]],
+  ['Strait of\nHormuz', [56, 26]],
+] as [string, Position][])('names the %j', (name, center) => {
+  expect(listTexts(center, 5)).toContain(name);
+});
+
+it('names the location of an incident', () => {
+  const incidents = [buildIncident({ locationName: 'Chornomorsk' })];
+
+  expect(listTexts([30, 46], 5, incidents)).toContain('Chornomorsk');
+});
+
+it('does not name a cluster after a location with a minority of its stories', () => {
+  const incidents = [
+    buildIncident({ locationName: 'Chornomorsk', lat: 46.3, severity: 5 }),
+    buildIncident(),
+    buildIncident(),
+  ];
+
+  expect(listTexts([30, 46], 5, incidents)).not.toContain('Chornomorsk');
+});
+
+it('omits the name of a country that has a count', () => {
+  const incidents = [buildIncident(buildCountryLocation('SD'))];
+
+  expect(listTexts([30, 15], 5)).toContain('Sudan');
+  expect(listTexts([30, 15], 5, incidents)).not.toContain('Sudan');
 });

@@ -1,12 +1,13 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useEffect } from 'react';
-import { Platform, Text } from 'react-native';
+import { Text } from 'react-native';
 import type { MapViewProps } from '../../../../src/types/mapView.types';
 import { createTestDependencies } from '../../../createTestDependencies';
 import { buildEarthquake } from '../../../mapBuilders';
 import { advanceTime, openTab, pressButton } from '../../../renderApp';
 import {
   createMapDependencies,
+  getMapProps,
   getMarkerLabels,
   renderMap,
 } from '../../../renderMap';
@@ -55,6 +56,19 @@ describe('the outline map', () => {
     expect(screen.getByRole('button', { name: 'Zoom out' })).toBeDisabled();
   });
 
+  it('zooms four levels for four quick taps on Zoom in', async () => {
+    await renderMap(createTestDependencies());
+    const initialZoom = getMapProps().viewport.zoom;
+
+    for (let pressCount = 0; pressCount < 4; pressCount++) {
+      fireEvent.press(screen.getByLabelText('Zoom in'));
+      await advanceTime(100);
+    }
+    await advanceTime();
+
+    expect(getMapProps().viewport.zoom).toBeCloseTo(initialZoom + 4);
+  });
+
   it('keeps its view when the loading tile map reports another', async () => {
     const TileMap = jest.fn((_props: MapViewProps) => <PendingTileMap />);
     await renderEarthquake(TileMap);
@@ -93,16 +107,6 @@ it('does not count time on another tab towards the timeout', async () => {
   await openTab('Map');
 
   expect(screen.getByText('Loading base map')).toBeOnTheScreen();
-});
-
-it('unmounts a hidden tile map only on Android', async () => {
-  await renderMap(createTestDependencies({ TileMap: LoadedTileMap }));
-
-  await openTab('Feed');
-
-  expect(
-    screen.queryAllByText('Tiles', { includeHiddenElements: true }),
-  ).toHaveLength(Platform.OS === 'android' ? 0 : 1);
 });
 
 describe('when the connection is lost', () => {

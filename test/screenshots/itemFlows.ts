@@ -4,7 +4,7 @@ import type { Driver, Flow } from './createDriver';
 const ITEMS = {
   'item-story': ['Odesa port', /Odesa port/],
   'item-one-source': ['Druzhkivka', /bombs kill/],
-  'item-earthquake': ['earthquake', /USGS/],
+  'item-earthquake': ['earthquake', /6[.,]4/],
 } as const;
 
 const screenshotItems = async (app: Driver) => {

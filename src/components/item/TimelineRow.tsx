@@ -114,7 +114,7 @@ export const TimelineRow = ({
   );
 
   return (
-    <View style={styles.row}>
+    <View>
       {onOpenReport ? (
         <Touchable onPress={onOpenReport} style={styles.content}>
           {content}
@@ -124,20 +124,22 @@ export const TimelineRow = ({
           {content}
         </View>
       )}
-      <IconButton
-        icon="open-in-new"
-        label={t('feed.detail.openReport', { domain: report.sourceDomain })}
-        color="secondaryText"
-        size={18}
-        onPress={onOpenSource}
-      />
+      <View style={styles.sourceButton}>
+        <IconButton
+          icon="open-in-new"
+          label={t('feed.detail.openReport', { domain: report.sourceDomain })}
+          color="secondaryText"
+          size={18}
+          onPress={onOpenSource}
+        />
+      </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  content: { flex: 1, flexDirection: 'row', paddingLeft: spacing.md },
+  sourceButton: { position: 'absolute', top: 0, right: 0 },
+  content: { flexDirection: 'row', paddingHorizontal: spacing.md },
   time: { width: 58, paddingLeft: spacing.xs, paddingTop: ROW_PADDING + 2 },
   longTime: { width: 74 },
   text: {
@@ -154,6 +156,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: 2,
     minHeight: BYLINE_HEIGHT,
+    paddingRight: spacing.xl,
   },
   publisher: { flexShrink: 1 },
 });

@@ -101,11 +101,14 @@ export const abridgeTimeline = (
   entries: readonly TimelineEntry[],
   count: number,
   eventId: string,
-): TimelineEntry[] =>
-  entries.filter(
+): readonly TimelineEntry[] => {
+  const keyEntries = entries.filter(
     ({ report, previousDeathCount }, index) =>
       index < count ||
       index === entries.length - 1 ||
       previousDeathCount !== null ||
       report.id === eventId,
   );
+  // A button for one more entry would save no space.
+  return entries.length - keyEntries.length > 1 ? keyEntries : entries;
+};

@@ -2,6 +2,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FigureRow } from '../../components/common/FigureRow';
+import { useIsCompactLayout } from '../../components/common/useIsCompactLayout';
 import { useFormatDeathCount } from '../../components/item/useFormatDeathCount';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { findStoryDeathCount } from '../../domain/stories/buildTimeline';
@@ -9,30 +10,44 @@ import { countPublishers } from '../../domain/stories/publishers';
 import { useTimeLabel } from '../../hooks/useTimeLabel';
 import type { Story } from '../../types/story.types';
 
+/** A clock time, whose label gives the date unless that is today. */
+const useTimeFigure = (name: 'firstReport' | 'latestReport', time: number) => {
+  const { t } = useTranslation();
+  const { formatDate, formatTime } = useFormatters();
+  const formatLabel = useCallback(
+    (reportTime: number, now: number) =>
+      isSameDay(reportTime, now)
+        ? t(`feed.story.${name}`)
+        : t(`feed.story.${name}On`, { date: formatDate(reportTime, now) }),
+    [t, name, formatDate],
+  );
+  return { value: formatTime(time), label: useTimeLabel(time, formatLabel) };
+};
+
+/** The figures of a story that several publishers report. */
 export const StoryFigures = ({ story }: { story: Story }) => {
   const { t } = useTranslation();
-  const { formatDate, formatNumber, formatTime } = useFormatters();
+  const { formatNumber } = useFormatters();
   const formatDeathCount = useFormatDeathCount();
-  const startedAt = story.firstReport.publishedAt;
-  const publisherCount = countPublishers(story);
-  const deathCount = findStoryDeathCount(story);
-
-  const formatStartLabel = useCallback(
-    (time: number, now: number) =>
-      isSameDay(time, now)
-        ? t('feed.story.firstReport')
-        : t('feed.story.firstReportOn', { date: formatDate(time, now) }),
-    [t, formatDate],
+  const isCompact = useIsCompactLayout();
+  const firstReport = useTimeFigure(
+    'firstReport',
+    story.firstReport.publishedAt,
   );
-  const startLabel = useTimeLabel(startedAt, formatStartLabel);
+  const latestReport = useTimeFigure(
+    'latestReport',
+    story.reports[0].publishedAt,
+  );
+  const deathCount = findStoryDeathCount(story);
 
   return (
     <FigureRow
+      isCompact={isCompact}
       figures={[
-        { value: formatTime(startedAt), label: startLabel },
+        firstReport,
         {
-          value: formatNumber(publisherCount),
-          label: t('feed.story.publishers', { count: publisherCount }),
+          value: formatNumber(countPublishers(story)),
+          label: t('feed.story.publishers'),
         },
         deathCount
           ? {
@@ -40,10 +55,7 @@ export const StoryFigures = ({ story }: { story: Story }) => {
               label: t('feed.story.reportedDead'),
               color: 'red',
             }
-          : {
-              value: formatNumber(story.reports.length),
-              label: t('feed.story.reports', { count: story.reports.length }),
-            },
+          : latestReport,
       ]}
     />
   );

@@ -139,43 +139,47 @@ describe('on a new install with feeds of 25 items', () => {
 describe.each(['africanews', 'yonhap'])(
   'when only %s succeeds for a day',
   sourceId => {
-    const visitNextDay = async () => {
+    let state;
+
+beforeAll(async () => {
       const { collectHistory, visitAt } = await startSimulation(STEADY_REPORTS);
       await collectHistory();
-      return visitAt(24, [sourceId]);
-    };
+      state = await visitAt(24, [sourceId]);
+    });
 
-    it('has no trend for the Levant, whose score has decayed', async () => {
-      expect(selectLevant(await visitNextDay())).toMatchObject({
+    it('has no trend for the Levant, whose score has decayed', () => {
+      expect(selectLevant(state)).toMatchObject({
         posture: 'Guarded',
         trend: null,
       });
     });
 
-    it('reports no fall in the brief', async () => {
-      expect(formatChanges(await visitNextDay())).toEqual([]);
+    it('reports no fall in the brief', () => {
+      expect(formatChanges(state)).toEqual([]);
     });
   },
 );
 
 describe('on a return after 52 hours, in which the Levant escalated', () => {
-  const visitAfterGap = async () => {
+  let state;
+
+beforeAll(async () => {
     const { collectHistory, visitAt } = await startSimulation([
       ...buildLevantReports(-144, 0, 36),
       ...buildLevantReports(30, 52, 0.25),
     ]);
     await collectHistory();
-    return visitAt(52);
-  };
+    state = await visitAt(52);
+  });
 
-  it('reports the rise in the brief', async () => {
-    expect(formatChanges(await visitAfterGap())).toEqual([
+  it('reports the rise in the brief', () => {
+    expect(formatChanges(state)).toEqual([
       'Levant rose to Elevated or above.',
     ]);
   });
 
-  it('names the gap as the cause', async () => {
-    expect(selectWorldCoverage(await visitAfterGap()).cause).toBe('gap');
+  it('names the gap as the cause', () => {
+    expect(selectWorldCoverage(state).cause).toBe('gap');
   });
 });
 

@@ -26,7 +26,7 @@ interface CoverageState {
 const readItemTimes = ({ records }: EventResponse, now: number): number[] => {
   const times = records.flatMap(({ publishedAt }) => publishedAt ?? []);
   const validTimes = times.filter(time => isValidTime(time, now));
-  return validTimes.length > times.length / 2
+  return validTimes.length >= times.length / 2
     ? validTimes.map(time => Math.min(time, now)).sort((a, b) => b - a)
     : [];
 };

@@ -7,6 +7,8 @@ import {
 
 const MIN_TREND_CHANGE = 5;
 const MEAN_EVENT_POINTS = 2;
+/** A smaller share comes from the slowest feeds alone, which are no sample of the news. */
+const MIN_SAMPLE_SHARE = 0.15;
 
 export type CompareScores = (previous: number, current: number) => Trend;
 
@@ -43,7 +45,7 @@ export const computeTrend = (
   { previous, current, coverage }: ScorePair,
   compareScores: CompareScores = compareByPoints,
 ): Trend | null => {
-  if (previous.coverageShare === 0 || current.coverageShare === 0) {
+  if (Math.min(previous.coverageShare, current.coverageShare) < MIN_SAMPLE_SHARE) {
     return null;
   }
   const trend = compareScores(previous.score, current.score);

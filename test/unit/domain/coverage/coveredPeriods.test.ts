@@ -54,8 +54,8 @@ it.each<[string, Response[], number | null]>([
   ['advances with current news', [[0, [0]], [5, [4]]], 5],
   ['advances with HTTP 304', [[0, [0]], [5, 304]], 5],
   ['does not advance with an empty response', [[0, [0]], [5, []]], 0],
-  ['is not moved by a clock that is three days ahead', [[0, [0, -84]], [72, [0, -84]]], 0],
-  ['is not moved by a clock that is three days behind', [[0, [0, -84]], [-72, [0, -84]]], 0],
+  ['is not moved by a clock that is three days ahead', [[0, [0, -1, -84]], [72, [0, -1, -84]]], 0],
+  ['is not moved by a clock that is three days behind', [[0, [0, -1, -84]], [-72, [0, -1, -84]]], 0],
   ['is first set by a slow feed', [[0, [-60]]], 0],
   ['is not set by a feed that stopped a month ago', [[0, [-720]]], null],
 ])('the evaluation time %s', (_description, responses, expectedHour) => {

@@ -3,13 +3,16 @@ import type { Driver, Flow } from './createDriver';
 const screenshotOverview = async (app: Driver) => {
   await app.takeTallScreenshot('overview-full', 1750);
   await app.pressKey('brief.title');
-  await app.takeTallScreenshot('brief', 1150);
+  await app.takeTallScreenshot('brief', 1500);
+  await app.pressKey('common.share');
+  await app.takeTallScreenshot('brief-share', 1500);
+  await app.goBack();
   await app.goBack();
   await app.pressKey('common.theaters.eastern-europe');
   await app.takeScreenshot('theater-detail');
-  await app.takeTallScreenshot('theater-detail-full', 2500);
+  await app.takeTallScreenshot('theater-detail-full', 2900);
   await app.pressKey('theaters.method.title');
-  await app.takeTallScreenshot('scoring-method', 1750);
+  await app.takeTallScreenshot('scoring-method', 2100);
 };
 
 const screenshotPins = async (app: Driver) => {
@@ -21,7 +24,7 @@ const screenshotPins = async (app: Driver) => {
   await pinItem('markets.instruments.bitcoin');
   await app.takeTallScreenshot('markets-full', 3400);
   await app.openTab('Overview');
-  await app.takeTallScreenshot('overview-pinned', 1250);
+  await app.takeTallScreenshot('overview-pinned', 1900);
   await app.openTab('Theaters');
   await pinItem('common.theaters.sudan');
   await app.takeScreenshot('theaters-pinned');

@@ -4,6 +4,7 @@ import { Footnote } from '../../components/common/Footnote';
 import { TextButton } from '../../components/common/TextButton';
 import { SheetFooter, type SheetProps } from '../../components/maps/sheetParts';
 import { toLocationRef } from '../../domain/locations/locationRefs';
+import { isStoryFeature } from '../../domain/map/featureKinds';
 import { buildSites } from '../../domain/map/sites';
 import { useLocationFormatters } from '../../hooks/useLocationFormatters';
 import type { TimeWindow } from '../../types/event.types';

@@ -94,6 +94,10 @@ const formatSpellings = (entries: Entry[]): string[] => {
   });
 };
 
+/** Returns "rio", "rio de" and "rio de janeiro". */
+const listPrefixes = (phrase: string): string[] =>
+  phrase.split(' ').map((_, index, words) => words.slice(0, index + 1).join(' '));
+
 const toponyms = readToponyms();
 const englishEntries = toponyms.flatMap(createEntries);
 const entriesByPhrase = groupEntriesByPhrase([
@@ -101,10 +105,10 @@ const entriesByPhrase = groupEntriesByPhrase([
   ...readTranslations(toponyms),
 ]);
 
-// Sorted arrays of strings need no indexing on the phone; a row is parsed when it is matched.
-const phrases = [...entriesByPhrase.keys()].sort();
+// Parallel arrays of strings load fastest on Hermes; a row is parsed when it is matched.
+const phrases = [...new Set([...entriesByPhrase.keys()].flatMap(listPrefixes))].sort();
 const rows = phrases.map(phrase =>
-  entriesByPhrase.get(phrase)?.map(formatEntry).join(';'),
+  (entriesByPhrase.get(phrase) ?? []).map(formatEntry).join(';'),
 );
 const spellings = formatSpellings(englishEntries);
 writeAsset('gazetteer.json', { license: LICENSE, phrases, rows, spellings });

@@ -1,5 +1,5 @@
 /** Rare events that are serious whether or not a headline gives a death count. */
-const HIGH_SEVERITY_EVENT_TYPES = [
+export const HIGH_SEVERITY_EVENT_TYPES = [
   'invasion',
   'interstateStrike',
   'massAirAttack',

@@ -1,7 +1,8 @@
 import { getEvidenceIndex } from './category/findEvidence';
 import { getAssetIndex, getMovementIndex } from './deployment/findMovement';
+import { getEventIndex } from './facts/eventIndex';
 import { getFactIndex } from './facts/extractFacts';
-import { getEventIndex } from './facts/findEventClaims';
+import { getRowsByPhrase } from './location/gazetteer';
 import { getCountryIndex } from './location/toponymIndex';
 
 /**
@@ -9,6 +10,7 @@ import { getCountryIndex } from './location/toponymIndex';
  * between them keeps the first `analyzeHeadline` call from building them all in one task.
  */
 export const HEADLINE_INDEX_LOADERS: readonly (() => unknown)[] = [
+  getRowsByPhrase,
   getCountryIndex,
   getFactIndex,
   getEventIndex,

@@ -52,6 +52,4 @@ export const getEvidenceIndex = createLazyGetter(() =>
 
 /** Returns the evidence of each term in `words`, in reading order. */
 export const findEvidence = (words: readonly string[]): Evidence[] =>
-  findPhrases(getEvidenceIndex(), words)
-    .map(match => match.value)
-    .filter(evidence => evidence !== null);
+  findPhrases(getEvidenceIndex(), words).flatMap(({ value }) => value ?? []);

@@ -71,11 +71,11 @@ const weighCountry = (countryCode: string | null): number => {
 const weighBelligerents = (mentions: readonly Mention[]): number =>
   mentions
     .map(mention => mention.location.countryCode)
-    .filter(
-      (countryCode, index, countryCodes) =>
-        countryCodes.indexOf(countryCode) === index,
-    )
-    .reduce((sum, countryCode) => sum + weighCountry(countryCode), 0);
+    .reduce(
+      (sum, code, index, codes) =>
+        codes.indexOf(code) === index ? sum + weighCountry(code) : sum,
+      0,
+    );
 
 /** Sums the terms of each topic, and adds what only supports them: casualties and countries at war. */
 export const scoreTopics = (

@@ -5,7 +5,7 @@ import type { Headline } from '../parseHeadline';
 import { findMainClauseEnd } from '../text/mainClause';
 import { GROUND_ASSETS } from './deploymentTerms';
 import { findDestination } from './findDestination';
-import { findMovement, type Movement } from './findMovement';
+import { findMovement, hasAssetTerm, type Movement } from './findMovement';
 import { findOperatorCode } from './findOperatorCode';
 import { inferDestination } from './inferDestination';
 
@@ -68,13 +68,14 @@ const detectInClause = (
 export const detectDeployment = (
   headline: Headline,
 ): ReportedDeployment | null => {
+  const { words } = headline;
   // "Why" takes the movement as a fact. Any other question leaves it open.
-  if (headline.words.includes('?') && !headline.words.includes('why')) {
+  if (!hasAssetTerm(words) || (words.includes('?') && !words.includes('why'))) {
     return null;
   }
-  const mainClauseEnd = findMainClauseEnd(headline.words);
+  const mainClauseEnd = findMainClauseEnd(words);
   return (
     detectInClause(headline, 0, mainClauseEnd) ??
-    detectInClause(headline, mainClauseEnd + 1, headline.words.length)
+    detectInClause(headline, mainClauseEnd + 1, words.length)
   );
 };

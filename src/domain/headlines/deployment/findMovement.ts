@@ -48,12 +48,12 @@ const isExcluded = (terms: readonly MovementTerm[]): boolean =>
   terms.find(({ value }) => value === 'exclusion' || value === 'purpose')
     ?.value === 'exclusion';
 
+export const hasAssetTerm = (words: readonly string[]): boolean =>
+  findPhrases(getAssetIndex(), words).length > 0;
+
 /** Returns the movement of a military asset that `clause` reports as done or under way. */
 export const findMovement = (clause: readonly string[]): Movement | null => {
   const assets = findPhrases(getAssetIndex(), clause);
-  if (assets.length === 0) {
-    return null;
-  }
   const terms = findPhrases(getMovementIndex(), clause);
   const verb = terms.find(
     ({ value }) =>

@@ -22,10 +22,26 @@ export const getFactIndex = createLazyGetter(() =>
   ]),
 );
 
-const removeCancelledCues = (cues: Cue[]): Cue[] =>
-  cues.some(({ value }) => value === 'superlative')
-    ? cues.filter(({ value }) => value !== 'period')
-    : cues;
+const findTerms = (text: SymbolText): { claims: Claim[]; cues: Cue[] } => {
+  const claims: Claim[] = [];
+  const cues: Cue[] = [];
+  findPhrases(getFactIndex(), text.symbols).forEach(({ value, start, end }) => {
+    if (typeof value === 'string') {
+      cues.push({ value, start, end });
+    } else {
+      const claim = value && readClaim(text, { value, start, end });
+      if (claim) {
+        claims.push(claim);
+      }
+    }
+  });
+  // "Deadliest attack since March" is one incident.
+  const isRecord = cues.some(({ value }) => value === 'superlative');
+  return {
+    claims,
+    cues: isRecord ? cues.filter(({ value }) => value !== 'period') : cues,
+  };
+};
 
 /** Without an event that explains it, a count of thousands is that of a whole war or season. */
 const isRunningTotal = ({ type, quantity }: Claim, eventClaims: Claim[]) =>
@@ -40,20 +56,8 @@ export const extractFacts = (
 ): Fact[] => {
   const text = toSymbols(words, mentions);
   const eventClaims = findEventClaims(text);
-  const claims = [...eventClaims];
-  const allCues: Cue[] = [];
-  findPhrases(getFactIndex(), text.symbols).forEach(({ value, start, end }) => {
-    if (typeof value === 'string') {
-      allCues.push({ value, start, end });
-    } else {
-      const claim = value && readClaim(text, { value, start, end });
-      if (claim) {
-        claims.push(claim);
-      }
-    }
-  });
-  const cues = removeCancelledCues(allCues);
-  const facts = claims.map((claim): Fact => ({
+  const { claims, cues } = findTerms(text);
+  const facts = eventClaims.concat(claims).map((claim): Fact => ({
     type: claim.type,
     quantity: claim.quantity,
     status: isRunningTotal(claim, eventClaims)

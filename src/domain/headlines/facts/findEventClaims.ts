@@ -1,48 +1,20 @@
-import { groupBy } from '../../../utils/collections';
-import { createLazyGetter } from '../../../utils/createLazyGetter';
 import { areAtWar } from '../location/countryGroups';
-import {
-  createPhraseIndex,
-  findOverlappingPhrases,
-  type PhraseMatch,
-} from '../text/phraseIndex';
-import type { TermList } from '../text/termList';
-import type { EventPattern } from './events/eventRule';
-import { EVENT_RULES, FICTION_TERMS } from './events/eventRules';
+import { findOverlappingPhrases, type PhraseMatch } from '../text/phraseIndex';
+import { getEventIndex, type IndexedPattern, type Part } from './eventIndex';
 import type { Claim } from './facts.types';
 import { SEPARATIONS } from './grammarTerms';
 import { measureSeparation } from './measureSeparation';
 import type { SymbolText } from './toSymbols';
 
-type Match = PhraseMatch<TermList>;
-
-/** The value of a phrase is each term list that has it. */
-export const getEventIndex = createLazyGetter(() => {
-  const termLists = EVENT_RULES.flatMap(({ patterns, requires, excludes }) => [
-    ...patterns.flatMap(({ parts }) => parts),
-    requires ?? '',
-    excludes ?? '',
-  ]);
-  return createPhraseIndex(
-    [...new Set([...termLists, FICTION_TERMS])].map(terms => [terms, terms]),
-  );
-});
-
-const getPatternsByFirstPart = createLazyGetter(() =>
-  groupBy(
-    EVENT_RULES.flatMap(rule =>
-      rule.patterns.map(pattern => ({ ...rule, ...pattern })),
-    ),
-    ({ parts }) => parts[0],
-  ),
-);
+type Match = PhraseMatch<Part[]>;
 
 const canFollow = (
-  previous: Match,
+  previous: Match | undefined,
   { start }: Match,
   symbols: string[],
   maxGap?: number,
 ): boolean =>
+  !previous ||
   maxGap === undefined ||
   (start >= previous.end &&
     start <= previous.end + maxGap &&
@@ -51,63 +23,102 @@ const canFollow = (
 /** Extends `sequence` by a match of each remaining part of `pattern`. */
 const completeSequence = (
   sequence: Match[],
-  pattern: EventPattern,
+  pattern: IndexedPattern,
   matches: Match[],
   symbols: string[],
-): Match[] | undefined =>
-  sequence.length === pattern.parts.length
-    ? sequence
-    : matches
-        .filter(
-          match =>
-            match.value === pattern.parts[sequence.length] &&
-            canFollow(
-              sequence[sequence.length - 1],
-              match,
-              symbols,
-              pattern.maxGap,
-            ),
-        )
-        .map(match =>
-          completeSequence([...sequence, match], pattern, matches, symbols),
-        )
-        .find(Boolean);
+): Match[] | null => {
+  const part = pattern.parts[sequence.length];
+  if (!part) {
+    return sequence;
+  }
+  for (const match of matches) {
+    const fullSequence =
+      canFollow(
+        sequence[sequence.length - 1],
+        match,
+        symbols,
+        pattern.maxGap,
+      ) &&
+      match.value.includes(part) &&
+      completeSequence(sequence.concat(match), pattern, matches, symbols);
+    if (fullSequence) {
+      return fullSequence;
+    }
+  }
+  return null;
+};
 
-/** Strikes within one country, or in a war that is already being fought, are ordinary incidents. */
-const isRoutineStrike = ({ type, starts, end }: Claim, text: SymbolText) => {
-  const codes = text.countryCodes.slice(starts[0], end).filter(Boolean);
-  return (
-    type === 'interstateStrike' &&
-    (new Set(codes).size < 2 || areAtWar(codes[0], codes[codes.length - 1]))
+const areAllPresent = (parts: Part[], isPresent: Uint8Array): boolean => {
+  let index = 0;
+  while (index < parts.length && isPresent[parts[index].id]) {
+    index++;
+  }
+  return index === parts.length;
+};
+
+/** Returns the patterns whose terms are all in the title, in any order. Indexed loops halve its time. */
+const findCandidatePatterns = (matches: Match[]): IndexedPattern[] => {
+  const isPresent = new Uint8Array(getEventIndex().partCount);
+  const keyParts: Part[] = [];
+  matches.forEach(({ value: parts }) => {
+    for (let index = 0; index < parts.length; index++) {
+      const part = parts[index];
+      if (part.patterns.length > 0 && !isPresent[part.id]) {
+        keyParts.push(part);
+      }
+      isPresent[part.id] = 1;
+    }
+  });
+  const candidates: IndexedPattern[] = [];
+  keyParts.forEach(({ patterns }) => {
+    for (let index = 0; index < patterns.length; index++) {
+      if (areAllPresent(patterns[index].requiredParts, isPresent)) {
+        candidates.push(patterns[index]);
+      }
+    }
+  });
+  return candidates.filter(
+    ({ excludedParts }) => !excludedParts.some(({ id }) => isPresent[id]),
   );
 };
 
+/** Strikes within one country, or in a war that is already being fought, are ordinary incidents. */
+const isRoutineStrike = (
+  { starts, end }: Claim,
+  { countryCodes }: SymbolText,
+): boolean => {
+  const codes = [...countryCodes]
+    .filter(([index, code]) => code && index >= starts[0] && index < end)
+    .map(([, code]) => code);
+  return new Set(codes).size < 2 || areAtWar(codes[0], codes[codes.length - 1]);
+};
+
+const toClaim = (
+  { type, wording }: IndexedPattern,
+  sequence: Match[],
+): Claim => ({
+  type,
+  quantity: 0,
+  wording,
+  starts: sequence.map(({ start }) => start).sort((a, b) => a - b),
+  end: Math.max(...sequence.map(({ end }) => end)),
+});
+
 export const findEventClaims = (text: SymbolText): Claim[] => {
-  const matches = findOverlappingPhrases(getEventIndex(), text.symbols);
-  const matchedLists = new Set<TermList | undefined>(
-    matches.map(({ value }) => value),
+  const matches = findOverlappingPhrases(
+    getEventIndex().phraseIndex,
+    text.symbols,
   );
   const claims: Claim[] = [];
-  matches.forEach(match =>
-    getPatternsByFirstPart()
-      .get(match.value)
-      ?.forEach(pattern => {
-        const { type, wording, parts, requires, excludes } = pattern;
-        const sequence =
-          parts.every(part => matchedLists.has(part)) &&
-          (!requires || matchedLists.has(requires)) &&
-          !matchedLists.has(excludes) &&
-          completeSequence([match], pattern, matches, text.symbols);
-        if (sequence) {
-          const starts = sequence
-            .map(({ start }) => start)
-            .sort((a, b) => a - b);
-          const end = Math.max(...sequence.map(part => part.end));
-          claims.push({ type, quantity: 0, wording, starts, end });
-        }
-      }),
-  );
-  return matchedLists.has(FICTION_TERMS)
-    ? []
-    : claims.filter(claim => !isRoutineStrike(claim, text));
+  findCandidatePatterns(matches).forEach(pattern => {
+    const sequence = completeSequence([], pattern, matches, text.symbols);
+    const claim = sequence && toClaim(pattern, sequence);
+    if (
+      claim &&
+      !(claim.type === 'interstateStrike' && isRoutineStrike(claim, text))
+    ) {
+      claims.push(claim);
+    }
+  });
+  return claims;
 };

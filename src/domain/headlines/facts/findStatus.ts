@@ -44,6 +44,9 @@ export const findStatus = (
   cues: readonly Cue[],
   symbols: string[],
 ): Status => {
+  if (cues.length === 0) {
+    return 'occurred';
+  }
   const extendedClaim = extendLabel(claim, symbols);
   const statuses = cues
     .filter(cue => isInScope(extendedClaim, cue, symbols))

@@ -1,7 +1,7 @@
 import { createWordSet, type TermList } from '../text/termList';
 
 /** Omitted from the symbols, so that "Army says it has just seized power" reads "army seized power". */
-export const FILLER_TERMS: TermList = `
+const FILLER_TERMS: TermList = `
   a, an, the, its, their, his, her, another, is, are, was, were, be, been, being, has, have, had
   just, now, also, already, reportedly, apparently, officially, formally, effectively, successfully
   completely, potentially, partly, partially, allegedly, suddenly, at least, more than, nearly
@@ -9,7 +9,12 @@ export const FILLER_TERMS: TermList = `
   say/says/said/claim/claims/confirms/announces/admits it/they, claim/claims/appears to have
 `;
 
-export const SENTENCE_MARKS = createWordSet(': ; | -');
+/** Terms and the symbols that replace them. News omits articles, so one that opens a sentence stays as a cue. */
+export const REWRITES: [TermList, string[]][] = [
+  [FILLER_TERMS, []],
+  [':/;/|/-', ['.']],
+  [':/;/|/- the', ['.', 'the']],
+];
 
 /** A number's symbol is `#` and the first of these that it reaches. */
 export const NUMBER_BANDS = [100_000, 1000, 100, 10, 2, 1, 0];

@@ -14,18 +14,19 @@ import type { SymbolText } from './toSymbols';
 const MAX_MAGNITUDE = 9.9;
 
 const isPersonCount = ({ symbols, numbers }: SymbolText, index: number) =>
-  Number.isInteger(numbers[index]) &&
+  Number.isInteger(numbers.get(index)) &&
   symbols[index] !== '#year' &&
   !UNIT_WORDS.has(symbols[index + 1]) &&
   !DESIGNATOR_WORDS.has(symbols[index - 1]);
 
+/** The `.` at each end of the symbols ends the search. */
 const findCountIndex = (
   text: SymbolText,
   firstIndex: number,
   step: 1 | -1,
   scope: Separation,
 ): number | undefined => {
-  for (let index = firstIndex; index in text.symbols; index += step) {
+  for (let index = firstIndex; ; index += step) {
     const symbol = text.symbols[index];
     if (isPersonCount(text, index)) {
       return index;
@@ -34,10 +35,9 @@ const findCountIndex = (
       COUNT_BOUNDARY_WORDS.has(symbol) ||
       (SEPARATIONS_BY_WORD.get(symbol) ?? 0) > SEPARATIONS[scope]
     ) {
-      break;
+      return undefined;
     }
   }
-  return undefined;
 };
 
 /** Returns the index before `start`, or before the aside in "Twelve people, including a child, killed". */
@@ -67,7 +67,7 @@ const findQuantityIndex = (
       );
     case 'adjacent':
       return [start - 1, end].find(
-        index => text.numbers[index] <= MAX_MAGNITUDE,
+        index => (text.numbers.get(index) ?? Infinity) <= MAX_MAGNITUDE,
       );
     default:
       return undefined;
@@ -83,7 +83,10 @@ const readQuantity = (
   const otherIndex = findCountIndex(text, index + step, step, 'samePhrase');
   const isSum =
     otherIndex && text.symbols[Math.max(index, otherIndex) - 1] === 'and';
-  return text.numbers[index] + (isSum ? text.numbers[otherIndex] : 0);
+  return (isSum ? [index, otherIndex] : [index]).reduce(
+    (sum, countIndex) => sum + (text.numbers.get(countIndex) ?? 0),
+    0,
+  );
 };
 
 /** Returns what a term claims, with its quantity. Null if the term needs a quantity and has none. */

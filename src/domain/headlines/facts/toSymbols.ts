@@ -1,8 +1,8 @@
 import { createLazyGetter } from '../../../utils/createLazyGetter';
 import type { Mention } from '../location/findMentions';
 import { readNumber } from '../text/parseNumber';
-import { findPhrases, indexTermLists } from '../text/phraseIndex';
-import { FILLER_TERMS, NUMBER_BANDS, SENTENCE_MARKS } from './grammarTerms';
+import { createPhraseIndex, matchPhrase } from '../text/phraseIndex';
+import { NUMBER_BANDS, REWRITES } from './grammarTerms';
 
 /**
  * A title in the form that the fact tables match. A name becomes `@country`,
@@ -10,17 +10,15 @@ import { FILLER_TERMS, NUMBER_BANDS, SENTENCE_MARKS } from './grammarTerms';
  */
 export interface SymbolText {
   symbols: string[];
-  /** Sparse arrays, by symbol index. */
-  numbers: number[];
-  countryCodes: (string | null)[];
+  /** Keyed by symbol index. */
+  numbers: Map<number, number>;
+  countryCodes: Map<number, string | null>;
 }
 
 const YEAR_PATTERN = /^(?!2000)(?:19|20)\d\d$/;
 const STRAIT_PATTERN = /Strait|Canal|Bosp|Dardanelles|Mandeb/;
 
-const getFillerIndex = createLazyGetter(() =>
-  indexTermLists({ filler: FILLER_TERMS }),
-);
+const getRewriteIndex = createLazyGetter(() => createPhraseIndex(REWRITES));
 
 const getNameSymbol = (
   { kind, isLeader, location }: Mention,
@@ -43,40 +41,41 @@ const getNumberSymbol = (word: string, value: number): string =>
     ? '#year'
     : `#${NUMBER_BANDS.find(minValue => value >= minValue)}`;
 
-/** News omits articles, so one at the start of a sentence is a cue. */
-const isOpeningArticle = (word: string, symbols: string[]): boolean =>
-  word === 'the' && symbols[symbols.length - 1] === '.';
-
 export const toSymbols = (
   words: readonly string[],
   mentions: readonly Mention[],
 ): SymbolText => {
-  const text: SymbolText = { symbols: ['.'], numbers: [], countryCodes: [] };
-  const { symbols, numbers, countryCodes } = text;
-  const fillerEnds: number[] = [];
-  findPhrases(getFillerIndex(), words).forEach(({ start, end }) => {
-    fillerEnds[start] = end;
-  });
+  const text: SymbolText = {
+    symbols: words[0] === 'the' ? ['.', 'the'] : ['.'],
+    numbers: new Map(),
+    countryCodes: new Map(),
+  };
+  const { symbols } = text;
+  const rewriteIndex = getRewriteIndex();
   let mentionIndex = 0;
   let index = 0;
   while (index < words.length) {
-    const word = words[index];
-    const mention = mentions[mentionIndex];
-    const number = readNumber(words, index);
-    if (mention && mention.start <= index) {
-      countryCodes[symbols.length] = mention.location.countryCode;
+    if (
+      mentionIndex < mentions.length &&
+      mentions[mentionIndex].start <= index
+    ) {
+      const mention = mentions[mentionIndex++];
+      text.countryCodes.set(symbols.length, mention.location.countryCode);
       symbols.push(getNameSymbol(mention, words[mention.end - 1]));
-      mentionIndex++;
       index = mention.end;
-    } else if (number) {
-      numbers[symbols.length] = number.value;
-      symbols.push(getNumberSymbol(word, number.value));
+      continue;
+    }
+    const number = readNumber(words, index);
+    const rewrite = matchPhrase(rewriteIndex, words, index);
+    if (number) {
+      text.numbers.set(symbols.length, number.value);
+      symbols.push(getNumberSymbol(words[index], number.value));
       index = number.end;
-    } else if (fillerEnds[index] && !isOpeningArticle(word, symbols)) {
-      index = fillerEnds[index];
+    } else if (rewrite) {
+      symbols.push(...rewrite.value);
+      index = rewrite.end;
     } else {
-      symbols.push(SENTENCE_MARKS.has(word) ? '.' : word);
-      index++;
+      symbols.push(words[index++]);
     }
   }
   symbols.push('.');

@@ -3,6 +3,7 @@ import type {
   LocationPrecision,
   ResolvedLocation,
 } from '../../../types/geo.types';
+import { createLazyGetter } from '../../../utils/createLazyGetter';
 import type { PhraseMatch } from '../text/phraseIndex';
 import { toPhrase } from '../text/tokenize';
 
@@ -49,22 +50,24 @@ const parseToponym = (entry: string): Toponym => {
   };
 };
 
-const parseRow = (row: string): Toponym[] => row.split(';').map(parseToponym);
+/** The first words of a longer phrase are also keys, with an empty row, so a search knows when to stop. */
+export const getRowsByPhrase = createLazyGetter(() => {
+  const rowsByPhrase = new Map<string, string | Toponym[]>();
+  gazetteer.phrases.forEach((phrase, index) =>
+    rowsByPhrase.set(phrase, gazetteer.rows[index]),
+  );
+  return rowsByPhrase;
+});
 
-/** Returns the index of the first of the sorted phrases that is not less than `phrase`. */
-const findLowerBound = (phrase: string): number => {
-  const { phrases } = gazetteer;
-  let low = 0;
-  let high = phrases.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (phrases[middle] < phrase) {
-      low = middle + 1;
-    } else {
-      high = middle;
-    }
+/** Returns undefined if no name starts with `phrase`. A row is parsed once, when it is first read. */
+const readToponyms = (phrase: string): Toponym[] | undefined => {
+  const row = getRowsByPhrase().get(phrase);
+  if (typeof row !== 'string') {
+    return row;
   }
-  return low;
+  const toponyms = row === '' ? [] : row.split(';').map(parseToponym);
+  getRowsByPhrase().set(phrase, toponyms);
+  return toponyms;
 };
 
 /** Returns the longest name that starts at `words[start]`, with its toponyms of every kind. */
@@ -74,32 +77,26 @@ export const matchToponyms = (
 ): PhraseMatch<Toponym[]> | null => {
   let match: PhraseMatch<Toponym[]> | null = null;
   let phrase = words[start];
-  for (let end = start + 1; end <= words.length; end++) {
-    let rowIndex = findLowerBound(phrase);
-    if (gazetteer.phrases[rowIndex] === phrase) {
-      match = { value: parseRow(gazetteer.rows[rowIndex]), start, end };
-      rowIndex++;
+  let toponyms = readToponyms(phrase);
+  for (let end = start + 1; toponyms; end++) {
+    if (toponyms.length > 0) {
+      match = { value: toponyms, start, end };
     }
-    if (!gazetteer.phrases[rowIndex]?.startsWith(`${phrase} `)) {
-      break;
-    }
-    phrase += ` ${words[end]}`;
+    phrase += ` ${words[end] ?? ''}`;
+    toponyms = readToponyms(phrase);
   }
   return match;
 };
 
 /** Returns the toponyms that are spelled or translated as `name`, the most likely first. Ignores case, accents and hyphens. */
-export const findToponyms = (name: string): Toponym[] => {
-  const phrase = toPhrase(name);
-  const rowIndex = findLowerBound(phrase);
-  return gazetteer.phrases[rowIndex] === phrase
-    ? parseRow(gazetteer.rows[rowIndex])
-    : [];
-};
+export const findToponyms = (name: string): Toponym[] =>
+  readToponyms(toPhrase(name)) ?? [];
 
 /** Returns the phrases that contain `text`: "new mexico" for "mexico". */
 export const findPhrasesContaining = (text: string): string[] =>
-  gazetteer.phrases.filter(phrase => phrase.includes(text));
+  gazetteer.phrases.filter(
+    (phrase, index) => phrase.includes(text) && gazetteer.rows[index] !== '',
+  );
 
 /** Returns the English spellings of a toponym, as `toPhrase` writes them: "kiev", "kyiv". */
 export const getSpellings = (

@@ -69,9 +69,11 @@ const qualifyName = (name: Name, names: Name[], tokens: Tokens): Name => {
 
 /** A state or province after a name decides its referent: "Lebanon, Tennessee", "London, Ont." */
 export const resolveQualifiedNames = (names: Name[], tokens: Tokens): Name[] =>
-  names
-    .map(name => qualifyName(name, names, tokens))
-    .filter(
-      ({ start }, index, qualifiedNames) =>
-        index === 0 || start >= qualifiedNames[index - 1].end,
-    );
+  tokens.words.includes(',')
+    ? names
+        .map(name => qualifyName(name, names, tokens))
+        .filter(
+          ({ start }, index, qualifiedNames) =>
+            index === 0 || start >= qualifiedNames[index - 1].end,
+        )
+    : names;

@@ -3,11 +3,11 @@ import { createLazyGetter } from '../../../utils/createLazyGetter';
 import { COUNTRIES, type Country } from '../../geo/countries';
 import {
   createPhraseIndex,
-  findPhrases,
+  matchPhrase,
   type PhraseMatch,
 } from '../text/phraseIndex';
 import type { TermList } from '../text/termList';
-import { isCapitalized, toPhrase, type Tokens } from '../text/tokenize';
+import { toPhrase, type Tokens } from '../text/tokenize';
 import {
   LEADER_TERMS,
   NON_LOCATION_TERMS,
@@ -82,33 +82,30 @@ export const getCountryIndex = createLazyGetter(() =>
   ]),
 );
 
-/** Returns the longer of the country name and the toponym that start at `start`. */
-const matchName = (
-  words: readonly string[],
-  start: number,
-  countryNames: Name[],
-): Name | undefined => {
-  const country = countryNames.find(name => name.start === start);
+/** Returns the longer of the country name and the toponym at `start`. A translation is no name in an English text. */
+const matchName = (words: readonly string[], start: number): Name | null => {
+  const country = matchPhrase(getCountryIndex(), words, start);
   const toponym = matchToponyms(words, start);
-  const referents = toponym?.value.filter(({ kind }) => kind !== 'translation');
-  return toponym && referents?.length && toponym.end > (country?.end ?? 0)
+  if (!toponym || toponym.end <= (country?.end ?? 0)) {
+    return country;
+  }
+  const referents = toponym.value.filter(({ kind }) => kind !== 'translation');
+  return referents.length > 0
     ? { value: referents, start, end: toponym.end }
     : country;
 };
 
-/** "Odesa" and "el-Obeid". */
-const canStartName = (texts: readonly string[], index: number): boolean =>
-  isCapitalized(texts[index]) ||
-  (index + 1 < texts.length && isCapitalized(texts[index + 1]));
-
 /** Returns the longest names of a text, from left to right, without overlap. */
 export const findNames = ({ texts, words }: Tokens): Name[] => {
-  const countryNames = findPhrases(getCountryIndex(), words);
   const names: Name[] = [];
   let start = 0;
   while (start < words.length) {
-    const name =
-      canStartName(texts, start) && matchName(words, start, countryNames);
+    // A name starts with a capital or an Arabic article: "Odesa", "el-Obeid".
+    const canStartName =
+      texts[start] !== words[start] ||
+      words[start] === 'al' ||
+      words[start] === 'el';
+    const name = canStartName ? matchName(words, start) : null;
     if (name) {
       names.push(name);
     }

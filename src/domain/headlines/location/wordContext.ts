@@ -29,6 +29,9 @@ export const findPrecedingClass = (
   words: readonly string[],
   start: number,
 ): PrecedingClass | undefined => {
+  if (start === 0) {
+    return undefined;
+  }
   const classes = getPrecedingClasses();
   const wordClass = classes.get(words[start - 1]);
   if (wordClass === 'modifier') {

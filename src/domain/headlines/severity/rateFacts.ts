@@ -1,10 +1,29 @@
+import type { HighSeverityEventType } from '../../../types/severity.types';
 import type { Fact } from '../facts/facts.types';
 import {
   DEFAULT_RATING,
   INCIDENT_TONE,
   TONE_RULES,
   type Rating,
+  type ToneRule,
 } from './toneRules';
+
+const matchesRule = (fact: Fact, rule: ToneRule): boolean =>
+  rule.status === fact.status &&
+  fact.quantity >= (rule.minQuantity ?? 0) &&
+  (!rule.types || rule.types.includes(fact.type));
+
+const applyToneRules = (facts: readonly Fact[]): Rating => {
+  for (const rule of TONE_RULES) {
+    for (let index = 0; index < facts.length; index++) {
+      if (matchesRule(facts[index], rule)) {
+        const eventType = facts[index].type as HighSeverityEventType;
+        return { tone: rule.tone, reason: rule.reason ?? eventType };
+      }
+    }
+  }
+  return DEFAULT_RATING;
+};
 
 /**
  * `queriedTone` is GDELT's upper bound for the whole article, so it can only
@@ -14,15 +33,7 @@ export const rateFacts = (
   facts: readonly Fact[],
   queriedTone = Infinity,
 ): Rating => {
-  const rating =
-    TONE_RULES.find(({ status, type, minQuantity = 0 }) =>
-      facts.some(
-        fact =>
-          fact.status === status &&
-          (!type || fact.type === type) &&
-          fact.quantity >= minQuantity,
-      ),
-    ) ?? DEFAULT_RATING;
+  const rating = applyToneRules(facts);
   return rating.tone <= INCIDENT_TONE && queriedTone < rating.tone
     ? { tone: queriedTone, reason: 'articleTone' }
     : rating;

@@ -1,6 +1,6 @@
-import type {
-  HighSeverityEventType,
-  SeverityReason,
+import {
+  HIGH_SEVERITY_EVENT_TYPES,
+  type SeverityReason,
 } from '../../../types/severity.types';
 import type { Fact, Status } from '../facts/facts.types';
 
@@ -10,38 +10,45 @@ export interface Rating {
   reason: SeverityReason;
 }
 
-/** Matches a fact that has `status`, and `type` and `minQuantity` if the rule gives them. */
-interface ToneRule extends Rating {
+/** Matches a fact that has `status`, and one of `types` and `minQuantity` if the rule gives them. */
+export interface ToneRule {
   status: Status;
-  type?: Fact['type'];
+  types?: readonly Fact['type'][];
   minQuantity?: number;
+  tone: number;
+  /** If absent, `types` are high-severity event types, and that of the fact is the reason. */
+  reason?: SeverityReason;
 }
 
 export const MIN_MASS_CASUALTY_COUNT = 10;
 export const INCIDENT_TONE = -3;
 
-const rateEvents = (tone: number, types: HighSeverityEventType[]): ToneRule[] =>
-  types.map(type => ({ status: 'occurred', type, tone, reason: type }));
+const ESCALATIONS: Fact['type'][] = [
+  'nuclearOrChemicalAttack',
+  'nuclearAccident',
+  'invasion',
+  'coup',
+  'governmentFall',
+  'assassination',
+  'interstateStrike',
+  'massAirAttack',
+  'waterwayClosure',
+  'massacre',
+  'catastrophe',
+];
 
 /** The first rule that any fact matches decides. */
 // prettier-ignore
 export const TONE_RULES: readonly ToneRule[] = [
-  { status: 'occurred', type: 'deaths', minQuantity: MIN_MASS_CASUALTY_COUNT, tone: -7, reason: 'massCasualties' },
-  ...rateEvents(-7, [
-    'nuclearOrChemicalAttack', 'nuclearAccident', 'invasion', 'coup', 'governmentFall', 'assassination',
-    'interstateStrike', 'massAirAttack', 'waterwayClosure', 'massacre', 'catastrophe',
-  ]),
-  { status: 'occurred', type: 'magnitude', minQuantity: 7.8, tone: -7, reason: 'strongEarthquake' },
-  { status: 'occurred', type: 'deaths', tone: -5, reason: 'deaths' },
-  ...rateEvents(-5, [
-    'nuclearTest', 'assassinationAttempt', 'massAttack', 'parliamentStormed', 'healthEmergency',
-    'airDisaster', 'shipwreck', 'damFailure', 'internetShutdown', 'cyberDisruption', 'blackout',
-    'stampede', 'cityCapture', 'infrastructureDamage',
-  ]),
-  { status: 'occurred', type: 'endangered', minQuantity: 10, tone: -5, reason: 'livesAtRisk' },
-  { status: 'occurred', type: 'injured', minQuantity: 100, tone: -5, reason: 'livesAtRisk' },
-  { status: 'occurred', type: 'affected', minQuantity: 100_000, tone: -5, reason: 'manyAffected' },
-  { status: 'occurred', type: 'magnitude', minQuantity: 7, tone: -5, reason: 'strongEarthquake' },
+  { status: 'occurred', types: ['deaths'], minQuantity: MIN_MASS_CASUALTY_COUNT, tone: -7, reason: 'massCasualties' },
+  { status: 'occurred', types: ESCALATIONS, tone: -7 },
+  { status: 'occurred', types: ['magnitude'], minQuantity: 7.8, tone: -7, reason: 'strongEarthquake' },
+  { status: 'occurred', types: ['deaths'], tone: -5, reason: 'deaths' },
+  { status: 'occurred', types: HIGH_SEVERITY_EVENT_TYPES, tone: -5 },
+  { status: 'occurred', types: ['endangered'], minQuantity: 10, tone: -5, reason: 'livesAtRisk' },
+  { status: 'occurred', types: ['injured'], minQuantity: 100, tone: -5, reason: 'livesAtRisk' },
+  { status: 'occurred', types: ['affected'], minQuantity: 100_000, tone: -5, reason: 'manyAffected' },
+  { status: 'occurred', types: ['magnitude'], minQuantity: 7, tone: -5, reason: 'strongEarthquake' },
   { status: 'occurred', tone: INCIDENT_TONE, reason: 'incident' },
   { status: 'discussed', tone: 1, reason: 'commentary' },
   { status: 'cumulative', tone: 1, reason: 'cumulative' },

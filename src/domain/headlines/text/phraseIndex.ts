@@ -34,8 +34,11 @@ const buildChildren = <Value>({ suffixes }: PhraseIndex<Value>) => {
   return children;
 };
 
+const getChildren = <Value>(node: PhraseIndex<Value>) =>
+  (node.children ??= buildChildren(node));
+
 const getChild = <Value>(node: PhraseIndex<Value>, word: string) =>
-  (node.children ??= buildChildren(node)).get(word);
+  node.suffixes.length > 0 ? getChildren(node).get(word) : undefined;
 
 export const createPhraseIndex = <Value>(
   entries: readonly (readonly [TermList, Value])[],
@@ -55,17 +58,18 @@ export const indexTermLists = <Label extends string>(
     (Object.keys(termLists) as Label[]).map(label => [termLists[label], label]),
   );
 
-/** Returns a match for each value of each phrase of `index` in `words`, ordered by start, then by end. */
+/** Returns every phrase of `index` in `words` with all of its values, ordered by start, then by end. */
 export const findOverlappingPhrases = <Value>(
   index: PhraseIndex<Value>,
   words: readonly string[],
-): PhraseMatch<Value>[] => {
-  const matches: PhraseMatch<Value>[] = [];
+): PhraseMatch<Value[]>[] => {
+  const firstNodes = getChildren(index);
+  const matches: PhraseMatch<Value[]>[] = [];
   for (let start = 0; start < words.length; start++) {
-    let node = getChild(index, words[start]);
+    let node = firstNodes.get(words[start]);
     for (let end = start + 1; node; end++) {
-      for (const value of node.values) {
-        matches.push({ value, start, end });
+      if (node.values.length > 0) {
+        matches.push({ value: node.values, start, end });
       }
       node = getChild(node, words[end]);
     }
@@ -73,17 +77,18 @@ export const findOverlappingPhrases = <Value>(
   return matches;
 };
 
-/** Returns the matches of the longest phrases, from left to right, without overlap between phrases. */
+/** Returns the longest phrases, from left to right and without overlap. A phrase has a match for each of its values. */
 export const findPhrases = <Value>(
   index: PhraseIndex<Value>,
   words: readonly string[],
 ): PhraseMatch<Value>[] => {
+  const firstNodes = getChildren(index);
   const matches: PhraseMatch<Value>[] = [];
   let start = 0;
   while (start < words.length) {
+    let node = firstNodes.get(words[start]);
     let values: Value[] | undefined;
     let end = start + 1;
-    let node = getChild(index, words[start]);
     for (let nodeEnd = end; node; nodeEnd++) {
       if (node.values.length > 0) {
         values = node.values;
@@ -91,8 +96,31 @@ export const findPhrases = <Value>(
       }
       node = getChild(node, words[nodeEnd]);
     }
-    values?.forEach(value => matches.push({ value, start, end }));
+    for (
+      let valueIndex = 0;
+      values && valueIndex < values.length;
+      valueIndex++
+    ) {
+      matches.push({ value: values[valueIndex], start, end });
+    }
     start = end;
   }
   return matches;
+};
+
+/** Returns the longest phrase that starts at `words[start]`, with its first value. */
+export const matchPhrase = <Value>(
+  index: PhraseIndex<Value>,
+  words: readonly string[],
+  start: number,
+): PhraseMatch<Value> | null => {
+  let match: PhraseMatch<Value> | null = null;
+  let node = getChild(index, words[start]);
+  for (let end = start + 1; node; end++) {
+    if (node.values.length > 0) {
+      match = { value: node.values[0], start, end };
+    }
+    node = getChild(node, words[end]);
+  }
+  return match;
 };

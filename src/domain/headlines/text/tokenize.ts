@@ -17,6 +17,9 @@ const SENTENCE_END_PATTERN = /([a-z]{5})\. (?=[A-Z])/g;
 const TOKEN_PATTERN =
   /[A-Za-zÀ-ɏḀ-ỿ][A-Za-z0-9À-ɏḀ-ỿ]*(?:['’](?![sS]\b)[A-Za-z]+)?|\d+(?:[.,]\d+)*(?:st|nd|rd|th|As)?|\b['’][sS]\b|[,:;?|$%—]|–(?= )/g;
 
+// Nearly half of all titles, and most names, can be split at their spaces.
+const PLAIN_WORDS_PATTERN = /^[A-Za-z]+(?: [A-Za-z]+)*$/;
+
 const resolveFullStops = (text: string): string =>
   text.includes('.')
     ? text
@@ -25,6 +28,9 @@ const resolveFullStops = (text: string): string =>
     : text;
 
 export const tokenize = (text: string): Tokens => {
+  if (PLAIN_WORDS_PATTERN.test(text)) {
+    return { texts: text.split(' '), words: text.toLowerCase().split(' ') };
+  }
   const texts = resolveFullStops(text).match(TOKEN_PATTERN);
   // One foldText call for the whole text is much faster than one for each token.
   return texts

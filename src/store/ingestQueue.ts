@@ -11,7 +11,7 @@ export interface UngroupedUpdate extends SourceUpdate {
 
 interface IngestJob {
   /** An aborted job resolves without storing anything. */
-  signal?: AbortSignal;
+  signal: AbortSignal;
   createUpdate(cache: EventCache): Steps<UngroupedUpdate>;
   /** Must dispatch synchronously, since the update replaces the stored events. */
   storeUpdate(update: SourceUpdate): void;
@@ -27,7 +27,7 @@ interface IngestEnvironment {
   yieldToEventLoop(): Promise<void>;
 }
 
-const isActive = ({ signal }: QueuedJob): boolean => !signal?.aborted;
+const isActive = ({ signal }: QueuedJob): boolean => !signal.aborted;
 
 /** Returns the update of each job that has not failed. They all hold the same events. */
 function* createUpdates(

@@ -30,6 +30,16 @@ export const isMajorEvent = ({
 }: Pick<WorldEvent, 'severity' | 'deathCount'>): boolean =>
   severity === MAJOR_SEVERITY || (deathCount ?? 0) >= MIN_MAJOR_DEATH_COUNT;
 
+/** True for an event such as a coup or an invasion, whose type gives it the highest severity. */
+export const hasRareEventType = ({
+  severity,
+  severityReason,
+}: WorldEvent): boolean =>
+  severity === MAJOR_SEVERITY &&
+  severityReason !== undefined &&
+  severityReason !== 'massCasualties' &&
+  severityReason !== 'articleTone';
+
 /** True if `event` has a higher severity than `previous`, or the same and a higher death count. */
 export const isEscalation = (
   event: WorldEvent,

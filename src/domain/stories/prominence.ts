@@ -1,6 +1,7 @@
 import type { Severity } from '../../types/event.types';
 import type { Story } from '../../types/story.types';
 import { HOUR_MS } from '../../utils/time';
+import { hasRareEventType } from '../events/eventPredicates';
 import { countPublishers } from './publishers';
 
 /** Four publishers of a breaking story weigh as much as one of a fatal incident. */
@@ -9,8 +10,11 @@ const SEVERITY_WEIGHTS: Record<Severity, number> = {
   2: 1.5,
   3: 2,
   4: 4,
-  5: 8,
+  5: 6,
 };
+/** An invasion or a coup must lead on its first report, before a bus crash of the same severity. */
+const RARE_EVENT_WEIGHT = 12;
+const FOLLOW_UP_REPORT_WEIGHT = 0.25;
 const SURGE_FACTOR = 2;
 const DEFAULT_HALF_LIFE_MS = 12 * HOUR_MS;
 
@@ -21,13 +25,34 @@ export interface ProminenceContext {
   halfLifeMs?: number;
 }
 
-/** A provider reissues the alert of a long hazard, which makes it no newer. */
-const getStoryTime = ({ lead }: Story): number =>
-  lead.escalatedAt ?? lead.hazard?.startedAt ?? lead.publishedAt;
+/**
+ * A story that is still being reported ages at half the rate. A hazard counts
+ * from its real start, since a reissued alert makes it no newer.
+ */
+const getStoryTime = ({ lead, reports }: Story): number => {
+  const leadTime =
+    lead.escalatedAt ?? lead.hazard?.startedAt ?? lead.publishedAt;
+  return reports[0] === lead
+    ? leadTime
+    : Math.max(leadTime, (leadTime + reports[0].publishedAt) / 2);
+};
+
+/** Follow-up reports add less than the other publishers do, so one publisher cannot promote a story. */
+const computeAttention = (story: Story): number => {
+  const publisherCount = countPublishers(story);
+  const followUpCount = story.reports.length - publisherCount;
+  return (
+    publisherCount +
+    Math.min(followUpCount * FOLLOW_UP_REPORT_WEIGHT, publisherCount - 1)
+  );
+};
 
 /** Each tenfold of the death count adds a quarter. */
-const computeDeathFactor = ({ deathCount }: Story): number =>
-  deathCount ? 1 + Math.log10(deathCount) / 4 : 1;
+const computeSeverityWeight = ({ lead, severity, deathCount }: Story): number =>
+  (severity === 5 && hasRareEventType(lead)
+    ? RARE_EVENT_WEIGHT
+    : SEVERITY_WEIGHTS[severity]) *
+  (deathCount ? 1 + Math.log10(deathCount) / 4 : 1);
 
 export const computeProminence = (
   story: Story,
@@ -37,9 +62,8 @@ export const computeProminence = (
     halfLifeMs = DEFAULT_HALF_LIFE_MS,
   }: ProminenceContext,
 ): number =>
-  countPublishers(story) *
-  SEVERITY_WEIGHTS[story.severity] *
-  computeDeathFactor(story) *
+  computeAttention(story) *
+  computeSeverityWeight(story) *
   (developingStoryIds.has(story.id) ? SURGE_FACTOR : 1) *
   0.5 ** (Math.max(0, now - getStoryTime(story)) / halfLifeMs);
 

@@ -104,7 +104,7 @@ const createIngestThunk =
     source: SourceDefinition,
     response: Response,
     storeUpdate: (update: SourceUpdate) => void,
-    signal?: AbortSignal,
+    signal: AbortSignal,
   ): AppThunk<Promise<void>> =>
   (_dispatch, getState, { clock, enqueueIngest, yieldToEventLoop }) =>
     enqueueIngest(

@@ -4,19 +4,37 @@ import {
   MIN_MAJOR_DEATH_COUNT,
 } from '../../events/eventPredicates';
 import { hasTerm, listSharedKinds } from './extractTerms';
-import type { ReportProfile } from './reportProfile';
+import { shareRareEventType, type ReportProfile } from './reportProfile';
 
 const MIN_DAILY_INTERVAL_MS = 18 * HOUR_MS;
+
+const namesOwnCity = (
+  { event }: ReportProfile,
+  other: ReportProfile,
+): boolean =>
+  event.locationPrecision === 'city' &&
+  other.event.locationPrecision === 'country' &&
+  !hasTerm(other.textTerms, event.locationName ?? '');
+
+/** On a day of nationwide protests, a city can have an unrelated march. */
+const areLocalAndNationalUnrest = (
+  first: ReportProfile,
+  second: ReportProfile,
+): boolean =>
+  first.event.category === 'unrest' &&
+  (namesOwnCity(first, second) || namesOwnCity(second, first));
 
 /** Countries and parties identify no story, and a generic term or a toponym only an incident. */
 const shareSubject = (first: ReportProfile, second: ReportProfile): boolean => {
   const sharedKinds = listSharedKinds(first.titleTerms, second.titleTerms);
   return (
     sharedKinds.includes('specific') ||
+    shareRareEventType(first, second) ||
     ((sharedKinds.includes('generic') || sharedKinds.includes('toponym')) &&
       isIncident(first.event) &&
       isIncident(second.event) &&
-      first.event.category === second.event.category)
+      first.event.category === second.event.category &&
+      !areLocalAndNationalUnrest(first, second))
   );
 };
 

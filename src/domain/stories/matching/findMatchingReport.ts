@@ -1,5 +1,6 @@
 import type { WorldEvent } from '../../../types/event.types';
 import { DAY_MS } from '../../../utils/time';
+import { isMajorEvent } from '../../events/eventPredicates';
 import { haveDistantLocations, MAX_STORY_SPAN_MS } from '../storyLimits';
 import { areDistinctStories } from './areDistinctStories';
 import { computeSimilarity } from './extractTerms';
@@ -41,6 +42,8 @@ const findSimilarTitles = (
   candidates: readonly WorldEvent[],
 ): Match[] => {
   const terms = getTitleTerms(event);
+  // Two reports of a major event can share little more than its type or death count.
+  const minSimilarity = isMajorEvent(event) ? -Infinity : MIN_TITLE_SIMILARITY;
   const matches: Match[] = [];
   candidates.forEach(report => {
     const gapMs = event.publishedAt - report.publishedAt;
@@ -50,7 +53,7 @@ const findSimilarTitles = (
     const similarity =
       computeSimilarity(terms, getTitleTerms(report)) -
       (SIMILARITY_LOSS_PER_DAY * gapMs) / DAY_MS;
-    if (similarity >= MIN_TITLE_SIMILARITY) {
+    if (similarity >= minSimilarity) {
       insertMatch(matches, report, similarity);
     }
   });

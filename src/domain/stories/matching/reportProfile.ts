@@ -2,6 +2,7 @@ import { MAX_EVENT_COUNT } from '../../../config/events';
 import type { WorldEvent } from '../../../types/event.types';
 import { memoizeByObject } from '../../../utils/memoizeByObject';
 import { memoizeByText } from '../../../utils/memoizeByText';
+import { hasRareEventType } from '../../events/eventPredicates';
 import { MAJOR_WAR_COUNTRIES } from '../../headlines/location/countryGroups';
 import { parseSummary, parseTitle } from '../../headlines/parseHeadline';
 import { findMainClauseEnd } from '../../headlines/text/mainClause';
@@ -68,3 +69,13 @@ export const getReportProfile = memoizeByObject(
     };
   },
 );
+
+/** "Soldiers seize power" and "President ousted in coup" have no word in common. */
+export const shareRareEventType = (
+  { event: first }: ReportProfile,
+  { event: second }: ReportProfile,
+): boolean =>
+  first.severityReason === second.severityReason &&
+  first.countryCode === second.countryCode &&
+  first.countryCode !== null &&
+  hasRareEventType(first);

@@ -4,7 +4,7 @@ import {
   MIN_MAJOR_DEATH_COUNT,
 } from '../../events/eventPredicates';
 import { computeSimilarity, hasTerm } from './extractTerms';
-import type { ReportProfile } from './reportProfile';
+import { shareRareEventType, type ReportProfile } from './reportProfile';
 
 /** True counts as 1. */
 type Feature = (
@@ -22,9 +22,6 @@ const areCloseCounts = (first: number, second: number): boolean =>
 
 const compareTitles: Feature = (earlier, later) =>
   computeSimilarity(earlier.titleTerms, later.titleTerms);
-
-const compareMainClauses: Feature = (earlier, later) =>
-  computeSimilarity(earlier.mainTerms, later.mainTerms);
 
 /** A consequence repeats its incident only as background: "Town mourns after ferry sinks". */
 const reportsConsequence: Feature = (earlier, later) =>
@@ -105,20 +102,21 @@ const lackSummaries: Feature = (earlier, later) =>
 
 const BASE_SCORE = -2.4;
 
-export const WEIGHTED_FEATURES: readonly {
+/** Log-odds from a logistic regression on labelled pairs, rounded, and set by judgement where the data had few cases. */
+const WEIGHTED_FEATURES: readonly {
   compute: Feature;
   weight: number;
 }[] = [
-  { compute: compareTitles, weight: 2.9 },
-  { compute: compareMainClauses, weight: 1 },
+  { compute: compareTitles, weight: 3.9 },
   { compute: compareTexts, weight: 5.8 },
+  { compute: shareRareEventType, weight: 2 },
   { compute: shareDistinctiveCount, weight: 2 },
   { compute: haveMatchingDeathCounts, weight: 1 },
   { compute: areIncidents, weight: 0.9 },
   { compute: areRareIncidents, weight: 0.8 },
   { compute: sharePublisher, weight: -0.5 },
   { compute: lackSummaries, weight: -0.5 },
-  { compute: hasFallingDeathCount, weight: -0.8 },
+  { compute: hasFallingDeathCount, weight: -0.5 },
   { compute: includeWarReport, weight: -0.8 },
   { compute: haveDifferentCountries, weight: -0.9 },
   { compute: reportsConsequence, weight: -2 },

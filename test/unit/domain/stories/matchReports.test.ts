@@ -13,6 +13,7 @@ it.each([
   ['one attack, the second without a country', 'Ransomware halts Danish dairy giant', 'Dairy giant halted by ransomware'],
   ['one arrest count', 'Chile: 2.140 arrested during protests', 'Police made over 2,000 arrests at protests in Chile, ministry says'],
   ['one day of protests', 'Fresh protests across Chile', 'Protesters fill squares as Chile pension row deepens'],
+  ['one coup', 'Soldiers seize power in Togo', 'Togo president ousted in military coup'],
   ['one announcement', 'Moldovan prime minister resigns', 'Moldova’s prime minister quits after losing vote'],
 ])('joins reports of %s', (_description, first, second) => {
   expect(shareStory(buildReport(first), buildReport(second, 2))).toBe(true);
@@ -27,6 +28,7 @@ it.each([
   ['categories with one death count', 'Bus crash kills 25 in Nigeria', 'Gunmen kill 25 in Nigeria'],
   ['subjects with the same parties', 'Houthis threaten Saudi Arabia', 'Saudi Arabia sanctions Houthis'],
   ['products', 'Acme warns of Gateway zero-day exploited in attacks', 'Initech warns of Mailroom zero-day exploited in attacks'],
+  ['protests on one day', 'Clashes as protests sweep across France', 'France: thousands march in Marseille against party congress'],
   ['stages of a protest', 'Mass protests across Chile', 'Chile bans protests'],
   ['subjects in another script', 'Повінь у Карпатах: 12 сіл', 'Протест у Львові: 12 затриманих'],
 ])('separates reports about different %s', (_description, first, second) => {

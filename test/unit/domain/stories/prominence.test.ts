@@ -44,6 +44,32 @@ it('is higher for a breaking story of five publishers than for one report of a f
   ).toBeGreaterThan(1);
 });
 
+it('is higher for an invasion than for an accident of the same severity', () => {
+  const invasion = buildStory({ severity: 5, severityReason: 'invasion' });
+  const accident = buildStory({
+    severity: 5,
+    severityReason: 'massCasualties',
+    deathCount: 24,
+  });
+
+  expect(computeRatio(invasion, accident)).toBeGreaterThan(1);
+});
+
+it('does not grow with the repeated reports of one publisher', () => {
+  expect(
+    computeRatio(createStory([buildEvent(), buildEvent(), buildEvent()])),
+  ).toBe(1);
+});
+
+it('ages at half the rate until the latest report', () => {
+  const story = createStory([
+    buildEvent(),
+    buildEvent({ publishedAt: NOW - DAY_MS }),
+  ]);
+
+  expect(computeRatio(story)).toBe(0.5);
+});
+
 describe('the age of a hazard', () => {
   const hazard = { kind: 'cyclone', startedAt: NOW - DAY_MS };
 

@@ -1,5 +1,5 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
-import { createAppSelector } from '../store/selectors/createAppSelector';
 import { selectNow } from '../store/selectors/runtimeSelectors';
 import { useAppSelector } from './useAppStore';
 
@@ -10,12 +10,10 @@ export const useTimeLabel = (
   time: number | null,
   formatTime: FormatTime,
 ): string => {
-  const selectLabel = useMemo(
+  const formatLabel = useMemo(
     () =>
-      createAppSelector([selectNow], now =>
-        time === null ? '' : formatTime(time, now),
-      ),
+      lruMemoize((now: number) => (time === null ? '' : formatTime(time, now))),
     [time, formatTime],
   );
-  return useAppSelector(selectLabel);
+  return useAppSelector(state => formatLabel(selectNow(state)));
 };

@@ -6,6 +6,7 @@ import type { Language } from '../types/user.types';
 import { createAdvisoryFormatters } from './advisoryFormatters';
 import { createDateFormatters } from './dateFormatters';
 import { createHazardFormatters } from './hazardFormatters';
+import { createRowFormatters } from './rowFormatters';
 
 /** The Spanish conjunction "y" becomes "e" before this sound: "Siria e Irak". */
 const LEADING_I_PATTERN = /^h?[ií]/i;
@@ -107,6 +108,7 @@ export const createFormatters = (
     ...baseFormatters,
     ...createHazardFormatters(t, baseFormatters),
     ...createAdvisoryFormatters(t, baseFormatters),
+    ...createRowFormatters(t, baseFormatters),
   };
 };
 

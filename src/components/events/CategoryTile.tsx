@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../../contexts/ThemeContext';
 import { isSerious } from '../../domain/events/eventPredicates';
@@ -8,22 +9,21 @@ import { Icon } from '../common/Icon';
 import { IconTile, TILE_SIZE } from '../common/IconTile';
 
 /** The category's icon on its tint, or on the solid color of the severity if that is serious. */
-export const CategoryTile = ({
-  category,
-  severity,
-}: Pick<WorldEvent, 'category' | 'severity'>) => {
-  const { colors } = useAppTheme();
-  const symbol = CATEGORY_SYMBOLS[category];
-  if (!isSerious({ severity })) {
-    return <IconTile {...symbol} />;
-  }
-  const backgroundColor = severity === 5 ? colors.danger : colors.warning;
-  return (
-    <View style={[styles.tile, { backgroundColor }]}>
-      <Icon name={symbol.icon} color="onDanger" />
-    </View>
-  );
-};
+export const CategoryTile = memo(
+  ({ category, severity }: Pick<WorldEvent, 'category' | 'severity'>) => {
+    const { colors } = useAppTheme();
+    const symbol = CATEGORY_SYMBOLS[category];
+    if (!isSerious({ severity })) {
+      return <IconTile {...symbol} />;
+    }
+    const backgroundColor = severity === 5 ? colors.danger : colors.warning;
+    return (
+      <View style={[styles.tile, { backgroundColor }]}>
+        <Icon name={symbol.icon} color="onDanger" />
+      </View>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   tile: {

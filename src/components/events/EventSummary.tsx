@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../contexts/FormattersContext';
-import { isHazard } from '../../domain/events/eventPredicates';
-import { getPublisher } from '../../domain/stories/publishers';
+import type { RowFacts } from '../../i18n/rowFormatters';
 import { spacing } from '../../theme/metrics';
 import type { WorldEvent } from '../../types/event.types';
 import { AppText } from '../common/AppText';
@@ -12,16 +10,9 @@ import { useIsCompactLayout } from '../common/useIsCompactLayout';
 import { CategoryTile } from './CategoryTile';
 import { EventMetadata } from './EventMetadata';
 
-export interface EventSummaryProps {
+export interface EventSummaryProps extends RowFacts {
   event: WorldEvent;
   ageLabel: string;
-  isStale: boolean;
-  /** The publishers of the event's story, its own included. */
-  publisherCount?: number;
-  /** The other earthquakes of the event's swarm. */
-  nearbyCount?: number;
-  /** `domain` is "wire.example +3". `publishers` is "4 publishers", or the name of the only one. */
-  attributionStyle?: 'domain' | 'publishers';
   /** An uppercase line above the headline. */
   overline?: string;
   /** Replaces the category tile. */
@@ -31,54 +22,19 @@ export interface EventSummaryProps {
   onPress(): void;
 }
 
-export const EventSummary = ({
-  event,
-  ageLabel,
-  isStale,
-  publisherCount = 1,
-  nearbyCount = 0,
-  attributionStyle = 'publishers',
-  overline,
-  leading,
-  leadingLabel,
-  onPress,
-}: EventSummaryProps) => {
-  const { t } = useTranslation();
-  const { formatCountry, formatEventTitle, formatLocation } = useFormatters();
+export const EventSummary = (props: EventSummaryProps) => {
+  const { event, ageLabel, overline, leading, leadingLabel, onPress } = props;
+  const { formatEventTitle, formatRowLabels } = useFormatters();
   const isCompact = useIsCompactLayout();
-  const { category, severity, countryCode, sourceDomain } = event;
+  const { category, severity } = event;
   const title = formatEventTitle(event);
-  const otherCount = publisherCount - 1;
-  const swarmLabel =
-    nearbyCount > 0 && t('feed.row.nearbyEarthquakes', { value: nearbyCount });
-  const staleLabel = isStale ? t('common.staleSource') : null;
-  // The title of a hazard already contains its `locationName`.
-  const location =
-    isHazard(event) && countryCode !== null
-      ? formatCountry(countryCode)
-      : formatLocation(event);
-
-  const formatAttribution = () => {
-    if (attributionStyle === 'domain') {
-      return otherCount > 0
-        ? `${sourceDomain}\u00a0+${otherCount}`
-        : sourceDomain;
-    }
-    return otherCount > 0
-      ? t('feed.row.publishers', { count: publisherCount })
-      : getPublisher(event);
-  };
-
+  const { location, attribution, staleLabel, accessibilityLabels } =
+    formatRowLabels(event, props);
   const accessibilityLabel = [
     overline,
     leadingLabel,
     title,
-    t(`common.categories.${category}`),
-    t('common.severity', { severity }),
-    location,
-    sourceDomain,
-    otherCount > 0 && t('feed.row.otherPublishers', { count: otherCount }),
-    swarmLabel,
+    ...accessibilityLabels,
     ageLabel,
     staleLabel,
   ]
@@ -105,9 +61,7 @@ export const EventSummary = ({
         <EventMetadata
           severity={severity}
           location={location}
-          attribution={[formatAttribution(), swarmLabel]
-            .filter(Boolean)
-            .join(' ')}
+          attribution={attribution}
           ageLabel={ageLabel}
           staleLabel={staleLabel}
         />

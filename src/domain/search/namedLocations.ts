@@ -46,6 +46,11 @@ const getCountryKeys = createLazyGetter(() =>
   Array.from(getCountryCodesByKey().keys()),
 );
 
+const getMultiWordKeys = createLazyGetter(() => [
+  ...getCountryKeys().filter(key => key.includes(' ')),
+  ...findPhrasesContaining(' '),
+]);
+
 const getNonLocationKeys = createLazyGetter(() =>
   expandTermList(NON_LOCATION_TERMS),
 );
@@ -93,7 +98,7 @@ export const findForeignNames = (
   spelling: string,
   countryCodes: readonly (string | null)[],
 ): string[] =>
-  [...getCountryKeys(), ...findPhrasesContaining(spelling)].filter(
+  getMultiWordKeys().filter(
     key => containsWords(key, spelling) && isInOtherCountry(key, countryCodes),
   );
 

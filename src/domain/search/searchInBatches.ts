@@ -1,26 +1,31 @@
+import type { Dependencies } from '../../types/dependencies.types';
 import type { WorldEvent } from '../../types/event.types';
 import { createQueryMatcher } from './searchEvents';
 
-const BATCH_SIZE = 1000;
+const BATCH_SIZE = 200;
+/** On Android a yield lasts until the next frame, so the search does not yield after every batch. */
+const MAX_TASK_DURATION_MS = 8;
 
-interface BatchOptions {
+interface BatchOptions extends Pick<
+  Dependencies,
+  'clock' | 'yieldToEventLoop'
+> {
   signal: AbortSignal;
-  yieldToEventLoop(): Promise<void>;
 }
 
 /**
- * Like `searchEvents`, but yields around each batch, so that the next keystroke
- * never waits for a whole search. Resolves to null once `signal` is aborted.
+ * Like `searchEvents`, but yields between batches, so that the next keystroke
+ * never waits for a whole search. The result is incomplete if `signal` is aborted.
  */
 export const searchInBatches = async (
   events: WorldEvent[],
   query: string,
-  { signal, yieldToEventLoop }: BatchOptions,
-): Promise<WorldEvent[] | null> => {
-  await yieldToEventLoop();
+  { signal, clock, yieldToEventLoop }: BatchOptions,
+): Promise<WorldEvent[]> => {
   if (query.trim() === '') {
-    return signal.aborted ? null : events;
+    return events;
   }
+  let taskStartedAt = clock.getNow();
   const matchesQuery = createQueryMatcher(query);
   const matches: WorldEvent[] = [];
   for (
@@ -31,7 +36,10 @@ export const searchInBatches = async (
     matches.push(
       ...events.slice(index, index + BATCH_SIZE).filter(matchesQuery),
     );
-    await yieldToEventLoop();
+    if (clock.getNow() - taskStartedAt >= MAX_TASK_DURATION_MS) {
+      await yieldToEventLoop();
+      taskStartedAt = clock.getNow();
+    }
   }
-  return signal.aborted ? null : matches;
+  return matches;
 };

@@ -19,6 +19,10 @@ import { useFeedResults } from './useFeedResults';
 // By default FlashList inserts new rows above the viewport, even at the top of the list.
 const POSITION_ANCHORING = { disabled: true };
 
+// The list is at the top while the reader types, and each keystroke renders every drawn row.
+const TOP_DRAW_DISTANCE = 50;
+const SCROLLED_DRAW_DISTANCE = 250;
+
 const getRowKey = (row: FeedRow) => row.key;
 const getRowType = (row: FeedRow) => row.type;
 
@@ -55,6 +59,7 @@ const ResultList = memo(({ results }: { results: FeedResults }) => {
         keyExtractor={getRowKey}
         getItemType={getRowType}
         renderItem={renderItem}
+        drawDistance={feed.isAtTop ? TOP_DRAW_DISTANCE : SCROLLED_DRAW_DISTANCE}
         ListHeaderComponent={FeedListHeader}
         ListEmptyComponent={<FeedPlaceholder filters={results.filters} />}
         ListFooterComponent={

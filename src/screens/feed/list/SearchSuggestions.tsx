@@ -1,13 +1,18 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Chip } from '../../../components/common/Chip';
-import { suggestLocations } from '../../../domain/search/suggestLocations';
+import {
+  suggestLocations,
+  type LocationSuggestion,
+} from '../../../domain/search/suggestLocations';
 import { useLocationFormatters } from '../../../hooks/useLocationFormatters';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme/metrics';
 import type { IconSymbol } from '../../../theme/symbols';
 import { MAX_CONTROL_FONT_SCALE } from '../../../theme/typography';
 import type { LocationRef } from '../../../types/location.types';
+import type { Language } from '../../../types/user.types';
 import { useFeedFilter } from './useFeedFilter';
 
 const LOCATION_SYMBOLS: Record<LocationRef['kind'], IconSymbol> = {
@@ -15,12 +20,25 @@ const LOCATION_SYMBOLS: Record<LocationRef['kind'], IconSymbol> = {
   city: { icon: 'map-marker', hue: 'blue' },
 };
 
+/** Looks the locations up in a later task than the keystroke, so that the field is updated first. */
+const useSuggestions = (query: string, language: Language) => {
+  const [suggestions, setSuggestions] = useState<LocationSuggestion[]>([]);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setSuggestions(suggestLocations(query, language)),
+      0,
+    );
+    return () => clearTimeout(timer);
+  }, [query, language]);
+  return suggestions;
+};
+
 /** One line of locations that complete the query, or the syntax hint if there are none. */
 export const SearchSuggestions = () => {
   const { t } = useTranslation();
   const { language, formatLocationName } = useLocationFormatters();
   const [query, setQuery] = useFeedFilter('query');
-  const suggestions = suggestLocations(query, language);
+  const suggestions = useSuggestions(query, language);
 
   return (
     <ScrollView

@@ -68,6 +68,7 @@ export const useFeedList = (results: FeedResults) => {
     storyCount: stories.length,
     pendingStoryCount,
     hasNextPage,
+    isAtTop: baseline === null,
     toggleFold,
     showPendingStories: resetList,
     loadNextPage: () => {

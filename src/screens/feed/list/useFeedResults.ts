@@ -15,7 +15,7 @@ import type { FeedResults } from '../../../types/feed.types';
  * previous results stay until it ends. Null before the first results.
  */
 export const useFeedResults = (): FeedResults | null => {
-  const { yieldToEventLoop } = useDependencies();
+  const { clock, yieldToEventLoop } = useDependencies();
   const filters = useAppSelector(selectFeedFilters);
   const candidates = useAppSelector(selectSearchCandidates);
   const candidateStories = useAppSelector(selectCandidateStories);
@@ -23,18 +23,27 @@ export const useFeedResults = (): FeedResults | null => {
 
   useEffect(() => {
     const controller = new AbortController();
-    const options = { signal: controller.signal, yieldToEventLoop };
-    searchInBatches(candidates, filters.query, options).then(events => {
-      if (events !== null) {
-        const stories =
-          events.length === candidates.length
-            ? candidateStories
-            : groupStories(events);
+    const { signal } = controller;
+
+    // The yields keep the search out of the tasks that render the field and the rows.
+    const updateResults = async () => {
+      await yieldToEventLoop();
+      const events = await searchInBatches(candidates, filters.query, {
+        signal,
+        clock,
+        yieldToEventLoop,
+      });
+      const stories =
+        events === candidates ? candidateStories : groupStories(events);
+      await yieldToEventLoop();
+      if (!signal.aborted) {
         setResults({ filters, events, stories });
       }
-    });
+    };
+
+    updateResults();
     return () => controller.abort();
-  }, [filters, candidates, candidateStories, yieldToEventLoop]);
+  }, [filters, candidates, candidateStories, clock, yieldToEventLoop]);
 
   return results;
 };

@@ -1,26 +1,41 @@
 import { searchInBatches } from '../../../../src/domain/search/searchInBatches';
 import { buildEvent } from '../../../builders';
 
-const EVENTS = Array.from({ length: 2500 }, (_, index) =>
+const EVENTS = Array.from({ length: 1000 }, (_, index) =>
   buildEvent({ title: index % 2 === 0 ? 'Dam bursts' : 'Port closed' }),
 );
 
-it('returns the matches of every batch in order', async () => {
-  const matches = await searchInBatches(EVENTS, 'dam', {
-    signal: new AbortController().signal,
-    yieldToEventLoop: async () => {},
-  });
+/** The clock advances by `stepMs` on each reading. */
+const createOptions = (stepMs: number, controller = new AbortController()) => {
+  let now = 0;
+  return {
+    signal: controller.signal,
+    clock: { getNow: () => (now += stepMs) },
+    yieldToEventLoop: jest.fn(async () => {}),
+  };
+};
 
-  expect(matches).toEqual(EVENTS.filter(({ title }) => title === 'Dam bursts'));
+it('returns the matches of every batch in order', async () => {
+  expect(await searchInBatches(EVENTS, 'dam', createOptions(10))).toEqual(
+    EVENTS.filter(({ title }) => title === 'Dam bursts'),
+  );
 });
 
-it('resolves to null after an abort', async () => {
+it.each([
+  [10, 5],
+  [0, 0],
+])('with batches of %i ms, yields %i times', async (stepMs, expectedCount) => {
+  const options = createOptions(stepMs);
+
+  await searchInBatches(EVENTS, 'dam', options);
+
+  expect(options.yieldToEventLoop).toHaveBeenCalledTimes(expectedCount);
+});
+
+it('searches no further batch after an abort', async () => {
   const controller = new AbortController();
+  const options = createOptions(10, controller);
+  options.yieldToEventLoop.mockImplementation(async () => controller.abort());
 
-  const matches = await searchInBatches(EVENTS, 'dam', {
-    signal: controller.signal,
-    yieldToEventLoop: async () => controller.abort(),
-  });
-
-  expect(matches).toBeNull();
+  expect(await searchInBatches(EVENTS, 'dam', options)).toHaveLength(100);
 });

@@ -39,7 +39,7 @@ const Dots = memo(({ path, hue }: DotsProps) => (
     d={path}
     fill="none"
     stroke={hue ? HUES[hue].onDark : LIGHT_COLORS.onHeroSecondary}
-    strokeOpacity={hue ? 0.9 : 0.4}
+    strokeOpacity={hue && hue !== 'slate' ? 0.9 : 0.4}
     strokeWidth={DOT_DIAMETER}
     strokeLinecap="round"
   />

@@ -10,7 +10,7 @@ export interface CountryGroup {
   seriousCount: number;
 }
 
-/** Orders the countries by their serious stories and then by all. The group without a country is last. */
+/** Orders the countries by serious stories, highest severity and story count. The group without a country is last. */
 export const groupByCountry = (stories: readonly Story[]): CountryGroup[] =>
   Array.from(
     groupBy(stories, ({ lead }) => lead.countryCode),
@@ -23,5 +23,6 @@ export const groupByCountry = (stories: readonly Story[]): CountryGroup[] =>
     (a, b) =>
       Number(a.countryCode === null) - Number(b.countryCode === null) ||
       b.seriousCount - a.seriousCount ||
+      b.stories[0].severity - a.stories[0].severity ||
       b.stories.length - a.stories.length,
   );

@@ -4,7 +4,7 @@ import type {
   SourceHealth,
 } from '../../types/sourceStatus.types';
 import type { TheaterId } from '../../types/theater.types';
-import { MINUTE_MS } from '../../utils/time';
+import { DAY_MS, MINUTE_MS } from '../../utils/time';
 import type { WeightedFeed } from './computeCoverage';
 
 /** A success is stamped after ingest, so slightly later than the end of its period. */
@@ -25,7 +25,8 @@ const hasStopped = (
   { status: { lastSuccessAt } }: SourceHealth,
   periods: readonly Period[],
 ): boolean =>
-  lastSuccessAt !== null && (periods.at(-1)?.endedAt ?? 0) < lastSuccessAt - STOP_TOLERANCE_MS;
+  lastSuccessAt !== null &&
+  (periods.at(-1)?.endedAt ?? 0) < lastSuccessAt - STOP_TOLERANCE_MS;
 
 const findCause = (
   health: SourceHealth,
@@ -41,7 +42,8 @@ const findCause = (
     return 'loading';
   }
   const isUninterrupted =
-    periods.length === 1 && periods[0].startedAt <= (collectionStartedAt ?? 0);
+    periods.length === 1 &&
+    periods[0].startedAt < (collectionStartedAt ?? 0) + DAY_MS;
   return isUninterrupted ? 'newInstall' : 'gap';
 };
 

@@ -49,7 +49,12 @@ export const BriefHero = ({
       <AppText variant="label" color="onHeroSecondary">
         {t(`brief.period.${periodName}`, { time })}
       </AppText>
-      <AppText variant="title" color="onHero" role="heading">
+      <AppText
+        variant="title"
+        color="onHero"
+        role="heading"
+        style={styles.title}
+      >
         {headline || counts}
       </AppText>
       <View style={styles.facts}>
@@ -79,6 +84,7 @@ const createStyles = ({ colors }: Theme) =>
       paddingTop: spacing.sm,
       backgroundColor: colors.hero,
     },
+    title: { fontSize: 22, lineHeight: 28 },
     facts: {
       flexDirection: 'row',
       flexWrap: 'wrap',

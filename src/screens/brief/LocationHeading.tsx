@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Touchable } from '../../components/common/Touchable';
 import { useLocationFormatters } from '../../hooks/useLocationFormatters';
@@ -9,6 +9,7 @@ import type { LocationRef } from '../../types/location.types';
 
 interface LocationHeadingProps {
   location: LocationRef;
+  caption?: string;
   /** Shown opposite the name. */
   children: ReactNode;
 }
@@ -16,15 +17,23 @@ interface LocationHeadingProps {
 /** A section heading that opens the location's page. */
 export const LocationHeading = ({
   location,
+  caption,
   children,
 }: LocationHeadingProps) => {
   const { formatLocationLabel } = useLocationFormatters();
   const openLocation = useOpenLocation();
   return (
     <Touchable onPress={() => openLocation(location)} style={styles.heading}>
-      <AppText variant="section" role="heading" style={styles.name}>
-        {formatLocationLabel(location)}
-      </AppText>
+      <View style={styles.name}>
+        <AppText variant="section" role="heading">
+          {formatLocationLabel(location)}
+        </AppText>
+        {caption !== undefined && (
+          <AppText variant="caption" color="secondaryText">
+            {caption}
+          </AppText>
+        )}
+      </View>
       {children}
     </Touchable>
   );

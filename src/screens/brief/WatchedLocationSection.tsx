@@ -79,19 +79,18 @@ export const WatchedLocationSection = memo((section: WatchedSection) => {
   const { location, stories, advisoryChanges } = section;
   return (
     <View>
-      <LocationHeading location={location}>
+      <LocationHeading
+        location={location}
+        caption={stories.length === 0 ? t('brief.noReports') : undefined}
+      >
         <SectionStatus {...section} />
       </LocationHeading>
-      {stories.length + advisoryChanges.length > 0 ? (
+      {stories.length + advisoryChanges.length > 0 && (
         <PagedStoryList stories={stories}>
           {advisoryChanges.map(change => (
             <AdvisoryChangeRow key={change.id} change={change} />
           ))}
         </PagedStoryList>
-      ) : (
-        <AppText variant="secondary" color="secondaryText">
-          {t('brief.noReports')}
-        </AppText>
       )}
     </View>
   );

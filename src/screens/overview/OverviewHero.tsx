@@ -94,8 +94,8 @@ export const OverviewHero = ({ isLoading }: LoadingProps) => (
 );
 
 const styles = StyleSheet.create({
-  world: { paddingTop: spacing.sm, paddingBottom: 20 },
+  world: { paddingTop: spacing.sm, paddingBottom: 26 },
   // This corner of the map is ocean.
-  sources: { position: 'absolute', right: 0, bottom: -spacing.sm },
+  sources: { position: 'absolute', right: 0, bottom: 0 },
   leadSkeleton: { gap: spacing.md, paddingBottom: spacing.sm },
 });

@@ -114,9 +114,7 @@ describe('a watched location', () => {
   it('is not presented as safe without reports', async () => {
     await renderBrief({ watchlist });
 
-    expect(
-      screen.getByText(/doesn’t mean that nothing happened/),
-    ).toBeVisible();
+    expect(screen.getByText(/not an all-clear/)).toBeVisible();
   });
 
   it('shows a change of travel advice', async () => {

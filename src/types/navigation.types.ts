@@ -4,6 +4,7 @@ import type { RecoverableSliceName } from './backup.types';
 import type { WorldEvent } from './event.types';
 import type { Bounds } from './geo.types';
 import type { LocationRef } from './location.types';
+import type { ChokepointId } from './shipping.types';
 import type { TheaterId } from './theater.types';
 
 export type TabParamList = {
@@ -21,7 +22,7 @@ export type RootStackParamList = {
   LocationDetail: { location: LocationRef };
   AddLocation: undefined;
   Watchlist: undefined;
-  ChokepointDetail: { chokepointId: string };
+  ChokepointDetail: { chokepointId: ChokepointId };
   /** `snapshot` is shown if the event is neither cached nor bookmarked. */
   ItemDetail: { eventId: string; snapshot?: WorldEvent };
   FeatureDetail: { featureId: string };

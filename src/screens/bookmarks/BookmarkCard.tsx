@@ -5,6 +5,7 @@ import { AppText } from '../../components/common/AppText';
 import { Divider } from '../../components/common/Divider';
 import { TextButton } from '../../components/common/TextButton';
 import { EventCard } from '../../components/events/EventCard';
+import { useFormatters } from '../../contexts/FormattersContext';
 import { useThemedStyles } from '../../contexts/ThemeContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
@@ -22,6 +23,7 @@ interface BookmarkCardProps {
 export const BookmarkCard = memo(
   ({ bookmark, onDelete }: BookmarkCardProps) => {
     const { t } = useTranslation();
+    const { formatEventTitle } = useFormatters();
     const styles = useThemedStyles(createStyles);
     const navigation = useAppNavigation();
     const { eventSnapshot: event, note } = bookmark;
@@ -39,7 +41,7 @@ export const BookmarkCard = memo(
             <AppText variant="label" color="amber">
               {t('feed.bookmarks.newerVersion')}
             </AppText>
-            <AppText weight="medium">{revisedEvent.title}</AppText>
+            <AppText weight="medium">{formatEventTitle(revisedEvent)}</AppText>
           </View>
         )}
         {hasNote && (
@@ -51,13 +53,13 @@ export const BookmarkCard = memo(
         <View style={styles.actions}>
           <TextButton
             label={noteLabel}
-            aria-label={`${noteLabel}: ${event.title}`}
+            aria-label={`${noteLabel}: ${formatEventTitle(event)}`}
             icon="pencil-outline"
             onPress={() => navigation.navigate('NoteEditor', { event })}
           />
           <TextButton
             label={t('common.delete')}
-            aria-label={`${t('common.delete')}: ${event.title}`}
+            aria-label={`${t('common.delete')}: ${formatEventTitle(event)}`}
             icon="trash-can-outline"
             color="secondaryText"
             onPress={() => onDelete(bookmark)}

@@ -9,16 +9,27 @@ import type { Bookmark } from '../../types/user.types';
 export const useExportBookmarks = () => {
   const { t } = useTranslation();
   const { clock } = useDependencies();
-  const { formatUtcTimestamp } = useFormatters();
+  const { formatEventSummary, formatEventTitle, formatUtcTimestamp } =
+    useFormatters();
   const shareFile = useShareFile();
   return (bookmarks: readonly Bookmark[]) => {
     const now = clock.getNow();
     const title = t('feed.bookmarks.exportTitle');
+    const translatedBookmarks = bookmarks.map(
+      ({ eventSnapshot: event, ...bookmark }) => ({
+        ...bookmark,
+        eventSnapshot: {
+          ...event,
+          title: formatEventTitle(event),
+          summary: formatEventSummary(event),
+        },
+      }),
+    );
     return shareFile({
       title,
       baseName: 'bookmarks',
       extension: 'txt',
-      text: formatBookmarkExport(bookmarks, {
+      text: formatBookmarkExport(translatedBookmarks, {
         heading: `${title}\n${formatUtcTimestamp(now)}`,
         noteLabel: t('feed.bookmarks.exportNoteLabel'),
         formatTime: formatUtcTimestamp,

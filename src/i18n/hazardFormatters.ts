@@ -53,14 +53,24 @@ export const createHazardFormatters = (
     return t('hazards.nameAndOffset', { name, distance, direction, location });
   };
 
-  const formatSeismicName = (hazard: SeismicHazard): string => {
-    const { kind, magnitude, locationLabel } = hazard;
-    const name =
-      magnitude === null
-        ? t('hazards.unmeasuredExplosion')
-        : t(`hazards.${kind}`, { magnitude: formatNumber(magnitude, 1) });
-    return locationLabel === '' ? name : appendLocation(name, locationLabel);
+  // A week has 400 earthquakes of about 40 magnitudes, and `t` is slow on Hermes.
+  const earthquakeNames: Record<number, string> = {};
+
+  const formatKind = ({ kind, magnitude }: SeismicHazard): string => {
+    if (magnitude === null) {
+      return t('hazards.unmeasuredExplosion');
+    }
+    const translateKind = () =>
+      t(`hazards.${kind}`, { magnitude: formatNumber(magnitude, 1) });
+    return kind === 'earthquake'
+      ? (earthquakeNames[magnitude] ??= translateKind())
+      : translateKind();
   };
+
+  const formatSeismicName = (hazard: SeismicHazard): string =>
+    hazard.locationLabel === ''
+      ? formatKind(hazard)
+      : appendLocation(formatKind(hazard), hazard.locationLabel);
 
   const formatAreas = (areas: readonly AlertArea[]): string =>
     areas

@@ -17,6 +17,9 @@ const MAX_TIME = Date.UTC(2100, 0);
 
 export const epochMsSchema = number().min(MIN_TIME).max(MAX_TIME);
 
+export const isEpochMs = (value: unknown): value is number =>
+  typeof value === 'number' && value >= MIN_TIME && value <= MAX_TIME;
+
 export const epochSecondsSchema = number()
   .min(MIN_TIME / SECOND_MS)
   .max(MAX_TIME / SECOND_MS);

@@ -1,6 +1,8 @@
 import type { WorldEvent } from '../../types/event.types';
+import type { Coordinates } from '../../types/geo.types';
 import type { CityRef, LocationRef } from '../../types/location.types';
 import type { Story } from '../../types/story.types';
+import { groupBy } from '../../utils/collections';
 import { createLazyGetter } from '../../utils/createLazyGetter';
 import { KM_PER_DEGREE } from '../geo/distance';
 import { getLocationId } from './locationRefs';
@@ -8,11 +10,15 @@ import { hasOwnCoordinates, isEventInLocation } from './matchLocation';
 
 const NO_STORIES: Story[] = [];
 
-/** The reports within one degree of latitude, each with the index of its story. */
-interface LatitudeBand {
-  reports: WorldEvent[];
+/** The stories with a report at one position. Most reports share the position of a city. */
+interface StoryPoint {
+  report: WorldEvent & Coordinates;
   storyIndexes: number[];
 }
+
+/** Unique to 0.00001 degrees, or about a meter. A string key costs several times as much. */
+const getPointKey = ({ lat, lon }: Coordinates): number =>
+  Math.round(lat * 1e5) * 1e8 + Math.round(lon * 1e5);
 
 const indexByCountry = (stories: readonly Story[]): Map<string, Story[]> => {
   const storiesByCountry = new Map<string, Story[]>();
@@ -35,24 +41,26 @@ const indexByCountry = (stories: readonly Story[]): Map<string, Story[]> => {
   return storiesByCountry;
 };
 
+/** Groups the distinct positions of the reports by whole degree of latitude. */
 const indexByLatitude = (stories: readonly Story[]) => {
-  const bands = new Map<number, LatitudeBand>();
-  stories.forEach((story, storyIndex) =>
-    story.reports.forEach(report => {
-      if (!hasOwnCoordinates(report)) {
-        return;
+  const points = new Map<number, StoryPoint>();
+  stories.forEach(({ reports }, storyIndex) => {
+    for (let index = 0; index < reports.length; index++) {
+      const report = reports[index];
+      if (hasOwnCoordinates(report)) {
+        const key = getPointKey(report);
+        const point = points.get(key);
+        if (point) {
+          point.storyIndexes.push(storyIndex);
+        } else {
+          points.set(key, { report, storyIndexes: [storyIndex] });
+        }
       }
-      const degree = Math.floor(report.lat);
-      const band = bands.get(degree);
-      if (band) {
-        band.reports.push(report);
-        band.storyIndexes.push(storyIndex);
-      } else {
-        bands.set(degree, { reports: [report], storyIndexes: [storyIndex] });
-      }
-    }),
+    }
+  });
+  return groupBy(Array.from(points.values()), ({ report }) =>
+    Math.floor(report.lat),
   );
-  return bands;
 };
 
 /**
@@ -61,7 +69,7 @@ const indexByLatitude = (stories: readonly Story[]) => {
  */
 export const createStoryIndex = (stories: readonly Story[]) => {
   const storiesByCountry = indexByCountry(stories);
-  const getBands = createLazyGetter(() => indexByLatitude(stories));
+  const getPointsByLatitude = createLazyGetter(() => indexByLatitude(stories));
   const cachedCityStories = new Map<string, Story[]>();
 
   const findCityStories = (city: CityRef): Story[] => {
@@ -72,16 +80,17 @@ export const createStoryIndex = (stories: readonly Story[]) => {
       degree <= city.lat + radiusDegrees;
       degree++
     ) {
-      const band = getBands().get(degree);
-      band?.reports.forEach((report, index) => {
-        if (isEventInLocation(report, city)) {
-          storyIndexes.add(band.storyIndexes[index]);
+      for (const point of getPointsByLatitude().get(degree) ?? []) {
+        if (isEventInLocation(point.report, city)) {
+          point.storyIndexes.forEach(index => storyIndexes.add(index));
         }
-      });
+      }
     }
-    return Array.from(storyIndexes)
-      .sort((a, b) => a - b)
-      .map(index => stories[index]);
+    // A typed array sorts natively, without a comparator.
+    return Array.from(
+      Uint32Array.from(storyIndexes).sort(),
+      index => stories[index],
+    );
   };
 
   const findStories = (location: LocationRef): Story[] => {

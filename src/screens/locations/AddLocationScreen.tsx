@@ -7,14 +7,7 @@ import {
   LocationSearchField,
   NoLocationMessage,
 } from '../../components/locations/LocationSearchField';
-import {
-  createCountryRef,
-  getLocationId,
-} from '../../domain/locations/locationRefs';
-import {
-  buildSuggestionGroups,
-  type SuggestionGroup,
-} from '../../domain/locations/buildSuggestionGroups';
+import { buildSuggestionGroups } from '../../domain/locations/buildSuggestionGroups';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useLocationFormatters } from '../../hooks/useLocationFormatters';
 import { selectRankedCountryCodes } from '../../store/selectors/locationSelectors';
@@ -22,45 +15,28 @@ import { ScreenLayout } from '../common/ScreenLayout';
 import { ScrollContent } from '../common/ScrollContent';
 import { LocationRow } from './LocationRow';
 
-const MOST_AFFECTED_COUNT = 6;
-
-const SuggestionList = ({ kind, locations }: SuggestionGroup) => {
+/** The matches of `query`, or the most affected countries if it is empty. */
+const Suggestions = memo(({ query }: { query: string }) => {
   const { t } = useTranslation();
-  return (
-    <LabeledGroup title={t(`locations.search.groups.${kind}`)}>
+  const { language } = useLocationFormatters();
+  const rankedCodes = useAppSelector(selectRankedCountryCodes);
+  const groups = useMemo(
+    () => buildSuggestionGroups(query, language, rankedCodes),
+    [query, language, rankedCodes],
+  );
+  if (groups.length === 0 && query !== '') {
+    return <NoLocationMessage />;
+  }
+  // With index keys, a keystroke updates the rows instead of mounting new ones.
+  return groups.map(({ kind, locations }, groupIndex) => (
+    <LabeledGroup key={groupIndex} title={t(`locations.search.groups.${kind}`)}>
       <RowGroup>
-        {locations.map(location => (
-          <LocationRow
-            key={getLocationId(location)}
-            location={location}
-            hasWatchButton
-          />
+        {locations.map((location, index) => (
+          <LocationRow key={index} location={location} hasWatchButton />
         ))}
       </RowGroup>
     </LabeledGroup>
-  );
-};
-
-const MostAffectedCountries = () => {
-  const locations = useAppSelector(selectRankedCountryCodes)
-    .slice(0, MOST_AFFECTED_COUNT)
-    .map(createCountryRef);
-  return locations.length > 0 ? (
-    <SuggestionList kind="mostAffected" locations={locations} />
-  ) : null;
-};
-
-const SearchResults = memo(({ query }: { query: string }) => {
-  const { language } = useLocationFormatters();
-  const groups = useMemo(
-    () => buildSuggestionGroups(query, language),
-    [query, language],
-  );
-  return groups.length > 0 ? (
-    groups.map(group => <SuggestionList key={group.kind} {...group} />)
-  ) : (
-    <NoLocationMessage />
-  );
+  ));
 });
 
 export const AddLocationScreen = () => {
@@ -75,11 +51,7 @@ export const AddLocationScreen = () => {
       }
     >
       <ScrollContent>
-        {deferredQuery === '' ? (
-          <MostAffectedCountries />
-        ) : (
-          <SearchResults query={deferredQuery} />
-        )}
+        <Suggestions query={deferredQuery} />
         <Footnote icon="lock-outline" text={t('watchlist.privacy')} />
       </ScrollContent>
     </ScreenLayout>

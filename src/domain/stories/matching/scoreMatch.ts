@@ -1,6 +1,7 @@
 import { DAY_MS } from '../../../utils/time';
 import {
   isIncident,
+  isSerious,
   MIN_MAJOR_DEATH_COUNT,
 } from '../../events/eventPredicates';
 import { computeSimilarity, hasTerm } from './extractTerms';
@@ -22,6 +23,9 @@ const areCloseCounts = (first: number, second: number): boolean =>
 
 const compareTitles: Feature = (earlier, later) =>
   computeSimilarity(earlier.titleTerms, later.titleTerms);
+
+const compareMainClauses: Feature = (earlier, later) =>
+  computeSimilarity(earlier.mainTerms, later.mainTerms);
 
 /** A consequence repeats its incident only as background: "Town mourns after ferry sinks". */
 const reportsConsequence: Feature = (earlier, later) =>
@@ -65,11 +69,13 @@ const areIncidents: Feature = (earlier, later) =>
 const includeWarReport: Feature = (earlier, later) =>
   earlier.isWarReport || later.isWarReport;
 
+/** Outside a war, a country rarely has two attacks or two disasters in a day. */
 const areRareIncidents: Feature = (earlier, later) =>
   areIncidents(earlier, later) &&
   earlier.event.category === later.event.category &&
   earlier.event.countryCode === later.event.countryCode &&
   earlier.event.countryCode !== null &&
+  earlier.event.category !== 'unrest' &&
   !earlier.isWarReport;
 
 const isCommentary = ({ event }: ReportProfile): boolean =>
@@ -100,28 +106,45 @@ const nameDifferentCountries: Feature = (earlier, later) =>
 const lackSummaries: Feature = (earlier, later) =>
   earlier.event.summary === '' && later.event.summary === '';
 
-const BASE_SCORE = -2.4;
+const includeSeriousReport: Feature = (earlier, later) =>
+  isSerious(earlier.event) || isSerious(later.event);
+
+/** A wave of unrest brings many different reports in the same words. */
+const areUnrestReports: Feature = (earlier, later) =>
+  earlier.event.category === 'unrest' && later.event.category === 'unrest';
+
+/** A country rarely has two large protests in a day. */
+const areProtests: Feature = (earlier, later) =>
+  areIncidents(earlier, later) &&
+  hasTerm(earlier.mainTerms, 'protest') &&
+  hasTerm(later.mainTerms, 'protest');
+
+const BASE_SCORE = -2.8;
 
 /** Log-odds from a logistic regression on labelled pairs, rounded, and set by judgement where the data had few cases. */
 const WEIGHTED_FEATURES: readonly {
   compute: Feature;
   weight: number;
 }[] = [
-  { compute: compareTitles, weight: 3.9 },
-  { compute: compareTexts, weight: 5.8 },
+  { compute: compareTexts, weight: 6 },
+  { compute: compareTitles, weight: 2 },
+  { compute: compareMainClauses, weight: 1.8 },
   { compute: shareRareEventType, weight: 2 },
-  { compute: shareDistinctiveCount, weight: 2 },
-  { compute: haveMatchingDeathCounts, weight: 1 },
-  { compute: areIncidents, weight: 0.9 },
-  { compute: areRareIncidents, weight: 0.8 },
-  { compute: sharePublisher, weight: -0.5 },
-  { compute: lackSummaries, weight: -0.5 },
-  { compute: hasFallingDeathCount, weight: -0.5 },
-  { compute: includeWarReport, weight: -0.8 },
-  { compute: haveDifferentCountries, weight: -0.9 },
+  { compute: shareDistinctiveCount, weight: 1.4 },
+  { compute: areProtests, weight: 1.4 },
+  { compute: haveMatchingDeathCounts, weight: 0.8 },
+  { compute: includeSeriousReport, weight: 0.6 },
+  { compute: areRareIncidents, weight: 0.4 },
+  { compute: areIncidents, weight: 0.2 },
+  { compute: lackSummaries, weight: -0.3 },
+  { compute: sharePublisher, weight: -0.4 },
+  { compute: includeWarReport, weight: -0.4 },
+  { compute: areUnrestReports, weight: -0.6 },
+  { compute: hasFallingDeathCount, weight: -1 },
+  { compute: haveDifferentCountries, weight: -1 },
+  { compute: nameDifferentCountries, weight: -1.5 },
   { compute: reportsConsequence, weight: -2 },
-  { compute: nameDifferentCountries, weight: -2.2 },
-  { compute: countDaysApart, weight: -2.2 },
+  { compute: countDaysApart, weight: -2.1 },
   { compute: includeCommentary, weight: -3 },
 ];
 

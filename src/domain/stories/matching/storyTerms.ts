@@ -108,7 +108,9 @@ export const SYNONYMS: Record<string, TermList> = {
 /** Terms of `SYNONYMS` and stems that unrelated incidents share. */
 export const GENERIC_TERMS = createWordSet(`
   kill injure attack protest army war region dron missil hack flaw exploit zero
-  critica patch ransomw malwar data million steal
+  critica patch ransomw malwar data million steal riot clash police troops talks peac
+  government pm prim preside ministe leader securit stat city capital urge warn vow
+  accuse confirm claim prepare begin year civilia residen group crisi
 `);
 
 /** Two disaster reports that name different kinds are different stories, even with one toll and country. */

@@ -65,6 +65,7 @@ export const CUE_TERMS = {
     hand+ over/back, repatriate*, mass grave+, return+, remains of, scientists
     reviews, closes/drops/reopens case, cleared, damages claim, pay+ damages, settlement with
     report finds, count+ cost
+    's deadly/fatal, #2/#10 years of
   `,
   aftermathNoun: `
     trial, retrial, verdict, probe+, investigation, investigators, inquiry, inquest, lawsuit, suspect+
@@ -88,7 +89,7 @@ export const CUE_TERMS = {
     'amid, despite, due to, because of, citing, over, against, about',
   sequel: 'after, following',
   preposition: `
-    of, for, on, from, into, behind, 's, for/behind/into ${LOCATION}/@demonym
+    of, for, on, from, into, behind, 's huge/massive/major/nationwide, for/behind/into ${LOCATION}/@demonym
   `,
   relative: 'that, which, who, that/which left',
   harmlessness: `

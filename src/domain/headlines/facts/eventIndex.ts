@@ -11,7 +11,7 @@ export interface Part {
 }
 
 export interface IndexedPattern extends Omit<EventPattern, 'parts'> {
-  type: EventRule['type'];
+  rule: EventRule;
   parts: Part[];
   requiredParts: Part[];
   excludedParts: Part[];
@@ -32,7 +32,8 @@ export const getEventIndex = createLazyGetter(() => {
     partsByTerms.set(terms, part);
     return part;
   };
-  EVENT_RULES.forEach(({ type, patterns, requires, excludes = '' }) => {
+  EVENT_RULES.forEach(rule => {
+    const { patterns, requires, excludes = '' } = rule;
     const contextParts = requires ? [toPart(requires)] : [];
     const excludedParts = [FICTION_TERMS, excludes].map(toPart);
     patterns.forEach(pattern => {
@@ -40,7 +41,7 @@ export const getEventIndex = createLazyGetter(() => {
       const keyPart = toPart(pickKeyPart(pattern.parts));
       keyPart.patterns.push({
         ...pattern,
-        type,
+        rule,
         parts,
         requiredParts: contextParts
           .concat(parts)

@@ -82,22 +82,23 @@ const findCandidatePatterns = (matches: Match[]): IndexedPattern[] => {
   );
 };
 
-/** Strikes within one country, or in a war that is already being fought, are ordinary incidents. */
-const isRoutineStrike = (
+const hasNewBelligerents = (
   { starts, end }: Claim,
   { countryCodes }: SymbolText,
 ): boolean => {
   const codes = [...countryCodes]
     .filter(([index, code]) => code && index >= starts[0] && index < end)
     .map(([, code]) => code);
-  return new Set(codes).size < 2 || areAtWar(codes[0], codes[codes.length - 1]);
+  return (
+    new Set(codes).size > 1 && !areAtWar(codes[0], codes[codes.length - 1])
+  );
 };
 
 const toClaim = (
-  { type, wording }: IndexedPattern,
+  { rule, wording }: IndexedPattern,
   sequence: Match[],
 ): Claim => ({
-  type,
+  type: rule.type,
   quantity: 0,
   wording,
   starts: sequence.map(({ start }) => start).sort((a, b) => a - b),
@@ -115,7 +116,7 @@ export const findEventClaims = (text: SymbolText): Claim[] => {
     const claim = sequence && toClaim(pattern, sequence);
     if (
       claim &&
-      !(claim.type === 'interstateStrike' && isRoutineStrike(claim, text))
+      (!pattern.rule.requiresNewBelligerents || hasNewBelligerents(claim, text))
     ) {
       claims.push(claim);
     }

@@ -24,10 +24,12 @@ const LEADER = `
   presidential election/frontrunner, leader of @actor
   vice president
 `;
-const ASSOCIATES = `
-  ${HEAD_OF_STATE}/minister/leader 's, shot down/back, shot to fame/power, shot at glory/redemption, flu/covid/booster shot
+const OTHER_VICTIM_TERMS = `
+  ${HEAD_OF_STATE}/minister/leader 's, shot down/back, shot to fame/power, take+ shot,  flu/covid/booster shot
   aide+, adviser, bodyguard+, guard+, supporter+, critic+, ally, son, nephew, brother, club, gang, cartel
-  company, union, university, files, kill* bill/deal/plan
+  company, union, university, files, kill* bill/deal/plan/@leader, award+, pray+, medal
+  #1/${SEVERAL}/people/those/@demonym/soldier+/officer+/pilot+/general/civilian+ killed/shot/stabbed
+  man/woman/boy/girl/teen/teenager/child/children/priest/worker+/journalist+/activist killed/shot/stabbed
 `;
 const ATTACKERS =
   'gunmen/gunman/militants/attackers/terrorists/jihadists/insurgents/bombers/shooter+/assailants/extremists/rebels';
@@ -35,7 +37,7 @@ const VENUE = `
   hotel+, mall, shopping centre/center, school, university, college, campus, church, mosque, synagogue
   temple, concert, theatre, theater, stadium, festival, airport, nightclub, hospital, market, resort
   parliament, embassy, crowd+, worshippers, tourists, parade, train, restaurant, cafe
-  trains, metro, subway, beach, museum, wedding, shrine, rally
+  trains, metro, subway, beach, wedding, shrine, rally
 `;
 const VICTIMS = `
   ${SEVERAL} killed/dead/wounded/injured/hurt/shot/stabbed/victims/casualties/people/others/students/children
@@ -51,14 +53,19 @@ export const ATTACK_RULES: readonly EventRule[] = [
         3,
         LEADER,
         `
-          assassinated, shot dead, shot and killed, gunned down, fatally shot/stabbed, slain in
-          murdered in/by/at, killed in/by/at/during/after/as/., stabbed/shot to death, beheaded
+          assassinated, shot dead, shot and killed, gunned down, fatally shot/stabbed, beheaded
+          stabbed/shot to death
           dies/died/dead after/in/of/from shot/shooting/stabbed/attack/assassination/gunshot/bomb/bombing
         `,
       ),
+      defineReference(
+        3,
+        LEADER,
+        'killed/murdered/slain in/by/at/during/after/as/.',
+      ),
       defineStatement(1, 'assassinate+, kill+, gun+ down, shoot+ dead', LEADER),
     ],
-    excludes: `${ASSOCIATES}, #1/${SEVERAL}/people/soldiers/civilians/children/those killed`,
+    excludes: OTHER_VICTIM_TERMS,
   },
   {
     type: 'assassinationAttempt',
@@ -66,7 +73,7 @@ export const ATTACK_RULES: readonly EventRule[] = [
       defineStatement(
         2,
         LEADER,
-        'shot, stabbed, poisoned, wounded/injured/hurt in shooting/attack/blast/bombing',
+        'shot in/at/by/during/while/and/outside/,/., stabbed, poisoned, wounded/injured/hurt in shooting/attack/blast/bombing',
       ),
       defineStatement(
         2,
@@ -81,7 +88,7 @@ export const ATTACK_RULES: readonly EventRule[] = [
       ),
       defineStatement(
         2,
-        'shoots, stabs, wounds, fire+/fired at, open+ fire on',
+        'shoots, stabs, wounds, man/gunman/shots fires/fired at, open+ fire on',
         LEADER,
       ),
       defineStatement(
@@ -91,7 +98,7 @@ export const ATTACK_RULES: readonly EventRule[] = [
         'attack, bombing, blast, ambush, shooting',
       ),
     ],
-    excludes: ASSOCIATES,
+    excludes: OTHER_VICTIM_TERMS,
   },
   {
     type: 'massacre',

@@ -17,6 +17,8 @@ export interface EventRule {
   requires?: TermList;
   /** The title must have none of these terms. */
   excludes?: TermList;
+  /** A match must name two countries that are not already at war. */
+  requiresNewBelligerents?: boolean;
 }
 
 /** Defines a pattern with a finite verb: "ferry sinks". */

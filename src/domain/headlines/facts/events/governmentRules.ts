@@ -20,11 +20,11 @@ const RULER = `
 `;
 const REGIME = `${RULER}\ngovernment, regime`;
 const CAPITAL = `
-  @capital, capital, presidential palace
+  @capital/capital ${PHRASE_END}, capital @capital/city/of, presidential palace
 `;
 const CROWD = `
   protesters, protestors, demonstrators, rioters, supporters, crowd+, mob+, students, activists, farmers
-  loyalists, followers, miners, workers, opposition, veterans, marchers, youths, gunmen, militants, attackers, armed men, soldiers, #100/#1000
+  loyalists, followers, miners, workers, veterans, marchers, youths, gunmen, militants, attackers, armed men, soldiers, #100/#1000 storm/people, #100/#1000 young/angry
 `;
 const GOVERNMENT_SEAT = `
   parliament, congress, capitol, senate, legislature, national/legislative assembly/council, palace
@@ -44,14 +44,14 @@ export const GOVERNMENT_RULES: readonly EventRule[] = [
           seize*/${TAKE}/grab+/grabbed/assume* power, seize*/${TAKE}/assume* control/charge ./,/in/after/as/and
           seize*/${TAKE}/assume*/in control/charge of country/government/nation/state/${COUNTRY}
           ${TAKE} over country/government/${COUNTRY}/./in/after, suspend* constitution
-          claim*/declare* total/full control, dissolve* government/parliament/institutions, seize*/storm* state tv/television/broadcaster
+          claim*/declare* total/full control of country, dissolve* government/parliament/institutions, seize*/storm* state tv/television/broadcaster
         `,
       ),
       defineStatement(
         3,
         MILITARY,
-        `${OUST}/detain*/arrest*/seize*/capture*/remove*/hold/holding`,
-        REGIME,
+        `${OUST}/detain*/arrest*/seize*/capture*/remove*/holding`,
+        RULER,
       ),
       defineStatement(3, MILITARY, 'remove*/oust*/force*', 'from power'),
       defineStatement(
@@ -79,7 +79,7 @@ export const GOVERNMENT_RULES: readonly EventRule[] = [
       defineReference(0, `coup/putsch/mutiny in ${COUNTRY}/@capital`),
       defineReference(
         0,
-        "military/army/attempted/apparent/suspected coup/takeover/mutiny, coup attempt/bid/d'etat",
+        "military/army/attempted/apparent/suspected coup/mutiny, military/army takeover, coup attempt/bid/d'etat",
       ),
       defineReference(0, 'mutinous/mutinying soldiers/troops'),
       defineStatement(1, DECLARE, 'martial law, military rule'),
@@ -100,8 +100,8 @@ export const GOVERNMENT_RULES: readonly EventRule[] = [
       defineReference(
         4,
         MILITARY,
-        `${OUST}/dissolve+/suspend+/detain+/arrest+/remove+/sack+`,
-        'government, constitution, parliament, president, prime minister, civilian leaders',
+        `${OUST}/dissolve+`,
+        'government, regime, parliament',
       ),
       defineReference(
         3,
@@ -112,7 +112,9 @@ export const GOVERNMENT_RULES: readonly EventRule[] = [
     ],
     excludes: `
       accuse*, calls, extend*, coup leader+/plot+/plotter+/charges/case/trial, coup for, transfer, signing
-      party, mps, club, union, former, ex, #year, supporters, critic+, opponent+
+      party, mps, club, union, former, ex, #year, supporters, critic+, opponent+, talks, university
+      anti government/@leader, vice/deputy president/prime, attorney/secretary general, statue, portrait+
+      's military/attempted coup
     `,
   },
   {
@@ -129,7 +131,7 @@ export const GOVERNMENT_RULES: readonly EventRule[] = [
       ),
       defineStatement(
         3,
-        `${CAPITAL}\n${COUNTRY}`,
+        `@capital/capital/${COUNTRY}`,
         'falls/fell/fallen to',
         REBELS,
       ),
@@ -137,7 +139,7 @@ export const GOVERNMENT_RULES: readonly EventRule[] = [
       defineStatement(
         2,
         RULER,
-        `flee+/fled country/capital/${COUNTRY}/@capital/as/after/amid/to/abroad/and/palace/.`,
+        `flee+/fled country/capital/${COUNTRY}/@capital/as/after/amid/abroad/and/palace/., flee+/fled to ${COUNTRY}/@capital/@city/exile`,
       ),
       defineStatement(
         2,
@@ -189,6 +191,7 @@ export const GOVERNMENT_RULES: readonly EventRule[] = [
     excludes: `
       confidence, vote, election, statue, former, ex, son, daughter, aide, ally, 's wife, suspect+
       ship, tanker, aid, responsibility, aim, near/outside/from/of @capital, near/outside capital
+      provincial/regional/state/district/venture capital, poll+, stocks, shares, index, yen, markets, exporters, investors
     `,
   },
   {
@@ -209,30 +212,31 @@ export const GOVERNMENT_RULES: readonly EventRule[] = [
     type: 'parliamentStormed',
     patterns: [
       defineStatement(
-        6,
-        CROWD,
+        2,
         `
-          storm*, invade*, overrun+, overran, breach*, occupy*, seize*, ransack*, torch*, burn+, enter+
+          storm*, invade*, overrun+, overran, breach*, occupy*, seize*, ransack*, torch*, burn+, protesters/rioters/mob enter+
           break+/broke/broken/burst+/smash*/surge*/pour*/push* into, force*/smash*/push*/fight+ way into, set+ fire to, ${TAKE} over
         `,
         GOVERNMENT_SEAT,
       ),
+      defineStatement(2, 'set+', GOVERNMENT_SEAT, 'ablaze, alight, on fire'),
+    ],
+    requires: CROWD,
+    excludes: `
+      storm* out, outside/near parliament/congress/capitol/palace/senate, in front of, seats, majority
+      winter/snow/ice/tropical storm, control of, seize* on, flag+, effigy
+    `,
+  },
+  {
+    type: 'parliamentStormed',
+    patterns: [
       defineStatement(
         1,
         GOVERNMENT_SEAT,
         'stormed, overrun, breached, ransacked, torched, invaded, set ablaze/alight, set on fire, on fire, ablaze, in flames, burns, under siege, seized/occupied by',
       ),
-      defineStatement(
-        2,
-        CROWD,
-        'set+',
-        GOVERNMENT_SEAT,
-        'ablaze, alight, on fire',
-      ),
     ],
-    excludes: `
-      storm* out, outside/near parliament/congress/capitol/palace/senate, in front of, election win, seats
-    `,
+    excludes: 'stormed out',
   },
   {
     type: 'coup',
@@ -252,7 +256,7 @@ export const GOVERNMENT_RULES: readonly EventRule[] = [
         3,
         `${REBELS}\nmercenaries, gunmen`,
         `seize+, seized, capture+, captured, overrun+, overran, seize*/${TAKE}/in/claim* control of`,
-        `@city ${PHRASE_END}/city, second/largest/biggest/major/key/strategic city`,
+        `@city ${PHRASE_END}/city, second/largest/biggest/major/key/strategic city, provincial/regional/state capital`,
       ),
       defineStatement(0, '@city falls/fell/fallen to', REBELS),
     ],

@@ -68,7 +68,7 @@ export const INFRASTRUCTURE_RULES: readonly EventRule[] = [
       ),
     ],
     excludes:
-      'price+, cost+, bills, jobs, explorer, archive, cafe+, restore*, speeds, company, stocks, scam',
+      'price+, cost+, tariff+, fees, bills, jobs, explorer, archive, cafe+, restore*, speeds, company, stocks, scam',
   },
   {
     type: 'blackout',

@@ -135,7 +135,7 @@ export const NUCLEAR_RULES: readonly EventRule[] = [
       ),
     ],
     excludes:
-      'no radiation/leak/danger/risk, small, minor, extinguished, put out, levels normal, fusion, data, chemical',
+      'no radiation/leak/danger/risk, small, minor, extinguished, put out, levels normal, fusion, data, chemical, therapy, cancer, solar, uv',
   },
   {
     type: 'nuclearAccident',

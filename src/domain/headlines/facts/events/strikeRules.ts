@@ -34,6 +34,7 @@ const AIR_ATTACK = `
 export const STRIKE_RULES: readonly EventRule[] = [
   {
     type: 'interstateStrike',
+    requiresNewBelligerents: true,
     patterns: [
       defineStatement(
         0,
@@ -105,7 +106,7 @@ export const STRIKE_RULES: readonly EventRule[] = [
         `attack+/strike+, ${LAUNCH}, carry* out`,
       ),
     ],
-    excludes: `${NON_MILITARY_TERMS} test+, into/toward/towards sea/waters/@sea, attacks/hits ${LOCATION} over/for`,
+    excludes: `${NON_MILITARY_TERMS} test+, into/toward/towards sea/waters/@sea, attacks/hits ${LOCATION} over/for, posts, water cannon+, warning shots`,
   },
   {
     type: 'massAirAttack',
@@ -153,10 +154,11 @@ export const STRIKE_RULES: readonly EventRule[] = [
         'strikes, airstrikes, bombing, missiles',
       ),
     ],
-    excludes: `${NON_MILITARY_TERMS} ddos, barrage of criticism/questions, week, month`,
+    excludes: `${NON_MILITARY_TERMS} ddos, show, display, satellites, orbit, barrage of criticism/questions, week, month`,
   },
   {
     type: 'interstateStrike',
+    requiresNewBelligerents: true,
     patterns: [
       defineReference(
         5,

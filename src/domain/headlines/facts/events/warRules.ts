@@ -29,13 +29,19 @@ const OFFENSIVE = `
   offensive/incursion in/into ${COMPASS} ${COUNTRY}, offensive/assault on ${COUNTRY}
 `;
 const WATERWAY = `
-  @strait, strait+, canal, shipping lane+, @sea waterway/shipping, key/vital/strategic waterway
+  @strait, strait+, shipping lane+, @sea waterway/shipping, key/vital/strategic waterway
 `;
 
 export const NON_MILITARY_TERMS = `
   tariff+, sanction*, trade war/talks, deal, duties, remarks, comments, cyber, cyberattack+, hackers
   union+, workers, tourists, holiday+, fans, species, migrant+, privacy, pitch, cup, match, final
   charm, diplomatic, probe, inquiry, investigation, verbal, scathing
+`;
+const OTHER_MOVEMENT_TERMS = `${NON_MILITARY_TERMS}
+  withdraw*, withdrawal, pull*, retreat*, back into, flee*, fled, nato/un troops/forces/mission
+  peacekeepers, peacekeeping, deploy*, deployment, aid, help, relief, rescue, mission, parade, stray*
+  briefly, warning shots, raid*, patrol*, to secure/protect/guard, manoeuvres, training, checkpoint+
+  ${LOCATION} village+/home+/house/camp/hospital/school/mosque/town/city/land/ship/tanker/airspace
 `;
 
 export const WAR_RULES: readonly EventRule[] = [
@@ -89,37 +95,53 @@ export const WAR_RULES: readonly EventRule[] = [
       defineStatement(1, 'first/second day/night of', 'invasion'),
     ],
     excludes: `${NON_MILITARY_TERMS} since/before/when/after/until/day/night ${PARTY} invaded/launched/began
-      war of words, price/bidding/turf/culture/gang/twitter war
+      war of words, price/bidding/turf/culture/gang/twitter/tech/talent war, labour, tory, party
+      against illegal/crime/drugs/corruption/poverty
     `,
   },
   {
     type: 'invasion',
     patterns: [
+      defineStatement(
+        3,
+        `tanks, infantry, ground ${GROUND_FORCES}`,
+        'into, enter, enters, entered',
+        TERRITORY,
+      ),
+      defineStatement(
+        1,
+        INVADER,
+        'enter/enters/entered, cross*/pour*/roll* into, cross* border into',
+        TERRITORY,
+      ),
+      defineStatement(
+        1,
+        INVADER,
+        `${TAKE} over, seize*/${TAKE} control of, occupy+`,
+        TERRITORY,
+      ),
+    ],
+    excludes: OTHER_MOVEMENT_TERMS,
+  },
+  {
+    type: 'invasion',
+    requiresNewBelligerents: true,
+    patterns: [
       defineStatement(3, INVADER, 'into', TERRITORY),
       defineStatement(
         1,
         INVADER,
-        `enter/enters/entered, land+ on, overrun+, overran, storm+, occupy+, seize+, ${TAKE} over, seize*/${TAKE} control of`,
+        'land+ on, overrun+, overran, storm+, seize+, cross*, breach*',
         TERRITORY,
-      ),
-      defineStatement(
-        2,
-        INVADER,
-        'cross/crosses/crossed/breach*/across',
-        'border, frontier',
       ),
       defineStatement(
         1,
-        'send+/sent/order*/move+',
-        'troops/tanks/forces/army into/across, tanks/troops and tanks/troops into',
+        PARTY,
+        'send+/sent/order* troops/forces/army into/across',
         TERRITORY,
       ),
     ],
-    excludes: `${NON_MILITARY_TERMS} withdraw*, withdrawal, pull*, retreat*, back into, flee*, fled, nato/un troops/forces/mission
-      peacekeepers, peacekeeping, deploy*, deployment, aid, help, relief, rescue, mission, parade, stray*
-      briefly, fire*, investigate*, warning shots, raid*, patrol*, to secure/protect/guard, manoeuvres
-      ${LOCATION} village+/home+/house/camp/hospital/school/mosque/town/university/land/ship/tanker
-    `,
+    excludes: OTHER_MOVEMENT_TERMS,
   },
   {
     type: 'waterwayClosure',
@@ -160,7 +182,7 @@ export const WAR_RULES: readonly EventRule[] = [
     ],
     excludes: `
       fog, weather, briefly, maintenance, reopen*, close to, remain+, stay+, keep+, still, race, swim
-      swimming, seafarers, sailors, if, with @strait, mines in/near/from, talks
+      swimming, year, revenue, seafarers, sailors, if, with @strait, mines in/near/from, talks
     `,
   },
 ];

@@ -1,31 +1,10 @@
-import {
-  DECLARE,
-  DISEASE,
-  HAZARD,
-  HIT,
-  HUGE,
-  HUNDREDS,
-  LOCATION,
-  QUAKE,
-  STORM,
-} from '../wordClasses';
-import {
-  defineCombination,
-  defineReference,
-  defineStatement,
-  type EventRule,
-} from './eventRule';
+import { DECLARE, DISEASE, HAZARD, HIT, HUGE } from '../wordClasses';
+import { defineStatement, type EventRule } from './eventRule';
 
-const SETTLEMENT =
-  'town+/village+/city/cities/neighbourhood+/neighborhood+/community+/island+';
-const DESTROY = `
-  destroy*, flatten*, level+, levelled, leveled, raze*, devastate+, devastated, obliterate*, bury*
-  wipe* out, sweep+/swept/wash* away, topple*
-`;
 const HEALTH_EMERGENCY = `
   pandemic, global/international/world emergency, global/international/world health emergency
-  global/international public health emergency, emergency of international concern, highest alert/alarm
-  highest level
+  global/international public health emergency, emergency of international concern
+  highest alert/alarm, highest level
 `;
 
 export const CATASTROPHE_RULES: readonly EventRule[] = [
@@ -33,12 +12,23 @@ export const CATASTROPHE_RULES: readonly EventRule[] = [
     type: 'catastrophe',
     patterns: [
       defineStatement(
-        3,
+        'Thousands dead in earthquake',
+        1,
         '#1000/#100000',
-        'dead, killed, die, died, missing, buried, trapped, injured, lives, deaths',
+        'dead, killed, feared dead/killed/buried, may dead/died, die, died, missing, buried, trapped, injured, lives, deaths',
       ),
-      defineStatement(8, 'toll, deaths', '#1000/#100000'),
-      defineStatement(2, 'kill*, injure*, wound*', '#1000/#100000'),
+      defineStatement(
+        'Cyclone toll passes 2,000',
+        8,
+        'toll, deaths',
+        'to/at/past/above/over/beyond/top+/pass+/surpass+/exceed+/near+/reach+/hit+/cross+ #1000/#100000',
+      ),
+      defineStatement(
+        'Floods kill 1,500',
+        0,
+        'kill*/injure*/wound*, kill* over/about, kill* up to',
+        '#1000/#100000',
+      ),
     ],
     requires: `${HAZARD}, explosion, blast, collapse, stampede, crush, dam`,
     excludes: 'smoke, heat, study, animals, cattle, livestock, toll on',
@@ -47,11 +37,13 @@ export const CATASTROPHE_RULES: readonly EventRule[] = [
     type: 'catastrophe',
     patterns: [
       defineStatement(
+        'Tsunami hits Sumatra',
         1,
         'tsunami',
         `${HIT}/slam+/sweep+/smash*/devastate*/engulf*/swamp*/batter*`,
       ),
       defineStatement(
+        'Quake triggers huge tsunami',
         1,
         'trigger*/unleash*/cause*, hit/struck by',
         `${HUGE}/deadly/powerful tsunami`,
@@ -61,111 +53,36 @@ export const CATASTROPHE_RULES: readonly EventRule[] = [
       'tsunami of, small, minor, cm, political, debt, silver, blue, red',
   },
   {
-    type: 'infrastructureDamage',
-    patterns: [
-      defineStatement(
-        2,
-        DESTROY,
-        `${SETTLEMENT}, buildings, ${HUNDREDS} homes/houses/structures`,
-      ),
-      defineStatement(
-        2,
-        `${SETTLEMENT}, buildings, ${HUNDREDS} homes/houses`,
-        'destroyed, flattened, levelled, leveled, razed, devastated, buried, collapse, collapsed, wiped out, swept/washed away',
-      ),
-      defineStatement(
-        1,
-        'devastate+, flatten+, ravages, obliterates',
-        LOCATION,
-      ),
-      defineReference(
-        0,
-        'trail/path/scenes of destruction/devastation, widespread/catastrophic/massive/total destruction/devastation/damage',
-      ),
-      defineReference(1, 'catastrophic/devastating', HAZARD),
-      defineStatement(
-        4,
-        'search*, race*, dig+, digging, hunt*, scramble*, comb*, rescuers',
-        'survivors, rubble',
-      ),
-      defineStatement(
-        2,
-        'trapped, buried, pulled, reduced, reduces, piles',
-        'rubble',
-      ),
-      defineReference(
-        0,
-        'bodies in/pile/piled/line/litter/recovered/pulled/strewn/wash',
-      ),
-      defineStatement(
-        1,
-        'triggers, unleashes, causes',
-        'tsunami ./in/that/and/as',
-      ),
-      defineStatement(
-        4,
-        'super typhoon/cyclone, monster/catastrophic/strongest hurricane/typhoon/cyclone/storm',
-        'landfall, hits, slams, strikes, batters, lashes, smashes',
-      ),
-      defineStatement(
-        0,
-        `in ruins, devastated/ravaged/flattened by, entire/whole ${SETTLEMENT}`,
-      ),
-      defineStatement(
-        2,
-        'third, half, much, most, swathes',
-        `country, ${LOCATION}`,
-        'under water, underwater, submerged, flooded',
-      ),
-      defineStatement(
-        3,
-        `${HIT}/rocked/battered/suffers`,
-        `worst/strongest/biggest/deadliest ${HAZARD}, massive/huge/major ${QUAKE}`,
-      ),
-      defineStatement(
-        1,
-        `worst/strongest/massive/huge/major/giant ${QUAKE}`,
-        `${HIT}/rocks`,
-      ),
-      defineStatement(6, 'landfall, hits, slams, strikes', 'as category #2'),
-      defineStatement(4, 'category #2', 'landfall, hits, slams, strikes'),
-      defineStatement(1, '#100000', 'affected, displaced, homeless, stranded'),
-      defineStatement(
-        1,
-        'destroys, flattens, levels',
-        `#10 %, half/most/much of`,
-      ),
-      defineStatement(
-        1,
-        'declares',
-        'state of catastrophe/calamity, national disaster/catastrophe/calamity',
-      ),
-      defineCombination(
-        `massive/huge/major/powerful/devastating ${QUAKE}/tsunami/landslide/eruption`,
-        'collapse*, trapped, rubble, casualties, destruction, devastation, heavy/major/severe damage',
-      ),
-    ],
-    requires: `${HAZARD}, fire, fires, blaze`,
-    excludes: `political, election, small/minor tsunami, ${STORM}/${QUAKE} of criticism`,
-  },
-  {
     type: 'healthEmergency',
     patterns: [
       defineStatement(
+        'WHO declares pandemic',
         5,
         `${DECLARE}/label*/designate*/classify*/confirm*/calls/sounds/raises`,
         HEALTH_EMERGENCY,
       ),
-      defineStatement(0, 'emergency of international concern'),
       defineStatement(
+        'Mpox is an emergency of international concern',
+        0,
+        'emergency of international concern',
+      ),
+      defineStatement(
+        'Ebola now a global emergency',
         1,
         `${DISEASE}/outbreak`,
         'global/international emergency, global/international health emergency',
       ),
-      defineStatement(1, 'pandemic', 'says who, who says/declares'),
+      defineStatement(
+        'Bird flu is a pandemic, WHO says',
+        1,
+        'pandemic',
+        'says who, who says/declares',
+      ),
     ],
     requires: `who, world health, ${DISEASE}, virus, outbreak`,
-    excludes:
-      'end, ends, ended, over ./in/but, no longer, treaty, agreement, accord, inquiry, fund+, plan, era, post, next, preparedness, relief, aid, during',
+    excludes: `
+      end, ends, ended, over ./in/but, no longer, treaty, agreement, accord, inquiry, fund+, plan
+      era, post, next, preparedness, relief, aid, during
+    `,
   },
 ];

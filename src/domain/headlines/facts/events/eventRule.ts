@@ -3,6 +3,8 @@ import type { EventType, Wording } from '../facts.types';
 
 /** Matches a title that has a term of each of `parts`. */
 export interface EventPattern {
+  /** An invented headline that the pattern matches, which a test checks. */
+  example: string;
   wording: Wording;
   parts: TermList[];
   /** If set, the terms must be in order and in one clause, with at most this many symbols between two. */
@@ -23,18 +25,20 @@ export interface EventRule {
 
 /** Defines a pattern with a finite verb: "ferry sinks". */
 export const defineStatement = (
+  example: string,
   maxGap: number,
   ...parts: TermList[]
-): EventPattern => ({ wording: 'statement', maxGap, parts });
+): EventPattern => ({ example, wording: 'statement', maxGap, parts });
 
 /** Defines a pattern that only names the event, and so yields to more cues: "ferry disaster". */
 export const defineReference = (
+  example: string,
   maxGap: number,
   ...parts: TermList[]
-): EventPattern => ({ wording: 'reference', maxGap, parts });
+): EventPattern => ({ example, wording: 'reference', maxGap, parts });
 
 /** Defines a pattern whose terms can stand anywhere in the title. It yields to the same cues as a reference. */
-export const defineCombination = (...parts: TermList[]): EventPattern => ({
-  wording: 'reference',
-  parts,
-});
+export const defineCombination = (
+  example: string,
+  ...parts: TermList[]
+): EventPattern => ({ example, wording: 'reference', parts });

@@ -1,23 +1,48 @@
 import type { TermList } from '../../text/termList';
 import { ACCIDENT_RULES } from './accidentRules';
-import { ATTACK_RULES } from './attackRules';
+import { AIR_ATTACK_RULES } from './airAttackRules';
+import { ARMED_ATTACK_RULES } from './armedAttackRules';
+import { ASSASSINATION_RULES } from './assassinationRules';
+import { ATTACK_DAMAGE_RULES } from './attackDamageRules';
 import { CATASTROPHE_RULES } from './catastropheRules';
+import { COUP_RULES } from './coupRules';
+import { CYBER_RULES } from './cyberRules';
 import type { EventRule } from './eventRule';
-import { GOVERNMENT_RULES } from './governmentRules';
-import { INFRASTRUCTURE_RULES } from './infrastructureRules';
-import { NUCLEAR_RULES } from './nuclearRules';
+import { GOVERNMENT_FALL_RULES } from './governmentFallRules';
+import { HAZARD_DAMAGE_RULES } from './hazardDamageRules';
+import { INVASION_RULES } from './invasionRules';
+import { MASS_ATTACK_RULES } from './massAttackRules';
+import { MASSACRE_RULES } from './massacreRules';
+import { NUCLEAR_ACCIDENT_RULES } from './nuclearAccidentRules';
+import { NUCLEAR_WEAPON_RULES } from './nuclearWeaponRules';
+import { OUTAGE_RULES } from './outageRules';
+import { PARLIAMENT_RULES } from './parliamentRules';
 import { STRIKE_RULES } from './strikeRules';
-import { WAR_RULES } from './warRules';
+import { TRANSPORT_RULES } from './transportRules';
+import { WATERWAY_RULES } from './waterwayRules';
 
+/** The first rule that matches gives the category. */
 export const EVENT_RULES: readonly EventRule[] = [
-  ...NUCLEAR_RULES,
-  ...WAR_RULES,
+  ...NUCLEAR_WEAPON_RULES,
+  ...NUCLEAR_ACCIDENT_RULES,
+  ...INVASION_RULES,
+  ...WATERWAY_RULES,
   ...STRIKE_RULES,
-  ...GOVERNMENT_RULES,
-  ...ATTACK_RULES,
+  ...AIR_ATTACK_RULES,
+  ...COUP_RULES,
+  ...GOVERNMENT_FALL_RULES,
+  ...PARLIAMENT_RULES,
+  ...ASSASSINATION_RULES,
+  ...MASSACRE_RULES,
+  ...MASS_ATTACK_RULES,
+  ...ARMED_ATTACK_RULES,
   ...CATASTROPHE_RULES,
+  ...HAZARD_DAMAGE_RULES,
+  ...TRANSPORT_RULES,
   ...ACCIDENT_RULES,
-  ...INFRASTRUCTURE_RULES,
+  ...OUTAGE_RULES,
+  ...CYBER_RULES,
+  ...ATTACK_DAMAGE_RULES,
 ];
 
 /** Excludes every event type. */

@@ -2,33 +2,26 @@ import {
   COMPASS,
   COUNTRY,
   HIT,
-  HUNDREDS,
   LAUNCH,
   LOCATION,
   PARTY,
   PHRASE_END,
 } from '../wordClasses';
-import {
-  defineCombination,
-  defineReference,
-  defineStatement,
-  type EventRule,
-} from './eventRule';
-import { NON_MILITARY_TERMS } from './warRules';
+import { defineReference, defineStatement, type EventRule } from './eventRule';
+import { NON_MILITARY_TERMS } from './sharedParts';
 
 const ATTACKER = `
-  ${COUNTRY}/@capital, ${PARTY} allies, ${PARTY} f #10 s, ${PARTY} fighter jets, ${PARTY} air force, ${COUNTRY} 's military/army/navy
+  ${COUNTRY}/@capital, ${PARTY} allies, ${PARTY} f #10 s, ${PARTY} fighter jets, ${PARTY} air force
+  ${COUNTRY} 's military/army/navy
   ${PARTY} jet+/warplane+/planes/aircraft/bombers/artillery/navy/warship+/submarine/forces/military/army
 `;
 const TARGET = `
   ${LOCATION} ${PHRASE_END}/'s/nuclear/military/base+/airbase+/airport/targets/sites/capital
-  targets/sites/bases/facilities/camps in/across/inside ${LOCATION}, inside/deep/${COMPASS} ${COUNTRY}
+  targets/sites/bases/facilities/camps in/across/inside ${LOCATION}
+  inside/deep/${COMPASS} ${COUNTRY}
   @demonym capital/territory/soil/island/city+/town+/village+/base+/airbase+/nuclear/military/air/army
   @demonym oil/border/targets/sites/consulate/embassy/port+/forces/troops/positions, #2/#10 @demonym
   #2/#10/#100 targets/sites/bases in/across/inside ${LOCATION}
-`;
-const AIR_ATTACK = `
-  drone/missile/air/aerial/rocket attack+/strike+/assault+/raid+, airstrikes, barrage, bombardment
 `;
 
 export const STRIKE_RULES: readonly EventRule[] = [
@@ -37,6 +30,7 @@ export const STRIKE_RULES: readonly EventRule[] = [
     requiresNewBelligerents: true,
     patterns: [
       defineStatement(
+        'Pakistan bombs Kabul',
         0,
         ATTACKER,
         `
@@ -47,14 +41,19 @@ export const STRIKE_RULES: readonly EventRule[] = [
         TARGET,
       ),
       defineStatement(
+        'Iran fires missiles at Qatar',
         3,
         PARTY,
         `${LAUNCH}/fire*/rain+/open*/lob+, carry* out`,
-        'strike+, airstrike+, attack+, raids, missiles, rockets, artillery, shells, barrage, bombing, fire',
+        `
+          strike+, airstrike+, attack+, raids, missiles, rockets, artillery, shells, barrage
+          bombing, fire
+        `,
         'on, at, against, in, into, onto, inside, across, toward, towards, targeting',
         `${LOCATION}/@demonym`,
       ),
       defineStatement(
+        'Indian missiles hit Lahore',
         1,
         PARTY,
         'missile+, strikes, airstrike+, air strike, jets, warplanes, bombs, shells, artillery',
@@ -62,6 +61,7 @@ export const STRIKE_RULES: readonly EventRule[] = [
         TARGET,
       ),
       defineStatement(
+        'India hits Pakistan with missiles',
         2,
         ATTACKER,
         'hits/hit/targets',
@@ -69,6 +69,7 @@ export const STRIKE_RULES: readonly EventRule[] = [
         'with missile+/airstrikes/strikes/air/ballistic',
       ),
       defineStatement(
+        'Israel targets envoys with air strike in Doha',
         4,
         COUNTRY,
         'targets, hits, strikes',
@@ -77,6 +78,7 @@ export const STRIKE_RULES: readonly EventRule[] = [
         `${COUNTRY}/@capital`,
       ),
       defineStatement(
+        'Turkey shoots down Greek jet',
         1,
         ATTACKER,
         'shoot+/shot down, downs, downed, sinks, torpedoes',
@@ -84,6 +86,7 @@ export const STRIKE_RULES: readonly EventRule[] = [
         'jet+, warplane+, fighter+, bomber+, plane+, aircraft, helicopter+, warship+',
       ),
       defineStatement(
+        'India, Pakistan trade artillery fire',
         2,
         `${COUNTRY}/@demonym`,
         `${COUNTRY}/@demonym`,
@@ -93,6 +96,7 @@ export const STRIKE_RULES: readonly EventRule[] = [
         `,
       ),
       defineStatement(
+        'Iran retaliates for US strikes',
         2,
         COUNTRY,
         'retaliates',
@@ -100,67 +104,25 @@ export const STRIKE_RULES: readonly EventRule[] = [
         'attack+, strike+, missile+',
       ),
       defineStatement(
+        'Blasts in Tehran as Israel attacks',
         2,
-        `explosions/blasts/sirens`,
+        'explosions/blasts/sirens',
         `${LOCATION} as/after ${PARTY}`,
         `attack+/strike+, ${LAUNCH}, carry* out`,
       ),
     ],
-    excludes: `${NON_MILITARY_TERMS} test+, into/toward/towards sea/waters/@sea, attacks/hits ${LOCATION} over/for, posts, water cannon+, warning shots`,
-  },
-  {
-    type: 'massAirAttack',
-    patterns: [
-      defineReference(
-        2,
-        'massive, mass, major, huge, largest, biggest, heaviest, record, large scale',
-        AIR_ATTACK,
-      ),
-      defineReference(
-        0,
-        'massive/mass/largest/biggest',
-        '@demonym attack+/strikes/assault',
-      ),
-      defineStatement(
-        3,
-        'launch*, unleash*, pummel+, pound+, hammers, carry* out',
-        `
-          massive/largest/biggest/heaviest/preemptive attack+/strike+/assault/wave, barrage on/against
-          pre emptive strike+/attack, large scale strike+, wave+ of airstrikes/missiles
-        `,
-      ),
-      defineStatement(
-        2,
-        'launch*/fire*/unleash*, hit+/pound+/attack+/strike+/pummel+ @country/@capital with',
-        HUNDREDS,
-        'drones, missiles, rockets',
-      ),
-      defineStatement(
-        3,
-        'intercept*, downs, downed, shoot+/shot down',
-        '#1000',
-        'drones, missiles',
-      ),
-      defineStatement(
-        1,
-        HUNDREDS,
-        'drones, missiles, rockets',
-        `${HIT}/target*/fired/launched/pound/rain`,
-      ),
-      defineStatement(
-        1,
-        'western/allied/nato/un forces/jets/warplanes, allies, nato',
-        `${LAUNCH}/fire*`,
-        'strikes, airstrikes, bombing, missiles',
-      ),
-    ],
-    excludes: `${NON_MILITARY_TERMS} ddos, show, display, satellites, orbit, barrage of criticism/questions, week, month`,
+    excludes: `
+      ${NON_MILITARY_TERMS}
+      test+, into/toward/towards sea/waters/@sea, attacks/hits ${LOCATION} over/for, posts
+      water cannon+, warning shots
+    `,
   },
   {
     type: 'interstateStrike',
     requiresNewBelligerents: true,
     patterns: [
       defineReference(
+        'Iran hits Saudi oil fields with missiles',
         5,
         ATTACKER,
         `${HIT}/attacks/bombs/targets/pounds`,
@@ -168,26 +130,34 @@ export const STRIKE_RULES: readonly EventRule[] = [
         'missiles, airstrike+, air/missile strike+, bombing',
       ),
       defineReference(
+        'Ethiopian troops attack positions in Eritrea',
         4,
         `${PARTY} troops/forces/army/warplanes/jets/tanks/artillery/navy attack+/bomb+/shell+/strike+/bombard+/pound+/assault+`,
         `${LOCATION}/@demonym`,
       ),
       defineReference(
+        'All-out fighting between Armenia and Azerbaijan',
         3,
-        'war, all out fighting/conflict, full scale fighting/conflict, heavy/fierce fighting erupts/breaks',
+        `
+          war, all out fighting/conflict, full scale fighting/conflict
+          heavy/fierce fighting erupts/breaks
+        `,
         'between',
         COUNTRY,
         COUNTRY,
       ),
       defineReference(
+        'Peru and Chile in open war',
         2,
         COUNTRY,
         COUNTRY,
         'in all out, in full scale, in open war/conflict',
       ),
     ],
-    excludes: `${NON_MILITARY_TERMS} test+, intercept*, claims, @actor, militant+, rebel+, gang+, isis
-      islamic state, jihadist+, terrorist+, drug, boat+, drone+, pirates, compromise, agreement
+    excludes: `
+      ${NON_MILITARY_TERMS}
+      test+, intercept*, claims, @actor, militant+, rebel+, gang+, isis, islamic state, jihadist+
+      terrorist+, drug, boat+, drone+, pirates, compromise, agreement
     `,
   },
 ];

@@ -1,0 +1,162 @@
+import { COUNTRY, DECLARE, LAUNCH, TAKE } from '../wordClasses';
+import { defineReference, defineStatement, type EventRule } from './eventRule';
+import { OUST, REGIME, RULER } from './sharedParts';
+
+const MILITARY = `
+  army, military, soldiers, troops, officers, junta, general+, colonel+
+  armed/special/security forces, mutineers, putschists, presidential guard+, guards, coup
+  army/military/elite unit
+`;
+
+export const COUP_RULES: readonly EventRule[] = [
+  {
+    type: 'coup',
+    patterns: [
+      defineStatement(
+        'Army seizes power in Togo',
+        3,
+        MILITARY,
+        `
+          seize*/${TAKE}/grab+/grabbed/assume* power
+          seize*/${TAKE}/assume* control/charge ./,/in/after/as/and
+          seize*/${TAKE}/assume*/in control/charge of country/government/nation/state/${COUNTRY}
+          ${TAKE} over country/government/${COUNTRY}/./in/after, suspend* constitution
+          claim*/declare* total/full control of country
+          dissolve* government/parliament/institutions
+          seize*/storm* state tv/television/broadcaster
+        `,
+      ),
+      defineStatement(
+        'Soldiers detain president',
+        3,
+        MILITARY,
+        `${OUST}/detain*/arrest*/seize*/capture*/remove*/holding`,
+        RULER,
+      ),
+      defineStatement(
+        'Army removes veteran ruler from power',
+        3,
+        MILITARY,
+        'remove*/oust*/force*',
+        'from power',
+      ),
+      defineStatement(
+        'President held by soldiers',
+        3,
+        REGIME,
+        'ousted/toppled/overthrown/deposed/detained/arrested/held/seized',
+        'by/in',
+        MILITARY,
+      ),
+      defineStatement(
+        'Officers stage coup in Benin',
+        2,
+        `${LAUNCH}/announce*/declare*/attempt+, carry* out`,
+        'coup, putsch, mutiny, armed rebellion/uprising/revolt',
+      ),
+      defineStatement(
+        'Coup under way in Benin',
+        3,
+        'coup, putsch, mutiny',
+        'under way, underway, in progress, unfolding, unfolds, erupts, breaks out, taking place',
+      ),
+      defineStatement(
+        'Troops mutiny in Chad',
+        0,
+        'soldiers/troops/guards/army',
+        'mutiny/mutinies/mutinied/revolt, rise up',
+      ),
+      defineReference(
+        'Coup in Togo',
+        0,
+        `coup/putsch/mutiny in ${COUNTRY}/@capital`,
+      ),
+      defineReference(
+        'Attempted coup shakes Togo',
+        0,
+        `
+          military/army/attempted/apparent/suspected coup/mutiny, military/army takeover
+          coup attempt/bid/d'etat
+        `,
+      ),
+      defineReference(
+        'Mutinous soldiers close airport',
+        0,
+        'mutinous/mutinying soldiers/troops',
+      ),
+      defineStatement(
+        'Tunisia declares martial law',
+        1,
+        DECLARE,
+        'martial law, military rule',
+      ),
+      defineStatement(
+        'Martial law imposed in Tunisia',
+        0,
+        'martial law',
+        'declared/imposed/announced/proclaimed',
+      ),
+      defineStatement(
+        'Examplewood deposed by army',
+        1,
+        'ousted/toppled/overthrown/deposed by/in',
+        MILITARY,
+      ),
+      defineStatement(
+        'Examplewood hands power to the military',
+        1,
+        'hands, handed, cedes',
+        'power to army/military',
+      ),
+      defineReference(
+        'Togo coup: Borders shut',
+        0,
+        `. ${COUNTRY} coup/mutiny .`,
+      ),
+      defineStatement(
+        'Troops surround presidential palace',
+        2,
+        MILITARY,
+        'surround*, storm*, besiege*, attack+',
+        "presidential palace/residence, president/pm 's residence/home/house",
+      ),
+      defineReference(
+        'Military dissolves government',
+        4,
+        MILITARY,
+        `${OUST}/dissolve+`,
+        'government, regime, parliament',
+      ),
+      defineReference(
+        'Soldiers announce takeover',
+        3,
+        MILITARY,
+        'announce+, declare+, stage+, claim+',
+        'takeover, seizure of power',
+      ),
+    ],
+    excludes: `
+      accuse*, calls, extend*, coup leader+/plot+/plotter+/charges/case/trial, coup for, transfer
+      signing, party, mps, club, union, former, ex, #year, supporters, critic+, opponent+, talks
+      university, anti government/@leader, vice/deputy president/prime, attorney/secretary general
+      statue, portrait+, 's military/attempted coup
+    `,
+  },
+  {
+    type: 'coup',
+    patterns: [
+      defineReference(
+        'Gunfire and a coup grip Lome',
+        0,
+        'coup, putsch, mutiny, armed rebellion',
+      ),
+    ],
+    requires: `
+      gunfire, shots, tanks, state tv/television, national tv/television, seize+, takeover
+      house arrest, curfew, president/pm/minister/leader detained/held/arrested/ousted/missing
+      borders closed, dissolved, soldiers/troops surround/block/storm/patrol, breaking, live
+    `,
+    excludes:
+      'coup leader+/plot+/plotter+/charges/case/trial, coup for, #year, prison, jail',
+  },
+];

@@ -1,0 +1,145 @@
+import { COUNTRY, HIT, HUGE, MANY, TAKE } from '../wordClasses';
+import { defineReference, defineStatement, type EventRule } from './eventRule';
+
+const ATTACKERS =
+  'gunmen/gunman/militants/attackers/terrorists/jihadists/insurgents/bombers/shooter+/assailants/extremists/rebels';
+const VENUE = `
+  hotel+, mall, shopping centre/center, school, university, college, campus, church, mosque
+  synagogue, temple, concert, theatre, theater, stadium, festival, airport, nightclub, hospital
+  market, resort, parliament, embassy, crowd+, worshippers, tourists, parade, train, restaurant
+  cafe, trains, metro, subway, beach, wedding, shrine, rally
+`;
+
+export const MASS_ATTACK_RULES: readonly EventRule[] = [
+  {
+    type: 'massAttack',
+    patterns: [
+      defineStatement(
+        'Gunmen storm hotel',
+        2,
+        ATTACKERS,
+        'storm*, besiege*, seize*, attack, open* fire',
+        VENUE,
+      ),
+      defineStatement(
+        'School under siege by militants',
+        2,
+        VENUE,
+        'under siege/attack by, stormed by',
+        ATTACKERS,
+      ),
+      defineStatement(
+        'Gang takes dozens hostage',
+        2,
+        `${TAKE}/hold+/holding/seize*`,
+        MANY,
+        'hostage+',
+      ),
+      defineStatement(
+        'Truck ploughs into crowd',
+        2,
+        'car, truck, lorry, van, vehicle, driver, suv',
+        'plough*/plow*/ram/rams/rammed/drives/driven/drove/slams into/through, rams, mows down',
+        'crowd+, christmas market, parade, festival',
+      ),
+      defineStatement(
+        'Suicide bomber targets mosque',
+        2,
+        'suicide bomb+/bomber+/bombing+/blast+/attack+, car/truck bomb+',
+        `${HIT}/target+/rock+, rip+/tear+ through`,
+        VENUE,
+      ),
+      defineReference(
+        'Coordinated bombings in Colombo',
+        1,
+        'coordinated, simultaneous',
+        'terror/terrorist/gun/bomb/suicide attacks, bombings, blasts',
+      ),
+      defineStatement(
+        'Huge blast rocks Beirut',
+        2,
+        `${HUGE}/powerful explosion+/blast+/bomb`,
+        'rock+/shake+/flatten+/devastate+, rip+/tear+ through',
+        '@capital, capital',
+      ),
+      defineStatement(
+        'Heavy fighting erupts in Khartoum',
+        3,
+        'heavy/fierce fighting/gunfire/clashes, battle for control',
+        'erupt+/rock+/of, break+ out',
+        '@capital, capital',
+      ),
+      defineStatement(
+        'Airliner hijacked over Egypt',
+        3,
+        'airliner, passenger plane/jet, flight',
+        'hijacked',
+      ),
+      defineStatement(
+        'Airport rocked by explosions',
+        1,
+        VENUE,
+        'rocked/hit by',
+        'explosions, blasts, bombs, bombings, suicide',
+      ),
+      defineStatement(
+        'Twin blasts hit Ankara',
+        2,
+        `${HUGE}/powerful/twin bomb+/blasts/explosions/bombings`,
+        `${HIT}/rock+/target+/explode+, rip+/tear+ through`,
+      ),
+      defineStatement(
+        'Hostages taken at bank',
+        0,
+        'hostages taken/held at/in/inside/,/., take+/taking hostages',
+      ),
+      defineStatement(
+        'Militants infiltrate Israel',
+        1,
+        ATTACKERS,
+        'infiltrate*',
+        COUNTRY,
+      ),
+      defineStatement(
+        'Bombs explode on Madrid trains',
+        3,
+        'bomb+, blasts, explosions',
+        'explode+, go/goes off, rock+, rip+/tear+ through',
+        VENUE,
+      ),
+      defineStatement(
+        'Armed men seize school',
+        2,
+        'armed group/men/gang',
+        'storm*, seize*, besiege*',
+        VENUE,
+      ),
+      defineReference(
+        'Hostage crisis in Dhaka',
+        0,
+        'hostage crisis/siege at/in, terror/terrorist siege, active shooter at/in',
+      ),
+    ],
+  },
+  {
+    type: 'massAttack',
+    patterns: [
+      defineStatement(
+        'Bombing leaves dozens wounded',
+        1,
+        'many, #10/#100/#1000',
+        'injured, wounded, hurt',
+      ),
+      defineStatement(
+        'Gunmen wound 30',
+        0,
+        'injure*/wound* many/#10/#100/#1000',
+      ),
+    ],
+    requires: `
+      suicide, car/truck bomb+, bombing+, explosions, blasts, explode, terror, terrorist
+      ${ATTACKERS}
+    `,
+    excludes: 'gas, factory, plant, fireworks, drone+, missile+',
+  },
+];

@@ -5,14 +5,14 @@ const openSources = async (app: Driver) => {
   await app.pressKey('settings.sources.title');
 };
 
-const screenshotSources = async (app: Driver) => {
+const screenshotSources = async (app: Driver, scenario: string) => {
   await openSources(app);
-  await app.takeTallScreenshot('sources', 1300);
+  await app.takeTallScreenshot(`sources-${scenario}`, 1300);
   await app.pressLabel(/^DW/);
-  await app.takeTallScreenshot('source-detail', 1200);
+  await app.takeTallScreenshot(`source-detail-${scenario}`, 1200);
   await app.goBack();
   await app.pressKey('settings.log.title');
-  await app.takeScreenshot('log');
+  await app.takeScreenshot(`log-${scenario}`);
 };
 
 const screenshotLocalFeeds = async (app: Driver) => {

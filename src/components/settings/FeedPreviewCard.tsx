@@ -21,8 +21,8 @@ const ItemCounts = ({ preview }: { preview: FeedPreview }) => {
     <View accessible aria-live="polite" style={styles.counts}>
       <AppText variant="headline">
         {t('settings.addFeed.preview.kept', {
-          count: keptCount,
-          total: itemCount,
+          kept: keptCount,
+          count: itemCount,
         })}
       </AppText>
       <View style={styles.track}>

@@ -18,7 +18,6 @@ import { SourceSection } from './SourceSection';
 import { useSourceCount } from './useSourceSummary';
 
 const SECTION_IDS: readonly SourceSectionId[] = [
-  'attention',
   'custom',
   'local',
   'world',
@@ -31,8 +30,7 @@ const SECTION_IDS: readonly SourceSectionId[] = [
   'market',
 ];
 
-/** These sections fill a tall phone. */
-const INITIAL_SECTION_COUNT = SECTION_IDS.indexOf('world') + 1;
+const SECTION_IDS_WITH_ATTENTION = ['attention', ...SECTION_IDS] as const;
 
 const StateFigures = () => {
   const { t } = useTranslation();
@@ -46,7 +44,7 @@ const StateFigures = () => {
     ([state, count]) => state !== 'retrying' || count > 0,
   );
   return (
-    <Surface>
+    <Surface style={styles.figures}>
       <FigureRow
         figures={counts.map(([state, count]) => ({
           value: String(count),
@@ -101,6 +99,8 @@ const renderSection = ({ item: sectionId }: { item: SourceSectionId }) =>
 export const SourcesScreen = () => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const sectionIds =
+    useSourceCount('attention') > 0 ? SECTION_IDS_WITH_ATTENTION : SECTION_IDS;
   return (
     <ScreenLayout
       title={t('settings.sources.title')}
@@ -108,10 +108,10 @@ export const SourcesScreen = () => {
     >
       <FlatList
         testID="source-list"
-        data={SECTION_IDS}
+        data={sectionIds}
         keyExtractor={sectionId => sectionId}
         renderItem={renderSection}
-        initialNumToRender={INITIAL_SECTION_COUNT}
+        initialNumToRender={sectionIds.indexOf('world') + 1}
         maxToRenderPerBatch={2}
         ListHeaderComponent={StateFigures}
         ListFooterComponent={ListFooter}
@@ -128,5 +128,6 @@ export const SourcesScreen = () => {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, padding: spacing.lg },
+  figures: { marginBottom: spacing.sm },
   footer: { gap: spacing.md },
 });

@@ -1,5 +1,5 @@
 import { SourceError, toSourceFailure } from '../../domain/sources/SourceError';
-import { createSourceStatus } from '../../domain/sources/sourceStatus';
+import type { RequestPolicy, RequestScheduler } from '../../types/http.types';
 import type { Source, SourceRequest } from '../../types/source.types';
 import type { SourceDefinition } from '../../types/sourceStatus.types';
 import { getErrorMessage } from '../../utils/errors';
@@ -9,45 +9,59 @@ import type { AppThunk } from '../store.types';
 import { createQuoteUpdate } from './createQuoteUpdate';
 import { ingestMapResponse, ingestNewsResponse } from './sourceUpdates';
 
-/** An update is built from the current state, so nothing may be awaited before it is stored. */
-type UpdateWriter = (update: SourceUpdate, partialError?: Error) => void;
-
 const describeError = (error: unknown) => ({
   failure: toSourceFailure(error),
   message: getErrorMessage(error),
 });
 
-/** Calls the adapter of `source`, and passes the update for its response to `storeUpdate`. */
-const loadUpdate =
+const assertHasValidRecords = ({ recordCount, skipReasons }: SourceUpdate) => {
+  if (recordCount === 0 && skipReasons.length > 0) {
+    throw new SourceError(
+      'noValidRecords',
+      `All ${skipReasons.length} records are invalid. First: ${skipReasons[0]}`,
+    );
+  }
+};
+
+/** Calls the adapter of `source` and stores its response, unless `signal` is aborted by then. */
+const loadResponse =
   (
     definition: SourceDefinition,
     source: Source,
     request: SourceRequest,
-    storeUpdate: UpdateWriter,
     signal: AbortSignal,
   ): AppThunk<Promise<void>> =>
   async (dispatch, _getState, { clock }) => {
+    const storeUpdate = (update: SourceUpdate, partialError?: Error) => {
+      assertHasValidRecords(update);
+      if (!signal.aborted) {
+        dispatch(
+          sourceSucceeded({
+            ...update,
+            source: definition,
+            requestedAt: request.now,
+            now: clock.getNow(),
+            partialError: partialError && describeError(partialError),
+          }),
+        );
+      }
+    };
+
     switch (source.kind) {
       case 'event': {
         const response = await source.fetchEvents(request);
+        const storeNews = (update: SourceUpdate) =>
+          storeUpdate(update, response.partialError);
         return dispatch(
-          ingestNewsResponse(
-            definition,
-            response,
-            update => storeUpdate(update, response.partialError),
-            signal,
-          ),
+          ingestNewsResponse(definition, response, storeNews, signal),
         );
       }
       case 'map': {
         const response = await source.fetchFeatures(request);
+        const storeFeatures = (update: SourceUpdate) =>
+          storeUpdate(update, response.partialError);
         return dispatch(
-          ingestMapResponse(
-            definition,
-            response,
-            update => storeUpdate(update, response.partialError),
-            signal,
-          ),
+          ingestMapResponse(definition, response, storeFeatures, signal),
         );
       }
       case 'market': {
@@ -56,16 +70,14 @@ const loadUpdate =
         return storeUpdate(update, response.partialError);
       }
       case 'advisory': {
-        const { partialError, ...update } =
-          await source.fetchAdvisories(request);
-        const recordCount = update.advisories.length;
-        return storeUpdate({ ...update, recordCount }, partialError);
+        const response = await source.fetchAdvisories(request);
+        const recordCount = response.advisories.length;
+        return storeUpdate({ ...response, recordCount }, response.partialError);
       }
       case 'shipping': {
-        const { partialError, ...update } =
-          await source.fetchChokepointTraffic(request);
-        const recordCount = update.chokepoints.length;
-        return storeUpdate({ ...update, recordCount }, partialError);
+        const response = await source.fetchChokepointTraffic(request);
+        const recordCount = response.chokepoints.length;
+        return storeUpdate({ ...response, recordCount }, response.partialError);
       }
     }
   };
@@ -79,69 +91,47 @@ export const fetchSource =
   async (dispatch, getState, { clock, runRequest, yieldToEventLoop }) => {
     const requestedAt = clock.getNow();
     const { statuses, cursors } = getState().sources;
-    const { lastSuccessAt, lastError, consecutiveErrorCount } =
-      statuses[source.id] ?? createSourceStatus(source.id);
-    const createContext = () => ({
-      source: definition,
-      requestedAt,
-      now: clock.getNow(),
+    const status = statuses[source.id];
+    const createRequest = (
+      scheduleRequest: RequestScheduler,
+    ): SourceRequest => ({
+      now: requestedAt,
+      scheduleRequest,
+      yieldToEventLoop,
+      lastSuccessAt: status?.lastSuccessAt ?? null,
+      consecutiveErrorCount: status?.consecutiveErrorCount ?? 0,
+      cursor: cursors[source.id] ?? {},
     });
-
-    const storeUpdate: UpdateWriter = (update, partialError) => {
-      const { recordCount, skipReasons } = update;
-      if (recordCount === 0 && skipReasons.length > 0) {
-        throw new SourceError(
-          'noValidRecords',
-          `All ${skipReasons.length} records are invalid. First: ${skipReasons[0]}`,
-        );
-      }
-      dispatch(
-        sourceSucceeded({
-          ...createContext(),
-          ...update,
-          partialError: partialError && describeError(partialError),
-        }),
-      );
-    };
-
     // A response that timed out on a shared link can still arrive on a free one.
-    const priority =
-      lastError?.code === 'timeout' ? 'bulk' : definition.priority;
+    const policy: RequestPolicy =
+      status?.lastError?.code === 'timeout'
+        ? { ...definition, priority: 'bulk' }
+        : definition;
+
     try {
-      await runRequest(
-        { ...definition, priority },
-        (scheduleRequest, signal) => {
-          const request: SourceRequest = {
-            now: requestedAt,
-            scheduleRequest,
-            yieldToEventLoop,
-            lastSuccessAt,
-            consecutiveErrorCount,
-            cursor: cursors[source.id] ?? {},
-          };
-          // Adapters yield, so the request can be canceled after its response.
-          const storeUnlessCanceled: UpdateWriter = (...args) => {
-            if (!signal.aborted) {
-              storeUpdate(...args);
-            }
-          };
-          return dispatch(
-            loadUpdate(
-              definition,
-              source,
-              request,
-              storeUnlessCanceled,
-              signal,
-            ),
-          );
-        },
+      await runRequest(policy, (scheduleRequest, signal) =>
+        dispatch(
+          loadResponse(
+            definition,
+            source,
+            createRequest(scheduleRequest),
+            signal,
+          ),
+        ),
       );
       return 'succeeded';
     } catch (error) {
       if (error instanceof RequestCanceledError) {
         return 'canceled';
       }
-      dispatch(sourceFailed({ ...createContext(), ...describeError(error) }));
+      dispatch(
+        sourceFailed({
+          source: definition,
+          requestedAt,
+          now: clock.getNow(),
+          ...describeError(error),
+        }),
+      );
       return 'failed';
     }
   };

@@ -25,7 +25,13 @@ const DATE_FIELDS = [
   'updated',
   'modified',
 ];
-const TITLE_FIELDS = ['title', 'dc:title', 'atom:title', 'media:title'];
+const TITLE_FIELDS = [
+  'title',
+  'dc:title',
+  'atom:title',
+  'rss:title',
+  'media:title',
+];
 const CONTENT_FIELDS = ['content:encoded', 'content'];
 const DESCRIPTION_FIELDS = [
   'description',

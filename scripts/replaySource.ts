@@ -8,7 +8,7 @@ const USAGE =
   'Usage: npm run -s sources:replay -- SOURCE_ID FILE [--now ISO] [--query TEXT]';
 
 const formatTimeField = (key: string, value: unknown): unknown =>
-  typeof value === 'number' && (key === 't' || key.endsWith('At'))
+  typeof value === 'number' && /^t$|At$|Date$/.test(key)
     ? new Date(value).toISOString()
     : value;
 

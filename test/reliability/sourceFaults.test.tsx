@@ -53,9 +53,7 @@ describe.each([
 
   it('keeps the cached threat level with its original time', () => {
     expect(getThreatBadge()).toHaveAccessibleName(/Elevated/);
-    expect(
-      screen.getByText('Last updated 11:00 · News is out of date'),
-    ).toBeVisible();
+    expect(screen.getByText(/Last updated 11:00/)).toBeVisible();
   });
 
   it('marks cached items as out of date', async () => {

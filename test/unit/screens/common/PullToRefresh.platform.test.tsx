@@ -19,7 +19,7 @@ const getNativeControl = () =>
   screen.UNSAFE_root.find(
     ({ type }) =>
       typeof type === 'string' &&
-      /PullToRefreshView|SwipeRefreshLayout/.test(type),
+      /RCTRefreshControl|SwipeRefreshLayout/.test(type),
   );
 
 /** Sends the event with which the native view reports a pull. */

@@ -6,7 +6,7 @@ import { HEADLINE_INDEX_LOADERS } from '../headlines/indexLoaders';
 import { getStoryVocabulary } from '../stories/matching/extractTerms';
 import { createArticle } from './createArticle';
 import { hashText } from './deduplicationKeys';
-import { isLiveBlog } from './isSameArticle';
+import { isLiveBlog } from './compareVersions';
 import type { DatedRecord } from './validateRecord';
 
 const RECORDS_PER_STEP = 50;

@@ -22,7 +22,7 @@ import {
 } from './mergeDeployments';
 import { isValidTime, validateRecord } from './validateRecord';
 
-const ARTICLES_PER_STEP = 200;
+const ARTICLES_PER_STEP = 50;
 
 type NewsResponse = Pick<
   EventResponse,

@@ -3,8 +3,15 @@ import type { Article, IngestContext } from '../../types/ingest.types';
 import { getPublisher } from '../stories/publishers';
 import type { ArticleIndex } from './createArticleIndex';
 import { computeVariantId, getTitleKey } from './deduplicationKeys';
-import { isLiveBlog, isSameArticle } from './isSameArticle';
+import {
+  isLiveBlog,
+  isRetitledArticle,
+  reportsSameSubject,
+} from './compareVersions';
 import { hasEarlierTitle, mergeCopy } from './reviseEvent';
+
+/** Bounds the comparisons for a feed whose items all have one link. */
+const MAX_COMPARED_COUNT = 20;
 
 interface MergeContext extends IngestContext {
   index: ArticleIndex;
@@ -34,22 +41,35 @@ const findStoredVersion = (
   context: MergeContext,
 ): WorldEvent | undefined => {
   const { index, listedTitles } = context;
-  const candidates = [
-    ...index.findByUrl(event),
-    ...index.findByItemKey(event),
-  ].filter(stored => !areSeparateItems(stored, event, context));
+  const eventsAtUrl = index
+    .findByUrl(event)
+    .filter(stored => !areSeparateItems(stored, event, context));
+  const variantId = eventsAtUrl.length > 0 && computeVariantId(event);
+  const isVersion = (stored: WorldEvent): boolean => {
+    // An aggregator gives an article a title of its own.
+    if (!isPublisherOf(stored, context) && !isLiveBlog(event)) {
+      return true;
+    }
+    return listedTitles.has(stored.title)
+      ? reportsSameSubject(stored, event)
+      : isRetitledArticle(stored, event);
+  };
   return (
-    candidates.find(stored => getTitleKey(stored) === getTitleKey(event)) ??
-    candidates.find(
-      stored =>
-        hasEarlierTitle(stored, event) || stored.id === computeVariantId(event),
+    eventsAtUrl.find(stored => getTitleKey(stored) === getTitleKey(event)) ??
+    eventsAtUrl.find(
+      stored => stored.id === variantId || hasEarlierTitle(stored, event),
     ) ??
-    candidates.find(stored =>
-      // An aggregator gives an article a title of its own.
-      isPublisherOf(stored, context) || isLiveBlog(event)
-        ? isSameArticle(stored, event, listedTitles.has(stored.title))
-        : true,
-    )
+    eventsAtUrl.slice(0, MAX_COMPARED_COUNT).find(isVersion) ??
+    // Some publishers change the URL with the headline, and some feeds reuse guids.
+    index
+      .findByItemKey(event)
+      .slice(0, MAX_COMPARED_COUNT)
+      .find(
+        stored =>
+          stored.url === event.url ||
+          (!listedTitles.has(stored.title) &&
+            reportsSameSubject(stored, event)),
+      )
   );
 };
 

@@ -16,18 +16,16 @@ const compareIds = (first: WorldEvent, second: WorldEvent): number =>
 const listOldestFirst = (events: readonly WorldEvent[]): WorldEvent[] => {
   const ordered: WorldEvent[] = [];
   let end = events.length;
-  for (let start = end - 1; start >= 0; start--) {
-    if (
-      start === 0 ||
-      events[start - 1].publishedAt !== events[start].publishedAt
+  while (end > 0) {
+    let start = end - 1;
+    while (
+      start > 0 &&
+      events[start - 1].publishedAt === events[start].publishedAt
     ) {
-      if (end - start === 1) {
-        ordered.push(events[start]);
-      } else {
-        ordered.push(...events.slice(start, end).sort(compareIds));
-      }
-      end = start;
+      start--;
     }
+    ordered.push(...events.slice(start, end).sort(compareIds));
+    end = start;
   }
   return ordered;
 };

@@ -49,9 +49,7 @@ const computeAttention = (story: Story): number => {
 
 /** Each tenfold of the death count adds a quarter. */
 const computeSeverityWeight = ({ lead, severity, deathCount }: Story): number =>
-  (severity === 5 && hasRareEventType(lead)
-    ? RARE_EVENT_WEIGHT
-    : SEVERITY_WEIGHTS[severity]) *
+  (hasRareEventType(lead) ? RARE_EVENT_WEIGHT : SEVERITY_WEIGHTS[severity]) *
   (deathCount ? 1 + Math.log10(deathCount) / 4 : 1);
 
 export const computeProminence = (

@@ -11,7 +11,7 @@ import {
 } from './reportProfile';
 import { scoreMatch } from './scoreMatch';
 
-/** Scoring a pair costs 30 times as much as comparing its titles. */
+/** Scoring a pair costs far more than comparing its titles. */
 const MAX_SCORED_COUNT = 4;
 const MIN_TITLE_SIMILARITY = 0.1;
 const SIMILARITY_LOSS_PER_DAY = 0.15;

@@ -105,7 +105,7 @@ export const SYNONYMS: Record<string, TermList> = {
   region: 'region, oblast, province',
 };
 
-/** Terms of `SYNONYMS` and stems that unrelated incidents share. */
+/** Terms of `SYNONYMS` and stems that unrelated reports share. */
 export const GENERIC_TERMS = createWordSet(`
   kill injure attack protest army war region dron missil hack flaw exploit zero
   critica patch ransomw malwar data million steal riot clash police troops talks peac
@@ -113,7 +113,7 @@ export const GENERIC_TERMS = createWordSet(`
   accuse confirm claim prepare begin year civilia residen group crisi
 `);
 
-/** Two disaster reports that name different kinds are different stories, even with one toll and country. */
+/** Two disaster reports that name different kinds are different stories, even with one death count and country. */
 export const DISASTER_KINDS: Record<string, TermList> = {
   earthquake: 'quake+, earthquake+, tremor+, aftershock+, tsunami',
   weather: `

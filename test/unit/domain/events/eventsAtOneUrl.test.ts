@@ -135,3 +135,30 @@ it('merges an article whose link and guid vary only by fragment', () => {
 
   expect(ingestEvents(records)).toHaveLength(1);
 });
+
+it('separates an unmarked live blog’s new incident in the same city', () => {
+  const blog = { url: 'https://desk.example/sudan', publishedAt: NOW };
+  const { cache } = ingestRecords([
+    { ...blog, title: 'Ceasefire talks resume in Khartoum' },
+  ]);
+  const strike = {
+    ...blog,
+    title: 'Air strike kills 34 at market in Khartoum',
+  };
+
+  expect(ingestEvents([strike], { cache, now: NOW + 2 * DAY_MS })).toHaveLength(
+    2,
+  );
+});
+
+it('separates articles to which a feed gives one guid', () => {
+  const { cache } = ingestRecords([
+    { title: 'Poland appoints a new culture minister', guid: '1' },
+  ]);
+
+  expect(
+    ingestEvents([{ title: 'Chile opens a lithium mine', guid: '1' }], {
+      cache,
+    }),
+  ).toHaveLength(2);
+});

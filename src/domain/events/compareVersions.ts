@@ -1,4 +1,5 @@
 import type { WorldEvent } from '../../types/event.types';
+import { DAY_MS } from '../../utils/time';
 import {
   computeSimilarity,
   listSharedKinds,
@@ -12,6 +13,7 @@ const LIVE_TITLE_PATTERN =
 const LIVE_URL_PATTERN = /\/live(-?blog|-updates|-news)?\//i;
 
 const MIN_REWORDING_SIMILARITY = 0.45;
+const MAX_REWRITE_DELAY_MS = DAY_MS;
 
 export const isLiveBlog = ({
   title,
@@ -23,10 +25,13 @@ const isRewording = (stored: WorldEvent, event: WorldEvent): boolean =>
   computeSimilarity(getTitleTerms(stored), getTitleTerms(event)) >=
   MIN_REWORDING_SIMILARITY;
 
-const shareSubjectTerm = (stored: WorldEvent, event: WorldEvent): boolean =>
-  listSharedKinds(getTitleTerms(stored), getTitleTerms(event)).some(
-    kind => kind !== 'country',
+/** A shared city or generic term identifies the subject only while the article is new. */
+const shareSubjectTerm = (stored: WorldEvent, event: WorldEvent): boolean => {
+  const isNew = event.fetchedAt - stored.fetchedAt <= MAX_REWRITE_DELAY_MS;
+  return listSharedKinds(getTitleTerms(stored), getTitleTerms(event)).some(
+    kind => kind === 'specific' || (isNew && kind !== 'country'),
   );
+};
 
 const haveConflictingAnalyses = (
   first: WorldEvent,
@@ -51,28 +56,26 @@ const continuesLiveBlogIncident = (
   !haveConflictingAnalyses(stored, event) &&
   canJoinStory({ ...event, publishedAt: event.fetchedAt }, [stored]);
 
-/**
- * Decides whether two different headlines at one URL are versions of one
- * article. `isStoredListed` is true if the feed lists both at once.
- */
-export const isSameArticle = (
+const involvesLiveBlog = (stored: WorldEvent, event: WorldEvent): boolean =>
+  isLiveBlog(stored) || isLiveBlog(event);
+
+/** Compares two headlines that have one URL or guid. */
+export const reportsSameSubject = (
   stored: WorldEvent,
   event: WorldEvent,
-  isStoredListed: boolean,
-): boolean => {
-  if (isLiveBlog(stored) || isLiveBlog(event)) {
-    return continuesLiveBlogIncident(stored, event);
-  }
-  if (
-    shareSubjectTerm(stored, event) &&
-    !haveConflictingAnalyses(stored, event)
-  ) {
-    return true;
-  }
-  return (
-    !isStoredListed &&
+): boolean =>
+  involvesLiveBlog(stored, event)
+    ? continuesLiveBlogIncident(stored, event)
+    : shareSubjectTerm(stored, event) &&
+      !haveConflictingAnalyses(stored, event);
+
+/** True if `event`, which has replaced `stored` at its URL, is a version of it. A correction can change the subject. */
+export const isRetitledArticle = (
+  stored: WorldEvent,
+  event: WorldEvent,
+): boolean =>
+  reportsSameSubject(stored, event) ||
+  (!involvesLiveBlog(stored, event) &&
     (isRewording(stored, event) ||
       (event.summary !== '' && event.summary === stored.summary) ||
-      (event.category === 'breaking' && stored.category === 'breaking'))
-  );
-};
+      (event.category === 'breaking' && stored.category === 'breaking')));

@@ -26,7 +26,7 @@ const talks = buildEvent({
 const CITY_LABEL =
   'Reported incidents: group of 2. El Obeid, Sudan. Highest severity 5 of 5';
 const COUNTRY_LABEL =
-  'Reported incidents: Sudan, 1 story that names only the country';
+  'Reported incidents: Sudan, 1 story that names only the country. Severity 3 of 5';
 
 const getRowTitles = () =>
   screen

@@ -17,7 +17,7 @@ const MAX_LEAD_LENGTH = 200;
 
 /** Where the reporter is: "SEOUL, Jan. 8 (Agency) -- ", "KYIV, Ukraine — ", "ISLAMABAD: ". */
 const DATELINE_PATTERN =
-  /^(?:[^()]{2,50}\([^()]{2,30}\) ?[-–—]+|[A-Z][A-Z /]{3,40}(?:,[^–—:]{2,25})?(?:[–—:]| -+)) ?/;
+  /^(?:[^()]{2,50}\([^()]{2,30}\) ?[-–—]+|[^()]{2,40} \d{1,2} \([^()]{2,30}\)|[A-Z][A-Z /]{3,40}(?:,[^–—:]{2,25})?(?:[–—:]| -+)) ?/;
 
 export const parseTitle = (title: string): ParsedText => {
   const tokens = tokenize(title);

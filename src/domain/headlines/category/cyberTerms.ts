@@ -61,7 +61,7 @@ export const CYBER_TERMS: CategoryTerms = {
     data/details/information/records/emails/systems accessed, seize* servers/domains
     supply chain compromise, run/execute code/commands, gain+ root/admin/system, systems down
     network disruption
-    network outage+/disruptions, internal network, hijacked accounts/domains/sites
+    network outage+/disruptions, internal network, hijacked sites
     exposed data/records
   `,
   weak: `

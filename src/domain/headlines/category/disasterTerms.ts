@@ -61,7 +61,7 @@ export const DISASTER_TERMS: CategoryTerms = {
     trapped under rubble/debris, ammonia/chlorine leak+/cloud/spill, tanker explosion
     crowd surge, in crush, crush at/kills, deadly/stadium/festival/hajj/football crush
     crushed/trampled to death, pile up, dams burst/collapse
-    nuclear accident/disaster/meltdown/emergency, traffic/boat/bus/mining/industrial accident
+    nuclear accident/disaster/meltdown/emergency, traffic/bus/mining/industrial accident
     overturned boat, boat overturns
     illicit/illegal/fake/counterfeit/poisonous alcohol/liquor, storm damage/deaths
     monster/giant/huge waves, acute hunger/food/malnutrition, fire disaster/tragedy, grid breakdown

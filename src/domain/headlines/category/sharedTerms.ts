@@ -36,11 +36,11 @@ export const IDIOM_TERMS: TermList = `
   hit/hits back/out, protest note, note of protest, anti terror law+
   terror/terrorism law+/charge+/offence+/offense+, stock/market/price/bond/oil/gold/dakar/car rally+
   strike rate/price/force/partner, fighting chance/spirit/fit, fighting for/to
-  fighting sexual/domestic, dirty war, war memorial/hero/veteran+, earnings/legal/media/social storm
+  fighting sexual/domestic, dirty war, war memorial/hero/veteran+, earnings/legal/social storm
   cost explosion, fight for/to, title fight, trump/president/pm fires, spark* storm/firestorm
   spark* a storm, trojan horse, rally crowd+, blue/red tsunami, storm over, flood* into
   death penalty/sentence+/row, sentenced to death
-  armistice/remembrance/veterans day, post civil war, brexit/economic/fare/talent/meme war+
+  armistice/remembrance/veterans day, post civil war, brexit/economic/fare/meme war+
   coup for, playing with fire, play* with the fire, independence day, pride march/parade
   silent march, march of silence
   war on junk/obesity/crime/corruption/plastic/inflation/cars/motorists/christmas/truth/women/journalism/press

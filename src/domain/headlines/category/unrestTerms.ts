@@ -91,7 +91,7 @@ export const UNREST_TERMS: CategoryTerms = {
   contrary: `
     ambassador, summon*, diplomatic, stocks, shares, equities, bitcoin, market+, dollar, wall street
     sales, suspects, trafficking, smuggling, campaign, candidate+, midterm+, runoff, votes, concede*
-    endorse*, election win/victory/defeat/eve/rally+, win+/lose+ election, celebrate*, celebration+
+    endorse*, election win/victory/defeat/eve/rallies, win+/lose+ election, celebrate*, celebration+
     festival, pilgrims, fans, annual, oil/gold price+, vessel+, territorial, coast guard, envoy
     bond yields, match, game, art
   `,

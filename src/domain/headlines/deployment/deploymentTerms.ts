@@ -13,9 +13,9 @@ export const ASSET_TERMS: Record<AssetType, TermList> = {
     warship+, destroyer+, frigate+, corvette+, cruiser+, minesweeper+, minehunter+, gunboat+
     cutter+, uss, hms, hmas, hmcs, armada, navies
     navy/naval/military/patrol/guard/combat/spy ship+/vessel+/boat+
-    naval group/force+/flotilla/task/presence/fleet/buildup/assets/deployment
+    naval group/force+/flotilla/task/presence/fleet/buildup/assets
     naval/navy/maritime/sea drill+/exercise+/patrol+/deployment, joint patrol+/sail
-    navy holds/conducts/begins/patrols, navy deploy*/send+/dispatch* ship+/vessel+
+    navy holds/conducts/begins, navy deploy*/send+/dispatch* ship+/vessel+
     missile destroyer+/cruiser+/frigate+/corvette+, pacific/northern/baltic fleet
   `,
   submarine: 'submarine+, nuclear/attack sub+, missile submarine+, ssn, ssbn',
@@ -116,7 +116,7 @@ export const MOVEMENT_TERMS = {
     air show, repair+, refit, ammo, ammunition, private jets, rehearse*, withdraw*, withdrawal
     withdrew, pull*, home, visit* troops/soldiers, army chief, kill*, dead, die*, bodies, wound*
     injure*, hit, hits, attacked, struck, shot, crash*, violate*, strike on, security forces
-    riot police, under fire/attack, veteran+, mail/cost/budget/flag/gas/lng/bulk/car/mobile carrier+
+    riot police, under fire/attack, veteran, mail/cost/budget/flag/gas/lng/bulk/car/mobile carrier+
     missile+ land+/landed/reach*/fly/flies/flew/enter*/detected/spotted, missing, passenger+
     airline+, boeing, airbus, submarine cable+, parade, flypast
     missile/drone/air/artillery attack+/strike+/barrage, attacks on, shelling, losses, casualties

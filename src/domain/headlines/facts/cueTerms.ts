@@ -5,7 +5,7 @@ import { DISEASE, LOCATION, NUMBER } from './wordClasses';
 export const CUE_TERMS = {
   negation: `
     no, not, nobody, none, never, neither, nor, zero, #0, isn't, aren't, wasn't, weren't, didn't
-    doesn't, hasn't, haven't, without causing/any/casualties/deaths/loss, escape*/avoid*/cheat*
+    doesn't, hasn't, haven't, without causing/any/deaths/loss, escape*/avoid*/cheat*
     stop* short of, narrowly
   `,
   denial: `
@@ -21,9 +21,9 @@ export const CUE_TERMS = {
   modal: `
     could, may, might, would, will, won't, can, cannot, can't, if, unless, whether, in case of
     could/may/might/would/will/can/to leave, threaten* to/with, threat+/risk+/fear+/danger/chance of
-    warn* of/against, warning+ of, plan* to/for, planned, planning, plot+, plotted, plotting, prepare*
-    vow*, pledge*, promise*, brace*, ready, readies, consider*, weigh*, mull*, prevent*, avert*, foil*
-    thwart*, want+, predict*, call* for/on, urge*, demand*, propose*, on brink/verge, imagine*
+    warn* of/against, warnings of, plan* to/for, planned, planning, plot+, plotted, plotting, prepare*
+    vow*, pledge*, promise*, brace*, ready, readies, consider*, weigh*, mull*, prevent*, avert+, averting, foil+
+    thwart+, want+, predict*, call* for/on, urge*, demand*, propose*, on brink/verge, imagine*
     set/likely/unlikely/poised/about/expected/going/vote*/move+/bid/aim+/seek+ to, simulate*, rehearse*
     attempt*/try* to, closer to, possibility/prospect+/event of, threatens, threatened
     to launch/hold/stage/send/address/retake/rescue/deploy/begin/start/carry/conduct/resume/impose
@@ -99,6 +99,7 @@ export const CUE_TERMS = {
     all ${NUMBER} passengers/crew/people/aboard safe/rescued/survive/survived/evacuated
     everyone/passengers survive+/survived, minor damage/injuries, little damage
     tsunami warning/alert/threat lifted/cancelled/canceled/passes/passed
+    kill*/injure* nobody/none, kill*/injure* no #1
   `,
   period: `
     since, so far, to date, this/last/per/every/each year, in total, cumulative, yearly, annually

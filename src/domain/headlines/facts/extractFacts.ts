@@ -1,12 +1,13 @@
 import { createLazyGetter } from '../../../utils/createLazyGetter';
 import type { Mention } from '../location/findMentions';
 import { createPhraseIndex, findPhrases } from '../text/phraseIndex';
-import { CLAIM_RULES, NEUTRAL_TERMS, type ClaimRule } from './claimTerms';
+import { CLAIM_RULES, type ClaimRule } from './claimTerms';
 import { CUE_RULES } from './cueRules';
 import { CUE_TERMS, type CueClass } from './cueTerms';
 import type { Claim, Fact } from './facts.types';
 import { findEventClaims } from './findEventClaims';
 import { findStatus, type Cue } from './findStatus';
+import { NEUTRAL_TERMS } from './neutralTerms';
 import { readClaim } from './readClaim';
 import { toSymbols } from './toSymbols';
 

@@ -1,32 +1,34 @@
 import { createLazyGetter } from '../../../utils/createLazyGetter';
-import { mapTermLists } from '../text/termList';
+import { indexTermLists, matchPhrase } from '../text/phraseIndex';
 import { isCapitalized, isUpperCase, type Tokens } from '../text/tokenize';
 import { LIST_OR_SPEECH_WORDS } from './contextTerms';
 import { findToponyms } from './gazetteer';
-import { STATE_ABBREVIATIONS } from './stateAbbreviations';
+import { STATE_QUALIFIERS } from './stateQualifiers';
 import type { Name, Referent } from './toponymIndex';
 
 const POSTAL_CODE_LENGTH = 2;
 
-const getStateNames = createLazyGetter(() => mapTermLists(STATE_ABBREVIATIONS));
+const getQualifierIndex = createLazyGetter(() =>
+  indexTermLists(STATE_QUALIFIERS),
+);
 
 const isState = ({ location, stateCode }: Referent): boolean =>
   location.precision === 'region' &&
   (stateCode !== undefined || location.countryCode === 'GB');
 
 /** "TX" and "Tenn", but not the words "in" and "OR" of a title in capitals. */
-const isAbbreviation = (texts: string[], index: number): boolean =>
+const isProperNoun = (texts: string[], index: number): boolean =>
   texts[index].length > POSTAL_CODE_LENGTH
     ? isCapitalized(texts[index])
     : isUpperCase(texts[index]) && !texts.every(isUpperCase);
 
-const findAbbreviatedState = (
+const matchQualifier = (
   { texts, words }: Tokens,
   start: number,
 ): Name | undefined => {
-  const stateName = getStateNames().get(words[start]);
-  return stateName && isAbbreviation(texts, start)
-    ? { value: findToponyms(stateName), start, end: start + 1 }
+  const match = matchPhrase(getQualifierIndex(), words, start);
+  return match && isProperNoun(texts, start)
+    ? { ...match, value: findToponyms(match.value) }
     : undefined;
 };
 
@@ -36,8 +38,8 @@ const qualifyName = (name: Name, names: Name[], tokens: Tokens): Name => {
     return name;
   }
   const qualifier =
-    names.find(({ start }) => start === name.end + 1) ??
-    findAbbreviatedState(tokens, name.end + 1);
+    matchQualifier(tokens, name.end + 1) ??
+    names.find(({ start }) => start === name.end + 1);
   const state = qualifier?.value.find(isState);
   if (
     !qualifier ||

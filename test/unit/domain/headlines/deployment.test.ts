@@ -77,3 +77,20 @@ describe('deployment', () => {
     expect(analyzeTitle('Frigate docks in Djibouti').category).toBe('conflict');
   });
 });
+
+describe('operatorCode', () => {
+  it.each([
+    ['China sends warships to Taiwan Strait', 'CN'],
+    ['US deploys destroyer to Taiwan Strait', 'US'],
+    ['Latvia welcomes Canadian tanks', 'CA'],
+    ['Troops from Kenya arrive in Haiti', 'KE'],
+    ['Somalia: Egyptian troops arrive', 'EG'],
+    ['Beijing sends frigate to Red Sea', 'CN'],
+    ['Chad confirms sending troops to Niger', 'TD'],
+    ['HMS Example docks in Singapore', 'GB'],
+    ['NATO sends jets to Estonia', 'NATO'],
+    ['Bombers fly over Finland', null],
+  ])('of "%s" is %s', (title, operatorCode) => {
+    expect(analyzeTitle(title).deployment).toMatchObject({ operatorCode });
+  });
+});

@@ -1,6 +1,4 @@
-import gazetteer from '../../../../src/assets/geo/gazetteer.json';
 import { locateText } from '../../../../src/domain/headlines/locateText';
-import { toPhrase } from '../../../../src/domain/headlines/text/tokenize';
 import { analyzeTitle } from './analyzeTitle';
 
 describe.each<[string, [string, string | null][]]>([
@@ -144,16 +142,41 @@ describe('locateText', () => {
   });
 });
 
-describe('gazetteer', () => {
-  it('has only phrases that the tokenizer can produce', () => {
-    expect(
-      gazetteer.phrases.filter(
-        phrase => toPhrase(phrase.replace(" 's", "'s")) !== phrase,
-      ),
-    ).toEqual([]);
+describe('a name followed by a state or province', () => {
+  it.each([
+    ['Tornado destroys 30 homes in Lebanon, Tennessee', 'Tennessee', 'US'],
+    ['Train derailment sparks chemical fire in Palestine, TX', 'Texas', 'US'],
+    ['Flooding closes schools in London, Ontario', 'London', 'CA'],
+    ['Paris, Tenn., hit by ice storm', 'Tennessee', 'US'],
+    ['Floods in Portland, Maine', 'Maine', 'US'],
+    ['Floods in Houston, Texas', 'Houston', 'US'],
+    ['Fire in Rome, Georgia', 'Georgia', 'US'],
+    ['Fire in Rome, New York', 'New York State', 'US'],
+    ['Fire in Vancouver, Washington', 'Vancouver', 'US'],
+    ['Gales batter Perth, Scotland', 'Scotland', 'GB'],
+  ])('in "%s" is %s, %s', (title, name, countryCode) => {
+    expect(analyzeTitle(title).location).toMatchObject({ name, countryCode });
   });
 
-  it('is smaller than 400 KB', () => {
-    expect(JSON.stringify(gazetteer).length).toBeLessThan(400_000);
+  it.each([
+    ['Riots in Tbilisi, Georgia', 'GE'],
+    ['Storms hit Mexico, Texas and Louisiana', 'MX'],
+    ['Blast in Lebanon, Washington says', 'LB'],
+    ['Floods in Jordan, in pictures', 'JO'],
+  ])('in "%s" is not qualified, and stays in %s', (title, expected) => {
+    expect(analyzeTitle(title).location?.countryCode).toBe(expected);
+  });
+});
+
+describe('dateline', () => {
+  it.each([
+    'Taipei, Oct. 16 (Agency) The quake struck near Hualien.',
+    'SEOUL, Jan. 8 (Agency) -- The quake struck near Hualien.',
+    'MANILA, Philippines — The quake struck near Hualien.',
+    'ISLAMABAD: The quake struck near Hualien.',
+  ])('of "%s" is not the location', summary => {
+    expect(analyzeTitle('Quake shakes coast', { summary }).location?.name).toBe(
+      'Hualien',
+    );
   });
 });

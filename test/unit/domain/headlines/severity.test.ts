@@ -46,6 +46,44 @@ describe.each<[string, [string, number][]]>([
     ],
   ],
   [
+    'a fresh death count beside a cue',
+    [
+      ['Mother and her children among 30 killed in Gaza air strike', 5],
+      ['Earthquake death toll in Iran surpasses 200', 5],
+      ['Air strike on funeral kills 30', 5],
+      ['Experts say landslide killed 40', 5],
+      ['Air strikes kill 1,200 in Lebanon', 5],
+      ['Nuclear strike kills thousands in Kyiv', 5],
+    ],
+  ],
+  [
+    'negated and denied deaths',
+    [
+      ['Nobody killed as rocket hits empty warehouse in Haifa', 3],
+      ['No deaths or injuries after earthquake shakes Crete', 3],
+      ['No one was hurt or killed in drone attack on Odesa', 3],
+      ['Zero fatalities reported as tornado hits Ohio', 3],
+      ['Missile hits Haifa without causing deaths', 3],
+      ['Rocket hits Haifa but kills no one', 3],
+      ['Rocket hits Haifa, killing nobody', 3],
+      ['Commander was not killed in ambush, army says', 3],
+      ['Army denies that 40 soldiers were killed in Borno ambush', 2],
+      ['Army rejects claim that ambush killed 40 soldiers', 2],
+      ['Report of 40 dead in air strike is false', 2],
+    ],
+  ],
+  [
+    'unexplained explosions',
+    [
+      ['Four explosions heard near Erbil airport, cause unknown', 3],
+      ['Loud blasts reported across Isfahan, residents say', 3],
+      ['Series of blasts shakes Kabul overnight', 3],
+      ['Explosion reported near Doha', 3],
+      ['Residents hear loud bangs over Tabriz', 3],
+      ['Mystery blast rattles windows in Baku', 3],
+    ],
+  ],
+  [
     'incidents without deaths',
     [
       ['Drone strike damages bridge', 3],
@@ -124,4 +162,10 @@ describe('queriedTone', () => {
         .severity,
     ).toBe(2);
   });
+});
+
+it('keeps the severity of a death count whatever the queried tone', () => {
+  expect(
+    analyzeTitle('Air strike kills 40', { queriedTone: -3 }).severity,
+  ).toBe(5);
 });

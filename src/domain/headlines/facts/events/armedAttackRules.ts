@@ -53,8 +53,8 @@ export const ARMED_ATTACK_RULES: readonly EventRule[] = [
       defineStatement(
         'Explosion heard in Erbil',
         0,
-        'explosion/blast/gunfire',
-        'heard',
+        'explosion/blast/gunfire/bangs',
+        'heard, reported, rocks, shakes, rattles',
       ),
       defineStatement(
         'Scientist assassinated in Tehran',
@@ -68,6 +68,12 @@ export const ARMED_ATTACK_RULES: readonly EventRule[] = [
         `
           shot dead, gunned down, shot and killed/stabbed, stabbed to death, dies after shot/stabbed
         `,
+      ),
+      defineStatement(
+        'Residents hear loud bangs over Tabriz',
+        1,
+        'hear, heard, report, mystery, mysterious, unexplained',
+        'explosion+, blast+, bangs',
       ),
     ],
     excludes:

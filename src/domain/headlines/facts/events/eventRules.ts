@@ -48,6 +48,6 @@ export const EVENT_RULES: readonly EventRule[] = [
 /** Excludes every event type. */
 export const FICTION_TERMS: TermList = `
   drill+, exercise+, war game+, wargame+, simulate*, simulation+, mock, rehearsal+, scenario+, prank
-  joke+, satire, movie+, film, documentary, drama, novel, book, video game+, museum, exhibition
-  reenactment, conspiracy, declassified, archaeologists, ancient, century, medieval
+  joke+, satire, movie+, film, documentary, drama, novel, video game+, reenactment, declassified
+  conspiracy theory, archaeologists, medieval
 `;

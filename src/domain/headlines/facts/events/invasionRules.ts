@@ -94,7 +94,7 @@ export const INVASION_RULES: readonly EventRule[] = [
       defineStatement(
         'Georgia under full-scale attack',
         1,
-        `${COUNTRY}`,
+        COUNTRY,
         'under full/all/massive',
         'attack, assault',
       ),

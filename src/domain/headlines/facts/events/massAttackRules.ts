@@ -7,7 +7,7 @@ const VENUE = `
   hotel+, mall, shopping centre/center, school, university, college, campus, church, mosque
   synagogue, temple, concert, theatre, theater, stadium, festival, airport, nightclub, hospital
   market, resort, parliament, embassy, crowd+, worshippers, tourists, parade, train, restaurant
-  cafe, trains, metro, subway, beach, wedding, shrine, rally
+  cafe, trains, metro, subway, beach, museum, wedding, shrine, rally
 `;
 
 export const MASS_ATTACK_RULES: readonly EventRule[] = [
@@ -32,7 +32,7 @@ export const MASS_ATTACK_RULES: readonly EventRule[] = [
         'Gang takes dozens hostage',
         2,
         `${TAKE}/hold+/holding/seize*`,
-        MANY,
+        `${MANY}/tourists/students/children/passengers/worshippers/guests`,
         'hostage+',
       ),
       defineStatement(

@@ -138,7 +138,7 @@ export const OUTAGE_RULES: readonly EventRule[] = [
         'Power fails across Brazil',
         `
           ${POWER_FAILURE}, power/electricity fails/out/lost/cut, grid shuts/down/breakdown
-          lights go/went out
+          lights out, lights go/went out
         `,
         WHOLE_COUNTRY,
       ),

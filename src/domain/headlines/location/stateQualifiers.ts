@@ -1,7 +1,7 @@
 import type { TermList } from '../text/termList';
 
-/** Postal and press abbreviations, by gazetteer name. */
-export const STATE_ABBREVIATIONS: Record<string, TermList> = {
+/** What means a state only after a comma: an abbreviation, or the name of a city. Keyed by gazetteer name. */
+export const STATE_QUALIFIERS: Record<string, TermList> = {
   Alabama: 'al, ala',
   Alaska: 'ak',
   Arizona: 'az, ariz',
@@ -49,15 +49,15 @@ export const STATE_ABBREVIATIONS: Record<string, TermList> = {
   'West Virginia': 'wv',
   Wisconsin: 'wi, wis',
   Wyoming: 'wy, wyo',
-  'New York State': 'ny',
-  'Washington State': 'wa, wash',
+  'New York State': 'ny, new york',
+  'Washington State': 'wa, wash, washington',
   Alberta: 'ab, alta',
   'British Columbia': 'bc',
   Manitoba: 'mb',
   'New Brunswick': 'nb',
   'Nova Scotia': 'ns',
   Ontario: 'on, ont',
-  'Quebec Province': 'qc, que',
+  'Quebec Province': 'qc, que, quebec',
   Saskatchewan: 'sk, sask',
   'New South Wales': 'nsw',
   Queensland: 'qld',

@@ -1,5 +1,39 @@
+import { expect } from '@playwright/test';
 import { swipeLeft } from '../e2e/preview';
 import type { Driver, Flow } from './createDriver';
+
+const screenshotFolds = async (app: Driver) => {
+  await app.openTab('Feed');
+  await app.takeTallScreenshot('feed-folded', 3000);
+  const collapsedRow = app.page
+    .getByRole('button', { expanded: false })
+    .first();
+  await app.page.getByTestId('feed-list').hover();
+  await expect(async () => {
+    await app.page.mouse.wheel(0, 300);
+    await collapsedRow.click({ timeout: 500 });
+  }).toPass({ intervals: [0] });
+  await app.page.mouse.wheel(0, 200);
+  await app.takeScreenshot('feed-expanded');
+};
+
+const screenshotSearch = async (app: Driver) => {
+  await app.openTab('Feed');
+  await app.page.getByRole('searchbox').click();
+  await app.takeScreenshot('search-hint');
+  await app.fillField('feed.search.label', 'sud');
+  await app.takeScreenshot('search-suggestions');
+  await app.pressLabel(app.t('feed.search.suggestion', { name: 'Sudan' }));
+  await app.takeScreenshot('search-country');
+  await app.fillField('feed.search.label', 'Andorra');
+  await app.takeScreenshot('search-country-no-match');
+  await app.pressKey('feed.search.clear');
+  await app.pressKey('feed.filters.region');
+  await app.fillField('feed.filters.findCountry', 'central african');
+  await app.takeScreenshot('region-dialog-countries');
+  await app.page.getByRole('radio').first().click();
+  await app.takeScreenshot('feed-country-filter');
+};
 
 const screenshotFeed = async (app: Driver) => {
   await app.openTab('Feed');
@@ -63,5 +97,7 @@ const screenshotBookmarks = async (app: Driver) => {
 
 export const FEED_FLOWS: Flow[] = [
   ['feed', screenshotFeed, ['default']],
+  ['feed folds', screenshotFolds, ['default']],
+  ['feed search', screenshotSearch, ['default']],
   ['bookmarks', screenshotBookmarks, ['default']],
 ];

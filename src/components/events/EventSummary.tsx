@@ -6,9 +6,10 @@ import { spacing } from '../../theme/metrics';
 import type { WorldEvent } from '../../types/event.types';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
-import { useIsCompactLayout } from '../common/useIsCompactLayout';
 import { CategoryTile } from './CategoryTile';
 import { EventMetadata } from './EventMetadata';
+
+const MAX_TITLE_LINE_COUNT = 7;
 
 export interface EventSummaryProps extends RowFacts {
   event: WorldEvent;
@@ -25,7 +26,6 @@ export interface EventSummaryProps extends RowFacts {
 export const EventSummary = (props: EventSummaryProps) => {
   const { event, ageLabel, overline, leading, leadingLabel, onPress } = props;
   const { formatEventTitle, formatRowLabels } = useFormatters();
-  const isCompact = useIsCompactLayout();
   const { category, severity } = event;
   const title = formatEventTitle(event);
   const { location, attribution, staleLabel, accessibilityLabels } =
@@ -55,7 +55,7 @@ export const EventSummary = (props: EventSummaryProps) => {
       )}
       {leading ?? <CategoryTile category={category} severity={severity} />}
       <View style={styles.content}>
-        <AppText variant="headline" numberOfLines={isCompact ? 7 : 4}>
+        <AppText variant="headline" numberOfLines={MAX_TITLE_LINE_COUNT}>
           {title}
         </AppText>
         <EventMetadata

@@ -1,16 +1,16 @@
-import type { Dependencies } from '../../types/dependencies.types';
 import type { WorldEvent } from '../../types/event.types';
 import { createQueryMatcher } from './searchEvents';
+
+// React Native provides this monotonic clock, but its types do not declare it.
+declare const performance: { now(): number };
 
 const BATCH_SIZE = 200;
 /** On Android a yield lasts until the next frame, so the search does not yield after every batch. */
 const MAX_TASK_DURATION_MS = 8;
 
-interface BatchOptions extends Pick<
-  Dependencies,
-  'clock' | 'yieldToEventLoop'
-> {
+interface BatchOptions {
   signal: AbortSignal;
+  yieldToEventLoop(): Promise<void>;
 }
 
 /**
@@ -20,12 +20,12 @@ interface BatchOptions extends Pick<
 export const searchInBatches = async (
   events: WorldEvent[],
   query: string,
-  { signal, clock, yieldToEventLoop }: BatchOptions,
+  { signal, yieldToEventLoop }: BatchOptions,
 ): Promise<WorldEvent[]> => {
   if (query.trim() === '') {
     return events;
   }
-  let taskStartedAt = clock.getNow();
+  let taskStartedAt = performance.now();
   const matchesQuery = createQueryMatcher(query);
   const matches: WorldEvent[] = [];
   for (
@@ -36,9 +36,9 @@ export const searchInBatches = async (
     matches.push(
       ...events.slice(index, index + BATCH_SIZE).filter(matchesQuery),
     );
-    if (clock.getNow() - taskStartedAt >= MAX_TASK_DURATION_MS) {
+    if (performance.now() - taskStartedAt >= MAX_TASK_DURATION_MS) {
       await yieldToEventLoop();
-      taskStartedAt = clock.getNow();
+      taskStartedAt = performance.now();
     }
   }
   return matches;

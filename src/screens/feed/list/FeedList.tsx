@@ -43,10 +43,13 @@ const ListFooter = ({ storyCount }: { storyCount: number }) => {
 };
 
 const ResultList = memo(({ results }: { results: FeedResults }) => {
+  const { t } = useTranslation();
   const { toggleFold, ...feed } = useFeedList(results);
+  const newLabel = t('feed.row.new');
   const renderItem = useCallback(
-    ({ item }: { item: FeedRow }) => renderFeedRow(item, toggleFold),
-    [toggleFold],
+    ({ item }: { item: FeedRow }) =>
+      renderFeedRow(item, { newLabel, onToggleFold: toggleFold }),
+    [newLabel, toggleFold],
   );
   const hasFooter = feed.storyCount > 0 && !feed.hasNextPage;
 

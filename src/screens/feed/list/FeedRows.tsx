@@ -47,11 +47,20 @@ const VisitRow = memo(({ endedAt }: RowProps<'visit'>) => {
   return <VisitDivider label={useTimeLabel(endedAt, formatLabel)} />;
 });
 
-type StoryCardProps = RowProps<'story'> & { onToggleFold(key: string): void };
+/** Shared by all rows, so that no story needs a translation hook of its own. */
+interface RowContext {
+  newLabel: string;
+  onToggleFold(foldKey: string): void;
+}
 
 const StoryCard = memo(
-  ({ event, fold, isNested, onToggleFold }: StoryCardProps) => {
-    const { t } = useTranslation();
+  ({
+    event,
+    fold,
+    isNested,
+    newLabel,
+    onToggleFold,
+  }: RowProps<'story'> & RowContext) => {
     // The whole story, so that its publisher count does not depend on the filters.
     const story = useAppSelector(state =>
       selectStoryById(state, event.storyId),
@@ -63,7 +72,7 @@ const StoryCard = memo(
           story={story ?? createStory([event])}
           event={event}
           attributionStyle="domain"
-          overline={isNew ? t('feed.row.new') : undefined}
+          overline={isNew ? newLabel : undefined}
         />
         {fold && (
           <>
@@ -77,10 +86,7 @@ const StoryCard = memo(
 );
 
 /** Passes each field on its own, so that a rebuilt row with equal fields is not rendered again. */
-export const renderFeedRow = (
-  row: FeedRow,
-  onToggleFold: (key: string) => void,
-) => {
+export const renderFeedRow = (row: FeedRow, context: RowContext) => {
   switch (row.type) {
     case 'day':
       return <DayRow startTime={row.startTime} storyCount={row.storyCount} />;
@@ -92,10 +98,12 @@ export const renderFeedRow = (
           event={row.event}
           fold={row.fold}
           isNested={row.isNested}
-          onToggleFold={onToggleFold}
+          {...context}
         />
       );
     case 'earthquakes':
-      return <EarthquakeFoldCard fold={row.fold} onToggle={onToggleFold} />;
+      return (
+        <EarthquakeFoldCard fold={row.fold} onToggle={context.onToggleFold} />
+      );
   }
 };

@@ -15,7 +15,7 @@ import type { FeedResults } from '../../../types/feed.types';
  * previous results stay until it ends. Null before the first results.
  */
 export const useFeedResults = (): FeedResults | null => {
-  const { clock, yieldToEventLoop } = useDependencies();
+  const { yieldToEventLoop } = useDependencies();
   const filters = useAppSelector(selectFeedFilters);
   const candidates = useAppSelector(selectSearchCandidates);
   const candidateStories = useAppSelector(selectCandidateStories);
@@ -30,7 +30,6 @@ export const useFeedResults = (): FeedResults | null => {
       await yieldToEventLoop();
       const events = await searchInBatches(candidates, filters.query, {
         signal,
-        clock,
         yieldToEventLoop,
       });
       const stories =
@@ -43,7 +42,7 @@ export const useFeedResults = (): FeedResults | null => {
 
     updateResults();
     return () => controller.abort();
-  }, [filters, candidates, candidateStories, clock, yieldToEventLoop]);
+  }, [filters, candidates, candidateStories, yieldToEventLoop]);
 
   return results;
 };

@@ -5,12 +5,12 @@ const EVENTS = Array.from({ length: 1000 }, (_, index) =>
   buildEvent({ title: index % 2 === 0 ? 'Dam bursts' : 'Port closed' }),
 );
 
-/** The clock advances by `stepMs` on each reading. */
+/** Makes `performance.now` advance by `stepMs` on each reading. */
 const createOptions = (stepMs: number, controller = new AbortController()) => {
   let now = 0;
+  jest.spyOn(performance, 'now').mockImplementation(() => (now += stepMs));
   return {
     signal: controller.signal,
-    clock: { getNow: () => (now += stepMs) },
     yieldToEventLoop: jest.fn(async () => {}),
   };
 };

@@ -11,6 +11,9 @@ import type { MapViewProps } from '../src/types/mapView.types';
 import { createTestDependencies, storeEvents } from './createTestDependencies';
 import { advanceTime, pressButton, pressByRole, renderTab } from './renderApp';
 
+const FRAME_DURATION_MS = 16;
+const SETTLE_FRAME_COUNT = 4;
+
 /** A fake source reads its response on each request, so a test can change it. */
 export type FakeMapResponse = NonNullable<
   Parameters<typeof createFakeMapSource>[1]
@@ -27,9 +30,16 @@ export const createMapDependencies = (
     ...overrides,
   });
 
+/** The map, its names and each batch of markers render in frames of their own. */
+const advanceFrames = () => {
+  for (let frameIndex = 0; frameIndex < SETTLE_FRAME_COUNT; frameIndex++) {
+    act(() => jest.advanceTimersByTime(FRAME_DURATION_MS));
+  }
+};
+
 export const renderMap = async (dependencies: Dependencies) => {
   await renderTab(dependencies, 'Map');
-  await advanceTime(0);
+  advanceFrames();
 };
 
 export const renderEventMap = async (
@@ -42,8 +52,10 @@ export const renderEventMap = async (
 };
 
 /** Returns the props that the Map screen last passed to its map. */
-export const getMapProps = (): MapViewProps =>
-  screen.UNSAFE_getByType(BaseMap).props;
+export const getMapProps = (): MapViewProps => {
+  advanceFrames();
+  return screen.UNSAFE_getByType(BaseMap).props;
+};
 
 export const pressMap = async (position: Position) => {
   await act(async () => getMapProps().onMapPress(projectPosition(position)));
@@ -53,13 +65,16 @@ export const pressMap = async (position: Position) => {
 export const isPositionInView = (position: Position) =>
   isPointInBox(projectPosition(position), getViewBox(getMapProps().viewport));
 
-export const getMarkerLabels = (): string[] =>
-  screen
+/** Waits for the markers to render. */
+export const getMarkerLabels = (): string[] => {
+  advanceFrames();
+  return screen
     .queryAllByLabelText(
       /^(Reported incidents|Military bases|Earthquakes|Wildfires|Cyber threats|Internet outages): /,
     )
     .map(marker => marker.props.accessibilityLabel)
     .sort();
+};
 
 /** Also emits the layout events without which a sheet cannot open or close. */
 export const openLayerSheet = async () => {

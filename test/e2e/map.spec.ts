@@ -68,6 +68,28 @@ test('the zoom button doubles the scale', async ({ page }) => {
   await expectScaleChange(page, 2, () => getButton(page, 'Zoom in').click());
 });
 
+test('four quick taps on the zoom button zoom four levels', async ({
+  page,
+}) => {
+  await getButton(page, 'Zoom in').click({ clickCount: 4, delay: 30 });
+
+  await expect(page.getByRole('img', { name: 'Scale: 100 km' })).toBeVisible();
+});
+
+test('an incident marker leads to its story', async ({ page }) => {
+  await getButton(page, /^Reported incidents: group.*severity 5/)
+    .first()
+    .click();
+  await page
+    .getByTestId('event-row')
+    .filter({ visible: true })
+    .and(page.getByRole('button'))
+    .first()
+    .click();
+
+  await expect(getButton(page, 'Open source')).toBeVisible();
+});
+
 test('a double tap doubles the scale', async ({ page }) => {
   const { x, y } = await getCenter(getSudanMarker(page));
 

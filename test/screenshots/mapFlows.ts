@@ -1,8 +1,38 @@
 import { DEFAULT_MAP_LAYERS } from '../../src/config/mapLayers';
 import type { Driver, Flow } from './createDriver';
 
+/** Uses the keyboard, because another marker can lie on top. */
+const activateMarker = (app: Driver, labelPattern: string) =>
+  app.page
+    .getByRole('button', { name: new RegExp(labelPattern) })
+    .first()
+    .press('Enter');
+
+const searchMap = async (app: Driver, text: string) => {
+  await app.pressKey('map.search.open');
+  await app.fillField('map.search.placeholder', text);
+};
+
+const screenshotIncidents = async (app: Driver) => {
+  await app.openTab('Map');
+  await activateMarker(app, app.t('map.marker.topSeverity', { severity: 5 }));
+  await app.takeScreenshot('map-incident-sheet');
+  await searchMap(app, '');
+  await app.takeScreenshot('map-search-initial');
+  await searchMap(app, 'Qqqq');
+  await app.takeScreenshot('map-search-no-match');
+  await searchMap(app, 'Uk');
+  await app.takeScreenshot('map-search-results');
+  await app.pressLabel(/^Ukraine/);
+  await app.takeScreenshot('map-country');
+  await searchMap(app, 'Lhasa');
+  await app.pressLabel(/^Lhasa/);
+  await app.takeScreenshot('map-city-without-reports');
+};
+
 const screenshotMap = async (app: Driver) => {
   await app.openTab('Map');
+  await app.takeScreenshot('map');
   await app.pressKey('map.layers.title');
   for (const layer of ['bases', 'pipelines', 'cyber']) {
     await app.pressKey(`common.layers.${layer}`, 'switch');
@@ -11,7 +41,7 @@ const screenshotMap = async (app: Driver) => {
   await app.pressKey('common.close');
   await app.takeScreenshot('map-all-layers');
   // Outages are a country apart, so they form no cluster at any screen width.
-  await app.pressKey('common.layers.outages');
+  await activateMarker(app, `^${app.t('common.layers.outages')}`);
   await app.takeScreenshot('map-marker-card');
   await app.pressKey('map.viewDetails');
   await app.takeScreenshot('feature-detail');
@@ -66,7 +96,14 @@ const screenshotTileFailure = async (app: Driver) => {
   await app.takeScreenshot('map-base-unavailable');
 };
 
+const screenshotNotice = async (app: Driver, scenario: string) => {
+  await app.openTab('Map');
+  await app.takeScreenshot(`map-${scenario}`);
+};
+
 export const MAP_FLOWS: Flow[] = [
+  ['map incidents', screenshotIncidents, ['default']],
+  ['map notice', screenshotNotice, ['stale', 'failing', 'slow', 'offline']],
   ['map', screenshotMap, ['default']],
   ['features', screenshotFeatures, ['default']],
   ['failed layers', screenshotFailedLayers, ['degraded']],

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
@@ -17,36 +18,36 @@ interface LayersButtonProps {
   onPress(): void;
 }
 
-export const LayersButton = ({
-  activeLayerCount,
-  warning,
-  onPress,
-}: LayersButtonProps) => {
-  const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  return (
-    <FloatingPanel>
-      <Touchable
-        aria-label={t(
-          warning ? `map.layers.buttonWarning.${warning}` : 'map.layers.button',
-          { value: activeLayerCount },
-        )}
-        onPress={onPress}
-        style={styles.button}
-      >
-        <Icon name="layers-outline" color="text" />
-        {width / fontScale >= MIN_WIDTH_FOR_TITLE && (
-          <AppText variant="secondary" weight="semiBold">
-            {t('map.layers.title')}
-          </AppText>
-        )}
-        {warning && (
-          <Icon name={LAYER_WARNING_ICONS[warning]} size={18} color="amber" />
-        )}
-      </Touchable>
-    </FloatingPanel>
-  );
-};
+export const LayersButton = memo(
+  ({ activeLayerCount, warning, onPress }: LayersButtonProps) => {
+    const { t } = useTranslation();
+    const { width, fontScale } = useWindowDimensions();
+    return (
+      <FloatingPanel>
+        <Touchable
+          aria-label={t(
+            warning
+              ? `map.layers.buttonWarning.${warning}`
+              : 'map.layers.button',
+            { value: activeLayerCount },
+          )}
+          onPress={onPress}
+          style={styles.button}
+        >
+          <Icon name="layers-outline" color="text" />
+          {width / fontScale >= MIN_WIDTH_FOR_TITLE && (
+            <AppText variant="secondary" weight="semiBold">
+              {t('map.layers.title')}
+            </AppText>
+          )}
+          {warning && (
+            <Icon name={LAYER_WARNING_ICONS[warning]} size={18} color="amber" />
+          )}
+        </Touchable>
+      </FloatingPanel>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   button: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/metrics';
@@ -8,50 +9,49 @@ import { FloatingPanel } from './FloatingPanel';
 const ICON_SIZE = 22;
 
 interface MapButtonsProps {
-  canZoom(zoomDelta: number): boolean;
+  canZoomIn: boolean;
+  canZoomOut: boolean;
   onZoom(zoomDelta: number): void;
   onShowList(): void;
 }
 
 /** The alternatives to pinching the map and to tapping a shape. */
-export const MapButtons = ({
-  canZoom,
-  onZoom,
-  onShowList,
-}: MapButtonsProps) => {
-  const { t } = useTranslation();
-  return (
-    <View style={styles.column}>
-      <FloatingPanel>
-        <IconButton
-          icon="plus"
-          size={ICON_SIZE}
-          label={t('map.zoomIn')}
-          isDisabled={!canZoom(1)}
-          isRepeatable
-          onPress={() => onZoom(1)}
-        />
-        <Divider />
-        <IconButton
-          icon="minus"
-          size={ICON_SIZE}
-          label={t('map.zoomOut')}
-          isDisabled={!canZoom(-1)}
-          isRepeatable
-          onPress={() => onZoom(-1)}
-        />
-      </FloatingPanel>
-      <FloatingPanel>
-        <IconButton
-          icon="format-list-bulleted"
-          size={ICON_SIZE}
-          label={t('map.listInView')}
-          onPress={onShowList}
-        />
-      </FloatingPanel>
-    </View>
-  );
-};
+export const MapButtons = memo(
+  ({ canZoomIn, canZoomOut, onZoom, onShowList }: MapButtonsProps) => {
+    const { t } = useTranslation();
+    return (
+      <View style={styles.column}>
+        <FloatingPanel>
+          <IconButton
+            icon="plus"
+            size={ICON_SIZE}
+            label={t('map.zoomIn')}
+            isDisabled={!canZoomIn}
+            isRepeatable
+            onPress={() => onZoom(1)}
+          />
+          <Divider />
+          <IconButton
+            icon="minus"
+            size={ICON_SIZE}
+            label={t('map.zoomOut')}
+            isDisabled={!canZoomOut}
+            isRepeatable
+            onPress={() => onZoom(-1)}
+          />
+        </FloatingPanel>
+        <FloatingPanel>
+          <IconButton
+            icon="format-list-bulleted"
+            size={ICON_SIZE}
+            label={t('map.listInView')}
+            onPress={onShowList}
+          />
+        </FloatingPanel>
+      </View>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   column: { marginLeft: 'auto', gap: spacing.sm },

@@ -23,7 +23,7 @@ const getFrame = ({ kind, box }: MapLabel) => {
     : { top: box.minY, left: box.minX - EXTRA_WIDTH_PX / 2, width };
 };
 
-interface MapLabelsProps {
+export interface MapLabelsProps {
   viewport: Viewport;
   markers: readonly MapMarker[];
   colors: BaseMapColors;

@@ -10,12 +10,12 @@ import type { LocationRef } from '../../types/location.types';
 import type { MapFeature } from '../../types/map.types';
 import type { Viewport } from '../../types/mapView.types';
 import { groupBy } from '../../utils/collections';
-import { DeferredContent } from './DeferredContent';
 import { containsFeature, getZIndex } from './layout/markers';
 import { MapDrawing } from './MapDrawing';
 import { MapLabels } from './MapLabels';
 import { MarkerSymbol } from './MarkerSymbol';
 import { useLayoutSize } from './useLayoutSize';
+import { useNextFrameValue } from './useNextFrameValue';
 import { useOverlays } from './useOverlays';
 
 interface ContentProps {
@@ -96,6 +96,7 @@ export const MiniMap = ({
     size: { width },
     handleLayout,
   } = useLayoutSize();
+  const isScreenVisible = useNextFrameValue(true, false);
 
   const viewport = useMemo(() => {
     const size = { width, height };
@@ -111,9 +112,9 @@ export const MiniMap = ({
       onLayout={handleLayout}
       style={[styles.map, { height, backgroundColor: land }]}
     >
-      <DeferredContent>
+      {isScreenVisible && (
         <MiniMapContent {...contentProps} viewport={viewport} />
-      </DeferredContent>
+      )}
     </View>
   );
 };

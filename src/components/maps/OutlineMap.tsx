@@ -1,4 +1,10 @@
-import { useCallback, useEffect, useImperativeHandle, useMemo } from 'react';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnUI } from 'react-native-worklets';
@@ -8,17 +14,29 @@ import { wrapX } from '../../domain/map/projection';
 import { getBaseMapColors } from '../../theme/mapColors';
 import type { MapMarker, MapViewProps } from '../../types/mapView.types';
 import { CameraLayer, ViewportFrame } from './CameraLayer';
-import { containsFeature } from './layout/markers';
 import { MapDrawing } from './MapDrawing';
-import { MapLabels } from './MapLabels';
-import { OutlineMarker } from './OutlineMarker';
+import { MapLabels, type MapLabelsProps } from './MapLabels';
+import { OutlineMarkers } from './OutlineMarkers';
 import { useBackdropViewport } from './useBackdropViewport';
 import { useCameraGestures } from './useCameraGestures';
+import { useNextFrameValue } from './useNextFrameValue';
 
 // Android renders each SVG into a bitmap of its full size. So the sharp drawing
 // has only a small margin, and a magnified backdrop covers longer gestures.
 const OVERSCAN_PX = 96;
 const BACKDROP_BORDER_WIDTH_PX = 0.14;
+
+/** The names follow the drawing one frame later. Meanwhile the previous ones stay in position. */
+const DelayedLabels = memo((props: MapLabelsProps) => {
+  const labelProps = useNextFrameValue<MapLabelsProps | null>(props, null);
+  return (
+    labelProps && (
+      <ViewportFrame viewport={labelProps.viewport}>
+        <MapLabels {...labelProps} />
+      </ViewportFrame>
+    )
+  );
+});
 
 interface OutlineMapProps extends MapViewProps {
   /** Marks the map as the substitute for tiles that failed. */
@@ -100,27 +118,22 @@ export const OutlineMap = ({
                   selectedLocation={selectedLocation}
                 />
               </ViewportFrame>
-              <ViewportFrame viewport={viewport}>
-                <MapLabels
-                  viewport={viewport}
-                  markers={overlays.markers}
-                  colors={colors}
-                />
-              </ViewportFrame>
+              <DelayedLabels
+                viewport={viewport}
+                markers={overlays.markers}
+                colors={colors}
+              />
             </CameraLayer>
           </View>
         </GestureDetector>
-        {overlays.markers.map(marker => (
-          <OutlineMarker
-            key={marker.lead.id}
-            marker={marker}
-            camera={camera}
-            width={viewport.width}
-            height={viewport.height}
-            isSelected={containsFeature(marker, selectedFeatureId)}
-            onPress={handleMarkerPress}
-          />
-        ))}
+        <OutlineMarkers
+          markers={overlays.markers}
+          selectedFeatureId={selectedFeatureId}
+          camera={camera}
+          width={viewport.width}
+          height={viewport.height}
+          onPress={handleMarkerPress}
+        />
       </View>
     </GestureDetector>
   );

@@ -2,7 +2,7 @@ import { memo, useEffect, useRef, type ComponentRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Marker } from 'react-native-maps';
 import type { MapMarker } from '../../types/mapView.types';
-import { areMarkerPropsEqual, getZIndex } from './layout/markers';
+import { areMarkersEqual, getZIndex } from './layout/markers';
 import { MarkerSymbol, SELECTED_HALO_WIDTH } from './MarkerSymbol';
 import { toLatLng } from './tileRegion';
 import { useMarkerLabel } from './useMarkerLabel';
@@ -77,7 +77,10 @@ const GoogleMarker = ({ marker, isSelected, onPress }: TileMarkerProps) => {
  */
 export const TileMarker = memo(
   Platform.OS === 'ios' ? AppleMarker : GoogleMarker,
-  areMarkerPropsEqual,
+  (a, b) =>
+    a.isSelected === b.isSelected &&
+    a.onPress === b.onPress &&
+    areMarkersEqual(a.marker, b.marker),
 );
 
 const styles = StyleSheet.create({

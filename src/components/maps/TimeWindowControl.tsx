@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TIME_WINDOWS } from '../../config/events';
@@ -10,25 +11,24 @@ interface TimeWindowControlProps {
   onSelect(timeWindow: TimeWindow): void;
 }
 
-export const TimeWindowControl = ({
-  timeWindow,
-  onSelect,
-}: TimeWindowControlProps) => {
-  const { t } = useTranslation();
-  return (
-    <FloatingPanel>
-      <SegmentedControl
-        label={t('map.timeWindow')}
-        options={TIME_WINDOWS.map(value => ({
-          value,
-          label: t(`common.windows.${value}`),
-        }))}
-        selectedValue={timeWindow}
-        onSelect={onSelect}
-        style={styles.track}
-      />
-    </FloatingPanel>
-  );
-};
+export const TimeWindowControl = memo(
+  ({ timeWindow, onSelect }: TimeWindowControlProps) => {
+    const { t } = useTranslation();
+    return (
+      <FloatingPanel>
+        <SegmentedControl
+          label={t('map.timeWindow')}
+          options={TIME_WINDOWS.map(value => ({
+            value,
+            label: t(`common.windows.${value}`),
+          }))}
+          selectedValue={timeWindow}
+          onSelect={onSelect}
+          style={styles.track}
+        />
+      </FloatingPanel>
+    );
+  },
+);
 
 const styles = StyleSheet.create({ track: { backgroundColor: 'transparent' } });

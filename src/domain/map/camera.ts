@@ -17,7 +17,7 @@ const MIN_Y = 0.08;
 const MAX_Y = 0.75;
 const REVEAL_MARGIN_PX = 48;
 
-export const clampZoom = (zoom: number, width: number): number => {
+const clampZoom = (zoom: number, width: number): number => {
   'worklet';
   return clampNumber(zoom, computeZoom(1, width), MAX_ZOOM);
 };

@@ -1,5 +1,11 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BaseMap } from '../../components/maps/BaseMap';
 import { LayersButton } from '../../components/maps/LayersButton';
@@ -8,7 +14,6 @@ import { ScaleBar } from '../../components/maps/ScaleBar';
 import { TimeWindowControl } from '../../components/maps/TimeWindowControl';
 import { useOverlays } from '../../components/maps/useOverlays';
 import { getLocationBounds } from '../../domain/locations/locationBounds';
-import { canZoomCamera } from '../../domain/map/camera';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectLayerWarning } from '../../store/selectors/layerStatusSelectors';
 import { selectFeaturesByLayer } from '../../store/selectors/mapSelectors';
@@ -66,6 +71,10 @@ export const MapContent = ({
   const overlays = useOverlays(activeFeatures, viewport);
   const selection = useMapSelection(activeFeatures, overlays, view);
 
+  const openLayerSheet = useCallback(
+    () => onPanelChange('layers'),
+    [onPanelChange],
+  );
   const closePanel = () => onPanelChange(null);
 
   const showLocation = (location: LocationRef) => {
@@ -117,15 +126,14 @@ export const MapContent = ({
             <LayersButton
               activeLayerCount={activeLayers.length}
               warning={layerWarning}
-              onPress={() => onPanelChange('layers')}
+              onPress={openLayerSheet}
             />
           </View>
           <View style={styles.controlRow}>
             <ScaleBar camera={viewport} />
             <MapButtons
-              canZoom={zoomDelta =>
-                TileMap !== null || canZoomCamera(viewport, zoomDelta)
-              }
+              canZoomIn={view.canZoom(1)}
+              canZoomOut={view.canZoom(-1)}
               onZoom={view.changeZoom}
               onShowList={selection.selectView}
             />

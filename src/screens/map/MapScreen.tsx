@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/common/IconButton';
-import { DeferredContent } from '../../components/maps/DeferredContent';
 import { useLayoutSize } from '../../components/maps/useLayoutSize';
+import { useNextFrameValue } from '../../components/maps/useNextFrameValue';
 import { useAppTheme } from '../../contexts/ThemeContext';
 import { getBaseMapColors } from '../../theme/mapColors';
 import { ScreenLayout } from '../common/ScreenLayout';
@@ -14,6 +14,8 @@ export const MapScreen = () => {
   const { land } = getBaseMapColors(useAppTheme());
   const { size, handleLayout } = useLayoutSize();
   const [openPanel, setOpenPanel] = useState<MapPanel | null>(null);
+  // The tab switches at once, and the map follows.
+  const isTabVisible = useNextFrameValue(true, false);
 
   return (
     <ScreenLayout
@@ -30,13 +32,13 @@ export const MapScreen = () => {
         onLayout={handleLayout}
         style={[styles.body, { backgroundColor: land }]}
       >
-        <DeferredContent>
+        {isTabVisible && (
           <MapContent
             size={size}
             openPanel={openPanel}
             onPanelChange={setOpenPanel}
           />
-        </DeferredContent>
+        )}
       </View>
     </ScreenLayout>
   );

@@ -139,7 +139,7 @@ export const useMapSelection = (
     selectedLocation:
       selection?.kind === 'location' ? selection.location : undefined,
     isViewSelected: selection?.kind === 'view',
-    selectView: () => setSelection({ kind: 'view' }),
+    selectView: useCallback(() => setSelection({ kind: 'view' }), []),
     selectLocation: (location: LocationRef) =>
       setSelection({ kind: 'location', location }),
     clearSelection,

@@ -1,6 +1,11 @@
 import { startTransition, useCallback, useMemo, useRef, useState } from 'react';
 import { INITIAL_MAP_VIEW } from '../../config/mapLayers';
-import { clampZoom, fitBounds, panCamera } from '../../domain/map/camera';
+import {
+  canZoomCamera,
+  clampCamera,
+  fitBounds,
+  panCamera,
+} from '../../domain/map/camera';
 import { computeZoom, projectPosition } from '../../domain/map/projection';
 import type { Bounds } from '../../types/geo.types';
 import type {
@@ -14,7 +19,7 @@ import type {
 const CONTROLS_INSET_PX = 52;
 const FIT_PADDING_PX = 34;
 /** Exceeds the time in which a map animates a zoom and reports it. */
-const ZOOM_TARGET_TIMEOUT_MS = 800;
+const TARGET_TIMEOUT_MS = 600;
 
 const createInitialCamera = (width: number): Camera => {
   const { lat, lon, lonSpan } = INITIAL_MAP_VIEW;
@@ -35,33 +40,35 @@ export const useViewport = (size: Size, hasTiles: boolean) => {
     [x, y, zoom, size],
   );
 
-  // React renders a transition in slices, so the new markers delay no gesture or tap.
-  const handleCameraChange = useCallback(
-    (camera: Camera) => startTransition(() => setCamera(camera)),
-    [],
-  );
+  // `viewport` lags behind both, by a transition or by an animation.
+  const reportedCamera = useRef<Camera>(viewport);
+  const targetCamera = useRef<Camera | null>(null);
+  const targetTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  const zoomTarget = useRef<number | null>(null);
-  const zoomTargetTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const handleCameraChange = useCallback((camera: Camera) => {
+    reportedCamera.current = camera;
+    // React renders a transition in slices, so it delays no tap.
+    startTransition(() => setCamera(camera));
+  }, []);
 
   const animateCamera = useCallback((camera: Camera) => {
-    zoomTarget.current = camera.zoom;
-    clearTimeout(zoomTargetTimer.current);
-    zoomTargetTimer.current = setTimeout(() => {
-      zoomTarget.current = null;
-    }, ZOOM_TARGET_TIMEOUT_MS);
+    targetCamera.current = camera;
+    clearTimeout(targetTimer.current);
+    targetTimer.current = setTimeout(() => {
+      targetCamera.current = null;
+    }, TARGET_TIMEOUT_MS);
     mapRef.current?.animateCamera(camera);
   }, []);
 
   /** Continues from the target of a running animation, so every quick tap counts. */
-  const changeZoom = (zoomDelta: number) => {
-    const target = (zoomTarget.current ?? zoom) + zoomDelta;
-    animateCamera({
-      x,
-      y,
-      zoom: hasTiles ? target : clampZoom(target, size.width),
-    });
-  };
+  const changeZoom = useCallback(
+    (zoomDelta: number) => {
+      const camera = targetCamera.current ?? reportedCamera.current;
+      const target = { ...camera, zoom: camera.zoom + zoomDelta };
+      animateCamera(hasTiles ? target : clampCamera(target, size.width));
+    },
+    [hasTiles, size, animateCamera],
+  );
 
   /** Fits `bounds` into the part of the map that neither the controls nor a sheet of `coveredHeight` hide. */
   const showBounds = useCallback(
@@ -85,6 +92,8 @@ export const useViewport = (size: Size, hasTiles: boolean) => {
     mapRef,
     viewport,
     animateCamera,
+    canZoom: (zoomDelta: number) =>
+      hasTiles || canZoomCamera(viewport, zoomDelta),
     changeZoom,
     showBounds,
     handleCameraChange,

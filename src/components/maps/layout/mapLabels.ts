@@ -28,10 +28,10 @@ export const layOutLabels = (
     ...listCityCandidates(viewport),
   ].forEach(({ kind, text, origin, size, offsets }) => {
     const name = text.replace('\n', ' ');
-    const box =
+    const reservation =
       !labelsByName.has(name) && area.reserveBox(origin, size, offsets);
-    if (box) {
-      labelsByName.set(name, { kind, text, box });
+    if (reservation) {
+      labelsByName.set(name, { kind, text, box: reservation.box });
     }
   });
   return Array.from(labelsByName.values());

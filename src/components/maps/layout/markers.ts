@@ -14,7 +14,6 @@ import type {
   Size,
   Viewport,
 } from '../../../types/mapView.types';
-import { hasEqualFields } from '../../../utils/collections';
 import { hasEqualItems } from '../../../utils/hasEqualItems';
 import { CLUSTER_RADII_PX } from './buildOverlays';
 
@@ -71,10 +70,9 @@ export const findMarkerAt = (
 };
 
 /** Each viewport creates new marker objects, most of which equal the previous ones. */
-export const areMarkerPropsEqual = <Props extends { marker: MapMarker }>(
-  a: Props,
-  b: Props,
-): boolean =>
-  hasEqualFields({ ...a, marker: b.marker }, b) &&
-  hasEqualFields({ ...a.marker, features: b.marker.features }, b.marker) &&
-  hasEqualItems(a.marker.features, b.marker.features);
+export const areMarkersEqual = (a: MapMarker, b: MapMarker): boolean =>
+  a.lead === b.lead &&
+  a.x === b.x &&
+  a.y === b.y &&
+  a.name === b.name &&
+  hasEqualItems(a.features, b.features);

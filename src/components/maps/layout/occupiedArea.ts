@@ -1,9 +1,5 @@
-import {
-  createBox,
-  getBoxCenter,
-  intersectsBox,
-} from '../../../domain/map/geometry';
-import { toScreenPoint, toWorldPoint } from '../../../domain/map/projection';
+import { createBox, intersectsBox } from '../../../domain/map/geometry';
+import { getWorldSizePx, toScreenPoint } from '../../../domain/map/projection';
 import type {
   Box,
   MapMarker,
@@ -47,18 +43,14 @@ export const createOccupiedArea = (
     return true;
   };
 
-  /** Occupies the first free box of `size` whose center is `origin` plus one of `offsets`. */
-  const reserveBox = (
-    origin: Point,
-    size: Size,
-    offsets: readonly Point[],
-  ): Box | null => {
+  /** Occupies the first free box of `size` whose center is `origin` plus one of `offsets`, and returns both. */
+  const reserveBox = (origin: Point, size: Size, offsets: readonly Point[]) => {
     for (const offset of offsets) {
       const center = { x: origin.x + offset.x, y: origin.y + offset.y };
       const box = createBox(center, size.width, size.height);
       if (isOnScreen(box) && isFree(box)) {
         addBox(box);
-        return box;
+        return { box, offset };
       }
     }
     return null;
@@ -73,8 +65,19 @@ export const createOccupiedArea = (
       width: marker.width + MARKER_GAP_PX,
       height: marker.height + MARKER_GAP_PX,
     };
-    const box = reserveBox(toScreenPoint(marker, viewport), size, offsets);
-    return box && { ...marker, ...toWorldPoint(getBoxCenter(box), viewport) };
+    const reservation = reserveBox(
+      toScreenPoint(marker, viewport),
+      size,
+      offsets,
+    );
+    const worldSizePx = getWorldSizePx(viewport.zoom);
+    return (
+      reservation && {
+        ...marker,
+        x: marker.x + reservation.offset.x / worldSizePx,
+        y: marker.y + reservation.offset.y / worldSizePx,
+      }
+    );
   };
 
   markers.forEach(marker =>

@@ -7,8 +7,9 @@ import Animated, {
 import { toScreenPoint } from '../../domain/map/projection';
 import type { Camera, MapMarker, Size } from '../../types/mapView.types';
 import { Touchable } from '../common/Touchable';
-import { areMarkerPropsEqual, getZIndex } from './layout/markers';
+import { containsFeature, getZIndex } from './layout/markers';
 import { MarkerSymbol } from './MarkerSymbol';
+import { useBatchedMarkers } from './useBatchedMarkers';
 import { useMarkerLabel } from './useMarkerLabel';
 
 const SELECTED_Z_INDEX = 10;
@@ -25,7 +26,7 @@ interface OutlineMarkerProps extends Size {
  * map. The button is no larger than its symbol, so that it covers no neighbor;
  * the map's hit test extends it to the minimum touch size.
  */
-export const OutlineMarker = memo(
+const OutlineMarker = memo(
   ({
     marker,
     camera,
@@ -62,8 +63,29 @@ export const OutlineMarker = memo(
       </Animated.View>
     );
   },
-  areMarkerPropsEqual,
 );
+
+interface OutlineMarkersProps extends Omit<
+  OutlineMarkerProps,
+  'marker' | 'isSelected'
+> {
+  markers: readonly MapMarker[];
+  selectedFeatureId: string | null;
+}
+
+export const OutlineMarkers = ({
+  markers,
+  selectedFeatureId,
+  ...markerProps
+}: OutlineMarkersProps) =>
+  useBatchedMarkers(markers).map(marker => (
+    <OutlineMarker
+      key={marker.lead.id}
+      {...markerProps}
+      marker={marker}
+      isSelected={containsFeature(marker, selectedFeatureId)}
+    />
+  ));
 
 const styles = StyleSheet.create({
   frame: { position: 'absolute' },

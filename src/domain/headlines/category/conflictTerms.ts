@@ -126,9 +126,9 @@ export const CONFLICT_TERMS: CategoryTerms = {
     buildup, boards, boarded, cross/crosses/crossed into, bullet+, close+/closing in on, treaty
     enmity, from their homes, uproot*, defect+, encounter, neutralization, reinforcements, detonate*
     wreckage, oversees, safe passage, baltic cable+, cable damage/cut+, frontier, arson
-    targeted, negotiate, concessions, reconstruction, starvation, tents, spying, capitulation
+    negotiate, concessions, reconstruction, starvation, tents, spying, capitulation
     surrender, reprisal+, detonation, sinking, mediate*, mediation, diplomacy
-    worshippers, friday prayers, expel+, pull* out
+    worshippers, friday prayers, pull* out
   `,
   setting: `
     military, army, armies, forces, navy, naval, marines, air force, coast guard, commandos, nato

@@ -2,6 +2,7 @@ import type { Fact } from '../facts/facts.types';
 import {
   BELLIGERENT_COUNTRIES,
   MAJOR_WAR_COUNTRIES,
+  WAR_NEWS_PAIRS,
   WAR_ZONE_COUNTRIES,
 } from '../location/countryGroups';
 import type { Mention } from '../location/findMentions';
@@ -68,14 +69,29 @@ const weighCountry = (countryCode: string | null): number => {
     : 0;
 };
 
-const weighBelligerents = (mentions: readonly Mention[]): number =>
+/** A "Russian tourist" says nothing about a war. */
+const listCountryCodes = (mentions: readonly Mention[]): (string | null)[] =>
   mentions
+    .filter(
+      ({ kind, following }) =>
+        kind !== 'demonym' || following !== 'affiliation',
+    )
     .map(mention => mention.location.countryCode)
-    .reduce(
-      (sum, code, index, codes) =>
-        codes.indexOf(code) === index ? sum + weighCountry(code) : sum,
-      0,
-    );
+    .filter((code, index, codes) => codes.indexOf(code) === index);
+
+/** A country at war supports other evidence. Only some pairs are evidence by themselves. */
+const weighCountries = (
+  mentions: readonly Mention[],
+  hasOtherEvidence: boolean,
+): number => {
+  const codes = listCountryCodes(mentions);
+  if (hasOtherEvidence) {
+    return codes.reduce((sum, code) => sum + weighCountry(code), 0);
+  }
+  return WAR_NEWS_PAIRS.some(pair => pair.every(code => codes.includes(code)))
+    ? WEIGHTS.moderate + WEIGHTS.weak
+    : 0;
+};
 
 /** Sums the terms of each topic, and adds what only supports them: casualties and countries at war. */
 export const scoreTopics = (
@@ -87,9 +103,9 @@ export const scoreTopics = (
     ? WEIGHTS.moderate
     : Math.min(scores.casualty, WEIGHTS.weak);
   const countryWeight =
-    scores.conflict > 0 || (scores.conflict === 0 && casualtyWeight > 0)
-      ? weighBelligerents(mentions)
-      : 0;
+    scores.conflict < 0
+      ? 0
+      : weighCountries(mentions, scores.conflict + casualtyWeight > 0);
   // With one weak term and no country at war, deaths are a crime: "three shot and killed".
   if (countryWeight > 0 || scores.conflict > WEIGHTS.weak) {
     scores.conflict += countryWeight + casualtyWeight;

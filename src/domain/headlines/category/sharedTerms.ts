@@ -49,6 +49,7 @@ export const IDIOM_TERMS: TermList = `
   front line staff/workers/services, frontline staff/workers/services, strike+ compromise
   political attack+, battle lines, hospitality/tobacco/fashion war+, culture clash+
   strikes late/twice, rally/rallies democrats/republicans/voters, final rally
+  hippo/snake/buffalo/boar/alligator/rhino attack+
 `;
 
 /** History, sport and entertainment, which count against every category. */

@@ -90,7 +90,7 @@ export const CLAIM_RULES: readonly ClaimRule[] = [
     unquantified: 'reference',
     terms: `
       deadly, fatal, to death, no survivors, loss of life, claim* lives, wave/night/day/series of deadly
-      casualties feared/reported/confirmed
+      casualties feared/reported/confirmed, rescuers recover/find/pull bodies
       mass/many/multiple/several/heavy casualties/deaths/fatalities
       first/second/third ${DISEASE} death, toll could/may/expected/likely
     `,
@@ -107,7 +107,7 @@ export const CLAIM_RULES: readonly ClaimRule[] = [
     unquantified: 'reference',
     terms: `
       missing, unaccounted, trapped, abducted, kidnapped, swept/washed away, buried under/alive/by
-      feared trapped/buried/missing/lost/abducted/kidnapped, held/taken hostage, hostages taken
+      feared trapped/buried/missing/lost/abducted/kidnapped
     `,
   },
   {
@@ -174,10 +174,10 @@ export const CLAIM_RULES: readonly ClaimRule[] = [
       hijack*, damage, damaged, damaging, destroy, destroyed, destroying, stabbing, ram, rams, rammed
       barrage, blown/blow/blows up, push* back, overrun+, overran, infiltrate*, spotted, killings
       missile test+/launch, test fire*, airspace violation+, enter* airspace, missiles/drones slam
-      slam+ into, halt*/suspend* production/operations, siege, displace*, flee, flees, repel+, repelled, exchange*/trade* fire, heavy losses, sirens
+      slam+ into, halt*/suspend* production/operations, siege, hostage, displace*, flee, flees, repel+, repelled, exchange*/trade* fire, heavy losses, sirens
 
       protest*, protesters, demonstrators, demonstrations, demonstrate*, march*, rally*, riot*, loot*
-      erupted, storm*, tear gas, block*, blockade*, walk out, walkout, streets, gather*, disperse*
+      erupted, storm*, tear gas/gassed, block*, blockade*, walk out, walkout, streets, gather*, disperse*
       scuffles, unrest, disorder, hurl*, torch*, set/sets fire/alight, set/sets fire to, rise/rises up, rampage
       demolish*, face off, turn* violent
 

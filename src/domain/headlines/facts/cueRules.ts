@@ -113,5 +113,10 @@ export const CUE_RULES: Record<CueClass, CueRule> = {
     status: 'discussed',
     forward: { ...ALL_BUT_COUNTS, count: 'sameTitle' },
   },
+  analysisVerb: {
+    status: 'discussed',
+    forward: REFERENCES,
+    backward: { reference: 'sameClause' },
+  },
   commentary: { status: 'discussed', forward: REFERENCES },
 };

@@ -45,13 +45,14 @@ export const CUE_TERMS = {
     condemns, denounces, decry+, mourn+, honour+, honor+, remember+, commemorate+, recall+, recount+
     identify+, criticize+, criticise+, praise+, hail+, defends, justify+, apologise+, apologize+
     marks, visits, pardon*, lift+, lifted, pay+ tribute
+    police/troops/army/forces/authorities rescue+/free+
   `,
   reaction: `
     condemn, denounce, slam+, mourning, funeral+, tribute+, vigil, bury, buries, grief, grieve*, condolences, appeal*
     defend, defending, reject*, react*, respond*, in response to, discuss*, arrest*, detain*, charge*
     sentence*, jail*, convict*, indict*, plead*, court, sue*, extradite*, investigate*, sanction*
     rebuild*, visit, talks, curfew+, ban, bans, patch*, fixes, guilty, families/family demand/seek
-    families of, relatives, justice, resign*, blame*, reveal+, dismiss*, berate*, summon*, expel+, meet
+    families of, relatives, justice, resign*, blame*, dismiss*, berate*, summon*, expel+, meet
     meets, meeting, approve*, agree*, agreement, impose*, restrict+, tighten*, toughen*, seek*, order+
     unveil*, welcome*, thank*, resume*, deploy*, send*, withdraw*, cancel+, postpone+, prosecutors
     prison term+, fined, settles, dismantle*, concern*, worry*, insurance, insurers, reopen*, restore*
@@ -74,12 +75,16 @@ export const CUE_TERMS = {
     turning point, defining moment, wake up call, losing steam
     cost, costs, report blames/shows, caused by
   `,
+  analysisVerb: `
+    reveal+, highlight+, underscore+, underline+, reflect+, mirror+, revive+, overshadow+
+    lay+ bare, cast+ shadow, put+ spotlight, prompt+/renew+/fuel+ calls/debate/questions, could've
+  `,
   history: `
     laid to rest, mourned, remembered, honoured, honored, identified, named as, exhume*, acquitted
     dig/digs/digging/dug up, found guilty, convicted of/for/over, sentenced/jailed for/over
     year+/decade+/months/century ago, on this day, world war, wwii, ww2
     last spring/autumn
-    kidnapped/abducted/missing schoolchildren/children/students/pupils released/freed/rescued
+    released/freed ./after/in/by/from, rescued after week/weeks/days/months
   `,
   retrospect: 'year+/decade+/months on/later',
   elapsedTime: `
@@ -125,7 +130,7 @@ export const CUE_TERMS = {
     analysis, opinion, editorial, commentary, explainer, explained, explains, podcast, interview, essay
     review, column, newsletter, letters, debate, what to know, what it means, what we know, here 's
     lessons, in pictures/photos/maps/charts/numbers, timeline, story of, history of, human cost, expert+
-    analyst+, my, your, tips, guide, webinar, reflect+, highlight+, mirror+, haunt*, lifeline, legacy
+    analyst+, my, your, tips, guide, webinar, haunt*, lifeline, legacy
     life on/in/under/near/during/after, dilemma, study, must, should, increasingly, we, our, i, i'm
     i've, means for, bear+ brunt, divided over, ways to, warning signs, . the/inside/meet/from/yes
     she, daily/troop/combat losses, lost #1000/#100000 troops/soldiers

@@ -25,4 +25,5 @@ export const NEUTRAL_TERMS: TermList = `
   to level, attempt*/try* to seize/overthrow/topple/oust
   animals/bears/birds/cattle/dogs/elephants/fish/whales/wolves killed/dead/die/died
   kill/kills more
+  dies , /./at, death toll/count as
 `;

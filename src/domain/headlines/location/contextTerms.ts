@@ -52,6 +52,7 @@ export const FOLLOWING_TERMS = {
     journalist+, diplomat+, operative+, agent+, suspect+, pilgrims, sailor+, peacekeeper+, hiker+
     climber+, migrant+, refugee+, volunteer+, couple, engineer+, attitude, position, stance, policy
     strategy, rhetoric, narrative, behavior, behaviour, favor, favour
+    american, driver, teen, student
   `,
   aggression: `
     ${ATTACK_VERBS}, airstrike+, drone+, uav+, missile+, rocket+, bomb, shelling, bombing+
@@ -70,7 +71,7 @@ export const FOLLOWING_TERMS = {
   border: 'border, frontier',
   speech: `
     say+, said, warn+, condemn+, urge+, call+, vow+, slams, hails, denies, claims, sanctions
-    pledges, offers, backs, welcomes, rejects, demands, tells, announces, seeks, summons, intelligence, request
+    pledges, offers, backs, welcomes, rejects, demands, tells, announces, seeks, summons, intelligence, request, to, withdraws
   `,
   /** The name is the scene or the victim: "Kharkiv hit", "Kenya floods", "Poland intercepts". */
   scene: `

@@ -12,6 +12,13 @@ export const MAJOR_WAR_COUNTRIES = toCodeSet('PS SD UA YE');
 /** Other parties to a war or a military standoff. */
 export const BELLIGERENT_COUNTRIES = toCodeSet('CU ER IL KP RU SA TW VE');
 
+/** A headline that names both countries is usually about a war, even without a word of it. */
+export const WAR_NEWS_PAIRS = [
+  ['RU', 'UA'],
+  ['US', 'UA'],
+  ['SA', 'YE'],
+];
+
 /** Pairs in which one country strikes in the other, or both do, every few days. */
 const WARRING_PAIRS = toCodeSet(
   'RU-UA IL-PS IL-LB IL-SY IL-YE SA-YE US-SO TR-IQ',

@@ -23,6 +23,12 @@ const isAttribution = (mention: Mention, category: EventCategory): boolean => {
   );
 };
 
+/** Protests take place on land: "Protests as UK approves drilling in North Sea". */
+const isTopicOfUnrest = (
+  { location }: Mention,
+  category: EventCategory,
+): boolean => category === 'unrest' && location.precision === 'sea';
+
 const isSite = ({ kind, preceding }: Mention): boolean =>
   preceding === 'site' && kind !== 'ambiguous' && kind !== 'actor';
 
@@ -72,6 +78,10 @@ export const locateHeadline = (
   summary: string,
 ): ResolvedLocation | null =>
   chooseLocation(
-    mentions.filter(mention => !isAttribution(mention, category)),
+    mentions.filter(
+      mention =>
+        !isAttribution(mention, category) &&
+        !isTopicOfUnrest(mention, category),
+    ),
     words,
   ) ?? locateSummary(summary, mentions, category);

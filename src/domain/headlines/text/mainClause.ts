@@ -4,6 +4,7 @@ const SUBORDINATORS = new Set([
   'amid',
   'as',
   'despite',
+  'due',
   'following',
   'while',
 ]);

@@ -45,6 +45,13 @@ export const ACCIDENT_RULES: readonly EventRule[] = [
         'collapse, breach, burst+, destruction, blast, failure',
         'flood*, floodwaters, evacuate*, evacuation+, flee, missing, swept',
       ),
+      defineStatement(
+        'Villagers flee after dam collapse',
+        4,
+        'flee+, evacuate*, flooded, missing, swept',
+        'after dam',
+        'collapse, breach, failure, break, blast',
+      ),
     ],
     excludes: 'talks, deal, negotiations, record+, ground, beaver+, fail* to',
   },

@@ -3,9 +3,11 @@ import { defineReference, defineStatement, type EventRule } from './eventRule';
 
 const VICTIMS = `
   ${SEVERAL} killed/dead/wounded/injured/hurt/shot/stabbed/victims/casualties/people/others/students/children
-  kill*/wound*/injure*/shoots/stabs/leaves/leave ${SEVERAL}, mass, at random, crowd, terror
+  kill*/wound*/injure*/shoots/stabs/leaves/leave ${SEVERAL}, . mass, at random, crowd, terror
   terrorist, school, campus, university, church, mosque, synagogue, mall, market, festival, concert
   parade, rampage
+  ./in deadly shooting, street, station, airport, centre, center, downtown, supermarket, bar
+  nightclub
 `;
 
 export const ARMED_ATTACK_RULES: readonly EventRule[] = [

@@ -31,7 +31,7 @@ export const CATASTROPHE_RULES: readonly EventRule[] = [
       ),
     ],
     requires: `${HAZARD}, explosion, blast, collapse, stampede, crush, dam`,
-    excludes: 'smoke, heat, study, animals, cattle, livestock, toll on',
+    excludes: `smoke, heat, study, animals, cattle, livestock, toll on, ${DISEASE}`,
   },
   {
     type: 'catastrophe',

@@ -134,6 +134,17 @@ export const COUP_RULES: readonly EventRule[] = [
         'announce+, declare+, stage+, claim+',
         'takeover, seizure of power',
       ),
+      defineStatement(
+        'Army shuts borders after seizing power',
+        4,
+        MILITARY,
+        'after seizing/taking power, after ousting/toppling/detaining president',
+      ),
+      defineStatement(
+        'Military council takes over',
+        0,
+        'military council/junta takes/assumes over/power/charge, military council to run/rule',
+      ),
     ],
     excludes: `
       accuse*, calls, extend*, coup leader+/plot+/plotter+/charges/case/trial, coup for, transfer

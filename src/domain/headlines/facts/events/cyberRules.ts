@@ -1,6 +1,7 @@
 import { COUNTRY, HIT } from '../wordClasses';
 import {
   defineCombination,
+  defineReference,
   defineStatement,
   type EventRule,
 } from './eventRule';
@@ -81,7 +82,7 @@ export const CYBER_RULES: readonly EventRule[] = [
         'Cyberattack disrupts major airports',
         5,
         'disrupt*, chaos',
-        'airports, flights, railway+, nationwide',
+        'airports, flights, railway+, nationwide, surgeries, ambulances',
       ),
       defineCombination(
         'Airports in chaos from cyberattack',
@@ -90,6 +91,11 @@ export const CYBER_RULES: readonly EventRule[] = [
           ${DISABLE}
           forces, chaos, standstill, offline, outage+
         `,
+      ),
+      defineReference(
+        'Global cyberattack spreads',
+        0,
+        'global/worldwide/nationwide cyberattack, global/worldwide/nationwide cyber/ransomware attack',
       ),
     ],
     requires: CYBERATTACK,

@@ -139,7 +139,7 @@ export const GOVERNMENT_FALL_RULES: readonly EventRule[] = [
           mercenaries, gunmen
         `,
         `
-          seize+, seized, capture+, captured, overrun+, overran, seize*/${TAKE}/in/claim* control of
+          seize+, seized, capture+, captured, overrun+, overran, ${TAKE} over, seize*/${TAKE}/in/claim* control of
         `,
         `
           @city ${PHRASE_END}/city, second/largest/biggest/major/key/strategic city
@@ -151,6 +151,11 @@ export const GOVERNMENT_FALL_RULES: readonly EventRule[] = [
         0,
         '@city falls/fell/fallen to',
         REBELS,
+      ),
+      defineStatement(
+        'Thousands flee as city falls',
+        0,
+        'city falls/fallen ./,/to/and, after overrunning/seizing/capturing @city',
       ),
     ],
     excludes: 'in/near/outside/from @city',

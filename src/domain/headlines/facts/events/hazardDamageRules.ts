@@ -145,6 +145,6 @@ export const HAZARD_DAMAGE_RULES: readonly EventRule[] = [
       ),
     ],
     requires: `${HAZARD}, fire, fires, blaze`,
-    excludes: `political, election, small/minor tsunami, ${STORM}/${QUAKE} of criticism`,
+    excludes: `political, election, study, small/minor tsunami, ${STORM}/${QUAKE} of criticism`,
   },
 ];

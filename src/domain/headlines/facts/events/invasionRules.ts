@@ -104,7 +104,7 @@ export const INVASION_RULES: readonly EventRule[] = [
       ${NON_MILITARY_TERMS}
       since/before/when/after/until/day/night ${PARTY} invaded/launched/began, war of words
       price/bidding/turf/culture/gang/twitter/tech/talent war, labour, tory, party
-      against illegal/crime/drugs/corruption/poverty
+      against illegal/crime/drugs/corruption/poverty, war on ${COUNTRY} government/'s
     `,
   },
   {

@@ -29,13 +29,6 @@ export const MASS_ATTACK_RULES: readonly EventRule[] = [
         ATTACKERS,
       ),
       defineStatement(
-        'Gang takes dozens hostage',
-        2,
-        `${TAKE}/hold+/holding/seize*`,
-        `${MANY}/tourists/students/children/passengers/worshippers/guests`,
-        'hostage+',
-      ),
-      defineStatement(
         'Truck ploughs into crowd',
         2,
         'car, truck, lorry, van, vehicle, driver, suv',
@@ -89,11 +82,6 @@ export const MASS_ATTACK_RULES: readonly EventRule[] = [
         `${HIT}/rock+/target+/explode+, rip+/tear+ through`,
       ),
       defineStatement(
-        'Hostages taken at bank',
-        0,
-        'hostages taken/held at/in/inside/,/., take+/taking hostages',
-      ),
-      defineStatement(
         'Militants infiltrate Israel',
         1,
         ATTACKERS,
@@ -114,32 +102,50 @@ export const MASS_ATTACK_RULES: readonly EventRule[] = [
         'storm*, seize*, besiege*',
         VENUE,
       ),
-      defineReference(
-        'Hostage crisis in Dhaka',
-        0,
-        'hostage crisis/siege at/in, terror/terrorist siege, active shooter at/in',
-      ),
     ],
   },
   {
     type: 'massAttack',
     patterns: [
       defineStatement(
-        'Bombing leaves dozens wounded',
+        'Bombing leaves many wounded',
         1,
-        'many, #10/#100/#1000',
+        'many, #100/#1000',
         'injured, wounded, hurt',
       ),
-      defineStatement(
-        'Gunmen wound 30',
-        0,
-        'injure*/wound* many/#10/#100/#1000',
-      ),
+      defineStatement('Gunmen wound many', 0, 'injure*/wound* many/#100/#1000'),
     ],
     requires: `
       suicide, car/truck bomb+, bombing+, explosions, blasts, explode, terror, terrorist
       ${ATTACKERS}
     `,
     excludes: 'gas, factory, plant, fireworks, drone+, missile+',
+  },
+  // Without these terms, a hostage-taking is usually a robbery.
+  {
+    type: 'massAttack',
+    patterns: [
+      defineStatement(
+        'Militants take dozens hostage',
+        2,
+        `${TAKE}/hold+/holding/seize*`,
+        `${MANY}/tourists/students/children/passengers/worshippers/guests`,
+        'hostage+',
+      ),
+      defineStatement(
+        'Hostages taken in attack on hotel',
+        0,
+        'hostages taken/held at/in/inside/,/., take+/taking hostages',
+      ),
+      defineReference(
+        'Terror siege in Dhaka',
+        0,
+        'hostage crisis/siege at/in, terror/terrorist siege, active shooter at/in',
+      ),
+    ],
+    requires: `
+      militants, jihadists, islamists, extremists, rebels, terror, terrorist+, attack*, explosions
+      shootings, hotel, embassy, theatre, theater, tourists, shooter
+    `,
   },
 ];

@@ -61,6 +61,14 @@ export const STRIKE_RULES: readonly EventRule[] = [
         TARGET,
       ),
       defineStatement(
+        'Iran launches drones at Israel',
+        1,
+        COUNTRY,
+        'launches/fires/sends drones',
+        'at, against, toward, towards',
+        `${COUNTRY} ${PHRASE_END}`,
+      ),
+      defineStatement(
         'India hits Pakistan with missiles',
         2,
         ATTACKER,

@@ -13,7 +13,7 @@ const AIRLINER = `
 `;
 const PASSENGER_SHIP = `
   ferry, liner, warship, flagship, submarine, frigate, destroyer, cruiser, corvette
-  passenger/cruise/migrant/refugee/tourist/navy/naval/overloaded/overcrowded ship/boat/vessel
+  passenger/cruise/migrant/refugee/tourist/navy/naval/landing/patrol/military/overloaded/overcrowded ship/boat/vessel
   ship/boat/vessel carrying/with ${MANY}/migrants/refugees/passengers/tourists/pilgrims/over/about/up
 `;
 const MANY_ABOARD = `${MANY} aboard/onboard/passengers/people/migrants/pilgrims, ${MANY} on board, carrying ${MANY}`;
@@ -30,7 +30,7 @@ export const TRANSPORT_RULES: readonly EventRule[] = [
           crashes, crashed, goes/went/gone down/missing, vanishes, vanished, disappears, disappeared
           missing with/over/off/after/en/in/., plunges/plunged into, shot/brought down, downed
           collides, breaks/broke apart/up, explodes, loses/lost contact, drops off radar
-          burst+ into flames, engulfed in flames, slams into, crash lands, comes/came down, collide
+          burst+ into flames, engulfed in flames, slams into, crash lands/landing, comes/came down, collide
           crash into, ditches, falls/fell from sky
         `,
       ),

@@ -63,8 +63,9 @@ export const TheaterChips = ({ isLoading }: { isLoading: boolean }) => {
     </Skeleton>
   ) : (
     <ChipGrid>
-      {theaterIds.map(id => (
-        <ConnectedChip key={id} theaterId={id} />
+      {/* With its id as the key, a chip that changes its column would be mounted again. */}
+      {theaterIds.map((id, index) => (
+        <ConnectedChip key={index} theaterId={id} />
       ))}
     </ChipGrid>
   );

@@ -4,6 +4,7 @@ import { rankByProminence } from '../../domain/stories/prominence';
 import { countPublishers } from '../../domain/stories/publishers';
 import { hasActiveConflict } from '../../domain/theaters/globalThreat';
 import type { Story } from '../../types/story.types';
+import type { RootState } from '../store.types';
 import { selectPeriodStories } from './briefPeriodSelectors';
 import { selectWorldCoverage } from './coverageSelectors';
 import { createAppSelector } from './createAppSelector';
@@ -16,18 +17,26 @@ const TOP_STORY_COUNT = 5;
 /** GDELT refuses most requests, so one or two failures are normal. */
 const MIN_HEALTHY_SOURCE_SHARE = 0.9;
 
+const selectDayStories = (state: RootState) =>
+  selectPeriodStories(state, '24h');
+
 /** A minor story from one publisher would make missing news look like a calm day. */
 const canLead = (story: Story): boolean =>
   isSerious(story) || countPublishers(story) > 1;
 
+/** The most prominent story of the last 24 hours or, without one, of the cache. */
 export const selectLeadStory = createAppSelector(
-  [selectStories, selectDevelopingStoryIds],
-  (stories, developingStoryIds): Story | undefined =>
-    rankByProminence(
-      stories.filter(canLead),
-      { now: stories[0]?.lead.publishedAt ?? 0, developingStoryIds },
-      1,
-    )[0],
+  [selectDayStories, selectStories, selectDevelopingStoryIds],
+  (dayStories, stories, developingStoryIds): Story | undefined => {
+    const now = stories[0]?.lead.publishedAt ?? 0;
+    const findLead = (candidates: Story[]) =>
+      rankByProminence(
+        candidates.filter(canLead),
+        { now, developingStoryIds },
+        1,
+      )[0];
+    return findLead(dayStories) ?? findLead(stories);
+  },
 );
 
 /** The newest serious stories. */
@@ -36,7 +45,7 @@ export const selectTopStories = createAppSelector([selectStories], stories =>
 );
 
 export const selectSeriousStoryCount = createAppSelector(
-  [state => selectPeriodStories(state, '24h')],
+  [selectDayStories],
   stories => stories.filter(isSerious).length,
 );
 

@@ -75,7 +75,7 @@ describe('after a theater is pinned', () => {
 it('gives the cause and the share of provisional scores', async () => {
   await renderTheaters({ collectionStartedAt: NOW - DAY_MS });
 
-  expect(screen.getByText(/^Still collecting.* 26% /)).toBeVisible();
+  expect(screen.getByText(/^Collecting has just begun.* 26% /)).toBeVisible();
 });
 
 it('shows no posture without data', async () => {

@@ -43,7 +43,7 @@ export const getWatchBadge = (
     : null;
 };
 
-/** Describes a location without new stories. Only a covered week supports "No new reports". */
+/** Describes a location without new stories. Only a covered week supports "No reports in 7 days". */
 export const describeWeek = (
   {
     storyCount,
@@ -60,14 +60,13 @@ export const describeWeek = (
     });
   }
   if (storyCount > 0) {
-    const week =
-      seriousCount > 0
-        ? t('watchlist.status.seriousThisWeek', { count: seriousCount })
-        : t('locations.storiesThisWeek', { count: storyCount });
-    if (!isCurrent && cause !== 'loading') {
-      return t('watchlist.status.notUpdated', { week });
-    }
-    return isProvisional ? week : t('watchlist.status.nothingNew', { week });
+    return [
+      !isCurrent && cause !== 'loading' && t('watchlist.status.notUpdated'),
+      t('locations.storiesThisWeek', { count: storyCount }),
+      seriousCount > 0 && t('locations.seriousCount', { count: seriousCount }),
+    ]
+      .filter(Boolean)
+      .join(' · ');
   }
   if (cause === 'loading') {
     return t('watchlist.status.loading');

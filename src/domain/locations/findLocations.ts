@@ -1,4 +1,4 @@
-import { range } from 'd3-array';
+import { range, transpose } from 'd3-array';
 import type { LocationRef } from '../../types/location.types';
 import type { Language } from '../../types/user.types';
 import { getCityAt, getCitySearchTexts } from './cities';
@@ -16,92 +16,99 @@ const MAX_WORD_COUNT = 10;
 const MAX_COUNTRY_WORD_COUNT = 3;
 /** A shorter key is one edit away from too many names. */
 const MIN_MISSPELLED_KEY_LENGTH = 5;
-
-/** `other` has the names that match only as a whole: codes, demonyms, regions and every translation. */
-type SearchColumn = Language | 'other';
+const MAJOR_CITY_COUNT = 1000;
 
 interface LocationTable {
-  searchTexts: Record<SearchColumn, string[]>;
+  /** The search text of each row's names in English and in the app's language. */
+  nameTexts: string[];
+  /** The same for the names that match only as a whole: codes, demonyms, regions and every translation. */
+  otherTexts: string[];
   getLocationAt(index: number): LocationRef;
 }
 
-const getCountryTable = (): LocationTable => ({
-  searchTexts: getCountrySearchTexts(),
-  getLocationAt: getCountryAt,
-});
+const createTable = (
+  searchTexts: Record<Language | 'other', string[]>,
+  getLocationAt: LocationTable['getLocationAt'],
+  language: Language,
+): LocationTable => {
+  const nameTexts = searchTexts.en.slice();
+  if (language !== 'en') {
+    searchTexts[language].forEach((text, index) => {
+      nameTexts[index] += text;
+    });
+  }
+  return { nameTexts, otherTexts: searchTexts.other, getLocationAt };
+};
 
-const getCityTable = (): LocationTable => ({
-  searchTexts: getCitySearchTexts(),
-  getLocationAt: getCityAt,
-});
+const createTables = (language: Language): LocationTable[] => [
+  createTable(getCountrySearchTexts(), getCountryAt, language),
+  createTable(getCitySearchTexts(), getCityAt, language),
+];
 
 const parseWords = (text: string): string[] => {
   const words = splitIntoWords(text);
   return words.length > 1 && words[0] === 'the' ? words.slice(1) : words;
 };
 
-/** Returns the first `MAX_RESULT_COUNT` locations with `substring` in a search text of `columns`. */
-const scanTable = (
-  { searchTexts, getLocationAt }: LocationTable,
-  columns: readonly SearchColumn[],
-  substring: string,
-): LocationRef[] => {
+const findIndexes = (texts: readonly string[], substring: string): number[] => {
   const indexes: number[] = [];
-  for (const column of columns) {
-    const texts = searchTexts[column];
-    for (let index = 0; index < texts.length; index++) {
-      if (texts[index].includes(substring)) {
-        indexes.push(index);
-      }
+  for (let index = 0; index < texts.length; index++) {
+    const text = texts[index];
+    if (text.length >= substring.length && text.includes(substring)) {
+      indexes.push(index);
     }
   }
-  return Array.from(new Set(indexes))
-    .sort((a, b) => a - b)
-    .slice(0, MAX_RESULT_COUNT)
-    .map(getLocationAt);
+  return indexes;
 };
 
-const listNameColumns = (language: Language): SearchColumn[] =>
-  language === 'en' ? ['en'] : ['en', language];
+/** Returns the indexes of the rows that match `key`, for each kind of match from the best on. */
+const matchTable = (
+  { nameTexts, otherTexts }: LocationTable,
+  key: string,
+): number[][] => {
+  const { wholeName, namePrefix, wordPrefix } = createSearchPatterns(key);
+  const candidateIndexes = findIndexes(nameTexts, key);
+  return [
+    ...[wholeName, namePrefix, wordPrefix].map(pattern =>
+      candidateIndexes.filter(index => nameTexts[index].includes(pattern)),
+    ),
+    findIndexes(otherTexts, wholeName),
+  ];
+};
 
 /** Orders by the kind of match, then by the order of `tables` and of their rows. */
 const searchTables = (
   tables: readonly LocationTable[],
   words: readonly string[],
-  language: Language,
 ): LocationRef[] => {
-  const patterns = createSearchPatterns(words.join(''));
-  const nameColumns = listNameColumns(language);
-  const scanTables = (columns: SearchColumn[], substring: string) =>
-    tables.flatMap(table => scanTable(table, columns, substring));
-  return deduplicateLocations([
-    ...scanTables(nameColumns, patterns.wholeName),
-    ...scanTables(nameColumns, patterns.namePrefix),
-    ...scanTables(nameColumns, patterns.wordPrefix),
-    ...scanTables(['other'], patterns.wholeName),
-  ]).slice(0, MAX_RESULT_COUNT);
+  const matchesByTable = tables.map(table =>
+    matchTable(table, words.join('')).map(indexes =>
+      indexes.slice(0, MAX_RESULT_COUNT).map(table.getLocationAt),
+    ),
+  );
+  return deduplicateLocations(transpose(matchesByTable).flat(2)).slice(
+    0,
+    MAX_RESULT_COUNT,
+  );
 };
 
 /** Reads the last words as a country: "Tripoli, Lebanon" or "Cambridge UK". */
 const findQualifiedCities = (
+  [countries, cities]: readonly LocationTable[],
   words: readonly string[],
-  language: Language,
 ): LocationRef[] =>
   range(1, words.length)
     .slice(-MAX_COUNTRY_WORD_COUNT)
     .flatMap(splitIndex => {
       const countryCodes = searchTables(
-        [getCountryTable()],
+        [countries],
         words.slice(splitIndex),
-        language,
       ).map(({ countryCode }) => countryCode);
       return countryCodes.length === 0
         ? []
-        : searchTables(
-            [getCityTable()],
-            words.slice(0, splitIndex),
-            language,
-          ).filter(({ countryCode }) => countryCodes.includes(countryCode));
+        : searchTables([cities], words.slice(0, splitIndex)).filter(
+            ({ countryCode }) => countryCodes.includes(countryCode),
+          );
     });
 
 /** Returns the countries and cities that `text` names or begins to name, the best match first. */
@@ -113,14 +120,14 @@ export const findLocations = (
   if (words.length === 0 || words.length > MAX_WORD_COUNT) {
     return [];
   }
-  const tables = [getCountryTable(), getCityTable()];
-  const matches = searchTables(tables, words, language);
+  const tables = createTables(language);
+  const matches = searchTables(tables, words);
   return matches.length > 0
     ? matches
-    : deduplicateLocations(findQualifiedCities(words, language));
+    : deduplicateLocations(findQualifiedCities(tables, words));
 };
 
-/** Returns the countries and translated cities that `text` would name but for one typing error. */
+/** Returns the countries and major cities that `text` would name but for one typing error. */
 export const findMisspelledLocations = (
   text: string,
   language: Language,
@@ -129,14 +136,13 @@ export const findMisspelledLocations = (
   if (key.length < MIN_MISSPELLED_KEY_LENGTH) {
     return [];
   }
-  return [getCountryTable(), getCityTable()].flatMap(
-    ({ searchTexts, getLocationAt }) =>
-      range(searchTexts.zh.length)
-        .filter(index =>
-          listNameColumns(language)
-            .flatMap(column => listKeys(searchTexts[column][index]))
-            .some(otherKey => isWithinOneEdit(key, otherKey)),
-        )
-        .map(getLocationAt),
+  return createTables(language).flatMap(({ nameTexts, getLocationAt }) =>
+    range(Math.min(nameTexts.length, MAJOR_CITY_COUNT))
+      .filter(index =>
+        listKeys(nameTexts[index]).some(otherKey =>
+          isWithinOneEdit(key, otherKey),
+        ),
+      )
+      .map(getLocationAt),
   );
 };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Footnote } from '../../components/common/Footnote';
 import { LabeledGroup } from '../../components/common/GroupLabel';
 import { RowGroup } from '../../components/common/RowGroup';
+import { StatusMessage } from '../../components/common/StatusMessage';
 import {
   LocationSearchField,
   NoLocationMessage,
@@ -24,8 +25,16 @@ const Suggestions = memo(({ query }: { query: string }) => {
     () => buildSuggestionGroups(query, language, rankedCodes),
     [query, language, rankedCodes],
   );
-  if (groups.length === 0 && query !== '') {
-    return <NoLocationMessage />;
+  if (groups.length === 0) {
+    return query === '' ? (
+      <StatusMessage
+        icon="map-marker-plus"
+        title={t('watchlist.invitation.title')}
+        message={t('locations.search.hint')}
+      />
+    ) : (
+      <NoLocationMessage />
+    );
   }
   // With index keys, a keystroke updates the rows instead of mounting new ones.
   return groups.map(({ kind, locations }, groupIndex) => (

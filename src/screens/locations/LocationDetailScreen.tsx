@@ -5,7 +5,6 @@ import { useLocationFormatters } from '../../hooks/useLocationFormatters';
 import { selectCountryCoverage } from '../../store/selectors/coverageSelectors';
 import { createLocationDetailSelector } from '../../store/selectors/locationDetailSelectors';
 import type { RootScreenProps } from '../../types/navigation.types';
-import { DeferredContent } from '../common/DeferredContent';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { ScrollContent } from '../common/ScrollContent';
 import { CoverageNotice } from '../coverage/CoverageNotice';
@@ -52,9 +51,7 @@ export const LocationDetailScreen = ({
         <LocationFigures detail={detail} coverage={coverage} />
         <CoverageNotice coverage={coverage} />
         <LatestSection detail={detail} coverage={coverage} />
-        <DeferredContent>
-          <LocationSections detail={detail} />
-        </DeferredContent>
+        <LocationSections detail={detail} />
       </ScrollContent>
     </ScreenLayout>
   );

@@ -16,8 +16,14 @@ import { useOpenLocation } from '../../hooks/useOpenLocation';
 import { selectCountryCoverage } from '../../store/selectors/coverageSelectors';
 import { selectLeadStory } from '../../store/selectors/overviewSelectors';
 import type { WatchSummary } from '../../types/location.types';
+import { hasEqualFields } from '../../utils/collections';
+import { hasEqualItems } from '../../utils/hasEqualItems';
 
 const MAX_NAME_COUNT = 3;
+
+const areEqualSummaries = (a: WatchSummary, b: WatchSummary): boolean =>
+  hasEqualItems(a.newStories, b.newStories) &&
+  hasEqualFields(a, { ...b, newStories: a.newStories });
 
 export const WatchSummaryRow = memo(
   ({ summary }: { summary: WatchSummary }) => {
@@ -66,4 +72,5 @@ export const WatchSummaryRow = memo(
       />
     );
   },
+  (previous, next) => areEqualSummaries(previous.summary, next.summary),
 );

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Divider } from '../../components/common/Divider';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Section } from '../../components/common/Section';
@@ -10,6 +11,7 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { selectWatchlist } from '../../store/selectors/watchlistSelectors';
 import { selectWatchSummaries } from '../../store/selectors/watchlistSummarySelectors';
 import type { WatchSummary } from '../../types/location.types';
+import { BatchedRows } from './BatchedRows';
 import { WatchSummaryRow } from './WatchSummaryRow';
 
 const ALWAYS_VISIBLE_ROW_COUNT = 8;
@@ -34,9 +36,14 @@ const WatchSummaryList = () => {
 
   return (
     <RowGroup>
-      {(isExpanded ? summaries : mainSummaries).map(summary => (
-        <WatchSummaryRow key={summary.location.id} summary={summary} />
-      ))}
+      <BatchedRows>
+        {(isExpanded ? summaries : mainSummaries).map((summary, index) => (
+          <Fragment key={summary.location.id}>
+            {index > 0 && <Divider />}
+            <WatchSummaryRow summary={summary} />
+          </Fragment>
+        ))}
+      </BatchedRows>
       {otherCount > 0 && (
         <ExpandRow
           label={

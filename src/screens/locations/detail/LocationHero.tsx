@@ -18,6 +18,8 @@ import { WatchButton } from '../WatchButton';
 
 /** A lower level is routine, and would read as reassurance beside the name. */
 const MIN_TAGGED_ADVISORY_LEVEL = 3;
+/** A longer word in the largest type would break on a narrow phone. */
+const MAX_LARGE_NAME_LENGTH = 14;
 
 const AdvisoryTag = ({ advisory }: { advisory: TravelAdvisory }) => {
   const { t } = useTranslation();
@@ -49,6 +51,7 @@ export const LocationHero = memo(({ detail }: { detail: LocationDetail }) => {
     countryCode,
   );
   const developingStoryIds = useAppSelector(selectDevelopingStoryIds);
+  const name = formatLocationName(location);
   const overline =
     location.kind === 'city'
       ? t('locations.cityOverline', {
@@ -64,8 +67,13 @@ export const LocationHero = memo(({ detail }: { detail: LocationDetail }) => {
           <AppText variant="label" color="onHeroSecondary">
             {overline}
           </AppText>
-          <AppText variant="display" color="onHero" role="heading">
-            {formatLocationName(location)}
+          <AppText
+            variant={name.length > MAX_LARGE_NAME_LENGTH ? 'title' : 'display'}
+            weight="bold"
+            color="onHero"
+            role="heading"
+          >
+            {name}
           </AppText>
         </View>
         <WatchButton location={location} isOnHero />

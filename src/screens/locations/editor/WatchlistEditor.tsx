@@ -1,16 +1,15 @@
-import { useCallback, useDeferredValue, useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { Surface } from '../../../components/common/Surface';
 import { useAppDispatch } from '../../../hooks/useAppStore';
 import { watchedLocationMoved } from '../../../store/slices/watchlistSlice';
 import type { WatchedLocation } from '../../../types/location.types';
+import { BatchedRows } from '../BatchedRows';
 import { useWatchlistActions } from '../useWatchlistActions';
 import { WatchOptionsSheet } from '../WatchOptionsSheet';
 import { computeRowHeight, EditorRow } from './EditorRow';
 import { MoveDialog } from './MoveDialog';
-
-const INITIAL_ROW_COUNT = 12;
 
 const listIds = (watchlist: readonly WatchedLocation[]): string[] =>
   watchlist.map(({ id }) => id);
@@ -23,8 +22,6 @@ export const WatchlistEditor = ({
   const dispatch = useAppDispatch();
   const { unwatchLocation } = useWatchlistActions();
   const rowHeight = computeRowHeight(useWindowDimensions().fontScale);
-  // The rows below the first screenful are rendered in an interruptible second pass.
-  const maxRowCount = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
   const orderedIds = useSharedValue(listIds(watchlist));
   const [editedLocation, setEditedLocation] = useState<WatchedLocation>();
   const [movedLocation, setMovedLocation] = useState<WatchedLocation>();
@@ -42,19 +39,21 @@ export const WatchlistEditor = ({
     <Surface>
       {/* One point shorter than its rows, which clips the last divider. */}
       <View style={{ height: watchlist.length * rowHeight - 1 }}>
-        {watchlist.slice(0, maxRowCount).map(location => (
-          <EditorRow
-            key={location.id}
-            location={location}
-            isMovable={watchlist.length > 1}
-            height={rowHeight}
-            orderedIds={orderedIds}
-            onEdit={setEditedLocation}
-            onRemove={unwatchLocation}
-            onHandlePress={setMovedLocation}
-            onMove={handleMove}
-          />
-        ))}
+        <BatchedRows>
+          {watchlist.map(location => (
+            <EditorRow
+              key={location.id}
+              location={location}
+              isMovable={watchlist.length > 1}
+              height={rowHeight}
+              orderedIds={orderedIds}
+              onEdit={setEditedLocation}
+              onRemove={unwatchLocation}
+              onHandlePress={setMovedLocation}
+              onMove={handleMove}
+            />
+          ))}
+        </BatchedRows>
       </View>
       {editedLocation && (
         <WatchOptionsSheet

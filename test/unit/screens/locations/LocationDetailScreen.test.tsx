@@ -13,6 +13,7 @@ import {
   SUDAN,
 } from '../../../locationBuilders';
 import { pressButton, pressByRole, renderScreen } from '../../../renderApp';
+import { mountDeferredContent } from './mountDeferredContent';
 import { prepareDependencies } from './prepareDependencies';
 
 const renderLocation = async (location, storedData = {}) => {
@@ -20,6 +21,7 @@ const renderLocation = async (location, storedData = {}) => {
   const store = await renderScreen(dependencies, 'LocationDetail', {
     location,
   });
+  await mountDeferredContent();
   return { ...dependencies, store };
 };
 

@@ -14,13 +14,16 @@ import {
   LEBANON_OUTAGE,
 } from '../../../locationBuilders';
 import { pressButton, renderApp } from '../../../renderApp';
+import { mountDeferredContent } from './mountDeferredContent';
 import { prepareDependencies } from './prepareDependencies';
 
 const lebanon = buildWatchedLocation(LEBANON);
 const peru = buildWatchedLocation(createCountryRef('PE'));
 
-const renderOverview = async storedData =>
-  renderApp(await prepareDependencies(storedData));
+const renderOverview = async storedData => {
+  await renderApp(await prepareDependencies(storedData));
+  await mountDeferredContent();
+};
 
 it('leads from its invitation to the search', async () => {
   await renderOverview({ events: [buildEvent()] });

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import Svg, {
   Circle,
   Defs,
@@ -11,15 +10,8 @@ import { MAX_RISK_SCORE } from '../../domain/theaters/riskScore';
 import { HUES, LIGHT_COLORS, type Hue } from '../../theme/colors';
 import type { Theater } from '../../types/theater.types';
 import { getPostureHue } from './formatPosture';
-import { buildDotPaths, projectBounds, projectCenter } from './worldDots';
+import { buildDotPaths, projectCenter, VIEW_BOX } from './worldDots';
 
-/** Omits the Pacific and the Arctic, which hold no theater. */
-const VIEW_BOX = projectBounds({
-  minLat: -52.5,
-  minLon: -135,
-  maxLat: 75,
-  maxLon: 165,
-});
 const DOT_PATHS = Array.from(buildDotPaths());
 const DOT_DIAMETER = 0.54;
 const POINT_RADIUS = { min: 0.55, max: 1.05 };
@@ -85,35 +77,29 @@ export const DottedWorld = ({ theaters }: { theaters: readonly Theater[] }) => {
     hue: getPostureHue(theater),
   }));
   return (
-    <View style={styles.world}>
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox={`${VIEW_BOX.x} ${VIEW_BOX.y} ${VIEW_BOX.width} ${VIEW_BOX.height}`}
-      >
-        <Defs>
-          {Array.from(new Set(markers.map(({ hue }) => hue)), hue => (
-            <GlowGradient key={hue} hue={hue} />
-          ))}
-        </Defs>
-        {DOT_PATHS.map(([theaterId, path]) => (
-          <Dots
-            key={theaterId}
-            path={path}
-            hue={markers.find(({ id }) => id === theaterId)?.hue}
-          />
+    <Svg
+      width="100%"
+      height="100%"
+      viewBox={`${VIEW_BOX.x} ${VIEW_BOX.y} ${VIEW_BOX.width} ${VIEW_BOX.height}`}
+    >
+      <Defs>
+        {Array.from(new Set(markers.map(({ hue }) => hue)), hue => (
+          <GlowGradient key={hue} hue={hue} />
         ))}
-        {markers.map(({ id, ...marker }) => (
-          <Glow key={id} {...marker} />
-        ))}
-        {markers.map(({ id, ...marker }) => (
-          <Point key={id} {...marker} />
-        ))}
-      </Svg>
-    </View>
+      </Defs>
+      {DOT_PATHS.map(([theaterId, path]) => (
+        <Dots
+          key={theaterId}
+          path={path}
+          hue={markers.find(({ id }) => id === theaterId)?.hue}
+        />
+      ))}
+      {markers.map(({ id, ...marker }) => (
+        <Glow key={id} {...marker} />
+      ))}
+      {markers.map(({ id, ...marker }) => (
+        <Point key={id} {...marker} />
+      ))}
+    </Svg>
   );
 };
-
-const styles = StyleSheet.create({
-  world: { width: '100%', aspectRatio: VIEW_BOX.width / VIEW_BOX.height },
-});

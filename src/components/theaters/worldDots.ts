@@ -13,6 +13,14 @@ export const projectBounds = (bounds: Bounds) => ({
   height: (bounds.maxLat - bounds.minLat) / stepDegrees,
 });
 
+/** Omits the Pacific and the Arctic, which hold no theater. */
+export const VIEW_BOX = projectBounds({
+  minLat: -52.5,
+  minLon: -135,
+  maxLat: 75,
+  maxLon: 165,
+});
+
 export const projectCenter = (bounds: Bounds) => {
   const { x, y, width, height } = projectBounds(bounds);
   return { cx: x + width / 2, cy: y + height / 2 };

@@ -3,7 +3,11 @@ import type { Brief } from '../../types/brief.types';
 import type { WorldEvent } from '../../types/event.types';
 import type { Story, Surge } from '../../types/story.types';
 import { groupBy } from '../../utils/collections';
-import { isSerious, MIN_MAJOR_DEATH_COUNT } from '../events/eventPredicates';
+import {
+  isMajorEvent,
+  isSerious,
+  MIN_MAJOR_DEATH_COUNT,
+} from '../events/eventPredicates';
 import type { PostureChange } from './findPostureChanges';
 import { getCorroboratedDeathCount } from './getCorroboratedDeathCount';
 
@@ -39,10 +43,16 @@ const describeAreas = (stories: readonly Story[]): Statement[] => {
   return areas.length > 0 ? [{ kind: 'serious', areas }] : [];
 };
 
-const describeSeriousStories = ({
+/** Returns the story whose death count opens the heading, if there is one. */
+const findDeadliestStory = ({
   seriousStories,
   watchedSections,
-}: SummaryInput): Statement[] => {
+}: SummaryInput): Story | undefined => {
+  const [topStory] = seriousStories;
+  // An invasion or a coup outranks any death count.
+  if (!topStory || (isMajorEvent(topStory) && topStory.deathCount === null)) {
+    return undefined;
+  }
   const watchedStories = watchedSections
     .flatMap(section => section.stories)
     .filter(isSerious);
@@ -50,19 +60,29 @@ const describeSeriousStories = ({
     watchedStories.length > 0
       ? watchedStories
       : seriousStories.slice(0, MAX_CANDIDATE_COUNT);
-  const deadliest = greatest(candidates, getCorroboratedDeathCount);
-  const deathCount = deadliest ? getCorroboratedDeathCount(deadliest) : 0;
-  if (
-    !deadliest ||
-    !getAreaKey(deadliest) ||
-    deathCount < MIN_MAJOR_DEATH_COUNT
-  ) {
-    return describeAreas(seriousStories);
+  return greatest(
+    candidates.filter(
+      story =>
+        getAreaKey(story) !== null &&
+        getCorroboratedDeathCount(story) >= MIN_MAJOR_DEATH_COUNT,
+    ),
+    getCorroboratedDeathCount,
+  );
+};
+
+const describeSeriousStories = (input: SummaryInput): Statement[] => {
+  const deadliest = findDeadliestStory(input);
+  if (!deadliest) {
+    return describeAreas(input.seriousStories);
   }
   return [
-    { kind: 'deaths', area: deadliest.lead, deathCount },
+    {
+      kind: 'deaths',
+      area: deadliest.lead,
+      deathCount: getCorroboratedDeathCount(deadliest),
+    },
     ...describeAreas(
-      seriousStories.filter(
+      input.seriousStories.filter(
         story => getAreaKey(story) !== getAreaKey(deadliest),
       ),
     ),

@@ -1,20 +1,37 @@
 import type { Story } from '../../types/story.types';
 import { HOUR_MS } from '../../utils/time';
-import { isSerious } from '../events/eventPredicates';
+import { isHazard, isSerious } from '../events/eventPredicates';
 import {
   rankByProminence,
   type ProminenceContext,
 } from '../stories/prominence';
 
 const MIN_INCIDENT_SEVERITY = 3;
+const MIN_CATASTROPHE_DEATH_COUNT = 100;
 const LEAD_HALF_LIFE_MS = 48 * HOUR_MS;
 
 const isIncident = ({ severity }: Story): boolean =>
   severity >= MIN_INCIDENT_SEVERITY;
 
-/** Returns the incidents among `stories`, worst first. Of equal ones, the earlier in `stories` comes first. */
-export const rankIncidents = (stories: readonly Story[]): Story[] =>
-  stories
+const isCatastrophe = ({ lead, deathCount }: Story): boolean =>
+  (deathCount ?? 0) >= MIN_CATASTROPHE_DEATH_COUNT ||
+  (isHazard(lead) && isSerious(lead));
+
+/** False for a bus crash in a theater at war, and for a protest in one whose score is an epidemic's. */
+const explainsScore = (story: Story, isDisasterDriven: boolean): boolean => {
+  const { category } = story.lead;
+  if (category === 'disaster') {
+    return isDisasterDriven || isCatastrophe(story);
+  }
+  return isDisasterDriven ? isSerious(story) : category !== 'breaking';
+};
+
+/** Returns the incidents among `stories`, worst first, with those that explain the score before the others. */
+export const rankIncidents = (
+  stories: readonly Story[],
+  isDisasterDriven: boolean,
+): Story[] => {
+  const incidents = stories
     .filter(isIncident)
     .sort(
       (a, b) =>
@@ -22,6 +39,11 @@ export const rankIncidents = (stories: readonly Story[]): Story[] =>
         (b.deathCount ?? 0) - (a.deathCount ?? 0) ||
         b.reports.length - a.reports.length,
     );
+  return [
+    ...incidents.filter(story => explainsScore(story, isDisasterDriven)),
+    ...incidents.filter(story => !explainsScore(story, isDisasterDriven)),
+  ];
+};
 
 /** Returns the story that a theater's row shows: the most prominent incident, or else report, that explains its score. */
 export const findTheaterLead = (
@@ -29,10 +51,8 @@ export const findTheaterLead = (
   isDisasterDriven: boolean,
   context: ProminenceContext,
 ): Story | undefined => {
-  const candidates = stories.filter(({ lead }) =>
-    isDisasterDriven
-      ? lead.category === 'disaster' || isSerious(lead)
-      : lead.category !== 'breaking',
+  const candidates = stories.filter(story =>
+    explainsScore(story, isDisasterDriven),
   );
   const incidents = candidates.filter(isIncident);
   return rankByProminence(

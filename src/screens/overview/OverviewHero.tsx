@@ -5,16 +5,22 @@ import { Skeleton, SkeletonBlock } from '../../components/common/Skeleton';
 import { Touchable } from '../../components/common/Touchable';
 import { DottedWorld } from '../../components/theaters/DottedWorld';
 import { PostureHeading } from '../../components/theaters/PostureHeading';
+import { VIEW_BOX } from '../../components/theaters/worldDots';
 import { useOpenTab } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useAllTheaterFigures } from '../../hooks/useTheaterFigures';
 import { selectLeadStory } from '../../store/selectors/overviewSelectors';
 import { selectGlobalThreat } from '../../store/selectors/theaterSelectors';
 import { spacing } from '../../theme/metrics';
+import { DeferredContent } from '../common/DeferredContent';
 import { LeadStory } from './LeadStory';
 import { SourceIndicator } from './SourceIndicator';
 
 const MAX_NAMED_DRIVER_COUNT = 2;
+const WORLD_SIZE = {
+  width: '100%',
+  aspectRatio: VIEW_BOX.width / VIEW_BOX.height,
+} as const;
 
 interface LoadingProps {
   isLoading: boolean;
@@ -58,6 +64,7 @@ const World = () => {
     <Touchable
       aria-label={t('overview.worldMap')}
       onPress={() => openTab('Theaters')}
+      style={styles.world}
     >
       <DottedWorld theaters={useAllTheaterFigures()} />
     </Touchable>
@@ -83,18 +90,23 @@ const Lead = ({ isLoading }: LoadingProps) => {
 export const OverviewHero = ({ isLoading }: LoadingProps) => (
   <>
     <ThreatLevel isLoading={isLoading} />
-    <View style={styles.world}>
-      <World />
-      <View style={styles.sources}>
-        <SourceIndicator />
-      </View>
+    <View style={styles.worldArea}>
+      <View style={styles.worldPlaceholder} />
+      <DeferredContent>
+        <World />
+        <View style={styles.sources}>
+          <SourceIndicator />
+        </View>
+      </DeferredContent>
     </View>
     <Lead isLoading={isLoading} />
   </>
 );
 
 const styles = StyleSheet.create({
-  world: { paddingTop: spacing.sm, paddingBottom: 26 },
+  worldArea: { marginTop: spacing.sm, paddingBottom: 26 },
+  worldPlaceholder: WORLD_SIZE,
+  world: { ...WORLD_SIZE, position: 'absolute' },
   // This corner of the map is ocean.
   sources: { position: 'absolute', right: 0, bottom: 0 },
   leadSkeleton: { gap: spacing.md, paddingBottom: spacing.sm },

@@ -87,10 +87,10 @@ export const selectTheaterDetail = createAppSelector(
       ...events,
       ...prunedEvents.filter(isCounted),
     ]);
-    const incidents = rankIncidents(stories);
+    const incidents = rankIncidents(stories, theater.isDisasterDriven);
     const seriousStories = incidents
-      .slice(0, SERIOUS_STORY_COUNT)
-      .filter(isSerious);
+      .filter(isSerious)
+      .slice(0, SERIOUS_STORY_COUNT);
     return {
       theater,
       stories,

@@ -34,6 +34,7 @@ it.each([
   ['Serious news in Sudan. Reporting on Oman is surging.', { seriousStories: buildStories('SD'), surges: [{ countryCode: 'SD' }, { countryCode: 'OM' }] }],
   ['Serious news in Sudan.', { seriousStories: [CLAIMED_STORY] }],
   ['Serious news in Mali and Sudan.', { seriousStories: [...buildStories('ML'), MAJOR_STORY], watchedSections: [{ stories: buildStories('ML') }] }],
+  ['Serious news in Iran and Sudan.', { seriousStories: [buildStory({ countryCode: 'IR', severity: 5 }), MAJOR_STORY] }],
   ['Levant rose to High.', { postureChanges: [{ theater: LEVANT, isRise: true }] }],
 ])('composes the heading "%s"', (expectedHeading, input) => {
   const statements = summarizeBrief({ seriousStories: [], watchedSections: [], surges: [], postureChanges: [], ...input });

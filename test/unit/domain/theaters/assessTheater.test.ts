@@ -19,7 +19,10 @@ const formatAssessment = (
   const theater = evaluateEasternEurope(events, { collectedHours });
   const { summary, context } = assessTheater({
     theater,
-    worstIncident: rankIncidents(groupStories(events))[0],
+    worstIncident: rankIncidents(
+      groupStories(events),
+      theater.isDisasterDriven,
+    )[0],
     categories: computeRiskBreakdown(theater, events).categories,
     conflictZones,
   });

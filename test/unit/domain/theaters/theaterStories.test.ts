@@ -1,4 +1,7 @@
-import { findTheaterLead } from '../../../../src/domain/theaters/theaterStories';
+import {
+  findTheaterLead,
+  rankIncidents,
+} from '../../../../src/domain/theaters/theaterStories';
 import { DAY_MS } from '../../../../src/utils/time';
 import { buildStory, NOW } from '../../../builders';
 
@@ -35,3 +38,20 @@ it('prefers an old incident to a new statement', () => {
     findTheaterLead([buildStory({ severity: 2 }), incident], false, CONTEXT),
   ).toBe(incident);
 });
+
+it.each([
+  [14, 'conflict'],
+  [400, 'disaster'],
+])(
+  'beside a disaster with %i dead ranks the %s first',
+  (deathCount, expectedCategory) => {
+    const stories = [
+      buildStory({ category: 'disaster', severity: 5, deathCount }),
+      buildStory({ severity: 4 }),
+    ];
+
+    expect(rankIncidents(stories, false)[0].lead.category).toBe(
+      expectedCategory,
+    );
+  },
+);

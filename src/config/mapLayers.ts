@@ -27,8 +27,8 @@ export const INITIAL_MAP_VIEW = { lat: 28, lon: 37, lonSpan: 68 };
 
 /** A less precise location gets a wider mini-map, so that its marker implies no exact position. */
 export const MINI_MAP_RADII_KM = {
-  exact: 300,
-  city: 250,
+  exact: 320,
+  city: 320,
   region: 450,
   sea: 700,
 };

@@ -41,7 +41,7 @@ export interface StoryFeature extends MapFeature {
 }
 
 /** `countryLabel` is a country's name with the count of the incidents that have no closer location. */
-export type MarkerShape = 'dot' | 'disc' | 'capsule' | 'countryLabel';
+export type MarkerShape = 'dot' | 'badge' | 'disc' | 'capsule' | 'countryLabel';
 
 /** One point feature, or a cluster of one layer. Its size is that of the visible symbol. */
 export interface MapMarker extends Point, Size {

@@ -59,7 +59,17 @@ const CountryLabel = ({ marker, isSelected }: MarkerSymbolProps) => {
   );
 };
 
-/** A single feature has its icon, and a cluster its count. A capsule adds the top magnitude, or else the layer's icon. */
+/** Returns the top magnitude of earthquakes, or the drop of a single outage. */
+const useFigure = ({ lead, features }: MapMarker): string | null => {
+  const { formatNumber } = useFormatters();
+  if (lead.details.kind === 'outage' && features.length === 1) {
+    return `−${formatNumber(lead.details.dropPercent)}%`;
+  }
+  const magnitude = lead.magnitude === null ? null : findTopMagnitude(features);
+  return magnitude === null ? null : `M${formatNumber(magnitude, 1)}`;
+};
+
+/** A single feature has its icon, and a cluster its count. A capsule adds its figure, or else the layer's icon. */
 const SymbolContent = ({
   marker,
   color,
@@ -67,11 +77,10 @@ const SymbolContent = ({
   marker: MapMarker;
   color: string;
 }) => {
-  const { formatNumber } = useFormatters();
   const { lead, features, shape, height } = marker;
-  const isCluster = features.length > 1;
-  const magnitude = lead.magnitude === null ? null : findTopMagnitude(features);
-  const hasIcon = !isCluster || (shape === 'capsule' && magnitude === null);
+  const figure = useFigure(marker);
+  const hasCount = features.length > 1 && shape !== 'badge';
+  const hasIcon = !hasCount || (shape === 'capsule' && figure === null);
   const textStyle = {
     color,
     fontSize: Math.max(Math.round(height * 0.43), 10),
@@ -85,14 +94,14 @@ const SymbolContent = ({
           color={color}
         />
       )}
-      {isCluster && (
+      {hasCount && (
         <Text allowFontScaling={false} style={[styles.count, textStyle]}>
           {features.length}
         </Text>
       )}
-      {magnitude !== null && (
-        <Text allowFontScaling={false} style={[styles.magnitude, textStyle]}>
-          {`${isCluster ? '· ' : ''}M${formatNumber(magnitude, 1)}`}
+      {figure !== null && (
+        <Text allowFontScaling={false} style={[styles.figure, textStyle]}>
+          {hasCount ? `· ${figure}` : figure}
         </Text>
       )}
     </>
@@ -102,9 +111,8 @@ const SymbolContent = ({
 const PointSymbol = ({ marker, isSelected }: MarkerSymbolProps) => {
   const { lead, shape, width, height } = marker;
   const severity = getFeatureSeverity(lead);
-  const isEmphasized =
-    isSelected ||
-    (severity > 1 && lead.layer !== 'incidents' && lead.layer !== 'cyber');
+  // A provider's measurement stands out from severity 2, and a story only when it is serious.
+  const isEmphasized = isSelected || (severity > 1 && !isStoryFeature(lead));
   const { hue } = getFeatureSymbol(lead);
   const colors = getMarkerColors(useAppTheme(), hue, severity, isEmphasized);
   const haloStyle = (isSelected || isSerious({ severity })) && {
@@ -149,7 +157,7 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
   },
   count: { fontFamily: fonts.bold },
-  magnitude: { fontFamily: fonts.medium },
+  figure: { fontFamily: fonts.medium },
   label: {
     alignItems: 'center',
     justifyContent: 'center',

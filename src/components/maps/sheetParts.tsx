@@ -150,9 +150,14 @@ const createStyles = ({ colors, shadows }: Theme) =>
       flex: 1,
       flexDirection: 'row',
       flexWrap: 'wrap',
-      alignItems: 'center',
+      alignItems: 'flex-start',
       columnGap: spacing.sm,
+    },
+    text: {
+      flexGrow: 1,
+      flexShrink: 1,
+      flexBasis: 130,
+      justifyContent: 'center',
       minHeight: MIN_TOUCH_SIZE,
     },
-    text: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
   });

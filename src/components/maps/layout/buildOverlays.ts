@@ -11,17 +11,17 @@ import type {
 import { memoizeByObject } from '../../../utils/memoizeByObject';
 import { clusterSites } from './clusterSites';
 import { buildCountryLabels, type CountryFormatters } from './countryCounts';
+import { shrinkCoveredMarker } from './coveredMarkers';
 import { createMarker } from './createMarker';
 import { createOccupiedArea, type OccupiedArea } from './occupiedArea';
 
 // Both are in drawing order.
 const SHAPE_LAYERS = ['conflictZones', 'pipelines'] as const;
-const LIVE_LAYERS = [
+const OTHER_LIVE_LAYERS = [
   'earthquakes',
   'wildfires',
   'cyber',
   'outages',
-  'incidents',
 ] as const;
 
 /** A capsule needs more room than a disc. Bases are context, so they form the fewest clusters. */
@@ -74,7 +74,10 @@ export const buildOverlays = (
       CLUSTER_RADII_PX[layer],
     ).map(createMarker);
 
-  const liveMarkers = LIVE_LAYERS.flatMap(buildMarkers);
+  const incidentMarkers = buildMarkers('incidents');
+  const liveMarkers = OTHER_LIVE_LAYERS.flatMap(buildMarkers)
+    .map(marker => shrinkCoveredMarker(marker, incidentMarkers, viewport.zoom))
+    .concat(incidentMarkers);
   const area = createOccupiedArea(viewport, liveMarkers);
   const labels = buildCountryLabels(
     indexFeatures(getFeatures('incidents')).countrySites,

@@ -16,13 +16,15 @@ const DISC_SIZES: Record<Severity, number> = {
 const CAPSULE_HEIGHTS: Record<Severity, number> = {
   1: 17,
   2: 20,
-  3: 22,
+  3: 20,
   4: 24,
   5: 26,
 };
 const DISC_GROWTH_PER_DIGIT = 3;
 const DIGIT_WIDTH = 7;
-const MAGNITUDE_WIDTH = 32;
+const ICON_GAP = 4;
+/** For a magnitude, or an outage's percentage. */
+const FIGURE_WIDTH = 34;
 /** A weaker earthquake is a dot. */
 const MIN_LABELED_MAGNITUDE = 5;
 const MIN_DOT_SIZE = 7;
@@ -35,33 +37,34 @@ const createCircle = (shape: 'dot' | 'disc', size: number): MarkerBox => ({
 });
 
 const measureMarker = (lead: MapFeature, count: number): MarkerBox => {
+  const { layer, magnitude } = lead;
   const severity = getFeatureSeverity(lead);
-  const digitCount = count > 1 ? String(count).length : 0;
+  const isCluster = count > 1;
+  const digitCount = isCluster ? String(count).length : 0;
   const height = CAPSULE_HEIGHTS[severity];
-  const countWidth = digitCount * DIGIT_WIDTH;
 
-  if (lead.magnitude === null) {
-    return count === 1 || lead.layer === 'incidents'
-      ? createCircle(
-          'disc',
-          DISC_SIZES[severity] + digitCount * DISC_GROWTH_PER_DIGIT,
-        )
-      : { shape: 'capsule', width: height + countWidth + 4, height };
+  if (magnitude !== null && magnitude < MIN_LABELED_MAGNITUDE && !isCluster) {
+    const size = Math.round(magnitude * DOT_SIZE_PER_MAGNITUDE);
+    return createCircle('dot', Math.max(size, MIN_DOT_SIZE));
   }
-  return count === 1 && lead.magnitude < MIN_LABELED_MAGNITUDE
-    ? createCircle(
-        'dot',
-        Math.max(
-          Math.round(lead.magnitude * DOT_SIZE_PER_MAGNITUDE),
-          MIN_DOT_SIZE,
-        ),
-      )
-    : {
+  if (magnitude !== null || (layer === 'outages' && !isCluster)) {
+    const extraDigitCount = Math.max(digitCount - 1, 0);
+    return {
+      shape: 'capsule',
+      width: height + FIGURE_WIDTH + extraDigitCount * DIGIT_WIDTH,
+      height,
+    };
+  }
+  return isCluster && layer !== 'incidents'
+    ? {
         shape: 'capsule',
-        width:
-          height + MAGNITUDE_WIDTH + Math.max(countWidth - DIGIT_WIDTH, 0) + 2,
+        width: height + ICON_GAP + digitCount * DIGIT_WIDTH,
         height,
-      };
+      }
+    : createCircle(
+        'disc',
+        DISC_SIZES[severity] + digitCount * DISC_GROWTH_PER_DIGIT,
+      );
 };
 
 export const listSiteFeatures = (sites: readonly Site[]): MapFeature[] =>

@@ -17,6 +17,7 @@ import type {
 import { hasEqualItems } from '../../../utils/hasEqualItems';
 import { CLUSTER_RADII_PX } from './buildOverlays';
 
+const BADGE_Z_INDEX = 6;
 const MAX_CLUSTER_RADIUS_PX = Math.max(...Object.values(CLUSTER_RADII_PX));
 
 export const containsFeature = (
@@ -25,9 +26,13 @@ export const containsFeature = (
 ): boolean =>
   featureId !== null && marker.features.some(({ id }) => id === featureId);
 
-/** Puts serious markers on top. It does not depend on the selection. */
-export const getZIndex = ({ lead }: MapMarker): number =>
-  lead.layer === 'bases' ? 0 : getFeatureSeverity(lead);
+/** Orders markers by severity, above bases and below badges. It does not depend on the selection. */
+export const getZIndex = ({ lead, shape }: MapMarker): number => {
+  if (shape === 'badge') {
+    return BADGE_Z_INDEX;
+  }
+  return lead.layer === 'bases' ? 0 : getFeatureSeverity(lead);
+};
 
 /** True if the highest zoom separates the members of a cluster. */
 export const canSplitCluster = ({ lead, features }: MapMarker): boolean => {
@@ -74,5 +79,6 @@ export const areMarkersEqual = (a: MapMarker, b: MapMarker): boolean =>
   a.lead === b.lead &&
   a.x === b.x &&
   a.y === b.y &&
+  a.shape === b.shape &&
   a.name === b.name &&
   hasEqualItems(a.features, b.features);

@@ -23,7 +23,7 @@ const MIN_CITY_ZOOM = 3.8;
 const CITY_HEIGHT_PX = 20;
 const SCREEN_AREA_PER_CITY_PX = 100 * 100;
 /** Clears the halo of a marker. */
-const MARKER_GAP_PX = 4;
+const MARKER_GAP_PX = 6;
 const SEA_OFFSETS = [0, 14, -14].map(y => ({ x: 0, y }));
 
 const loadSeas = (): Toponym[] =>

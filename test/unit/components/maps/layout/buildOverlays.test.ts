@@ -148,6 +148,23 @@ it.each([
   },
 );
 
+it('shrinks a marker that an incident would hide to a badge at its coordinates', () => {
+  const featuresByLayer = {
+    outages: [buildOutage({ coordinates: [[30, 15]] })],
+    incidents: [buildIncident({ lon: 31.3, lat: 15 })],
+  };
+
+  const { markers } = buildEnglishOverlays(
+    featuresByLayer,
+    buildViewport([30, 15], 4),
+  );
+
+  expect(markers[0]).toMatchObject({
+    shape: 'badge',
+    ...projectPosition([30, 15]),
+  });
+});
+
 it('draws a more severe incident larger', () => {
   const incidents = [
     buildIncident({ lon: 20, lat: 10, severity: 5 }),

@@ -53,12 +53,12 @@ it('check 3: a saved search gives the same results when it is applied later', as
   expect(getRowTitles()).toHaveLength(EVENTS.length);
 
   await pressButton('Saved searches');
-  await pressButton(/Quakes/);
+  await pressButton(/^Quakes/);
 
   expect(getRowTitles()).toEqual(EXPECTED_TITLES);
 });
 
-it('check 4: a name that differs only in case is refused, and nothing is saved', async () => {
+it('check 4: a name that differs only in case is rejected, and nothing is saved', async () => {
   await renderFeed({ savedSearches: [buildSavedSearch({ name: 'Quakes' })] });
 
   await saveSearch('quakes');

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../../contexts/ThemeContext';
 import { radius, spacing } from '../../theme/metrics';
 import { SEVERITY_HUES } from '../../theme/symbols';
@@ -7,6 +7,8 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
 const DOT_SIZE = 10;
+/** At a font scale of 1. With less room, the age moves to the next line, so that no word breaks. */
+const MIN_ORIGIN_WIDTH = 100;
 
 /** The size encodes the severity too, so that color is not the only signal. */
 const DOT_SCALES: Record<Severity, number> = {
@@ -38,11 +40,16 @@ export const EventMetadata = ({
     backgroundColor: hues[SEVERITY_HUES[severity]].fill,
     transform: [{ scale: DOT_SCALES[severity] }],
   };
+  const flexBasis = MIN_ORIGIN_WIDTH * PixelRatio.getFontScale();
 
   return (
     <View style={styles.line}>
       <View style={[styles.dot, dotStyle]} />
-      <AppText variant="caption" color="secondaryText" style={styles.origin}>
+      <AppText
+        variant="caption"
+        color="secondaryText"
+        style={[styles.origin, { flexBasis }]}
+      >
         <AppText variant="caption" weight="medium">
           {location}
         </AppText>
@@ -59,7 +66,13 @@ export const EventMetadata = ({
 };
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'baseline',
+    columnGap: spacing.xs,
+  },
   dot: {
     width: DOT_SIZE,
     height: DOT_SIZE,
@@ -67,5 +80,5 @@ const styles = StyleSheet.create({
     marginRight: 1,
     borderRadius: radius.pill,
   },
-  origin: { flex: 1 },
+  origin: { flexGrow: 1, maxWidth: '90%', paddingRight: spacing.xs },
 });

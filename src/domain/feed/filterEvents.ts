@@ -38,6 +38,6 @@ export const createFilterMatcher = (
   return event =>
     (categories.length === 0 || categories.includes(event.category)) &&
     (!isSeriousOnly || isSerious(event)) &&
-    matchesRegion(event) &&
-    matchesQuery(event);
+    matchesQuery(event) &&
+    matchesRegion(event);
 };

@@ -6,6 +6,7 @@ import {
   matchAny,
   type EventMatcher,
 } from './eventMatchers';
+import { createHazardMatcher } from './hazardNames';
 import {
   createLocatedMatcher,
   createLocationMatcher,
@@ -26,6 +27,7 @@ const createPlainMatcher = ({ text, isPhrase }: QueryTerm): EventMatcher => {
     : matchAny([
         createTextMatcher(createWordMatcher(words)),
         createLocatedMatcher(findCountryCodesByPrefix(words)),
+        createHazardMatcher(words),
       ]);
 };
 

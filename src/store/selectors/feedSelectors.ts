@@ -2,8 +2,6 @@ import { min } from 'd3-array';
 import { TIME_WINDOW_MS } from '../../config/events';
 import { sliceByTime } from '../../domain/events/sliceByTime';
 import { getRegionCountryCode } from '../../domain/feed/feedRegions';
-import { createFilterMatcher } from '../../domain/feed/filterEvents';
-import { groupStories } from '../../domain/stories/groupStories';
 import type { Coverage } from '../../types/coverage.types';
 import type { TimeWindow } from '../../types/event.types';
 import type { RootState } from '../store.types';
@@ -14,8 +12,6 @@ import {
 import { createAppSelector } from './createAppSelector';
 import { selectEvents } from './eventSelectors';
 import { selectWindowEndTime } from './newsStatusSelectors';
-import { selectStories } from './storySelectors';
-import { selectWatchlist } from './watchlistSelectors';
 
 export const selectFeedFilters = (state: RootState) =>
   state.feedFilters.filters;
@@ -47,31 +43,9 @@ export const selectEventsByWindow = createAppSelector(
   (day, threeDays, week) => ({ '24h': day, '72h': threeDays, '7d': week }),
 );
 
-/** Applies every filter but the query, so that a keystroke repeats only the search. */
-export const selectSearchCandidates = createAppSelector(
-  [
-    state => selectEventsByWindow(state)[selectFeedFilters(state).window],
-    state => selectFeedFilters(state).categories,
-    state => selectFeedFilters(state).regionId,
-    state => selectFeedFilters(state).isSeriousOnly,
-    selectWatchlist,
-  ],
-  (events, categories, regionId, isSeriousOnly, watchlist) =>
-    events.filter(
-      createFilterMatcher(
-        { query: '', categories, regionId, isSeriousOnly },
-        watchlist,
-      ),
-    ),
-);
-
-export const selectCandidateStories = createAppSelector(
-  [selectSearchCandidates, selectEvents, selectStories],
-  (candidates, allEvents, allStories) =>
-    candidates.length === allEvents.length
-      ? allStories
-      : groupStories(candidates),
-);
+/** The events within the filters' time window. */
+export const selectSearchCandidates = (state: RootState) =>
+  selectEventsByWindow(state)[selectFeedFilters(state).window];
 
 /** The coverage of the filters' time window, and of their country if they have one. Compare results with `shallowEqual`. */
 export const selectFeedCoverage = (state: RootState): Coverage => {

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { searchEvents } from '../../../../src/domain/search/searchEvents';
 import { buildEvent } from '../../../builders';
 import { isMatch, searchTitles } from './searchTitles';
@@ -119,4 +120,27 @@ describe('operators', () => {
   ])('%s alone is literal text', (query, title) => {
     expect(searchTitles(query, [title, 'Dam bursts'])).toEqual([title]);
   });
+});
+
+it.each(['Erdbeben', 'séisme', 'terremoto', '地震'])(
+  '"%s" finds a hazard by its translated title',
+  query => {
+    const hazard = { kind: 'earthquake' };
+
+    expect(isMatch(query, 'M 5.1 earthquake', { hazard })).toBe(true);
+  },
+);
+
+it('throws on no query', () => {
+  const fragment = fc.oneof(
+    fc.string({ unit: 'binary', maxLength: 3 }),
+    fc.string({ maxLength: 3 }),
+    fc.constantFrom(' ', '"', ' OR ', ' -', 'Red Sea', 'US'),
+  );
+
+  fc.assert(
+    fc.property(fc.array(fragment), fragments => {
+      expect(() => isMatch(fragments.join(''), 'Dam bursts')).not.toThrow();
+    }),
+  );
 });

@@ -36,7 +36,7 @@ describe('without saved searches', () => {
     expect(screen.queryByText('Search saved')).toBeNull();
   });
 
-  it('confirms a save that follows a refused name', async () => {
+  it('confirms a save that follows a rejected name', async () => {
     await saveSearch('Everything');
     await saveSearch('everything');
 
@@ -127,7 +127,7 @@ describe('with two saved searches', () => {
     expect(screen.getByText('QUAKES')).toBeVisible();
   });
 
-  it('refuses to rename a search to the name of another', async () => {
+  it('rejects renaming a search to the name of another', async () => {
     await renameQuakes(' shipping ');
 
     expect(
@@ -135,7 +135,7 @@ describe('with two saved searches', () => {
     ).toBeOnTheScreen();
   });
 
-  it('repeats the refusal on a second attempt', async () => {
+  it('repeats the duplicate-name message on a second attempt', async () => {
     await renameQuakes('Shipping');
     await advanceTime(10_000);
 
@@ -144,6 +144,10 @@ describe('with two saved searches', () => {
     expect(
       screen.getByText('A saved search with this name exists'),
     ).toBeOnTheScreen();
+  });
+
+  it('has an alert button for each search', () => {
+    expect(screen.getAllByRole('button', { name: /alert/i })).toHaveLength(2);
   });
 
   it('restores a deleted search on Undo', async () => {
@@ -176,7 +180,7 @@ it('applies the region, time window and severity of a search', async () => {
   });
   await pressButton('Saved searches');
 
-  await pressButton(/Ports/);
+  await pressButton(/^Ports/);
 
   expect(getRowTitles()).toEqual(['Port closed']);
 });

@@ -1,9 +1,9 @@
-import { searchInBatches } from '../../../../src/domain/search/searchInBatches';
-import { buildEvent } from '../../../builders';
+import { range } from 'd3-array';
+import { filterInBatches } from '../../../src/utils/filterInBatches';
 
-const EVENTS = Array.from({ length: 1000 }, (_, index) =>
-  buildEvent({ title: index % 2 === 0 ? 'Dam bursts' : 'Port closed' }),
-);
+const NUMBERS = range(1000);
+
+const isEven = (value: number) => value % 2 === 0;
 
 /** Makes `performance.now` advance by `stepMs` on each reading. */
 const createOptions = (stepMs: number, controller = new AbortController()) => {
@@ -16,8 +16,8 @@ const createOptions = (stepMs: number, controller = new AbortController()) => {
 };
 
 it('returns the matches of every batch in order', async () => {
-  expect(await searchInBatches(EVENTS, 'dam', createOptions(10))).toEqual(
-    EVENTS.filter(({ title }) => title === 'Dam bursts'),
+  expect(await filterInBatches(NUMBERS, isEven, createOptions(10))).toEqual(
+    range(0, 1000, 2),
   );
 });
 
@@ -27,15 +27,15 @@ it.each([
 ])('with batches of %i ms, yields %i times', async (stepMs, expectedCount) => {
   const options = createOptions(stepMs);
 
-  await searchInBatches(EVENTS, 'dam', options);
+  await filterInBatches(NUMBERS, isEven, options);
 
   expect(options.yieldToEventLoop).toHaveBeenCalledTimes(expectedCount);
 });
 
-it('searches no further batch after an abort', async () => {
+it('filters no further batch after an abort', async () => {
   const controller = new AbortController();
   const options = createOptions(10, controller);
   options.yieldToEventLoop.mockImplementation(async () => controller.abort());
 
-  expect(await searchInBatches(EVENTS, 'dam', options)).toHaveLength(100);
+  expect(await filterInBatches(NUMBERS, isEven, options)).toHaveLength(100);
 });

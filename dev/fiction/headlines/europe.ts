@@ -63,4 +63,11 @@ export const EUROPE_REPORTS: ReportRow[] = [
   [58, 'npr', 'Volcano eruption closes airport in Catania', 'Ash fell on the runway for six hours.'],
   [104, 'dw', 'Avalanche kills three skiers in Switzerland', 'The warning level was the second highest on the scale.'],
   [147, 'france24', 'Thousands march in Madrid to protest against rising rents'],
+
+  // A day of protests in France, which the Feed folds
+  [0.9, 'france24', 'Police and marchers clash in Lyon on third day of strikes'],
+  [1.4, 'france24', 'Protesting farmers block motorway outside Toulouse'],
+  [1.8, 'gdelt', 'Dockers protest in Marseille over port automation'],
+  [2.3, 'france24', 'Students occupy campus in Rennes in protest at housing costs'],
+  [2.7, 'gdelt', 'Tear gas fired at nurses’ rally in Lille'],
 ];

@@ -1,9 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { openTab, pressButton } from '../renderApp';
-import { renderMarkets } from '../unit/screens/markets/renderMarkets';
+import {
+  layOutList,
+  renderMarkets,
+} from '../unit/screens/markets/renderMarkets';
 
 it('check 10: pinning oil adds its tile to Overview, and unpinning removes it', async () => {
   await renderMarkets();
+  await layOutList();
 
   await pressButton('Pin Brent oil');
   await openTab('Overview');

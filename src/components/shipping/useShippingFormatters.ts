@@ -7,7 +7,7 @@ export const useShippingFormatters = () => {
   const { t } = useTranslation();
   const { formatNumber, formatSignedNumber } = useFormatters();
 
-  /** A mean below 1 keeps a decimal, since "0" would say that no ship passed. */
+  /** A mean below 1 keeps a decimal, since "0" would mean that no ship passed. */
   const formatMean = (mean: number): string =>
     formatNumber(mean, mean > 0 && mean < 1 ? 1 : 0);
 

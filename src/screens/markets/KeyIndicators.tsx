@@ -34,7 +34,7 @@ const EmptyPinnedArea = () => {
   );
 };
 
-/** Says what the changes are measured against, and why any indicator is a sample. */
+/** Explains what the changes are measured against, and why any indicator is a sample. */
 const IndicatorCaption = () => {
   const { t } = useTranslation();
   const instruments = useAppSelector(selectKeyInstruments);

@@ -9,7 +9,7 @@ interface QuoteFailureNoticeProps {
   instruments: readonly InstrumentDefinition[];
 }
 
-/** Says why prices are absent or not updating, and leads to Sources. */
+/** Explains why prices are absent or not updating, and leads to Sources. */
 export const QuoteFailureNotice = ({
   instruments,
 }: QuoteFailureNoticeProps) => {

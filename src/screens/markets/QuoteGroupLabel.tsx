@@ -14,7 +14,7 @@ interface QuoteGroupLabelProps {
   instruments: readonly InstrumentDefinition[];
 }
 
-/** Says once what holds for every quote of a group: the basis of its change, and its delay. */
+/** States once what holds for every quote of a group: the basis of its change, and its delay. */
 export const QuoteGroupLabel = ({
   title,
   instruments,

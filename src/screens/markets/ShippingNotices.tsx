@@ -43,7 +43,7 @@ export const MissingTraffic = ({ rowCount }: { rowCount: number }) => {
   );
 };
 
-/** Says why cached traffic is not being updated. Renders nothing if it is. */
+/** Explains why cached traffic is not being updated. Renders nothing if it is. */
 export const StaleTrafficNote = () => {
   const { t } = useTranslation();
   const explanation = useFailureExplanation(true);

@@ -10,7 +10,7 @@ import {
   selectQuoteSourceId,
 } from '../../store/selectors/marketSelectors';
 
-/** Says why quotes of `instruments` are absent or not updating. `explanation` is empty if none is. */
+/** Explains why quotes of `instruments` are absent or not updating. `explanation` is empty if none is. */
 export const useQuoteFailures = (
   instruments: readonly InstrumentDefinition[],
 ) => {

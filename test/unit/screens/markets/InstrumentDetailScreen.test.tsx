@@ -237,13 +237,13 @@ describe('linked news', () => {
     );
   });
 
-  it('says that timing does not show cause', async () => {
+  it('states that timing does not show cause', async () => {
     await renderOil({ events });
 
     expect(screen.getByText(/Timing does not show cause/)).toBeOnTheScreen();
   });
 
-  it('says for a month, but not for a week, that news covers only 7 days', async () => {
+  it('states for a month, but not for a week, that news covers only 7 days', async () => {
     await renderOil({ events });
 
     await selectRange('1W');

@@ -18,7 +18,7 @@ const createPortWatch = (
 ) => createFakeShippingSource('portwatch', response);
 
 const renderList = (response: Parameters<typeof createPortWatch>[0]) =>
-  renderMarkets({ otherSources: [createPortWatch(response)], batchCount: 0 });
+  renderMarkets({ otherSources: [createPortWatch(response)] });
 
 const renderWithTraffic = async (name: string, params: object, events = []) => {
   const dependencies = await createMarketDependencies({

@@ -3,7 +3,7 @@ import { INSTRUMENTS } from '../../../../src/config/instruments';
 import { MINUTE_MS } from '../../../../src/utils/time';
 import { buildQuote } from '../../../builders';
 import { advanceTime, pressButton, pullToRefresh } from '../../../renderApp';
-import { ALL_BATCH_COUNT, renderMarkets } from './renderMarkets';
+import { renderMarkets } from './renderMarkets';
 
 const buildAllQuotes = () =>
   INSTRUMENTS.map(({ symbol }) => buildQuote({ symbol }));
@@ -11,7 +11,7 @@ const buildAllQuotes = () =>
 /** Every row, tile and star is a button, and each render gives a button a new props object. */
 const renderAndTrackButtons = async () => {
   const response = { quotes: buildAllQuotes() };
-  await renderMarkets({ response, batchCount: ALL_BATCH_COUNT });
+  await renderMarkets({ response });
   const getButtonProps = () =>
     screen.getAllByRole('button').map(button => button.props);
   const initialProps = new Set(getButtonProps());
@@ -25,9 +25,9 @@ const renderAndTrackButtons = async () => {
 it('renders only the pressed star again when an instrument is pinned', async () => {
   const { getRenderedLabels } = await renderAndTrackButtons();
 
-  await pressButton('Pin Brent oil');
+  await pressButton('Pin S&P 500');
 
-  expect(getRenderedLabels()).toEqual(['Unpin Brent oil']);
+  expect(getRenderedLabels()).toEqual(['Unpin S&P 500']);
 });
 
 it('renders nothing again as the clock ticks', async () => {
@@ -42,12 +42,12 @@ it('renders only the row whose quote a refresh has changed', async () => {
   const { response, getRenderedLabels } = await renderAndTrackButtons();
 
   response.quotes = buildAllQuotes().map(quote =>
-    quote.symbol === 'SI=F' ? { ...quote, price: 51 } : quote,
+    quote.symbol === '^GSPC' ? { ...quote, price: 51 } : quote,
   );
   await pullToRefresh();
 
   expect(getRenderedLabels()).toEqual([
-    expect.stringContaining('Silver. $51.00'),
-    'Pin Silver',
+    expect.stringContaining('S&P 500. 51.00'),
+    'Pin S&P 500',
   ]);
 });

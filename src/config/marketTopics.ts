@@ -13,7 +13,7 @@ export interface CommodityTopic {
   producerCodes: string[];
 }
 
-export interface ChokepointTopic {
+interface ChokepointTopic {
   terms: string[];
   /** The gazetteer names of the chokepoint and its approaches. */
   seaNames: string[];

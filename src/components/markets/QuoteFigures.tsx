@@ -12,7 +12,7 @@ import { DelayMark } from './DelayMark';
 import { QuoteSparkline } from './QuoteSparkline';
 import { useMarketFormatters } from './useMarketFormatters';
 
-const SPARKLINE_SIZE = { width: 48, height: 24 };
+const SPARKLINE_SIZE = { width: 44, height: 24 };
 const COMPACT_SPARKLINE_SIZE = { width: 30, height: 16 };
 
 interface QuoteFiguresProps {

@@ -7,8 +7,8 @@ import { Touchable } from '../common/Touchable';
 import { QuoteFigures } from './QuoteFigures';
 import { useMarketFormatters } from './useMarketFormatters';
 
-/** With less room for the name, as with large text, the figures wrap to a line of their own. */
-const MIN_NAME_WIDTH = 96;
+/** Fits the longest word of a name, "Kommunikation". With less room, the figures wrap to a line of their own. */
+const MIN_NAME_WIDTH = 112;
 
 interface QuoteSummaryProps {
   instrument: InstrumentDefinition;

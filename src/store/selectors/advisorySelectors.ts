@@ -10,7 +10,7 @@ const NO_ADVISORIES: TravelAdvisory[] = [];
 export const selectAllAdvisories = (state: RootState) => state.advisories.items;
 
 /** Each country's advisories, with the highest level first and then the US before Canada. */
-export const selectAdvisoriesByCountry = createAppSelector(
+const selectAdvisoriesByCountry = createAppSelector(
   [selectAllAdvisories],
   advisories =>
     groupBy(

@@ -29,9 +29,9 @@ const getFormatters = (language: Language) =>
 
 it.each([
   ['en', 'M 6.4 earthquake, 48 km ENE of Hualien, Taiwan'],
-  ['es', 'Terremoto de M 6,4, 48 km al ENE de Hualien, Taiwan'],
-  ['fr', 'Séisme de M 6,4, 48 km à l’ENE de Hualien, Taiwan'],
-  ['de', 'Erdbeben der Stärke 6,4, 48 km ONO von Hualien, Taiwan'],
+  ['es', 'Terremoto de M 6,4 – 48 km al ENE de Hualien, Taiwan'],
+  ['fr', 'Séisme de M 6,4 – 48 km à l’ENE de Hualien, Taiwan'],
+  ['de', 'Erdbeben der Stärke 6,4 – 48 km ONO von Hualien, Taiwan'],
   ['zh', '6.4级地震，Hualien, Taiwan东北偏东方向48公里'],
 ] as const)('titles an earthquake in %s', (language, expectedTitle) => {
   const event = { title: 'Stored title', hazard: EARTHQUAKE };

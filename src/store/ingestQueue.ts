@@ -3,6 +3,10 @@ import type { EventCache } from '../types/event.types';
 import { runStepsInTasks, type Steps } from '../utils/steps';
 import type { SourceUpdate } from './actions';
 
+// Counted in yields, each of which lasts a frame: about 0.4 s and 2.5 s.
+const DEBOUNCE_YIELD_COUNT = 24;
+const MAX_DEBOUNCE_YIELD_COUNT = 150;
+
 /** An update whose changed events have yet to be grouped into stories. */
 export interface UngroupedUpdate extends SourceUpdate {
   eventCache: EventCache;
@@ -82,15 +86,34 @@ const ingestBatch = async (
 
 /**
  * Ingests responses in consecutive batches, so that none overwrites another.
- * Those that arrive during a batch form the next, and are grouped and rendered once.
+ * Those that arrive close together form one batch, which is grouped and rendered once.
  */
 export const createIngestQueue = () => {
   const pendingJobs: QueuedJob[] = [];
   let isRunning = false;
 
+  const waitForFurtherJobs = async ({
+    yieldToEventLoop,
+  }: IngestEnvironment): Promise<void> => {
+    let idleCount = 0;
+    for (
+      let yieldCount = 0;
+      yieldCount < MAX_DEBOUNCE_YIELD_COUNT && idleCount < DEBOUNCE_YIELD_COUNT;
+      yieldCount++
+    ) {
+      const jobCount = pendingJobs.length;
+      await yieldToEventLoop();
+      idleCount = pendingJobs.length > jobCount ? 0 : idleCount + 1;
+    }
+  };
+
   const drainQueue = async (environment: IngestEnvironment): Promise<void> => {
     isRunning = true;
     while (pendingJobs.length > 0) {
+      // An empty screen gets its first response at once.
+      if (environment.getEventCache().items.length > 0) {
+        await waitForFurtherJobs(environment);
+      }
       const jobs = pendingJobs.splice(0);
       await ingestBatch(jobs, environment).then(
         () => jobs.forEach(job => job.resolve()),

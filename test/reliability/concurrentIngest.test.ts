@@ -3,11 +3,12 @@ import * as analysis from '../../src/domain/headlines/analyzeHeadline';
 import { customFeedRemoved } from '../../src/store/actions';
 import { clearCache, deleteAllData } from '../../src/store/thunks/deleteData';
 import {
+  cancelRefresh,
   refreshAllSources,
   refreshSource,
 } from '../../src/store/thunks/refreshSources';
-import { buildNewsRecord } from '../builders';
-import { createTestDependencies } from '../createTestDependencies';
+import { buildEvent, buildNewsRecord } from '../builders';
+import { createTestDependencies, storeEvents } from '../createTestDependencies';
 import { startStore } from '../startStore';
 
 const RECORD_COUNT = 60;
@@ -22,14 +23,27 @@ const createDependencies = () =>
     yieldToEventLoop: jest.fn(async () => {}),
   });
 
-/** Calls `interrupt` in the fifth pause from now, when a response is partly ingested. */
+/** Calls `interrupt` once, in the first pause after a record has been analysed. */
 const interruptIngest = ({ yieldToEventLoop }, interrupt) => {
-  yieldToEventLoop.mockClear().mockImplementation(async () => {
-    if (yieldToEventLoop.mock.calls.length === 5) {
+  const analyzeHeadline = jest.spyOn(analysis, 'analyzeHeadline');
+  yieldToEventLoop.mockImplementation(async () => {
+    if (analyzeHeadline.mock.calls.length > 0) {
+      yieldToEventLoop.mockImplementation(async () => {});
       await interrupt();
     }
   });
 };
+
+/** With a stored event, responses wait for each other. */
+const startWithStoredEvent = async dependencies => {
+  await storeEvents(dependencies, {
+    items: [buildEvent({ sourceIds: ['cna'] })],
+  });
+  return startStore(dependencies);
+};
+
+const listSourceIds = store =>
+  new Set(store.getState().events.items.flatMap(event => event.sourceIds));
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -54,6 +68,37 @@ it('stores both of two responses that arrive together', async () => {
   await store.dispatch(refreshAllSources());
 
   expect(store.getState().events.items).toHaveLength(2 * RECORD_COUNT);
+});
+
+it('changes the events once for responses that arrive together', async () => {
+  const store = await startWithStoredEvent(createDependencies());
+  const eventCounts = new Set();
+  store.subscribe(() => eventCounts.add(store.getState().events.items.length));
+
+  await store.dispatch(refreshAllSources());
+
+  expect([...eventCounts]).toEqual([1, 1 + 2 * RECORD_COUNT]);
+});
+
+it('leaves out the response of a source that is canceled during its batch', async () => {
+  const dependencies = createDependencies();
+  const store = await startWithStoredEvent(dependencies);
+  interruptIngest(dependencies, () => store.dispatch(cancelRefresh('dw')));
+
+  await store.dispatch(refreshAllSources());
+
+  expect(listSourceIds(store)).toEqual(new Set(['cna', 'npr']));
+});
+
+it('stores the rest of a batch in which one response throws', async () => {
+  const store = await startWithStoredEvent(createDependencies());
+  jest.spyOn(analysis, 'analyzeHeadline').mockImplementationOnce(() => {
+    throw new Error('Analysis failed');
+  });
+
+  await store.dispatch(refreshAllSources());
+
+  expect(listSourceIds(store)).toEqual(new Set(['cna', 'npr']));
 });
 
 it('stores nothing of a response when all data is deleted during its ingest', async () => {

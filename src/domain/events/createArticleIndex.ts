@@ -26,10 +26,12 @@ export const createArticleIndex = (
       appendToGroup(eventsByItemKey, event.itemKey, event);
     }
   };
-  const indexTitle = (event: WorldEvent): void =>
-    [event, ...(event.earlierVersions ?? [])].forEach(version =>
+  const indexTitle = (event: WorldEvent): void => {
+    appendToGroup(eventsByTitleKey, getTitleKey(event), event);
+    event.earlierVersions?.forEach(version =>
       appendToGroup(eventsByTitleKey, getTitleKey(version), event),
     );
+  };
   const getCurrentVersions = (events: WorldEvent[] = []): WorldEvent[] =>
     events.map(event => savedEventsById.get(event.id) ?? event);
 

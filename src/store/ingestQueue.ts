@@ -3,9 +3,8 @@ import type { EventCache } from '../types/event.types';
 import { runStepsInTasks, type Steps } from '../utils/steps';
 import type { SourceUpdate } from './actions';
 
-// Counted in yields, each of which lasts a frame: about 0.4 s and 2.5 s.
-const DEBOUNCE_YIELD_COUNT = 24;
-const MAX_DEBOUNCE_YIELD_COUNT = 150;
+const DEBOUNCE_INTERVAL_MS = 400;
+const MAX_DEBOUNCE_MS = 2400;
 
 /** An update whose changed events have yet to be grouped into stories. */
 export interface UngroupedUpdate extends SourceUpdate {
@@ -28,7 +27,7 @@ interface QueuedJob extends IngestJob {
 
 interface IngestEnvironment {
   getEventCache(): EventCache;
-  yieldToEventLoop(): Promise<void>;
+  yieldToEventLoop(delayMs?: number): Promise<void>;
 }
 
 const isActive = ({ signal }: QueuedJob): boolean => !signal.aborted;
@@ -75,9 +74,9 @@ const ingestBatch = async (
   if (environment.getEventCache() !== cache || !jobs.every(isActive)) {
     return ingestBatch(jobs, environment);
   }
-  updates.forEach((update, job) => {
+  Array.from(updates).forEach(([job, update], index) => {
     try {
-      job.storeUpdate(update);
+      job.storeUpdate({ ...update, isAutoBatched: index < updates.size - 1 });
     } catch (error) {
       job.reject(error);
     }
@@ -95,15 +94,14 @@ export const createIngestQueue = () => {
   const waitForFurtherJobs = async ({
     yieldToEventLoop,
   }: IngestEnvironment): Promise<void> => {
-    let idleCount = 0;
+    let jobCount = 0;
     for (
-      let yieldCount = 0;
-      yieldCount < MAX_DEBOUNCE_YIELD_COUNT && idleCount < DEBOUNCE_YIELD_COUNT;
-      yieldCount++
+      let waitedMs = 0;
+      waitedMs < MAX_DEBOUNCE_MS && pendingJobs.length > jobCount;
+      waitedMs += DEBOUNCE_INTERVAL_MS
     ) {
-      const jobCount = pendingJobs.length;
-      await yieldToEventLoop();
-      idleCount = pendingJobs.length > jobCount ? 0 : idleCount + 1;
+      jobCount = pendingJobs.length;
+      await yieldToEventLoop(DEBOUNCE_INTERVAL_MS);
     }
   };
 

@@ -5,8 +5,8 @@ import { createEventIndex } from './matching/createEventIndex';
 import { createStoryIndex } from './matching/createStoryIndex';
 import { MAX_STORY_SPAN_MS } from './storyLimits';
 
-// A step ends after 100 checks, and the search for a story costs about 8.
-const STEP_COST = 100;
+// A step ends after 160 checks, and the search for a story costs about 8.
+const STEP_COST = 160;
 const SEARCH_COST = 8;
 
 const compareIds = (first: WorldEvent, second: WorldEvent): number =>

@@ -14,6 +14,9 @@ const SEVERITY_WEIGHTS: Record<Severity, number> = {
 };
 /** An invasion or a coup must lead on its first report, before a bus crash of the same severity. */
 const RARE_EVENT_WEIGHT = 12;
+/** An accident rarely has consequences beyond its site, unlike an attack of the same severity. */
+const LOCAL_DISASTER_FACTOR = 0.7;
+const MAX_LOCAL_DEATH_COUNT = 99;
 const FOLLOW_UP_REPORT_WEIGHT = 0.25;
 const SURGE_FACTOR = 2;
 const DEFAULT_HALF_LIFE_MS = 12 * HOUR_MS;
@@ -47,10 +50,20 @@ const computeAttention = (story: Story): number => {
   );
 };
 
+const isLocalDisaster = ({ lead, deathCount }: Story): boolean =>
+  lead.category === 'disaster' &&
+  deathCount !== null &&
+  deathCount <= MAX_LOCAL_DEATH_COUNT;
+
+const getSeverityWeight = (story: Story): number =>
+  hasRareEventType(story.lead)
+    ? RARE_EVENT_WEIGHT
+    : SEVERITY_WEIGHTS[story.severity] *
+      (isLocalDisaster(story) ? LOCAL_DISASTER_FACTOR : 1);
+
 /** Each tenfold of the death count adds a quarter. */
-const computeSeverityWeight = ({ lead, severity, deathCount }: Story): number =>
-  (hasRareEventType(lead) ? RARE_EVENT_WEIGHT : SEVERITY_WEIGHTS[severity]) *
-  (deathCount ? 1 + Math.log10(deathCount) / 4 : 1);
+const computeDeathFactor = ({ deathCount }: Story): number =>
+  deathCount ? 1 + Math.log10(deathCount) / 4 : 1;
 
 export const computeProminence = (
   story: Story,
@@ -61,7 +74,8 @@ export const computeProminence = (
   }: ProminenceContext,
 ): number =>
   computeAttention(story) *
-  computeSeverityWeight(story) *
+  getSeverityWeight(story) *
+  computeDeathFactor(story) *
   (developingStoryIds.has(story.id) ? SURGE_FACTOR : 1) *
   0.5 ** (Math.max(0, now - getStoryTime(story)) / halfLifeMs);
 

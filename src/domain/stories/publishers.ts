@@ -1,9 +1,8 @@
 import { BUILT_IN_SOURCES, findBuiltInSource } from '../../config/sources';
 import type { WorldEvent } from '../../types/event.types';
-import type { Story } from '../../types/story.types';
 import { createLazyGetter } from '../../utils/createLazyGetter';
 import { getDomain } from '../../utils/url';
-import { isHazard, isMinorEarthquake } from '../events/eventPredicates';
+import { isHazard } from '../events/eventPredicates';
 
 /** A feed at `rss.dw.com` links to articles at that host or at `dw.com`. */
 const getPublishersByDomain = createLazyGetter(() => {
@@ -28,9 +27,3 @@ export const countPublishers = ({
   reports: readonly WorldEvent[];
 }): number =>
   reports.length === 1 ? 1 : new Set(reports.map(getPublisher)).size;
-
-/** Counts the other earthquakes of a swarm, or the other publishers of any other story. */
-export const countRelatedReports = (story: Story): number =>
-  isMinorEarthquake(story.lead)
-    ? story.reports.filter(isMinorEarthquake).length - 1
-    : countPublishers(story) - 1;

@@ -55,6 +55,18 @@ it('is higher for an invasion than for an accident of the same severity', () => 
   expect(computeRatio(invasion, accident)).toBeGreaterThan(1);
 });
 
+it.each([
+  [24, 0.7],
+  [240, 1],
+])('weighs a disaster with %d dead at %d of an attack', (deathCount, ratio) => {
+  expect(
+    computeRatio(
+      buildStory({ category: 'disaster', deathCount }),
+      buildStory({ deathCount }),
+    ),
+  ).toBeCloseTo(ratio);
+});
+
 it('does not grow with the repeated reports of one publisher', () => {
   expect(
     computeRatio(createStory([buildEvent(), buildEvent(), buildEvent()])),

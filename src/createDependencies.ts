@@ -25,8 +25,8 @@ export const createDependencies = (): Dependencies => {
     userStorage: createAsyncStorage('terrabrief-user'),
     cacheStorage: createAsyncStorage('terrabrief-cache'),
     clock: { getNow: () => Date.now() },
-    yieldToEventLoop: () =>
-      new Promise(resolve => setTimeout(resolve, FRAME_DURATION_MS)),
+    yieldToEventLoop: (delayMs = FRAME_DURATION_MS) =>
+      new Promise(resolve => setTimeout(resolve, delayMs)),
     connectivity: createConnectivity(),
     appLifecycle,
     links,

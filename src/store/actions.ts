@@ -1,4 +1,4 @@
-import { createAction, isAnyOf } from '@reduxjs/toolkit';
+import { createAction, isAnyOf, SHOULD_AUTOBATCH } from '@reduxjs/toolkit';
 import type { TravelAdvisory } from '../types/advisory.types';
 import type { CoverageUpdate } from '../types/coverage.types';
 import type { EventCache } from '../types/event.types';
@@ -29,6 +29,8 @@ export interface SourceUpdate extends CoverageUpdate {
   recordCount?: number;
   keptCount?: number;
   skipReasons: string[];
+  /** True if another update follows at once, so that subscribers are notified only once. */
+  isAutoBatched?: boolean;
   cursor?: SourceCursor;
   eventCache?: EventCache;
   seenRecords?: Record<string, boolean>;
@@ -39,9 +41,12 @@ export interface SourceUpdate extends CoverageUpdate {
 }
 
 // Several slices handle each of these actions, so that one render shows the whole change.
-export const sourceSucceeded = createAction<
-  SettledRequest & SourceUpdate & { partialError?: RequestError }
->('source/succeeded');
+export const sourceSucceeded = createAction(
+  'source/succeeded',
+  (
+    payload: SettledRequest & SourceUpdate & { partialError?: RequestError },
+  ) => ({ payload, meta: { [SHOULD_AUTOBATCH]: payload.isAutoBatched } }),
+);
 
 export const sourceFailed = createAction<SettledRequest & RequestError>(
   'source/failed',

@@ -111,8 +111,8 @@ export interface Dependencies {
   userStorage: KeyValueStorage;
   cacheStorage: KeyValueStorage;
   clock: Clock;
-  /** Lets pending input and rendering run between the batches of a long computation. */
-  yieldToEventLoop(): Promise<void>;
+  /** Lets pending input and rendering run between the batches of a long computation. `delayMs` defaults to a frame. */
+  yieldToEventLoop(delayMs?: number): Promise<void>;
   connectivity: Connectivity;
   appLifecycle: AppLifecycle;
   links: Links;

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CardSegment } from '../../components/markets/CardSegment';
+import { CardSegment } from '../../components/common/CardSegment';
 import { Footnote } from '../../components/common/Footnote';
 import { GroupLabel } from '../../components/common/GroupLabel';
 import { IconButton } from '../../components/common/IconButton';

@@ -21,14 +21,23 @@ const MAX_LISTED_NAME_COUNT = 50;
 
 type MergeResults = RecordMerge['results'];
 
-export const AddedRecords = ({ incomingRecords, results }: { incomingRecords: UserRecords; results: MergeResults }) => {
+export const AddedRecords = ({
+  incomingRecords,
+  results,
+}: {
+  incomingRecords: UserRecords;
+  results: MergeResults;
+}) => {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const names = COLLECTION_NAMES.filter(name => incomingRecords[name].length > 0);
+  const names = COLLECTION_NAMES.filter(
+    name => incomingRecords[name].length > 0,
+  );
 
   const describeExistingRecords = (name: CollectionName) => {
     const { addedCount, rejectedRecords } = results[name];
-    const count = incomingRecords[name].length - addedCount - rejectedRecords.length;
+    const count =
+      incomingRecords[name].length - addedCount - rejectedRecords.length;
     return count > 0 ? t('backup.restore.existing', { count }) : undefined;
   };
 
@@ -43,7 +52,11 @@ export const AddedRecords = ({ incomingRecords, results }: { incomingRecords: Us
               title={t(`backup.collections.${name}`)}
               subtitle={describeExistingRecords(name)}
               symbol={{ icon: COLLECTION_ICONS[name], hue: 'slate' }}
-              trailing={<AppText variant="headline" isNumeric>{formatNumber(results[name].addedCount)}</AppText>}
+              trailing={
+                <AppText variant="headline" isNumeric>
+                  {formatNumber(results[name].addedCount)}
+                </AppText>
+              }
             />
           ))}
         </RowGroup>
@@ -53,16 +66,38 @@ export const AddedRecords = ({ incomingRecords, results }: { incomingRecords: Us
 };
 
 /** Lists the records that exceed a limit, and counts the invalid ones. */
-export const OmittedRecords = ({ results, skippedCount }: { results: MergeResults; skippedCount: number }) => {
+export const OmittedRecords = ({
+  results,
+  skippedCount,
+}: {
+  results: MergeResults;
+  skippedCount: number;
+}) => {
   const { t } = useTranslation();
-  const { formatList, formatNumber } = useFormatters();
+  const { formatEventTitle, formatList, formatNumber } = useFormatters();
   const { formatLocationName } = useLocationFormatters();
   const groups = (
     [
-      ['bookmarks', results.bookmarks.rejectedRecords.map(({ eventSnapshot }) => eventSnapshot.title)],
-      ['savedSearches', results.savedSearches.rejectedRecords.map(({ name }) => name)],
-      ['watchlist', results.watchlist.rejectedRecords.map(location => formatLocationName(location))],
-      ['customFeeds', results.customFeeds.rejectedRecords.map(({ name }) => name)],
+      [
+        'bookmarks',
+        results.bookmarks.rejectedRecords.map(({ eventSnapshot }) =>
+          formatEventTitle(eventSnapshot),
+        ),
+      ],
+      [
+        'savedSearches',
+        results.savedSearches.rejectedRecords.map(({ name }) => name),
+      ],
+      [
+        'watchlist',
+        results.watchlist.rejectedRecords.map(location =>
+          formatLocationName(location),
+        ),
+      ],
+      [
+        'customFeeds',
+        results.customFeeds.rejectedRecords.map(({ name }) => name),
+      ],
     ] as const
   ).filter(([, recordNames]) => recordNames.length > 0);
 
@@ -76,11 +111,18 @@ export const OmittedRecords = ({ results, skippedCount }: { results: MergeResult
               title={t(`backup.limits.${name}`)}
               subtitle={formatList(recordNames.slice(0, MAX_LISTED_NAME_COUNT))}
               symbol={{ icon: COLLECTION_ICONS[name], hue: 'amber' }}
-              trailing={<AppText variant="headline" isNumeric>{formatNumber(recordNames.length)}</AppText>}
+              trailing={
+                <AppText variant="headline" isNumeric>
+                  {formatNumber(recordNames.length)}
+                </AppText>
+              }
             />
           ))}
           {skippedCount > 0 && (
-            <ListRow title={t('backup.restore.skipped', { count: skippedCount })} symbol={{ icon: 'alert-outline', hue: 'amber' }} />
+            <ListRow
+              title={t('backup.restore.skipped', { count: skippedCount })}
+              symbol={{ icon: 'alert-outline', hue: 'amber' }}
+            />
           )}
         </RowGroup>
       </LabeledGroup>

@@ -5,6 +5,7 @@ import { ListRow } from '../../components/common/ListRow';
 import { RadioRow } from '../../components/common/RadioRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { TextButton } from '../../components/common/TextButton';
+import { useFormatters } from '../../contexts/FormattersContext';
 import type { NoteConflict } from '../../types/backup.types';
 
 const PAGE_SIZE = 10;
@@ -16,27 +17,55 @@ interface NoteConflictsProps {
   onToggle(eventId: string): void;
 }
 
-export const NoteConflicts = ({ conflicts, replacedEventIds, onToggle }: NoteConflictsProps) => {
+export const NoteConflicts = ({
+  conflicts,
+  replacedEventIds,
+  onToggle,
+}: NoteConflictsProps) => {
   const { t } = useTranslation();
+  const { formatEventTitle } = useFormatters();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   if (conflicts.length === 0) {
     return null;
   }
   return (
     <LabeledGroup title={t('backup.conflicts.title')}>
-      {conflicts.slice(0, visibleCount).map(({ currentBookmark: { eventId, eventSnapshot, note }, incomingNote }) => {
-        const isReplaced = replacedEventIds.includes(eventId);
-        return (
-          <RowGroup key={eventId}>
-            <ListRow title={eventSnapshot.title} subtitle={t('backup.conflicts.hint')} symbol={{ icon: 'note-multiple-outline', hue: 'amber' }} />
-            <RadioRow title={t('backup.conflicts.current')} subtitle={note} isSelected={!isReplaced} onPress={() => isReplaced && onToggle(eventId)} />
-            <RadioRow title={t('backup.conflicts.incoming')} subtitle={incomingNote} isSelected={isReplaced} onPress={() => !isReplaced && onToggle(eventId)} />
-          </RowGroup>
-        );
-      })}
+      {conflicts
+        .slice(0, visibleCount)
+        .map(
+          ({
+            currentBookmark: { eventId, eventSnapshot, note },
+            incomingNote,
+          }) => {
+            const isReplaced = replacedEventIds.includes(eventId);
+            return (
+              <RowGroup key={eventId}>
+                <ListRow
+                  title={formatEventTitle(eventSnapshot)}
+                  subtitle={t('backup.conflicts.hint')}
+                  symbol={{ icon: 'note-multiple-outline', hue: 'amber' }}
+                />
+                <RadioRow
+                  title={t('backup.conflicts.current')}
+                  subtitle={note}
+                  isSelected={!isReplaced}
+                  onPress={() => isReplaced && onToggle(eventId)}
+                />
+                <RadioRow
+                  title={t('backup.conflicts.incoming')}
+                  subtitle={incomingNote}
+                  isSelected={isReplaced}
+                  onPress={() => !isReplaced && onToggle(eventId)}
+                />
+              </RowGroup>
+            );
+          },
+        )}
       {conflicts.length > visibleCount && (
         <TextButton
-          label={t('backup.conflicts.more', { remaining: conflicts.length - visibleCount })}
+          label={t('backup.conflicts.more', {
+            remaining: conflicts.length - visibleCount,
+          })}
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}

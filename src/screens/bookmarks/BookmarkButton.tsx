@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { selectStoryBookmarks } from '../../store/selectors/bookmarkSelectors';
 import { saveBookmark } from '../../store/thunks/bookmarkThunks';
 import type { WorldEvent } from '../../types/event.types';
-import { useDeleteBookmark } from '../feed/bookmarks/useDeleteBookmark';
+import { useDeleteBookmark } from './useDeleteBookmark';
 
 /** Toggles the bookmark of `event`'s story, and asks before it deletes a note. */
 export const BookmarkButton = ({ event }: { event: WorldEvent }) => {

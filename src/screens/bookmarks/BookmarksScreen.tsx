@@ -13,7 +13,7 @@ import type { Bookmark } from '../../types/user.types';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { ScrollContent } from '../common/ScrollContent';
 import { BookmarkCard } from './BookmarkCard';
-import { useDeleteBookmark } from '../feed/bookmarks/useDeleteBookmark';
+import { useDeleteBookmark } from './useDeleteBookmark';
 import { useExportBookmarks } from './useExportBookmarks';
 
 const getBookmarkKey = (bookmark: Bookmark) => bookmark.eventId;

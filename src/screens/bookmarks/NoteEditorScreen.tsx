@@ -29,7 +29,7 @@ export const NoteEditorScreen = ({
 }: RootScreenProps<'NoteEditor'>) => {
   const { event } = route.params;
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
+  const { formatEventTitle, formatNumber } = useFormatters();
   const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
   const bookmark = useAppSelector(state => selectBookmark(state, event.id));
@@ -74,7 +74,7 @@ export const NoteEditorScreen = ({
             numberOfLines={2}
             maxFontSizeMultiplier={1.2}
           >
-            {event.title}
+            {formatEventTitle(event)}
           </AppText>
           <TextField
             label={t('feed.note.label')}

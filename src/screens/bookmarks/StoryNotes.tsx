@@ -2,6 +2,7 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Footnote } from '../../components/common/Footnote';
 import { NoteCard } from '../../components/events/NoteCard';
+import { useFormatters } from '../../contexts/FormattersContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectStoryBookmarks } from '../../store/selectors/bookmarkSelectors';
@@ -10,6 +11,7 @@ import type { WorldEvent } from '../../types/event.types';
 /** The reader's notes on any report of `event`'s story, or the row that adds one. */
 export const StoryNotes = ({ event }: { event: WorldEvent }) => {
   const { t } = useTranslation();
+  const { formatEventTitle } = useFormatters();
   const navigation = useAppNavigation();
   const bookmarks = useAppSelector(state => selectStoryBookmarks(state, event));
   const entries =
@@ -30,7 +32,7 @@ export const StoryNotes = ({ event }: { event: WorldEvent }) => {
             eventSnapshot.id === event.id
               ? 'feed.bookmarks.earlierVersion'
               : 'feed.bookmarks.otherReport',
-            { title: eventSnapshot.title },
+            { title: formatEventTitle(eventSnapshot) },
           )}
         />
       )}

@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import { Footnote } from '../../components/common/Footnote';
 import { GroupLabel } from '../../components/common/GroupLabel';
-import { CardSegment } from '../../components/markets/CardSegment';
+import { CardSegment } from '../../components/common/CardSegment';
 import { CHOKEPOINTS, REFERENCE_YEAR } from '../../config/chokepoints';
 import {
   INSTRUMENTS,

@@ -1,10 +1,10 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppDispatch } from '../../../hooks/useAppStore';
-import { bookmarkDeleted } from '../../../store/slices/bookmarksSlice';
-import { restoreBookmark } from '../../../store/thunks/bookmarkThunks';
-import type { Bookmark } from '../../../types/user.types';
-import { useUndoToast } from '../../../hooks/useUndoToast';
+import { useAppDispatch } from '../../hooks/useAppStore';
+import { bookmarkDeleted } from '../../store/slices/bookmarksSlice';
+import { restoreBookmark } from '../../store/thunks/bookmarkThunks';
+import type { Bookmark } from '../../types/user.types';
+import { useUndoToast } from '../../hooks/useUndoToast';
 
 /** Returns a function that deletes a bookmark and offers to undo that. */
 export const useDeleteBookmark = () => {

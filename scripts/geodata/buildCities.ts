@@ -51,11 +51,23 @@ const buildCity = (toponyms: SourceToponym[]) => {
   };
 };
 
+/** GeoNames has Gaza City a second time as "Gaza", at other coordinates. */
+const isAlias = ({ countryCode, names }: SourceToponym): boolean =>
+  translations.some(
+    translation =>
+      translation.countryCode === countryCode &&
+      translation.aliases.includes(names[0]) &&
+      !names.includes(translation.name),
+  );
+
 // Like the gazetteer, the table has only the first of a country's cities with one name.
 const uniquelyNamedCities = Array.from(
   groupBy(
     readToponyms().filter(
-      ({ precision, countryCode }) => precision === 'city' && countryCode,
+      toponym =>
+        toponym.precision === 'city' &&
+        toponym.countryCode &&
+        !isAlias(toponym),
     ),
     getNameKey,
   ).values(),

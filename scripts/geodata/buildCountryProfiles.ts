@@ -16,6 +16,9 @@ interface SourceRow {
   name: { official: string; native: Record<string, { common: string }> };
 }
 
+const traditionalChineseNames = new Intl.DisplayNames('zh-Hant', {
+  type: 'region',
+});
 const spellingRows = readCsv('data/countrySpellings.csv');
 const toponymsByCountry = groupBy(
   readToponyms(),
@@ -56,6 +59,7 @@ const buildProfile = (row: SourceRow) => {
     ]),
     otherNames: [
       row.name.official,
+      traditionalChineseNames.of(row.cca2) ?? '',
       ...row.altSpellings,
       ...Object.values(row.name.native).map(({ common }) => common),
       ...country.demonyms,

@@ -7,7 +7,7 @@ import { countSeriousStories } from './summarizeStories';
 
 const DAY_COUNT = 7;
 
-export interface DayCount extends Period {
+interface DayCount extends Period {
   storyCount: number;
   seriousCount: number;
 }

@@ -17,6 +17,7 @@ const MAX_COUNTRY_WORD_COUNT = 3;
 /** A shorter key is one edit away from too many names. */
 const MIN_MISSPELLED_KEY_LENGTH = 5;
 const MAJOR_CITY_COUNT = 1000;
+const ARTICLES = ['the', 'el', 'la', 'los', 'le', 'les', 'der', 'die', 'das'];
 
 interface LocationTable {
   /** The search text of each row's names in English and in the app's language. */
@@ -44,11 +45,6 @@ const createTables = (language: Language): LocationTable[] => [
   createTable(getCountrySearchTexts(), getCountryAt, language),
   createTable(getCitySearchTexts(), getCityAt, language),
 ];
-
-const parseWords = (text: string): string[] => {
-  const words = splitIntoWords(text);
-  return words.length > 1 && words[0] === 'the' ? words.slice(1) : words;
-};
 
 const findIndexes = (texts: readonly string[], substring: string): number[] => {
   const indexes: number[] = [];
@@ -116,15 +112,21 @@ export const findLocations = (
   text: string,
   language: Language,
 ): LocationRef[] => {
-  const words = parseWords(text);
+  const words = splitIntoWords(text);
   if (words.length === 0 || words.length > MAX_WORD_COUNT) {
     return [];
   }
   const tables = createTables(language);
   const matches = searchTables(tables, words);
-  return matches.length > 0
-    ? matches
-    : deduplicateLocations(findQualifiedCities(tables, words));
+  if (matches.length > 0 || words.length === 1) {
+    return matches;
+  }
+  return deduplicateLocations([
+    ...(ARTICLES.includes(words[0])
+      ? searchTables(tables, words.slice(1))
+      : []),
+    ...findQualifiedCities(tables, words),
+  ]);
 };
 
 /** Returns the countries and major cities that `text` would name but for one typing error. */
@@ -132,7 +134,7 @@ export const findMisspelledLocations = (
   text: string,
   language: Language,
 ): LocationRef[] => {
-  const key = parseWords(text).join('');
+  const key = splitIntoWords(text).join('');
   if (key.length < MIN_MISSPELLED_KEY_LENGTH) {
     return [];
   }

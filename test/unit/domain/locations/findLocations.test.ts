@@ -20,6 +20,8 @@ describe('findLocations', () => {
     ['Ucrania', 'es', 'country:UA'],
     ['EE. UU.', 'es', 'country:US'],
     ['Weissrussland', 'de', 'country:BY'],
+    ['die Schweiz', 'de', 'country:CH'],
+    ['烏克蘭', 'zh', 'country:UA'],
     ['Muenchen', 'de', 'city:DE:Munich'],
   ])('finds "%s" in the language %s', (text, language, expectedId) => {
     expect(findIds(text, language)[0]).toBe(expectedId);
@@ -78,6 +80,12 @@ describe('findLocations', () => {
 
   it('does not complete a name of another language', () => {
     expect(findIds('Alem')).not.toContain('country:DE');
+  });
+
+  it('lists a city with two names once', () => {
+    expect(findIds('Gaza').filter(id => id.startsWith('city:'))).toEqual([
+      'city:PS:Gaza City',
+    ]);
   });
 
   it('lists each city of one name, the larger first', () => {

@@ -20,7 +20,7 @@ const DEFAULT_SOURCES = BUILT_IN_SOURCES.filter(
 /** Stands for GDACS's 204, since a recording is replayed with status 200. */
 const EMPTY_COLLECTION = '{"features":[]}';
 
-/** One file answers every request of a source, so it must hold all pages and batches. */
+/** One file is replayed for every request of a source, so it must hold all pages and batches. */
 const combineBodies = (bodies: string[]): string => {
   const values = bodies.flatMap(body => {
     try {

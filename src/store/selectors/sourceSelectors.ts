@@ -17,7 +17,7 @@ export const selectEvaluatedAt = (state: RootState) =>
 export const selectCollectionStartedAt = (state: RootState) =>
   state.sources.collectionStartedAt;
 
-export const selectSourceDefinitions = createAppSelector(
+const selectSourceDefinitions = createAppSelector(
   [state => state.preferences.customFeeds],
   customFeeds => [...BUILT_IN_SOURCES, ...customFeeds.map(defineCustomFeed)],
 );

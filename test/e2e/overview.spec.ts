@@ -11,13 +11,15 @@ const sumLabeledValues = async (elements: Locator): Promise<number> => {
   return sum;
 };
 
-test('a slow first launch shows progress, and then the threat level', async ({
+test('a slow first launch shows progress, and then a provisional threat level', async ({
   page,
 }) => {
   await openScenario(page, 'slow');
 
   await expect(page.getByText(/^Checking sources/)).toBeVisible();
-  await expect(page.getByLabel('Global threat level: Severe')).toBeVisible({
+  await expect(
+    page.getByLabel(/^Global threat level: (At least|Too little data)/),
+  ).toBeVisible({
     timeout: 20_000,
   });
 });

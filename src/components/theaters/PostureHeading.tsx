@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
   },
   text: { flexGrow: 1, flexBasis: 150, gap: 1 },
   badge: {

@@ -1,13 +1,13 @@
-import { startTransition, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
-/** Mounts `children` in a later task, in an interruptible render. For content below the first screenful. */
+/**
+ * Mounts `children` in a later task, which shortens a screen's first render. It uses
+ * no transition, because every store update of a refresh would restart that.
+ */
 export const DeferredContent = ({ children }: { children: ReactNode }) => {
   const [isMounted, setIsMounted] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(
-      () => startTransition(() => setIsMounted(true)),
-      0,
-    );
+    const timer = setTimeout(() => setIsMounted(true), 0);
     return () => clearTimeout(timer);
   }, []);
   return isMounted ? children : null;

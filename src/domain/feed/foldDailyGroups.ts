@@ -1,8 +1,11 @@
 import type { Story } from '../../types/story.types';
 import { groupBy } from '../../utils/collections';
 import { isMinorEarthquake, isSerious } from '../events/eventPredicates';
+import { countPublishers } from '../stories/publishers';
 
 const MIN_GROUP_SIZE = 4;
+/** A story that more publishers report can be the day's main news, whatever its severity. */
+const MAX_FOLDED_PUBLISHER_COUNT = 2;
 const MINOR_EARTHQUAKES_KEY = 'minorEarthquakes';
 
 /** One card of the Feed. */
@@ -21,9 +24,13 @@ const getGroupKey = ({ lead }: Story): string | null => {
   return lead.countryCode && `${lead.category}:${lead.countryCode}`;
 };
 
+const isFoldable = (story: Story): boolean =>
+  !isSerious(story) && countPublishers(story) <= MAX_FOLDED_PUBLISHER_COUNT;
+
 /**
  * Folds one day's `stories`, which are newest first. A large group of one category
- * and country shows its serious stories and its newest. Minor earthquakes fold entirely.
+ * and country shows its newest story, and its serious or widely reported ones.
+ * Minor earthquakes fold entirely.
  */
 export const foldDailyGroups = (stories: readonly Story[]): FeedEntry[] => {
   const foldsByStory = new Map<Story, FeedEntry['fold']>();
@@ -33,7 +40,7 @@ export const foldDailyGroups = (stories: readonly Story[]): FeedEntry[] => {
     if (groupKey === null || group.length < MIN_GROUP_SIZE) {
       return;
     }
-    const olderStories = group.slice(1).filter(story => !isSerious(story));
+    const olderStories = group.slice(1).filter(isFoldable);
     olderStories.forEach(story => hiddenStories.add(story));
     if (olderStories.length > 0) {
       foldsByStory.set(group[0], {

@@ -30,6 +30,19 @@ it('keeps a serious story out of the fold', () => {
   ]);
 });
 
+it('keeps a story of three publishers out of the fold', () => {
+  const reports = ['a.example', 'b.example', 'c.example'].map(sourceDomain => ({
+    ...PROTEST,
+    storyId: 'arrests',
+    sourceDomain,
+  }));
+
+  expect(foldEvents([PROTEST, PROTEST, PROTEST, ...reports])).toEqual([
+    [0, 1, 2],
+    [3],
+  ]);
+});
+
 it('adds no fold to a group of serious stories', () => {
   expect(foldEvents(Array(4).fill(SERIOUS_PROTEST))).toEqual([
     [0],

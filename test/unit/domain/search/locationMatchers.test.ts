@@ -76,6 +76,8 @@ it.each([
 });
 
 it.each([
+  ['Oman', 'Woman rescued from flood in Romania'],
+  ['Mali', 'Malicious update spreads in Somalia'],
   ['Niger', 'Gunmen raid a Nigerian village in Nigeria'],
   ['Hama', 'Hamas rejects a truce'],
   ['Rome', 'Chrome flaw exploited'],

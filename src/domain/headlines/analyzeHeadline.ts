@@ -33,8 +33,8 @@ export const isAnalyzedLanguage = (language?: string | null): boolean =>
 export const analyzeHeadline = (
   record: Pick<
     NewsRecord,
-    'title' | 'summary' | 'queriedCategory' | 'queriedTone'
-  > & { language?: string | null },
+    'title' | 'summary' | 'queriedCategory' | 'queriedTone' | 'language'
+  >,
 ): HeadlineAnalysis => {
   if (!isAnalyzedLanguage(record.language)) {
     return {

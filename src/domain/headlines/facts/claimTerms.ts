@@ -187,7 +187,7 @@ export const CLAIM_RULES: readonly ClaimRule[] = [
 
       flood*, floodwaters, landslide+, mudslide+, avalanche, wildfire+, bushfire+, eruption, tornado
       tsunami, tsunami warning+/alert+, landfall, batter, battered, lash, lashed, crash*, collapse*
-      capsize, capsized, derail, derailed, sink, sinks, sank, evacuate*, evacuation+, rescued, strand*
+      capsize, capsized, derail, derailed, derailment, sink, sinks, sank, evacuate*, evacuation+, rescued, strand*
       ablaze, fire, blaze, burn*, flames, submerge, submerged, inundate, inundated, sweep+, rock*
       jolt, shake, blanket*, spew+, choke+, outbreak, spreads, declare* emergency, raze*, flatten*
       devastate*, cripple*, cases surge/soar/spike, record*/report*/confirm* first/new

@@ -1,5 +1,5 @@
 import type { CueClass } from './cueTerms';
-import type { Status, Wording } from './facts.types';
+import type { Fact, Status, Wording } from './facts.types';
 import type { Separation } from './grammarTerms';
 
 /** How far a cue can be from a claim of each wording. It has no effect on an absent wording. */
@@ -11,7 +11,9 @@ interface CueRule {
   forward?: Scope;
   /** For a claim before the cue. */
   backward?: Scope;
+  /** If set, these limit the claims that the cue affects. */
   minQuantity?: number;
+  types?: Fact['type'][];
 }
 
 const PHRASE: Scope = {
@@ -88,6 +90,14 @@ export const CUE_RULES: Record<CueClass, CueRule> = {
     },
   },
   harmlessness: {
+    types: [
+      'deaths',
+      'magnitude',
+      'airDisaster',
+      'shipwreck',
+      'massAttack',
+      'infrastructureDamage',
+    ],
     status: 'background',
     forward: ALL_BUT_COUNTS,
     backward: ALL_BUT_COUNTS,

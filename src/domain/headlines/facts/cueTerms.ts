@@ -33,6 +33,7 @@ export const CUE_TERMS = {
   threat: `
     warn, warns, warned, threaten, threatening, fear, expect, expects, forecast+, possible, potential
     plan+, halt*, stop, end, pause*, suspend*, protect*, ahead of, on alert, on high alert, fake
+    exposed/vulnerable to
   `,
   threatNoun: `
     warning+, threat+, fears, risk+, scare, scenario+, expected, feared, loom*, imminent, postponed
@@ -85,6 +86,7 @@ export const CUE_TERMS = {
     year+/decade+/months/century ago, on this day, world war, wwii, ww2
     last spring/autumn
     released/freed ./after/in/by/from, rescued after week/weeks/days/months
+    recovered from @region/@country rubble
   `,
   retrospect: 'year+/decade+/months on/later',
   elapsedTime: `
@@ -125,7 +127,7 @@ export const CUE_TERMS = {
   `,
   questionMark: '?',
   genre:
-    '. analysis/opinion/editorial/commentary/explainer/comment/viewpoint/archive',
+    '. analysis/opinion/editorial/commentary/explainer/comment/viewpoint/archive, week in pictures/photos',
   commentary: `
     analysis, opinion, editorial, commentary, explainer, explained, explains, podcast, interview, essay
     review, column, newsletter, letters, debate, what to know, what it means, what we know, here 's

@@ -9,7 +9,7 @@ import { findEventClaims } from './findEventClaims';
 import { findStatus, type Cue } from './findStatus';
 import { NEUTRAL_TERMS } from './neutralTerms';
 import { readClaim } from './readClaim';
-import { toSymbols } from './toSymbols';
+import { toSymbols, type SymbolText } from './toSymbols';
 
 const MIN_RUNNING_TOTAL = 1000;
 

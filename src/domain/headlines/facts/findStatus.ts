@@ -10,10 +10,14 @@ export type Cue = PhraseMatch<CueClass>;
 const MAX_LABEL_END = 5;
 
 const isInScope = (claim: Claim, cue: Cue, symbols: string[]): boolean => {
-  const { forward, backward, minQuantity = 0 } = CUE_RULES[cue.value];
+  const { forward, backward, minQuantity = 0, types } = CUE_RULES[cue.value];
   const nextStart = claim.starts.find(start => start >= cue.end);
   const scope = (nextStart ? forward : backward)?.[claim.wording];
-  if (!scope || claim.quantity < minQuantity) {
+  if (
+    !scope ||
+    claim.quantity < minQuantity ||
+    (types && !types.includes(claim.type))
+  ) {
     return false;
   }
   const separation = nextStart

@@ -59,7 +59,7 @@ export const COUNT_BOUNDARY_WORDS = createWordSet(`
   missing displaced displaces displacing killed kills kill killing dead die dies
   rescued rescues arrested arrests detained destroys destroying damages abduct
   abducts kidnap kidnaps sickens strands forces forcing evacuated flee protest
-  march mourn attend gather carrying
+  trapped homeless march mourn attend gather carrying
 `);
 
 /** A number before one of these does not count people. */

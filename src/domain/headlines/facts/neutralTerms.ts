@@ -26,4 +26,5 @@ export const NEUTRAL_TERMS: TermList = `
   animals/bears/birds/cattle/dogs/elephants/fish/whales/wolves killed/dead/die/died
   kill/kills more
   dies , /./at, death toll/count as
+  push* back on/against
 `;

@@ -19,14 +19,17 @@ const isPersonCount = ({ symbols, numbers }: SymbolText, index: number) =>
   !UNIT_WORDS.has(symbols[index + 1]) &&
   !DESIGNATOR_WORDS.has(symbols[index - 1]);
 
-/** The `.` at each end of the symbols ends the search. */
 const findCountIndex = (
   text: SymbolText,
   firstIndex: number,
   step: 1 | -1,
   scope: Separation,
 ): number | undefined => {
-  for (let index = firstIndex; ; index += step) {
+  for (
+    let index = firstIndex;
+    index > 0 && index < text.symbols.length;
+    index += step
+  ) {
     const symbol = text.symbols[index];
     if (isPersonCount(text, index)) {
       return index;
@@ -35,9 +38,10 @@ const findCountIndex = (
       COUNT_BOUNDARY_WORDS.has(symbol) ||
       (SEPARATIONS_BY_WORD.get(symbol) ?? 0) > SEPARATIONS[scope]
     ) {
-      return undefined;
+      break;
     }
   }
+  return undefined;
 };
 
 /** Returns the index before `start`, or before the aside in "Twelve people, including a child, killed". */
@@ -80,9 +84,16 @@ const readQuantity = (
   index: number,
   step: 1 | -1,
 ): number => {
+  const { symbols } = text;
   const otherIndex = findCountIndex(text, index + step, step, 'samePhrase');
   const isSum =
-    otherIndex && text.symbols[Math.max(index, otherIndex) - 1] === 'and';
+    otherIndex &&
+    symbols[Math.max(index, otherIndex) - 1] === 'and' &&
+    // "Kills three and 20 others hurt".
+    (step < 0 ||
+      !symbols
+        .slice(otherIndex, otherIndex + 3)
+        .some(symbol => COUNT_BOUNDARY_WORDS.has(symbol)));
   return (isSum ? [index, otherIndex] : [index]).reduce(
     (sum, countIndex) => sum + (text.numbers.get(countIndex) ?? 0),
     0,

@@ -167,4 +167,5 @@ export const NON_LOCATION_TERMS: TermList = `
   aruba networking/networks/operating, manchester united/city, real/atletico madrid, bayern munich
   greenland sea, chile rise, africa cdc, black/baltic/red/caspian sea port+/resort+/fleet/city
   ca certificate+, havana syndrome, lake ontario, davos in the desert
+  lok/rajya sabha
 `;

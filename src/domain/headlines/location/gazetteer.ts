@@ -15,7 +15,7 @@ import { toPhrase } from '../text/tokenize';
 export type ToponymKind = 'capital' | 'prominent' | 'ambiguous' | 'translation';
 
 /** A city, region or sea, under one of its names. */
-export interface Toponym {
+interface Toponym {
   kind: ToponymKind;
   location: ResolvedLocation;
   /** The state or province, such as `US.TX`. Only in Australia, Canada and the United States. */

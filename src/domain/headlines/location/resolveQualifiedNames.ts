@@ -32,6 +32,18 @@ const matchQualifier = (
     : undefined;
 };
 
+/** "Ohio, Indiana", "Trump, Texas", "Armenia, Georgia" and "Tbilisi, Georgia" are two names each. */
+const isEnumeration = (first: Referent, second: Referent): boolean => {
+  const isSameCountry =
+    first.location.countryCode === second.location.countryCode;
+  return (
+    first.kind === 'actor' ||
+    (second.kind === 'country'
+      ? isSameCountry || first.kind === 'country'
+      : isSameCountry && first.location.precision === 'region')
+  );
+};
+
 /** Returns `name` with the state after its comma, as one name. */
 const qualifyName = (name: Name, names: Name[], tokens: Tokens): Name => {
   if (tokens.words[name.end] !== ',') {
@@ -48,19 +60,12 @@ const qualifyName = (name: Name, names: Name[], tokens: Tokens): Name => {
   ) {
     return name;
   }
-  const isEnumeration =
-    name.value[0].location.precision === 'region' ||
-    // "Armenia, Georgia" and "Tbilisi, Georgia".
-    (qualifier.value[0].kind === 'country' &&
-      (name.value[0].kind === 'country' ||
-        name.value[0].location.countryCode ===
-          qualifier.value[0].location.countryCode));
   const city = name.value.find(
     ({ location, stateCode = state.stateCode }) =>
       location.countryCode === state.location.countryCode &&
       stateCode === state.stateCode,
   );
-  return isEnumeration || name.value[0].kind === 'actor'
+  return isEnumeration(name.value[0], qualifier.value[0])
     ? name
     : {
         value: [{ ...(city ?? state), kind: 'prominent' }],

@@ -1,6 +1,6 @@
 import type { TermList } from '../text/termList';
 
-/** What means a state only after a comma: an abbreviation, or the name of a city. Keyed by gazetteer name. */
+/** Postal and press abbreviations, which mean a state only after a comma. Keyed by gazetteer name. */
 export const STATE_QUALIFIERS: Record<string, TermList> = {
   Alabama: 'al, ala',
   Alaska: 'ak',
@@ -49,15 +49,15 @@ export const STATE_QUALIFIERS: Record<string, TermList> = {
   'West Virginia': 'wv',
   Wisconsin: 'wi, wis',
   Wyoming: 'wy, wyo',
-  'New York State': 'ny, new york',
-  'Washington State': 'wa, wash, washington',
+  'New York State': 'ny',
+  'Washington State': 'wa, wash',
   Alberta: 'ab, alta',
   'British Columbia': 'bc',
   Manitoba: 'mb',
   'New Brunswick': 'nb',
   'Nova Scotia': 'ns',
   Ontario: 'on, ont',
-  'Quebec Province': 'qc, que, quebec',
+  'Quebec Province': 'qc, que',
   Saskatchewan: 'sk, sask',
   'New South Wales': 'nsw',
   Queensland: 'qld',

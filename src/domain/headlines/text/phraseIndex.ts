@@ -1,7 +1,7 @@
 import { expandWord, splitTerms, type TermList } from './termList';
 
 /** A trie of words. A node's children are built when a text first reaches it. */
-export interface PhraseIndex<Value> {
+interface PhraseIndex<Value> {
   /** The values of the terms that end at this node. */
   values: Value[];
   /** The remaining words of the terms that continue. */

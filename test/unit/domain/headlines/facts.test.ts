@@ -45,6 +45,7 @@ describe('deathCount', () => {
     ['Six soldiers and five civilians killed in ambush', 11],
     ['Shelling kills 14 including 3 children', 14],
     ['Shelling kills two and injures 40', 2],
+    ['Flood toll hits nine and 500 displaced', 9],
     ['Toll from 7.1 quake rises to 60', 60],
     ['Boat carrying 90 migrants sinks, leaving four dead', 4],
     ['Shelling kills 12-year-old', null],

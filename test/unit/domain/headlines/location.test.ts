@@ -151,7 +151,8 @@ describe('a name followed by a state or province', () => {
     ['Floods in Portland, Maine', 'Maine', 'US'],
     ['Floods in Houston, Texas', 'Houston', 'US'],
     ['Fire in Rome, Georgia', 'Georgia', 'US'],
-    ['Fire in Rome, New York', 'New York State', 'US'],
+    ['Fire in Rome, N.Y.', 'New York State', 'US'],
+    ['Floods in Victoria, Texas', 'Texas', 'US'],
     ['Fire in Vancouver, Washington', 'Vancouver', 'US'],
     ['Gales batter Perth, Scotland', 'Scotland', 'GB'],
   ])('in "%s" is %s, %s', (title, name, countryCode) => {
@@ -161,7 +162,7 @@ describe('a name followed by a state or province', () => {
   it.each([
     ['Riots in Tbilisi, Georgia', 'GE'],
     ['Storms hit Mexico, Texas and Louisiana', 'MX'],
-    ['Blast in Lebanon, Washington says', 'LB'],
+    ['Tehran, Washington edge towards truce', 'IR'],
     ['Floods in Jordan, in pictures', 'JO'],
   ])('in "%s" is not qualified, and stays in %s', (title, expected) => {
     expect(analyzeTitle(title).location?.countryCode).toBe(expected);

@@ -169,3 +169,17 @@ it('keeps the severity of a death count whatever the queried tone', () => {
     analyzeTitle('Air strike kills 40', { queriedTone: -3 }).severity,
   ).toBe(5);
 });
+
+describe('a report of no harm', () => {
+  it('lowers a strong earthquake to an incident', () => {
+    expect(
+      analyzeTitle('Magnitude 7.2 quake off Fiji, no damage').severity,
+    ).toBe(3);
+  });
+
+  it('does not lower an escalation', () => {
+    expect(
+      analyzeTitle('No casualties as Peru fires missiles at Chile').severity,
+    ).toBe(5);
+  });
+});

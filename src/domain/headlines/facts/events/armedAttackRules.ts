@@ -1,4 +1,4 @@
-import { COUNTRY, PHRASE_END, SEVERAL } from '../wordClasses';
+import { COUNTRY, LOCATION, PHRASE_END, SEVERAL } from '../wordClasses';
 import { defineReference, defineStatement, type EventRule } from './eventRule';
 
 const VICTIMS = `
@@ -76,6 +76,11 @@ export const ARMED_ATTACK_RULES: readonly EventRule[] = [
         1,
         'hear, heard, report, mystery, mysterious, unexplained',
         'explosion+, blast+, bangs',
+      ),
+      defineReference(
+        'Sound of explosions over Dubai',
+        0,
+        `explosions/blasts in/over/near/across ${LOCATION}`,
       ),
     ],
     excludes:

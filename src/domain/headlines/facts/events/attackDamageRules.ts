@@ -83,6 +83,13 @@ export const ATTACK_DAMAGE_RULES: readonly EventRule[] = [
         'collapses, collapsed',
       ),
       defineReference('Bridge collapse in India', 0, 'bridge collapse'),
+      defineStatement(
+        'Many feared trapped in building collapse',
+        3,
+        'many',
+        'trapped, buried',
+        'collapse, collapsed, rubble',
+      ),
     ],
   },
 ];

@@ -118,6 +118,11 @@ export const TRANSPORT_RULES: readonly EventRule[] = [
         'sinks, sinking, capsize*, overturns, ablaze, engulfs, on/catches fire, missing',
         MANY_ABOARD,
       ),
+      defineCombination(
+        'Cargo ship sinks after drone strike',
+        'ship/tanker/vessel/freighter sinks/sunk',
+        'attack, strike, missile, torpedo, mine',
+      ),
     ],
     excludes: `
       stock+, shares, profit+, wreck, empty, decommissioned, retired, reef, toy, narco, drug

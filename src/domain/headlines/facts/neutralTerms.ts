@@ -14,7 +14,7 @@ export const NEUTRAL_TERMS: TermList = `
   ${DISEASE} centre/center/clinic/hospital/treatment/team/worker+/vaccination
   hit+ record/high/low, maritime strike, strike unit/group, air assault, strike*/struck deal
   protest leader+/route/photos/note, no fly, no man 's
-  family/total/reports/group/crew/mother/father of, say/says/said/confirm+/reports that
+  family/total/reports/sound+/series/group/crew/mother/father of, say/says/said/confirm+/reports that
   . who, who declares/says/calls/labels/confirms/raises/chief/announces, lead+/led/point+/up/close/falls/fell/fallen to
   to burst/collapse/sink/capsize/crash/explode, to @country/@capital/@city/@region/@demonym
   to/over/about #2/#10/#100/#1000/#100000, in/on/since/last may

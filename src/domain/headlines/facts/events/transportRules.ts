@@ -118,9 +118,11 @@ export const TRANSPORT_RULES: readonly EventRule[] = [
         'sinks, sinking, capsize*, overturns, ablaze, engulfs, on/catches fire, missing',
         MANY_ABOARD,
       ),
-      defineCombination(
+      defineStatement(
         'Cargo ship sinks after drone strike',
+        5,
         'ship/tanker/vessel/freighter sinks/sunk',
+        'after, in, by, following',
         'attack, strike, missile, torpedo, mine',
       ),
     ],

@@ -58,7 +58,12 @@ export const EventMetadata = ({
       {staleLabel !== null && (
         <Icon name="clock-outline" size={14} color="amber" label={staleLabel} />
       )}
-      <AppText variant="caption" color="secondaryText" isNumeric>
+      <AppText
+        variant="caption"
+        color="secondaryText"
+        isNumeric
+        style={styles.age}
+      >
         {ageLabel}
       </AppText>
     </View>
@@ -69,7 +74,6 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'flex-end',
     alignItems: 'baseline',
     columnGap: spacing.xs,
   },
@@ -80,5 +84,6 @@ const styles = StyleSheet.create({
     marginRight: 1,
     borderRadius: radius.pill,
   },
+  age: { marginLeft: 'auto' },
   origin: { flexGrow: 1, maxWidth: '90%', paddingRight: spacing.xs },
 });

@@ -17,24 +17,28 @@ export interface LocationSuggestion {
 const MAX_SUGGESTION_COUNT = 4;
 const MIN_FRAGMENT_LENGTH = 2;
 
-/** The last two words of a query, and its last word, without a leading quote or minus. */
-const FRAGMENT_PATTERNS = [
-  /[^\s"“-][^\s"“”]* [^\s"“”]*$/,
-  /[^\s"“-][^\s"“”]*$/,
-];
+// Neither pattern includes a leading quote or minus.
+const LAST_WORD_PATTERN = /[^\s"“-][^\s"“”]*$/;
+const LAST_TWO_WORDS_PATTERN = /[^\s"“-][^\s"“”]* [^\s"“”]*$/;
 
-/** The location tables translate more cities than the gazetteer, which the search reads. */
+/** Returns the English name if the search would not recognize the translated one. */
 const getSearchableName = (location: LocationRef, language: Language) => {
   const name = getLocationName(location, language);
   return isKnownName(name) ? name : getLocationName(location, 'en');
 };
 
+/** Completes the end of `query` that `pattern` matches, with each name once. */
 const completeFragment = (
   query: string,
-  fragment: string,
+  pattern: RegExp,
   language: Language,
 ): LocationSuggestion[] => {
-  const usedKeys = new Set([toNameKey(fragment.trim())]);
+  const fragment = pattern.exec(query)?.[0] ?? '';
+  const fragmentKey = toNameKey(fragment.trim());
+  if (fragment.length < MIN_FRAGMENT_LENGTH || fragmentKey === 'or') {
+    return [];
+  }
+  const usedKeys = new Set([fragmentKey]);
   const suggestions: LocationSuggestion[] = [];
   for (const location of findLocations(fragment, language)) {
     const name = getSearchableName(location, language);
@@ -55,17 +59,17 @@ export const suggestLocations = (
   query: string,
   language: Language,
 ): LocationSuggestion[] => {
-  for (const pattern of FRAGMENT_PATTERNS) {
-    const fragment = pattern.exec(query)?.[0] ?? '';
-    const suggestions =
-      fragment.length < MIN_FRAGMENT_LENGTH
-        ? []
-        : completeFragment(query, fragment, language);
-    if (suggestions.length > 0) {
-      return suggestions;
-    }
-  }
-  return [];
+  // Two words must start one name, since findLocations also reads "war Poland" as Warsaw.
+  const twoWordSuggestions = completeFragment(
+    query,
+    LAST_TWO_WORDS_PATTERN,
+    language,
+  ).filter(({ completedQuery }) =>
+    toNameKey(completedQuery).startsWith(toNameKey(query)),
+  );
+  return twoWordSuggestions.length > 0
+    ? twoWordSuggestions
+    : completeFragment(query, LAST_WORD_PATTERN, language);
 };
 
 /** Returns the countries, or else the most likely city, whose name is the whole of `query`. */

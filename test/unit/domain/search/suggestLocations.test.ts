@@ -26,12 +26,17 @@ it('does not suggest the name that has been typed', () => {
   expect(listCompletions('niger')).not.toContain('Niger');
 });
 
-it.each(['', 'n', 'ransomware', '"sudan"'])(
-  'suggests nothing for "%s"',
-  query => {
-    expect(listCompletions(query)).toEqual([]);
-  },
-);
+it.each([
+  '',
+  'n',
+  'ransomware',
+  'Sudan OR',
+  'Sudan OR Ukraine',
+  'war Poland',
+  '"sudan"',
+])('suggests nothing for "%s"', query => {
+  expect(listCompletions(query)).toEqual([]);
+});
 
 it.each([
   [' sudan ', [{ kind: 'country', countryCode: 'SD' }]],

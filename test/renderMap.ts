@@ -31,7 +31,7 @@ export const createMapDependencies = (
   });
 
 /** The map, its names and each batch of markers render in frames of their own. */
-const advanceFrames = () => {
+export const advanceFrames = () => {
   for (let frameIndex = 0; frameIndex < SETTLE_FRAME_COUNT; frameIndex++) {
     act(() => jest.advanceTimersByTime(FRAME_DURATION_MS));
   }

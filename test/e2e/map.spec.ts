@@ -44,6 +44,8 @@ const dragMap = async (page: Page, offsetX: number, offsetY: number) => {
   await page.waitForTimeout(400);
   await page.mouse.move(x + offsetX, y + offsetY + 1);
   await page.mouse.up();
+  // An immediate click at the release point would count as a double tap.
+  await page.waitForTimeout(500);
 };
 
 const toggleLayer = async (page: Page, name: string) => {

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/common/IconButton';
 import { useLayoutSize } from '../../components/maps/useLayoutSize';
-import { useNextFrameValue } from '../../components/maps/useNextFrameValue';
 import { useAppTheme } from '../../contexts/ThemeContext';
 import { getBaseMapColors } from '../../theme/mapColors';
+import { DeferredContent } from '../common/DeferredContent';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { MapContent, type MapPanel } from './MapContent';
 
@@ -14,8 +14,6 @@ export const MapScreen = () => {
   const { land } = getBaseMapColors(useAppTheme());
   const { size, handleLayout } = useLayoutSize();
   const [openPanel, setOpenPanel] = useState<MapPanel | null>(null);
-  // The tab switches at once, and the map follows.
-  const isTabVisible = useNextFrameValue(true, false);
 
   return (
     <ScreenLayout
@@ -32,13 +30,13 @@ export const MapScreen = () => {
         onLayout={handleLayout}
         style={[styles.body, { backgroundColor: land }]}
       >
-        {isTabVisible && (
+        <DeferredContent>
           <MapContent
             size={size}
             openPanel={openPanel}
             onPanelChange={setOpenPanel}
           />
-        )}
+        </DeferredContent>
       </View>
     </ScreenLayout>
   );

@@ -38,10 +38,14 @@ export const MarkerStorySheet = ({
   const { lead } = sites[0];
   const { locationName, locationPrecision } = lead.report;
   const location = toLocationRef(lead.report);
+  const layerName = t(`common.layers.${lead.layer}`);
+  const precisionNote = t(
+    `map.stories.precision.${locationPrecision ?? 'exact'}`,
+  );
   const name =
     location && locationPrecision !== 'region'
       ? formatLocationName(location)
-      : (locationName ?? t(`common.layers.${lead.layer}`));
+      : (locationName ?? layerName);
 
   return (
     <StorySheet
@@ -61,7 +65,7 @@ export const MarkerStorySheet = ({
         <SheetFooter>
           <Footnote
             icon="information-outline"
-            text={t(`map.stories.precision.${locationPrecision ?? 'exact'}`)}
+            text={`${layerName} · ${precisionNote}`}
           />
         </SheetFooter>
       }

@@ -6,7 +6,11 @@ import {
   fitBounds,
   panCamera,
 } from '../../domain/map/camera';
-import { computeZoom, projectPosition } from '../../domain/map/projection';
+import {
+  computeZoom,
+  projectPosition,
+  wrapX,
+} from '../../domain/map/projection';
 import type { Bounds } from '../../types/geo.types';
 import type {
   Camera,
@@ -81,6 +85,7 @@ export const useViewport = (size: Size, hasTiles: boolean) => {
         x: -CONTROLS_INSET_PX / 2,
         y: (CONTROLS_INSET_PX - coveredHeight) / 2,
       });
+      camera.x = wrapX(camera.x, reportedCamera.current.x);
       // The destination is drawn during the animation, and tiles that load meanwhile start there.
       handleCameraChange(camera);
       animateCamera(camera);

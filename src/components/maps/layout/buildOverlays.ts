@@ -13,7 +13,7 @@ import { clusterSites } from './clusterSites';
 import { buildCountryLabels, type CountryFormatters } from './countryCounts';
 import { shrinkCoveredMarker } from './coveredMarkers';
 import { createMarker } from './createMarker';
-import { createOccupiedArea, type OccupiedArea } from './occupiedArea';
+import { createOccupiedArea } from './occupiedArea';
 
 // Both are in drawing order.
 const SHAPE_LAYERS = ['conflictZones', 'pipelines'] as const;

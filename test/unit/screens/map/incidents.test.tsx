@@ -4,6 +4,7 @@ import { buildEvent, NOW } from '../../../builders';
 import { buildCountryLocation, EL_OBEID } from '../../../mapBuilders';
 import { pressButton, pressByRole } from '../../../renderApp';
 import {
+  advanceFrames,
   getLayerSwitch,
   getMarkerLabels,
   openLayerSheet,
@@ -91,12 +92,13 @@ describe('with stories about a city and about its country', () => {
     await pressButton(CITY_LABEL);
 
     await pressButton('Country page: Sudan');
+    advanceFrames();
 
     expect(screen.getByLabelText('Map of Sudan')).toBeOnTheScreen();
   });
 
   it.each([
-    [CITY_LABEL, 'Watch El Obeid'],
+    [CITY_LABEL, /^Watch El Obeid/],
     [COUNTRY_LABEL, 'Watch Sudan'],
   ])('offers Watch for %s', async (markerLabel, expectedButtonLabel) => {
     await pressButton(markerLabel);

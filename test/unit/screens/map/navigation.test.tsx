@@ -8,6 +8,7 @@ import {
 import { buildCountryLocation } from '../../../mapBuilders';
 import { pressButton, renderScreen, typeText } from '../../../renderApp';
 import {
+  advanceFrames,
   getMarkerLabels,
   isPositionInView,
   renderEventMap,
@@ -76,6 +77,7 @@ describe('a mini-map', () => {
       ],
     });
     await renderScreen(dependencies, routeName, params);
+    advanceFrames();
   };
   const peru = { location: { kind: 'country', countryCode: 'PE' } };
 

@@ -107,7 +107,7 @@ describe.each(['events', 'mapFeatures', 'quotes'])(
       return dependencies;
     };
 
-    it('reports no source as having answered', async () => {
+    it('restores no source status', async () => {
       const dependencies = await createCorruptDependencies();
 
       const { sources } = await readStoredState(dependencies);

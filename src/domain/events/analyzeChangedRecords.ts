@@ -11,7 +11,7 @@ import type { DatedRecord } from './validateRecord';
 
 const RECORDS_PER_STEP = 50;
 
-export interface ListedRecord {
+interface ListedRecord {
   record: DatedRecord;
   /** Identifies the record's URL and date, as its feed gives them. */
   listingKey: string;

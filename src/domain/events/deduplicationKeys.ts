@@ -38,6 +38,19 @@ export const hashText = (text: string): string => {
   return hash.toString(36);
 };
 
+/** Drops whitespace and possessive endings as well as punctuation, because GDELT alters both. */
+const computeTitleKey = (title: string): string => {
+  const text = foldText(title);
+  // Hermes matches the Unicode classes 6 times more slowly.
+  return isAscii(text)
+    ? text.replace(/'s\b|[^a-z\d]/g, '')
+    : text.replace(/'s\b|[^\p{L}\p{N}\p{M}]/gu, '');
+};
+
+export const getTitleKey = memoizeByObject(({ title }: { title: string }) =>
+  computeTitleKey(title),
+);
+
 /** Returns one id for all spellings of an article's URL. Bookmarks store it, so it must not change. */
 export const computeArticleId = (url: string): string =>
   hashText(normalizeUrl(url));
@@ -67,16 +80,3 @@ export const computeItemKey = ({
       : ROUTE_PATTERN.exec(url)?.[0];
   return identifier && hashText(`${getDomain(url)} ${identifier}`);
 };
-
-/** Drops whitespace and possessive endings as well as punctuation, because GDELT alters both. */
-export const computeTitleKey = (title: string): string => {
-  const text = foldText(title);
-  // Hermes matches the Unicode classes 6 times more slowly.
-  return isAscii(text)
-    ? text.replace(/'s\b|[^a-z\d]/g, '')
-    : text.replace(/'s\b|[^\p{L}\p{N}\p{M}]/gu, '');
-};
-
-export const getTitleKey = memoizeByObject(({ title }: { title: string }) =>
-  computeTitleKey(title),
-);

@@ -1,6 +1,7 @@
 import type { WorldEvent } from '../../types/event.types';
 import type { Story, Surge } from '../../types/story.types';
 import { groupBy } from '../../utils/collections';
+import { createLazyGetter } from '../../utils/createLazyGetter';
 import { HOUR_MS } from '../../utils/time';
 import { sliceByTime } from '../events/sliceByTime';
 import { groupStories } from './groupStories';
@@ -39,10 +40,12 @@ export const findSurges = (
     event.category !== 'breaking' &&
     event.sourceIds.some(sourceId => sourceIds.has(sourceId));
 
+  // Most refreshes have no candidate, and need no pass over the week.
+  const getWeekReportsByCountry = createLazyGetter(() =>
+    groupBy(events.filter(isCounted), event => event.countryCode),
+  );
   const computeHourlyRate = (countryCode: string): number =>
-    events.filter(
-      event => event.countryCode === countryCode && isCounted(event),
-    ).length / coveredHours;
+    (getWeekReportsByCountry().get(countryCode)?.length ?? 0) / coveredHours;
 
   const recentReports = sliceByTime(
     events,

@@ -1,5 +1,7 @@
+import { quickselect } from 'd3-array';
 import type { Severity } from '../../types/event.types';
 import type { Story } from '../../types/story.types';
+import { memoizeByObject } from '../../utils/memoizeByObject';
 import { HOUR_MS } from '../../utils/time';
 import { hasRareEventType } from '../events/eventPredicates';
 import { countPublishers } from './publishers';
@@ -65,6 +67,13 @@ const getSeverityWeight = (story: Story): number =>
 const computeDeathFactor = ({ deathCount }: Story): number =>
   deathCount ? 1 + Math.log10(deathCount) / 4 : 1;
 
+const getStoryWeight = memoizeByObject(
+  (story: Story) =>
+    computeAttention(story) *
+    getSeverityWeight(story) *
+    computeDeathFactor(story),
+);
+
 export const computeProminence = (
   story: Story,
   {
@@ -73,9 +82,7 @@ export const computeProminence = (
     halfLifeMs = DEFAULT_HALF_LIFE_MS,
   }: ProminenceContext,
 ): number =>
-  computeAttention(story) *
-  getSeverityWeight(story) *
-  computeDeathFactor(story) *
+  getStoryWeight(story) *
   (developingStoryIds.has(story.id) ? SURGE_FACTOR : 1) *
   0.5 ** (Math.max(0, now - getStoryTime(story)) / halfLifeMs);
 
@@ -86,9 +93,9 @@ export const rankByProminence = (
   maxCount = stories.length,
 ): Story[] => {
   const scores = stories.map(story => computeProminence(story, context));
-  // A typed array sorts natively, so only the top stories need a comparator.
-  const minScore =
-    new Float64Array(scores).sort()[stories.length - maxCount] ?? 0;
+  // Selecting the lowest score of the result first leaves only a few stories to sort.
+  const minIndex = Math.max(0, stories.length - maxCount);
+  const minScore = quickselect(scores.slice(), minIndex)[minIndex];
   return stories
     .map((story, index) => ({ story, score: scores[index] }))
     .filter(({ score }) => score >= minScore)

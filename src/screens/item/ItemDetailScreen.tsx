@@ -19,10 +19,7 @@ import { EventLocation } from './EventLocation';
 import { StorySection } from './StorySection';
 import { useDetailEvent } from './useDetailEvent';
 
-export const ItemDetailScreen = ({
-  navigation,
-  route,
-}: RootScreenProps<'ItemDetail'>) => {
+export const ItemDetailScreen = ({ route }: RootScreenProps<'ItemDetail'>) => {
   const { t } = useTranslation();
   const { formatEventTitle, formatUtcTimestamp } = useFormatters();
   const { event, story } = useDetailEvent(route.params);

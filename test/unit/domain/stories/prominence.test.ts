@@ -94,6 +94,10 @@ describe('the age of a hazard', () => {
   });
 });
 
+it('ranks an empty list', () => {
+  expect(rankByProminence([], CONTEXT, 1)).toEqual([]);
+});
+
 it.each([
   [2, [5, 4]],
   [9, [5, 4, 3, 1]],

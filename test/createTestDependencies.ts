@@ -86,7 +86,7 @@ export const storeSlice = <State extends object>(
   });
 
 /** Builds the coverage of feeds that have all been read without a gap in `period`. */
-export const buildFeedCoverage = (period: Period) =>
+const buildFeedCoverage = (period: Period) =>
   Object.fromEntries(
     BUILT_IN_SOURCES.filter(source => source.givesCoverage).map(({ id }) => [
       id,

@@ -6,7 +6,7 @@ import type { TheaterId } from '../../types/theater.types';
 const { maxLat, minLon, stepDegrees, rows } = landDots;
 
 /** Returns the rectangle of `bounds`, in cells of the land grid. */
-export const projectBounds = (bounds: Bounds) => ({
+const projectBounds = (bounds: Bounds) => ({
   x: (bounds.minLon - minLon) / stepDegrees,
   y: (maxLat - bounds.maxLat) / stepDegrees,
   width: (bounds.maxLon - bounds.minLon) / stepDegrees,

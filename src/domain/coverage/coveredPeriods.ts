@@ -14,7 +14,7 @@ const MAX_FEED_SILENCE_MS = DAY_MS;
 /** The trend evaluates the 7-day score as of one day earlier. */
 const PERIOD_RETENTION_MS = EVENT_RETENTION_MS + DAY_MS;
 /** A feed overflows in its busiest hours, so a gap loses more news than its length implies. See docs/scoring.md. */
-const GAP_MARGIN_MS = 1.5 * HOUR_MS;
+const GAP_MARGIN_MS = 1.75 * HOUR_MS;
 const OUTLIER_IQR_FACTOR = 3;
 
 interface CoverageState {

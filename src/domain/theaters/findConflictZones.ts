@@ -1,9 +1,9 @@
 import { sum } from 'd3-array';
 import type { Coordinates, Position } from '../../types/geo.types';
-import type { MapFeature } from '../../types/map.types';
+import type { ConflictZone } from '../../types/map.types';
 import type { TheaterId } from '../../types/theater.types';
+import { groupBy } from '../../utils/collections';
 import { createLazyGetter } from '../../utils/createLazyGetter';
-import { listWars } from '../map/conflictZones';
 import { getConflictZones } from '../map/bundledLayers';
 import { findTheaterId } from './findTheaterId';
 
@@ -12,15 +12,15 @@ const computeMeanPoint = (ring: readonly Position[]): Coordinates => ({
   lat: sum(ring, position => position[1]) / ring.length,
 });
 
-/** A zone that crosses a theater's edge belongs only to the theater that contains its center. */
-export const findConflictZones = (theaterId: TheaterId): MapFeature[] =>
-  getConflictZones().filter(
-    zone => findTheaterId(computeMeanPoint(zone.coordinates)) === theaterId,
-  );
-
-const getWarTheaterIds = createLazyGetter(() =>
-  listWars().map(({ center }) => findTheaterId(center)),
+const getZonesByTheater = createLazyGetter(() =>
+  groupBy(getConflictZones(), zone =>
+    findTheaterId(computeMeanPoint(zone.coordinates)),
+  ),
 );
 
+/** A zone that crosses a theater's edge belongs only to the theater that contains its center. */
+export const findConflictZones = (theaterId: TheaterId): ConflictZone[] =>
+  getZonesByTheater().get(theaterId) ?? [];
+
 export const hasWar = (theaterId: TheaterId): boolean =>
-  getWarTheaterIds().includes(theaterId);
+  findConflictZones(theaterId).some(zone => zone.details.isWar);

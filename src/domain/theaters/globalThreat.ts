@@ -9,7 +9,7 @@ import { getPosture } from './posture';
 const MAX_DRIVER_SCORE_GAP = 10;
 const MIN_ACTIVE_CONFLICT_EVENT_COUNT = 3;
 
-export interface GlobalThreat extends PostureRating {
+interface GlobalThreat extends PostureRating {
   /** The theaters that have that level and a score within 10 of the maximum. */
   driverIds: TheaterId[];
 }

@@ -33,18 +33,18 @@ const applyResponses = (...responses: Response[]) => {
 
 // prettier-ignore
 it.each<[string, Response[], number[][]]>([
-  ['runs from 1.5 hours after the oldest item until now', [[0, [-1, -3, -5]]], [[-3.5, 0]]],
-  ['ignores an outlier among the item times', [[0, [-1, -2, -3, -4, -5, -140]]], [[-3.5, 0]]],
-  ['joins the previous period if the items overlap it', [[0, [0, -2, -4]], [3, [3, 1, -1]]], [[-2.5, 3]]],
-  ['leaves a gap if the items do not overlap', [[0, [0, -2, -4]], [9, [9, 7, 5]]], [[-2.5, 0], [6.5, 9]]],
-  ['ends at its newest item once a gap follows it', [[0, [-1, -2, -4]], [9, [9, 7, 5]]], [[-2.5, -1], [6.5, 9]]],
-  ['is not joined to the previous period by an outlier', [[0, [0, -2, -4]], [50, [50, 49, 48, 47, -2]]], [[-2.5, 0], [48.5, 50]]],
-  ['is extended by HTTP 304', [[0, [0, -2, -4]], [6, 304]], [[-2.5, 6]]],
-  ['is not extended by an empty response', [[0, [0, -2, -4]], [6, []]], [[-2.5, 0]]],
-  ['ends 24 hours after the newest item', [[0, [0, -2, -4]], [60, 304]], [[-2.5, 24]]],
+  ['runs from 1.75 hours after the oldest item until now', [[0, [-1, -3, -5]]], [[-3.25, 0]]],
+  ['ignores an outlier among the item times', [[0, [-1, -2, -3, -4, -5, -140]]], [[-3.25, 0]]],
+  ['joins the previous period if the items overlap it', [[0, [0, -2, -4]], [3, [3, 1, -1]]], [[-2.25, 3]]],
+  ['leaves a gap if the items do not overlap', [[0, [0, -2, -4]], [9, [9, 7, 5]]], [[-2.25, 0], [6.75, 9]]],
+  ['ends at its newest item once a gap follows it', [[0, [-1, -2, -4]], [9, [9, 7, 5]]], [[-2.25, -1], [6.75, 9]]],
+  ['is not joined to the previous period by an outlier', [[0, [0, -2, -4]], [50, [50, 49, 48, 47, -2]]], [[-2.25, 0], [48.75, 50]]],
+  ['is extended by HTTP 304', [[0, [0, -2, -4]], [6, 304]], [[-2.25, 6]]],
+  ['is not extended by an empty response', [[0, [0, -2, -4]], [6, []]], [[-2.25, 0]]],
+  ['ends 24 hours after the newest item', [[0, [0, -2, -4]], [60, 304]], [[-2.25, 24]]],
   ['does not exist if the clock is days behind', [[0, [72, 70, -1]]], []],
   ['loses the future part that a fast clock added', [[72, [0, -2, -4]], [1, [0, -2, -4]]], [[-4, 1]]],
-  ['replaces periods that are over 8 days old', [[0, [0]], [200, [200, 199, 198]]], [[199.5, 200]]],
+  ['replaces periods that are over 8 days old', [[0, [0]], [200, [200, 199, 198]]], [[199.75, 200]]],
 ])('the covered period %s', (_description, responses, expectedPeriods) => {
   expect(applyResponses(...responses).periods).toEqual(expectedPeriods);
 });

@@ -39,13 +39,6 @@ export const StoryTimeline = ({ entries, event }: StoryTimelineProps) => {
   const hiddenCount = entries.length - visibleEntries.length;
   const currentEntry = entries.find(({ report }) => report.id === event.id);
 
-  const openReport = (eventId: string) => {
-    // Unlike `navigate`, `push` would open the screen again on a tap during the transition.
-    if (navigation.isFocused()) {
-      navigation.push('ItemDetail', { eventId });
-    }
-  };
-
   return (
     <RowGroup>
       <View testID="timeline" style={styles.entries}>
@@ -64,7 +57,9 @@ export const StoryTimeline = ({ entries, event }: StoryTimelineProps) => {
               isEarliest={index === visibleEntries.length - 1}
               isCurrent={entry === currentEntry}
               onOpenReport={
-                report.id === event.id ? undefined : () => openReport(report.id)
+                report.id === event.id
+                  ? undefined
+                  : () => navigation.push('ItemDetail', { eventId: report.id })
               }
               onOpenSource={() => openUrl(report.url)}
             />

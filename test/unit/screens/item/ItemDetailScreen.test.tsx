@@ -103,7 +103,7 @@ it('lists each country of a hazard that affects several', async () => {
 it('leads to the country of the event', async () => {
   await renderItem();
 
-  await pressButton(/Ukraine.*1 story/);
+  await pressButton('1 story this week');
 
   expect(screen.getAllByRole('heading', { name: 'Ukraine' })[0]).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 import { HOUR_MS } from '../../../../src/utils/time';
 import { buildEvent, NOW } from '../../../builders';
 import { pressButton } from '../../../renderApp';
-import { renderItem, TITLE } from './renderItem';
+import { renderItem } from './renderItem';
 
 const getTimeline = () => within(screen.getByTestId('timeline'));
 

@@ -59,13 +59,16 @@ const CountryLabel = ({ marker, isSelected }: MarkerSymbolProps) => {
   );
 };
 
-/** Returns the top magnitude of earthquakes, or the drop of a single outage. */
-const useFigure = ({ lead, features }: MapMarker): string | null => {
+/** Returns the figure of a capsule: the top magnitude of earthquakes, or the drop of a single outage. */
+const useFigure = ({ lead, features, shape }: MapMarker): string | null => {
   const { formatNumber } = useFormatters();
+  if (shape !== 'capsule') {
+    return null;
+  }
   if (lead.details.kind === 'outage' && features.length === 1) {
     return `−${formatNumber(lead.details.dropPercent)}%`;
   }
-  const magnitude = lead.magnitude === null ? null : findTopMagnitude(features);
+  const magnitude = findTopMagnitude(features);
   return magnitude === null ? null : `M${formatNumber(magnitude, 1)}`;
 };
 

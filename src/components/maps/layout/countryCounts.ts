@@ -36,12 +36,12 @@ const createOffsets = (xs: number[], ys: number[]): Point[] =>
     .flatMap(x => [0, ...ys.flatMap(y => [-y, y])].map(y => ({ x, y })))
     .sort((a, b) => Math.hypot(a.x, a.y) - Math.hypot(b.x, b.y));
 
-/** A name can clear a marker that lies on its country. A code stays closer. */
-const NAME_OFFSETS_PX = createOffsets([24, 48], [10, 20, 30]).filter(
-  ({ x, y }) => Math.abs(x) / 2 + Math.abs(y) <= 34,
-);
+/** In a large country, a name can clear a marker without leaving the country. */
+const WIDE_NAME_OFFSETS_PX = createOffsets([24, 48], [10, 20, 30]);
+const NAME_OFFSETS_PX = createOffsets([12, 24], [7, 14]);
 const CODE_OFFSETS_PX = createOffsets([7, 14, 21], [6, 12, 18]);
 const GROUP_OFFSETS_PX = createOffsets([18, 36, 60], [12, 24, 36, 50]);
+const FALLBACK_OFFSETS_PX = createOffsets([10, 20, 30], [8, 16, 24, 32]);
 
 const createLabel = (
   sites: Site[],
@@ -80,12 +80,15 @@ export const buildCountryLabels = (
       formatCountry(countryCode),
       FULL_HEIGHT_PX,
     );
-    const isNamed =
-      viewport.zoom >= MIN_FULL_NAME_ZOOM ||
-      site.features.length >= MIN_FULL_NAME_STORY_COUNT ||
-      isSerious({ severity: getFeatureSeverity(site.lead) }) ||
+    const fitsCountry =
       label.width <= computeCountryWidthPx(countryCode, viewport.zoom);
-    return isNamed ? area.placeMarker(label, NAME_OFFSETS_PX) : null;
+    if (fitsCountry || viewport.zoom >= MIN_FULL_NAME_ZOOM) {
+      return area.placeMarker(label, WIDE_NAME_OFFSETS_PX);
+    }
+    const isImportant =
+      site.features.length >= MIN_FULL_NAME_STORY_COUNT ||
+      isSerious({ severity: getFeatureSeverity(site.lead) });
+    return isImportant ? area.placeMarker(label, NAME_OFFSETS_PX) : null;
   };
 
   const createCompactLabel = (sites: Site[]) =>
@@ -103,7 +106,8 @@ export const buildCountryLabels = (
 
   const placeGroup = (sites: Site[]) => {
     const label = createCompactLabel(sites);
-    return area.placeMarker(label, GROUP_OFFSETS_PX) ?? label;
+    const offsets = sites.length > 1 ? GROUP_OFFSETS_PX : FALLBACK_OFFSETS_PX;
+    return area.placeMarker(label, offsets) ?? label;
   };
 
   const viewBox = getViewBox(viewport);

@@ -3,9 +3,9 @@ import { getFeatureSeverity } from '../../../domain/map/featureImportance';
 import { getWorldSizePx } from '../../../domain/map/projection';
 import type { MapMarker } from '../../../types/mapView.types';
 
-const BADGE = { shape: 'badge', width: 15, height: 15 } as const;
+const BADGE = { shape: 'badge', width: 14, height: 14 } as const;
 /** A badge nearer to the center of an incident's marker would hide its count. */
-const MIN_BADGE_DISTANCE_PX = 11;
+const MIN_BADGE_DISTANCE_PX = 9;
 const MAX_BADGE_DISTANCE_PX = 22;
 
 /**

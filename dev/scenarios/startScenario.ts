@@ -18,7 +18,7 @@ import { simulateVisits } from './simulateVisits';
 import { loadTimeline } from './timeline';
 
 /** What the phone entry and the preview entry each supply. */
-export interface ScenarioHost {
+interface ScenarioHost {
   device: Partial<Dependencies>;
   /** Survives a reload, unlike the scenarios' memory storage. */
   createPersistentStorage(name: string): KeyValueStorage;

@@ -1,25 +1,45 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { BackupError, encodeBackup, MAX_BACKUP_BYTES, parseBackup } from '../../domain/backup/backupFile';
-import { joinNotes, type ConflictResolver } from '../../domain/backup/mergeBookmarks';
+import {
+  BackupError,
+  encodeBackup,
+  MAX_BACKUP_BYTES,
+  parseBackup,
+} from '../../domain/backup/backupFile';
+import {
+  joinNotes,
+  type ConflictResolver,
+} from '../../domain/backup/mergeBookmarks';
 import { mergeRecords } from '../../domain/backup/mergeRecords';
 import type { Backup, ParsedBackup } from '../../types/backup.types';
 import type { PickedFile } from '../../types/dependencies.types';
 import { slicesReplaced } from '../rootReducer';
-import { selectSettings, selectUserRecords } from '../selectors/backupSelectors';
+import {
+  selectSettings,
+  selectUserRecords,
+} from '../selectors/backupSelectors';
 import type { AppThunk, RootState } from '../store.types';
 import { cancelRefresh } from './refreshSources';
 
-export interface RestoreOptions {
+interface RestoreOptions {
   usesSettings: boolean;
   resolveConflict: ConflictResolver;
 }
 
-export const createBackupText = (): AppThunk<string> => (_dispatch, getState, { clock }) =>
-  encodeBackup(selectUserRecords(getState()), selectSettings(getState()), clock.getNow());
+export const createBackupText =
+  (): AppThunk<string> =>
+  (_dispatch, getState, { clock }) =>
+    encodeBackup(
+      selectUserRecords(getState()),
+      selectSettings(getState()),
+      clock.getNow(),
+    );
 
 /** Changes no state. Rejects with a `BackupError` if `file` is not a usable backup. */
 export const readBackupFile =
-  (file: PickedFile, onProgress: (share: number) => void): AppThunk<Promise<ParsedBackup>> =>
+  (
+    file: PickedFile,
+    onProgress: (share: number) => void,
+  ): AppThunk<Promise<ParsedBackup>> =>
   async (_dispatch, _getState, { yieldToEventLoop }) => {
     if (file.sizeBytes > MAX_BACKUP_BYTES) {
       throw new BackupError('tooLarge');
@@ -31,15 +51,24 @@ export const readBackupFile =
   };
 
 const mergeBackup =
-  (backup: Backup, { usesSettings, resolveConflict }: RestoreOptions): AppThunk =>
+  (
+    backup: Backup,
+    { usesSettings, resolveConflict }: RestoreOptions,
+  ): AppThunk =>
   (dispatch, getState) => {
     const { preferences } = getState();
-    const { records } = mergeRecords(selectUserRecords(getState()), backup.records, resolveConflict);
+    const { records } = mergeRecords(
+      selectUserRecords(getState()),
+      backup.records,
+      resolveConflict,
+    );
     const settings = (usesSettings && backup.settings) || preferences;
     // A restore must not contact a feed that was switched off where it comes from.
     const disabledFeedIds = records.customFeeds
       .filter(feed => {
-        const originSettings = preferences.customFeeds.includes(feed) ? preferences : backup.settings;
+        const originSettings = preferences.customFeeds.includes(feed)
+          ? preferences
+          : backup.settings;
         return originSettings?.disabledSourceIds.includes(feed.id);
       })
       .map(({ id }) => id);
@@ -53,7 +82,9 @@ const mergeBackup =
         preferences: {
           ...settings,
           customFeeds: records.customFeeds,
-          disabledSourceIds: [...new Set([...settings.disabledSourceIds, ...disabledFeedIds])],
+          disabledSourceIds: [
+            ...new Set([...settings.disabledSourceIds, ...disabledFeedIds]),
+          ],
         },
       }),
     );
@@ -71,7 +102,10 @@ export const restoreBackup =
 export const applyLateRead =
   (storedStates: Partial<RootState>): AppThunk =>
   (dispatch, getState) => {
-    const unsaved = { records: selectUserRecords(getState()), settings: selectSettings(getState()) };
+    const unsaved = {
+      records: selectUserRecords(getState()),
+      settings: selectSettings(getState()),
+    };
     // A response in flight belongs to the cursors and settings that are being replaced.
     dispatch(cancelRefresh());
     dispatch(slicesReplaced(storedStates));
@@ -79,7 +113,8 @@ export const applyLateRead =
       mergeBackup(unsaved, {
         usesSettings: false,
         // Nobody can be asked here, so the note exceeds its limit rather than lose text.
-        resolveConflict: ({ currentBookmark, incomingNote }) => joinNotes(currentBookmark.note, incomingNote),
+        resolveConflict: ({ currentBookmark, incomingNote }) =>
+          joinNotes(currentBookmark.note, incomingNote),
       }),
     );
   };

@@ -48,12 +48,12 @@ describe('when a tab fails to render', () => {
   });
 });
 
-it('returns to Overview on Retry when a pushed screen fails to render', async () => {
+it('returns to the first screen on Retry when a pushed screen fails to render', async () => {
   const eventSnapshot = buildEvent({ severity: undefined });
   await renderFeed({ bookmarks: [buildBookmark({ eventSnapshot })] });
   await pressButton('Bookmarks');
 
   await pressButton('Retry');
 
-  expect(getTab('Overview')).toBeSelected();
+  expect(getTab('Feed')).toBeSelected();
 });

@@ -8,7 +8,7 @@ import {
   createFakeMapSource,
   createFakeMarketSource,
 } from '../../../dev/fakes/fakeSources';
-import { selectFeedEvents } from '../../../src/store/selectors/feedSelectors';
+import { selectEventsByWindow } from '../../../src/store/selectors/feedSelectors';
 import { MINUTE_MS } from '../../../src/utils/time';
 import { buildMapFeature, buildNewsRecord, buildQuote } from '../../builders';
 import { createTestDependencies } from '../../createTestDependencies';
@@ -71,11 +71,11 @@ it.each(['Feed', 'Theaters'])(
 
 it('runs no selector of a hidden tab', async () => {
   const changeData = await mountAllTabs('Markets');
-  selectFeedEvents.resetDependencyRecomputations();
+  selectEventsByWindow.resetDependencyRecomputations();
 
   await changeData();
 
-  expect(selectFeedEvents.dependencyRecomputations()).toBe(0);
+  expect(selectEventsByWindow.dependencyRecomputations()).toBe(0);
 });
 
 it('updates a hidden tab when it is selected again', async () => {

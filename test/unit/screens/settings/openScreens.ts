@@ -5,8 +5,3 @@ export const openSettings = async (dependencies: Dependencies) => {
   await renderApp(dependencies);
   await pressButton('Settings');
 };
-
-export const openSources = async (dependencies: Dependencies) => {
-  await openSettings(dependencies);
-  await pressButton('Sources');
-};

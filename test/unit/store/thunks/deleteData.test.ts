@@ -86,7 +86,7 @@ describe('deleteAllData', () => {
 
     await dispatch(deleteAllData());
 
-    expect(getState().runtime.storageFailures).toEqual({});
+    expect(getState().storage.failuresBySliceName).toEqual({});
   });
 
   it('discards a refresh whose write is still scheduled', async () => {

@@ -5,7 +5,7 @@ import { isStoryFeature } from '../../domain/map/featureKinds';
 import type { MapMarker } from '../../types/mapView.types';
 import { formatFeatureTitle } from './useFeatureTitle';
 
-/** Returns the label of a marker for screen readers. It says what the symbol's color and text show. */
+/** Returns the label of a marker for screen readers. It includes what the symbol's color and text encode. */
 export const useMarkerLabel = ({
   lead,
   features,

@@ -75,7 +75,7 @@ const createEventMatcher = (
         (hasOwnCoordinates(event) && isInZone(event)));
   }
   const isNearby = createProximityTest(feature, NEARBY_DISTANCE_KM);
-  // The label point of a region or a sea says nothing about distance.
+  // The label point of a region or a sea is too imprecise for a distance.
   return event =>
     (event.locationPrecision === 'city' ||
       event.locationPrecision === 'exact') &&

@@ -63,7 +63,7 @@ interface MapNoticesProps {
   onRetryBaseMap(): void;
 }
 
-/** Says why data is missing or old, and why the base map is missing. */
+/** Shows why data is missing or old, and why the base map is missing. */
 export const MapNotices = memo(
   ({ activeLayers, baseMapStatus, onRetryBaseMap }: MapNoticesProps) => {
     const { t } = useTranslation();

@@ -50,7 +50,7 @@ describe('search', () => {
     expect(screen.getByText(protest.title)).toBeOnTheScreen();
   });
 
-  it('does not present a location without reports as calm', async () => {
+  it('shows a caveat for a location without reports', async () => {
     await searchMap('Bhutan');
 
     await pressButton(/^Bhutan/);

@@ -2,11 +2,11 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import type { Language } from '../types/user.types';
-import de from './locales/de';
-import en from './locales/en';
-import es from './locales/es';
-import fr from './locales/fr';
-import zh from './locales/zh';
+import de from './locales/de.json';
+import en from './locales/en.json';
+import es from './locales/es.json';
+import fr from './locales/fr.json';
+import zh from './locales/zh.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

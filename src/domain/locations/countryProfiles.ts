@@ -1,10 +1,10 @@
 import profileTable from '../../assets/geo/countryProfiles.json';
-import type locationTexts from '../../i18n/locales/en/locations.json';
+import type en from '../../i18n/locales/en.json';
 import type { CountryRef } from '../../types/location.types';
 import type { Language } from '../../types/user.types';
 import { createCountryRef } from './locationRefs';
 
-type SubregionId = keyof typeof locationTexts.subregions;
+type SubregionId = keyof typeof en.locations.subregions;
 
 export const getCountrySearchTexts = () => profileTable.searchTexts;
 

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Formatters } from '../../i18n/formatters';
-import type en from '../../i18n/locales/en';
+import type en from '../../i18n/locales/en.json';
 import type { MapFeature } from '../../types/map.types';
 
 interface Fact {

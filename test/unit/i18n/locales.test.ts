@@ -1,8 +1,8 @@
-import de from '../../../src/i18n/locales/de';
-import en from '../../../src/i18n/locales/en';
-import es from '../../../src/i18n/locales/es';
-import fr from '../../../src/i18n/locales/fr';
-import zh from '../../../src/i18n/locales/zh';
+import de from '../../../src/i18n/locales/de.json';
+import en from '../../../src/i18n/locales/en.json';
+import es from '../../../src/i18n/locales/es.json';
+import fr from '../../../src/i18n/locales/fr.json';
+import zh from '../../../src/i18n/locales/zh.json';
 import type { Language } from '../../../src/types/user.types';
 import { findTranslationErrors, type Resource } from './findTranslationErrors';
 

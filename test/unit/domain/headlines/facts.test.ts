@@ -1,6 +1,6 @@
 import { EVENT_RULES } from '../../../../src/domain/headlines/facts/events/eventRules';
 import { parseHeadline } from '../../../../src/domain/headlines/parseHeadline';
-import translations from '../../../../src/i18n/locales/en/severity.json';
+import translations from '../../../../src/i18n/locales/en.json';
 import { SEVERITY_REASONS } from '../../../../src/types/severity.types';
 import { analyzeTitle } from './analyzeTitle';
 
@@ -85,7 +85,7 @@ describe('severityReason', () => {
   });
 
   it('has a sentence for each value', () => {
-    expect(Object.keys(translations.reasons).sort()).toEqual(
+    expect(Object.keys(translations.severity.reasons).sort()).toEqual(
       [...SEVERITY_REASONS].sort(),
     );
   });

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { showToast } from '../components/common/ToastHost';
 import { useDependencies } from '../contexts/DependenciesContext';
+import { useTranslation } from '../contexts/TranslationContext';
 import type { Links } from '../types/dependencies.types';
 import { parseWebUrl } from '../utils/url';
 

@@ -1,17 +1,15 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../contexts/FormattersContext';
+import { useTranslation } from '../contexts/TranslationContext';
 import { getCountryName } from '../domain/geo/countries';
 import { hasLargerNamesake } from '../domain/locations/cities';
 import { getSubregionId } from '../domain/locations/countryProfiles';
 import { getLocationName } from '../domain/locations/locationNames';
 import type { LocationRef } from '../types/location.types';
-import type { Language } from '../types/user.types';
 
 export const useLocationFormatters = () => {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const { formatLocation } = useFormatters();
-  const language = i18n.language as Language;
 
   return useMemo(() => {
     /** "Sudan" or "Beirut" */
@@ -46,7 +44,6 @@ export const useLocationFormatters = () => {
     };
 
     return {
-      language,
       formatParentArea,
       formatLocationName,
       formatQualifiedName,

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
-import { useTranslation } from 'react-i18next';
 import { showToast } from '../components/common/ToastHost';
 import { useDependencies } from '../contexts/DependenciesContext';
+import { useTranslation } from '../contexts/TranslationContext';
 import type { SharedFile } from '../types/dependencies.types';
 
 /** Returns a function that shares `terrabrief-<baseName>-<date>.<extension>`, and reports a failure in a toast. */

@@ -1,10 +1,10 @@
 import { useCallback, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   ACTION_TOAST_DURATION_MS,
   showToast,
 } from '../components/common/ToastHost';
 import { useDependencies } from '../contexts/DependenciesContext';
+import { useTranslation } from '../contexts/TranslationContext';
 
 interface Deletion {
   recordId: string;

@@ -1,6 +1,6 @@
 // Hermes has no Intl.PluralRules, which i18next requires.
 import 'intl-pluralrules';
-import { createInstance } from 'i18next';
+import { createInstance, type BackendModule } from 'i18next';
 import type { Language } from '../types/user.types';
 import de from './locales/de.json';
 import en from './locales/en.json';
@@ -14,18 +14,27 @@ declare module 'i18next' {
   }
 }
 
+// Metro evaluates an import on its first use, so only the languages in use are loaded.
+const LOADERS = {
+  en: () => en,
+  es: () => es,
+  fr: () => fr,
+  de: () => de,
+  zh: () => zh,
+};
+
+const bundledBackend: BackendModule = {
+  type: 'backend',
+  init: () => {},
+  read: (language, _namespace, callback) =>
+    callback(null, LOADERS[language as Language]()),
+};
+
 export const createI18n = (language: Language) => {
   const i18n = createInstance();
-  i18n.init({
+  i18n.use(bundledBackend).init({
     lng: language,
     fallbackLng: 'en',
-    resources: {
-      en: { translation: en },
-      es: { translation: es },
-      fr: { translation: fr },
-      de: { translation: de },
-      zh: { translation: zh },
-    },
     initAsync: false,
     // Text components never interpret markup.
     interpolation: { escapeValue: false },

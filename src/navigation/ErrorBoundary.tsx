@@ -1,6 +1,6 @@
 import { Component, useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StatusMessage } from '../components/common/StatusMessage';
+import { useTranslation } from '../contexts/TranslationContext';
 import { useAppDispatch } from '../hooks/useAppStore';
 import { useStatusBarStyle } from '../hooks/useStatusBarStyle';
 import { logAppError } from '../store/thunks/logAppError';

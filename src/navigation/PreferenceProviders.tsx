@@ -1,9 +1,10 @@
 import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
+import { useTranslation } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { useDependencies } from '../contexts/DependenciesContext';
 import { FormattersContext } from '../contexts/FormattersContext';
 import { ThemeContext } from '../contexts/ThemeContext';
+import { TranslationContext } from '../contexts/TranslationContext';
 import { useAppSelector } from '../hooks/useAppStore';
 import { createI18n } from '../i18n/createI18n';
 import { createFormatters } from '../i18n/formatters';
@@ -37,21 +38,21 @@ export const PreferenceProviders = ({ children }: { children: ReactNode }) => {
     }
   }, [i18n, language]);
 
+  const { t } = useTranslation('translation', { i18n, lng: language });
+  const translation = useMemo(
+    () => ({ t, i18n, language }),
+    [t, i18n, language],
+  );
   const formatters = useMemo(
-    () =>
-      createFormatters(
-        i18n.getFixedT(language),
-        language,
-        deviceLocale.uses24HourClock(),
-      ),
-    [i18n, language, deviceLocale],
+    () => createFormatters(t, language, deviceLocale.uses24HourClock()),
+    [t, language, deviceLocale],
   );
 
   return (
     <ThemeContext value={scheme === 'dark' ? DARK_THEME : LIGHT_THEME}>
-      <I18nextProvider i18n={i18n}>
+      <TranslationContext value={translation}>
         <FormattersContext value={formatters}>{children}</FormattersContext>
-      </I18nextProvider>
+      </TranslationContext>
     </ThemeContext>
   );
 };

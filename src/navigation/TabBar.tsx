@@ -1,11 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { Route } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
 import { Touchable } from '../components/common/Touchable';
 import { useThemedStyles } from '../contexts/ThemeContext';
+import { useTranslation } from '../contexts/TranslationContext';
 import { radius, spacing } from '../theme/metrics';
 import type { IconName } from '../theme/symbols';
 import type { Theme } from '../theme/themes';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../contexts/TranslationContext';
 import type { IconName } from '../../theme/symbols';
 import { AppText } from './AppText';
 import { Dialog } from './Dialog';

@@ -1,5 +1,4 @@
 import { useEffect, useRef, useState, type ComponentRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   ScrollView,
   StyleSheet,
@@ -8,6 +7,7 @@ import {
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { EVENT_CATEGORIES } from '../../config/events';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { spacing } from '../../theme/metrics';
 import { CATEGORY_SYMBOLS } from '../../theme/symbols';
 import type { EventCategory } from '../../types/event.types';

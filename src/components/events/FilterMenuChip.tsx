@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { Chip } from '../common/Chip';
 import { Icon } from '../common/Icon';
 

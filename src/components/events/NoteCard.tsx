@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { spacing } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { GroupLabel } from '../common/GroupLabel';

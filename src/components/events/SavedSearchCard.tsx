@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { spacing } from '../../theme/metrics';
 import { CATEGORY_SYMBOLS, type IconSymbol } from '../../theme/symbols';
 import type { SavedSearch } from '../../types/feed.types';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useAppTheme, useThemedStyles } from '../../contexts/ThemeContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/metrics';
 import type { Theme } from '../../theme/themes';
 import { fonts } from '../../theme/typography';

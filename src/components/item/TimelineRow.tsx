@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { isHazard } from '../../domain/events/eventPredicates';
 import type { TimelineEntry } from '../../domain/stories/buildTimeline';
 import { getPublisher } from '../../domain/stories/publishers';

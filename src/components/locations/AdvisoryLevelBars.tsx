@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../../contexts/ThemeContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { ADVISORY_HUES } from '../../theme/advisoryHues';
 import type { AdvisoryLevel } from '../../types/advisory.types';
 import { TILE_SIZE } from '../common/IconTile';

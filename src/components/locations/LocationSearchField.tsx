@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { spacing } from '../../theme/metrics';
 import { StatusMessage } from '../common/StatusMessage';
 import { SearchField } from '../events/SearchField';

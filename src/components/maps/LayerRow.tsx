@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BUNDLED_LAYERS_MONTH } from '../../config/mapLayers';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import type { LayerStatus } from '../../domain/map/layerStatus';
 import { spacing } from '../../theme/metrics';
 import { LAYER_SYMBOLS } from '../../theme/mapSymbols';

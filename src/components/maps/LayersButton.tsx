@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';

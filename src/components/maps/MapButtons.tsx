@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { spacing } from '../../theme/metrics';
 import { Divider } from '../common/Divider';
 import { IconButton } from '../common/IconButton';

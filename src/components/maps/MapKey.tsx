@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../../contexts/ThemeContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { getMarkerColors } from '../../theme/mapColors';
 import { radius, spacing } from '../../theme/metrics';
 import type { Severity } from '../../types/event.types';

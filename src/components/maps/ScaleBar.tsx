@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { useThemedStyles } from '../../contexts/ThemeContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { applyOpacity } from '../../theme/colors';
 import type { Theme } from '../../theme/themes';
 import type { Camera } from '../../types/mapView.types';

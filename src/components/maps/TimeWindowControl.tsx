@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TIME_WINDOWS } from '../../config/events';
+import { useTranslation } from '../../contexts/TranslationContext';
 import type { TimeWindow } from '../../types/event.types';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { FloatingPanel } from './FloatingPanel';

@@ -4,9 +4,9 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../contexts/ThemeContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/metrics';
 import type { Theme } from '../../theme/themes';
 import { MAX_CONTROL_FONT_SCALE } from '../../theme/typography';

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { isStoryFeature } from '../../domain/map/featureKinds';
 import type { Formatters } from '../../i18n/formatters';
 import type { MapFeature } from '../../types/map.types';

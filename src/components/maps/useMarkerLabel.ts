@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { findTopMagnitude } from '../../domain/map/featureImportance';
 import { isStoryFeature } from '../../domain/map/featureKinds';
 import type { MapMarker } from '../../types/mapView.types';

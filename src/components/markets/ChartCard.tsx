@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { spacing } from '../../theme/metrics';
 import type { HistoryRange } from '../../types/market.types';
 import { SegmentedControl } from '../common/SegmentedControl';

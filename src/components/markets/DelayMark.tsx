@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../contexts/TranslationContext';
 import type { QuoteDelay } from '../../domain/markets/quoteState';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';

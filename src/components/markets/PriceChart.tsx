@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { InstrumentDefinition } from '../../config/instruments';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { getChangeBasis } from '../../domain/markets/priceChange';
 import type { Hue } from '../../theme/colors';
 import type { HistoryRange, PricePoint } from '../../types/market.types';

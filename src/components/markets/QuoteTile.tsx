@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { InstrumentDefinition } from '../../config/instruments';
+import { useTranslation } from '../../contexts/TranslationContext';
 import type { QuoteState } from '../../domain/markets/quoteState';
 import { spacing } from '../../theme/metrics';
 import { AppText } from '../common/AppText';

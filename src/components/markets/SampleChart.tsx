@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { InstrumentDefinition } from '../../config/instruments';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { getSampleValues } from '../../domain/markets/sampleSeries';
 import { spacing } from '../../theme/metrics';
 import { Badge } from '../common/Badge';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { InstrumentDefinition } from '../../config/instruments';
+import { useTranslation } from '../../contexts/TranslationContext';
 import type { PricePoint } from '../../types/market.types';
 import { FigureRow } from '../common/FigureRow';
 import { Surface } from '../common/Surface';

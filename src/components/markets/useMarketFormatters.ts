@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { InstrumentDefinition } from '../../config/instruments';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { createMarketFormatters } from '../../i18n/marketFormatters';
 
 export const useMarketFormatters = (instrument: InstrumentDefinition) => {

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { InstrumentDefinition } from '../../config/instruments';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { computeChangeSince } from '../../domain/markets/priceChange';
 import { MIN_CHART_POINT_COUNT } from '../../domain/markets/priceSeries';
 import type { HistoryRange, PricePoint, Quote } from '../../types/market.types';

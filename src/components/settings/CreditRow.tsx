@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Credit } from '../../config/credits';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { getDomain } from '../../utils/url';
 import { TextButton } from '../common/TextButton';
 import { ParagraphRow } from './ParagraphRow';

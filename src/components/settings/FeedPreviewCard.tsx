@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { useThemedStyles } from '../../contexts/ThemeContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import type { FeedPreview } from '../../domain/sources/feedPreview';
 import { radius, spacing } from '../../theme/metrics';
 import type { Theme } from '../../theme/themes';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useAppTheme } from '../../contexts/ThemeContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import type { SourceSummary } from '../../types/sourceSummary.types';
 import { Badge } from '../common/Badge';
 import { SOURCE_STATE_HUES } from './sourceSymbols';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import type { SourceStatus } from '../../types/sourceStatus.types';
 import { FigureRow } from '../common/FigureRow';
 import { UNKNOWN_FIGURE } from '../common/unknownFigure';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import type { SourceDefinition } from '../../types/sourceStatus.types';
 
 /** Names the part of the world that a source reports on. */

@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { getTrendValues } from '../../domain/shipping/summarizeChokepoints';
 import { spacing } from '../../theme/metrics';
 import type { Chokepoint, ChokepointId } from '../../types/shipping.types';

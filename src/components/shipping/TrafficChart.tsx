@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { REFERENCE_YEAR } from '../../config/chokepoints';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { computeWeekMeans } from '../../domain/shipping/summarizeChokepoints';
 import { spacing } from '../../theme/metrics';
 import type { Chokepoint } from '../../types/shipping.types';

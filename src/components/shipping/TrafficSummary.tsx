@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { REFERENCE_YEAR } from '../../config/chokepoints';
+import { useTranslation } from '../../contexts/TranslationContext';
 import type { Chokepoint } from '../../types/shipping.types';
 import { AppText } from '../common/AppText';
 import { FigureRow } from '../common/FigureRow';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { REFERENCE_YEAR } from '../../config/chokepoints';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import type { Chokepoint } from '../../types/shipping.types';
 
 export const useShippingFormatters = () => {

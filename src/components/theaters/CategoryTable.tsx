@@ -1,7 +1,7 @@
 import { sum } from 'd3-array';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../../contexts/ThemeContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import type { CategoryPart } from '../../domain/theaters/riskBreakdown';
 import { radius, spacing } from '../../theme/metrics';
 import { CATEGORY_SYMBOLS } from '../../theme/symbols';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import type { IconName } from '../../theme/symbols';
 import type { AssetType, Deployment } from '../../types/deployment.types';
 import { getDomain } from '../../utils/url';

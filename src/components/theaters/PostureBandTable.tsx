@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../../contexts/ThemeContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { getPostureBand, POSTURES } from '../../domain/theaters/posture';
 import { radius, spacing } from '../../theme/metrics';
 import { POSTURE_HUES } from '../../theme/symbols';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { HUES, LIGHT_COLORS, type Hue } from '../../theme/colors';
 import { radius, spacing } from '../../theme/metrics';
 import type { PostureRating } from '../../types/theater.types';

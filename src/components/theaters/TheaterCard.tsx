@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
 import type { Theater, TheaterId } from '../../types/theater.types';
 import { AppText } from '../common/AppText';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { radius, spacing } from '../../theme/metrics';
 import type { Theater, TheaterId } from '../../types/theater.types';
 import { AppText } from '../common/AppText';

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/common/ToastHost';
 import { useDependencies } from '../../contexts/DependenciesContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import {
   selectAlerts,

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
 import { LabeledGroup } from '../../components/common/GroupLabel';
 import { RadioRow } from '../../components/common/RadioRow';
 import { RowGroup } from '../../components/common/RowGroup';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { countPastAlerts } from '../../domain/alerts/countPastAlerts';
 import { matchesLocation } from '../../domain/alerts/matchRules';
 import { useAppSelector } from '../../hooks/useAppStore';

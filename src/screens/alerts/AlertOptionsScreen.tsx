@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Footnote } from '../../components/common/Footnote';
 import { LabeledGroup } from '../../components/common/GroupLabel';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { EVENT_RETENTION_MS } from '../../config/events';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { countPastAlerts } from '../../domain/alerts/countPastAlerts';
 import { isMajorEvent } from '../../domain/events/eventPredicates';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';

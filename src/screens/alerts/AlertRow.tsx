@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/common/ListRow';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { ADVISORY_HUES } from '../../theme/advisoryHues';
 import type { Alert } from '../../types/alert.types';
 import { EventRow } from '../common/EventRow';

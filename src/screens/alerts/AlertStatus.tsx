@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/common/RowGroup';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { TextButton } from '../../components/common/TextButton';
 import { ParagraphRow } from '../../components/settings/ParagraphRow';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useLinks } from '../../hooks/useLinks';
 import { useTimeLabel } from '../../hooks/useTimeLabel';

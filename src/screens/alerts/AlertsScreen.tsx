@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { isSameDay } from 'date-fns/isSameDay';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CardSegment } from '../../components/common/CardSegment';
@@ -10,6 +9,7 @@ import { GroupLabel } from '../../components/common/GroupLabel';
 import { IconButton } from '../../components/common/IconButton';
 import { StatusMessage } from '../../components/common/StatusMessage';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useTimeLabel } from '../../hooks/useTimeLabel';
 import {

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
 import { Dialog } from '../../components/common/Dialog';
 import { FilledButton } from '../../components/common/FilledButton';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { preferencesChanged } from '../../store/slices/preferencesSlice';
 import type { BackgroundRefreshMode } from '../../types/user.types';

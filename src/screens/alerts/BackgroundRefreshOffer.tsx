@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Surface } from '../../components/common/Surface';
 import { TextButton } from '../../components/common/TextButton';
 import { ParagraphRow } from '../../components/settings/ParagraphRow';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectIsBackgroundRefreshOn } from '../../store/selectors/alertSelectors';
 import { usePreference } from '../settings/usePreference';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { OptionRow } from '../../components/settings/OptionRow';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { usePreference } from '../settings/usePreference';
 
 const MODES = ['off', 'wifi', 'always'] as const;

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { LabeledGroup } from '../../components/common/GroupLabel';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
@@ -7,6 +6,7 @@ import { showToast } from '../../components/common/ToastHost';
 import { OptionRow } from '../../components/settings/OptionRow';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useLinks } from '../../hooks/useLinks';
 import { showNotification } from '../../store/thunks/alertThunks';

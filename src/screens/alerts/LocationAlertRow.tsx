@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../contexts/TranslationContext';
 import type { WatchedLocation } from '../../types/location.types';
 import { LocationRow } from '../locations/LocationRow';
 import { WatchOptionsSheet } from '../locations/WatchOptionsSheet';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/common/IconButton';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { searchUpdated } from '../../store/slices/savedSearchesSlice';
 import type { SavedSearch } from '../../types/feed.types';

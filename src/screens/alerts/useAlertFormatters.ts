@@ -1,12 +1,10 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../contexts/FormattersContext';
-import { useLocationFormatters } from '../../hooks/useLocationFormatters';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { createAlertFormatters } from '../../i18n/alertFormatters';
 
 export const useAlertFormatters = () => {
-  const { t } = useTranslation();
-  const { language } = useLocationFormatters();
+  const { t, language } = useTranslation();
   const formatters = useFormatters();
   return useMemo(
     () => createAlertFormatters(t, language, formatters),

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { LabeledGroup } from '../../components/common/GroupLabel';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useShareFile } from '../../hooks/useShareFile';
@@ -14,13 +14,28 @@ export const BackupSection = () => {
   const shareFile = useShareFile();
 
   const handleSave = () =>
-    shareFile({ title: t('backup.save.shareTitle'), baseName: 'backup', extension: 'json', text: dispatch(createBackupText()) });
+    shareFile({
+      title: t('backup.save.shareTitle'),
+      baseName: 'backup',
+      extension: 'json',
+      text: dispatch(createBackupText()),
+    });
 
   return (
     <LabeledGroup title={t('backup.title')}>
       <RowGroup>
-        <ListRow title={t('backup.save.title')} subtitle={t('backup.save.hint')} symbol={{ icon: 'content-save-outline', hue: 'blue' }} onPress={handleSave} />
-        <ListRow title={t('backup.restore.title')} subtitle={t('backup.restore.hint')} symbol={{ icon: 'backup-restore', hue: 'blue' }} onPress={() => navigation.navigate('RestoreBackup')} />
+        <ListRow
+          title={t('backup.save.title')}
+          subtitle={t('backup.save.hint')}
+          symbol={{ icon: 'content-save-outline', hue: 'blue' }}
+          onPress={handleSave}
+        />
+        <ListRow
+          title={t('backup.restore.title')}
+          subtitle={t('backup.restore.hint')}
+          symbol={{ icon: 'backup-restore', hue: 'blue' }}
+          onPress={() => navigation.navigate('RestoreBackup')}
+        />
       </RowGroup>
     </LabeledGroup>
   );

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
 import { LabeledGroup } from '../../components/common/GroupLabel';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { COLLECTION_NAMES } from '../../domain/backup/backupFile';
 import type { RecordMerge } from '../../domain/backup/mergeRecords';
 import { useLocationFormatters } from '../../hooks/useLocationFormatters';

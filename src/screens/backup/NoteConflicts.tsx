@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LabeledGroup } from '../../components/common/GroupLabel';
 import { ListRow } from '../../components/common/ListRow';
 import { RadioRow } from '../../components/common/RadioRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { TextButton } from '../../components/common/TextButton';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import type { NoteConflict } from '../../types/backup.types';
 
 const PAGE_SIZE = 10;

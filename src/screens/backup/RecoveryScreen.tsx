@@ -1,30 +1,41 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { StatusMessage } from '../../components/common/StatusMessage';
 import { showToast } from '../../components/common/ToastHost';
 import { ConfirmRow } from '../../components/settings/ConfirmRow';
 import { ParagraphRow } from '../../components/settings/ParagraphRow';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { countRecords } from '../../domain/backup/backupFile';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useShareFile } from '../../hooks/useShareFile';
-import { discardQuarantine, readQuarantine, type QuarantinedValue } from '../../store/thunks/quarantineThunks';
+import {
+  discardQuarantine,
+  readQuarantine,
+  type QuarantinedValue,
+} from '../../store/thunks/quarantineThunks';
 import type { RootScreenProps } from '../../types/navigation.types';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { ScrollContent } from '../common/ScrollContent';
 import { RestorePreview } from './RestorePreview';
 
 /** Offers to recover, export or discard the quarantined value of one slice. */
-export const RecoveryScreen = ({ navigation, route }: RootScreenProps<'Recovery'>) => {
+export const RecoveryScreen = ({
+  navigation,
+  route,
+}: RootScreenProps<'Recovery'>) => {
   const { sliceName } = route.params;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const shareFile = useShareFile();
-  const [value, setValue] = useState<QuarantinedValue | 'reading' | 'unreadable'>('reading');
+  const [value, setValue] = useState<
+    QuarantinedValue | 'reading' | 'unreadable'
+  >('reading');
 
   useEffect(() => {
-    dispatch(readQuarantine(sliceName)).then(setValue, () => setValue('unreadable'));
+    dispatch(readQuarantine(sliceName)).then(setValue, () =>
+      setValue('unreadable'),
+    );
   }, [dispatch, sliceName]);
 
   const handleDiscard = () =>
@@ -37,34 +48,55 @@ export const RecoveryScreen = ({ navigation, route }: RootScreenProps<'Recovery'
     return (
       <ScreenLayout title={title} hidesOfflineBanner>
         <ScrollContent>
-          <StatusMessage icon="database-search-outline" hue="amber" title={t(`backup.recovery.${value}`)} />
+          <StatusMessage
+            icon="database-search-outline"
+            hue="amber"
+            title={t(`backup.recovery.${value}`)}
+          />
         </ScrollContent>
       </ScreenLayout>
     );
   }
   const { text, intactContents } = value;
-  const hasIntactContents = intactContents.settings !== null || countRecords(intactContents.records) > 0;
+  const hasIntactContents =
+    intactContents.settings !== null ||
+    countRecords(intactContents.records) > 0;
   return (
     <ScreenLayout title={title} hidesOfflineBanner>
       <RestorePreview backup={intactContents} usesSettingsByDefault>
         <RowGroup>
           <ParagraphRow
             title={t(`backup.collections.${sliceName}`)}
-            message={t(hasIntactContents ? 'backup.recovery.message' : 'backup.recovery.nothingIntact')}
+            message={t(
+              hasIntactContents
+                ? 'backup.recovery.message'
+                : 'backup.recovery.nothingIntact',
+            )}
             symbol={{ icon: 'database-alert-outline', hue: 'amber' }}
           />
           <ListRow
             title={t('backup.recovery.save')}
             subtitle={t('backup.recovery.saveHint')}
             symbol={{ icon: 'file-export-outline', hue: 'blue' }}
-            onPress={() => shareFile({ title, baseName: `damaged-${sliceName}`, extension: 'txt', text })}
+            onPress={() =>
+              shareFile({
+                title,
+                baseName: `damaged-${sliceName}`,
+                extension: 'txt',
+                text,
+              })
+            }
           />
           <ConfirmRow
             title={t('backup.recovery.discard')}
             titleColor="red"
             subtitle={t('backup.recovery.discardHint')}
             symbol={{ icon: 'trash-can-outline', hue: 'red' }}
-            confirmation={{ title: t('backup.recovery.discardTitle'), message: t('backup.recovery.discardMessage'), confirmLabel: t('common.delete') }}
+            confirmation={{
+              title: t('backup.recovery.discardTitle'),
+              message: t('backup.recovery.discardMessage'),
+              confirmLabel: t('common.delete'),
+            }}
             onConfirm={handleDiscard}
           />
         </RowGroup>

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/common/ListRow';
 import { ProgressBar } from '../../components/common/ProgressBar';
 import { RowGroup } from '../../components/common/RowGroup';
 import { StatusMessage } from '../../components/common/StatusMessage';
 import { TextButton } from '../../components/common/TextButton';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useTimeLabel } from '../../hooks/useTimeLabel';
 import type { RootScreenProps } from '../../types/navigation.types';
 import { ScreenLayout } from '../common/ScreenLayout';
@@ -14,7 +14,9 @@ import { useBackupFile } from './useBackupFile';
 
 const FILE_SYMBOL = { icon: 'file-document-outline', hue: 'blue' } as const;
 
-export const RestoreBackupScreen = ({ navigation }: RootScreenProps<'RestoreBackup'>) => {
+export const RestoreBackupScreen = ({
+  navigation,
+}: RootScreenProps<'RestoreBackup'>) => {
   const { t } = useTranslation();
   const { fileState, percent, pickBackup } = useBackupFile();
   const time = useTimeLabel(
@@ -25,13 +27,24 @@ export const RestoreBackupScreen = ({ navigation }: RootScreenProps<'RestoreBack
   return (
     <ScreenLayout title={t('backup.restore.title')} hidesOfflineBanner>
       {fileState.status === 'parsed' ? (
-        <RestorePreview backup={fileState.backup} skippedCount={fileState.backup.skippedCount} onRestored={navigation.goBack}>
+        <RestorePreview
+          backup={fileState.backup}
+          skippedCount={fileState.backup.skippedCount}
+          onRestored={navigation.goBack}
+        >
           <RowGroup>
             <ListRow
               title={fileState.fileName}
-              subtitle={time ? t('backup.restore.savedAt', { time }) : undefined}
+              subtitle={
+                time ? t('backup.restore.savedAt', { time }) : undefined
+              }
               symbol={FILE_SYMBOL}
-              badge={<TextButton label={t('backup.restore.change')} onPress={pickBackup} />}
+              badge={
+                <TextButton
+                  label={t('backup.restore.change')}
+                  onPress={pickBackup}
+                />
+              }
             />
           </RowGroup>
         </RestorePreview>
@@ -42,13 +55,19 @@ export const RestoreBackupScreen = ({ navigation }: RootScreenProps<'RestoreBack
               icon="backup-restore"
               title={t('backup.restore.introTitle')}
               message={t('backup.restore.introMessage')}
-              action={{ label: t('backup.restore.choose'), onPress: pickBackup }}
+              action={{
+                label: t('backup.restore.choose'),
+                onPress: pickBackup,
+              }}
             />
           )}
           {fileState.status === 'reading' && (
             <RowGroup>
               <ListRow title={fileState.fileName} symbol={FILE_SYMBOL} />
-              <ProgressBar label={t('backup.restore.progress', { percent })} percent={percent} />
+              <ProgressBar
+                label={t('backup.restore.progress', { percent })}
+                percent={percent}
+              />
             </RowGroup>
           )}
           {fileState.status === 'rejected' && (
@@ -57,7 +76,10 @@ export const RestoreBackupScreen = ({ navigation }: RootScreenProps<'RestoreBack
               hue="amber"
               title={t('backup.restore.rejected')}
               message={t(`backup.errors.${fileState.errorCode}`)}
-              action={{ label: t('backup.restore.chooseAnother'), onPress: pickBackup }}
+              action={{
+                label: t('backup.restore.chooseAnother'),
+                onPress: pickBackup,
+              }}
             />
           )}
         </ScrollContent>

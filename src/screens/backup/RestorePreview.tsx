@@ -1,11 +1,11 @@
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BottomAction } from '../../components/common/BottomAction';
 import { FilledButton } from '../../components/common/FilledButton';
 import { Footnote } from '../../components/common/Footnote';
 import { RowGroup } from '../../components/common/RowGroup';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { showToast } from '../../components/common/ToastHost';
+import { useTranslation } from '../../contexts/TranslationContext';
 import type { ConflictResolver } from '../../domain/backup/mergeBookmarks';
 import { mergeRecords } from '../../domain/backup/mergeRecords';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
@@ -27,17 +27,27 @@ interface RestorePreviewProps {
 }
 
 /** Shows what `backup` would add, collects the reader's choices, and merges it. */
-export const RestorePreview = ({ backup, skippedCount = 0, usesSettingsByDefault = false, children, onRestored }: RestorePreviewProps) => {
+export const RestorePreview = ({
+  backup,
+  skippedCount = 0,
+  usesSettingsByDefault = false,
+  children,
+  onRestored,
+}: RestorePreviewProps) => {
   const { t, i18n } = useTranslation();
   const dispatch = useAppDispatch();
   const currentRecords = useAppSelector(selectUserRecords);
-  const [usesSettings, setUsesSettings] = useState(usesSettingsByDefault && backup.settings !== null);
+  const [usesSettings, setUsesSettings] = useState(
+    usesSettingsByDefault && backup.settings !== null,
+  );
   const [replacedEventIds, setReplacedEventIds] = useState<string[]>([]);
   const [isRestoring, setIsRestoring] = useState(false);
 
   const resolveConflict = useCallback<ConflictResolver>(
     ({ currentBookmark, incomingNote }) =>
-      replacedEventIds.includes(currentBookmark.eventId) ? incomingNote : currentBookmark.note,
+      replacedEventIds.includes(currentBookmark.eventId)
+        ? incomingNote
+        : currentBookmark.note,
     [replacedEventIds],
   );
   const { results, addedCount: count } = useMemo(
@@ -47,7 +57,9 @@ export const RestorePreview = ({ backup, skippedCount = 0, usesSettingsByDefault
 
   const handleRestore = async () => {
     setIsRestoring(true);
-    const isStored = await dispatch(restoreBackup(backup, { usesSettings, resolveConflict }));
+    const isStored = await dispatch(
+      restoreBackup(backup, { usesSettings, resolveConflict }),
+    );
     setIsRestoring(false);
     if (!isStored) {
       showToast({ message: t('backup.restore.failure') });
@@ -55,12 +67,22 @@ export const RestorePreview = ({ backup, skippedCount = 0, usesSettingsByDefault
     }
     setUsesSettings(false);
     // `i18n.t` follows the restored language, unlike the hook's `t`.
-    showToast({ message: count > 0 ? i18n.t('backup.restore.success', { count }) : i18n.t('backup.restore.settingsSuccess') });
+    showToast({
+      message:
+        count > 0
+          ? i18n.t('backup.restore.success', { count })
+          : i18n.t('backup.restore.settingsSuccess'),
+    });
     onRestored?.();
   };
 
-  const labelWithoutRecords = t(usesSettings ? 'backup.restore.confirmSettings' : 'backup.restore.nothingNew');
-  const idleLabel = count > 0 ? t('backup.restore.confirm', { count }) : labelWithoutRecords;
+  const labelWithoutRecords = t(
+    usesSettings
+      ? 'backup.restore.confirmSettings'
+      : 'backup.restore.nothingNew',
+  );
+  const idleLabel =
+    count > 0 ? t('backup.restore.confirm', { count }) : labelWithoutRecords;
 
   return (
     <>
@@ -70,7 +92,9 @@ export const RestorePreview = ({ backup, skippedCount = 0, usesSettingsByDefault
         <NoteConflicts
           conflicts={results.bookmarks.noteConflicts}
           replacedEventIds={replacedEventIds}
-          onToggle={eventId => setReplacedEventIds(toggleItem(replacedEventIds, eventId))}
+          onToggle={eventId =>
+            setReplacedEventIds(toggleItem(replacedEventIds, eventId))
+          }
         />
         <OmittedRecords results={results} skippedCount={skippedCount} />
         {backup.settings && (
@@ -84,7 +108,12 @@ export const RestorePreview = ({ backup, skippedCount = 0, usesSettingsByDefault
             />
           </RowGroup>
         )}
-        {replacedEventIds.length === 0 && <Footnote icon="shield-check-outline" text={t('backup.restore.nothingRemoved')} />}
+        {replacedEventIds.length === 0 && (
+          <Footnote
+            icon="shield-check-outline"
+            text={t('backup.restore.nothingRemoved')}
+          />
+        )}
       </ScrollContent>
       <BottomAction>
         <FilledButton

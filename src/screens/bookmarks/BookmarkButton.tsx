@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/common/ConfirmDialog';
 import { IconButton } from '../../components/common/IconButton';
 import { showToast } from '../../components/common/ToastHost';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { selectStoryBookmarks } from '../../store/selectors/bookmarkSelectors';
 import { saveBookmark } from '../../store/thunks/bookmarkThunks';

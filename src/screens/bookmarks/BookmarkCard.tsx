@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Divider } from '../../components/common/Divider';
@@ -7,6 +6,7 @@ import { TextButton } from '../../components/common/TextButton';
 import { EventCard } from '../../components/events/EventCard';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { useThemedStyles } from '../../contexts/ThemeContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectRevisedEventsById } from '../../store/selectors/bookmarkSelectors';

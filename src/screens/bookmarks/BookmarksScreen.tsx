@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/common/IconButton';
 import { StatusMessage } from '../../components/common/StatusMessage';
 import { ListHeading } from '../../components/events/ListHeading';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useOpenTab } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectBookmarks } from '../../store/selectors/bookmarkSelectors';

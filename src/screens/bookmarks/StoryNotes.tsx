@@ -1,8 +1,8 @@
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Footnote } from '../../components/common/Footnote';
 import { NoteCard } from '../../components/events/NoteCard';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectStoryBookmarks } from '../../store/selectors/bookmarkSelectors';

@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { bookmarkDeleted } from '../../store/slices/bookmarksSlice';
 import { restoreBookmark } from '../../store/thunks/bookmarkThunks';

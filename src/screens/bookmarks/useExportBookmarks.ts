@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { formatBookmarkExport } from '../../domain/feed/shareText';
 import { useShareFile } from '../../hooks/useShareFile';
 import type { Bookmark } from '../../types/user.types';

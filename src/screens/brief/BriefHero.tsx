@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { useThemedStyles } from '../../contexts/ThemeContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useTimeLabel } from '../../hooks/useTimeLabel';
 import { selectDefaultPeriodName } from '../../store/selectors/briefPeriodSelectors';

@@ -1,10 +1,10 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shallowEqual } from 'react-redux';
 import { Section } from '../../components/common/Section';
 import { useAppTheme, useThemedStyles } from '../../contexts/ThemeContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { groupByCountry } from '../../domain/brief/groupByCountry';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectBriefCoverage } from '../../store/selectors/briefPeriodSelectors';

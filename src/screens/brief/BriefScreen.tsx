@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/common/IconButton';
 import { EventListSkeleton } from '../../components/events/EventListSkeleton';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectDefaultPeriodName } from '../../store/selectors/briefPeriodSelectors';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { BottomAction } from '../../components/common/BottomAction';
@@ -8,6 +7,7 @@ import { LabeledGroup } from '../../components/common/GroupLabel';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Surface } from '../../components/common/Surface';
 import { SwitchRow } from '../../components/common/SwitchRow';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useLinks } from '../../hooks/useLinks';
 import { selectWatchlist } from '../../store/selectors/watchlistSelectors';

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ExpandRow } from '../../components/events/ExpandRow';
+import { useTranslation } from '../../contexts/TranslationContext';
 import type { Story } from '../../types/story.types';
 import { StoryList } from '../common/StoryList';
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/common/Badge';
 import { Icon } from '../../components/common/Icon';
@@ -9,6 +8,7 @@ import {
   formatPosture,
   getPostureHue,
 } from '../../components/theaters/formatPosture';
+import { useTranslation } from '../../contexts/TranslationContext';
 import type { PostureChange } from '../../domain/brief/findPostureChanges';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';

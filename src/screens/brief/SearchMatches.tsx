@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/common/Badge';
 import { Chip } from '../../components/common/Chip';
 import { Section } from '../../components/common/Section';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useApplySavedSearch } from '../../hooks/useApplySavedSearch';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectBriefPeriod } from '../../store/selectors/briefPeriodSelectors';

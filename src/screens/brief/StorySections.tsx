@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LabeledGroup } from '../../components/common/GroupLabel';
 import { Section } from '../../components/common/Section';
 import { StatusMessage } from '../../components/common/StatusMessage';
@@ -7,6 +6,7 @@ import { Surface } from '../../components/common/Surface';
 import { EventListSkeleton } from '../../components/events/EventListSkeleton';
 import { ExpandRow } from '../../components/events/ExpandRow';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import type { CountryGroup } from '../../domain/brief/groupByCountry';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectIsBriefComplete } from '../../store/selectors/briefPeriodSelectors';

@@ -1,11 +1,11 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Badge } from '../../components/common/Badge';
 import { Icon } from '../../components/common/Icon';
 import { ListRow } from '../../components/common/ListRow';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useLinks } from '../../hooks/useLinks';
 import { selectCountryAdvisories } from '../../store/selectors/advisorySelectors';

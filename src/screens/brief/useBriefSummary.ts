@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { summarizeBrief } from '../../domain/brief/summarizeBrief';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectIsBriefComplete } from '../../store/selectors/briefPeriodSelectors';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { API_SOURCES } from '../../config/sources';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { createMarketFormatters } from '../../i18n/marketFormatters';
 import {

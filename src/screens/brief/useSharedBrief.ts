@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { formatSharedCoverage } from '../../components/coverage/formatCoverage';
 import { formatPosture } from '../../components/theaters/formatPosture';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useLocationFormatters } from '../../hooks/useLocationFormatters';
 import { useAllTheaterFigures } from '../../hooks/useTheaterFigures';

@@ -3,9 +3,9 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { ConfirmDialog } from '../../components/common/ConfirmDialog';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 
 /** Asks before a screen with unsaved changes is left by Back, Android's back button or the iOS swipe. */

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StatusMessage } from '../../components/common/StatusMessage';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useManualRefresh } from '../../hooks/useManualRefresh';
 import { selectHasNewsFailed } from '../../store/selectors/newsStatusSelectors';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { BottomAction } from '../../components/common/BottomAction';
 import { FilledButton } from '../../components/common/FilledButton';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useLinks } from '../../hooks/useLinks';
 
 export const OpenSourceBar = ({ url }: { url: string }) => {

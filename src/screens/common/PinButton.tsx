@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/common/IconButton';
 import { useDependencies } from '../../contexts/DependenciesContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { selectIsPinned } from '../../store/selectors/userSelectors';
 import { pinToggled } from '../../store/slices/pinsSlice';

@@ -1,9 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/common/IconButton';
 import { TopBar } from '../../components/common/TopBar';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useStatusBarStyle } from '../../hooks/useStatusBarStyle';
 import { OfflineBanner, StorageBanner } from './StatusBanners';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/common/IconButton';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useLinks } from '../../hooks/useLinks';
 import type { ColorName } from '../../theme/themes';
 import type { ShareContent } from '../../types/dependencies.types';

@@ -1,14 +1,18 @@
 import { useRoute } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/common/Banner';
 import { Touchable } from '../../components/common/Touchable';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useTimeLabel } from '../../hooks/useTimeLabel';
 import { selectIsOnline } from '../../store/selectors/runtimeSelectors';
 import { selectLastUpdatedAt } from '../../store/selectors/sourceSelectors';
-import { selectArePreferencesUnreadable, selectQuarantinedSliceNames, selectStorageFailure } from '../../store/slices/storageSlice';
+import {
+  selectArePreferencesUnreadable,
+  selectQuarantinedSliceNames,
+  selectStorageFailure,
+} from '../../store/slices/storageSlice';
 
 export const OfflineBanner = () => {
   const { t } = useTranslation();
@@ -44,8 +48,16 @@ export const StorageBanner = () => {
         />
       )}
       {sliceName && route.name !== 'Recovery' && (
-        <Touchable onPress={() => navigation.navigate('Recovery', { sliceName })}>
-          <Banner icon="database-alert-outline" hue="red" message={t('backup.storage.damaged', { collection: t(`backup.collections.${sliceName}`) })} />
+        <Touchable
+          onPress={() => navigation.navigate('Recovery', { sliceName })}
+        >
+          <Banner
+            icon="database-alert-outline"
+            hue="red"
+            message={t('backup.storage.damaged', {
+              collection: t(`backup.collections.${sliceName}`),
+            })}
+          />
         </Touchable>
       )}
       {arePreferencesUnreadable && (

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
@@ -6,6 +5,7 @@ import { Surface } from '../../components/common/Surface';
 import { Touchable } from '../../components/common/Touchable';
 import { CoverageRing } from '../../components/coverage/CoverageRing';
 import { formatCoverage } from '../../components/coverage/formatCoverage';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { HUES } from '../../theme/colors';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';

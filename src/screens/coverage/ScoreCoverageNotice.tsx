@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectWorldCoverage } from '../../store/selectors/coverageSelectors';
 import { selectFirstProvisionalTheater } from '../../store/selectors/theaterSelectors';

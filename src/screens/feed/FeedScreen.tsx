@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/common/IconButton';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { FeedList } from './list/FeedList';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { IconButton } from '../../components/common/IconButton';
@@ -7,6 +6,7 @@ import { StatusMessage } from '../../components/common/StatusMessage';
 import { showToast } from '../../components/common/ToastHost';
 import { SavedSearchCard } from '../../components/events/SavedSearchCard';
 import { SearchNameDialog } from '../../components/events/SearchNameDialog';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useApplySavedSearch } from '../../hooks/useApplySavedSearch';
 import { useOpenTab } from '../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';

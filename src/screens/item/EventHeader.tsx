@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/common/Badge';
 import { DetailHeader } from '../../components/events/DetailHeader';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { isIncident, isSerious } from '../../domain/events/eventPredicates';
 import { getPublisher } from '../../domain/stories/publishers';
 import { useAppSelector } from '../../hooks/useAppStore';

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StatusMessage } from '../../components/common/StatusMessage';
 import { SeverityNote } from '../../components/item/SeverityNote';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { formatEventText } from '../../domain/feed/shareText';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { selectIsForeground } from '../../store/selectors/runtimeSelectors';

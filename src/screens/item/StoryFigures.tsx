@@ -1,10 +1,10 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FigureRow } from '../../components/common/FigureRow';
 import { useIsCompactLayout } from '../../components/common/useIsCompactLayout';
 import { useFormatDeathCount } from '../../components/item/useFormatDeathCount';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { findStoryDeathCount } from '../../domain/stories/buildTimeline';
 import { countPublishers } from '../../domain/stories/publishers';
 import { useTimeLabel } from '../../hooks/useTimeLabel';

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/common/ListRow';
 import { Section } from '../../components/common/Section';
 import { Surface } from '../../components/common/Surface';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { isHazard } from '../../domain/events/eventPredicates';
 import { buildTimeline } from '../../domain/stories/buildTimeline';
 import { countPublishers, getPublisher } from '../../domain/stories/publishers';

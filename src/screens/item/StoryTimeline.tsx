@@ -1,11 +1,11 @@
 import { startOfDay } from 'date-fns/startOfDay';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RowGroup } from '../../components/common/RowGroup';
 import { ExpandRow } from '../../components/events/ExpandRow';
 import { TimelineRow } from '../../components/item/TimelineRow';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import {
   abridgeTimeline,
   type TimelineEntry,

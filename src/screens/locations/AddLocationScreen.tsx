@@ -1,5 +1,4 @@
 import { memo, useDeferredValue, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Footnote } from '../../components/common/Footnote';
 import { LabeledGroup } from '../../components/common/GroupLabel';
 import { RowGroup } from '../../components/common/RowGroup';
@@ -8,6 +7,7 @@ import {
   LocationSearchField,
   NoLocationMessage,
 } from '../../components/locations/LocationSearchField';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { buildSuggestionGroups } from '../../domain/locations/buildSuggestionGroups';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useLocationFormatters } from '../../hooks/useLocationFormatters';

@@ -1,6 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { GroupLabel } from '../../components/common/GroupLabel';
@@ -11,6 +10,7 @@ import {
 } from '../../components/locations/LocationSearchField';
 import { EVENT_RETENTION_MS } from '../../config/events';
 import { useThemedStyles } from '../../contexts/ThemeContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import {
   buildCountryRows,
   type CountryListRow,

@@ -1,8 +1,8 @@
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Surface } from '../../components/common/Surface';
 import { LocationSummary } from '../../components/locations/LocationSummary';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import {
   countSeriousStories,
   findMainStories,

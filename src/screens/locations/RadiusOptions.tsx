@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { LabeledGroup } from '../../components/common/GroupLabel';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { Surface } from '../../components/common/Surface';
 import { MiniMap } from '../../components/maps/MiniMap';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { getLocationBounds } from '../../domain/locations/locationBounds';
 import { RADIUS_OPTIONS_KM } from '../../domain/locations/locationRefs';
 import { buildStoryFeatures } from '../../domain/map/storyFeatures';

@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FilledButton } from '../../components/common/FilledButton';
 import { TextButton } from '../../components/common/TextButton';
 import { SheetHeader } from '../../components/maps/sheetParts';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useLocationFormatters } from '../../hooks/useLocationFormatters';
 import { selectWatchedLocation } from '../../store/selectors/watchlistSelectors';

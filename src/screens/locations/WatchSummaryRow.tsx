@@ -1,6 +1,5 @@
 import { greatest } from 'd3-array';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import {
   describeWeek,
@@ -8,6 +7,7 @@ import {
 } from '../../components/locations/describeWatchSummary';
 import { LocationSummary } from '../../components/locations/LocationSummary';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { isSerious } from '../../domain/events/eventPredicates';
 import { listStoryLocationNames } from '../../domain/locations/locationNames';
 import { useAppSelector } from '../../hooks/useAppStore';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { BottomAction } from '../../components/common/BottomAction';
 import { FilledButton } from '../../components/common/FilledButton';
 import { Footnote } from '../../components/common/Footnote';
 import { LabeledGroup } from '../../components/common/GroupLabel';
 import { StatusMessage } from '../../components/common/StatusMessage';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { MAX_WATCHED_LOCATION_COUNT } from '../../domain/locations/locationRefs';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';

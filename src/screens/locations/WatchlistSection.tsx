@@ -1,11 +1,11 @@
 import { Fragment, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Divider } from '../../components/common/Divider';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Section } from '../../components/common/Section';
 import { TextButton } from '../../components/common/TextButton';
 import { ExpandRow } from '../../components/events/ExpandRow';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectWatchlist } from '../../store/selectors/watchlistSelectors';

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { showToast } from '../../components/common/ToastHost';
 import { useDependencies } from '../../contexts/DependenciesContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import {
   getLocationId,
   MAX_WATCHED_LOCATION_COUNT,

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/common/Icon';
 import { Touchable } from '../../components/common/Touchable';
@@ -7,6 +6,7 @@ import { FloatingPanel } from '../../components/maps/FloatingPanel';
 import { MiniMap } from '../../components/maps/MiniMap';
 import { MINI_MAP_RADII_KM } from '../../config/mapLayers';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import {
   getLocationBounds,
   getRadiusBounds,

@@ -1,6 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { FilledButton } from '../../components/common/FilledButton';
@@ -11,6 +10,7 @@ import {
   type SheetProps,
 } from '../../components/maps/sheetParts';
 import { useFeatureTitle } from '../../components/maps/useFeatureTitle';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { isBundledFeature } from '../../domain/map/featureKinds';
 import { spacing } from '../../theme/metrics';
 import { LAYER_SYMBOLS } from '../../theme/mapSymbols';

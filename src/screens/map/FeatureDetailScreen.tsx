@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
 import { Badge } from '../../components/common/Badge';
 import { RowGroup } from '../../components/common/RowGroup';
@@ -6,6 +5,7 @@ import { Section } from '../../components/common/Section';
 import { StatusMessage } from '../../components/common/StatusMessage';
 import { DetailHeader } from '../../components/events/DetailHeader';
 import { ValueRow } from '../../components/common/ValueRow';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { isBundledFeature } from '../../domain/map/featureKinds';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectMapFeature } from '../../store/selectors/mapSelectors';

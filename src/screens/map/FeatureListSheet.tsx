@@ -1,6 +1,5 @@
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { memo, useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { Divider } from '../../components/common/Divider';
 import { ListRow } from '../../components/common/ListRow';
@@ -11,6 +10,7 @@ import {
   type SheetProps,
 } from '../../components/maps/sheetParts';
 import { useFeatureTitle } from '../../components/maps/useFeatureTitle';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { isStoryFeature } from '../../domain/map/featureKinds';
 import { LAYER_SYMBOLS } from '../../theme/mapSymbols';
 import type { MapFeature } from '../../types/map.types';

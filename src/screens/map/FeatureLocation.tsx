@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFeatureTitle } from '../../components/maps/useFeatureTitle';
 import { MINI_MAP_RADII_KM } from '../../config/mapLayers';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import {
   getLocationBounds,
   getRadiusBounds,

@@ -1,6 +1,5 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Fragment, useCallback, useEffect, useMemo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shallowEqual } from 'react-redux';
@@ -16,6 +15,7 @@ import {
 } from '../../components/maps/sheetParts';
 import { TIME_WINDOW_MS } from '../../config/events';
 import { MAP_LAYERS } from '../../config/mapLayers';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { filterByBox } from '../../domain/map/featureGeometry';
 import { getViewBox } from '../../domain/map/projection';
 import { useAppSelector } from '../../hooks/useAppStore';

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { AppText } from '../../components/common/AppText';
 import { SheetFooter, type SheetProps } from '../../components/maps/sheetParts';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { buildStoryFeatures } from '../../domain/map/storyFeatures';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useLocationFormatters } from '../../hooks/useLocationFormatters';

@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { BaseMapStatus } from '../../components/maps/BaseMap';
 import { MapNotice } from '../../components/maps/MapNotice';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import {
   listLayerNotices,
   type LayerNotice,

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/common/IconButton';
 import { useLayoutSize } from '../../components/maps/useLayoutSize';
 import { useAppTheme } from '../../contexts/ThemeContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { getBaseMapColors } from '../../theme/mapColors';
 import { DeferredContent } from '../common/DeferredContent';
 import { ScreenLayout } from '../common/ScreenLayout';

@@ -1,5 +1,4 @@
 import { memo, useDeferredValue, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Divider } from '../../components/common/Divider';
 import { GroupLabel } from '../../components/common/GroupLabel';
@@ -7,6 +6,7 @@ import { StatusMessage } from '../../components/common/StatusMessage';
 import { TextButton } from '../../components/common/TextButton';
 import { SearchField } from '../../components/events/SearchField';
 import { useThemedStyles } from '../../contexts/ThemeContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { findLocations } from '../../domain/locations/findLocations';
 import { getLocationId } from '../../domain/locations/locationRefs';
 import { useAppSelector } from '../../hooks/useAppStore';

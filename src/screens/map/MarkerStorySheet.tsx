@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Footnote } from '../../components/common/Footnote';
 import { TextButton } from '../../components/common/TextButton';
 import { SheetFooter, type SheetProps } from '../../components/maps/sheetParts';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { toLocationRef } from '../../domain/locations/locationRefs';
 import { isStoryFeature } from '../../domain/map/featureKinds';
 import { buildSites } from '../../domain/map/sites';

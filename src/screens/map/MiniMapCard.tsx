@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Divider } from '../../components/common/Divider';
@@ -6,6 +5,7 @@ import { Surface } from '../../components/common/Surface';
 import { TextButton } from '../../components/common/TextButton';
 import { Touchable } from '../../components/common/Touchable';
 import { MiniMap, type MiniMapProps } from '../../components/maps/MiniMap';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useOpenMap } from '../../hooks/useOpenMap';
 import { spacing } from '../../theme/metrics';
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { LabeledGroup } from '../../components/common/GroupLabel';
 import { ExpandRow } from '../../components/events/ExpandRow';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { NEARBY_DISTANCE_KM } from '../../domain/map/relatedStories';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectRelatedStories } from '../../store/selectors/mapSelectors';

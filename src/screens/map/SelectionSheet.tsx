@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { getLocationId } from '../../domain/locations/locationRefs';
 import { sortByImportance } from '../../domain/map/featureImportance';
 import { isStoryFeature } from '../../domain/map/featureKinds';

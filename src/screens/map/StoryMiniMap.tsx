@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { getLocationBounds } from '../../domain/locations/locationBounds';
 import { getConflictZones } from '../../domain/map/bundledLayers';
 import { buildStoryFeatures } from '../../domain/map/storyFeatures';

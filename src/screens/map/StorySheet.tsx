@@ -1,10 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { TextButton } from '../../components/common/TextButton';
 import type { SheetProps } from '../../components/maps/sheetParts';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { createCountryRef } from '../../domain/locations/locationRefs';
 import { sortByImportance } from '../../domain/map/featureImportance';
 import { isStoryFeature } from '../../domain/map/featureKinds';

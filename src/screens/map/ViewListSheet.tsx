@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextButton } from '../../components/common/TextButton';
 import type { SheetProps } from '../../components/maps/sheetParts';
+import { useTranslation } from '../../contexts/TranslationContext';
 import {
   sortByImportance,
   sortByTime,

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { BUNDLED_LAYERS_MONTH } from '../../config/mapLayers';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import {
   isBundledFeature,
   isCountryFeature,

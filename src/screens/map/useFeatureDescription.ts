@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useFeatureTitle } from '../../components/maps/useFeatureTitle';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { isBundledFeature } from '../../domain/map/featureKinds';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectNow } from '../../store/selectors/runtimeSelectors';

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Footnote } from '../../components/common/Footnote';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { TrafficSummary } from '../../components/shipping/TrafficSummary';
 import { getChokepointDefinition } from '../../config/chokepoints';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { getRadiusBounds } from '../../domain/locations/locationBounds';
 import { findChokepointStories } from '../../domain/shipping/findChokepointStories';
 import { useAppNavigation } from '../../hooks/useAppNavigation';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { Section } from '../../components/common/Section';
 import { ExpandRow } from '../../components/events/ExpandRow';
 import { EVENT_RETENTION_MS } from '../../config/events';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { rankByProminence } from '../../domain/stories/prominence';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectWindowCoverage } from '../../store/selectors/coverageSelectors';

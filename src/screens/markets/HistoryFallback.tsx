@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Footnote } from '../../components/common/Footnote';
 import { Skeleton, SkeletonBlock } from '../../components/common/Skeleton';
 import { TextButton } from '../../components/common/TextButton';
 import { ChartMessage } from '../../components/markets/ChartMessage';
 import { CHART_HEIGHT } from '../../components/markets/TimeChart';
+import { useTranslation } from '../../contexts/TranslationContext';
 import type { HistoryStatus } from '../../store/selectors/marketSelectors';
 import type { IconName } from '../../theme/symbols';
 

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { QuoteDetailSkeleton } from '../../components/markets/QuoteDetailSkeleton';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { getInstrument } from '../../domain/markets/instrumentLists';
 import type { RootScreenProps } from '../../types/navigation.types';
 import { PinButton } from '../common/PinButton';

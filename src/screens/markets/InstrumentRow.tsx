@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { QuoteSummary } from '../../components/markets/QuoteSummary';
 import type { InstrumentDefinition } from '../../config/instruments';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { PinButton } from '../common/PinButton';
 import { useQuoteState, useSharedDelay } from './useQuoteState';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { ListRow } from '../../components/common/ListRow';
@@ -6,6 +5,7 @@ import { RowGroup } from '../../components/common/RowGroup';
 import { Surface } from '../../components/common/Surface';
 import { DelayMark } from '../../components/markets/DelayMark';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useOpenTab } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import {

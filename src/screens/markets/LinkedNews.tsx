@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Footnote } from '../../components/common/Footnote';
 import { NumberTile } from '../../components/common/IconTile';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Section } from '../../components/common/Section';
+import { useTranslation } from '../../contexts/TranslationContext';
 import {
   findCoveringWindow,
   isBeforeRetainedNews,

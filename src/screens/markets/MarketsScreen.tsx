@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   SectionList,
   StyleSheet,
@@ -14,6 +13,7 @@ import {
   INSTRUMENTS,
   type InstrumentDefinition,
 } from '../../config/instruments';
+import { useTranslation } from '../../contexts/TranslationContext';
 import {
   INSTRUMENT_GROUPS,
   SIGNAL_INSTRUMENTS,

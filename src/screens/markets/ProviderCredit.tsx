@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { TextButton } from '../../components/common/TextButton';
 import { MARKET_PROVIDER_URLS } from '../../config/credits';
 import { API_SOURCES } from '../../config/sources';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useLinks } from '../../hooks/useLinks';
 
 interface ProviderCreditProps {

@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Footnote } from '../../components/common/Footnote';
 import { getChangeHue } from '../../components/markets/changeColors';
 import { ChartCard } from '../../components/markets/ChartCard';
@@ -11,6 +10,7 @@ import { useRangeChange } from '../../components/markets/useRangeChange';
 import type { InstrumentDefinition } from '../../config/instruments';
 import { API_SOURCES } from '../../config/sources';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { findLinkedStories } from '../../domain/markets/linkedStories';
 import { estimateBasisPrice } from '../../domain/markets/priceChange';
 import { MIN_CHART_POINT_COUNT } from '../../domain/markets/priceSeries';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/common/ListRow';
 import { Surface } from '../../components/common/Surface';
 import type { InstrumentDefinition } from '../../config/instruments';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useQuoteFailures } from './useQuoteFailures';
 

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GroupLabel } from '../../components/common/GroupLabel';
 import { DelayMark } from '../../components/markets/DelayMark';
 import type { InstrumentDefinition } from '../../config/instruments';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { getChangeBasis } from '../../domain/markets/priceChange';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectQuote } from '../../store/selectors/marketSelectors';

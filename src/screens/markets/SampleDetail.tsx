@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StatusMessage } from '../../components/common/StatusMessage';
 import { SampleChart } from '../../components/markets/SampleChart';
 import type { InstrumentDefinition } from '../../config/instruments';
 import { API_SOURCES } from '../../config/sources';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useQuoteFailures } from './useQuoteFailures';
 

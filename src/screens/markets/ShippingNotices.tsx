@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
@@ -6,6 +5,7 @@ import { ListRow } from '../../components/common/ListRow';
 import { Surface } from '../../components/common/Surface';
 import { ChokepointListSkeleton } from '../../components/shipping/ChokepointListSkeleton';
 import { API_SOURCES } from '../../config/sources';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectShippingFailureReason } from '../../store/selectors/chokepointSelectors';

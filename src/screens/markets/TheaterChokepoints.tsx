@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Section } from '../../components/common/Section';
 import { CHOKEPOINTS, REFERENCE_YEAR } from '../../config/chokepoints';
+import { useTranslation } from '../../contexts/TranslationContext';
 import type { TheaterId } from '../../types/theater.types';
 import { ChokepointList } from './ChokepointList';
 

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import type { InstrumentDefinition } from '../../config/instruments';
 import { API_SOURCES } from '../../config/sources';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppSelector } from '../../hooks/useAppStore';
 import {
   selectQuote,

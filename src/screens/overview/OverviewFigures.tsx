@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { FigureRow } from '../../components/common/FigureRow';
 import { useCountFigure } from '../../components/coverage/useCountFigure';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectIsBriefComplete } from '../../store/selectors/briefPeriodSelectors';
 import { selectWorldCoverage } from '../../store/selectors/coverageSelectors';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Skeleton, SkeletonBlock } from '../../components/common/Skeleton';
@@ -6,6 +5,7 @@ import { Touchable } from '../../components/common/Touchable';
 import { DottedWorld } from '../../components/theaters/DottedWorld';
 import { PostureHeading } from '../../components/theaters/PostureHeading';
 import { VIEW_BOX } from '../../components/theaters/worldDots';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useOpenTab } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useAllTheaterFigures } from '../../hooks/useTheaterFigures';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Section } from '../../components/common/Section';
 import { FigureRowSkeleton } from '../../components/theaters/FigureRowSkeleton';
 import { APP_NAME } from '../../config/appInfo';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useOpenTab } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectEvaluationStatus } from '../../store/selectors/theaterSelectors';

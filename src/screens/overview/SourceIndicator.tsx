@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { AppText } from '../../components/common/AppText';
 import { Touchable } from '../../components/common/Touchable';
 import { CoverageRing } from '../../components/coverage/CoverageRing';
 import { useAppTheme } from '../../contexts/ThemeContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectSourceProgress } from '../../store/selectors/overviewSelectors';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Section } from '../../components/common/Section';
 import { EventListSkeleton } from '../../components/events/EventListSkeleton';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useOpenFeed } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectIsBriefComplete } from '../../store/selectors/briefPeriodSelectors';

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { BottomAction } from '../../components/common/BottomAction';
 import { FilledButton } from '../../components/common/FilledButton';
@@ -7,6 +6,7 @@ import { Surface } from '../../components/common/Surface';
 import { TextField } from '../../components/common/TextField';
 import { showToast } from '../../components/common/ToastHost';
 import { FeedPreviewCard } from '../../components/settings/FeedPreviewCard';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { spacing } from '../../theme/metrics';
 import { DiscardChangesGuard } from '../common/DiscardChangesGuard';

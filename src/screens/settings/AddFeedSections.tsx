@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { LabeledGroup } from '../../components/common/GroupLabel';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { CategoryTile } from '../../components/events/CategoryTile';
 import { ParagraphRow } from '../../components/settings/ParagraphRow';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useTimeLabel } from '../../hooks/useTimeLabel';
 import type { WorldEvent } from '../../types/event.types';
 import type { AdvertisedFeed } from '../../types/source.types';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
 import { LabeledGroup } from '../../components/common/GroupLabel';
 import { ListRow } from '../../components/common/ListRow';
@@ -9,6 +8,7 @@ import { ParagraphRow } from '../../components/settings/ParagraphRow';
 import { CREDIT_GROUPS } from '../../config/credits';
 import { FEED_SOURCES } from '../../config/sources';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLinks } from '../../hooks/useLinks';
 import { ScreenLayout } from '../common/ScreenLayout';

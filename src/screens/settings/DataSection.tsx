@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { LabeledGroup } from '../../components/common/GroupLabel';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { showToast } from '../../components/common/ToastHost';
 import { ConfirmRow } from '../../components/settings/ConfirmRow';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { selectCachedItemCount } from '../../store/selectors/settingsSelectors';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
 import { RowGroup } from '../../components/common/RowGroup';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { MAP_LAYERS } from '../../config/mapLayers';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { LAYER_SYMBOLS } from '../../theme/mapSymbols';
 import { toggleItem } from '../../utils/collections';
 import { ScreenLayout } from '../common/ScreenLayout';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { LabeledGroup } from '../../components/common/GroupLabel';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { OptionRow } from '../../components/settings/OptionRow';
 import { RefreshIntervalRow } from '../../components/settings/RefreshIntervalRow';
 import { MAP_LAYERS } from '../../config/mapLayers';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { isLanguage, LANGUAGE_NAMES } from '../../i18n/languages';
 import { BackgroundRefreshRow } from '../alerts/BackgroundRefreshRow';

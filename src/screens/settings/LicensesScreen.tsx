@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import licenseNotices from '../../assets/licenseNotices.json';
 import { CardList } from '../../components/settings/CardList';
 import { LicenseRow } from '../../components/settings/LicenseRow';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { ScreenLayout } from '../common/ScreenLayout';
 
 export const LicensesScreen = () => {

@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { IconButton } from '../../components/common/IconButton';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { useSourceRegionLabel } from '../../components/settings/useSourceRegionLabel';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { toggleSource } from '../../store/thunks/toggleSource';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LabeledGroup } from '../../components/common/GroupLabel';
 import { RowGroup } from '../../components/common/RowGroup';
 import { ExpandRow } from '../../components/events/ExpandRow';
 import { ParagraphRow } from '../../components/settings/ParagraphRow';
 import { SOURCE_GROUP_SYMBOLS } from '../../components/settings/sourceSymbols';
 import { LOCAL_FEED_SOURCES } from '../../config/sources';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectEnabledSourceIds } from '../../store/selectors/sourceSelectors';
 import { LocalFeedRow } from './LocalFeedRow';

@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Badge } from '../../components/common/Badge';
 import { APP_NAME } from '../../config/appInfo';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useTimeLabel } from '../../hooks/useTimeLabel';
 import { selectSourceHealth } from '../../store/selectors/sourceSelectors';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
 import { StatusMessage } from '../../components/common/StatusMessage';
 import { CardList } from '../../components/settings/CardList';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectLogEntries } from '../../store/selectors/settingsSelectors';
 import { MAX_LOG_ENTRY_COUNT } from '../../store/slices/logSlice';

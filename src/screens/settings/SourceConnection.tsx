@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { LabeledGroup } from '../../components/common/GroupLabel';
 import { RowGroup } from '../../components/common/RowGroup';
 import { ValueRow } from '../../components/common/ValueRow';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { computeIntervalMs } from '../../domain/sources/sourceStatus';
 import { useTimeLabel } from '../../hooks/useTimeLabel';
 import type { SourceSummary } from '../../types/sourceSummary.types';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { LabeledGroup } from '../../components/common/GroupLabel';
 import { IconButton } from '../../components/common/IconButton';
 import { RowGroup } from '../../components/common/RowGroup';
@@ -6,6 +5,7 @@ import { SwitchRow } from '../../components/common/SwitchRow';
 import { showToast } from '../../components/common/ToastHost';
 import { ConfirmRow } from '../../components/settings/ConfirmRow';
 import { SourceFigures } from '../../components/settings/SourceFigures';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { removeCustomFeed } from '../../store/thunks/customFeedThunks';

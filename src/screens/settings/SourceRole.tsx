@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { LabeledGroup } from '../../components/common/GroupLabel';
 import { RowGroup } from '../../components/common/RowGroup';
 import { ValueRow } from '../../components/common/ValueRow';
 import { ParagraphRow } from '../../components/settings/ParagraphRow';
 import { useSourceRegionLabel } from '../../components/settings/useSourceRegionLabel';
+import { useTranslation } from '../../contexts/TranslationContext';
 import type { SourceDefinition } from '../../types/sourceStatus.types';
 
 /** How the app uses the items of a news source. */

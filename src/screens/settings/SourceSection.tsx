@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { LabeledGroup } from '../../components/common/GroupLabel';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { MAX_CUSTOM_FEED_COUNT } from '../../domain/sources/customFeedSchema';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/common/AppText';
@@ -7,6 +6,7 @@ import { IconButton } from '../../components/common/IconButton';
 import { ListRow } from '../../components/common/ListRow';
 import { Surface } from '../../components/common/Surface';
 import { SOURCE_STATE_HUES } from '../../components/settings/sourceSymbols';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useManualRefresh } from '../../hooks/useManualRefresh';
 import { spacing } from '../../theme/metrics';

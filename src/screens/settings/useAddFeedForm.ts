@@ -1,9 +1,9 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { DEFAULT_TIMEOUT_MS } from '../../config/sources';
+import { useTranslation } from '../../contexts/TranslationContext';
 import type { FeedErrorCode } from '../../domain/sources/customFeedErrors';
 import {
   createCustomFeedSchema,

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { findBuiltInSource } from '../../config/sources';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { classifyHttpStatus } from '../../domain/sources/classifyHttpStatus';
 import type { SourceFailure } from '../../types/sourceStatus.types';
 import type { SourceSummary } from '../../types/sourceSummary.types';

@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LabeledGroup } from '../../components/common/GroupLabel';
 import { NumberTile } from '../../components/common/IconTile';
 import { RowGroup } from '../../components/common/RowGroup';
 import { formatPoints } from '../../components/theaters/formatPoints';
+import { useTranslation } from '../../contexts/TranslationContext';
 import type { Contribution } from '../../domain/theaters/riskBreakdown';
 import { CATEGORY_SYMBOLS } from '../../theme/symbols';
 import { StoryRow } from '../common/StoryRow';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { IconTile } from '../../components/common/IconTile';
 import { RowGroup } from '../../components/common/RowGroup';
 import { DecayChart } from '../../components/theaters/DecayChart';
 import { PostureBandTable } from '../../components/theaters/PostureBandTable';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { spacing } from '../../theme/metrics';
 import { CATEGORY_SYMBOLS, type IconSymbol } from '../../theme/symbols';
 import { ScreenLayout } from '../common/ScreenLayout';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { formatSharedCoverage } from '../../components/coverage/formatCoverage';
 import { formatFindings } from '../../components/theaters/formatFindings';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import type { TheaterDetail } from '../../store/selectors/theaterDetailSelectors';
 import { ShareButton } from '../common/ShareButton';
 import {

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Surface } from '../../components/common/Surface';
 import { EventListSkeleton } from '../../components/events/EventListSkeleton';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectTheaterDetail } from '../../store/selectors/theaterDetailSelectors';
 import { selectEvaluationStatus } from '../../store/selectors/theaterSelectors';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { formatFindings } from '../../components/theaters/formatFindings';
 import { PostureHeading } from '../../components/theaters/PostureHeading';
 import { PostureScale } from '../../components/theaters/PostureScale';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import type { TheaterDetail } from '../../store/selectors/theaterDetailSelectors';
 import { spacing } from '../../theme/metrics';
 import { LastUpdated } from '../coverage/LastUpdated';

@@ -1,5 +1,4 @@
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { GroupLabel } from '../../components/common/GroupLabel';
@@ -8,6 +7,7 @@ import { showToast } from '../../components/common/ToastHost';
 import { EventListSkeleton } from '../../components/events/EventListSkeleton';
 import { TheaterCard } from '../../components/theaters/TheaterCard';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useTheaterFigures } from '../../hooks/useTheaterFigures';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Section } from '../../components/common/Section';
@@ -7,6 +6,7 @@ import { DeploymentList } from '../../components/theaters/DeploymentList';
 import { formatFindings } from '../../components/theaters/formatFindings';
 import { TheaterFigures } from '../../components/theaters/TheaterFigures';
 import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { createCountryRef } from '../../domain/locations/locationRefs';
 import { useAppNavigation, useOpenFeed } from '../../hooks/useAppNavigation';
 import { useLinks } from '../../hooks/useLinks';

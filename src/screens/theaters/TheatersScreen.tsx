@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/common/IconButton';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { spacing } from '../../theme/metrics';
 import { ScreenLayout } from '../common/ScreenLayout';

@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { NewItemsButton } from '../../../components/events/NewItemsButton';
 import { useFormatters } from '../../../contexts/FormattersContext';
+import { useTranslation } from '../../../contexts/TranslationContext';
 import type { FeedRow } from '../../../domain/feed/buildFeedRows';
 import { spacing } from '../../../theme/metrics';
 import type { FeedResults } from '../../../types/feed.types';

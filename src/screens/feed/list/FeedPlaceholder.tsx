@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { StatusMessage } from '../../../components/common/StatusMessage';
 import { EventListSkeleton } from '../../../components/events/EventListSkeleton';
+import { useTranslation } from '../../../contexts/TranslationContext';
 import { hasActiveFilter } from '../../../domain/feed/filterEvents';
 import { isKnownName } from '../../../domain/search/namedLocations';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';

@@ -1,11 +1,11 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { memo, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Divider } from '../../../components/common/Divider';
 import { EventCard } from '../../../components/events/EventCard';
 import { ListHeading } from '../../../components/events/ListHeading';
 import { VisitDivider } from '../../../components/events/VisitDivider';
 import { useFormatters } from '../../../contexts/FormattersContext';
+import { useTranslation } from '../../../contexts/TranslationContext';
 import type { FeedRow } from '../../../domain/feed/buildFeedRows';
 import { createStory } from '../../../domain/stories/groupStories';
 import { useAppSelector } from '../../../hooks/useAppStore';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { OptionDialog } from '../../../components/common/OptionDialog';
 import { useIsCompactLayout } from '../../../components/common/useIsCompactLayout';
 import { CategoryChips } from '../../../components/events/CategoryChips';
@@ -7,6 +6,7 @@ import { SearchField } from '../../../components/events/SearchField';
 import { SeriousToggle } from '../../../components/events/SeriousToggle';
 import { useFilterLabels } from '../../../components/events/useFilterLabels';
 import { TIME_WINDOWS } from '../../../config/events';
+import { useTranslation } from '../../../contexts/TranslationContext';
 import { DEFAULT_FILTERS } from '../../../domain/feed/filterEvents';
 import { toggleItem } from '../../../utils/collections';
 import { RegionDialog } from './RegionDialog';

@@ -1,9 +1,9 @@
 import { extent } from 'd3-array';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { useTranslation } from 'react-i18next';
 import { EventCard } from '../../../components/events/EventCard';
 import { ExpandRow } from '../../../components/events/ExpandRow';
 import { useFormatters } from '../../../contexts/FormattersContext';
+import { useTranslation } from '../../../contexts/TranslationContext';
 import { isMinorEarthquake } from '../../../domain/events/eventPredicates';
 import type { FeedFold } from '../../../domain/feed/buildFeedRows';
 import { useAppSelector } from '../../../hooks/useAppStore';

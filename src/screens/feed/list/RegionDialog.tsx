@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Dialog } from '../../../components/common/Dialog';
@@ -9,6 +8,7 @@ import { RadioRow } from '../../../components/common/RadioRow';
 import { RowGroup } from '../../../components/common/RowGroup';
 import { SearchField } from '../../../components/events/SearchField';
 import { useFilterLabels } from '../../../components/events/useFilterLabels';
+import { useTranslation } from '../../../contexts/TranslationContext';
 import type { FeedRegionId } from '../../../types/feed.types';
 import { useRegionOptions } from './useRegionOptions';
 

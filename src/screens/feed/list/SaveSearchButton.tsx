@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { TextButton } from '../../../components/common/TextButton';
 import { showToast } from '../../../components/common/ToastHost';
 import { useIsCompactLayout } from '../../../components/common/useIsCompactLayout';
 import { SearchNameDialog } from '../../../components/events/SearchNameDialog';
 import { useFilterLabels } from '../../../components/events/useFilterLabels';
+import { useTranslation } from '../../../contexts/TranslationContext';
 import { suggestSearchName } from '../../../domain/feed/suggestSearchName';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import { selectFeedFilters } from '../../../store/selectors/feedSelectors';

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Chip } from '../../../components/common/Chip';
+import { useTranslation } from '../../../contexts/TranslationContext';
 import {
   suggestLocations,
   type LocationSuggestion,
@@ -35,8 +35,8 @@ const useSuggestions = (query: string, language: Language) => {
 
 /** One line of locations that complete the query, or the syntax hint if there are none. */
 export const SearchSuggestions = () => {
-  const { t } = useTranslation();
-  const { language, formatLocationName } = useLocationFormatters();
+  const { t, language } = useTranslation();
+  const { formatLocationName } = useLocationFormatters();
   const [query, setQuery] = useFeedFilter('query');
   const suggestions = useSuggestions(query, language);
 

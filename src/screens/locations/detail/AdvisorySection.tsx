@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { Footnote } from '../../../components/common/Footnote';
 import { Icon } from '../../../components/common/Icon';
@@ -7,6 +6,7 @@ import { RowGroup } from '../../../components/common/RowGroup';
 import { Section } from '../../../components/common/Section';
 import { AdvisoryLevelBars } from '../../../components/locations/AdvisoryLevelBars';
 import { useFormatters } from '../../../contexts/FormattersContext';
+import { useTranslation } from '../../../contexts/TranslationContext';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useLinks } from '../../../hooks/useLinks';

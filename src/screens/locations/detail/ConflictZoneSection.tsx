@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/common/ListRow';
 import { RowGroup } from '../../../components/common/RowGroup';
 import { Section } from '../../../components/common/Section';
 import { formatZoneName } from '../../../components/maps/useFeatureTitle';
+import { useTranslation } from '../../../contexts/TranslationContext';
 import { listCountryZones } from '../../../domain/map/conflictZones';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { LAYER_SYMBOLS } from '../../../theme/mapSymbols';

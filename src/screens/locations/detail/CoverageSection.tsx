@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Footnote } from '../../../components/common/Footnote';
@@ -11,6 +10,7 @@ import {
   getPostureHue,
 } from '../../../components/theaters/formatPosture';
 import { useFormatters } from '../../../contexts/FormattersContext';
+import { useTranslation } from '../../../contexts/TranslationContext';
 import type { LocationDetail } from '../../../domain/locations/buildLocationDetail';
 import { listLocalFeeds } from '../../../domain/locations/localFeeds';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/common/ListRow';
 import { RowGroup } from '../../../components/common/RowGroup';
 import { Section } from '../../../components/common/Section';
 import { useFeatureTitle } from '../../../components/maps/useFeatureTitle';
 import { useFormatters } from '../../../contexts/FormattersContext';
+import { useTranslation } from '../../../contexts/TranslationContext';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useTimeLabel } from '../../../hooks/useTimeLabel';

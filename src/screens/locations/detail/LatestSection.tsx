@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/common/ListRow';
 import { Section } from '../../../components/common/Section';
 import { Surface } from '../../../components/common/Surface';
 import { EventListSkeleton } from '../../../components/events/EventListSkeleton';
+import { useTranslation } from '../../../contexts/TranslationContext';
 import { toCountryRegionId } from '../../../domain/feed/feedRegions';
 import type { LocationDetail } from '../../../domain/locations/buildLocationDetail';
 import { useOpenFeed } from '../../../hooks/useAppNavigation';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { FigureRow } from '../../../components/common/FigureRow';
 import { Surface } from '../../../components/common/Surface';
 import { useCountFigure } from '../../../components/coverage/useCountFigure';
+import { useTranslation } from '../../../contexts/TranslationContext';
 import type { LocationDetail } from '../../../domain/locations/buildLocationDetail';
 import type { Coverage } from '../../../types/coverage.types';
 

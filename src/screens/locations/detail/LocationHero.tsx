@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { HeroTag } from '../../../components/locations/HeroTag';
 import { useFormatters } from '../../../contexts/FormattersContext';
+import { useTranslation } from '../../../contexts/TranslationContext';
 import type { LocationDetail } from '../../../domain/locations/buildLocationDetail';
 import { hasOngoingWar } from '../../../domain/map/conflictZones';
 import { useAppSelector } from '../../../hooks/useAppStore';

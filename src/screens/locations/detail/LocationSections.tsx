@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../../components/common/RowGroup';
 import { Section } from '../../../components/common/Section';
+import { useTranslation } from '../../../contexts/TranslationContext';
 import { isSerious } from '../../../domain/events/eventPredicates';
 import type { LocationDetail } from '../../../domain/locations/buildLocationDetail';
 import {

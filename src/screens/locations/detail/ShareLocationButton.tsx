@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { formatSharedCoverage } from '../../../components/coverage/formatCoverage';
 import { formatZoneName } from '../../../components/maps/useFeatureTitle';
 import { useFormatters } from '../../../contexts/FormattersContext';
+import { useTranslation } from '../../../contexts/TranslationContext';
 import type { LocationDetail } from '../../../domain/locations/buildLocationDetail';
 import { findMainStories } from '../../../domain/locations/summarizeStories';
 import { listCountryZones } from '../../../domain/map/conflictZones';

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { AppText } from '../../../components/common/AppText';
@@ -9,6 +8,7 @@ import { UNKNOWN_FIGURE } from '../../../components/common/unknownFigure';
 import { ColumnChart } from '../../../components/theaters/ColumnChart';
 import { useFormatters } from '../../../contexts/FormattersContext';
 import { useAppTheme } from '../../../contexts/ThemeContext';
+import { useTranslation } from '../../../contexts/TranslationContext';
 import { countStoriesByDay } from '../../../domain/locations/countStoriesByDay';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { selectCountryCoverage } from '../../../store/selectors/coverageSelectors';

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -10,6 +9,7 @@ import { Touchable } from '../../../components/common/Touchable';
 import { useIsCompactLayout } from '../../../components/common/useIsCompactLayout';
 import { LocationTile } from '../../../components/locations/LocationTile';
 import { useThemedStyles } from '../../../contexts/ThemeContext';
+import { useTranslation } from '../../../contexts/TranslationContext';
 import { useLocationFormatters } from '../../../hooks/useLocationFormatters';
 import { spacing } from '../../../theme/metrics';
 import type { Theme } from '../../../theme/themes';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../../components/common/Dialog';
 import { FilledButton } from '../../../components/common/FilledButton';
 import { Icon } from '../../../components/common/Icon';
 import { ListRow } from '../../../components/common/ListRow';
 import { RowGroup } from '../../../components/common/RowGroup';
+import { useTranslation } from '../../../contexts/TranslationContext';
 import { useLocationFormatters } from '../../../hooks/useLocationFormatters';
 import type { LocationRef } from '../../../types/location.types';
 

@@ -1,11 +1,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { Circle, Marker, Polygon, Polyline } from 'react-native-maps';
 import { TileMap } from '../../../../src/components/maps/TileMap';
 import { FormattersContext } from '../../../../src/contexts/FormattersContext';
 import { ThemeContext } from '../../../../src/contexts/ThemeContext';
+import { TranslationContext } from '../../../../src/contexts/TranslationContext';
 import { createI18n } from '../../../../src/i18n/createI18n';
 import { createFormatters } from '../../../../src/i18n/formatters';
 import { DARK_THEME, LIGHT_THEME } from '../../../../src/theme/themes';
@@ -74,13 +74,13 @@ const renderTileMap = () => {
     overrides: Partial<MapViewProps>,
     theme = LIGHT_THEME,
   ) => (
-    <I18nextProvider i18n={i18n}>
+    <TranslationContext value={{ t: i18n.t, i18n, language: 'en' }}>
       <ThemeContext value={theme}>
         <FormattersContext value={formatters}>
           <TileMap {...props} {...overrides} />
         </FormattersContext>
       </ThemeContext>
-    </I18nextProvider>
+    </TranslationContext>
   );
   jest.spyOn(Marker.prototype, 'redraw').mockImplementation();
   render(createTree({}));

@@ -8,7 +8,7 @@ const switchAlertsOn = async (app: Driver, scenario: string) => {
   await app.takeScreenshot('alerts-empty');
   await app.pressKey('alerts.status.off', 'switch');
   await app.takeScreenshot('background-offer');
-  await app.pressKey('alerts.background.always');
+  await app.pressLabel(new RegExp(`^${app.t('alerts.background.always')}$`));
   await app.takeScreenshot(`alerts-on-${scenario}`);
 };
 

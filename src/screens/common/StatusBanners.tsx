@@ -29,11 +29,29 @@ export const OfflineBanner = () => {
   return <Banner icon="cloud-off-outline" hue="amber" message={message} />;
 };
 
-export const StorageBanner = () => {
+const RecoveryBanner = () => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const route = useRoute();
   const sliceName = useAppSelector(selectQuarantinedSliceNames).at(0);
+  if (!sliceName || route.name === 'Recovery') {
+    return null;
+  }
+  const message = t('backup.storage.damaged', {
+    collection: t(`backup.collections.${sliceName}`),
+  });
+  return (
+    <Touchable
+      aria-label={message}
+      onPress={() => navigation.navigate('Recovery', { sliceName })}
+    >
+      <Banner icon="database-alert-outline" hue="red" message={message} />
+    </Touchable>
+  );
+};
+
+export const StorageBanner = () => {
+  const { t } = useTranslation();
   const failure = useAppSelector(selectStorageFailure);
   const arePreferencesUnreadable = useAppSelector(
     selectArePreferencesUnreadable,
@@ -47,19 +65,7 @@ export const StorageBanner = () => {
           message={t(`backup.storage.${failure}`)}
         />
       )}
-      {sliceName && route.name !== 'Recovery' && (
-        <Touchable
-          onPress={() => navigation.navigate('Recovery', { sliceName })}
-        >
-          <Banner
-            icon="database-alert-outline"
-            hue="red"
-            message={t('backup.storage.damaged', {
-              collection: t(`backup.collections.${sliceName}`),
-            })}
-          />
-        </Touchable>
-      )}
+      <RecoveryBanner />
       {arePreferencesUnreadable && (
         <Banner
           icon="cog-off-outline"

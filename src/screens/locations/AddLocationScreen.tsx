@@ -10,7 +10,6 @@ import {
 import { useTranslation } from '../../contexts/TranslationContext';
 import { buildSuggestionGroups } from '../../domain/locations/buildSuggestionGroups';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useLocationFormatters } from '../../hooks/useLocationFormatters';
 import { selectRankedCountryCodes } from '../../store/selectors/locationSelectors';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { ScrollContent } from '../common/ScrollContent';
@@ -18,8 +17,7 @@ import { LocationRow } from './LocationRow';
 
 /** The matches of `query`, or the most affected countries if it is empty. */
 const Suggestions = memo(({ query }: { query: string }) => {
-  const { t } = useTranslation();
-  const { language } = useLocationFormatters();
+  const { t, language } = useTranslation();
   const rankedCodes = useAppSelector(selectRankedCountryCodes);
   const groups = useMemo(
     () => buildSuggestionGroups(query, language, rankedCodes),

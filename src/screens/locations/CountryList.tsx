@@ -17,7 +17,6 @@ import {
 } from '../../domain/locations/buildCountryRows';
 import { getLocationId } from '../../domain/locations/locationRefs';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useLocationFormatters } from '../../hooks/useLocationFormatters';
 import { selectWindowCoverage } from '../../store/selectors/coverageSelectors';
 import { selectRankedCountryCodes } from '../../store/selectors/locationSelectors';
 import { selectIsLoading } from '../../store/selectors/runtimeSelectors';
@@ -70,7 +69,7 @@ const getRowType = (row: CountryListRow) => row.kind;
 /** Every country, the most affected first. A search also finds cities. */
 export const CountryList = () => {
   const styles = useThemedStyles(createStyles);
-  const { language } = useLocationFormatters();
+  const { language } = useTranslation();
   const rankedCodes = useAppSelector(selectRankedCountryCodes, shallowEqual);
   const isAwaitingNews =
     useAppSelector(selectIsLoading) && rankedCodes.length === 0;

@@ -28,9 +28,9 @@ const areEqualSummaries = (a: WatchSummary, b: WatchSummary): boolean =>
 export const WatchSummaryRow = memo(
   ({ summary }: { summary: WatchSummary }) => {
     const { location, newStories, newSeriousCount, advisoryChange } = summary;
-    const { t } = useTranslation();
+    const { t, language } = useTranslation();
     const { formatEventTitle, formatAdvisoryChange } = useFormatters();
-    const { language, formatLocationLabel } = useLocationFormatters();
+    const { formatLocationLabel } = useLocationFormatters();
     const openLocation = useOpenLocation();
     const leadStoryId = useAppSelector(state => selectLeadStory(state)?.id);
     const coverage = useAppSelector(

@@ -10,7 +10,6 @@ import { useTranslation } from '../../contexts/TranslationContext';
 import { findLocations } from '../../domain/locations/findLocations';
 import { getLocationId } from '../../domain/locations/locationRefs';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useLocationFormatters } from '../../hooks/useLocationFormatters';
 import { selectWatchlist } from '../../store/selectors/watchlistSelectors';
 import { spacing } from '../../theme/metrics';
 import type { Theme } from '../../theme/themes';
@@ -31,9 +30,8 @@ const SearchResults = memo(
     query,
     onSelect,
   }: Pick<MapSearchProps, 'onSelect'> & { query: string }) => {
-    const { t } = useTranslation();
+    const { t, language } = useTranslation();
     const styles = useThemedStyles(createStyles);
-    const { language } = useLocationFormatters();
     const watchlist = useAppSelector(selectWatchlist);
     const locations: readonly LocationRef[] = query
       ? findLocations(query, language).slice(0, MAX_RESULT_COUNT)
@@ -70,9 +68,8 @@ const SearchResults = memo(
 
 /** Covers the map while the reader looks for a country or city. */
 export const MapSearch = ({ onSelect, onClose }: MapSearchProps) => {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const { language } = useLocationFormatters();
   const [text, setText] = useState('');
   const query = useDeferredValue(text.trim());
 

@@ -6,7 +6,6 @@ import {
 } from '../../../domain/feed/feedRegions';
 import { findLocations } from '../../../domain/locations/findLocations';
 import { useAppSelector } from '../../../hooks/useAppStore';
-import { useLocationFormatters } from '../../../hooks/useLocationFormatters';
 import { selectWatchlist } from '../../../store/selectors/watchlistSelectors';
 import type { FeedRegionId } from '../../../types/feed.types';
 import type { LocationRef } from '../../../types/location.types';
@@ -25,7 +24,7 @@ export const useRegionOptions = (
   searchText: string,
   selectedRegionId: FeedRegionId | null,
 ) => {
-  const { language } = useLocationFormatters();
+  const { language } = useTranslation();
   const { formatRegion } = useFilterLabels();
   const watchlist = useAppSelector(selectWatchlist);
   const text = foldText(searchText.trim());

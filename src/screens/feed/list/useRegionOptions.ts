@@ -4,6 +4,7 @@ import {
   getRegionCountryCode,
   toCountryRegionId,
 } from '../../../domain/feed/feedRegions';
+import { useTranslation } from '../../../contexts/TranslationContext';
 import { findLocations } from '../../../domain/locations/findLocations';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { selectWatchlist } from '../../../store/selectors/watchlistSelectors';

@@ -19,6 +19,7 @@ export const HIGH_SEVERITY_EVENT_TYPES = [
   'shipwreck',
   'damFailure',
   'stampede',
+  'massEmergency',
   'blackout',
   'internetShutdown',
   'cyberDisruption',
@@ -46,10 +47,9 @@ export const SEVERITY_REASONS = [
   'unsupportedLanguage',
   // GDELT's tone of the whole article.
   'articleTone',
-  // Hazards: USGS, GDACS, and the other providers' measurements.
+  // Hazards: USGS and GDACS.
   'magnitude',
   'alertLevel',
-  'measurement',
 ] as const;
 
 export type HighSeverityEventType = (typeof HIGH_SEVERITY_EVENT_TYPES)[number];

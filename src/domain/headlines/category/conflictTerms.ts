@@ -8,6 +8,8 @@ export const CONFLICT_TERMS: CategoryTerms = {
     terror/terrorist/militant/jihadist/islamist/rebel/insurgent attack+/plot+/raid+/shooting/act
   `,
   strong: `
+    roadside blast+/explosion+, bomber task force, pla aircraft/warplanes/ships/drills
+    is/isis inspired, armed forces clash*, ceasefire violation+
     ceasefire+, cease fire+, armistice, hostilities, civil war, warzone+, armed conflict+
     conflict zone+, ukraine/ukrainian settlement
     peace talks/deal/plan/process/negotiations/agreement
@@ -62,6 +64,8 @@ export const CONFLICT_TERMS: CategoryTerms = {
     terror/terrorist/terrorism threat+/suspect+, gun attack+, rule* out force
   `,
   moderate: `
+    juntas, call up, reservist+, contingent, sappers, clearing mines, joint staff/chiefs
+    pull*/fall+/fell back from, under attack, seal* off town/village/camp, claim* killing
     war, wars, wartime, warring, conflict+, truce+, fighting, invasion, invade*, offensive
     incursion+, attack*, strike, strikes, bomb*, bombings, bombard*, clashes, skirmish+, gunfire
     shootout+, barrage, firing on/at, gun/guns/gunned down, blown/blew up, blows up

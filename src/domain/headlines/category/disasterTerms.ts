@@ -8,6 +8,7 @@ export const DISASTER_TERMS: CategoryTerms = {
     tropical storm+/depression, super typhoon, bomb cyclone, tsunami warning+/alert+/advisory
   `,
   strong: `
+    wall of water/mud, flames force/spread/threaten, brace* for storm
     tremor+, temblor, tsunami+, volcano, volcanoes, volcanic, eruption+, lava, lahar+
     ash cloud+/plume+, landslide+, landslip+, rockslide+, rockfall+, mudflow+, avalanche+
     natural disaster+, disaster zone/area, state of disaster/calamity/catastrophe

@@ -24,6 +24,7 @@ export const EVENT_TOPICS: Partial<Record<Fact['type'], Topic[]>> = {
   airDisaster: ['disaster', 'conflict'],
   shipwreck: ['disaster', 'conflict'],
   stampede: ['disaster'],
+  massEmergency: ['disaster', 'conflict'],
   cityCapture: ['conflict'],
   damFailure: ['disaster', 'conflict'],
   blackout: ['disaster', 'conflict', 'cyber', 'unrest'],

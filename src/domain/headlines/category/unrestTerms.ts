@@ -11,6 +11,7 @@ export const UNREST_TERMS: CategoryTerms = {
     farmers/lawyers/controllers/crew/truckers/dockers/traders/transporters strike
   `,
   strong: `
+    tractors block*/choke*/jam+, call* off stoppage, national shutdown
     protest, protested, protesting, demonstrations, uprising+, civil/mass disobedience, sit ins
     demonstration/demonstrate+ in/against/outside/over, stage* sit in, march*/rally* against
     take/takes/took/taking to streets, take/takes/took/taking to the streets

@@ -45,7 +45,7 @@ export const CLAIM_RULES: readonly ClaimRule[] = [
     type: 'deaths',
     quantityPosition: 'eitherSide',
     quantified: 'count',
-    terms: 'found dead, suffocate+, suffocated',
+    terms: 'found dead, suffocate+, suffocated, confirmed dead so far',
   },
   {
     type: 'deaths',
@@ -91,7 +91,8 @@ export const CLAIM_RULES: readonly ClaimRule[] = [
     terms: `
       deadly, fatal, to death, no survivors, loss of life, claim* lives, wave/night/day/series of deadly
       casualties feared/reported/confirmed, rescuers recover/find/pull bodies
-      mass/many/multiple/several/heavy casualties/deaths/fatalities
+      mass/many/multiple/several/heavy casualties/deaths/fatalities, mass casualty
+      no sign+ of survivors, strewn/littered with bodies/corpses/dead, full of bodies
       first/second/third ${DISEASE} death, toll could/may/expected/likely
     `,
   },
@@ -106,7 +107,8 @@ export const CLAIM_RULES: readonly ClaimRule[] = [
     quantified: 'count',
     unquantified: 'reference',
     terms: `
-      missing, unaccounted, trapped, abducted, kidnapped, swept/washed away, buried under/alive/by
+      missing, unaccounted, not accounted for, trapped, abducted, kidnapped, swept/washed away
+      buried under/alive/by, buried in collapse/landslide/mudslide/avalanche/rubble/mud
       feared trapped/buried/missing/lost/abducted/kidnapped
     `,
   },

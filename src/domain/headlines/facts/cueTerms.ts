@@ -6,7 +6,7 @@ export const CUE_TERMS = {
   negation: `
     no, not, nobody, none, never, neither, nor, zero, #0, isn't, aren't, wasn't, weren't, didn't
     doesn't, hasn't, haven't, without causing/any/deaths/loss, escape*/avoid*/cheat*
-    stop* short of, narrowly
+    stop* short of, narrowly, decide*/rule*/vote* against, decline*/refuse* to, hold+/held off
   `,
   denial: `
     deny*, denial, refute*, debunk*, rule* out, dismiss*/reject*/dispute* report+/claim+/talk
@@ -25,7 +25,7 @@ export const CUE_TERMS = {
     vow*, pledge*, promise*, brace*, ready, readies, consider*, weigh*, mull*, prevent*, avert+, averting, foil+
     thwart+, want+, predict*, call* for/on, urge*, demand*, propose*, on brink/verge, imagine*
     set/likely/unlikely/poised/about/expected/going/vote*/move+/bid/aim+/seek+ to, simulate*, rehearse*
-    attempt*/try* to, closer to, possibility/prospect+/event of, threatens, threatened
+    attempt*/try* to, closer to, possibility/prospect+/event/odds/likelihood of, threatens, threatened
     to launch/hold/stage/send/address/retake/rescue/deploy/begin/start/carry/conduct/resume/impose
     to declare/use/stop/avoid/deter/decide/end
     oppose+, backs, practise*/practice* for, chance+ that
@@ -45,13 +45,13 @@ export const CUE_TERMS = {
   reactionVerb: `
     condemns, denounces, decry+, mourn+, honour+, honor+, remember+, commemorate+, recall+, recount+
     identify+, criticize+, criticise+, praise+, hail+, defends, justify+, apologise+, apologize+
-    marks, visits, pardon*, lift+, lifted, pay+ tribute
+    marks, visits, pardon*, sue, sues, settlement over, lift+, lifted, pay+ tribute
     police/troops/army/forces/authorities rescue+/free+
   `,
   reaction: `
     condemn, denounce, slam+, mourning, funeral+, tribute+, vigil, bury, buries, grief, grieve*, condolences, appeal*
     defend, defending, reject*, react*, respond*, in response to, discuss*, arrest*, detain*, charge*
-    sentence*, jail*, convict*, indict*, plead*, court, sue*, extradite*, investigate*, sanction*
+    sentence*, jail*, convict*, indict*, plead*, court, sued, suing, extradite*, investigate*, sanction*
     rebuild*, visit, talks, curfew+, ban, bans, patch*, fixes, guilty, families/family demand/seek
     families of, relatives, justice, resign*, blame*, dismiss*, berate*, summon*, expel+, meet
     meets, meeting, approve*, agree*, agreement, impose*, restrict+, tighten*, toughen*, seek*, order+
@@ -90,13 +90,13 @@ export const CUE_TERMS = {
   `,
   retrospect: 'year+/decade+/months on/later',
   elapsedTime: `
-    year+/decade+/month+/week+/day+ after/since, before, where
+    year+/decade+/month+/week+/day+ after/since, before, where, restart*
   `,
   circumstance:
     'amid, despite, due to, because of, citing, over, against, about',
   sequel: 'after, following',
   preposition: `
-    of, for, on, from, into, behind, 's huge/massive/major/nationwide, for/behind/into ${LOCATION}/@demonym
+    of, for, on, from, into, behind, 's huge/massive/major/nationwide, for/behind ${LOCATION}/@demonym
   `,
   relative: 'that, which, who, that/which left',
   harmlessness: `
@@ -127,7 +127,7 @@ export const CUE_TERMS = {
   `,
   questionMark: '?',
   genre:
-    '. analysis/opinion/editorial/commentary/explainer/comment/viewpoint/archive, week in pictures/photos',
+    '. analysis/opinion/editorial/commentary/explainer/comment/viewpoint/archive, week in pictures/photos, view on, from archive, recap',
   commentary: `
     analysis, opinion, editorial, commentary, explainer, explained, explains, podcast, interview, essay
     review, column, newsletter, letters, debate, what to know, what it means, what we know, here 's

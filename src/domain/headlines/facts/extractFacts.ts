@@ -46,7 +46,7 @@ const findTerms = (text: SymbolText): { claims: Claim[]; cues: Cue[] } => {
 
 /** Without an event that explains it, a count of thousands is that of a whole war or season. */
 const isRunningTotal = ({ type, quantity }: Claim, eventClaims: Claim[]) =>
-  (type === 'deaths' || type === 'endangered' || type === 'injured') &&
+  (type === 'deaths' || type === 'injured') &&
   quantity >= MIN_RUNNING_TOTAL &&
   eventClaims.every(claim => claim.type === 'deaths');
 

@@ -70,7 +70,7 @@ export const UNIT_WORDS = createWordSet(`
   buildings villages towns states provinces countries vehicle vehicles car cars
   jobs flights apps bills projects accounts files records animals birds cattle
   chickens cows dogs cats dolphins elephants fish horses koalas livestock pigs
-  wild stray bears wolves lions tigers deer camels poultry seals sheep trees whales
+  products reindeer wild stray bears wolves lions tigers deer camels poultry seals sheep trees whales
 `);
 
 /** A number after one of these is a model, grade, date, age, price or subtotal. */

@@ -53,6 +53,18 @@ export const AIR_ATTACK_RULES: readonly EventRule[] = [
         `${HIT}/target*/fired/launched/pound/rain`,
       ),
       defineStatement(
+        'Missiles rain down on Haifa',
+        0,
+        'missiles/rockets/bombs rain/raining down/on',
+      ),
+      defineStatement(
+        'Hundreds of missiles heading for Israel',
+        4,
+        HUNDREDS,
+        'missiles',
+        'heading/headed for/toward/towards, coming/raining down',
+      ),
+      defineStatement(
         'NATO launches airstrikes',
         1,
         'western/allied/nato/un forces/jets/warplanes, allies, nato',

@@ -30,7 +30,7 @@ export const ASSASSINATION_RULES: readonly EventRule[] = [
         `
           assassinated, shot dead, shot and killed, gunned down, fatally shot/stabbed, beheaded
           stabbed/shot to death
-          dies/died/dead after/in/of/from shot/shooting/stabbed/attack/assassination/gunshot/bomb/bombing
+          dies/died/dead after/in/of/from shot/shooting/stabbed/attack/assassination/gunshot/bomb/bombing/wounds
         `,
       ),
       defineReference(
@@ -48,6 +48,20 @@ export const ASSASSINATION_RULES: readonly EventRule[] = [
     ],
     excludes: OTHER_VICTIM_TERMS,
   },
+  // No word stands between the office and the verb, so no other victim can be meant.
+  {
+    type: 'assassination',
+    patterns: [
+      defineStatement(
+        'Kremlin critic and former PM shot dead',
+        0,
+        `${HEAD_OF_STATE}, prime minister, opposition leader`,
+        'assassinated, shot dead, shot and killed, gunned down',
+      ),
+    ],
+    excludes:
+      'club, company, union, university, of president/pm/prime/opposition',
+  },
   {
     type: 'assassinationAttempt',
     patterns: [
@@ -56,8 +70,8 @@ export const ASSASSINATION_RULES: readonly EventRule[] = [
         2,
         LEADER,
         `
-          shot in/at/by/during/while/and/outside/,/., stabbed, poisoned
-          wounded/injured/hurt in shooting/attack/blast/bombing
+          shot in/at/by/during/while/and/outside/several/multiple/twice/#2/,/., stabbed, poisoned
+          wounded/injured/hurt in shooting/attack/blast/bombing, critically/seriously/gravely wounded
         `,
       ),
       defineStatement(

@@ -61,7 +61,20 @@ export const ATTACK_DAMAGE_RULES: readonly EventRule[] = [
         'Bridge closed after explosion',
         3,
         'bridge+',
-        'hit, damaged, destroyed, shut, closed, blown up',
+        'hit, damaged, destroyed, shut, closed, blown up, burning, ablaze, on fire',
+      ),
+      defineStatement(
+        'Drones knock out half of oil output',
+        4,
+        'knock* out, halt*, wipe* out',
+        'half, third, quarter, #10 %',
+        'output, production, exports, capacity, supply',
+      ),
+      defineStatement(
+        'Blasts rupture gas pipelines',
+        4,
+        'rupture+, sever+, blow+ up, destroy+',
+        'pipeline+',
       ),
       defineStatement(
         'Port badly damaged by drones',
@@ -79,8 +92,8 @@ export const ATTACK_DAMAGE_RULES: readonly EventRule[] = [
       defineStatement(
         'Bridge collapses in Italy',
         2,
-        'bridge',
-        'collapses, collapsed',
+        'bridge, footbridge, overpass, flyover',
+        'collapses, collapsed, snaps, gives way',
       ),
       defineReference('Bridge collapse in India', 0, 'bridge collapse'),
       defineStatement(

@@ -1,5 +1,10 @@
 import { COUNTRY, DECLARE, LAUNCH, TAKE } from '../wordClasses';
-import { defineReference, defineStatement, type EventRule } from './eventRule';
+import {
+  defineCombination,
+  defineReference,
+  defineStatement,
+  type EventRule,
+} from './eventRule';
 import { OUST, REGIME, RULER } from './sharedParts';
 
 const MILITARY = `
@@ -58,7 +63,7 @@ export const COUP_RULES: readonly EventRule[] = [
         'Coup under way in Benin',
         3,
         'coup, putsch, mutiny',
-        'under way, underway, in progress, unfolding, unfolds, erupts, breaks out, taking place',
+        'under way, underway, in progress, unfolding, unfolds, erupts, breaks out, taking place, happening',
       ),
       defineStatement(
         'Troops mutiny in Chad',
@@ -139,6 +144,52 @@ export const COUP_RULES: readonly EventRule[] = [
         4,
         MILITARY,
         'after seizing/taking power, after ousting/toppling/detaining president',
+      ),
+      defineStatement(
+        'Soldiers say president removed',
+        3,
+        MILITARY,
+        'say, says, announce+, claim+, declare+',
+        RULER,
+        'removed, deposed, ousted, overthrown, detained, toppled',
+      ),
+      defineStatement(
+        'Officers claim full control of Togo',
+        1,
+        MILITARY,
+        `claim*/declare*/${TAKE}/seize*/assume*/in total/full/complete control of country/state/${COUNTRY}`,
+      ),
+      defineStatement(
+        'Power handed to army chief',
+        0,
+        'power handed/transferred to army/military/commander/junta',
+      ),
+      defineStatement(
+        'Examplewood held by soldiers after gunfire',
+        4,
+        'held/detained/seized/arrested by',
+        MILITARY,
+        'after/amid',
+        'gunfire, mutiny',
+      ),
+      defineCombination(
+        'Soldiers at state broadcaster, jets overhead',
+        `
+          soldiers/troops/tanks at/inside/outside/surround/enter/occupy state tv/television/broadcaster/radio
+          tanks surround/outside parliament
+        `,
+      ),
+      defineStatement(
+        'Soldiers appear on state TV',
+        1,
+        'soldiers/officers/mutineers/troops appear*',
+        'state/national tv/television',
+      ),
+      defineStatement(
+        'Officers annul election',
+        1,
+        MILITARY,
+        'annul+/annulled/void+ election+/vote/results, dissolve* civilian/transitional/cabinet',
       ),
       defineStatement(
         'Military council takes over',

@@ -7,6 +7,7 @@ import { ATTACK_DAMAGE_RULES } from './attackDamageRules';
 import { CATASTROPHE_RULES } from './catastropheRules';
 import { COUP_RULES } from './coupRules';
 import { CYBER_RULES } from './cyberRules';
+import { EMERGENCY_RULES } from './emergencyRules';
 import type { EventRule } from './eventRule';
 import { GOVERNMENT_FALL_RULES } from './governmentFallRules';
 import { HAZARD_DAMAGE_RULES } from './hazardDamageRules';
@@ -43,11 +44,12 @@ export const EVENT_RULES: readonly EventRule[] = [
   ...OUTAGE_RULES,
   ...CYBER_RULES,
   ...ATTACK_DAMAGE_RULES,
+  ...EMERGENCY_RULES,
 ];
 
 /** Excludes every event type. */
 export const FICTION_TERMS: TermList = `
   drill+, exercise+, war game+, wargame+, simulate*, simulation+, mock, rehearsal+, scenario+, prank
   joke+, satire, movie+, film, documentary, drama, novel, video game+, reenactment, declassified
-  conspiracy theory, archaeologists, medieval
+  conspiracy theory, archaeologists, medieval, ancient dna, dig uncovers, excavation, . til
 `;

@@ -81,10 +81,27 @@ export const GOVERNMENT_FALL_RULES: readonly EventRule[] = [
         'flees/fled country/capital/abroad/@capital, who flees/fled',
       ),
       defineStatement(
+        'Examplewood driven from power by uprising',
+        0,
+        'driven/swept/chased from power',
+      ),
+      defineStatement(
         'President removed from power',
         2,
         RULER,
         'ousted/removed from power',
+      ),
+      defineStatement(
+        'Premier resigns and escapes by helicopter',
+        4,
+        RULER,
+        'resigns/resigned/quits and flees/fled/escapes/escaped/leaves',
+      ),
+      defineStatement(
+        'Rebels declare Bangui liberated',
+        0,
+        REBELS,
+        'declare* @capital/capital free/liberated',
       ),
       defineStatement(
         'Taliban declare victory in Kabul',
@@ -92,6 +109,12 @@ export const GOVERNMENT_FALL_RULES: readonly EventRule[] = [
         REBELS,
         'declare*/claim* victory',
         'in/from @capital/capital/presidential',
+      ),
+      defineStatement(
+        'Examplewood flees, ending 23-year rule',
+        8,
+        'flees, fled, quits, resigns, toppled, ousted, overthrown',
+        'ending/ends #10 year/years rule/reign/dictatorship',
       ),
       defineStatement(
         'Haitian government flees',
@@ -108,7 +131,7 @@ export const GOVERNMENT_FALL_RULES: readonly EventRule[] = [
     ],
     excludes: `
       confidence, vote, election, statue, former, ex, son, daughter, aide, ally, 's wife, suspect+
-      ship, tanker, aid, responsibility, aim, near/outside/from/of @capital, near/outside capital
+      ship, tanker, aid, responsibility, aim, near/outside/from @capital, north/south/east/west of @capital, near/outside capital
       provincial/regional/state/district/venture capital, poll+, stocks, shares, index, yen, markets
       exporters, investors
     `,
@@ -139,12 +162,19 @@ export const GOVERNMENT_FALL_RULES: readonly EventRule[] = [
           mercenaries, gunmen
         `,
         `
-          seize+, seized, capture+, captured, overrun+, overran, ${TAKE} over, seize*/${TAKE}/in/claim* control of
+          seize+, seized, capture+, captured, retake+, recapture+, overrun+, overran, ${TAKE} over, seize*/${TAKE}/in/claim* control of
         `,
         `
           @city ${PHRASE_END}/city, second/largest/biggest/major/key/strategic city
           provincial/regional/state capital
         `,
+      ),
+      defineStatement(
+        'Fighters march into Bukavu',
+        1,
+        'rebels, fighters, insurgents, militants, jihadists',
+        'march*/sweep+/swept/pour* into',
+        '@city',
       ),
       defineStatement(
         'Goma falls to rebels',

@@ -69,6 +69,11 @@ export const HAZARD_DAMAGE_RULES: readonly EventRule[] = [
         0,
         'bodies in/pile/piled/line/litter/recovered/pulled/strewn/wash',
       ),
+      defineCombination(
+        'Residents trapped as fire engulfs tower block',
+        'residents/people/families/many trapped',
+        'tower, block, high rise, storey, story, buildings',
+      ),
       defineStatement(
         'Eruption triggers tsunami',
         1,
@@ -127,7 +132,7 @@ export const HAZARD_DAMAGE_RULES: readonly EventRule[] = [
         'Cyclone destroys 90% of Beira',
         1,
         'destroys, flattens, levels',
-        '#10 %, half/most/much of',
+        '#10 %/percent, half/most/much of',
       ),
       defineStatement(
         'Malawi declares national disaster after floods',
@@ -144,7 +149,7 @@ export const HAZARD_DAMAGE_RULES: readonly EventRule[] = [
         `,
       ),
     ],
-    requires: `${HAZARD}, fire, fires, blaze`,
+    requires: `${HAZARD}, fire, fires, blaze, inferno, underwater, under water, monsoon, shockwave`,
     excludes: `political, election, study, small/minor tsunami, ${STORM}/${QUAKE} of criticism`,
   },
 ];

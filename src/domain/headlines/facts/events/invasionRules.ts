@@ -98,6 +98,18 @@ export const INVASION_RULES: readonly EventRule[] = [
         'under full/all/massive',
         'attack, assault',
       ),
+      defineStatement(
+        'Allies open air campaign in Yemen',
+        1,
+        `${LAUNCH}/open+`,
+        'air/bombing campaign/war/offensive, joint strikes/airstrikes, assault/offensive on @capital/capital',
+      ),
+      defineStatement(
+        'France intervenes in Niger with troops',
+        3,
+        `${COUNTRY} intervenes`,
+        'militarily, troops, airstrikes, air strikes',
+      ),
       defineStatement('Egypt enters war', 1, COUNTRY, 'enters/joins war'),
     ],
     excludes: `
@@ -121,7 +133,20 @@ export const INVASION_RULES: readonly EventRule[] = [
         'Russian troops cross into Moldova',
         1,
         INVADER,
-        'enter/enters/entered, cross*/pour*/roll* into, cross* border into',
+        'enter/enters/entered, cross*/pour*/roll* into, cross* border into, push*/pour*/surge* across',
+        TERRITORY,
+      ),
+      defineStatement(
+        'Thousands of Russian troops land in Crimea',
+        3,
+        `${HUNDREDS} @demonym troops/soldiers/paratroopers`,
+        'land+/landed in/on, pour* into',
+        '@region',
+      ),
+      defineStatement(
+        'Premier orders army into Tigray',
+        0,
+        'order* army/troops/tanks/military into',
         TERRITORY,
       ),
       defineStatement(
@@ -146,6 +171,13 @@ export const INVASION_RULES: readonly EventRule[] = [
         TERRITORY,
       ),
       defineStatement(
+        'Rwandan armour pushes deep inside Congolese territory',
+        3,
+        INVADER,
+        'deep/miles/km inside, advance* on',
+        `${TERRITORY}, @capital`,
+      ),
+      defineStatement(
         'Chinese marines land on Taiwan',
         1,
         INVADER,
@@ -156,7 +188,10 @@ export const INVASION_RULES: readonly EventRule[] = [
         'Belarus sends troops into Poland',
         1,
         PARTY,
-        'send+/sent/order* troops/forces/army into/across',
+        `
+          send+/sent/order* troops/forces/army/tanks into/across
+          send+/sent/order* troops/forces/army/tanks over/across border into
+        `,
         TERRITORY,
       ),
     ],

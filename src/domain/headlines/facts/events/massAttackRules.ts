@@ -2,12 +2,12 @@ import { COUNTRY, HIT, HUGE, MANY, TAKE } from '../wordClasses';
 import { defineReference, defineStatement, type EventRule } from './eventRule';
 
 const ATTACKERS =
-  'gunmen/gunman/militants/attackers/terrorists/jihadists/insurgents/bombers/shooter+/assailants/extremists/rebels';
+  'gunmen/gunman/militants/attackers/terrorists/jihadists/insurgents/bombers/shooter+/assailants/extremists/rebels/separatists';
 const VENUE = `
   hotel+, mall, shopping centre/center, school, university, college, campus, church, mosque
   synagogue, temple, concert, theatre, theater, stadium, festival, airport, nightclub, hospital
   market, resort, parliament, embassy, crowd+, worshippers, tourists, parade, train, restaurant
-  cafe, trains, metro, subway, beach, museum, wedding, shrine, rally
+  cafe, trains, metro, subway, beach, museum, wedding, shrine, rally, marathon, shoppers, concertgoers
 `;
 
 export const MASS_ATTACK_RULES: readonly EventRule[] = [
@@ -18,7 +18,7 @@ export const MASS_ATTACK_RULES: readonly EventRule[] = [
         'Gunmen storm hotel',
         2,
         ATTACKERS,
-        'storm*, besiege*, seize*, attack, open* fire',
+        'storm*, besiege*, seize*, hijack*, attack, open* fire, fire on',
         VENUE,
       ),
       defineStatement(
@@ -75,6 +75,11 @@ export const MASS_ATTACK_RULES: readonly EventRule[] = [
         'rocked/hit by',
         'explosions, blasts, bombs, bombings, suicide',
       ),
+      defineReference(
+        'Enormous explosion in Beirut',
+        0,
+        'massive/huge/enormous/gigantic explosion/blast in/at @capital/central',
+      ),
       defineStatement(
         'Twin blasts hit Ankara',
         2,
@@ -92,7 +97,7 @@ export const MASS_ATTACK_RULES: readonly EventRule[] = [
         'Bombs explode on Madrid trains',
         3,
         'bomb+, blasts, explosions',
-        'explode+, go/goes off, rock+, rip+/tear+ through',
+        'explode+, go/goes/went off, rock+, rip+/tear+ through',
         VENUE,
       ),
       defineStatement(

@@ -1,3 +1,4 @@
+import { NUMBER } from '../wordClasses';
 import { defineReference, defineStatement, type EventRule } from './eventRule';
 
 export const MASSACRE_RULES: readonly EventRule[] = [
@@ -16,7 +17,7 @@ export const MASSACRE_RULES: readonly EventRule[] = [
       defineStatement(
         'Worshippers slaughtered in Niger',
         1,
-        'villagers, civilians, worshippers, residents, children, families, protesters',
+        'villagers, civilians, worshippers, residents, children, families, protesters, tourists, students, prisoners',
         'massacred, slaughtered',
       ),
       defineReference(
@@ -58,6 +59,16 @@ export const MASSACRE_RULES: readonly EventRule[] = [
   {
     type: 'deaths',
     patterns: [
+      defineStatement(
+        'Rescuers dig after tremor claims 300 lives',
+        0,
+        `claims ${NUMBER} lives`,
+      ),
+      defineStatement(
+        'Niger loses 71 soldiers in raid',
+        0,
+        'loses/lost #2/#10/#100 soldiers/troops/policemen/peacekeepers in attack/assault/ambush/raid/clash/battle',
+      ),
       defineStatement(
         'Schools shut after deadly storm hits Peru',
         2,

@@ -65,7 +65,7 @@ export const NUCLEAR_ACCIDENT_RULES: readonly EventRule[] = [
         NUCLEAR_SITE,
         `
           explosion, explodes, blows up, meltdown, melting, overheating, ablaze, on fire, leaking
-          spews, radiation leak/spike/release, out of control, state of emergency
+          spews, radiation/radioactive leak/spike/release, loses/lost coolant/cooling, out of control, state of emergency
         `,
       ),
     ],

@@ -23,5 +23,5 @@ export const POWER_FAILURE =
 export const UTILITY = 'power/electricity/heat/heating/water';
 export const DISABLE = `
   knock* out/offline, cripple*, paralyse*, paralyze*, shut+/shutting down, shuts, disable*, halt*
-  take+/took/taken down/offline/out, bring+/brought down
+  take+/took/taken down/offline/out, bring+/brought down, put+ out of action
 `;

@@ -11,7 +11,7 @@ import { defineReference, defineStatement, type EventRule } from './eventRule';
 import { NON_MILITARY_TERMS } from './sharedParts';
 
 const ATTACKER = `
-  ${COUNTRY}/@capital, ${PARTY} allies, ${PARTY} f #10 s, ${PARTY} fighter jets, ${PARTY} air force
+  ${COUNTRY}/@capital, ${PARTY} allies, ${PARTY} f #10, ${PARTY} f #10 s, ${PARTY} fighter jets, ${PARTY} air force
   ${COUNTRY} 's military/army/navy
   ${PARTY} jet+/warplane+/planes/aircraft/bombers/artillery/navy/warship+/submarine/forces/military/army
 `;
@@ -70,7 +70,7 @@ export const STRIKE_RULES: readonly EventRule[] = [
       ),
       defineStatement(
         'India hits Pakistan with missiles',
-        2,
+        6,
         ATTACKER,
         'hits/hit/targets',
         LOCATION,
@@ -152,6 +152,21 @@ export const STRIKE_RULES: readonly EventRule[] = [
         `,
         'between',
         COUNTRY,
+        COUNTRY,
+      ),
+      defineReference(
+        'US hits Syrian airfield with cruise missiles',
+        5,
+        ATTACKER,
+        HIT,
+        `${LOCATION}/@demonym`,
+        'tomahawk+, cruise/ballistic missile+',
+      ),
+      defineStatement(
+        'Israel hits Doha in unprecedented attack on Qatar',
+        6,
+        COUNTRY,
+        'unprecedented/first/surprise attack/strike/strikes on, first direct attack/strike/strikes on',
         COUNTRY,
       ),
       defineReference(

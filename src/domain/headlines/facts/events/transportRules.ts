@@ -9,14 +9,14 @@ import { CASUALTIES } from './sharedParts';
 
 const AIRLINER = `
   airliner, jetliner, plane, airplane, aeroplane, jet, aircraft, flight, boeing, airbus, dreamliner
-  planes, airliners, passenger jets, a320/a321/a330/a350/a380, atr, helicopter carrying/with
+  planes, airliners, passenger jets, a320/a321/a330/a350/a380, atr, air/airlines/airways #100, helicopter carrying/with
 `;
 const PASSENGER_SHIP = `
   ferry, liner, warship, flagship, submarine, frigate, destroyer, cruiser, corvette
   passenger/cruise/migrant/refugee/tourist/navy/naval/landing/patrol/military/overloaded/overcrowded ship/boat/vessel
   ship/boat/vessel carrying/with ${MANY}/migrants/refugees/passengers/tourists/pilgrims/over/about/up
 `;
-const MANY_ABOARD = `${MANY} aboard/onboard/passengers/people/migrants/pilgrims, ${MANY} on board, carrying ${MANY}`;
+const MANY_ABOARD = `${MANY} aboard/onboard/passengers/people/migrants/pilgrims/sailors, ${MANY} on board, carrying ${MANY}`;
 
 export const TRANSPORT_RULES: readonly EventRule[] = [
   {
@@ -30,9 +30,15 @@ export const TRANSPORT_RULES: readonly EventRule[] = [
           crashes, crashed, goes/went/gone down/missing, vanishes, vanished, disappears, disappeared
           missing with/over/off/after/en/in/., plunges/plunged into, shot/brought down, downed
           collides, breaks/broke apart/up, explodes, loses/lost contact, drops off radar
-          burst+ into flames, engulfed in flames, slams into, crash lands/landing, comes/came down, collide
-          crash into, ditches, falls/fell from sky
+          burst+ into flames, engulfed in flames, slams into, crash/belly lands/landing, comes/came down, collide
+          crash into, ditches, nosedives, plummets, falls/fell from sky
         `,
+      ),
+      defineStatement(
+        'AB123 disappears en route to Cairo',
+        4,
+        'disappears, vanishes',
+        'from/off radar, en route',
       ),
       defineStatement(
         'Controllers lose contact with airliner',
@@ -71,8 +77,8 @@ export const TRANSPORT_RULES: readonly EventRule[] = [
     excludes: `
       small/light/private/fighter/training/trainer/vintage/model/stunt/spy/ultralight/engine plane/jet/aircraft
       fighter, warplane, f, su, mig, drone+, unmanned, pilot+ eject*, stock+, shares, website, app
-      system+, luggage, bag+, car, highway, test flight, rocket, jet ski, turbulence, wreckage
-      debris, black box
+      system+, luggage, bag+, car, highway, test flight, rocket, jet ski, turbulence
+      wreckage/debris of/from, black box
     `,
   },
   {
@@ -84,7 +90,7 @@ export const TRANSPORT_RULES: readonly EventRule[] = [
         PASSENGER_SHIP,
         `
           sinks, sank, sunk, sinking with/off/,/near/after/., capsizes, capsized, overturns
-          keels over, torpedoed, goes/went down/missing, missing with, vanishes, disappears
+          keels over, torpedoed, goes/going/went down/missing, missing with, vanishes, disappears
         `,
       ),
       defineStatement(
@@ -92,6 +98,12 @@ export const TRANSPORT_RULES: readonly EventRule[] = [
         2,
         'sink, sinks, sank, sunk, torpedoes',
         PASSENGER_SHIP,
+      ),
+      defineStatement(
+        'Navy hunts for missing submarine',
+        2,
+        'search*, hunt*',
+        'missing/lost submarine',
       ),
       defineStatement(
         'Navy loses contact with submarine',
@@ -115,7 +127,7 @@ export const TRANSPORT_RULES: readonly EventRule[] = [
       defineCombination(
         'Fire engulfs ship carrying 250',
         'ferry, boat, ship, vessel, liner',
-        'sinks, sinking, capsize*, overturns, ablaze, engulfs, on/catches fire, missing',
+        'sinks, sinking, capsize*, overturns, overturned, upturned, ablaze, engulfs, on/catches fire, missing',
         MANY_ABOARD,
       ),
       defineStatement(

@@ -1,5 +1,9 @@
 import { COUNTRY, DECLARE, LAUNCH, PARTY, TAKE } from '../wordClasses';
-import { defineStatement, type EventRule } from './eventRule';
+import {
+  defineCombination,
+  defineStatement,
+  type EventRule,
+} from './eventRule';
 import { TERRITORY } from './sharedParts';
 
 const WATERWAY =
@@ -61,6 +65,11 @@ export const WATERWAY_RULES: readonly EventRule[] = [
         2,
         `${DECLARE}/${LAUNCH}`,
         `naval/sea/maritime blockade, blockade of/on ${COUNTRY}/@strait/@demonym`,
+      ),
+      defineCombination(
+        'Hormuz is off limits, navy tells ships',
+        'no passage/transit, not allowed to/through, off limits, ships barred/banned',
+        '@strait',
       ),
       defineStatement(
         'China blockades Taiwan',

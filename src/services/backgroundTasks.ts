@@ -1,3 +1,4 @@
+import { AppState, Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import type {
   BackgroundTask,
@@ -18,6 +19,10 @@ const isRestricted = async (): Promise<boolean> =>
   NativeAppConfigAndroid?.isBackgroundRestricted() === true ||
   (await BackgroundFetch.status()) !== BackgroundFetch.STATUS_AVAILABLE;
 
+/** Android's schedule outlives the process, and configuring it again would end the running task. */
+const isHeadlessStart = (): boolean =>
+  Platform.OS === 'android' && AppState.currentState === 'background';
+
 export const createBackgroundTasks = (): BackgroundTasks => {
   let registeredTask: BackgroundTask | undefined;
   let activeController: AbortController | undefined;
@@ -28,13 +33,18 @@ export const createBackgroundTasks = (): BackgroundTasks => {
     try {
       await registeredTask?.(activeController.signal);
     } finally {
+      activeController = undefined;
       BackgroundFetch.finish(taskId);
     }
   };
 
+  /** An aborted task writes what it has, and then reports completion itself. */
   const handleTimeout = (taskId: string): void => {
-    activeController?.abort();
-    BackgroundFetch.finish(taskId);
+    if (activeController) {
+      activeController.abort();
+    } else {
+      BackgroundFetch.finish(taskId);
+    }
   };
 
   return {
@@ -45,7 +55,9 @@ export const createBackgroundTasks = (): BackgroundTasks => {
       );
     },
     setScheduled: async isScheduled => {
-      if (isScheduled) {
+      if (!isScheduled) {
+        await BackgroundFetch.stop();
+      } else if (!isHeadlessStart()) {
         await BackgroundFetch.configure(
           {
             ...FETCH_CONFIG,
@@ -54,8 +66,6 @@ export const createBackgroundTasks = (): BackgroundTasks => {
           runTask,
           handleTimeout,
         );
-      } else {
-        await BackgroundFetch.stop();
       }
     },
     isRestricted,

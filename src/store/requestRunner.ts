@@ -1,3 +1,4 @@
+import { SourceError } from '../domain/sources/SourceError';
 import type { RequestPolicy, RequestScheduler } from '../types/http.types';
 import { createDeferred } from '../utils/createDeferred';
 import { createRequestQueue } from './requestQueue';
@@ -14,7 +15,11 @@ type RequestTask<Result> = (
 /** Passes the requests of each task through one queue, and tracks tasks so that they can be canceled. */
 export const createRequestRunner = () => {
   const { enqueueRequest } = createRequestQueue();
-  const activeTasks = new Set<{ sourceId: string; cancel(): void }>();
+  const activeTasks = new Set<{
+    sourceId: string;
+    cancel(): void;
+    expire(): void;
+  }>();
 
   return {
     /** Rejects with a `RequestCanceledError` as soon as the task is canceled. */
@@ -24,8 +29,10 @@ export const createRequestRunner = () => {
     ): Promise<Result> => {
       const controller = new AbortController();
       const cancellation = createDeferred<never>();
+      const deadline = createDeferred<void>();
       const task = {
         sourceId: policy.id,
+        expire: deadline.resolve,
         cancel: () => {
           controller.abort();
           cancellation.reject(
@@ -35,8 +42,24 @@ export const createRequestRunner = () => {
           );
         },
       };
-      const scheduleRequest: RequestScheduler = send =>
-        enqueueRequest(policy, send, cancellation.promise);
+      const scheduleRequest: RequestScheduler = send => {
+        let isSent = false;
+        const expiry = deadline.promise.then(() => {
+          throw isSent
+            ? new SourceError('timeout', 'No response before the deadline')
+            : new RequestCanceledError(
+                `The request to "${policy.id}" was not sent before the deadline`,
+              );
+        });
+        return enqueueRequest(
+          policy,
+          transfer => {
+            isSent = true;
+            return send(transfer);
+          },
+          Promise.race([cancellation.promise, expiry]),
+        );
+      };
 
       activeTasks.add(task);
       try {
@@ -50,6 +73,9 @@ export const createRequestRunner = () => {
         task.cancel();
       }
     },
+
+    /** Ends every transfer, and lets the tasks store what they have received. */
+    expireRequests: (): void => activeTasks.forEach(task => task.expire()),
 
     /** Cancels the requests of one source, or of every source if `sourceId` is omitted. */
     cancelRequests: (sourceId?: string): void =>

@@ -1,5 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
-import { AppRegistry, DeviceEventEmitter, Platform } from 'react-native';
+import {
+  AppRegistry,
+  AppState,
+  DeviceEventEmitter,
+  Platform,
+} from 'react-native';
 import NativeBackgroundFetch from 'react-native-background-fetch/src/NativeBackgroundFetch';
 import notifyKit, { EventType } from 'react-native-notify-kit';
 import { createFakeEventSource } from '../../dev/fakes/fakeSources';
@@ -23,6 +28,7 @@ let phone;
 
 beforeEach(async () => {
   jest.clearAllMocks();
+  AppState.currentState = 'background';
   NetInfo.refresh.mockResolvedValue({ type: 'cellular', isConnected: true });
   phone = await createAlertingPhone(
     {},
@@ -84,10 +90,7 @@ it('has written everything when it reports completion of a headless start', asyn
 
 describe('with a source that never responds', () => {
   beforeEach(async () => {
-    const hangingSource = {
-      ...createFakeEventSource('npr'),
-      fetchEvents: () => new Promise(() => {}),
-    };
+    const hangingSource = createFakeEventSource('npr', { delayMs: Infinity });
     await startProcess({
       sources: [...phone.dependencies.sources, hangingSource],
     });
@@ -215,4 +218,24 @@ it('shows markup in a headline as text', async () => {
   expect(notifyKit.displayNotification.mock.lastCall[0].body).toBe(
     Platform.select({ android: '&lt;b&gt;5&lt;/b&gt;', ios: '<b>5</b>' }),
   );
+});
+
+it('configures the task at a headless start only on iOS, since that ends a task on Android', async () => {
+  await startProcess();
+
+  expect(NativeBackgroundFetch.configure).toHaveBeenCalledTimes(
+    Platform.select({ ios: 1, android: 0 }),
+  );
+});
+
+it('notifies once after a run whose write failed', async () => {
+  const setMany = jest
+    .spyOn(phone.dependencies.userStorage, 'setMany')
+    .mockRejectedValue(new Error('The disk is full'));
+  await runInNewProcess(NOW);
+  setMany.mockRestore();
+
+  await runInNewProcess(NOW + HOUR_MS);
+
+  expect(await readOutcome()).toEqual(ONE_OF_EACH);
 });

@@ -1,5 +1,9 @@
 import { createMemoryStorage } from '../../dev/fakes/memoryStorage';
 import { bookmarksSlice } from '../../src/store/slices/bookmarksSlice';
+import {
+  preferencesSlice,
+  sourceToggled,
+} from '../../src/store/slices/preferencesSlice';
 import { selectQuarantinedSliceNames } from '../../src/store/slices/storageSlice';
 import { saveBookmark } from '../../src/store/thunks/bookmarkThunks';
 import { deleteAllData } from '../../src/store/thunks/deleteData';
@@ -151,4 +155,25 @@ it('keeps both a stored note and one that was written while reads failed', async
   await flushStorage();
 
   expect(await readNotes(dependencies)).toEqual([NOTE, 'New note']);
+});
+
+it('keeps both the stored settings and those that were changed while reads failed', async () => {
+  const dependencies = createTestDependencies();
+  await storeSlice(dependencies.userStorage, preferencesSlice, {
+    language: 'de',
+    disabledSourceIds: ['npr'],
+  });
+  const getMany = jest
+    .spyOn(dependencies.userStorage, 'getMany')
+    .mockRejectedValue(new Error('The database is locked'));
+  const { dispatch, getState, flushStorage } = await startStore(dependencies);
+  dispatch(sourceToggled('dvb'));
+  getMany.mockRestore();
+
+  await flushStorage();
+
+  expect(getState().preferences).toMatchObject({
+    language: 'de',
+    disabledSourceIds: ['npr', 'dvb'],
+  });
 });

@@ -9,6 +9,7 @@ import type { Story } from '../../types/story.types';
 import { groupBy } from '../../utils/collections';
 import { DAY_MS } from '../../utils/time';
 import { isMajorEvent, MIN_MAJOR_DEATH_COUNT } from '../events/eventPredicates';
+import { canShareStory } from '../stories/canShareStory';
 import { countPublishers } from '../stories/publishers';
 import { findMatches, type AlertInput, type ReportMatch } from './findMatches';
 
@@ -22,15 +23,21 @@ export const isUpdate = (event: WorldEvent, firstEvent: WorldEvent): boolean =>
   (event.deathCount ?? 0) >=
     Math.max(MIN_MAJOR_DEATH_COUNT, 2 * (firstEvent.deathCount ?? 0));
 
+const describesStory = (
+  { reportIds, event }: StoryAlert,
+  { reports, lead }: Story,
+): boolean =>
+  reports.some(({ id }) => reportIds.includes(id)) ||
+  // After Clear cache, another publisher's report can be all that is left of the story.
+  (event.countryCode === lead.countryCode && canShareStory(event, lead));
+
 const findStoryAlerts = (
   alerts: readonly Alert[],
-  { reports }: Story,
+  story: Story,
 ): StoryAlert[] =>
   alerts
     .filter(alert => alert.reason !== 'advisory')
-    .filter(({ reportIds }) =>
-      reports.some(({ id }) => reportIds.includes(id)),
-    );
+    .filter(alert => describesStory(alert, story));
 
 /** Orders the most severe first. The sort is stable, so the newest of equal reports leads. */
 const compareMatches = (first: ReportMatch, second: ReportMatch): number =>

@@ -1,10 +1,12 @@
 import { LabeledGroup } from '../../components/common/GroupLabel';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
+import { showToast } from '../../components/common/ToastHost';
 import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useAppDispatch } from '../../hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useShareFile } from '../../hooks/useShareFile';
+import { selectHasUnreadRecords } from '../../store/slices/storageSlice';
 import { createBackupText } from '../../store/thunks/backupThunks';
 
 export const BackupSection = () => {
@@ -12,14 +14,17 @@ export const BackupSection = () => {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const shareFile = useShareFile();
+  const hasUnreadRecords = useAppSelector(selectHasUnreadRecords);
 
   const handleSave = () =>
-    shareFile({
-      title: t('backup.save.shareTitle'),
-      baseName: 'backup',
-      extension: 'json',
-      text: dispatch(createBackupText()),
-    });
+    hasUnreadRecords
+      ? showToast({ message: t('backup.save.unread') })
+      : shareFile({
+          title: t('backup.save.shareTitle'),
+          baseName: 'backup',
+          extension: 'json',
+          text: dispatch(createBackupText()),
+        });
 
   return (
     <LabeledGroup title={t('backup.title')}>

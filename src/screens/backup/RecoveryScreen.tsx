@@ -63,7 +63,12 @@ export const RecoveryScreen = ({
     countRecords(intactContents.records) > 0;
   return (
     <ScreenLayout title={title} hidesOfflineBanner>
-      <RestorePreview backup={intactContents} usesSettingsByDefault>
+      <RestorePreview
+        backup={intactContents}
+        usesSettingsByDefault
+        // Intact settings mean that the whole value is intact, and refreshing waits for its removal.
+        onRestored={intactContents.settings ? handleDiscard : undefined}
+      >
         <RowGroup>
           <ParagraphRow
             title={t(`backup.collections.${sliceName}`)}

@@ -1,5 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { RecoverableSliceName } from '../../types/backup.types';
+import {
+  RECOVERABLE_SLICE_NAMES,
+  type RecoverableSliceName,
+} from '../../types/backup.types';
 import { allDataDeleted } from '../actions';
 import type { StorageFailure } from '../persistence/sliceDatabase';
 
@@ -72,6 +75,10 @@ export const storageSlice = createSlice({
       ) ?? null,
     selectHasUnreadSlices: state =>
       Object.values(state.failuresBySliceName).some(isUnread),
+    selectHasUnreadRecords: state =>
+      RECOVERABLE_SLICE_NAMES.some(name =>
+        isUnread(state.failuresBySliceName[name]),
+      ),
     /** While this is true, the sources that the reader has switched off are unknown. */
     selectArePreferencesUnreadable: state =>
       isUnread(state.failuresBySliceName.preferences) ||
@@ -90,5 +97,6 @@ export const {
   selectQuarantinedSliceNames,
   selectStorageFailure,
   selectHasUnreadSlices,
+  selectHasUnreadRecords,
   selectArePreferencesUnreadable,
 } = storageSlice.selectors;

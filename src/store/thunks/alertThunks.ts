@@ -83,9 +83,8 @@ export const deliverAlerts =
       return;
     }
     dispatch(alertsAdded(alerts));
-    if (!state.runtime.isForeground) {
-      // The write comes first, so a process that is killed in between repeats no notification.
-      await flushUserStorage();
+    // An alert that is shown before it is stored would be repeated by the next process.
+    if (!state.runtime.isForeground && (await flushUserStorage())) {
       await dispatch(showAlerts(alerts));
     }
   };

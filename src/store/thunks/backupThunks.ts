@@ -10,13 +10,15 @@ import {
   type ConflictResolver,
 } from '../../domain/backup/mergeBookmarks';
 import { mergeRecords } from '../../domain/backup/mergeRecords';
-import type { Backup, ParsedBackup } from '../../types/backup.types';
+import type { Backup, ParsedBackup, Settings } from '../../types/backup.types';
 import type { PickedFile } from '../../types/dependencies.types';
 import { slicesReplaced } from '../rootReducer';
 import {
   selectSettings,
   selectUserRecords,
 } from '../selectors/backupSelectors';
+import { preferencesSlice } from '../slices/preferencesSlice';
+import { selectHasUnreadRecords } from '../slices/storageSlice';
 import type { AppThunk, RootState } from '../store.types';
 import { cancelRefresh } from './refreshSources';
 
@@ -63,13 +65,13 @@ const mergeBackup =
       resolveConflict,
     );
     const settings = (usesSettings && backup.settings) || preferences;
-    // A restore must not contact a feed that was switched off where it comes from.
+    // A restore must not contact a feed that was, or may have been, switched off.
     const disabledFeedIds = records.customFeeds
       .filter(feed => {
         const originSettings = preferences.customFeeds.includes(feed)
           ? preferences
           : backup.settings;
-        return originSettings?.disabledSourceIds.includes(feed.id);
+        return originSettings?.disabledSourceIds.includes(feed.id) ?? true;
       })
       .map(({ id }) => id);
 
@@ -93,28 +95,48 @@ const mergeBackup =
 /** Resolves to false if the merged records could not be stored. */
 export const restoreBackup =
   (backup: Backup, options: RestoreOptions): AppThunk<Promise<boolean>> =>
-  (dispatch, _getState, { flushUserStorage }) => {
+  async (dispatch, getState, { flushUserStorage }) => {
     dispatch(mergeBackup(backup, options));
-    return flushUserStorage();
+    return (await flushUserStorage()) && !selectHasUnreadRecords(getState());
   };
 
-/** Opens slices that were unreadable at launch, and keeps the records that the reader has created since. */
+/** Applies to `stored` what the reader has changed in `unsaved`, which started from the defaults. */
+const mergeSettings = (stored: Settings, unsaved: Settings): Settings => {
+  const defaults: Record<string, unknown> = {
+    ...preferencesSlice.getInitialState(),
+  };
+  const changes = Object.entries(unsaved).filter(
+    ([key, value]) => JSON.stringify(value) !== JSON.stringify(defaults[key]),
+  );
+  return {
+    ...stored,
+    ...Object.fromEntries(changes),
+    disabledSourceIds: [
+      ...stored.disabledSourceIds,
+      ...unsaved.disabledSourceIds,
+    ],
+  };
+};
+
+/** Opens slices that were unreadable at launch, and keeps what the reader has changed since. */
 export const applyLateRead =
   (storedStates: Partial<RootState>): AppThunk =>
   (dispatch, getState) => {
-    const unsaved = {
-      records: selectUserRecords(getState()),
-      settings: selectSettings(getState()),
-    };
+    const records = selectUserRecords(getState());
+    const unsavedSettings = selectSettings(getState());
     // A response in flight belongs to the cursors and settings that are being replaced.
     dispatch(cancelRefresh());
     dispatch(slicesReplaced(storedStates));
+    const settings = mergeSettings(selectSettings(getState()), unsavedSettings);
     dispatch(
-      mergeBackup(unsaved, {
-        usesSettings: false,
-        // Nobody can be asked here, so the note exceeds its limit rather than lose text.
-        resolveConflict: ({ currentBookmark, incomingNote }) =>
-          joinNotes(currentBookmark.note, incomingNote),
-      }),
+      mergeBackup(
+        { records, settings },
+        {
+          usesSettings: true,
+          // Nobody can be asked here, so the note exceeds its limit rather than lose text.
+          resolveConflict: ({ currentBookmark, incomingNote }) =>
+            joinNotes(currentBookmark.note, incomingNote),
+        },
+      ),
     );
   };

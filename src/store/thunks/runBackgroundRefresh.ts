@@ -1,7 +1,10 @@
 import { isBackgroundRefreshDue } from '../../domain/sources/refreshSchedule';
 import { SECOND_MS } from '../../utils/time';
 import { selectIsBackgroundRefreshOn } from '../selectors/alertSelectors';
-import { selectIsAutoRefreshSuspended } from '../selectors/runtimeSelectors';
+import {
+  selectIsAutoRefreshSuspended,
+  selectIsForeground,
+} from '../selectors/runtimeSelectors';
 import { backgroundCheckCompleted } from '../slices/alertsSlice';
 import { clockTicked, connectivityChanged } from '../slices/runtimeSlice';
 import { selectHasUnreadSlices } from '../slices/storageSlice';
@@ -9,16 +12,24 @@ import type { AppThunk } from '../store.types';
 import { deliverAlerts } from './alertThunks';
 import { cancelRefresh, refreshSources } from './refreshSources';
 
-/** Leaves 3 of the task's 25 seconds for alerts and writes. The system allows 30. */
-const REQUEST_DEADLINE_MS = 22 * SECOND_MS;
+// Of the task's 25 seconds, the last 2 are for alerts and writes. The system allows 30.
+const TRANSFER_DEADLINE_MS = 18 * SECOND_MS;
+const INGEST_DEADLINE_MS = 23 * SECOND_MS;
 
-/** Requests the due sources, delivers alerts, and resolves when everything is written. It is not a visit. */
+/**
+ * Requests the due sources, delivers alerts, and resolves when everything is written.
+ * It is not a visit. A replay passes `isSourceDue`, since its input has the fetch times.
+ */
 export const runBackgroundRefresh =
   (
     signal: AbortSignal,
     isSourceDue = isBackgroundRefreshDue,
   ): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { clock, connectivity, flushStorage }) => {
+  async (
+    dispatch,
+    getState,
+    { clock, connectivity, expireRequests, flushStorage },
+  ) => {
     // The flush retries a read that failed, as before the phone's first unlock.
     const [connectionType] = await Promise.all([
       connectivity.getConnectionType(),
@@ -40,16 +51,24 @@ export const runBackgroundRefresh =
     dispatch(connectivityChanged(connectionType !== 'none'));
 
     // If the reader opens the app meanwhile, the requests continue as the foreground's.
-    const cancelRequests = () =>
-      !getState().runtime.isForeground && dispatch(cancelRefresh());
-    const deadlineTimer = setTimeout(cancelRequests, REQUEST_DEADLINE_MS);
+    const isBackground = () => !selectIsForeground(getState());
+    const cancelRequests = () => isBackground() && dispatch(cancelRefresh());
+    const timers = [
+      setTimeout(
+        () => isBackground() && expireRequests(),
+        TRANSFER_DEADLINE_MS,
+      ),
+      setTimeout(cancelRequests, INGEST_DEADLINE_MS),
+    ];
     signal.addEventListener('abort', cancelRequests);
     await dispatch(
       refreshSources(({ definition, status }) =>
         isSourceDue(definition, status, now),
       ),
     );
-    clearTimeout(deadlineTimer);
+    timers.forEach(clearTimeout);
+    // A source whose request was never sent is still listed as pending.
+    cancelRequests();
 
     // A run in which no news source responded must not look like a check.
     if (getState().sources.evaluatedAt !== state.sources.evaluatedAt) {

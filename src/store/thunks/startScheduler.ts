@@ -6,7 +6,9 @@ import {
 } from '../slices/runtimeSlice';
 import { selectStorageFailure } from '../slices/storageSlice';
 import type { AppThunk } from '../store.types';
+import { deliverAlerts } from './alertThunks';
 import { cancelRefresh, refreshDueSources } from './refreshSources';
+import { updateBackgroundSchedule } from './updateBackgroundSchedule';
 import { endVisit, startVisit } from './visitThunks';
 
 export const TICK_INTERVAL_MS = 30 * SECOND_MS;
@@ -33,6 +35,8 @@ export const startScheduler =
         timer = setInterval(runTick, TICK_INTERVAL_MS);
         dispatch(foregroundChanged(true));
         dispatch(startVisit());
+        // The reader can have lifted a restriction in the system settings.
+        dispatch(updateBackgroundSchedule());
         runTick();
       }
     };
@@ -45,6 +49,7 @@ export const startScheduler =
         // The system suspends background requests, which would then count as timeouts.
         dispatch(cancelRefresh());
         dispatch(endVisit());
+        dispatch(deliverAlerts());
         flushStorage();
       }
     };

@@ -9,7 +9,7 @@ export const CYBER_TERMS: CategoryTerms = {
     salt/volt/flax/silk/linen typhoon, midnight/star/forest blizzard, internet shutdown+/blackout+
   `,
   strong: `
-    intrusion attempts, session theft/hijacking, remote access implant, stolen records
+    intrusion attempts, session theft, remote access implant, stolen records
     cyber, cybercrime+, cybercriminal+, cyberspies, cyberthreat+, cyberscam+, cyberheist+
     cyberfraud, hack, hacks, hacking, cybersecurity incident+/breach/failings/failures
     threat actor+, defacement, disclose*/confirm*/investigate*/report*/suffer* breach/breaches

@@ -24,8 +24,8 @@ export const NEUTRAL_TERMS: TermList = `
   return*/hand*/exchange*/swap+/receive*/repatriate* bodies
   to level, attempt*/try* to seize/overthrow/topple/oust
   animals/bears/birds/cattle/dogs/elephants/fish/whales/wolves killed/dead/die/died
-  who declares/declared/raises, . the who, still/including/remain missing, missing #100000
+  . the who, still/including/remain missing, missing #100000
   kill/kills more
-  dies ,/./at, death toll/count as
+  dies ,/., death toll/count as
   push* back on/against
 `;

@@ -1,4 +1,7 @@
-import { createFakeEventSource } from '../../../../dev/fakes/fakeSources';
+import {
+  createFakeEventSource,
+  createFakeMapSource,
+} from '../../../../dev/fakes/fakeSources';
 import { preferencesChanged } from '../../../../src/store/slices/preferencesSlice';
 import { startAppStore } from '../../../../src/store/startAppStore';
 import { markEventOpened } from '../../../../src/store/thunks/alertThunks';
@@ -7,6 +10,7 @@ import {
   deleteAllData,
 } from '../../../../src/store/thunks/deleteData';
 import { refreshAllSources } from '../../../../src/store/thunks/refreshSources';
+import { startScheduler } from '../../../../src/store/thunks/startScheduler';
 import { MINUTE_MS } from '../../../../src/utils/time';
 import { createAlertingPhone, MAJOR_HEADLINE } from '../../../alertFixtures';
 
@@ -173,6 +177,16 @@ describe('after an alert', () => {
     expect(phone.getState().alerts.items).toHaveLength(1);
   });
 
+  it('repeats nothing when another report of the story follows a cleared cache', async () => {
+    await phone.dispatch(clearCache());
+    phone.feed.records.length = 0;
+    phone.publishReport('21 killed as missile hits Odesa');
+
+    await phone.runTaskAfter();
+
+    expect(phone.getState().alerts.items).toHaveLength(1);
+  });
+
   it('removes the notification when all data is deleted', async () => {
     await phone.dispatch(deleteAllData());
 
@@ -197,4 +211,31 @@ it('ends a pause when the reader adds a rule', async () => {
   dispatch(preferencesChanged({ isWorldAlertEnabled: true }));
 
   expect(getState().preferences.areAlertsPaused).toBe(false);
+});
+
+it('records a timeout for a source that outlasts the task', async () => {
+  const { dependencies, getState } = await startPhone(
+    {},
+    { sources: [createFakeMapSource('gdacs', { delayMs: Infinity })] },
+  );
+
+  dependencies.backgroundTasks.runTask();
+  await jest.advanceTimersByTimeAsync(25_000);
+
+  expect(getState().sources.statuses.gdacs.lastError.code).toBe('timeout');
+});
+
+it('notifies when the reader leaves before a refresh has ended', async () => {
+  const { dependencies, dispatch, publishReport } = await startPhone();
+  dependencies.sources.push(
+    createFakeEventSource('gdelt', { delayMs: Infinity }),
+  );
+  publishReport();
+  dispatch(startScheduler());
+  await jest.advanceTimersByTimeAsync(5000);
+
+  dependencies.appLifecycle.setForeground(false);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(dependencies.notifications.getShownNotifications()).toHaveLength(1);
 });

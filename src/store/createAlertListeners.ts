@@ -62,14 +62,14 @@ export const createAlertListeners = () => {
       dispatch(suppressCandidates(getState(), getOriginalState())),
   });
 
-  // Nor does a cleared report when it is downloaded again.
+  // A report that is downloaded again after `cacheCleared` does not alert.
   startListening({
     actionCreator: cacheCleared,
     effect: (_action, { dispatch, getState, getOriginalState }) =>
       dispatch(suppressCandidates(getOriginalState(), getState())),
   });
 
-  // Asking for another alert ends a pause.
+  // Adding a rule resets `areAlertsPaused`.
   startListening({
     predicate: (action, state, previousState) =>
       previousState.preferences.areAlertsPaused &&

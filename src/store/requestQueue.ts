@@ -118,7 +118,7 @@ export const createRequestQueue = () => {
     };
   };
 
-  /** Calls `send` when its turn comes. Rejects on timeout, and when `cancellation` rejects. */
+  /** Calls `send` when the queue admits the request. Rejects on timeout, and when `cancellation` rejects. */
   const enqueueRequest = async <Result>(
     { priority, timeoutMs }: RequestPolicy,
     send: (transfer: Transfer) => Promise<Result>,

@@ -3,7 +3,7 @@ import type { RequestPolicy, RequestScheduler } from '../types/http.types';
 import { createDeferred } from '../utils/createDeferred';
 import { createRequestQueue } from './requestQueue';
 
-/** The app withdrew the request, which is not an error of the source. */
+/** The app canceled the request, which is not an error of the source. */
 export class RequestCanceledError extends Error {}
 
 /** `signal` is aborted on cancellation, so that a task can stop after its last request too. */

@@ -29,7 +29,7 @@ export interface WorldEvent {
   sourceIds: string[];
   category: EventCategory;
   severity: Severity;
-  /** Absent for a hazard, and for an event that was stored in format 1. */
+  /** Absent for an event that was stored in format 1. */
   severityReason?: SeverityReason;
   /** Null when the headline gives no number of dead. */
   deathCount: number | null;

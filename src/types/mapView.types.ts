@@ -50,7 +50,7 @@ export interface MapMarker extends Point, Size {
   /** The members that are in view, `lead` included. */
   features: MapFeature[];
   shape: MarkerShape;
-  /** The text of a country label: "Sudan", or "Sudan +2" if it includes neighbors. */
+  /** The text of a country label: "Sudan", "SD", or "5 countries" for a group. */
   name?: string;
 }
 

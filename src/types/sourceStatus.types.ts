@@ -123,7 +123,7 @@ export interface SourceHealth {
 export interface LogEntry {
   loggedAt: number;
   level: 'warning' | 'error';
-  /** A source id, or `app` for a rendering error. */
+  /** A source id, or `app` for an error that belongs to no source. */
   scope: string;
   message: string;
 }

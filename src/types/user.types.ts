@@ -18,7 +18,7 @@ export interface Pin {
   createdAt: number;
 }
 
-/** An RSS or Atom feed that the reader added. `id` is its source id. */
+/** An RSS, Atom or JSON feed that the reader added. `id` is its source id. */
 export interface CustomFeed {
   id: string;
   url: string;

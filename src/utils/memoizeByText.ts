@@ -1,4 +1,4 @@
-/** Caches the results of `compute`, and starts again when `maxSize` are cached. */
+/** Caches the results of `compute`, and clears the cache when it reaches `maxSize` entries. */
 export const memoizeByText = <Value>(
   compute: (text: string) => Value,
   maxSize: number,

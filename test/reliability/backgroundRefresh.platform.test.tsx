@@ -90,9 +90,11 @@ it('has written everything when it reports completion of a headless start', asyn
 
 describe('with a source that never responds', () => {
   beforeEach(async () => {
-    const hangingSource = createFakeEventSource('npr', { delayMs: Infinity });
+    const unresponsiveSource = createFakeEventSource('npr', {
+      delayMs: Infinity,
+    });
     await startProcess({
-      sources: [...phone.dependencies.sources, hangingSource],
+      sources: [...phone.dependencies.sources, unresponsiveSource],
     });
   });
 

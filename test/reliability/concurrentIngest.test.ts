@@ -23,7 +23,7 @@ const createDependencies = () =>
     yieldToEventLoop: jest.fn(async () => {}),
   });
 
-/** Calls `interrupt` once, in the first pause after a record has been analysed. */
+/** Calls `interrupt` once, at the first yield after a record has been analysed. */
 const interruptIngest = ({ yieldToEventLoop }, interrupt) => {
   const analyzeHeadline = jest.spyOn(analysis, 'analyzeHeadline');
   yieldToEventLoop.mockImplementation(async () => {
@@ -47,7 +47,7 @@ const listSourceIds = store =>
 
 afterEach(() => jest.restoreAllMocks());
 
-it('analyses at most 50 records between two pauses', async () => {
+it('analyses at most 50 records between two yields', async () => {
   const dependencies = createDependencies();
   const store = await startStore(dependencies);
   const analyzeHeadline = jest.spyOn(analysis, 'analyzeHeadline');
@@ -80,7 +80,7 @@ it('changes the events once for responses that arrive together', async () => {
   expect([...eventCounts]).toEqual([1, 1 + 2 * RECORD_COUNT]);
 });
 
-it('leaves out the response of a source that is canceled during its batch', async () => {
+it('omits the response of a source that is canceled during its batch', async () => {
   const dependencies = createDependencies();
   const store = await startWithStoredEvent(dependencies);
   interruptIngest(dependencies, () => store.dispatch(cancelRefresh('dw')));

@@ -59,7 +59,7 @@ const formatCounts = state =>
 
 describe('on a first launch at which only DW succeeds', () => {
   const launchApp = async () =>
-    (await startSimulation(STEADY_REPORTS)).visitAt(0, ['dw']);
+    (await startSimulation(STEADY_REPORTS)).simulateVisit(0, ['dw']);
 
   it('labels the global level "Too little data"', async () => {
     const threat = selectGlobalThreat(await launchApp());
@@ -105,23 +105,23 @@ describe('on a new install with feeds of 25 items', () => {
     ['At least Guarded', buildLevantReports(-200, 0, 1)],
     ['Low so far · ongoing war', STEADY_REPORTS],
   ])('labels the level "%s"', async (expectedLabel, reports) => {
-    const state = await (await startSimulation(reports)).visitAt(0);
+    const state = await (await startSimulation(reports)).simulateVisit(0);
 
     expect(formatPosture(selectGlobalThreat(state), t)).toBe(expectedLabel);
   });
 
   it('names the new install as the cause', async () => {
-    const state = await (await startSimulation([])).visitAt(0);
+    const state = await (await startSimulation([])).simulateVisit(0);
 
     expect(selectWorldCoverage(state).cause).toBe('newInstall');
   });
 
   it('reports no rise in six days of steady news', async () => {
-    const { visitAt } = await startSimulation(STEADY_REPORTS);
+    const { simulateVisit } = await startSimulation(STEADY_REPORTS);
     const trends = [];
 
     for (const hour of range(0, 145, 8)) {
-      trends.push(selectLevant(await visitAt(hour)).trend);
+      trends.push(selectLevant(await simulateVisit(hour)).trend);
     }
 
     expect(trends).not.toContain('up');
@@ -141,10 +141,11 @@ describe.each(['africanews', 'yonhap'])(
   sourceId => {
     let state;
 
-beforeAll(async () => {
-      const { collectHistory, visitAt } = await startSimulation(STEADY_REPORTS);
+    beforeAll(async () => {
+      const { collectHistory, simulateVisit } =
+        await startSimulation(STEADY_REPORTS);
       await collectHistory();
-      state = await visitAt(24, [sourceId]);
+      state = await simulateVisit(24, [sourceId]);
     });
 
     it('has no trend for the Levant, whose score has decayed', () => {
@@ -163,19 +164,17 @@ beforeAll(async () => {
 describe('on a return after 52 hours, in which the Levant escalated', () => {
   let state;
 
-beforeAll(async () => {
-    const { collectHistory, visitAt } = await startSimulation([
+  beforeAll(async () => {
+    const { collectHistory, simulateVisit } = await startSimulation([
       ...buildLevantReports(-144, 0, 36),
       ...buildLevantReports(30, 52, 0.25),
     ]);
     await collectHistory();
-    state = await visitAt(52);
+    state = await simulateVisit(52);
   });
 
   it('reports the rise in the brief', () => {
-    expect(formatChanges(state)).toEqual([
-      'Levant rose to Elevated or above.',
-    ]);
+    expect(formatChanges(state)).toEqual(['Levant rose to Elevated or above.']);
   });
 
   it('names the gap as the cause', () => {
@@ -189,43 +188,49 @@ describe('the brief, 5 hours after the previous visit', () => {
     publishedAt: NOW + 4 * HOUR_MS,
   });
 
-  const visitAgain = async (sourceIds?: string[], usgsOverrides = {}) => {
-    const { visitAt, usgsBehavior } = await startSimulation([]);
-    await visitAt(0);
+  const simulateSecondVisit = async (
+    sourceIds?: string[],
+    usgsOverrides = {},
+  ) => {
+    const { simulateVisit, usgsBehavior } = await startSimulation([]);
+    await simulateVisit(0);
     Object.assign(usgsBehavior, usgsOverrides);
-    return visitAt(5, sourceIds);
+    return simulateVisit(5, sourceIds);
   };
 
   it('states "nothing serious" if every source succeeds', async () => {
-    const state = await visitAgain(undefined, { hazards: [earthquake] });
+    const state = await simulateSecondVisit(undefined, {
+      hazards: [earthquake],
+    });
 
     expect(formatCounts(state)).toBe('1 story, nothing serious.');
   });
 
   it('states that news is missing if only the hazard sources succeed', async () => {
-    const state = await visitAgain([], { hazards: [earthquake] });
+    const state = await simulateSecondVisit([], { hazards: [earthquake] });
 
     expect(formatCounts(state)).toBe('1 story so far, but news is missing.');
   });
 
   it('is incomplete if only UN News succeeds', async () => {
-    const state = await visitAgain(['un-news']);
+    const state = await simulateSecondVisit(['un-news']);
 
     expect(selectIsBriefComplete(state, 'lastVisit')).toBe(false);
   });
 
   it('is incomplete if USGS fails', async () => {
-    const state = await visitAgain(undefined, { status: 503 });
+    const state = await simulateSecondVisit(undefined, { status: 503 });
 
     expect(selectIsBriefComplete(state, 'lastVisit')).toBe(false);
   });
 });
 
 it('makes cached scores provisional after a day in which every feed fails', async () => {
-  const { collectHistory, visitAt } = await startSimulation(STEADY_REPORTS);
+  const { collectHistory, simulateVisit } =
+    await startSimulation(STEADY_REPORTS);
   await collectHistory();
 
-  const state = await visitAt(24, []);
+  const state = await simulateVisit(24, []);
 
   expect(formatPosture(selectLevant(state), t)).toBe('At least Elevated');
 });

@@ -76,7 +76,7 @@ export const startSimulation = async (reports: NewsRecord[]) => {
   dispatch(connectivityChanged(true));
 
   /** Opens the app `hour` hours after NOW. Feeds outside `sourceIds` fail, if it is given. */
-  const visitAt = async (hour: number, sourceIds?: string[]) => {
+  const simulateVisit = async (hour: number, sourceIds?: string[]) => {
     workingSourceIds = sourceIds;
     dispatch(endVisit());
     jest.setSystemTime(NOW + hour * HOUR_MS);
@@ -91,10 +91,10 @@ export const startSimulation = async (reports: NewsRecord[]) => {
   /** Visits every 8 hours for the 6 days up to NOW. */
   const collectHistory = async () => {
     for (const hour of range(-144, 1, 8)) {
-      await visitAt(hour);
+      await simulateVisit(hour);
     }
     return getState();
   };
 
-  return { dispatch, getState, usgsBehavior, visitAt, collectHistory };
+  return { dispatch, getState, usgsBehavior, simulateVisit, collectHistory };
 };

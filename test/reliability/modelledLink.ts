@@ -35,7 +35,7 @@ export interface LinkOptions {
   /** From sending a request to its first byte. */
   latencyMs: number;
   /** These sources never respond. */
-  hangingSourceIds?: string[];
+  unresponsiveSourceIds?: string[];
 }
 
 /** Returns a function that downloads over a link whose bandwidth the active downloads share equally. */
@@ -81,7 +81,7 @@ export const createSourcesOnLink = (options: LinkOptions): Source[] => {
   const download = createLink(options);
   return createFictionalSources({ now: NOW }).map(source => {
     const serverDelayMs = source.id === 'gdelt' ? 14 * SECOND_MS : 0;
-    const delayMs = options.hangingSourceIds?.includes(source.id)
+    const delayMs = options.unresponsiveSourceIds?.includes(source.id)
       ? Infinity
       : options.latencyMs + serverDelayMs;
     const methodName = FETCH_METHOD_NAMES[source.kind];

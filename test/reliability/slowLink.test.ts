@@ -47,12 +47,16 @@ it('loads the world feeds within 10 s at 128 kbit/s', async () => {
   ).toEqual([]);
 });
 
-it('loads all other sources but GDELT within 10 s when the first three hang', async () => {
-  const hangingSourceIds = ['dw', 'france24', 'cna'];
-  const link = { kilobitsPerSecond: 10_000, latencyMs: 300, hangingSourceIds };
+it('loads all other sources but GDELT within 10 s when the first three never respond', async () => {
+  const unresponsiveSourceIds = ['dw', 'france24', 'cna'];
+  const link = {
+    kilobitsPerSecond: 10_000,
+    latencyMs: 300,
+    unresponsiveSourceIds,
+  };
 
   expect(await findUnloadedSourceIds(link, 10 * SECOND_MS)).toEqual([
-    ...hangingSourceIds,
+    ...unresponsiveSourceIds,
     'gdelt',
   ]);
 });

@@ -106,7 +106,7 @@ describe.each([
       return dependencies;
     };
 
-    it('tells the reader', async () => {
+    it('shows a storage banner', async () => {
       await launchOverValue();
 
       expect(screen.getByText(expectedMessage)).toBeVisible();

@@ -21,7 +21,7 @@ const getLetters = (text: string): string =>
     .replace(/[^a-z\d]/g, '')
     .replace(/^the/, '');
 
-const resemblesDomain = (suffix: string, domain: string): boolean => {
+const matchesDomainLabel = (suffix: string, domain: string): boolean => {
   const name = getLetters(suffix);
   return domain
     .split('.')
@@ -40,7 +40,7 @@ const resemblesDomain = (suffix: string, domain: string): boolean => {
 // A hyphenated word also has " - ", so only the publisher's name is removed.
 const removeDashSuffix = (title: string, domain: string): string => {
   const index = Math.max(title.lastIndexOf(' - '), title.lastIndexOf(' – '));
-  return index > 0 && resemblesDomain(title.slice(index), domain)
+  return index > 0 && matchesDomainLabel(title.slice(index), domain)
     ? title.slice(0, index)
     : title;
 };

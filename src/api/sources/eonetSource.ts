@@ -54,7 +54,11 @@ const eventSchema = object({
 type EonetEvent = InferType<typeof eventSchema>;
 
 // EONET also relays the fires of GDACS, which the map already has.
-const isOwnWildfire = ({ title, categories, sources }: EonetEvent): boolean =>
+const isNonRelayedWildfire = ({
+  title,
+  categories,
+  sources,
+}: EonetEvent): boolean =>
   categories.some(category => category.id === 'wildfires') &&
   !PRESCRIBED_BURN_PATTERN.test(title) &&
   !sources?.some(source => source.id === 'GDACS');
@@ -75,7 +79,7 @@ const findPublicUrl = ({ sources }: EonetEvent): string | null =>
 const mapWildfire = (event: EonetEvent): MapFeature | null => {
   // Polygons are not read, because their axis order varies.
   const points = event.geometry.filter(({ type }) => type === 'Point');
-  if (!isOwnWildfire(event) || points.length === 0) {
+  if (!isNonRelayedWildfire(event) || points.length === 0) {
     return null;
   }
   const times = points.map(({ date }) => requireDate(date, 'geometry.date'));

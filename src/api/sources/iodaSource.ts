@@ -24,7 +24,7 @@ interface SignalDrop {
 
 const { ioda } = API_SOURCES;
 const DASHBOARD_URL = 'https://ioda.inetintel.cc.gatech.edu/country';
-const MAX_EVENT_COUNT = 2000;
+const MAX_OUTAGE_EVENT_COUNT = 2000;
 const RELIABLE_DATASOURCES = ['bgp', 'ping-slash24'];
 const MIN_DROP_PERCENT = 10;
 // A restart of IODA's prober appears as simultaneous drops in many countries.
@@ -81,7 +81,7 @@ const removeArtifacts = (drops: SignalDrop[]): SignalDrop[] => {
 };
 
 /** Returns each country's latest significant drop, the deepest among equals. */
-const selectOutages = (drops: SignalDrop[]): SignalDrop[] => {
+const findLatestOutages = (drops: SignalDrop[]): SignalDrop[] => {
   const outages = removeArtifacts(drops)
     .filter(drop => RELIABLE_DATASOURCES.includes(drop.datasource))
     .filter(drop => drop.dropPercent >= MIN_DROP_PERCENT)
@@ -120,7 +120,7 @@ export const createIodaSource = (httpClient: HttpClient): MapSource => ({
       entityType: 'country',
       from: toEpochSeconds(now - EVENT_RETENTION_MS),
       until,
-      limit: MAX_EVENT_COUNT,
+      limit: MAX_OUTAGE_EVENT_COUNT,
       // In the default order, the limit cuts off the newest events.
       orderBy: 'time/desc',
     });
@@ -136,7 +136,7 @@ export const createIodaSource = (httpClient: HttpClient): MapSource => ({
     const responseUntil = Number(envelope.requestParameters?.until) || until;
     const windowEnd = Math.min(until, responseUntil) * SECOND_MS;
     return {
-      features: selectOutages(records).flatMap(
+      features: findLatestOutages(records).flatMap(
         outage => createOutageFeature(outage, windowEnd) ?? [],
       ),
       hazards: [],

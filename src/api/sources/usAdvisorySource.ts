@@ -73,7 +73,7 @@ const mapItem = (item: Item, now: number): TravelAdvisory | null => {
 };
 
 /** Some destinations are listed twice, once with a superseded page. */
-const selectLatestAdvisories = (advisories: TravelAdvisory[]) =>
+const findLatestAdvisories = (advisories: TravelAdvisory[]) =>
   Array.from(
     groupBy(
       advisories,
@@ -99,7 +99,7 @@ export const createUsAdvisorySource = (
     );
     assertHasRecords(result, 'advisory');
     return {
-      advisories: selectLatestAdvisories(result.records),
+      advisories: findLatestAdvisories(result.records),
       skipReasons: [...feed.skipReasons, ...result.skipReasons],
     };
   },

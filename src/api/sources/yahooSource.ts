@@ -77,7 +77,7 @@ const isError = (result: BatchResult) => result instanceof SourceError;
 const isRateLimit = (result: BatchResult) =>
   isError(result) && result.code === 'rateLimited';
 
-const isRefusal = (result: BatchResult) =>
+const isRejectedRequest = (result: BatchResult) =>
   isError(result) && result.code !== 'network' && result.code !== 'timeout';
 
 /** If Yahoo refuses a spark request, the chart endpoint supplies its conflict signals. */
@@ -94,7 +94,7 @@ const fetchBatch = async (
     );
 
   const results = [await fetchResult(buildSparkUrl(batch), batch)];
-  if (!isRefusal(results[0])) {
+  if (!isRejectedRequest(results[0])) {
     return results;
   }
   for (const instrument of batch.filter(row => row.isConflictSignal)) {

@@ -8,7 +8,7 @@ import { getWorldSizePx } from '../../domain/map/projection';
 import type { Camera, Viewport } from '../../types/mapView.types';
 
 // Both transforms refer to a fixed zoom, so neither depends on the other. React
-// commits a new drawing together with its position, and nothing jumps.
+// commits a new drawing together with its position, so no frame shows the drawing displaced.
 const REFERENCE_ZOOM = 4;
 
 interface CameraLayerProps {

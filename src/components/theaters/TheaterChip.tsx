@@ -29,7 +29,7 @@ export const TheaterChip = ({
   const { t } = useTranslation();
   const hue = getPostureHue(theater);
   const description = describeTheater(theaterId, theater, t);
-  const hasMoved = theater?.trend === 'up' || theater?.trend === 'down';
+  const hasTrendChange = theater?.trend === 'up' || theater?.trend === 'down';
   return (
     <Touchable
       aria-label={
@@ -51,7 +51,7 @@ export const TheaterChip = ({
             <AppText variant="caption" weight="medium" color={hue}>
               {formatPosture(theater, t)}
             </AppText>
-            {hasMoved && <TrendArrow theater={theater} color={hue} />}
+            {hasTrendChange && <TrendArrow theater={theater} color={hue} />}
           </View>
         </View>
       </Surface>

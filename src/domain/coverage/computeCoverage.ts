@@ -24,13 +24,13 @@ const computeCoveredShare = (
   window: Period,
   integrate: (ageMs: number) => number,
 ): number => {
-  const measure = ({ startedAt, endedAt }: Period) => {
+  const computePeriodWeight = ({ startedAt, endedAt }: Period) => {
     const maxAgeMs = window.endedAt - Math.max(startedAt, window.startedAt);
     const minAgeMs = Math.max(window.endedAt - endedAt, 0);
     return maxAgeMs > minAgeMs ? integrate(maxAgeMs) - integrate(minAgeMs) : 0;
   };
-  const total = measure(window);
-  return total === 0 ? 0 : sum(periods, measure) / total;
+  const total = computePeriodWeight(window);
+  return total === 0 ? 0 : sum(periods, computePeriodWeight) / total;
 };
 
 const computeWeightedMean = (

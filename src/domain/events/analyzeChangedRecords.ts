@@ -65,7 +65,9 @@ export function* analyzeChangedRecords(
     const isRetitledLiveBlog =
       isLiveBlog(record) &&
       Object.keys(seenRecords).some(
-        seen => seen.startsWith(listingKey) && !seen.startsWith(versionKey),
+        seenFingerprint =>
+          seenFingerprint.startsWith(listingKey) &&
+          !seenFingerprint.startsWith(versionKey),
       );
     const article = createArticle(
       isRetitledLiveBlog ? { ...record, publishedAt: now } : record,

@@ -18,14 +18,15 @@ interface HazardIngestResult extends IngestResult {
   eventIdsByRecordId: Map<string, string>;
 }
 
-const SEVERITY_REASONS: Record<HazardDetails['kind'], SeverityReason> = {
-  earthquake: 'magnitude',
-  nuclearExplosion: 'nuclearTest',
-  cyclone: 'alertLevel',
-  flood: 'alertLevel',
-  eruption: 'alertLevel',
-  wildfire: 'alertLevel',
-};
+const SEVERITY_REASONS_BY_KIND: Record<HazardDetails['kind'], SeverityReason> =
+  {
+    earthquake: 'magnitude',
+    nuclearExplosion: 'nuclearTest',
+    cyclone: 'alertLevel',
+    flood: 'alertLevel',
+    eruption: 'alertLevel',
+    wildfire: 'alertLevel',
+  };
 
 const createHazardEvent = (
   { aliasIds = [], ...record }: HazardRecord,
@@ -38,7 +39,7 @@ const createHazardEvent = (
     ...validateRecord(record, now),
     storyId: record.id,
     sourceIds: [source.id],
-    severityReason: SEVERITY_REASONS[record.hazard.kind],
+    severityReason: SEVERITY_REASONS_BY_KIND[record.hazard.kind],
     deathCount: null,
     sourceDomain: getDomain(record.url),
     fetchedAt: now,

@@ -147,7 +147,7 @@ export function* ingestNewsInSteps(
   };
 }
 
-/** Ingests a response and groups its stories without a pause. */
+/** Ingests a response and groups its stories synchronously. */
 export const ingestNews = (
   cache: EventCache,
   response: NewsResponse,

@@ -40,10 +40,10 @@ const replaceHeadline = (
 /** GDELT's tone can raise the severity of a stored headline, and format 1 stored no reason or death count. */
 const updateAnalysis = (stored: WorldEvent, copy: WorldEvent): WorldEvent => {
   const { severity, severityReason, deathCount } = copy;
-  const isBetterAnalysis =
+  const supersedesAnalysis =
     severity > stored.severity ||
     (severity === stored.severity && stored.severityReason === undefined);
-  if (!isBetterAnalysis) {
+  if (!supersedesAnalysis) {
     return stored;
   }
   return copy.category === stored.category

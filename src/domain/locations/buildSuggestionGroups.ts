@@ -28,9 +28,9 @@ const groupMatches = (text: string, language: Language): SuggestionGroup[] => {
       { kind: 'countries', locations: countries },
     ];
   }
-  const bestCountries = countries.slice(0, EXPANDED_COUNTRY_COUNT);
-  const mainCities = bestCountries.flatMap(({ countryCode }) =>
-    listMainCities(countryCode, MAIN_CITY_COUNT / bestCountries.length),
+  const topCountries = countries.slice(0, EXPANDED_COUNTRY_COUNT);
+  const mainCities = topCountries.flatMap(({ countryCode }) =>
+    listMainCities(countryCode, MAIN_CITY_COUNT / topCountries.length),
   );
   return [
     { kind: 'countries', locations: countries },

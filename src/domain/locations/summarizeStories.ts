@@ -5,7 +5,7 @@ import { isHazard, isSerious } from '../events/eventPredicates';
 import { rankByProminence } from '../stories/prominence';
 import { getPublisher } from '../stories/publishers';
 
-/** With fewer publishers, an absence of reports says more about the sources than about the location. */
+/** With fewer publishers, an absence of reports indicates low coverage, not an absence of incidents. */
 const MIN_WELL_COVERED_PUBLISHER_COUNT = 3;
 const WEEK_HALF_LIFE_MS = 2 * DAY_MS;
 

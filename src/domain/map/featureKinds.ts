@@ -11,7 +11,7 @@ export const isCountryFeature = ({ details: { kind } }: MapFeature): boolean =>
 export const isStoryFeature = (feature: MapFeature): feature is StoryFeature =>
   feature.details.kind === 'story';
 
-/** Such an incident is counted on its country's label, because a pin would be a guess. */
+/** Such an incident is counted on its country's label, because it has no coordinates of its own. */
 export const isCountryOnlyIncident = (feature: MapFeature): boolean =>
   feature.layer === 'incidents' &&
   isStoryFeature(feature) &&

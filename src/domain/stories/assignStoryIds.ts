@@ -2,7 +2,7 @@ import type { WorldEvent } from '../../types/event.types';
 import type { Steps } from '../../utils/steps';
 import { sliceByTime } from '../events/sliceByTime';
 import { createEventIndex } from './matching/createEventIndex';
-import { createStoryIndex } from './matching/createStoryIndex';
+import { createStoryMatchIndex } from './matching/createStoryMatchIndex';
 import { MAX_STORY_SPAN_MS } from './storyLimits';
 
 // A step ends after 160 checks, and the search for a story costs about 8.
@@ -60,7 +60,7 @@ export function* assignStoryIds(
   if (changeTime === null) {
     return events;
   }
-  const stories = createStoryIndex();
+  const stories = createStoryMatchIndex();
   const changedEvents = createEventIndex();
   const reducedStoryIds = new Set<string>();
   const replacements = new Map<WorldEvent, WorldEvent>();

@@ -43,7 +43,7 @@ const getStoryTime = ({ lead, reports }: Story): number => {
 };
 
 /** Follow-up reports add less than the other publishers do, so one publisher cannot promote a story. */
-const computeAttention = (story: Story): number => {
+const computeReportWeight = (story: Story): number => {
   const publisherCount = countPublishers(story);
   const followUpCount = story.reports.length - publisherCount;
   return (
@@ -69,7 +69,7 @@ const computeDeathFactor = ({ deathCount }: Story): number =>
 
 const getStoryWeight = memoizeByObject(
   (story: Story) =>
-    computeAttention(story) *
+    computeReportWeight(story) *
     getSeverityWeight(story) *
     computeDeathFactor(story),
 );

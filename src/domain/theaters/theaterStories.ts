@@ -18,7 +18,7 @@ const isCatastrophe = ({ lead, deathCount }: Story): boolean =>
   (isHazard(lead) && isSerious(lead));
 
 /** False for a bus crash in a theater at war, and for a protest in one whose score is an epidemic's. */
-const explainsScore = (story: Story, isDisasterDriven: boolean): boolean => {
+const isScoreDriver = (story: Story, isDisasterDriven: boolean): boolean => {
   const { category } = story.lead;
   if (category === 'disaster') {
     return isDisasterDriven || isCatastrophe(story);
@@ -40,8 +40,8 @@ export const rankIncidents = (
         b.reports.length - a.reports.length,
     );
   return [
-    ...incidents.filter(story => explainsScore(story, isDisasterDriven)),
-    ...incidents.filter(story => !explainsScore(story, isDisasterDriven)),
+    ...incidents.filter(story => isScoreDriver(story, isDisasterDriven)),
+    ...incidents.filter(story => !isScoreDriver(story, isDisasterDriven)),
   ];
 };
 
@@ -52,7 +52,7 @@ export const findTheaterLead = (
   context: ProminenceContext,
 ): Story | undefined => {
   const candidates = stories.filter(story =>
-    explainsScore(story, isDisasterDriven),
+    isScoreDriver(story, isDisasterDriven),
   );
   const incidents = candidates.filter(isIncident);
   return rankByProminence(

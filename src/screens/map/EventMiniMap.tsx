@@ -20,7 +20,7 @@ import type { WorldEvent } from '../../types/event.types';
 
 const HEIGHT = 156;
 
-/** A report that names only a country gets the country's outline, because a marker would be a guess. */
+/** A report that names only a country gets the country's outline, because it has no coordinates of its own. */
 const buildMapProps = (event: WorldEvent) => {
   const { lat, lon, locationPrecision, countryCode } = event;
   if (lat === null || lon === null || locationPrecision === null) {

@@ -75,7 +75,7 @@ export const MapSearch = ({ onSelect, onClose }: MapSearchProps) => {
 
   useBackButton(onClose);
 
-  const selectBestMatch = () => {
+  const selectTopMatch = () => {
     const [location] = findLocations(text, language);
     if (location) {
       onSelect(location);
@@ -95,7 +95,7 @@ export const MapSearch = ({ onSelect, onClose }: MapSearchProps) => {
           placeholder={t('map.search.placeholder')}
           value={text}
           onChangeText={setText}
-          onSubmitEditing={selectBestMatch}
+          onSubmitEditing={selectTopMatch}
         />
         <TextButton label={t('common.cancel')} onPress={onClose} />
       </View>

@@ -21,7 +21,7 @@ export const TopDevelopments = () => {
   );
   const title = t('overview.topDevelopments');
 
-  // A hazard source can supply stories even if no news source has answered.
+  // A hazard source can supply stories even if no news source has responded.
   if (stories.length > 0) {
     const link = {
       label: t('common.seeAll'),

@@ -6,7 +6,11 @@ import {
   readChunkedValue,
   writeChunkedValues,
 } from './chunkedStorage';
-import { isRecoverableSlice, listQuarantinedSlices, quarantineSlice } from './quarantine';
+import {
+  isRecoverableSlice,
+  listQuarantinedSlices,
+  quarantineSlice,
+} from './quarantine';
 import { decodeSlice, encodeSlice, NewerVersionError } from './storageFormat';
 
 export type StorageFailure = 'read' | 'newerVersion' | 'write';
@@ -175,7 +179,7 @@ export const createSliceDatabase = ({
     flushWrites,
     /** Removes even unread values, which makes their slices writable. Resolves to false on failure. */
     eraseDatabase: (): Promise<boolean> => {
-      // A retried read must not bring the erased records back.
+      // A retried read must not restore the erased records.
       markOutdated(sliceNames);
       writeQueue = writeQueue.then(removeAllKeys);
       return writeQueue;

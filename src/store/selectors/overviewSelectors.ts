@@ -20,8 +20,8 @@ const MIN_HEALTHY_SOURCE_SHARE = 0.9;
 const selectDayStories = (state: RootState) =>
   selectPeriodStories(state, '24h');
 
-/** A minor story from one publisher would make missing news look like a calm day. */
-const canLead = (story: Story): boolean =>
+/** Excludes a minor story from one publisher, which as the lead would imply that no serious event occurred. */
+const isLeadCandidate = (story: Story): boolean =>
   isSerious(story) || countPublishers(story) > 1;
 
 /** The most prominent story of the last 24 hours or, without one, of the cache. */
@@ -31,7 +31,7 @@ export const selectLeadStory = createAppSelector(
     const now = stories[0]?.lead.publishedAt ?? 0;
     const findLead = (candidates: Story[]) =>
       rankByProminence(
-        candidates.filter(canLead),
+        candidates.filter(isLeadCandidate),
         { now, developingStoryIds },
         1,
       )[0];

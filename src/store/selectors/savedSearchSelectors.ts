@@ -68,6 +68,6 @@ const selectUnreadMatcher = createAppSelector(
     search && createUnreadMatcher(search, cacheStartedAt),
 );
 
-/** True if a saved search is open, and `event` has arrived since the reader's previous look at it. */
+/** True if a saved search is open, and `event` has arrived after the search's `lastOpenedAt`. */
 export const selectIsNewMatch = (state: RootState, event: WorldEvent) =>
   selectUnreadMatcher(state)?.(event) ?? false;

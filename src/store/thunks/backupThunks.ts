@@ -133,7 +133,7 @@ export const applyLateRead =
         { records, settings },
         {
           usesSettings: true,
-          // Nobody can be asked here, so the note exceeds its limit rather than lose text.
+          // No dialog is possible here, so the notes are joined even if they exceed `MAX_NOTE_LENGTH`.
           resolveConflict: ({ currentBookmark, incomingNote }) =>
             joinNotes(currentBookmark.note, incomingNote),
         },

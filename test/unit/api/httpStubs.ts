@@ -17,7 +17,7 @@ export const readFixture = (fileName: string): string =>
 export const readJsonFixture = (fileName: string) =>
   JSON.parse(readFixture(fileName));
 
-/** Answers each request with `stub`, where a string is the body of a 200 response. */
+/** Responds to each request with `stub`, where a string is the body of a 200 response. */
 export const createStubClient = (
   stub: StubResponse | ((url: URL) => StubResponse),
 ) => {

@@ -9,11 +9,14 @@ it.each([
   [{ issuerCode: 'US', level: 4 }, 'Do not travel'],
   [{ issuerCode: 'CA', level: 4 }, 'Avoid all travel'],
   [{ areaName: 'West Bank', level: 3 }, 'Reconsider travel (West Bank)'],
-] as const)('words %j as its issuer does', (overrides, expectedText) => {
-  expect(formatters.formatAdvisory(buildAdvisory(overrides))).toBe(
-    expectedText,
-  );
-});
+] as const)(
+  'formats %j with the wording of its issuer',
+  (overrides, expectedText) => {
+    expect(formatters.formatAdvisory(buildAdvisory(overrides))).toBe(
+      expectedText,
+    );
+  },
+);
 
 it.each([
   [Date.UTC(2026, 9, 15), 'United States · issued 15 Oct'],

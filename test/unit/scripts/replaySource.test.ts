@@ -82,7 +82,7 @@ describe('sources:replay', () => {
 });
 
 describe('replayResponse', () => {
-  it("reads a reader's own feed under the id feed", async () => {
+  it('reads a custom feed under the id feed', async () => {
     const { events } = await replayText('feed', readFixture('atom.xml'), NOW);
 
     expect(events).toMatchObject([

@@ -86,7 +86,7 @@ export const buildOverlays = (
     formatters,
   );
   const baseMarkers = buildMarkers('bases').map(
-    marker => area.placeMarker(marker, BASE_OFFSETS_PX) ?? marker,
+    marker => area.positionMarker(marker, BASE_OFFSETS_PX) ?? marker,
   );
 
   return {

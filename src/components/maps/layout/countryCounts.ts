@@ -73,7 +73,7 @@ export const buildCountryLabels = (
   area: OccupiedArea,
   { formatCountry, formatCountryCount }: CountryFormatters,
 ): MapMarker[] => {
-  const placeName = (site: Site) => {
+  const positionNameLabel = (site: Site) => {
     const countryCode = getCountryCode(site);
     const label = createLabel(
       [site],
@@ -83,12 +83,12 @@ export const buildCountryLabels = (
     const fitsCountry =
       label.width <= computeCountryWidthPx(countryCode, viewport.zoom);
     if (fitsCountry || viewport.zoom >= MIN_FULL_NAME_ZOOM) {
-      return area.placeMarker(label, WIDE_NAME_OFFSETS_PX);
+      return area.positionMarker(label, WIDE_NAME_OFFSETS_PX);
     }
     const isImportant =
       site.features.length >= MIN_FULL_NAME_STORY_COUNT ||
       isSerious({ severity: getFeatureSeverity(site.lead) });
-    return isImportant ? area.placeMarker(label, NAME_OFFSETS_PX) : null;
+    return isImportant ? area.positionMarker(label, NAME_OFFSETS_PX) : null;
   };
 
   const createCompactLabel = (sites: Site[]) =>
@@ -100,14 +100,14 @@ export const buildCountryLabels = (
       COMPACT_HEIGHT_PX,
     );
 
-  const placeCountry = (site: Site) =>
-    placeName(site) ??
-    area.placeMarker(createCompactLabel([site]), CODE_OFFSETS_PX);
+  const positionCountryLabel = (site: Site) =>
+    positionNameLabel(site) ??
+    area.positionMarker(createCompactLabel([site]), CODE_OFFSETS_PX);
 
-  const placeGroup = (sites: Site[]) => {
+  const positionGroupLabel = (sites: Site[]) => {
     const label = createCompactLabel(sites);
     const offsets = sites.length > 1 ? GROUP_OFFSETS_PX : FALLBACK_OFFSETS_PX;
-    return area.placeMarker(label, offsets) ?? label;
+    return area.positionMarker(label, offsets) ?? label;
   };
 
   const viewBox = getViewBox(viewport);
@@ -117,7 +117,7 @@ export const buildCountryLabels = (
     isPointInBox(point, viewBox),
   )) {
     const label =
-      viewport.zoom >= MIN_SINGLE_COUNTRY_ZOOM && placeCountry(site);
+      viewport.zoom >= MIN_SINGLE_COUNTRY_ZOOM && positionCountryLabel(site);
     if (label) {
       labels.push(label);
     } else {
@@ -125,6 +125,8 @@ export const buildCountryLabels = (
     }
   }
   return labels.concat(
-    clusterSites(remainingSites, viewport, GROUP_RADIUS_PX).map(placeGroup),
+    clusterSites(remainingSites, viewport, GROUP_RADIUS_PX).map(
+      positionGroupLabel,
+    ),
   );
 };

@@ -33,7 +33,7 @@ export const createOccupiedArea = (
   const isOnScreen = ({ minX, minY, maxX, maxY }: Box): boolean =>
     minX >= 0 && minY >= 0 && maxX <= viewport.width && maxY <= viewport.height;
 
-  const isFree = (box: Box): boolean => {
+  const isUnoccupied = (box: Box): boolean => {
     const lastRow = getRowIndex(box.maxY);
     for (let row = getRowIndex(box.minY); row <= lastRow; row++) {
       if (boxesByRow[row]?.some(other => intersectsBox(box, other))) {
@@ -48,7 +48,7 @@ export const createOccupiedArea = (
     for (const offset of offsets) {
       const center = { x: origin.x + offset.x, y: origin.y + offset.y };
       const box = createBox(center, size.width, size.height);
-      if (isOnScreen(box) && isFree(box)) {
+      if (isOnScreen(box) && isUnoccupied(box)) {
         addBox(box);
         return { box, offset };
       }
@@ -57,7 +57,7 @@ export const createOccupiedArea = (
   };
 
   /** Returns `marker` at the first of `offsets` at which it is free, or null. */
-  const placeMarker = (
+  const positionMarker = (
     marker: MapMarker,
     offsets: readonly Point[],
   ): MapMarker | null => {
@@ -85,5 +85,5 @@ export const createOccupiedArea = (
       createBox(toScreenPoint(marker, viewport), marker.width, marker.height),
     ),
   );
-  return { reserveBox, placeMarker };
+  return { reserveBox, positionMarker };
 };

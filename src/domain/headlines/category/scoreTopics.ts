@@ -59,7 +59,7 @@ const sumWeights = (evidence: readonly Evidence[]): Scores => {
   return totals;
 };
 
-const weighCountry = (countryCode: string | null): number => {
+const getCountryWeight = (countryCode: string | null): number => {
   if (MAJOR_WAR_COUNTRIES.has(countryCode)) {
     return WEIGHTS.moderate;
   }
@@ -69,7 +69,7 @@ const weighCountry = (countryCode: string | null): number => {
     : 0;
 };
 
-/** A "Russian tourist" says nothing about a war. */
+/** A "Russian tourist" is no evidence of a conflict. */
 const listCountryCodes = (mentions: readonly Mention[]): (string | null)[] =>
   mentions
     .filter(
@@ -80,13 +80,13 @@ const listCountryCodes = (mentions: readonly Mention[]): (string | null)[] =>
     .filter((code, index, codes) => codes.indexOf(code) === index);
 
 /** A country at war supports other evidence. Only some pairs are evidence by themselves. */
-const weighCountries = (
+const computeCountryWeight = (
   mentions: readonly Mention[],
   hasOtherEvidence: boolean,
 ): number => {
   const codes = listCountryCodes(mentions);
   if (hasOtherEvidence) {
-    return codes.reduce((sum, code) => sum + weighCountry(code), 0);
+    return codes.reduce((sum, code) => sum + getCountryWeight(code), 0);
   }
   return WAR_NEWS_PAIRS.some(pair => pair.every(code => codes.includes(code)))
     ? WEIGHTS.moderate + WEIGHTS.weak
@@ -105,7 +105,7 @@ export const scoreTopics = (
   const countryWeight =
     scores.conflict < 0
       ? 0
-      : weighCountries(mentions, scores.conflict + casualtyWeight > 0);
+      : computeCountryWeight(mentions, scores.conflict + casualtyWeight > 0);
   // With one weak term and no country at war, deaths are a crime: "three shot and killed".
   if (countryWeight > 0 || scores.conflict > WEIGHTS.weak) {
     scores.conflict += countryWeight + casualtyWeight;

@@ -20,7 +20,7 @@ const isHost = ({ end }: Mention, { words }: ParsedText): boolean =>
   HOST_WORDS.has(words[end]);
 
 /** "Peru deploys army" and "Poland sends troops to Belarus border". */
-const movesAtHome = (
+const isDomesticMovement = (
   subject: Mention,
   { assetType, kind }: Movement,
   { words, mentions }: ParsedText,
@@ -53,17 +53,20 @@ export const inferDestination = (
   );
   if (subject) {
     // "Italy sends troops after Milan riots".
-    const scene = headlineMentions.find(
+    const locativeMention = headlineMentions.find(
       mention =>
         mention.start > 0 &&
         mention.location.precision !== 'country' &&
         isSameCountry(subject, mention) &&
         isLocative(mention),
     );
-    if (scene && GROUND_ASSETS.has(movement.assetType)) {
-      return scene.location;
+    if (locativeMention && GROUND_ASSETS.has(movement.assetType)) {
+      return locativeMention.location;
     }
-    if (isHost(subject, clause) || movesAtHome(subject, movement, clause)) {
+    if (
+      isHost(subject, clause) ||
+      isDomesticMovement(subject, movement, clause)
+    ) {
       return chooseLocation([subject], clause.words);
     }
   }

@@ -17,7 +17,7 @@ export type Status =
   | 'cumulative'
   | 'discussed';
 
-/** One thing that a headline says. */
+/** One assertion of a headline. */
 export interface Fact {
   type: EventType | Scale | 'incident' | 'topic';
   /** The number of people, or the magnitude. 0 if the headline gives none. */

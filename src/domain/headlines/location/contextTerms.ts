@@ -73,7 +73,7 @@ export const FOLLOWING_TERMS = {
     say+, said, warn+, condemn+, urge+, call+, vow+, slams, hails, denies, claims, sanctions
     pledges, offers, backs, welcomes, rejects, demands, tells, announces, seeks, summons, intelligence, request, to, withdraws
   `,
-  /** The name is the scene or the victim: "Kharkiv hit", "Kenya floods", "Poland intercepts". */
+  /** The name is the event's location or its victim: "Kharkiv hit", "Kenya floods", "Poland intercepts". */
   scene: `
     hit, struck, attacked, targeted, bombed, shelled, rocked, hacked, under, braces, reels, mourns
     suffers, faces, reports, confirms, declares, intercepts, downs, shoots, scrambles, evacuates
@@ -100,7 +100,7 @@ export const NAME_PREFIXES = createWordSet(
   'hurricane typhoon cyclone uss hms carrier',
 );
 
-/** Capitals that stand for a government, unless the context makes them the scene. */
+/** Capitals that stand for a government, unless the context marks them as the event's location. */
 export const METONYMS = createWordSet(`
   Ankara Beijing Islamabad Kyiv Manila Moscow Pyongyang Seoul Taipei Tehran
   Tokyo Washington

@@ -6,7 +6,7 @@ import { PHRASE_BOUNDARIES } from './contextTerms';
 import type { Mention } from './findMentions';
 import { isForeignAttacker } from './scoreMention';
 
-/** "Russian drone" and "Iranian hackers" say nothing about where the victim is. */
+/** "Russian drone" and "Iranian hackers" do not locate the victim. */
 const isAttribution = (mention: Mention, category: EventCategory): boolean => {
   const { kind, preceding, following } = mention;
   if (category === 'cyber') {
@@ -33,7 +33,7 @@ const isSite = ({ kind, preceding }: Mention): boolean =>
   preceding === 'site' && kind !== 'ambiguous' && kind !== 'actor';
 
 /** A brand modifies the next word: "a flaw in Aruba switches", but "a hospital in Aruba was hacked". */
-const mayBeBrand = (
+const isPossibleBrandName = (
   { kind, end, following }: Mention,
   words: readonly string[],
 ): boolean =>
@@ -44,7 +44,7 @@ const mayBeBrand = (
 
 /**
  * A summary is trusted only if it names one country besides the title's
- * `attributions`, and says that something is in or near it.
+ * `attributions`, and a `site` word such as "in" or "near" precedes it.
  */
 const locateSummary = (
   summary: string,
@@ -62,7 +62,7 @@ const locateSummary = (
     mentions.some(
       mention =>
         isSite(mention) &&
-        !(category === 'cyber' && mayBeBrand(mention, lead.words)),
+        !(category === 'cyber' && isPossibleBrandName(mention, lead.words)),
     ) &&
     mentions.every(
       ({ location }) =>

@@ -17,7 +17,7 @@ import { findToponyms, matchToponyms, type ToponymKind } from './gazetteer';
 
 export type ReferentKind = 'country' | 'demonym' | 'actor' | ToponymKind;
 
-/** One thing that a name can refer to. */
+/** One candidate resolution of a name. */
 export interface Referent {
   kind: ReferentKind;
   location: ResolvedLocation;

@@ -11,17 +11,17 @@ const SIBILANT_PATTERN = /(?:s|x|z|ch|sh)$/;
 const endsInConsonantY = (word: string): boolean =>
   word.endsWith('y') && !'aeiou'.includes(word[word.length - 2]);
 
-const pluralize = (word: string): string => {
+const pluralizeWord = (word: string): string => {
   if (endsInConsonantY(word)) {
     return `${word.slice(0, -1)}ies`;
   }
   return SIBILANT_PATTERN.test(word.slice(-2)) ? `${word}es` : `${word}s`;
 };
 
-const conjugate = (verb: string): string[] => {
+const conjugateVerb = (verb: string): string[] => {
   const stem = verb.endsWith('e') ? verb.slice(0, -1) : verb;
   const pastStem = endsInConsonantY(verb) ? `${verb.slice(0, -1)}i` : stem;
-  return [verb, pluralize(verb), `${pastStem}ed`, `${stem}ing`];
+  return [verb, pluralizeWord(verb), `${pastStem}ed`, `${stem}ing`];
 };
 
 /** Returns the forms of one word of a term. */
@@ -30,11 +30,11 @@ export const expandWord = (pattern: string): string[] => {
     return pattern.split('/').flatMap(expandWord);
   }
   if (pattern.endsWith('*')) {
-    return conjugate(pattern.slice(0, -1));
+    return conjugateVerb(pattern.slice(0, -1));
   }
   if (pattern.endsWith('+')) {
     const singular = pattern.slice(0, -1);
-    return [singular, pluralize(singular)];
+    return [singular, pluralizeWord(singular)];
   }
   return [pattern];
 };

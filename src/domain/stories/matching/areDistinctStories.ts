@@ -8,7 +8,7 @@ import { shareRareEventType, type ReportProfile } from './reportProfile';
 
 const MIN_DAILY_INTERVAL_MS = 18 * HOUR_MS;
 
-const namesOwnCity = (
+const hasUnsharedCity = (
   { event }: ReportProfile,
   other: ReportProfile,
 ): boolean =>
@@ -22,7 +22,7 @@ const areLocalAndNationalUnrest = (
   second: ReportProfile,
 ): boolean =>
   first.event.category === 'unrest' &&
-  (namesOwnCity(first, second) || namesOwnCity(second, first));
+  (hasUnsharedCity(first, second) || hasUnsharedCity(second, first));
 
 /** Countries and parties identify no story, and a generic term or a toponym only an incident. */
 const shareSubject = (first: ReportProfile, second: ReportProfile): boolean => {
@@ -38,8 +38,10 @@ const shareSubject = (first: ReportProfile, second: ReportProfile): boolean => {
   );
 };
 
-const hasOwnNumber = (report: ReportProfile, other: ReportProfile): boolean =>
-  report.numbers.some(number => !other.numbers.includes(number));
+const hasUnsharedNumber = (
+  report: ReportProfile,
+  other: ReportProfile,
+): boolean => report.numbers.some(number => !other.numbers.includes(number));
 
 const isFromNextDay = (earlier: ReportProfile, later: ReportProfile): boolean =>
   later.event.publishedAt - earlier.event.publishedAt >= MIN_DAILY_INTERVAL_MS;
@@ -65,8 +67,8 @@ const areSeriesInstallments = (
   later.event.category === 'conflict' &&
   later.event.sourceDomain === earlier.event.sourceDomain &&
   isFromNextDay(earlier, later) &&
-  hasOwnNumber(earlier, later) &&
-  hasOwnNumber(later, earlier);
+  hasUnsharedNumber(earlier, later) &&
+  hasUnsharedNumber(later, earlier);
 
 const areDifferentDisasters = (
   first: ReportProfile,
@@ -77,7 +79,7 @@ const areDifferentDisasters = (
   !first.disasterKinds.some(kind => second.disasterKinds.includes(kind));
 
 /** True if `report` has capitalized names, and `other` has neither one of them nor its first term. */
-const hasOwnNames = (
+const hasOnlyUnsharedNames = (
   { event, titleTerms }: ReportProfile,
   other: ReportProfile,
 ): boolean => {
@@ -92,13 +94,13 @@ const hasOwnNames = (
 };
 
 /** Cyber reports repeat one formula for every vendor: "Acme patches Gateway zero-day". */
-const nameDifferentProducts = (
+const haveDifferentProductNames = (
   first: ReportProfile,
   second: ReportProfile,
 ): boolean =>
   first.event.category === 'cyber' &&
-  hasOwnNames(first, second) &&
-  hasOwnNames(second, first);
+  hasOnlyUnsharedNames(first, second) &&
+  hasOnlyUnsharedNames(second, first);
 
 /** True if two titles show different stories, however similar their words. */
 export const areDistinctStories = (
@@ -109,4 +111,4 @@ export const areDistinctStories = (
   areDailyStrikes(earlier, later) ||
   areSeriesInstallments(earlier, later) ||
   areDifferentDisasters(earlier, later) ||
-  nameDifferentProducts(earlier, later);
+  haveDifferentProductNames(earlier, later);

@@ -24,7 +24,7 @@ export const createEventIndex = () => {
       }
     },
 
-    /** Returns the likeliest indexed event that is acceptable and tells the story of `event`. */
+    /** Returns the most similar indexed event that matches `event` and satisfies `isAcceptable`. */
     findMatch: (
       event: WorldEvent,
       isAcceptable: (match: WorldEvent) => boolean,

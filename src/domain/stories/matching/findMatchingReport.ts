@@ -63,7 +63,7 @@ const findSimilarTitles = (
 const isMatch = (earlier: ReportProfile, later: ReportProfile): boolean =>
   !areDistinctStories(earlier, later) && scoreMatch(earlier, later) > 0;
 
-/** Returns the most similar of the earlier `candidates` that is acceptable and tells the story of `event`. */
+/** Returns the most similar of the earlier `candidates` that matches `event` and satisfies `isAcceptable`. */
 export const findMatchingReport = (
   event: WorldEvent,
   candidates: readonly WorldEvent[],

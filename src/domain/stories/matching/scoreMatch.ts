@@ -91,7 +91,7 @@ const sharePublisher: Feature = (earlier, later) =>
 const haveDifferentCountries: Feature = (earlier, later) =>
   earlier.event.countryCode !== later.event.countryCode;
 
-const namesOwnCountry = (
+const hasUnsharedCountry = (
   report: ReportProfile,
   other: ReportProfile,
 ): boolean =>
@@ -99,8 +99,8 @@ const namesOwnCountry = (
     countryCode => !hasTerm(other.textTerms, countryCode),
   );
 
-const nameDifferentCountries: Feature = (earlier, later) =>
-  namesOwnCountry(earlier, later) && namesOwnCountry(later, earlier);
+const haveDifferentCountryTerms: Feature = (earlier, later) =>
+  hasUnsharedCountry(earlier, later) && hasUnsharedCountry(later, earlier);
 
 /** Without summaries, `compareTexts` only counts the titles again. */
 const lackSummaries: Feature = (earlier, later) =>
@@ -142,7 +142,7 @@ const WEIGHTED_FEATURES: readonly {
   { compute: areUnrestReports, weight: -0.8 },
   { compute: hasFallingDeathCount, weight: -1 },
   { compute: haveDifferentCountries, weight: -1 },
-  { compute: nameDifferentCountries, weight: -1.5 },
+  { compute: haveDifferentCountryTerms, weight: -1.5 },
   { compute: reportsConsequence, weight: -2 },
   { compute: countDaysApart, weight: -2.1 },
   { compute: includeCommentary, weight: -3 },

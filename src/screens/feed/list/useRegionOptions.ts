@@ -30,7 +30,7 @@ export const useRegionOptions = (
   const watchlist = useAppSelector(selectWatchlist);
   const text = foldText(searchText.trim());
 
-  const listOwnCountryIds = () => {
+  const listDefaultCountryIds = () => {
     const countryCode = getRegionCountryCode(selectedRegionId);
     const selectedIds = countryCode ? [toCountryRegionId(countryCode)] : [];
     return Array.from(new Set([...selectedIds, ...toCountryIds(watchlist)]));
@@ -43,7 +43,7 @@ export const useRegionOptions = (
     generalIds: GENERAL_IDS.filter(hasMatchingLabel),
     countryIds:
       text === ''
-        ? listOwnCountryIds()
+        ? listDefaultCountryIds()
         : toCountryIds(findLocations(text, language)).slice(
             0,
             MAX_FOUND_COUNTRY_COUNT,

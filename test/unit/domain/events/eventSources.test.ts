@@ -18,7 +18,7 @@ const deliverFrom = (...sourceIds) =>
     undefined,
   );
 
-describe('removing an own feed', () => {
+describe('removing a custom feed', () => {
   it('removes the article and the deployment that only it delivered', () => {
     expect(removeSourceEvents(deliverFrom('own'), 'own')).toMatchObject({
       items: [],

@@ -77,7 +77,7 @@ it('keeps the stored id of a renumbered earthquake', () => {
   ]);
 });
 
-it('merges two stored earthquakes that turn out to be one', () => {
+it('merges two stored earthquakes whose ids become aliases', () => {
   const [first, second] = [buildHazardRecord(), buildHazardRecord()];
   const { cache } = ingestDay([first, second]);
 

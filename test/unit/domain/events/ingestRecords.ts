@@ -3,7 +3,7 @@ import { EMPTY_EVENT_CACHE } from '../../../../src/domain/events/eventCache';
 import { ingestNews } from '../../../../src/domain/events/ingestNews';
 import { buildNewsRecord, NOW } from '../../../builders';
 
-/** `id` is that of a built-in source, or else stands for an own feed. */
+/** `id` is that of a built-in source, or else stands for a custom feed. */
 export const ingestRecords = (
   records,
   {

@@ -7,7 +7,7 @@ it('measures 344 km from London to Paris', () => {
   expect(Math.round(computeDistanceKm(london, paris))).toBe(344);
 });
 
-it('takes the short way across the antimeridian', () => {
+it('measures the shorter arc across the antimeridian', () => {
   const west = { lat: 0, lon: 179.5 };
   const east = { lat: 0, lon: -179.5 };
 

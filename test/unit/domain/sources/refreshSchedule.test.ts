@@ -14,7 +14,7 @@ import type { SourceFailure } from '../../../../src/types/sourceStatus.types';
 import { DAY_MS, MINUTE_MS } from '../../../../src/utils/time';
 import { NOW } from '../../../builders';
 
-const GONE: SourceFailure = { code: 'httpStatus', httpStatus: 410 };
+const HTTP_410_FAILURE: SourceFailure = { code: 'httpStatus', httpStatus: 410 };
 const RATE_LIMITED: SourceFailure = { code: 'rateLimited', httpStatus: 429 };
 
 const isForegroundRefreshDue: typeof isBackgroundRefreshDue = (
@@ -45,26 +45,33 @@ const listRequestMinutes = (
 };
 
 it('retries an hourly feed twice, and then hourly', () => {
-  const minutes = listRequestMinutes('dvb', isForegroundRefreshDue, GONE);
+  const minutes = listRequestMinutes(
+    'dvb',
+    isForegroundRefreshDue,
+    HTTP_410_FAILURE,
+  );
 
   expect(minutes.slice(0, 5)).toEqual([0, 1, 6, 66, 126]);
 });
 
-describe.each([GONE, RATE_LIMITED])('status $httpStatus', failure => {
-  it.each(['dw', 'dvb', 'gdelt', 'portwatch', 'us-advisories'])(
-    'adds at most two requests a day for %s',
-    sourceId => {
-      const healthyCount = listRequestMinutes(
-        sourceId,
-        isForegroundRefreshDue,
-      ).length;
+describe.each([HTTP_410_FAILURE, RATE_LIMITED])(
+  'status $httpStatus',
+  failure => {
+    it.each(['dw', 'dvb', 'gdelt', 'portwatch', 'us-advisories'])(
+      'adds at most two requests a day for %s',
+      sourceId => {
+        const healthyCount = listRequestMinutes(
+          sourceId,
+          isForegroundRefreshDue,
+        ).length;
 
-      expect(
-        listRequestMinutes(sourceId, isForegroundRefreshDue, failure).length,
-      ).toBeLessThanOrEqual(healthyCount + 2);
-    },
-  );
-});
+        expect(
+          listRequestMinutes(sourceId, isForegroundRefreshDue, failure).length,
+        ).toBeLessThanOrEqual(healthyCount + 2);
+      },
+    );
+  },
+);
 
 it.each([
   ['dw', 48],
@@ -91,7 +98,11 @@ it('observes a strict interval on a manual refresh', () => {
 });
 
 it('ignores a strict interval on a manual refresh after an error', () => {
-  const minutes = listRequestMinutes('us-advisories', isManualRefreshDue, GONE);
+  const minutes = listRequestMinutes(
+    'us-advisories',
+    isManualRefreshDue,
+    HTTP_410_FAILURE,
+  );
 
   expect(minutes.slice(0, 3)).toEqual([0, 1, 2]);
 });

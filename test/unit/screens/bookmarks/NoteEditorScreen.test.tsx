@@ -43,7 +43,7 @@ it('keeps a paste of 2,001 characters whole, and refuses to save it', async () =
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
-it('leaves without a question when nothing has changed', async () => {
+it('closes without a confirmation dialog when nothing has changed', async () => {
   await pressButton('Back');
 
   expect(screen.getByRole('heading', { name: 'Details' })).toBeVisible();

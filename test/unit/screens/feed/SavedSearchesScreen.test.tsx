@@ -98,7 +98,7 @@ describe('without saved searches', () => {
 });
 
 describe('with two saved searches', () => {
-  const renameQuakes = async (name: string) => {
+  const renameSearch = async (name: string) => {
     await pressButton('Edit searches');
     await pressButton('Rename Quakes');
     await submitSearchName(name);
@@ -115,20 +115,20 @@ describe('with two saved searches', () => {
   });
 
   it('renames a search without the gesture', async () => {
-    await renameQuakes('Tremors');
+    await renameSearch('Tremors');
 
     expect(screen.getByText('Tremors')).toBeVisible();
     expect(screen.queryByText('Quakes')).toBeNull();
   });
 
   it('lets a search change the case of its own name', async () => {
-    await renameQuakes('QUAKES');
+    await renameSearch('QUAKES');
 
     expect(screen.getByText('QUAKES')).toBeVisible();
   });
 
   it('rejects renaming a search to the name of another', async () => {
-    await renameQuakes(' shipping ');
+    await renameSearch(' shipping ');
 
     expect(
       screen.getByText('A saved search with this name exists'),
@@ -136,7 +136,7 @@ describe('with two saved searches', () => {
   });
 
   it('repeats the duplicate-name message on a second attempt', async () => {
-    await renameQuakes('Shipping');
+    await renameSearch('Shipping');
     await advanceTime(10_000);
 
     await pressButton('Save');

@@ -74,7 +74,7 @@ it('offers a correction for a typing error', async () => {
   ).toBeOnTheScreen();
 });
 
-it('says what to try when nothing matches', async () => {
+it('shows a hint when nothing matches', async () => {
   await searchFor('Qwxzy');
 
   expect(screen.getByText(/try the nearest city/)).toBeOnTheScreen();

@@ -46,7 +46,7 @@ it('names the cities of new stories, the serious ones first', async () => {
   expect(screen.getByText('2 new stories · Tyre, Sidon')).toBeOnTheScreen();
 });
 
-it('tells a city of a serious story that names only its country', async () => {
+it('marks the row of a city for a serious story that names only its country', async () => {
   await renderOverview({
     events: [buildEvent({ ...IN_LEBANON_ONLY, severity: 4 })],
     watchlist: [buildWatchedLocation(BEIRUT)],

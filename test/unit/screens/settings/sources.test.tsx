@@ -73,7 +73,7 @@ it('lists a source that needs attention first', async () => {
   expect(firstRow).toHaveTextContent(/TWZ.*Service error.*No answer yet/);
 });
 
-it('describes a timeout in plain words', async () => {
+it('describes a timeout with its duration', async () => {
   await openSourcesWith(createFakeEventSource('dw', { delayMs: Infinity }));
   expect(getRow('DW')).toHaveTextContent(/Checking…/);
 

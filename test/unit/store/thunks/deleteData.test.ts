@@ -47,12 +47,12 @@ describe('clearCache', () => {
   });
 
   it('resets the last success and the cursor of a rate-limited source', async () => {
-    const reply = { status: 200, cursor: { etag: 'v1' } };
+    const response = { status: 200, cursor: { etag: 'v1' } };
     const { dispatch, getState } = await startWithSources(
-      createFakeEventSource('dw', reply),
+      createFakeEventSource('dw', response),
     );
     await dispatch(refreshAllSources());
-    reply.status = 429;
+    response.status = 429;
     await dispatch(refreshAllSources());
 
     await dispatch(clearCache());

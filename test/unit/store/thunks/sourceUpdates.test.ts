@@ -12,7 +12,7 @@ import {
 } from '../../../builders';
 import { startWithSources } from './startWithSources';
 
-describe('when only a hazard source answers 8 days after the last news', () => {
+describe('when only a hazard source responds 8 days after the last news', () => {
   const refreshBeforeAndAfter = async () => {
     const newsResponse = { records: [buildNewsRecord()], status: 200 };
     const hazardResponse = { hazards: [buildHazardRecord()] };

@@ -7,8 +7,8 @@ import { NOW } from '../../../builders';
 import { createTestDependencies } from '../../../createTestDependencies';
 import { startStore } from '../../../startStore';
 
-const startWithSource = async (sourceId = 'dw', reply = {}) => {
-  const source = createFakeEventSource(sourceId, reply);
+const startWithSource = async (sourceId = 'dw', response = {}) => {
+  const source = createFakeEventSource(sourceId, response);
   const fetchEvents = jest.spyOn(source, 'fetchEvents');
   const dependencies = createTestDependencies({ sources: [source] });
   const { dispatch, getState } = await startStore(dependencies);

@@ -4,7 +4,7 @@ import { canJoinStory } from '../storyLimits';
 import { createEventIndex } from './createEventIndex';
 
 /** Holds the stories of the events added so far, which must be added oldest first. */
-export const createStoryIndex = () => {
+export const createStoryMatchIndex = () => {
   const eventIndex = createEventIndex();
   const eventsByStoryId = new Map<string, WorldEvent[]>();
 

@@ -1,10 +1,10 @@
-import { readFileSync } from 'node:fs';
 import { decodeEntities } from '../src/api/feeds/markup';
 import { EMPTY_EVENT_CACHE } from '../src/domain/events/eventCache';
 import { ingestNews } from '../src/domain/events/ingestNews';
 import { analyzeHeadline } from '../src/domain/headlines/analyzeHeadline';
 import type { IngestContext } from '../src/types/ingest.types';
 import type { NewsRecord } from '../src/types/source.types';
+import { readJsonLines } from './readJsonLines';
 
 interface InputRow {
   id: string;
@@ -18,13 +18,6 @@ const SOURCE: IngestContext['source'] = {
   id: 'headlines',
   suppliesBreaking: true,
 };
-
-const readRows = (path: string): InputRow[] =>
-  readFileSync(path, 'utf8')
-    .split('\n')
-    .map(line => line.trim())
-    .filter(line => line !== '')
-    .map(line => JSON.parse(line));
 
 /** Ingests each record at its own time. A later record can regroup earlier ones, so the last stored id counts. */
 const findStoryIds = (
@@ -90,7 +83,7 @@ const analyzeRows = (rows: InputRow[]): void => {
 
 const [inputPath] = process.argv.slice(2);
 if (inputPath) {
-  analyzeRows(readRows(inputPath));
+  analyzeRows(readJsonLines(inputPath));
 } else {
   console.error('Usage: npm run -s headlines:analyze -- FILE.jsonl');
   process.exitCode = 2;

@@ -39,7 +39,7 @@ const SERIOUS_EVENTS_SEARCH = {
 
 const toRecord = (row: InputRow): RowRecord => ({
   rowId: row.id,
-  url: row.url,
+  url: Object.assign(new URL(row.url), { hostname: row.domain }).href,
   title: cleanText(decodeEntities(row.title)),
   summary: decodeEntities(row.summary ?? ''),
   publishedAt: Date.parse(row.publishedAt),
@@ -93,7 +93,7 @@ export const replayRows = async (rows: InputRow[]) => {
       const record = toRecord(row);
       response.records = [
         record,
-        ...response.records.filter(({ url }) => url !== row.url),
+        ...response.records.filter(({ url }) => url !== record.url),
       ];
       deliveredRecords.unshift(record);
     }

@@ -1,4 +1,5 @@
-import { readJson, writeAsset } from './files';
+import { readCsv, readJson, writeAsset } from './files';
+import { TRANSLATED_LANGUAGES } from './searchColumns';
 
 interface SourceCountry {
   cca2: string;
@@ -17,7 +18,6 @@ interface CountryOverrides {
   demonyms: Partial<Record<string, string[]>>;
 }
 
-const TRANSLATED_LANGUAGES = ['es', 'fr', 'de', 'zh'];
 const LICENSE =
   'Derived from mledoze/countries, ODbL 1.0. Translated names are from Unicode CLDR.';
 
@@ -33,6 +33,15 @@ const overrides = readJson<CountryOverrides>('data/countryOverrides.json');
 const translateName = (countryCode: string, language: string) =>
   overrides.names[countryCode]?.[language] ??
   new Intl.DisplayNames(language, { type: 'region' }).of(countryCode);
+
+const spellingRows = readCsv('data/countrySpellings.csv');
+
+/** The first two columns are the country code and English. */
+const listTranslatedAliases = (countryCode: string): string[] =>
+  spellingRows
+    .filter(([code]) => code === countryCode)
+    .flatMap(row => row.slice(2).join(';').split(';'))
+    .filter(Boolean);
 
 const buildCountry = ({
   cca2,
@@ -53,6 +62,7 @@ const buildCountry = ({
     lon,
     names: { en: name.common, ...Object.fromEntries(translations) },
     aliases: overrides.aliases[cca2] ?? [],
+    translatedAliases: listTranslatedAliases(cca2),
     demonyms: overrides.demonyms[cca2] ?? [demonyms.eng.m].filter(Boolean),
     neighborCodes: borders.map(alpha3 => codesByAlpha3.get(alpha3)),
   };

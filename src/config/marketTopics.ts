@@ -11,6 +11,8 @@ export interface CommodityTopic {
   routeNames: string[];
   /** Omits large economies such as the US and China, whose news is mostly unrelated. */
   producerCodes: string[];
+  /** For a metal, an incident in a producing country counts only at a mine, port or other facility. */
+  requiresFacility?: boolean;
 }
 
 interface ChokepointTopic {
@@ -65,6 +67,7 @@ const PLATINUM_GROUP: CommodityTopic = {
   terms: ['platinum', 'palladium'],
   routeNames: [],
   producerCodes: ['ZA', 'RU', 'ZW'],
+  requiresFacility: true,
 };
 
 // prettier-ignore
@@ -80,10 +83,10 @@ export const COMMODITY_TOPICS: Partial<Record<InstrumentId, CommodityTopic>> = {
     terms: ['gold', 'bullion'],
     unrelatedTerms: ['gold medal', 'gold coast', 'wins gold', 'win gold', 'olympic gold', 'gold standard'],
     routeNames: [],
-    producerCodes: ['RU', 'GH', 'ML', 'BF', 'UZ', 'PE'],
+    producerCodes: ['RU', 'GH', 'ML', 'BF', 'UZ', 'PE'], requiresFacility: true,
   },
-  silver: { terms: ['silver mine', 'silver price', 'silver export'], routeNames: [], producerCodes: ['MX', 'PE', 'BO', 'CL'] },
-  copper: { terms: ['copper'], routeNames: [], producerCodes: ['CL', 'PE', 'CD', 'ZM'] },
+  silver: { terms: ['silver mine', 'silver price', 'silver export'], routeNames: [], producerCodes: ['MX', 'PE', 'BO', 'CL'], requiresFacility: true },
+  copper: { terms: ['copper'], routeNames: [], producerCodes: ['CL', 'PE', 'CD', 'ZM'], requiresFacility: true },
   platinum: PLATINUM_GROUP,
   palladium: PLATINUM_GROUP,
   wheat: GRAIN,

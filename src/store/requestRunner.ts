@@ -54,6 +54,9 @@ export const createRequestRunner = () => {
         return enqueueRequest(
           policy,
           transfer => {
+            if (controller.signal.aborted) {
+              return cancellation.promise;
+            }
             isSent = true;
             return send(transfer);
           },

@@ -1,11 +1,16 @@
 import type { NewsRecord } from '../../types/source.types';
-import { truncateText } from '../../utils/text';
+import { truncateText, foldText } from '../../utils/text';
 import { cleanSummary } from './feedText';
 import { resolveLink } from './resolveLink';
 
 const MAX_DERIVED_TITLE_LENGTH = 200;
 
 const ENGLISH_PATTERN = /^eng(lish)?\b/i;
+// prettier-ignore
+const SUBTAGS_BY_LANGUAGE_NAME = new Map(Object.entries({
+  french: 'fr', francais: 'fr', spanish: 'es', espanol: 'es', german: 'de', deutsch: 'de', chinese: 'zh',
+  arabic: 'ar', dutch: 'nl', italian: 'it', italiano: 'it', portuguese: 'pt', portugues: 'pt', russian: 'ru',
+}));
 // `und`, `mul` and `zxx` name no language.
 const PRIMARY_SUBTAG_PATTERN = /^(?!und|mul|zxx)[a-z]{2,3}(?=$|[-_,; ])/i;
 
@@ -37,7 +42,8 @@ interface ItemFields {
 const readPrimarySubtag = (languageTag: string): string | undefined =>
   ENGLISH_PATTERN.test(languageTag)
     ? 'en'
-    : PRIMARY_SUBTAG_PATTERN.exec(languageTag)?.[0].toLowerCase();
+    : (SUBTAGS_BY_LANGUAGE_NAME.get(foldText(languageTag)) ??
+      PRIMARY_SUBTAG_PATTERN.exec(languageTag)?.[0].toLowerCase());
 
 /** An item without a title, such as a microblog post, is titled from its description. */
 export const createNewsRecord = (fields: ItemFields): NewsRecord => {

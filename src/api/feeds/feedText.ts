@@ -5,7 +5,8 @@ import { convertHtmlToText, decodeEntities, removeTags } from './markup';
 const CDATA_MARKER_PATTERN = /<!\[CDATA\[|\]\]>/g;
 const HIDDEN_MARKUP_PATTERN = /<!--[^]*?-->|<(script|style)\b[^]*?<\/\1>/gi;
 const TAG_PATTERN = /<\/?([a-z][\w:-]*)(?:\s[^<>]*|\/)?>/gi;
-const UNAMBIGUOUS_TAG_PATTERN = /^<\/|\/>$|=|^<(?:[abipu]|br|em|strong|span)>/i;
+const UNAMBIGUOUS_TAG_PATTERN =
+  /^<\/|\/>$|=|^<(?:[abipu]|w?br|h[1-6r]|em|strong|span|div)>/i;
 // Publishers escape punctuation twice by mistake, as in `&amp;#8217;`. An angle
 // bracket that is escaped twice belongs to a headline about markup.
 const DOUBLE_ESCAPED_PATTERN = /&(?![lg]t;)#?\w{2,8};/g;

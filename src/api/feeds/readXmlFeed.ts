@@ -22,6 +22,7 @@ const DATE_FIELDS = [
   'issued',
   'date',
   'created',
+  'available',
   'updated',
   'modified',
 ];
@@ -85,16 +86,25 @@ const readDate = (item: XmlElement): number | null =>
     .find(time => time !== null) ?? null;
 
 /** An RSS link is text, and an Atom link an attribute. */
-const findAlternateLink = (item: XmlElement): string | undefined => {
-  const links = [...(item.link ?? []), ...(item['atom:link'] ?? [])].filter(
-    link => (getAttribute(link, 'rel') ?? 'alternate') === 'alternate',
-  );
+const findAlternateLink = (
+  item: XmlElement,
+  scope: Scope,
+): string | undefined => {
+  const readHref = (link: XmlElement) => {
+    const href = getAttribute(link, 'href');
+    return href && getAttribute(link, 'xml:base')
+      ? resolveLink(href, enterScope(scope, link).baseUrl)
+      : href;
+  };
+  const links = ['link', 'atom:link', 'a10:link']
+    .flatMap(name => item[name] ?? [])
+    .filter(link => (getAttribute(link, 'rel') ?? 'alternate') === 'alternate');
   const webPageLinks = links.filter(link =>
     (getAttribute(link, 'type') ?? 'text/html').includes('html'),
   );
   return [
     ...links.map(getText),
-    ...[...webPageLinks, ...links].map(link => getAttribute(link, 'href')),
+    ...[...webPageLinks, ...links].map(readHref),
   ].find(Boolean);
 };
 
@@ -107,8 +117,8 @@ const findPermalink = (item: XmlElement): string => {
   return isPermalink && parseWebUrl(guid) ? guid : '';
 };
 
-const readLink = (item: XmlElement): string =>
-  findAlternateLink(item) ||
+const readLink = (item: XmlElement, scope: Scope): string =>
+  findAlternateLink(item, scope) ||
   findPermalink(item) ||
   getAttribute(item.enclosure?.[0], 'url') ||
   '';
@@ -118,16 +128,26 @@ const readSections = (item: XmlElement): string[] =>
     .map(label => decodeEntities(getAttribute(label, 'term') ?? getText(label)))
     .filter(label => label !== '');
 
+/** A field can hold only an image or an empty CDATA section. */
+const readFirstDescription = (item: XmlElement): string =>
+  DESCRIPTION_FIELDS.reduce(
+    (text, name) =>
+      text ||
+      (item[name]
+        ? readDescription(readHtml(findChildWithText(item, [name])))
+        : ''),
+    '',
+  );
+
 const readItem = (itemXml: string, feedScope: Scope): FeedItem => {
   const item = parseXmlElement(itemXml);
+  const scope = enterScope(feedScope, item);
   const record = createNewsRecord({
-    ...enterScope(feedScope, item),
-    link: decodeEntities(readLink(item)),
+    ...scope,
+    link: decodeEntities(readLink(item, scope)),
     guid: decodeEntities(readGuid(item)),
     title: readTitle(item),
-    description: readDescription(
-      readHtml(findChildWithText(item, DESCRIPTION_FIELDS)),
-    ),
+    description: readFirstDescription(item),
     publishedAt: readDate(item),
     sections: readSections(item),
   });

@@ -18,6 +18,8 @@ const MARKUP_FIELDS = [
   'summary',
   'content',
   'content:encoded',
+  'author',
+  'dc:creator',
 ];
 
 const parser = new XMLParser({

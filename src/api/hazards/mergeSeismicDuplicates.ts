@@ -10,6 +10,7 @@ export interface SeismicSolution {
 }
 
 const MAX_DISTANCE_KM = 100;
+const MAX_MAGNITUDE_DIFFERENCE = 1;
 const MAX_TIME_OFFSET_MS = 16 * SECOND_MS;
 /** One network can tell apart the earthquakes of a swarm that are seconds apart. */
 const MAX_SAME_NETWORK_TIME_OFFSET_MS = 2 * SECOND_MS;
@@ -18,6 +19,15 @@ const SEARCH_WINDOW_MS = 2 * MINUTE_MS;
 const MAX_CANDIDATE_COUNT = 8;
 
 const listIds = ({ event }: SeismicSolution) => [event.id, ...event.aliasIds];
+
+const haveSimilarMagnitudes = (...solutions: SeismicSolution[]): boolean => {
+  const [first, second] = solutions.map(({ event }) => event.hazard.magnitude);
+  return (
+    first === null ||
+    second === null ||
+    Math.abs(first - second) <= MAX_MAGNITUDE_DIFFERENCE
+  );
+};
 
 const isSameEvent = (a: SeismicSolution, b: SeismicSolution): boolean => {
   const offsetMs = Math.abs(
@@ -35,7 +45,9 @@ const isSameEvent = (a: SeismicSolution, b: SeismicSolution): boolean => {
     b.event.coordinates,
   );
   return (
-    (offsetMs <= maxOffsetMs && distanceKm <= MAX_DISTANCE_KM) ||
+    (offsetMs <= maxOffsetMs &&
+      distanceKm <= MAX_DISTANCE_KM &&
+      haveSimilarMagnitudes(a, b)) ||
     listIds(a).some(id => listIds(b).includes(id))
   );
 };

@@ -13,7 +13,7 @@ const ZONE_OFFSET_HOURS = new Map(Object.entries({
 }));
 
 const TIME_PATTERN =
-  /^(?:at |- )?(\d\d?):?(\d\d)(?::?(\d\d(?:\.\d+)?))? ?([ap]m\b)? ?([^(]*?)(?: ?\(.*\))?$/;
+  /^(?:at |- )?(\d\d?):?(\d\d)(?::?(\d\d(?:\.\d+)?))? ?(?:([ap])\.?m\b\.?)? ?(?:etc\/)?([^(]*?)(?: ?\(.*\))?$/;
 // Go's default format repeats the zone after the offset, as in `+0000 UTC`.
 const OFFSET_PATTERN = /^(?:gmt|utc)? ?([+-])([01]?\d):?([0-5]\d)?(?: \S+)?$/;
 
@@ -40,9 +40,7 @@ export const parseTimeMs = (text: string): number | null => {
   if (offsetMs === null || hour > 23 || minute > 59 || second >= 61) {
     return null;
   }
-  const hourOfDay = meridiem
-    ? (hour % 12) + (meridiem === 'pm' ? 12 : 0)
-    : hour;
+  const hourOfDay = meridiem ? (hour % 12) + (meridiem === 'p' ? 12 : 0) : hour;
   return (
     hourOfDay * HOUR_MS +
     minute * MINUTE_MS +

@@ -3,6 +3,7 @@ import type { Article, IngestContext } from '../../types/ingest.types';
 import type { NewsRecord } from '../../types/source.types';
 import type { Steps } from '../../utils/steps';
 import { HEADLINE_INDEX_LOADERS } from '../headlines/indexLoaders';
+import { getLocationId } from '../locations/locationRefs';
 import { getStoryVocabulary } from '../stories/matching/extractTerms';
 import { createArticle } from './createArticle';
 import { hashText } from './deduplicationKeys';
@@ -20,14 +21,18 @@ interface ListedRecord {
 export const computeListingKey = ({ url, publishedAt }: NewsRecord): string =>
   `${hashText(`${url} ${publishedAt}`)}:`;
 
-const pendingIndexLoaders = [...HEADLINE_INDEX_LOADERS, getStoryVocabulary];
+let areIndexesLoaded = false;
 
 /** Builds each index of the analysis in a step of its own, once after a launch. */
 function* loadIndexes(): Steps<void> {
-  while (pendingIndexLoaders.length > 0) {
-    yield;
-    pendingIndexLoaders.shift()?.();
+  if (areIndexesLoaded) {
+    return;
   }
+  for (const loadIndex of [...HEADLINE_INDEX_LOADERS, getStoryVocabulary]) {
+    yield;
+    loadIndex();
+  }
+  areIndexesLoaded = true;
 }
 
 /**
@@ -41,7 +46,16 @@ export function* analyzeChangedRecords(
 ): Steps<{ articles: Map<string, Article>; unchangedRecords: SeenRecords }> {
   const { now, watchlist = [], seenRecords = {} } = context;
   // A record that was dropped can be kept for a location that is watched later.
-  const watchlistKey = hashText(JSON.stringify(watchlist));
+  const watchlistKey = hashText(
+    watchlist
+      .map(location =>
+        location.kind === 'city'
+          ? `${getLocationId(location)}:${location.radiusKm}`
+          : getLocationId(location),
+      )
+      .sort()
+      .join(),
+  );
   const articles = new Map<string, Article>();
   const unchangedRecords: SeenRecords = {};
   let keptCount = 0;

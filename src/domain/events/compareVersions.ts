@@ -1,10 +1,14 @@
 import type { WorldEvent } from '../../types/event.types';
 import { DAY_MS } from '../../utils/time';
+import { areDailyStrikes } from '../stories/matching/areDistinctStories';
 import {
   computeSimilarity,
   listSharedKinds,
 } from '../stories/matching/extractTerms';
-import { getTitleTerms } from '../stories/matching/reportProfile';
+import {
+  getTitleTerms,
+  getReportProfile,
+} from '../stories/matching/reportProfile';
 import { canJoinStory, haveDistantLocations } from '../stories/storyLimits';
 import { isIncident } from './eventPredicates';
 
@@ -25,13 +29,24 @@ const isRewording = (stored: WorldEvent, event: WorldEvent): boolean =>
   computeSimilarity(getTitleTerms(stored), getTitleTerms(event)) >=
   MIN_REWORDING_SIMILARITY;
 
+const isWithinRewriteDelay = (stored: WorldEvent, event: WorldEvent): boolean =>
+  event.fetchedAt - stored.fetchedAt <= MAX_REWRITE_DELAY_MS;
+
 /** A shared city or generic term identifies the subject only while the article is new. */
-const shareSubjectTerm = (stored: WorldEvent, event: WorldEvent): boolean => {
-  const isNew = event.fetchedAt - stored.fetchedAt <= MAX_REWRITE_DELAY_MS;
-  return listSharedKinds(getTitleTerms(stored), getTitleTerms(event)).some(
-    kind => kind === 'specific' || (isNew && kind !== 'country'),
+const shareSubjectTerm = (stored: WorldEvent, event: WorldEvent): boolean =>
+  listSharedKinds(getTitleTerms(stored), getTitleTerms(event)).some(
+    kind =>
+      kind === 'specific' ||
+      (kind !== 'country' && isWithinRewriteDelay(stored, event)),
   );
-};
+
+/** A correction can change the kind of an incident, and keeps its date and country. */
+const isCorrectedIncident = (stored: WorldEvent, event: WorldEvent): boolean =>
+  isIncident(stored) &&
+  isWithinRewriteDelay(stored, event) &&
+  event.publishedAt === stored.publishedAt &&
+  event.countryCode !== null &&
+  event.countryCode === stored.countryCode;
 
 const haveConflictingAnalyses = (
   first: WorldEvent,
@@ -50,11 +65,16 @@ const haveConflictingAnalyses = (
 const continuesLiveBlogIncident = (
   stored: WorldEvent,
   event: WorldEvent,
-): boolean =>
-  isRewording(stored, event) &&
-  isIncident(stored) === isIncident(event) &&
-  !haveConflictingAnalyses(stored, event) &&
-  canJoinStory({ ...event, publishedAt: event.fetchedAt }, [stored]);
+): boolean => {
+  const redated = { ...event, publishedAt: event.fetchedAt };
+  return (
+    isRewording(stored, event) &&
+    isIncident(stored) === isIncident(event) &&
+    !haveConflictingAnalyses(stored, event) &&
+    !areDailyStrikes(getReportProfile(stored), getReportProfile(redated)) &&
+    canJoinStory(redated, [stored])
+  );
+};
 
 const involvesLiveBlog = (stored: WorldEvent, event: WorldEvent): boolean =>
   isLiveBlog(stored) || isLiveBlog(event);
@@ -77,5 +97,6 @@ export const isRetitledArticle = (
   reportsSameSubject(stored, event) ||
   (!involvesLiveBlog(stored, event) &&
     (isRewording(stored, event) ||
+      isCorrectedIncident(stored, event) ||
       (event.summary !== '' && event.summary === stored.summary) ||
       (event.category === 'breaking' && stored.category === 'breaking')));

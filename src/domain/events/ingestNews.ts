@@ -13,6 +13,7 @@ import {
   computeListingKey,
 } from './analyzeChangedRecords';
 import { applyEventChanges } from './applyEventChanges';
+import { isLiveBlog } from './compareVersions';
 import { createArticleIndex } from './createArticleIndex';
 import { isRetainable } from './eventCache';
 import { mergeArticle } from './mergeArticle';
@@ -72,7 +73,9 @@ function* mergeArticles(
   let { deployments } = cache;
 
   for (const [entryIndex, { fingerprint, article }] of entries.entries()) {
-    const event = mergeArticle(article, mergeContext);
+    const event = isRetainable(cache, article.event.publishedAt, context.now)
+      ? mergeArticle(article, mergeContext)
+      : null;
     seenRecords[fingerprint] = event !== null;
     if (event) {
       keptEventIds.push(event.id);
@@ -114,8 +117,10 @@ export function* ingestNewsInSteps(
       listingKey: computeListingKey(record),
     }),
   );
-  const records = validRecords.filter(({ record }) =>
-    isRetainable(cache, record.publishedAt, now),
+  // An old live blog can be retitled with a new incident.
+  const records = validRecords.filter(
+    ({ record }) =>
+      isRetainable(cache, record.publishedAt, now) || isLiveBlog(record),
   );
   const { articles, unchangedRecords } = yield* analyzeChangedRecords(
     records,

@@ -33,7 +33,21 @@ const areSeparateItems = (
   stored.itemKey !== undefined &&
   event.itemKey !== undefined &&
   stored.itemKey !== event.itemKey &&
+  // A repeated listing of one article differs only in the fragment of its link.
+  (stored.title !== event.title || stored.url === event.url) &&
   (stored.publishedAt !== event.publishedAt || listedTitles.has(stored.title));
+
+const removeFragment = (url: string): string => url.split('#')[0];
+
+/**
+ * One response can list an article under two headlines. Some feeds give every item the same
+ * link, so items with an identical link must also agree in date and location.
+ */
+const isSecondListing = (stored: WorldEvent, event: WorldEvent): boolean =>
+  reportsSameSubject(stored, event) &&
+  (removeFragment(stored.url) !== removeFragment(event.url) ||
+    (stored.publishedAt === event.publishedAt &&
+      stored.locationName === event.locationName));
 
 /** Returns the event at the URL or guid of `event` of which it is a version. */
 const findStoredVersion = (
@@ -51,7 +65,7 @@ const findStoredVersion = (
       return true;
     }
     return listedTitles.has(stored.title)
-      ? reportsSameSubject(stored, event)
+      ? isSecondListing(stored, event)
       : isRetitledArticle(stored, event);
   };
   return (

@@ -6,6 +6,8 @@ export interface Country extends Coordinates {
   names: Record<Language, string>;
   /** Other English names, such as "UK" and "Burma". */
   aliases: string[];
+  /** Other names in the app's other languages, such as "RDC". */
+  translatedAliases: string[];
   demonyms: string[];
   /** The countries that share a land border with this one. */
   neighborCodes: string[];

@@ -55,7 +55,7 @@ const createCommodityRater = (topic: CommodityTopic) => {
     ) {
       return RELEVANCE.route;
     }
-    return isProducerIncident && isSerious(story)
+    return isProducerIncident && !topic.requiresFacility && isSerious(story)
       ? RELEVANCE.producer
       : RELEVANCE.none;
   };

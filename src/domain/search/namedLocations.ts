@@ -29,13 +29,23 @@ export const toNameKey = (name: string): string =>
 
 const getCountryCodesByKey = createLazyGetter(() => {
   const countryCodesByKey = new Map<string, string[]>();
-  COUNTRIES.forEach(({ names, aliases, demonyms }, countryCode) => {
-    const countryCodes = [countryCode];
-    // One toNameKey call for all names is much faster than one for each.
-    toNameKey([...Object.values(names), ...aliases, ...demonyms].join('|'))
-      .split('|')
-      .forEach(key => countryCodesByKey.set(key, countryCodes));
-  });
+  COUNTRIES.forEach(
+    ({ names, aliases, translatedAliases, demonyms }, countryCode) => {
+      const countryCodes = [countryCode];
+      // One toNameKey call for all names is much faster than one for each.
+      toNameKey(
+        [
+          ...Object.values(names),
+          ...aliases,
+          ...translatedAliases,
+          ...demonyms,
+          ...demonyms.map(demonym => `${demonym}s`),
+        ].join('|'),
+      )
+        .split('|')
+        .forEach(key => countryCodesByKey.set(key, countryCodes));
+    },
+  );
   SHARED_COUNTRY_NAMES.forEach(([keys, countryCodes]) =>
     keys.forEach(key => countryCodesByKey.set(key, countryCodes)),
   );

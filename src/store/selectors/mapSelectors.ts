@@ -18,6 +18,7 @@ import type { RootState } from '../store.types';
 import { createAppSelector } from './createAppSelector';
 import { selectLayerEndTime } from './layerStatusSelectors';
 import { selectLocationStories } from './locationSelectors';
+import { selectEnabledSourceIds } from './sourceSelectors';
 import { selectStories } from './storySelectors';
 
 export const selectDefaultLayers = (state: RootState) =>
@@ -36,9 +37,9 @@ const selectProviderFeatures = createAppSelector(
 );
 
 const selectStoryFeatures = createAppSelector(
-  [selectStories, selectDisabledSourceIds],
-  (stories, disabledSourceIds) => {
-    const isEnabled = (id: string) => !disabledSourceIds.includes(id);
+  [selectStories, selectEnabledSourceIds],
+  (stories, enabledSourceIds) => {
+    const isEnabled = (id: string) => enabledSourceIds.has(id);
     const hasEnabledSource = (event: WorldEvent) =>
       event.sourceIds.some(isEnabled);
     return buildStoryFeatures(stories).filter(

@@ -14,7 +14,7 @@ export const CUE_TERMS = {
     mistakenly report*, fake news/report+/video+/claim+
   `,
   refutation: `
-    hoax+, untrue, fabricated, baseless, unfounded, disinformation, fake/false/denied .
+    hoax+, untrue, fabricated, baseless, unfounded, disinformation, fake/false/denied ,/., denied/dismissed/refuted by
     false alarm, not true, fact check*, found alive
   `,
   infinitive: 'to',

@@ -132,6 +132,6 @@ export const SOVEREIGN_STATE_WORDS = createWordSet(`
 
 /** After "Mexico, Texas", these show that the state does not qualify the name. */
 export const LIST_OR_SPEECH_WORDS = createWordSet(`
-  and or says say warns urges sign agree senator governor lawmaker lawmakers
+  or says say warns urges sign agree senator governor lawmaker lawmakers
   congressman confirms denies claims accuses hold discuss trade
 `);

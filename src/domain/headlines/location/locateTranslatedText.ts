@@ -18,10 +18,16 @@ const removeElisions = (text: string): string =>
 
 const getLatinNameIndex = createLazyGetter(() =>
   createPhraseIndex(
-    [...COUNTRIES].flatMap(([countryCode, { names }]) =>
-      [names.en, names.es, names.fr, names.de].map(
-        name => [toPhrase(removeElisions(name)), countryCode] as const,
-      ),
+    [...COUNTRIES].flatMap(
+      ([countryCode, { names, aliases, translatedAliases }]) =>
+        [
+          names.en,
+          names.es,
+          names.fr,
+          names.de,
+          ...aliases,
+          ...translatedAliases,
+        ].map(name => [toPhrase(removeElisions(name)), countryCode] as const),
     ),
   ),
 );

@@ -1,5 +1,6 @@
 import { createLazyGetter } from '../../../utils/createLazyGetter';
-import { indexTermLists, matchPhrase } from '../text/phraseIndex';
+import { findPhrases, indexTermLists } from '../text/phraseIndex';
+import { createWordSet } from '../text/termList';
 import { isCapitalized, isUpperCase, type Tokens } from '../text/tokenize';
 import { LIST_OR_SPEECH_WORDS } from './contextTerms';
 import { findToponyms } from './gazetteer';
@@ -16,19 +17,35 @@ const isState = ({ location, stateCode }: Referent): boolean =>
   location.precision === 'region' &&
   (stateCode !== undefined || location.countryCode === 'GB');
 
-/** "TX" and "Tenn", but not the words "in" and "OR" of a title in capitals. */
-const isProperNoun = (texts: string[], index: number): boolean =>
-  texts[index].length > POSTAL_CODE_LENGTH
-    ? isCapitalized(texts[index])
-    : isUpperCase(texts[index]) && !texts.every(isUpperCase);
+/** These are also words or parts of names, so they are states only at the end of a phrase. */
+const AMBIGUOUS_ABBREVIATIONS = createWordSet(
+  'al ar ca co de del hi id in ma mass me miss mo mont ms mt oh ok on or',
+);
 
-const matchQualifier = (
+/** "TX", "Pa." and "Tenn.", but not "in", "Mass protests", or the words of a title in capitals. */
+const isStateAbbreviation = (
   { texts, words }: Tokens,
-  start: number,
-): Name | undefined => {
-  const match = matchPhrase(getQualifierIndex(), words, start);
-  return match && isProperNoun(texts, start)
-    ? { ...match, value: findToponyms(match.value) }
+  index: number,
+): boolean => {
+  if (texts[index].length === POSTAL_CODE_LENGTH && isUpperCase(texts[index])) {
+    return !texts.every(isUpperCase);
+  }
+  return (
+    isCapitalized(texts[index]) &&
+    (!AMBIGUOUS_ABBREVIATIONS.has(words[index]) ||
+      (words[index + 1] ?? ',') === ',')
+  );
+};
+
+const matchQualifier = (tokens: Tokens, start: number): Name | undefined => {
+  const matches = findPhrases(getQualifierIndex(), tokens.words).filter(
+    match => match.start === start,
+  );
+  return matches.length > 0 && isStateAbbreviation(tokens, start)
+    ? {
+        ...matches[0],
+        value: matches.flatMap(({ value }) => findToponyms(value)),
+      }
     : undefined;
 };
 
@@ -44,6 +61,16 @@ const isEnumeration = (first: Referent, second: Referent): boolean => {
   );
 };
 
+/** "And" continues a list only before another name. */
+const continuesListOrSpeech = (
+  { end }: Name,
+  names: Name[],
+  { words }: Tokens,
+): boolean =>
+  words[end] === 'and'
+    ? names.some(({ start }) => start === end + 1)
+    : LIST_OR_SPEECH_WORDS.has(words[end]);
+
 /** Returns `name` with the state after its comma, as one name. */
 const qualifyName = (name: Name, names: Name[], tokens: Tokens): Name => {
   if (tokens.words[name.end] !== ',') {
@@ -52,12 +79,14 @@ const qualifyName = (name: Name, names: Name[], tokens: Tokens): Name => {
   const qualifier =
     matchQualifier(tokens, name.end + 1) ??
     names.find(({ start }) => start === name.end + 1);
-  const state = qualifier?.value.find(isState);
-  if (
-    !qualifier ||
-    !state ||
-    LIST_OR_SPEECH_WORDS.has(tokens.words[qualifier.end])
-  ) {
+  const states = qualifier?.value.filter(isState) ?? [];
+  // "WA" is a state of two countries.
+  const state =
+    states.find(
+      ({ location }) =>
+        location.countryCode === name.value[0].location.countryCode,
+    ) ?? states[0];
+  if (!qualifier || !state || continuesListOrSpeech(qualifier, names, tokens)) {
     return name;
   }
   const city = name.value.find(

@@ -47,7 +47,7 @@ const isFromNextDay = (earlier: ReportProfile, later: ReportProfile): boolean =>
   later.event.publishedAt - earlier.event.publishedAt >= MIN_DAILY_INTERVAL_MS;
 
 /** A city at war is struck daily, so another small death count is another strike, unless the title calls it a rise. */
-const areDailyStrikes = (
+export const areDailyStrikes = (
   earlier: ReportProfile,
   later: ReportProfile,
 ): boolean =>
@@ -102,12 +102,26 @@ const haveDifferentProductNames = (
   hasOnlyUnsharedNames(first, second) &&
   hasOnlyUnsharedNames(second, first);
 
+/** A retaliation has the words and the parties of the first strike, but hits the other country. */
+const areAttacksOnDifferentCountries = (
+  { event: first }: ReportProfile,
+  { event: second }: ReportProfile,
+): boolean =>
+  first.countryCode !== second.countryCode &&
+  [first, second].every(
+    event =>
+      event.category === 'conflict' &&
+      event.countryCode !== null &&
+      isIncident(event),
+  );
+
 /** True if two titles show different stories, however similar their words. */
 export const areDistinctStories = (
   earlier: ReportProfile,
   later: ReportProfile,
 ): boolean =>
   !shareSubject(earlier, later) ||
+  areAttacksOnDifferentCountries(earlier, later) ||
   areDailyStrikes(earlier, later) ||
   areSeriesInstallments(earlier, later) ||
   areDifferentDisasters(earlier, later) ||

@@ -196,7 +196,14 @@ describe('surges', () => {
     '%i h after the last surge of the country, gives %j',
     (ageHours, expectedReasons) => {
       const items = [
-        buildAlert({ reason: 'surge', createdAt: NOW - ageHours * HOUR_MS }),
+        buildAlert({
+          reason: 'surge',
+          event: buildEvent({
+            title: 'Farmers block border crossing',
+            category: 'unrest',
+          }),
+          createdAt: NOW - ageHours * HOUR_MS,
+        }),
       ];
 
       expect(findReasons([event], { surges, items })).toEqual(expectedReasons);

@@ -162,3 +162,77 @@ it('separates articles to which a feed gives one guid', () => {
     }),
   ).toHaveLength(2);
 });
+
+it('keeps incidents in one city that share a link and have no guid', () => {
+  const records = [
+    'Shelling wounds six in Kherson',
+    'Drone strike kills two in Kherson',
+    'Shelling damages school in Kherson',
+  ].map((title, index) => ({
+    title,
+    url: 'https://wire.example/log',
+    publishedAt: NOW - index * 3 * HOUR_MS,
+  }));
+
+  expect(ingestEvents(records)).toHaveLength(3);
+});
+
+it('keeps one event for a title that is listed again with another fragment and guid', () => {
+  const records = [0, 3, 6].map(hours => ({
+    title: 'Shelling wounds six in Kherson',
+    url: `https://wire.example/a#${hours}`,
+    guid: `item-${hours}`,
+    publishedAt: NOW - hours * HOUR_MS,
+  }));
+
+  expect(ingestEvents(records)).toHaveLength(1);
+});
+
+describe('when a URL is retitled under its old date', () => {
+  const retitleArticle = (titles, { ageMs, delayMs }) => {
+    const [first, second] = titles.map(title => ({
+      title,
+      url: 'https://wire.example/a',
+      publishedAt: NOW - ageMs,
+    }));
+    const { cache, seenRecords } = ingestRecords([first]);
+    return ingestEvents([second], {
+      cache,
+      seenRecords,
+      now: NOW + delayMs,
+    }).map(({ title }) => title);
+  };
+
+  it('replaces a headline whose correction changes the category', () => {
+    const titles = [
+      'Airliner shot down over Sudan, 80 dead',
+      'Plane crashes in Sudan, 8 dead',
+    ];
+
+    expect(retitleArticle(titles, { ageMs: 0, delayMs: HOUR_MS })).toEqual([
+      titles[1],
+    ]);
+  });
+
+  it('adds the strike of the next day in a live blog', () => {
+    const titles = [
+      'Live: Russian drone strike kills 3 in Kharkiv',
+      'Live: Russian missile strike kills 8 in Kharkiv',
+    ];
+
+    expect(
+      retitleArticle(titles, { ageMs: 0, delayMs: 29 * HOUR_MS }),
+    ).toHaveLength(2);
+  });
+
+  it('adds the new incident of a live blog that is older than the cache', () => {
+    const titles = [
+      'Live: talks resume in Cairo',
+      'Live: air strike kills 34 in Gaza',
+    ];
+
+    expect(
+      retitleArticle(titles, { ageMs: 9 * DAY_MS, delayMs: HOUR_MS }),
+    ).toEqual([titles[1]]);
+  });
+});

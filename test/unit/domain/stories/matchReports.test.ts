@@ -1,4 +1,4 @@
-import { buildReport, shareStory } from './storyHelpers';
+import { buildReport, shareStory, deliverEvents } from './storyHelpers';
 
 const FERRY_TITLE = 'Ferry capsizes off Lombok, 14 dead';
 
@@ -72,4 +72,13 @@ it('joins the next day’s report that the death count of a strike rose', () => 
   );
 
   expect(shareStory(strike, update)).toBe(true);
+});
+
+it('keeps a retaliation apart from the first strike', () => {
+  const [second, first] = deliverEvents([
+    buildReport('India strikes Pakistan, killing 26'),
+    buildReport('Pakistan strikes India, killing 15', 3),
+  ]);
+
+  expect(second.storyId).not.toBe(first.storyId);
 });

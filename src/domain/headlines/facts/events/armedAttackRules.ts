@@ -80,7 +80,7 @@ export const ARMED_ATTACK_RULES: readonly EventRule[] = [
       defineReference(
         'Sound of explosions over Dubai',
         0,
-        `explosions/blasts in/over/near/across ${LOCATION}`,
+        `explosions/blasts in/over/near/across ${LOCATION}, . explosion/blast in/near ${LOCATION}`,
       ),
     ],
     excludes:

@@ -4,6 +4,7 @@ import {
   selectTheaters,
 } from '../store/selectors/theaterSelectors';
 import type { Theater, TheaterId } from '../types/theater.types';
+import { hasEqualItems } from '../utils/hasEqualItems';
 import { useAppSelector } from './useAppStore';
 
 /** True if two evaluations look the same in a chip or a row. */
@@ -25,8 +26,7 @@ export const useTheaterFigures = (theaterId: TheaterId): Theater | null =>
   useAppSelector(state => selectTheater(state, theaterId), isUnchanged);
 
 const areAllUnchanged = (a: Theater[], b: Theater[]): boolean =>
-  a.length === b.length &&
-  a.every((theater, index) => hasEqualFigures(theater, b[index]));
+  hasEqualItems(a, b, hasEqualFigures);
 
 /** Empty without data. */
 export const useAllTheaterFigures = (): Theater[] =>

@@ -1,4 +1,10 @@
-import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
+import {
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { useDependencies } from '../contexts/DependenciesContext';
@@ -12,20 +18,35 @@ import { resolveLanguage } from '../i18n/languages';
 import { selectIsForeground } from '../store/selectors/runtimeSelectors';
 import { selectPreferences } from '../store/selectors/userSelectors';
 import { DARK_THEME, LIGHT_THEME } from '../theme/themes';
+import { hasEqualItems } from '../utils/hasEqualItems';
+
+/** Android changes the language without a restart, so the tags are read again on each return to the app. */
+const useDeviceLanguageTags = (): string[] => {
+  const { deviceLocale } = useDependencies();
+  const isForeground = useAppSelector(selectIsForeground);
+  const [languageTags, setLanguageTags] = useState(() =>
+    deviceLocale.getLanguageTags(),
+  );
+  useEffect(() => {
+    if (isForeground) {
+      const currentTags = deviceLocale.getLanguageTags();
+      setLanguageTags(previousTags =>
+        hasEqualItems(previousTags, currentTags) ? previousTags : currentTags,
+      );
+    }
+  }, [deviceLocale, isForeground]);
+  return languageTags;
+};
 
 /** Provides the theme, translations and formatters that follow from the reader's preferences. */
 export const PreferenceProviders = ({ children }: { children: ReactNode }) => {
   const { deviceLocale, setSystemAppearance } = useDependencies();
   const preferences = useAppSelector(selectPreferences);
-  // Android changes the language without a restart, so it is read again on each return to the app.
-  useAppSelector(selectIsForeground);
+  const languageTags = useDeviceLanguageTags();
   const systemScheme = useColorScheme();
   const scheme =
     preferences.appearance === 'system' ? systemScheme : preferences.appearance;
-  const language = resolveLanguage(
-    preferences.language,
-    deviceLocale.getLanguageTags(),
-  );
+  const language = resolveLanguage(preferences.language, languageTags);
 
   useLayoutEffect(() => {
     setSystemAppearance(preferences.appearance);

@@ -2,10 +2,8 @@ import { configureStore, type UnknownAction } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
 import { createAlertListeners } from './createAlertListeners';
 import { createIngestQueue } from './ingestQueue';
-import {
-  createPersistence,
-  type DatabaseName,
-} from './persistence/createPersistence';
+import type { DatabaseName } from '../types/dependencies.types';
+import { createPersistence } from './persistence/createPersistence';
 import { createRequestRunner } from './requestRunner';
 import { clockTicked } from './slices/runtimeSlice';
 import type { StoreDependencies, ThunkExtra } from './store.types';

@@ -3,9 +3,8 @@ import type {
   ThunkDispatch,
   UnknownAction,
 } from '@reduxjs/toolkit';
-import type { Dependencies } from '../types/dependencies.types';
+import type { DatabaseName, Dependencies } from '../types/dependencies.types';
 import type { createIngestQueue } from './ingestQueue';
-import type { DatabaseName } from './persistence/createPersistence';
 import type { createRequestRunner } from './requestRunner';
 import type { rootReducer } from './rootReducer';
 

@@ -125,3 +125,5 @@ export interface Dependencies {
   /** Null in an Android build that has no Google Maps key. */
   TileMap: ComponentType<MapViewProps> | null;
 }
+
+export type DatabaseName = 'userStorage' | 'cacheStorage';

@@ -23,7 +23,5 @@ export interface Surge {
   storyId: string;
   /** The most severe report of that story within the surge. */
   eventId: string;
-  reportCount: number;
   publisherCount: number;
-  firstReportAt: number;
 }

@@ -11,7 +11,6 @@ interface TextButtonProps extends AccessibilityProps {
   color?: ColorName;
   icon?: IconName;
   trailingIcon?: IconName;
-  isDisabled?: boolean;
   maxFontSizeMultiplier?: number;
   onPress(): void;
 }
@@ -21,17 +20,11 @@ export const TextButton = ({
   color = 'accent',
   icon,
   trailingIcon,
-  isDisabled,
   maxFontSizeMultiplier,
   onPress,
   ...accessibilityProps
 }: TextButtonProps) => (
-  <Touchable
-    {...accessibilityProps}
-    disabled={isDisabled}
-    onPress={onPress}
-    style={styles.button}
-  >
+  <Touchable {...accessibilityProps} onPress={onPress} style={styles.button}>
     {icon && <Icon name={icon} size={16} color={color} />}
     <AppText
       variant="secondary"

@@ -1,14 +1,29 @@
 import type { TFunction } from 'i18next';
+import { isRaisedAdvisory } from '../../domain/advisories/advisoryPredicates';
 import type { Hue } from '../../theme/colors';
+import type { AdvisoryChange } from '../../types/advisory.types';
 import type { Coverage } from '../../types/coverage.types';
 import type { WatchSummary } from '../../types/location.types';
+
+interface WatchBadge {
+  label: string;
+  hue: Hue;
+}
+
+export const getAdvisoryChangeBadge = (
+  change: AdvisoryChange,
+  t: TFunction,
+): WatchBadge =>
+  isRaisedAdvisory(change)
+    ? { label: t('watchlist.badges.adviceRaised'), hue: 'amber' }
+    : { label: t('watchlist.badges.adviceLowered'), hue: 'blue' };
 
 /** Returns the one badge of a row: the most urgent that applies. None of them stands for safety. */
 export const getWatchBadge = (
   summary: WatchSummary,
   { isCurrent }: Coverage,
   t: TFunction,
-): { label: string; hue: Hue } | null => {
+): WatchBadge | null => {
   const { newSeriousCount, newStories, advisoryChange } = summary;
   if (newSeriousCount > 0) {
     const label = t('locations.seriousCount', { count: newSeriousCount });
@@ -21,9 +36,7 @@ export const getWatchBadge = (
     return { label: t('locations.developing'), hue: 'amber' };
   }
   if (advisoryChange) {
-    return advisoryChange.level > advisoryChange.previousLevel
-      ? { label: t('watchlist.badges.adviceRaised'), hue: 'amber' }
-      : { label: t('watchlist.badges.adviceLowered'), hue: 'blue' };
+    return getAdvisoryChangeBadge(advisoryChange, t);
   }
   if (summary.hasOutage) {
     return { label: t('locations.outage.title'), hue: 'pink' };

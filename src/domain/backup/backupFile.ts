@@ -1,4 +1,10 @@
-import type { BackupErrorCode, CollectionName, ParsedBackup, Settings, UserRecords } from '../../types/backup.types';
+import type {
+  BackupErrorCode,
+  CollectionName,
+  ParsedBackup,
+  Settings,
+  UserRecords,
+} from '../../types/backup.types';
 import { timeSchema } from './fieldSchemas';
 import { parseSettings, parseValue, RECORD_PARSERS } from './recordParsers';
 
@@ -7,13 +13,20 @@ const BACKUP_VERSION = 1;
 const BACKUP_PREFIX = `{"format":"${BACKUP_FORMAT}"`;
 
 /** The first two lines of the bookmarks' text export, in any language. */
-const TEXT_EXPORT_PATTERN = /^.{0,40}Terrabrief.{0,40}\s+\d{4}-\d\d-\d\d \d\d:\d\d UTC/;
+const TEXT_EXPORT_PATTERN =
+  /^.{0,40}Terrabrief.{0,40}\s+\d{4}-\d\d-\d\d \d\d:\d\d UTC/;
 
 const BATCH_RECORD_COUNT = 20;
 
 export const MAX_BACKUP_BYTES = 20_000_000;
 
-export const COLLECTION_NAMES: readonly CollectionName[] = ['bookmarks', 'savedSearches', 'watchlist', 'pins', 'customFeeds'];
+export const COLLECTION_NAMES: readonly CollectionName[] = [
+  'bookmarks',
+  'savedSearches',
+  'watchlist',
+  'pins',
+  'customFeeds',
+];
 
 export class BackupError extends Error {
   constructor(readonly code: BackupErrorCode) {
@@ -21,11 +34,24 @@ export class BackupError extends Error {
   }
 }
 
-export const encodeBackup = (records: UserRecords, settings: Settings, createdAt: number): string =>
-  JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, createdAt, settings, ...records });
+export const encodeBackup = (
+  records: UserRecords,
+  settings: Settings,
+  createdAt: number,
+): string =>
+  JSON.stringify({
+    format: BACKUP_FORMAT,
+    version: BACKUP_VERSION,
+    createdAt,
+    settings,
+    ...records,
+  });
 
 const classifyInvalidJson = (text: string): BackupErrorCode => {
-  const prefix = text.slice(0, 200).replace(/\s/g, '').slice(0, BACKUP_PREFIX.length);
+  const prefix = text
+    .slice(0, 200)
+    .replace(/\s/g, '')
+    .slice(0, BACKUP_PREFIX.length);
   if (prefix === '') {
     return 'empty';
   }
@@ -35,7 +61,9 @@ const classifyInvalidJson = (text: string): BackupErrorCode => {
   return TEXT_EXPORT_PATTERN.test(text) ? 'textExport' : 'notBackup';
 };
 
-const parseEnvelope = (text: string): Record<string, unknown> & Record<CollectionName, unknown[]> => {
+const parseEnvelope = (
+  text: string,
+): Record<string, unknown> & Record<CollectionName, unknown[]> => {
   let envelope;
   try {
     envelope = JSON.parse(text);
@@ -48,13 +76,18 @@ const parseEnvelope = (text: string): Record<string, unknown> & Record<Collectio
   if (envelope.version > BACKUP_VERSION) {
     throw new BackupError('newerVersion');
   }
-  if (envelope.version !== BACKUP_VERSION || !COLLECTION_NAMES.every(name => Array.isArray(envelope[name]))) {
+  if (
+    envelope.version !== BACKUP_VERSION ||
+    !COLLECTION_NAMES.every(name => Array.isArray(envelope[name]))
+  ) {
     throw new BackupError('truncated');
   }
   return envelope;
 };
 
-export const countRecords = (collections: Record<CollectionName, unknown[]>): number =>
+export const countRecords = (
+  collections: Record<CollectionName, unknown[]>,
+): number =>
   COLLECTION_NAMES.reduce((count, name) => count + collections[name].length, 0);
 
 /** Rejects with a `BackupError`. Awaits `reportProgress`, with a share from 0 to 1, after each batch of records. */

@@ -14,4 +14,6 @@ export const latSchema = number().min(-90).max(90);
 
 export const lonSchema = number().min(-180).max(180);
 
-export const countryCodeSchema = string().test(code => !code || COUNTRIES.has(code));
+export const countryCodeSchema = string().test(
+  code => !code || COUNTRIES.has(code),
+);

@@ -13,7 +13,10 @@ const isNoteTooLong = (note: string): boolean =>
 
 /** Compares whole paragraphs, since "not safe" must not absorb "safe". */
 const includesNote = (note: string, part: string): boolean =>
-  part === '' || (NOTE_SEPARATOR + note + NOTE_SEPARATOR).includes(NOTE_SEPARATOR + part + NOTE_SEPARATOR);
+  part === '' ||
+  (NOTE_SEPARATOR + note + NOTE_SEPARATOR).includes(
+    NOTE_SEPARATOR + part + NOTE_SEPARATOR,
+  );
 
 export const joinNotes = (first: string, second: string): string => {
   if (includesNote(first, second)) {
@@ -27,12 +30,17 @@ export const mergeBookmarks = (
   incomingBookmarks: Bookmark[],
   resolveConflict: ConflictResolver,
 ) => {
-  const bookmarksByEventId = new Map(currentBookmarks.map(bookmark => [bookmark.eventId, bookmark]));
+  const bookmarksByEventId = new Map(
+    currentBookmarks.map(bookmark => [bookmark.eventId, bookmark]),
+  );
   const rejectedRecords: Bookmark[] = [];
   const noteConflicts: NoteConflict[] = [];
   let addedCount = 0;
 
-  const mergeNote = (currentBookmark: Bookmark, incomingNote: string): string => {
+  const mergeNote = (
+    currentBookmark: Bookmark,
+    incomingNote: string,
+  ): string => {
     const joinedNote = joinNotes(currentBookmark.note, incomingNote);
     if (joinedNote === currentBookmark.note || !isNoteTooLong(joinedNote)) {
       return joinedNote;
@@ -49,7 +57,11 @@ export const mergeBookmarks = (
     }
     const current = bookmarksByEventId.get(incoming.eventId);
     const merged = current
-      ? { ...current, note: mergeNote(current, incoming.note), updatedAt: Math.max(current.updatedAt, incoming.updatedAt) }
+      ? {
+          ...current,
+          note: mergeNote(current, incoming.note),
+          updatedAt: Math.max(current.updatedAt, incoming.updatedAt),
+        }
       : incoming;
     if (merged.note !== current?.note) {
       bookmarksByEventId.set(merged.eventId, merged);
@@ -57,5 +69,10 @@ export const mergeBookmarks = (
     }
   }
 
-  return { records: Array.from(bookmarksByEventId.values()), addedCount, rejectedRecords, noteConflicts };
+  return {
+    records: Array.from(bookmarksByEventId.values()),
+    addedCount,
+    rejectedRecords,
+    noteConflicts,
+  };
 };

@@ -1,20 +1,44 @@
-import { array, boolean, mixed, number, object, string, type ObjectSchema, type Schema } from 'yup';
+import {
+  array,
+  boolean,
+  mixed,
+  number,
+  object,
+  string,
+  type ObjectSchema,
+  type Schema,
+} from 'yup';
 import { EVENT_CATEGORIES, TIME_WINDOWS } from '../../config/events';
 import { findInstrument } from '../../config/instruments';
 import { MAP_LAYERS } from '../../config/mapLayers';
 import { THEATERS } from '../../config/theaters';
-import type { CollectionName, Settings, UserRecords } from '../../types/backup.types';
+import type {
+  CollectionName,
+  Settings,
+  UserRecords,
+} from '../../types/backup.types';
 import type { FeedRegionId, SavedSearch } from '../../types/feed.types';
 import type { CityRef, CountryRef } from '../../types/location.types';
 import type { Bookmark } from '../../types/user.types';
 import { getDomain } from '../../utils/url';
 import { isFeedRegionId } from '../feed/feedRegions';
-import { countCharacters, MAX_SEARCH_NAME_LENGTH, normalizeSearchName } from '../feed/formSchemas';
+import {
+  countCharacters,
+  MAX_SEARCH_NAME_LENGTH,
+  normalizeSearchName,
+} from '../feed/formSchemas';
 import { getLocationId, RADIUS_OPTIONS_KM } from '../locations/locationRefs';
 import { findSyntaxError } from '../sources/customFeedSchema';
 import { computeFeedId } from '../sources/customFeedUrl';
 import { eventSchema } from './eventSchema';
-import { countryCodeSchema, idSchema, latSchema, lonSchema, nameSchema, timeSchema } from './fieldSchemas';
+import {
+  countryCodeSchema,
+  idSchema,
+  latSchema,
+  lonSchema,
+  nameSchema,
+  timeSchema,
+} from './fieldSchemas';
 
 const bookmarkSchema: ObjectSchema<Omit<Bookmark, 'eventId'>> = object({
   id: idSchema,
@@ -26,7 +50,10 @@ const bookmarkSchema: ObjectSchema<Omit<Bookmark, 'eventId'>> = object({
 
 const savedSearchSchema: ObjectSchema<SavedSearch> = object({
   id: idSchema,
-  name: string().transform(normalizeSearchName).required().test(name => countCharacters(name) <= MAX_SEARCH_NAME_LENGTH),
+  name: string()
+    .transform(normalizeSearchName)
+    .required()
+    .test(name => countCharacters(name) <= MAX_SEARCH_NAME_LENGTH),
   query: string().defined().max(2000),
   categories: array(string().oneOf(EVENT_CATEGORIES).required()).required(),
   regionId: mixed<FeedRegionId>(isFeedRegionId).nullable().defined(),
@@ -38,17 +65,23 @@ const savedSearchSchema: ObjectSchema<SavedSearch> = object({
 });
 
 const watchOptionsSchema = object({
-  alertLevel: string().oneOf(['major', 'serious', 'off'] as const).required(),
+  alertLevel: string()
+    .oneOf(['major', 'serious', 'off'] as const)
+    .required(),
   createdAt: timeSchema.required(),
 });
 
 const countrySchema: ObjectSchema<CountryRef> = object({
-  kind: string().oneOf(['country'] as const).required(),
+  kind: string()
+    .oneOf(['country'] as const)
+    .required(),
   countryCode: countryCodeSchema.required(),
 });
 
 const citySchema: ObjectSchema<CityRef> = object({
-  kind: string().oneOf(['city'] as const).required(),
+  kind: string()
+    .oneOf(['city'] as const)
+    .required(),
   name: nameSchema.required(),
   countryCode: countryCodeSchema.required(),
   lat: latSchema.required(),
@@ -57,15 +90,21 @@ const citySchema: ObjectSchema<CityRef> = object({
 });
 
 const pinSchema = object({
-  kind: string().oneOf(['theater', 'instrument'] as const).required(),
+  kind: string()
+    .oneOf(['theater', 'instrument'] as const)
+    .required(),
   refId: idSchema,
   createdAt: timeSchema.required(),
 }).test(({ kind, refId }) =>
-  kind === 'theater' ? THEATERS.some(({ id }) => id === refId) : findInstrument(refId) !== undefined,
+  kind === 'theater'
+    ? THEATERS.some(({ id }) => id === refId)
+    : findInstrument(refId) !== undefined,
 );
 
 const customFeedSchema = object({
-  url: string().required().test(url => findSyntaxError(url) === null),
+  url: string()
+    .required()
+    .test(url => findSyntaxError(url) === null),
   name: nameSchema.required(),
 });
 
@@ -73,20 +112,35 @@ const hourSchema = number().integer().min(0).max(23);
 
 const settingsSchema: ObjectSchema<Settings> = object({
   mapLayers: array(string().oneOf(MAP_LAYERS).required()).required(),
-  refreshMinutes: number<Settings['refreshMinutes']>().oneOf([1, 5, 15]).required(),
-  language: string().oneOf(['system', 'en', 'es', 'fr', 'de', 'zh'] as const).required(),
-  appearance: string().oneOf(['system', 'light', 'dark'] as const).required(),
+  refreshMinutes: number<Settings['refreshMinutes']>()
+    .oneOf([1, 5, 15])
+    .required(),
+  language: string()
+    .oneOf(['system', 'en', 'es', 'fr', 'de', 'zh'] as const)
+    .required(),
+  appearance: string()
+    .oneOf(['system', 'light', 'dark'] as const)
+    .required(),
   disabledSourceIds: array(idSchema).required(),
   enabledSourceIds: array(idSchema).required(),
-  backgroundRefresh: string().oneOf(['off', 'wifi', 'always'] as const).required(),
+  backgroundRefresh: string()
+    .oneOf(['off', 'wifi', 'always'] as const)
+    .required(),
   isBackgroundOfferDismissed: boolean().required(),
   areAlertsPaused: boolean().required(),
   isWorldAlertEnabled: boolean().required(),
-  quietHours: object({ isEnabled: boolean().required(), startHour: hourSchema.required(), endHour: hourSchema.required() }),
+  quietHours: object({
+    isEnabled: boolean().required(),
+    startHour: hourSchema.required(),
+    endHour: hourSchema.required(),
+  }),
 });
 
 /** Returns `value` without unknown fields, or null if it is invalid. */
-export const parseValue = <Value>(schema: Schema<Value>, value: unknown): Value | null => {
+export const parseValue = <Value>(
+  schema: Schema<Value>,
+  value: unknown,
+): Value | null => {
   try {
     return schema.validateSync(value, { stripUnknown: true });
   } catch {
@@ -94,11 +148,14 @@ export const parseValue = <Value>(schema: Schema<Value>, value: unknown): Value 
   }
 };
 
-export const parseSettings = (value: unknown): Settings | null => parseValue(settingsSchema, value);
+export const parseSettings = (value: unknown): Settings | null =>
+  parseValue(settingsSchema, value);
 
 /** Each returns null for an invalid record, and derives ids and hosts instead of trusting them. */
 export const RECORD_PARSERS: {
-  [Name in CollectionName]: (value: unknown) => UserRecords[Name][number] | null;
+  [Name in CollectionName]: (
+    value: unknown,
+  ) => UserRecords[Name][number] | null;
 } = {
   bookmarks: value => {
     const bookmark = parseValue(bookmarkSchema, value);
@@ -106,15 +163,22 @@ export const RECORD_PARSERS: {
       bookmark && {
         ...bookmark,
         eventId: bookmark.eventSnapshot.id,
-        eventSnapshot: { ...bookmark.eventSnapshot, sourceDomain: getDomain(bookmark.eventSnapshot.url) },
+        eventSnapshot: {
+          ...bookmark.eventSnapshot,
+          sourceDomain: getDomain(bookmark.eventSnapshot.url),
+        },
       }
     );
   },
   savedSearches: value => parseValue(savedSearchSchema, value),
   watchlist: value => {
     const options = parseValue(watchOptionsSchema, value);
-    const location = parseValue(countrySchema, value) ?? parseValue(citySchema, value);
-    return location && options && { ...location, ...options, id: getLocationId(location) };
+    const location =
+      parseValue(countrySchema, value) ?? parseValue(citySchema, value);
+    return (
+      location &&
+      options && { ...location, ...options, id: getLocationId(location) }
+    );
   },
   pins: value => {
     const pin = parseValue(pinSchema, value);

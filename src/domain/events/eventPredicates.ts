@@ -60,11 +60,15 @@ export const isEarthquake = ({ layer, hazard }: WorldEvent): boolean =>
 export const isMinorEarthquake = (event: WorldEvent): boolean =>
   event.severity === 1 && isEarthquake(event);
 
+export const hasCoordinates = (
+  event: WorldEvent,
+): event is WorldEvent & Coordinates => event.lat !== null;
+
 export type ScoredEvent = WorldEvent & Coordinates & { regionId: TheaterId };
 
 /** True if `event` adds to a theater's score. A breaking item does not, nor one that only local feeds delivered. */
 export const isScoredEvent = (event: WorldEvent): event is ScoredEvent =>
   event.regionId !== null &&
-  event.lat !== null &&
+  hasCoordinates(event) &&
   event.category !== 'breaking' &&
   event.sourceIds.some(isScoredSource);

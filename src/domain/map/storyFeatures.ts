@@ -1,18 +1,16 @@
 import type { WorldEvent } from '../../types/event.types';
-import type { Coordinates } from '../../types/geo.types';
 import type { StoryFeature } from '../../types/mapView.types';
 import type { Story } from '../../types/story.types';
 import { memoizeByObject } from '../../utils/memoizeByObject';
-
-const isLocated = (event: WorldEvent): event is WorldEvent & Coordinates =>
-  event.lat !== null && event.lon !== null;
+import { hasCoordinates } from '../events/eventPredicates';
+import { getMagnitude } from '../hazards/getMagnitude';
 
 const hasLayer = (event: WorldEvent): boolean => event.layer !== null;
 
 // An unchanged story keeps its feature, so its marker is not rendered again.
 const toStoryFeature = memoizeByObject((story: Story): StoryFeature | null => {
   const { lead, reports } = story;
-  const report = isLocated(lead) ? lead : reports.find(isLocated);
+  const report = hasCoordinates(lead) ? lead : reports.find(hasCoordinates);
   if (!report) {
     return null;
   }
@@ -22,8 +20,7 @@ const toStoryFeature = memoizeByObject((story: Story): StoryFeature | null => {
     geometryType: 'point',
     coordinates: [[report.lon, report.lat]],
     name: lead.title,
-    magnitude:
-      lead.hazard?.kind === 'earthquake' ? lead.hazard.magnitude : null,
+    magnitude: getMagnitude(lead),
     observedAt: lead.publishedAt,
     source: lead.sourceDomain,
     url: lead.url,

@@ -61,7 +61,7 @@ export const findSurges = (
 
   const surges: Surge[] = [];
   for (const reports of reportGroups) {
-    const { countryCode, category, publishedAt } = reports[reports.length - 1];
+    const [{ countryCode, category }] = reports;
     const publisherCount = countPublishers({ reports });
     if (
       countryCode !== null &&
@@ -77,9 +77,7 @@ export const findSurges = (
         category,
         storyId: id,
         eventId: lead.id,
-        reportCount: reports.length,
         publisherCount,
-        firstReportAt: publishedAt,
       });
     }
   }

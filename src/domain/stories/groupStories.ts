@@ -1,6 +1,7 @@
 import type { WorldEvent } from '../../types/event.types';
 import type { Story } from '../../types/story.types';
 import { groupBy } from '../../utils/collections';
+import { hasEqualItems } from '../../utils/hasEqualItems';
 import { isEscalation } from '../events/eventPredicates';
 
 /** `reports` is newest first, and not empty. */
@@ -27,10 +28,6 @@ export const createStory = (reports: WorldEvent[]): Story => {
   };
 };
 
-const hasReports = (story: Story, reports: WorldEvent[]): boolean =>
-  story.reports.length === reports.length &&
-  story.reports.every((report, index) => report === reports[index]);
-
 /**
  * Groups `events`, which is newest first, into stories by id. A story of
  * `previousStories` is reused if its reports are unchanged.
@@ -44,7 +41,7 @@ export const indexStories = (
     const previous = previousStories?.get(storyId);
     storiesById.set(
       storyId,
-      previous && hasReports(previous, reports)
+      previous && hasEqualItems(previous.reports, reports)
         ? previous
         : createStory(reports),
     );

@@ -17,6 +17,12 @@ import {
 import { preferencesChanged } from '../../store/slices/preferencesSlice';
 import { useSystemAlertStatus } from './useSystemAlertStatus';
 
+interface Warning {
+  kind: 'undetermined' | 'denied' | 'backgroundOff' | 'restricted' | 'overdue';
+  isActive: boolean;
+  runAction(): void;
+}
+
 /** The main switch of alerts, the last background check, and whatever keeps alerts from arriving. */
 export const AlertStatus = () => {
   const { t } = useTranslation();
@@ -37,23 +43,34 @@ export const AlertStatus = () => {
   const enableBackgroundRefresh = () =>
     dispatch(preferencesChanged({ backgroundRefresh: 'always' }));
 
-  const warnings = (
-    [
-      [
-        'undetermined',
-        isOn && permission === 'undetermined',
-        notifications.requestPermission,
-      ],
-      ['denied', isOn && permission === 'denied', openSystemSettings],
-      ['backgroundOff', isOn && !isBackgroundOn, enableBackgroundRefresh],
-      ['restricted', isBackgroundOn && isRestricted, openSystemSettings],
-      [
-        'overdue',
-        isBackgroundOn && !isRestricted && isOverdue,
-        openSystemSettings,
-      ],
-    ] as const
-  ).filter(([, isActive]) => isActive);
+  const possibleWarnings: Warning[] = [
+    {
+      kind: 'undetermined',
+      isActive: isOn && permission === 'undetermined',
+      runAction: notifications.requestPermission,
+    },
+    {
+      kind: 'denied',
+      isActive: isOn && permission === 'denied',
+      runAction: openSystemSettings,
+    },
+    {
+      kind: 'backgroundOff',
+      isActive: isOn && !isBackgroundOn,
+      runAction: enableBackgroundRefresh,
+    },
+    {
+      kind: 'restricted',
+      isActive: isBackgroundOn && isRestricted,
+      runAction: openSystemSettings,
+    },
+    {
+      kind: 'overdue',
+      isActive: isBackgroundOn && !isRestricted && isOverdue,
+      runAction: openSystemSettings,
+    },
+  ];
+  const warnings = possibleWarnings.filter(warning => warning.isActive);
 
   const handleToggle = () =>
     dispatch(
@@ -86,7 +103,7 @@ export const AlertStatus = () => {
         isOn={isOn}
         onToggle={handleToggle}
       />
-      {warnings.map(([kind, , runAction]) => (
+      {warnings.map(({ kind, runAction }) => (
         <ParagraphRow
           key={kind}
           title={t(`alerts.warnings.${kind}.title`)}

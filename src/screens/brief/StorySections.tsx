@@ -14,7 +14,7 @@ import { selectIsLoading } from '../../store/selectors/runtimeSelectors';
 import type { Brief, BriefPeriodName } from '../../types/brief.types';
 import { StoryList } from '../common/StoryList';
 import { formatGroupCounts } from './formatSummary';
-import { PagedStoryList } from './PagedStoryList';
+import { PagedStoryList } from '../common/PagedStoryList';
 
 interface TopStoriesProps {
   brief: Brief;
@@ -32,7 +32,7 @@ export const TopStories = ({
     otherStories.map(({ lead }) => lead.countryCode),
   );
   countryCodes.delete(null);
-  const stories = t('brief.moreStories', { count: otherStories.length });
+  const stories = t('common.moreStories', { count: otherStories.length });
   return (
     <Section
       title={t(

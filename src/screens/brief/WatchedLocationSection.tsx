@@ -4,8 +4,13 @@ import { AppText } from '../../components/common/AppText';
 import { Badge } from '../../components/common/Badge';
 import { Icon } from '../../components/common/Icon';
 import { ListRow } from '../../components/common/ListRow';
+import { getAdvisoryChangeBadge } from '../../components/locations/describeWatchSummary';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { useTranslation } from '../../contexts/TranslationContext';
+import {
+  advisesAgainstTravel,
+  isRaisedAdvisory,
+} from '../../domain/advisories/advisoryPredicates';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useLinks } from '../../hooks/useLinks';
 import { selectCountryAdvisories } from '../../store/selectors/advisorySelectors';
@@ -17,10 +22,7 @@ import type {
 } from '../../types/advisory.types';
 import type { WatchedSection } from '../../types/brief.types';
 import { LocationHeading } from './LocationHeading';
-import { PagedStoryList } from './PagedStoryList';
-
-/** From this level on, the issuer advises against travel. */
-const MIN_BADGE_LEVEL = 3;
+import { PagedStoryList } from '../common/PagedStoryList';
 
 const useAdvisoryByline = (advisory: TravelAdvisory): string => {
   const { formatAdvisoryByline } = useFormatters();
@@ -60,18 +62,16 @@ const AdvisoryBadge = ({ advisory }: { advisory: TravelAdvisory }) => {
 
 const SectionStatus = ({ location, advisoryChanges }: WatchedSection) => {
   const { t } = useTranslation();
-  const [advisory] = useAppSelector(state =>
-    selectCountryAdvisories(state, location.countryCode),
+  const advisory = useAppSelector(state =>
+    selectCountryAdvisories(state, location.countryCode).find(
+      advisesAgainstTravel,
+    ),
   );
-  if (advisoryChanges.some(change => change.level > change.previousLevel)) {
-    return <Badge label={t('brief.adviceRaised')} hue="amber" />;
+  const change = advisoryChanges.find(isRaisedAdvisory) ?? advisoryChanges[0];
+  if (change) {
+    return <Badge {...getAdvisoryChangeBadge(change, t)} />;
   }
-  if (advisoryChanges.length > 0) {
-    return <Badge label={t('brief.adviceLowered')} hue="slate" />;
-  }
-  return (
-    advisory?.level >= MIN_BADGE_LEVEL && <AdvisoryBadge advisory={advisory} />
-  );
+  return advisory && <AdvisoryBadge advisory={advisory} />;
 };
 
 export const WatchedLocationSection = memo((section: WatchedSection) => {

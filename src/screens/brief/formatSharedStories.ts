@@ -28,7 +28,7 @@ const listStories = (
     .slice(0, maxCount)
     .map(story => formatSharedStory(story, t, formatters)),
   ...(stories.length > maxCount
-    ? [t('brief.moreStories', { count: stories.length - maxCount })]
+    ? [t('common.moreStories', { count: stories.length - maxCount })]
     : []),
 ];
 

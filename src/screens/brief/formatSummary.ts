@@ -93,6 +93,6 @@ export const formatGroupCounts = (
 ): string => {
   const total = t('brief.storyCount', { count: stories.length });
   return seriousCount > 0
-    ? `${total} · ${t('brief.seriousCount', { count: seriousCount })}`
+    ? `${total} · ${t('locations.seriousCount', { count: seriousCount })}`
     : total;
 };

@@ -7,7 +7,7 @@ import { useFormatters } from '../../contexts/FormattersContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useTimeLabel } from '../../hooks/useTimeLabel';
-import { selectIsSourceStale } from '../../store/selectors/sourceSelectors';
+import { selectIsEventStale } from '../../store/selectors/sourceSelectors';
 
 export interface EventRowProps extends Omit<
   EventSummaryProps,
@@ -23,7 +23,7 @@ export const EventRow = memo(({ onPress, ...summaryProps }: EventRowProps) => {
   const navigation = useAppNavigation();
   const ageLabel = useTimeLabel(publishedAt, useFormatters().formatAge);
   const isStale = useAppSelector(state =>
-    sourceIds.every(sourceId => selectIsSourceStale(state, sourceId)),
+    selectIsEventStale(state, { sourceIds }),
   );
   const openDetail = () => navigation.navigate('ItemDetail', { eventId: id });
   return (

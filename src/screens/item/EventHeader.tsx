@@ -7,7 +7,7 @@ import { isIncident, isSerious } from '../../domain/events/eventPredicates';
 import { getPublisher } from '../../domain/stories/publishers';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useTimeLabel } from '../../hooks/useTimeLabel';
-import { selectIsSourceStale } from '../../store/selectors/sourceSelectors';
+import { selectIsEventStale } from '../../store/selectors/sourceSelectors';
 import { selectDevelopingStoryIds } from '../../store/selectors/storySelectors';
 import { CATEGORY_SYMBOLS, SEVERITY_HUES } from '../../theme/symbols';
 import type { WorldEvent } from '../../types/event.types';
@@ -28,9 +28,7 @@ export const EventHeader = ({ event, isCached }: EventHeaderProps) => {
     formatEventTitle,
     formatEventSummary,
   } = useFormatters();
-  const isStale = useAppSelector(state =>
-    event.sourceIds.every(sourceId => selectIsSourceStale(state, sourceId)),
-  );
+  const isStale = useAppSelector(state => selectIsEventStale(state, event));
   const isDeveloping = useAppSelector(state =>
     selectDevelopingStoryIds(state).has(event.storyId),
   );

@@ -17,7 +17,7 @@ import { LAYER_SYMBOLS } from '../../theme/mapSymbols';
 import { MAX_CONTROL_FONT_SCALE } from '../../theme/typography';
 import type { MapFeature } from '../../types/map.types';
 import { RelatedStories } from './RelatedStories';
-import { useBackButton } from './useBackButton';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useFeatureByline } from './useFeatureByline';
 import { useOpenFeature } from './useOpenFeature';
 

@@ -15,7 +15,7 @@ import { isStoryFeature } from '../../domain/map/featureKinds';
 import { LAYER_SYMBOLS } from '../../theme/mapSymbols';
 import type { MapFeature } from '../../types/map.types';
 import { StoryRow } from '../common/StoryRow';
-import { useBackButton } from './useBackButton';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useFeatureByline } from './useFeatureByline';
 import { useOpenFeature } from './useOpenFeature';
 

@@ -1,18 +1,12 @@
-import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { Fragment, useCallback, useEffect, useMemo, useRef } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Fragment, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { Divider } from '../../components/common/Divider';
 import { TextButton } from '../../components/common/TextButton';
 import { formatCoverage } from '../../components/coverage/formatCoverage';
 import { LayerRow } from '../../components/maps/LayerRow';
 import { MapKey } from '../../components/maps/MapKey';
-import {
-  SHEET_PROPS,
-  SheetBackdrop,
-  SheetHeader,
-} from '../../components/maps/sheetParts';
+import { ModalSheet } from '../../components/maps/ModalSheet';
+import { SheetHeader } from '../../components/maps/sheetParts';
 import { TIME_WINDOW_MS } from '../../config/events';
 import { MAP_LAYERS } from '../../config/mapLayers';
 import { useTranslation } from '../../contexts/TranslationContext';
@@ -22,11 +16,9 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { selectWindowCoverage } from '../../store/selectors/coverageSelectors';
 import { selectLayerStatuses } from '../../store/selectors/layerStatusSelectors';
 import { selectNow } from '../../store/selectors/runtimeSelectors';
-import { spacing } from '../../theme/metrics';
 import type { TimeWindow } from '../../types/event.types';
 import type { MapLayer } from '../../types/map.types';
 import type { FeaturesByLayer, Viewport } from '../../types/mapView.types';
-import { useBackButton } from './useBackButton';
 
 interface LayerSheetProps {
   featuresByLayer: FeaturesByLayer;
@@ -49,10 +41,8 @@ export const LayerSheet = ({
   onDismiss,
 }: LayerSheetProps) => {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const statuses = useAppSelector(selectLayerStatuses);
   const now = useAppSelector(selectNow);
-  const sheetRef = useRef<BottomSheetModal>(null);
   const featureCounts = useMemo(
     () =>
       new Map(
@@ -77,49 +67,31 @@ export const LayerSheet = ({
     return count > 0 || isComplete ? count : null;
   };
 
-  const closeSheet = useCallback(() => sheetRef.current?.dismiss(), []);
-  useEffect(() => sheetRef.current?.present(), []);
-  useBackButton(closeSheet);
-
-  return (
-    <BottomSheetModal
-      {...SHEET_PROPS}
-      ref={sheetRef}
-      topInset={insets.top + spacing.xxl}
-      backdropComponent={SheetBackdrop}
-      onDismiss={onDismiss}
-    >
-      <BottomSheetScrollView>
-        <View
-          aria-modal
-          onAccessibilityEscape={closeSheet}
-          style={{ paddingBottom: insets.bottom + spacing.sm }}
-        >
-          <SheetHeader
-            title={t('map.layers.title')}
-            subtitle={t('map.layers.subtitle')}
-            action={
-              <TextButton label={t('map.layers.reset')} onPress={onReset} />
-            }
-            onClose={closeSheet}
+  const renderContent = (closeSheet: () => void) => (
+    <>
+      <SheetHeader
+        title={t('map.layers.title')}
+        subtitle={t('map.layers.subtitle')}
+        action={<TextButton label={t('map.layers.reset')} onPress={onReset} />}
+        onClose={closeSheet}
+      />
+      {MAP_LAYERS.map((layer, index) => (
+        <Fragment key={layer}>
+          {index > 0 && <Divider />}
+          <LayerRow
+            layer={layer}
+            status={statuses[layer]}
+            featureCount={countFeatures(layer)}
+            isActive={activeLayers.includes(layer)}
+            now={now}
+            onToggle={() => onToggle(layer)}
           />
-          {MAP_LAYERS.map((layer, index) => (
-            <Fragment key={layer}>
-              {index > 0 && <Divider />}
-              <LayerRow
-                layer={layer}
-                status={statuses[layer]}
-                featureCount={countFeatures(layer)}
-                isActive={activeLayers.includes(layer)}
-                now={now}
-                onToggle={() => onToggle(layer)}
-              />
-            </Fragment>
-          ))}
-          <Divider />
-          <MapKey caveat={formatCoverage(coverage, t)} />
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+        </Fragment>
+      ))}
+      <Divider />
+      <MapKey caveat={formatCoverage(coverage, t)} />
+    </>
   );
+
+  return <ModalSheet renderContent={renderContent} onDismiss={onDismiss} />;
 };

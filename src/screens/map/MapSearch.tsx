@@ -5,6 +5,7 @@ import { GroupLabel } from '../../components/common/GroupLabel';
 import { StatusMessage } from '../../components/common/StatusMessage';
 import { TextButton } from '../../components/common/TextButton';
 import { SearchField } from '../../components/events/SearchField';
+import { NoLocationMessage } from '../../components/locations/LocationSearchField';
 import { useThemedStyles } from '../../contexts/ThemeContext';
 import { useTranslation } from '../../contexts/TranslationContext';
 import { findLocations } from '../../domain/locations/findLocations';
@@ -15,7 +16,7 @@ import { spacing } from '../../theme/metrics';
 import type { Theme } from '../../theme/themes';
 import type { LocationRef } from '../../types/location.types';
 import { LocationRow } from '../locations/LocationRow';
-import { useBackButton } from './useBackButton';
+import { useBackButton } from '../../hooks/useBackButton';
 
 const MAX_RESULT_COUNT = 10;
 
@@ -52,11 +53,15 @@ const SearchResults = memo(
           ) : null
         }
         ListEmptyComponent={
-          <StatusMessage
-            icon="map-search-outline"
-            title={t(query ? 'map.search.noMatch' : 'map.search.title')}
-            message={t(query ? 'map.search.noMatchHint' : 'map.search.hint')}
-          />
+          query ? (
+            <NoLocationMessage />
+          ) : (
+            <StatusMessage
+              icon="map-search-outline"
+              title={t('map.search.title')}
+              message={t('map.search.hint')}
+            />
+          )
         }
         automaticallyAdjustKeyboardInsets
         keyboardDismissMode="on-drag"

@@ -8,23 +8,17 @@ import type { LocationRef } from '../../types/location.types';
 import type { Story } from '../../types/story.types';
 import { MiniMapCard } from './MiniMapCard';
 
-const DEFAULT_HEIGHT = 220;
+const MAP_HEIGHT = 220;
 
 interface StoryMiniMapProps {
   /** The array must keep its identity between renders. */
   stories: readonly Story[];
   area: LocationRef | Bounds;
   name: string;
-  height?: number;
 }
 
 /** The stories and conflict zones of an area. A country's own map counts its country-only stories in the caption. */
-export const StoryMiniMap = ({
-  stories,
-  area,
-  name,
-  height = DEFAULT_HEIGHT,
-}: StoryMiniMapProps) => {
+export const StoryMiniMap = ({ stories, area, name }: StoryMiniMapProps) => {
   const { t } = useTranslation();
   const isLocation = 'kind' in area;
 
@@ -46,7 +40,7 @@ export const StoryMiniMap = ({
       bounds={isLocation ? getLocationBounds(area) : area}
       features={features}
       selectedLocation={isLocation ? area : undefined}
-      height={height}
+      height={MAP_HEIGHT}
       label={t('map.detail.mapLabel', { name })}
       caption={
         countryOnlyCount > 0

@@ -1,7 +1,5 @@
-import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { Section } from '../../components/common/Section';
-import { ExpandRow } from '../../components/events/ExpandRow';
 import { EVENT_RETENTION_MS } from '../../config/events';
 import { useTranslation } from '../../contexts/TranslationContext';
 import { rankByProminence } from '../../domain/stories/prominence';
@@ -11,19 +9,17 @@ import { selectNow } from '../../store/selectors/runtimeSelectors';
 import { selectDevelopingStoryIds } from '../../store/selectors/storySelectors';
 import type { Story } from '../../types/story.types';
 import { DAY_MS } from '../../utils/time';
-import { StoryList } from '../common/StoryList';
+import { PagedStoryList } from '../common/PagedStoryList';
 import { CoverageNotice } from '../coverage/CoverageNotice';
 import { EmptyNews } from './EmptyNews';
 
-const INITIAL_STORY_COUNT = 5;
-const PAGE_SIZE = 10;
+const FIRST_PAGE_SIZE = 5;
 const HALF_LIFE_MS = 2 * DAY_MS;
 
 /** The week's stories about a chokepoint, the most prominent first. */
 export const ChokepointStories = ({ stories }: { stories: Story[] }) => {
   const { t } = useTranslation();
-  const [visibleCount, setVisibleCount] = useState(INITIAL_STORY_COUNT);
-  const visibleStories = useAppSelector(
+  const rankedStories = useAppSelector(
     state =>
       rankByProminence(
         stories,
@@ -32,7 +28,7 @@ export const ChokepointStories = ({ stories }: { stories: Story[] }) => {
           developingStoryIds: selectDevelopingStoryIds(state),
           halfLifeMs: HALF_LIFE_MS,
         },
-        visibleCount,
+        stories.length,
       ),
     shallowEqual,
   );
@@ -40,22 +36,16 @@ export const ChokepointStories = ({ stories }: { stories: Story[] }) => {
     state => selectWindowCoverage(state, EVENT_RETENTION_MS),
     shallowEqual,
   );
-  const hiddenCount = stories.length - visibleStories.length;
 
   return (
     <Section title={t('shipping.stories.title')}>
       {stories.length === 0 ? (
         <EmptyNews message={t('shipping.stories.empty')} />
       ) : (
-        <StoryList stories={visibleStories}>
-          {hiddenCount > 0 && (
-            <ExpandRow
-              label={t('shipping.stories.more', { count: hiddenCount })}
-              isExpanded={false}
-              onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-            />
-          )}
-        </StoryList>
+        <PagedStoryList
+          stories={rankedStories}
+          firstPageSize={FIRST_PAGE_SIZE}
+        />
       )}
       <CoverageNotice coverage={coverage} />
     </Section>

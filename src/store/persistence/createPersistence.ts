@@ -1,6 +1,9 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
-import type { Dependencies } from '../../types/dependencies.types';
+import type {
+  DatabaseName,
+  Dependencies,
+} from '../../types/dependencies.types';
 import { SECOND_MS } from '../../utils/time';
 import { rootReducer } from '../rootReducer';
 import {
@@ -11,8 +14,6 @@ import {
 import type { RootState } from '../store.types';
 import { createSliceDatabase } from './sliceDatabase';
 import { STORAGE_VERSION } from './migrations';
-
-export type DatabaseName = 'userStorage' | 'cacheStorage';
 
 interface DatabaseDefinition {
   sliceGroups: (keyof RootState)[][];

@@ -4,6 +4,7 @@ import {
   createSourceStatus,
 } from '../../domain/sources/sourceStatus';
 import type { SourceHealth } from '../../types/sourceStatus.types';
+import type { WorldEvent } from '../../types/event.types';
 import type { RootState } from '../store.types';
 import { createAppSelector } from './createAppSelector';
 import { selectNow } from './runtimeSelectors';
@@ -81,6 +82,12 @@ export const selectIsSourceStale = (
   state: RootState,
   sourceId: string,
 ): boolean => (selectSourceHealth(state, sourceId)?.state ?? 'ok') !== 'ok';
+
+/** True if no source that delivered `event` is current. */
+export const selectIsEventStale = (
+  state: RootState,
+  { sourceIds }: Pick<WorldEvent, 'sourceIds'>,
+): boolean => sourceIds.every(sourceId => selectIsSourceStale(state, sourceId));
 
 /** The time of the last successful news refresh or, without one, of any source's last success. */
 export const selectLastUpdatedAt = createAppSelector(

@@ -3,6 +3,7 @@ import { findSurges } from '../../domain/stories/findSurges';
 import { groupStories, indexStories } from '../../domain/stories/groupStories';
 import type { Story, Surge } from '../../types/story.types';
 import { hasEqualFields } from '../../utils/collections';
+import { hasEqualItems } from '../../utils/hasEqualItems';
 import type { RootState } from '../store.types';
 import { selectCoveredHours } from './coverageSelectors';
 import { createAppSelector } from './createAppSelector';
@@ -33,8 +34,7 @@ export const selectStoryById = (
 ): Story | undefined => selectStoriesById(state).get(storyId);
 
 const areEqualSurges = (first: Surge[], second: Surge[]): boolean =>
-  first.length === second.length &&
-  first.every((surge, index) => hasEqualFields(surge, second[index]));
+  hasEqualItems(first, second, hasEqualFields);
 
 /** Keeps its identity through the clock's ticks until a surge starts, changes or ends. */
 export const selectSurges = createAppSelector(

@@ -1,6 +1,6 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { allDataDeleted, cacheCleared } from '../actions';
-import type { DatabaseName } from '../persistence/createPersistence';
+import type { DatabaseName } from '../../types/dependencies.types';
 import type { AppThunk } from '../store.types';
 import { cancelRefresh } from './refreshSources';
 

@@ -87,7 +87,7 @@ const readQuantity = (
   const { symbols } = text;
   const otherIndex = findCountIndex(text, index + step, step, 'samePhrase');
   const isSum =
-    otherIndex &&
+    otherIndex !== undefined &&
     symbols[Math.max(index, otherIndex) - 1] === 'and' &&
     // "Kills three and 20 others hurt".
     (step < 0 ||
@@ -107,18 +107,28 @@ export const readClaim = (
 ): Claim | null => {
   const { value: rule, start, end } = term;
   const index = findQuantityIndex(text, term);
-  const wording = index ? rule.quantified : rule.unquantified;
-  // "Missing soldiers" and "slain leader" describe people, and report nothing.
-  const isAttributive =
-    !index &&
-    rule.quantityPosition === 'eitherSide' &&
-    !SEPARATIONS_BY_WORD.has(text.symbols[end]);
-  return wording && !isAttributive
+  if (index === undefined) {
+    // "Missing soldiers" and "slain leader" describe people, and report nothing.
+    const isAttributive =
+      rule.quantityPosition === 'eitherSide' &&
+      !SEPARATIONS_BY_WORD.has(text.symbols[end]);
+    return rule.unquantified && !isAttributive
+      ? {
+          type: rule.type,
+          quantity: 0,
+          wording: rule.unquantified,
+          starts: [start],
+          end,
+        }
+      : null;
+  }
+  const precedesTerm = index < start;
+  return rule.quantified
     ? {
         type: rule.type,
-        quantity: index ? readQuantity(text, index, index < start ? -1 : 1) : 0,
-        wording,
-        starts: index && index < start ? [index, start] : [start],
+        quantity: readQuantity(text, index, precedesTerm ? -1 : 1),
+        wording: rule.quantified,
+        starts: precedesTerm ? [index, start] : [start],
         end,
       }
     : null;

@@ -52,21 +52,27 @@ const parseToponym = (entry: string): Toponym => {
 
 /** The first words of a longer phrase are also keys, with an empty row, so a search knows when to stop. */
 export const getRowsByPhrase = createLazyGetter(() => {
-  const rowsByPhrase = new Map<string, string | Toponym[]>();
+  const rowsByPhrase = new Map<string, string>();
   gazetteer.phrases.forEach((phrase, index) =>
     rowsByPhrase.set(phrase, gazetteer.rows[index]),
   );
   return rowsByPhrase;
 });
 
-/** Returns undefined if no name starts with `phrase`. A row is parsed once, when it is first read. */
+/** Holds the rows that have been read, so it cannot outgrow the gazetteer. */
+const toponymsByPhrase = new Map<string, Toponym[]>();
+
+/** Returns undefined if no name starts with `phrase`. */
 const readToponyms = (phrase: string): Toponym[] | undefined => {
   const row = getRowsByPhrase().get(phrase);
-  if (typeof row !== 'string') {
-    return row;
+  if (row === undefined) {
+    return undefined;
   }
-  const toponyms = row === '' ? [] : row.split(';').map(parseToponym);
-  getRowsByPhrase().set(phrase, toponyms);
+  let toponyms = toponymsByPhrase.get(phrase);
+  if (!toponyms) {
+    toponyms = row === '' ? [] : row.split(';').map(parseToponym);
+    toponymsByPhrase.set(phrase, toponyms);
+  }
   return toponyms;
 };
 

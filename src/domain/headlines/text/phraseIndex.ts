@@ -1,12 +1,20 @@
 import { expandWord, splitTerms, type TermList } from './termList';
 
-/** A trie of words. A node's children are built when a text first reaches it. */
-interface PhraseIndex<Value> {
+/** A trie of words, by first word. */
+type PhraseIndex<Value> = Map<string, TrieNode<Value>>;
+
+interface Suffix<Value> {
+  term: string;
+  value: Value;
+}
+
+interface TrieNode<Value> {
   /** The values of the terms that end at this node. */
   values: Value[];
   /** The remaining words of the terms that continue. */
-  suffixes: { term: string; value: Value }[];
-  children?: Map<string, PhraseIndex<Value>>;
+  suffixes: Suffix<Value>[];
+  /** Built when a text first reaches this node. */
+  children?: PhraseIndex<Value>;
 }
 
 /** The words from `start` up to but excluding `end`. */
@@ -16,13 +24,19 @@ export interface PhraseMatch<Value> {
   end: number;
 }
 
-const buildChildren = <Value>({ suffixes }: PhraseIndex<Value>) => {
-  const children = new Map<string, PhraseIndex<Value>>();
+const buildChildren = <Value>(
+  suffixes: Suffix<Value>[],
+): PhraseIndex<Value> => {
+  const children: PhraseIndex<Value> = new Map();
   suffixes.forEach(({ term, value }) => {
     const [firstWord] = term.split(' ', 1);
     const suffix = { term: term.slice(firstWord.length + 1), value };
     expandWord(firstWord).forEach(word => {
-      const child = children.get(word) ?? { values: [], suffixes: [] };
+      const child = children.get(word) ?? {
+        values: [],
+        suffixes: [],
+        children: undefined,
+      };
       children.set(word, child);
       if (suffix.term === '') {
         child.values.push(value);
@@ -34,21 +48,19 @@ const buildChildren = <Value>({ suffixes }: PhraseIndex<Value>) => {
   return children;
 };
 
-const getChildren = <Value>(node: PhraseIndex<Value>) =>
-  (node.children ??= buildChildren(node));
-
-const getChild = <Value>(node: PhraseIndex<Value>, word: string) =>
-  node.suffixes.length > 0 ? getChildren(node).get(word) : undefined;
+const getChild = <Value>(node: TrieNode<Value>, word: string) =>
+  node.suffixes.length > 0
+    ? (node.children ??= buildChildren(node.suffixes)).get(word)
+    : undefined;
 
 export const createPhraseIndex = <Value>(
   entries: readonly (readonly [TermList, Value])[],
-): PhraseIndex<Value> => {
-  const suffixes = entries.flatMap(([termList, value]) =>
-    splitTerms(termList).map(term => ({ term, value })),
+): PhraseIndex<Value> =>
+  buildChildren(
+    entries.flatMap(([termList, value]) =>
+      splitTerms(termList).map(term => ({ term, value })),
+    ),
   );
-  const root = { values: [], suffixes };
-  return { ...root, children: buildChildren(root) };
-};
 
 /** Indexes each phrase of `termLists` under the key of its list. */
 export const indexTermLists = <Label extends string>(
@@ -63,10 +75,9 @@ export const findOverlappingPhrases = <Value>(
   index: PhraseIndex<Value>,
   words: readonly string[],
 ): PhraseMatch<Value[]>[] => {
-  const firstNodes = getChildren(index);
   const matches: PhraseMatch<Value[]>[] = [];
   for (let start = 0; start < words.length; start++) {
-    let node = firstNodes.get(words[start]);
+    let node = index.get(words[start]);
     for (let end = start + 1; node; end++) {
       if (node.values.length > 0) {
         matches.push({ value: node.values, start, end });
@@ -82,11 +93,10 @@ export const findPhrases = <Value>(
   index: PhraseIndex<Value>,
   words: readonly string[],
 ): PhraseMatch<Value>[] => {
-  const firstNodes = getChildren(index);
   const matches: PhraseMatch<Value>[] = [];
   let start = 0;
   while (start < words.length) {
-    let node = firstNodes.get(words[start]);
+    let node = index.get(words[start]);
     let values: Value[] | undefined;
     let end = start + 1;
     for (let nodeEnd = end; node; nodeEnd++) {
@@ -115,7 +125,7 @@ export const matchPhrase = <Value>(
   start: number,
 ): PhraseMatch<Value> | null => {
   let match: PhraseMatch<Value> | null = null;
-  let node = getChild(index, words[start]);
+  let node = index.get(words[start]);
   for (let end = start + 1; node; end++) {
     if (node.values.length > 0) {
       match = { value: node.values[0], start, end };

@@ -1,10 +1,10 @@
 import type { WorldEvent } from '../../../types/event.types';
-import type { Coordinates } from '../../../types/geo.types';
 import { DAY_MS } from '../../../utils/time';
 import {
   isHazard,
   isIncident,
   isMinorEarthquake,
+  hasCoordinates,
 } from '../../events/eventPredicates';
 import { computeDistanceKm } from '../../geo/distance';
 import { MAX_STORY_SPAN_MS } from '../storyLimits';
@@ -17,11 +17,8 @@ const MAX_SWARM_SPAN_MS = DAY_MS;
 /** Agencies publish slightly different magnitudes for one earthquake. */
 const MAGNITUDE_TOLERANCE = 0.35;
 
-const hasCoordinates = (event: WorldEvent): event is WorldEvent & Coordinates =>
-  event.lat !== null;
-
 /** The title of a measured earthquake starts with its magnitude. */
-const getMagnitude = (earthquake: WorldEvent): number =>
+const readTitleMagnitude = (earthquake: WorldEvent): number =>
   getReportProfile(earthquake).numbers[0];
 
 /** Only a swarm's first earthquake is compared, so that the swarm cannot drift. */
@@ -54,9 +51,12 @@ const findReportedEarthquakes = (
     .filter(earthquake =>
       magnitude === undefined
         ? !isMinorEarthquake(earthquake)
-        : Math.abs(getMagnitude(earthquake) - magnitude) < MAGNITUDE_TOLERANCE,
+        : Math.abs(readTitleMagnitude(earthquake) - magnitude) <
+          MAGNITUDE_TOLERANCE,
     )
-    .sort((first, second) => getMagnitude(second) - getMagnitude(first));
+    .sort(
+      (first, second) => readTitleMagnitude(second) - readTitleMagnitude(first),
+    );
 };
 
 /** Returns those of the earlier `earthquakes` that `event` reports, or whose swarm it continues. */

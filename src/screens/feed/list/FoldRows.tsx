@@ -6,10 +6,10 @@ import { useFormatters } from '../../../contexts/FormattersContext';
 import { useTranslation } from '../../../contexts/TranslationContext';
 import { isMinorEarthquake } from '../../../domain/events/eventPredicates';
 import type { FeedFold } from '../../../domain/feed/buildFeedRows';
+import { getMagnitude } from '../../../domain/hazards/getMagnitude';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { selectNow } from '../../../store/selectors/runtimeSelectors';
 import type { IconSymbol } from '../../../theme/symbols';
-import type { WorldEvent } from '../../../types/event.types';
 
 interface FoldRowProps {
   fold: FeedFold;
@@ -27,9 +27,6 @@ const useDayName = ({ stories }: FeedFold) =>
     );
     return dayCount === 0 || dayCount === 1 ? DAY_NAMES[dayCount] : 'earlier';
   });
-
-const getMagnitude = ({ hazard }: WorldEvent): number | null =>
-  hazard?.kind === 'earthquake' ? hazard.magnitude : null;
 
 /** "12 more on unrest in France today" */
 export const GroupFoldRow = ({ fold, onToggle }: FoldRowProps) => {

@@ -11,7 +11,7 @@ import { selectOutages } from '../../../store/selectors/locationSelectors';
 import { LAYER_SYMBOLS } from '../../../theme/mapSymbols';
 import type { MapFeature } from '../../../types/map.types';
 import type { Story } from '../../../types/story.types';
-import { PagedStoryList } from './PagedStoryList';
+import { PagedStoryList } from '../../common/PagedStoryList';
 
 interface HazardSectionProps {
   countryCode: string;

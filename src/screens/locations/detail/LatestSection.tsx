@@ -8,7 +8,7 @@ import { toCountryRegionId } from '../../../domain/feed/feedRegions';
 import type { LocationDetail } from '../../../domain/locations/buildLocationDetail';
 import { useOpenFeed } from '../../../hooks/useAppNavigation';
 import type { Coverage } from '../../../types/coverage.types';
-import { FIRST_PAGE_SIZE, PagedStoryList } from './PagedStoryList';
+import { FIRST_PAGE_SIZE, PagedStoryList } from '../../common/PagedStoryList';
 
 interface LatestSectionProps {
   detail: LocationDetail;

@@ -4,6 +4,7 @@ import { AppText } from '../../../components/common/AppText';
 import { HeroTag } from '../../../components/locations/HeroTag';
 import { useFormatters } from '../../../contexts/FormattersContext';
 import { useTranslation } from '../../../contexts/TranslationContext';
+import { advisesAgainstTravel } from '../../../domain/advisories/advisoryPredicates';
 import type { LocationDetail } from '../../../domain/locations/buildLocationDetail';
 import { hasOngoingWar } from '../../../domain/map/conflictZones';
 import { useAppSelector } from '../../../hooks/useAppStore';
@@ -16,8 +17,6 @@ import { spacing } from '../../../theme/metrics';
 import type { TravelAdvisory } from '../../../types/advisory.types';
 import { WatchButton } from '../WatchButton';
 
-/** A lower level is routine, and would read as reassurance beside the name. */
-const MIN_TAGGED_ADVISORY_LEVEL = 3;
 /** A longer word in the largest type would break on a narrow phone. */
 const MAX_LARGE_NAME_LENGTH = 14;
 
@@ -43,9 +42,7 @@ export const LocationHero = memo(({ detail }: { detail: LocationDetail }) => {
   const { t } = useTranslation();
   const { formatLocationName, formatParentArea } = useLocationFormatters();
   const advisory = useAppSelector(state =>
-    selectCountryAdvisories(state, countryCode).find(
-      ({ level }) => level >= MIN_TAGGED_ADVISORY_LEVEL,
-    ),
+    selectCountryAdvisories(state, countryCode).find(advisesAgainstTravel),
   );
   const hasOutage = useAppSelector(selectOutageCountryCodes).includes(
     countryCode,

@@ -17,7 +17,7 @@ import { AdvisorySection } from './AdvisorySection';
 import { ConflictZoneSection } from './ConflictZoneSection';
 import { CoverageSection } from './CoverageSection';
 import { HazardSection } from './HazardSection';
-import { FIRST_PAGE_SIZE, PagedStoryList } from './PagedStoryList';
+import { FIRST_PAGE_SIZE, PagedStoryList } from '../../common/PagedStoryList';
 import { StoriesByDaySection } from './StoriesByDaySection';
 
 interface LocationSectionsProps {

@@ -9,9 +9,13 @@ import { useAppSelector } from '../../../hooks/useAppStore';
 import { useLocationFormatters } from '../../../hooks/useLocationFormatters';
 import { selectCountryAdvisories } from '../../../store/selectors/advisorySelectors';
 import { selectLastUpdatedAt } from '../../../store/selectors/sourceSelectors';
-import { formatEventText } from '../../../domain/feed/shareText';
 import type { Coverage } from '../../../types/coverage.types';
 import { ShareButton } from '../../common/ShareButton';
+import {
+  formatSharedList,
+  formatSharedStory,
+  joinParagraphs,
+} from '../../common/shareText';
 
 const SHARED_STORY_COUNT = 5;
 
@@ -54,15 +58,22 @@ export const ShareLocationButton = ({
       : t('locations.share.conflicts', { names: formatters.formatList(names) });
   };
 
-  const buildAdvice = (): string | null => {
-    const lines = advisories.map(
-      advisory =>
-        `• ${formatters.formatAdvisory(advisory)} (${formatters.formatAdvisoryByline(advisory, updatedAt)})`,
+  const buildAdvice = (): string | null =>
+    formatSharedList(
+      t('locations.sections.advice'),
+      advisories.map(
+        advisory =>
+          `${formatters.formatAdvisory(advisory)} (${formatters.formatAdvisoryByline(advisory, updatedAt)})`,
+      ),
     );
-    return lines.length === 0
-      ? null
-      : [t('locations.sections.advice'), ...lines].join('\n');
-  };
+
+  const buildStories = (): string | null =>
+    formatSharedList(
+      t('locations.share.mainStories'),
+      findMainStories(stories, SHARED_STORY_COUNT).map(story =>
+        formatSharedStory(story, t, formatters),
+      ),
+    );
 
   const buildContent = () => {
     const title = t('locations.share.title', {
@@ -73,18 +84,13 @@ export const ShareLocationButton = ({
       buildSummary(),
       formatSharedCoverage(coverage, t),
       buildConflicts(),
-      ...findMainStories(stories, SHARED_STORY_COUNT).map(({ lead }) =>
-        formatEventText(
-          { ...lead, title: formatters.formatEventTitle(lead) },
-          formatters.formatUtcTimestamp,
-        ),
-      ),
+      buildStories(),
       buildAdvice(),
       t('locations.share.footer', {
         time: formatters.formatUtcTimestamp(updatedAt),
       }),
     ];
-    return { title, message: paragraphs.filter(Boolean).join('\n\n') };
+    return { title, message: joinParagraphs(paragraphs) };
   };
 
   return <ShareButton color="onHero" buildContent={buildContent} />;

@@ -243,15 +243,21 @@ describe('linked news', () => {
     expect(screen.getByText(/Timing does not show cause/)).toBeOnTheScreen();
   });
 
-  it('states for a month, but not for a week, that news covers only 7 days', async () => {
-    await renderOil({ events });
+  it.each([
+    ['1W', 0],
+    ['1M', 1],
+  ])(
+    'for the range %s, shows %i notices that news covers only 7 days',
+    async (range, expectedCount) => {
+      await renderOil({ events });
 
-    await selectRange('1W');
-    expect(screen.queryByText(/News is kept for 7 days/)).toBeNull();
+      await selectRange(range);
 
-    await selectRange('1M');
-    expect(screen.getByText(/News is kept for 7 days/)).toBeOnTheScreen();
-  });
+      expect(screen.queryAllByText(/News is kept for 7 days/)).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
 
   it('leads to the conflict items of the period in the Feed', async () => {
     await renderOil({ events });

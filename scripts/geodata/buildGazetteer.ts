@@ -96,7 +96,9 @@ const formatSpellings = (entries: Entry[]): string[] => {
 
 /** Returns "rio", "rio de" and "rio de janeiro". */
 const listPrefixes = (phrase: string): string[] =>
-  phrase.split(' ').map((_, index, words) => words.slice(0, index + 1).join(' '));
+  phrase
+    .split(' ')
+    .map((_, index, words) => words.slice(0, index + 1).join(' '));
 
 const toponyms = readToponyms();
 const englishEntries = toponyms.flatMap(createEntries);
@@ -106,7 +108,9 @@ const entriesByPhrase = groupEntriesByPhrase([
 ]);
 
 // Parallel arrays of strings load fastest on Hermes; a row is parsed when it is matched.
-const phrases = [...new Set([...entriesByPhrase.keys()].flatMap(listPrefixes))].sort();
+const phrases = [
+  ...new Set([...entriesByPhrase.keys()].flatMap(listPrefixes)),
+].sort();
 const rows = phrases.map(phrase =>
   (entriesByPhrase.get(phrase) ?? []).map(formatEntry).join(';'),
 );

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { getCountryName } from '../domain/geo/countries';
+import { getAreaName } from '../domain/locations/areaNames';
 import { getCityName } from '../domain/locations/locationNames';
 import type { WorldEvent } from '../types/event.types';
 import type { Language } from '../types/user.types';
@@ -73,13 +74,15 @@ export const createFormatters = (
       : country;
   };
 
+  const formatAreaName = (name: string): string => getAreaName(name, language);
+
   /** "Odesa, Ukraine", "Ukraine" or "Red Sea". Null if both fields are null. */
   const formatLocation = ({
     locationName,
     countryCode,
   }: Pick<WorldEvent, 'locationName' | 'countryCode'>): string | null => {
     if (countryCode === null) {
-      return locationName;
+      return locationName && formatAreaName(locationName);
     }
     const country = formatCountry(countryCode);
     const isCountryOnly =
@@ -98,6 +101,7 @@ export const createFormatters = (
     formatNumber,
     formatSignedNumber,
     formatList,
+    formatAreaName,
     formatSentences,
     formatCountry,
     formatCountryInSentence,

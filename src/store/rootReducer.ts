@@ -1,4 +1,8 @@
-import { combineSlices, createAction, type UnknownAction } from '@reduxjs/toolkit';
+import {
+  combineSlices,
+  createAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import { advisoriesSlice } from './slices/advisoriesSlice';
 import { alertsSlice } from './slices/alertsSlice';
 import { bookmarksSlice } from './slices/bookmarksSlice';
@@ -44,7 +48,14 @@ const sliceReducer = combineSlices(
 type State = ReturnType<typeof sliceReducer>;
 
 /** Replaces whole slices in one step, as a restore does. */
-export const slicesReplaced = createAction<Partial<State>>('data/slicesReplaced');
+export const slicesReplaced = createAction<Partial<State>>(
+  'data/slicesReplaced',
+);
 
-export const rootReducer = (state: State | undefined, action: UnknownAction): State =>
-  state && slicesReplaced.match(action) ? { ...state, ...action.payload } : sliceReducer(state, action);
+export const rootReducer = (
+  state: State | undefined,
+  action: UnknownAction,
+): State =>
+  state && slicesReplaced.match(action)
+    ? { ...state, ...action.payload }
+    : sliceReducer(state, action);

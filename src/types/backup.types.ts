@@ -14,7 +14,13 @@ export interface UserRecords {
 export type CollectionName = keyof UserRecords;
 
 /** The slices that hold the reader's own work. A corrupt value of any other slice is replaced. */
-export const RECOVERABLE_SLICE_NAMES = ['bookmarks', 'savedSearches', 'watchlist', 'pins', 'preferences'] as const;
+export const RECOVERABLE_SLICE_NAMES = [
+  'bookmarks',
+  'savedSearches',
+  'watchlist',
+  'pins',
+  'preferences',
+] as const;
 
 export type RecoverableSliceName = (typeof RECOVERABLE_SLICE_NAMES)[number];
 

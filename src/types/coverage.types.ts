@@ -17,11 +17,7 @@ export interface CoverageUpdate {
 }
 
 export type CoverageCause =
-  | 'newInstall'
-  | 'gap'
-  | 'loading'
-  | 'sourcesFailing'
-  | 'sourcesDisabled';
+  'newInstall' | 'gap' | 'loading' | 'sourcesFailing' | 'sourcesDisabled';
 
 /** How much of a period's news has been collected. */
 export interface Coverage {

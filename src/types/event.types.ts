@@ -1,5 +1,5 @@
 import type { Deployment } from './deployment.types';
-import type { LocationPrecision } from './geo.types';
+import type { Coordinates, LocationPrecision } from './geo.types';
 import type { HazardDetails } from './hazard.types';
 import type { MapLayer } from './map.types';
 import type { SeverityReason } from './severity.types';
@@ -56,6 +56,8 @@ export interface WorldEvent {
   layer: MapLayer | null;
   /** Every country of a hazard that affects several. */
   affectedCountryCodes?: string[];
+  /** Further cities that the headline gives as sites. They count for watched cities, and get no marker. */
+  otherCities?: Coordinates[];
   hazard?: HazardDetails;
   /** The language that the feed declares. Absent for English. */
   language?: string;

@@ -25,6 +25,10 @@ import {
   selectTheaters,
 } from '../../src/store/selectors/theaterSelectors';
 import { preferencesSlice } from '../../src/store/slices/preferencesSlice';
+import {
+  clockTicked,
+  connectivityChanged,
+} from '../../src/store/slices/runtimeSlice';
 import { refreshAllSources } from '../../src/store/thunks/refreshSources';
 import { toggleSource } from '../../src/store/thunks/toggleSource';
 import { DAY_MS, HOUR_MS } from '../../src/utils/time';
@@ -283,5 +287,29 @@ describe('when only a custom feed succeeds, 8 days after the last news', () => {
 
   it('prunes the cache', async () => {
     expect((await refreshCustomFeed()).events.items).toHaveLength(1);
+  });
+});
+
+describe('after 52 hours offline', () => {
+  let state;
+  beforeEach(async () => {
+    const { dispatch, getState, collectHistory } =
+      await startSimulation(STEADY_REPORTS);
+    await collectHistory();
+    dispatch(connectivityChanged(false));
+    dispatch(clockTicked(NOW + 52 * HOUR_MS));
+    state = getState();
+  });
+
+  it('shows no theater in green', () => {
+    expect(selectTheaters(state).map(getPostureHue)).not.toContain('green');
+  });
+
+  it('knows no trend', () => {
+    expect(selectLevant(state).trend).toBeNull();
+  });
+
+  it('lists no older story in the brief of the last 24 hours', () => {
+    expect(selectBrief(state, '24h').storyCount).toBe(0);
   });
 });

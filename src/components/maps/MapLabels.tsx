@@ -31,7 +31,7 @@ export interface MapLabelsProps {
 
 export const MapLabels = memo(
   ({ viewport, markers, colors }: MapLabelsProps) => {
-    const { formatCountry } = useFormatters();
+    const formatters = useFormatters();
     const landColors = { color: colors.label, textShadowColor: colors.land };
     const colorsByKind = {
       country: landColors,
@@ -41,7 +41,7 @@ export const MapLabels = memo(
     };
     return (
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        {layOutLabels(viewport, markers, formatCountry).map(label => (
+        {layOutLabels(viewport, markers, formatters).map(label => (
           <Text
             key={label.text}
             allowFontScaling={false}

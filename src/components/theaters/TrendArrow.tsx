@@ -5,14 +5,13 @@ import type { ColorName } from '../../theme/themes';
 import type { Theater, Trend } from '../../types/theater.types';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
+import { UNKNOWN_FIGURE } from '../common/unknownFigure';
 
 const TREND_ICONS: Record<Trend, IconName> = {
   up: 'trending-up',
   flat: 'trending-neutral',
   down: 'trending-down',
 };
-
-const UNKNOWN_CHANGE = '±?';
 
 interface TrendArrowProps {
   theater: Theater;
@@ -37,7 +36,7 @@ export const TrendArrow = ({
       >
         {trend
           ? formatSignedNumber(current.score - previous.score)
-          : UNKNOWN_CHANGE}
+          : UNKNOWN_FIGURE.value}
       </AppText>
     </View>
   );

@@ -99,6 +99,9 @@ export const eventSchema: ObjectSchema<WorldEvent> = object({
     .defined(),
   layer: string().oneOf(MAP_LAYERS).nullable().defined(),
   affectedCountryCodes: array(countryCodeSchema.required()),
+  otherCities: array(
+    object({ lat: latSchema.required(), lon: lonSchema.required() }),
+  ),
   hazard: lazy(hazard => {
     if (hazard === undefined) {
       return mixed<never>();

@@ -1,3 +1,4 @@
+import { sort } from 'd3-array';
 import type { AdvisoryChange } from '../../types/advisory.types';
 import type { Brief, WatchedSection } from '../../types/brief.types';
 import type { Story } from '../../types/story.types';
@@ -7,7 +8,8 @@ import {
   type ProminenceContext,
 } from '../stories/prominence';
 
-const TOP_STORY_COUNT = 7;
+const PROMINENT_STORY_COUNT = 7;
+const MAX_ADDED_SERIOUS_COUNT = 3;
 
 interface BriefInput {
   /** The stories of the period, newest first. */
@@ -16,6 +18,9 @@ interface BriefInput {
   watchlist: readonly Omit<WatchedSection, 'advisoryChanges'>[];
   advisoryChanges: readonly AdvisoryChange[];
 }
+
+export const sortByDeathCount = (stories: readonly Story[]): Story[] =>
+  sort(stories, story => -(story.deathCount ?? 0));
 
 export const composeBrief = (
   { stories, watchlist, advisoryChanges }: BriefInput,
@@ -36,11 +41,18 @@ export const composeBrief = (
     watchedSections.flatMap(section => section.stories),
   );
   const unwatchedStories = stories.filter(story => !watchedStories.has(story));
-  const topStories = rankByProminence(
+  const prominentStories = rankByProminence(
     unwatchedStories.filter(({ lead }) => !isMinorEarthquake(lead)),
     context,
-    TOP_STORY_COUNT,
+    PROMINENT_STORY_COUNT,
   );
+  // Few publishers report on some wars, so prominence alone would omit their deadliest incidents.
+  const addedStories = sortByDeathCount(
+    unwatchedStories.filter(
+      story => isSerious(story) && !prominentStories.includes(story),
+    ),
+  ).slice(0, MAX_ADDED_SERIOUS_COUNT);
+  const topStories = [...prominentStories, ...addedStories];
   return {
     storyCount: stories.length,
     seriousStories: rankByProminence(stories.filter(isSerious), context).sort(

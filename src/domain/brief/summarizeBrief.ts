@@ -13,7 +13,6 @@ import { getCorroboratedDeathCount } from './getCorroboratedDeathCount';
 
 const MAX_STATEMENT_COUNT = 2;
 const MAX_AREA_COUNT = 3;
-const MAX_CANDIDATE_COUNT = 7;
 
 /** A country or, without one, a sea or a region. */
 export type Area = Pick<WorldEvent, 'countryCode' | 'locationName'>;
@@ -57,9 +56,7 @@ const findDeadliestStory = ({
     .flatMap(section => section.stories)
     .filter(isSerious);
   const candidates =
-    watchedStories.length > 0
-      ? watchedStories
-      : seriousStories.slice(0, MAX_CANDIDATE_COUNT);
+    watchedStories.length > 0 ? watchedStories : seriousStories;
   return greatest(
     candidates.filter(
       story =>

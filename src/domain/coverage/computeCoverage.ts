@@ -84,4 +84,5 @@ export const computeCoveredDurationMs = (
 export const hasTooLittleData = ({
   isProvisional,
   isCurrent,
-}: Coverage): boolean => isProvisional && !isCurrent;
+  cause,
+}: Coverage): boolean => isProvisional && (!isCurrent || cause === 'loading');

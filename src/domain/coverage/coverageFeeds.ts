@@ -42,6 +42,7 @@ const findCause = (
     return 'loading';
   }
   const isUninterrupted =
+    health.state !== 'stale' &&
     periods.length === 1 &&
     periods[0].startedAt < (collectionStartedAt ?? 0) + DAY_MS;
   return isUninterrupted ? 'newInstall' : 'gap';

@@ -57,6 +57,7 @@ export const createArticle = (
   const {
     category,
     location,
+    otherCities,
     severity,
     severityReason,
     deathCount,
@@ -83,6 +84,7 @@ export const createArticle = (
     locationName: location?.name ?? null,
     locationPrecision: location?.precision ?? null,
     countryCode: location?.countryCode ?? null,
+    otherCities: otherCities.length > 0 ? otherCities : undefined,
     regionId: location && findTheaterId(location),
     layer: category === 'cyber' && location ? 'cyber' : null,
     language: isAnalyzedLanguage(record.language) ? undefined : record.language,

@@ -1,5 +1,5 @@
 import type { EventCategory, Severity } from '../../types/event.types';
-import type { ResolvedLocation } from '../../types/geo.types';
+import type { Coordinates, ResolvedLocation } from '../../types/geo.types';
 import type { SeverityReason } from '../../types/severity.types';
 import type { NewsRecord } from '../../types/source.types';
 import { categorizeHeadline } from './category/categorizeHeadline';
@@ -9,6 +9,7 @@ import {
 } from './deployment/detectDeployment';
 import { isOperatingArea } from './deployment/operatingAreas';
 import { getReportedQuantity } from './facts/extractFacts';
+import { findOtherCities } from './location/findOtherCities';
 import { locateHeadline } from './location/locateHeadline';
 import { locateTranslatedText } from './location/locateTranslatedText';
 import { parseHeadline } from './parseHeadline';
@@ -19,6 +20,8 @@ interface HeadlineAnalysis {
   /** `breaking` when no other category matches. */
   category: EventCategory;
   location: ResolvedLocation | null;
+  /** Further cities that the title gives as sites of the incident. */
+  otherCities: Coordinates[];
   severity: Severity;
   severityReason: SeverityReason;
   /** The dead of a new incident. Null if the title gives no count, or a denied, past or cumulative one. */
@@ -40,6 +43,7 @@ export const analyzeHeadline = (
     return {
       category: 'breaking',
       location: locateTranslatedText(record.title),
+      otherCities: [],
       severity: 1,
       severityReason: 'unsupportedLanguage',
       deathCount: null,
@@ -60,6 +64,10 @@ export const analyzeHeadline = (
     // The nominal point of "Middle East" would add the event to the score of one theater.
     location:
       deployment && isOperatingArea(deployment.location) ? null : location,
+    otherCities:
+      location && headline.mentions.length > 1
+        ? findOtherCities(headline, location)
+        : [],
     severity: computeSeverity(tone, category),
     severityReason: category === 'breaking' ? 'uncategorized' : reason,
     deathCount: getReportedQuantity(headline.facts, 'deaths') || null,

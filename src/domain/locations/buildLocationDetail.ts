@@ -90,7 +90,11 @@ export const buildLocationDetail = (
       .sort(compareBySeverity),
     countryOnlyStories: isCity
       ? countryStories
-          .filter(story => isCountryOnlyStory(story, countryCode))
+          .filter(
+            story =>
+              isCountryOnlyStory(story, countryCode) &&
+              !stories.includes(story),
+          )
           .sort(compareBySeverity)
       : [],
     reportedCities: findReportedCities(domesticStories),

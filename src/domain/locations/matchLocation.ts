@@ -1,12 +1,17 @@
 import type { WorldEvent } from '../../types/event.types';
 import type { Coordinates } from '../../types/geo.types';
-import type { LocationRef } from '../../types/location.types';
+import type { CityRef, LocationRef } from '../../types/location.types';
 import type { Story } from '../../types/story.types';
 import { computeDistanceKm, KM_PER_DEGREE } from '../geo/distance';
 
 type EventLocation = Pick<
   WorldEvent,
-  'lat' | 'lon' | 'locationPrecision' | 'countryCode' | 'affectedCountryCodes'
+  | 'lat'
+  | 'lon'
+  | 'locationPrecision'
+  | 'countryCode'
+  | 'affectedCountryCodes'
+  | 'otherCities'
 >;
 
 /** False for an event that names only a country, whose coordinates are just that country's label point. */
@@ -16,6 +21,11 @@ export const hasOwnCoordinates = <Event extends EventLocation>(
   event.locationPrecision !== 'country' &&
   event.lat !== null &&
   event.lon !== null;
+
+export const isWithinRadius = (position: Coordinates, city: CityRef): boolean =>
+  // The latitude alone rejects most positions without trigonometry.
+  Math.abs(position.lat - city.lat) * KM_PER_DEGREE <= city.radiusKm &&
+  computeDistanceKm(position, city) <= city.radiusKm;
 
 /** A hazard belongs to every country that it affects. A city's radius extends across borders. */
 export const isEventInLocation = (
@@ -29,10 +39,8 @@ export const isEventInLocation = (
     );
   }
   return (
-    hasOwnCoordinates(event) &&
-    // The latitude alone rejects most events without trigonometry.
-    Math.abs(event.lat - location.lat) * KM_PER_DEGREE <= location.radiusKm &&
-    computeDistanceKm(event, location) <= location.radiusKm
+    (hasOwnCoordinates(event) && isWithinRadius(event, location)) ||
+    (event.otherCities?.some(city => isWithinRadius(city, location)) ?? false)
   );
 };
 

@@ -1,4 +1,3 @@
-import type { WorldEvent } from '../../types/event.types';
 import type { Coordinates } from '../../types/geo.types';
 import type { CityRef, LocationRef } from '../../types/location.types';
 import type { Story } from '../../types/story.types';
@@ -6,13 +5,13 @@ import { groupBy } from '../../utils/collections';
 import { createLazyGetter } from '../../utils/createLazyGetter';
 import { KM_PER_DEGREE } from '../geo/distance';
 import { getLocationId } from './locationRefs';
-import { hasOwnCoordinates, isEventInLocation } from './matchLocation';
+import { hasOwnCoordinates, isWithinRadius } from './matchLocation';
 
 const NO_STORIES: Story[] = [];
 
 /** The stories with a report at one position. Most reports share the position of a city. */
 interface StoryPoint {
-  report: WorldEvent & Coordinates;
+  position: Coordinates;
   storyIndexes: number[];
 }
 
@@ -44,22 +43,26 @@ const indexByCountry = (stories: readonly Story[]): Map<string, Story[]> => {
 /** Groups the distinct positions of the reports by whole degree of latitude. */
 const indexByLatitude = (stories: readonly Story[]) => {
   const points = new Map<number, StoryPoint>();
+  const addStory = (position: Coordinates, storyIndex: number) => {
+    const key = getPointKey(position);
+    const point = points.get(key);
+    if (point) {
+      point.storyIndexes.push(storyIndex);
+    } else {
+      points.set(key, { position, storyIndexes: [storyIndex] });
+    }
+  };
   stories.forEach(({ reports }, storyIndex) => {
     for (let index = 0; index < reports.length; index++) {
       const report = reports[index];
       if (hasOwnCoordinates(report)) {
-        const key = getPointKey(report);
-        const point = points.get(key);
-        if (point) {
-          point.storyIndexes.push(storyIndex);
-        } else {
-          points.set(key, { report, storyIndexes: [storyIndex] });
-        }
+        addStory(report, storyIndex);
       }
+      report.otherCities?.forEach(city => addStory(city, storyIndex));
     }
   });
-  return groupBy(Array.from(points.values()), ({ report }) =>
-    Math.floor(report.lat),
+  return groupBy(Array.from(points.values()), ({ position }) =>
+    Math.floor(position.lat),
   );
 };
 
@@ -81,7 +84,7 @@ export const createStoryIndex = (stories: readonly Story[]) => {
       degree++
     ) {
       for (const point of getPointsByLatitude().get(degree) ?? []) {
-        if (isEventInLocation(point.report, city)) {
+        if (isWithinRadius(point.position, city)) {
           point.storyIndexes.forEach(index => storyIndexes.add(index));
         }
       }

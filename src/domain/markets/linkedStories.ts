@@ -65,7 +65,7 @@ const rateConflictStory = ({ lead }: Story): number =>
   lead.category === 'conflict' ? 1 : 0;
 
 /**
- * Returns the main stories in the period of `points`, newest first. A commodity
+ * Returns the main stories since the first of `points`, newest first. A commodity
  * gets those about it, its routes or its producers, and any other instrument
  * those about conflicts.
  */
@@ -78,14 +78,12 @@ export const findLinkedStories = (
     return [];
   }
   const startTime = points[0].t;
-  const endTime = points[points.length - 1].t;
   const topic = COMMODITY_TOPICS[instrument.id];
   const rateStory = topic ? createCommodityRater(topic) : rateConflictStory;
   const candidates: { story: Story; score: number }[] = [];
   for (const story of stories) {
-    const time = story.lead.publishedAt;
     const relevance =
-      time >= startTime && time <= endTime ? rateStory(story) : 0;
+      story.lead.publishedAt >= startTime ? rateStory(story) : 0;
     if (relevance > 0) {
       const score = relevance * computeProminence(story, WITHOUT_DECAY);
       candidates.push({ story, score });

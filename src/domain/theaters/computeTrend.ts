@@ -45,15 +45,17 @@ export const computeTrend = (
   { previous, current, coverage }: ScorePair,
   compareScores: CompareScores = compareByPoints,
 ): Trend | null => {
-  if (Math.min(previous.coverageShare, current.coverageShare) < MIN_SAMPLE_SHARE) {
+  if (
+    Math.min(previous.coverageShare, current.coverageShare) < MIN_SAMPLE_SHARE
+  ) {
     return null;
   }
   const trend = compareScores(previous.score, current.score);
   if (trend === 'flat') {
     return coverage.isProvisional ? null : trend;
   }
-  // Every score decays while its feeds deliver nothing.
-  if (trend === 'down' && hasTooLittleData(coverage)) {
+  // While the feeds deliver nothing, a score decays, or keeps the change of its last update.
+  if (hasTooLittleData(coverage)) {
     return null;
   }
   const margin = computeMargin(previous, current) * (trend === 'up' ? 1 : -1);

@@ -70,6 +70,8 @@ const useAlertToasts = () => {
 
 /** Opens pressed notifications, shows new alerts in a toast, and asks for what alerts need when they are switched on. */
 export const AlertHost = () => {
+  const { t } = useTranslation();
+  const openAlert = useOpenAlert();
   const { notifications } = useDependencies();
   const areAlertsOn = useAppSelector(selectAreAlertsOn);
   const [backgroundRefresh] = usePreference('backgroundRefresh');
@@ -82,10 +84,21 @@ export const AlertHost = () => {
     if (areAlertsOn && !wereAlertsOnRef.current) {
       notifications
         .requestPermission()
+        .then(permission => {
+          if (permission === 'denied') {
+            showToast({
+              message: t('alerts.warnings.denied.title'),
+              action: {
+                label: t('alerts.view'),
+                onPress: () => openAlert(undefined),
+              },
+            });
+          }
+        })
         .finally(() => setIsOfferOpen(backgroundRefresh !== 'always'));
     }
     wereAlertsOnRef.current = areAlertsOn;
-  }, [areAlertsOn, backgroundRefresh, notifications]);
+  }, [areAlertsOn, backgroundRefresh, notifications, t, openAlert]);
 
   return (
     isOfferOpen && (

@@ -18,9 +18,11 @@ import type { RootScreenProps } from '../../types/navigation.types';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { ScrollContent } from '../common/ScrollContent';
 import { usePreference } from '../settings/usePreference';
+import { AlertStatus } from './AlertStatus';
 import { appendWeekCount } from './appendWeekCount';
 import { DeliveryOptions } from './DeliveryOptions';
 import { LocationAlertRow } from './LocationAlertRow';
+import { useAreAlertsBlocked } from './useSystemAlertStatus';
 
 const WorldAlertRow = () => {
   const { t } = useTranslation();
@@ -55,10 +57,13 @@ export const AlertOptionsScreen = ({
   const dispatch = useAppDispatch();
   const watchlist = useAppSelector(selectWatchlist);
   const searches = useAppSelector(selectSavedSearches);
+  const [areAlertsPaused] = usePreference('areAlertsPaused');
+  const areAlertsBlocked = useAreAlertsBlocked();
 
   return (
     <ScreenLayout title={t('alerts.options.title')} hidesOfflineBanner>
       <ScrollContent>
+        {(areAlertsPaused || areAlertsBlocked) && <AlertStatus />}
         <RowGroup>
           <WorldAlertRow />
         </RowGroup>

@@ -8,6 +8,7 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { selectUnreadAlerts } from '../../store/selectors/alertSelectors';
 import { radius, spacing } from '../../theme/metrics';
 import type { Theme } from '../../theme/themes';
+import { useAreAlertsBlocked } from './useSystemAlertStatus';
 
 const MAX_BADGE_COUNT = 9;
 
@@ -17,15 +18,17 @@ export const AlertsButton = () => {
   const styles = useThemedStyles(createStyles);
   const navigation = useAppNavigation();
   const count = useAppSelector(state => selectUnreadAlerts(state).length);
+  const isBlocked = useAreAlertsBlocked();
+  const labelParts = [
+    t('alerts.title'),
+    count > 0 && t('alerts.newAlerts', { count }),
+    isBlocked && t('alerts.warnings.denied.title'),
+  ];
   return (
     <View>
       <IconButton
-        icon="bell-outline"
-        label={
-          count > 0
-            ? `${t('alerts.title')}: ${t('alerts.newAlerts', { count })}`
-            : t('alerts.title')
-        }
+        icon={isBlocked ? 'bell-cancel-outline' : 'bell-outline'}
+        label={labelParts.filter(Boolean).join(': ')}
         color="onHero"
         onPress={() => navigation.navigate('Alerts')}
       />

@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { selectAreAlertsOn } from '../../store/selectors/alertSelectors';
 import { selectIsForeground } from '../../store/selectors/runtimeSelectors';
 import type { NotificationPermission } from '../../types/dependencies.types';
 import { SECOND_MS } from '../../utils/time';
@@ -29,4 +31,23 @@ export const useSystemAlertStatus = () => {
   }, [notifications, backgroundTasks, isForeground]);
 
   return { permission, isRestricted };
+};
+
+/** True if alerts are on and the system blocks their notifications. Read on each return to the app. */
+export const useAreAlertsBlocked = (): boolean => {
+  const { notifications } = useDependencies();
+  const isForeground = useAppSelector(selectIsForeground);
+  const isFocused = useIsFocused();
+  const areAlertsOn = useAppSelector(selectAreAlertsOn);
+  const [isDenied, setIsDenied] = useState(false);
+
+  useEffect(() => {
+    if (areAlertsOn && isForeground && isFocused) {
+      notifications
+        .getPermission()
+        .then(permission => setIsDenied(permission === 'denied'));
+    }
+  }, [notifications, areAlertsOn, isForeground, isFocused]);
+
+  return areAlertsOn && isDenied;
 };

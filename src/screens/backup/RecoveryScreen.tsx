@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
+import { ConfirmDialog } from '../../components/common/ConfirmDialog';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { StatusMessage } from '../../components/common/StatusMessage';
 import { showToast } from '../../components/common/ToastHost';
-import { ConfirmRow } from '../../components/settings/ConfirmRow';
 import { ParagraphRow } from '../../components/settings/ParagraphRow';
 import { useTranslation } from '../../contexts/TranslationContext';
 import { countRecords } from '../../domain/backup/backupFile';
@@ -32,16 +32,22 @@ export const RecoveryScreen = ({
     QuarantinedValue | 'reading' | 'unreadable'
   >('reading');
 
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
   useEffect(() => {
     dispatch(readQuarantine(sliceName)).then(setValue, () =>
       setValue('unreadable'),
     );
   }, [dispatch, sliceName]);
 
-  const handleDiscard = () =>
+  const handleDiscard = () => {
+    setIsConfirmingDiscard(false);
     dispatch(discardQuarantine(sliceName)).then(navigation.goBack, () =>
       showToast({ message: t('settings.deleteAll.failure') }),
     );
+  };
+
+  const confirmDiscard = () => setIsConfirmingDiscard(true);
 
   const title = t('backup.recovery.title');
   if (typeof value === 'string') {
@@ -67,7 +73,7 @@ export const RecoveryScreen = ({
         backup={intactContents}
         usesSettingsByDefault
         // Intact settings mean that the whole value is intact, and refreshing waits for its removal.
-        onRestored={intactContents.settings ? handleDiscard : undefined}
+        onRestored={intactContents.settings ? handleDiscard : confirmDiscard}
       >
         <RowGroup>
           <ParagraphRow
@@ -92,20 +98,26 @@ export const RecoveryScreen = ({
               })
             }
           />
-          <ConfirmRow
+          <ListRow
             title={t('backup.recovery.discard')}
             titleColor="red"
             subtitle={t('backup.recovery.discardHint')}
             symbol={{ icon: 'trash-can-outline', hue: 'red' }}
-            confirmation={{
-              title: t('backup.recovery.discardTitle'),
-              message: t('backup.recovery.discardMessage'),
-              confirmLabel: t('common.delete'),
-            }}
-            onConfirm={handleDiscard}
+            trailing={null}
+            onPress={confirmDiscard}
           />
         </RowGroup>
       </RestorePreview>
+      {isConfirmingDiscard && (
+        <ConfirmDialog
+          icon="trash-can-outline"
+          title={t('backup.recovery.discardTitle')}
+          message={t('backup.recovery.discardMessage')}
+          confirmLabel={t('common.delete')}
+          onConfirm={handleDiscard}
+          onCancel={() => setIsConfirmingDiscard(false)}
+        />
+      )}
     </ScreenLayout>
   );
 };

@@ -15,7 +15,9 @@ type BackupFileState =
 export const useBackupFile = () => {
   const { files } = useDependencies();
   const dispatch = useAppDispatch();
-  const [fileState, setFileState] = useState<BackupFileState>({ status: 'idle' });
+  const [fileState, setFileState] = useState<BackupFileState>({
+    status: 'idle',
+  });
   const [percent, setPercent] = useState(0);
 
   const pickBackup = async () => {
@@ -24,11 +26,16 @@ export const useBackupFile = () => {
       if (file) {
         setPercent(0);
         setFileState({ status: 'reading', fileName: file.name });
-        const backup = await dispatch(readBackupFile(file, share => setPercent(Math.floor(share * 100))));
+        const backup = await dispatch(
+          readBackupFile(file, share => setPercent(Math.floor(share * 100))),
+        );
         setFileState({ status: 'parsed', fileName: file.name, backup });
       }
     } catch (error) {
-      setFileState({ status: 'rejected', errorCode: error instanceof BackupError ? error.code : 'unreadable' });
+      setFileState({
+        status: 'rejected',
+        errorCode: error instanceof BackupError ? error.code : 'unreadable',
+      });
     }
   };
 

@@ -5,9 +5,10 @@ import { StatusMessage } from '../../components/common/StatusMessage';
 import { ListHeading } from '../../components/events/ListHeading';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { useTranslation } from '../../contexts/TranslationContext';
-import { useOpenTab } from '../../hooks/useAppNavigation';
+import { useOpenTab, useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectBookmarks } from '../../store/selectors/bookmarkSelectors';
+import { selectQuarantinedSliceNames } from '../../store/slices/storageSlice';
 import { spacing } from '../../theme/metrics';
 import type { Bookmark } from '../../types/user.types';
 import { ScreenLayout } from '../common/ScreenLayout';
@@ -18,11 +19,39 @@ import { useExportBookmarks } from './useExportBookmarks';
 
 const getBookmarkKey = (bookmark: Bookmark) => bookmark.eventId;
 
+const NoBookmarks = () => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const openTab = useOpenTab();
+  const isDamaged = useAppSelector(selectQuarantinedSliceNames).includes(
+    'bookmarks',
+  );
+  return isDamaged ? (
+    <StatusMessage
+      icon="database-alert-outline"
+      hue="amber"
+      title={t('feed.bookmarks.damagedTitle')}
+      message={t('backup.recovery.message')}
+      action={{
+        label: t('backup.recovery.title'),
+        onPress: () =>
+          navigation.navigate('Recovery', { sliceName: 'bookmarks' }),
+      }}
+    />
+  ) : (
+    <StatusMessage
+      icon="bookmark-outline"
+      title={t('feed.bookmarks.emptyTitle')}
+      message={t('feed.bookmarks.emptyMessage')}
+      action={{ label: t('feed.openFeed'), onPress: () => openTab('Feed') }}
+    />
+  );
+};
+
 export const BookmarksScreen = () => {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const insets = useSafeAreaInsets();
-  const openTab = useOpenTab();
   const deleteBookmark = useDeleteBookmark();
   const exportBookmarks = useExportBookmarks();
   const bookmarks = useAppSelector(selectBookmarks);
@@ -44,15 +73,7 @@ export const BookmarksScreen = () => {
     >
       {count === 0 ? (
         <ScrollContent>
-          <StatusMessage
-            icon="bookmark-outline"
-            title={t('feed.bookmarks.emptyTitle')}
-            message={t('feed.bookmarks.emptyMessage')}
-            action={{
-              label: t('feed.openFeed'),
-              onPress: () => openTab('Feed'),
-            }}
-          />
+          <NoBookmarks />
         </ScrollContent>
       ) : (
         <FlashList

@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
+    rowGap: spacing.xs,
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: spacing.sm,
   },

@@ -4,6 +4,7 @@ import { AppText } from '../../components/common/AppText';
 import { Badge } from '../../components/common/Badge';
 import { Icon } from '../../components/common/Icon';
 import { ListRow } from '../../components/common/ListRow';
+import { useIsCompactLayout } from '../../components/common/useIsCompactLayout';
 import { getAdvisoryChangeBadge } from '../../components/locations/describeWatchSummary';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { useTranslation } from '../../contexts/TranslationContext';
@@ -47,8 +48,9 @@ const AdvisoryChangeRow = ({ change }: { change: AdvisoryChange }) => {
 
 const AdvisoryBadge = ({ advisory }: { advisory: TravelAdvisory }) => {
   const { formatAdvisory } = useFormatters();
+  const isCompact = useIsCompactLayout();
   return (
-    <View style={styles.advisory}>
+    <View style={[styles.advisory, isCompact && styles.compactAdvisory]}>
       <Badge
         label={formatAdvisory(advisory)}
         hue={ADVISORY_HUES[advisory.level]}
@@ -98,4 +100,5 @@ export const WatchedLocationSection = memo((section: WatchedSection) => {
 
 const styles = StyleSheet.create({
   advisory: { alignItems: 'flex-end', gap: 2, maxWidth: '100%' },
+  compactAdvisory: { alignItems: 'flex-start', width: '100%' },
 });

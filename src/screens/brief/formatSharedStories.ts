@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { sortByDeathCount } from '../../domain/brief/composeBrief';
 import { groupByCountry } from '../../domain/brief/groupByCountry';
 import {
   isMinorEarthquake,
@@ -88,7 +89,9 @@ export const formatSharedStories = (
     formatSharedList(
       t('brief.share.otherSerious'),
       listStories(
-        seriousStories.filter(story => otherStorySet.has(story)),
+        sortByDeathCount(
+          seriousStories.filter(story => otherStorySet.has(story)),
+        ),
         MAX_OTHER_SERIOUS_COUNT,
         t,
         formatters,

@@ -1,7 +1,11 @@
+import { Surface } from '../../components/common/Surface';
 import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectWorldCoverage } from '../../store/selectors/coverageSelectors';
+import { selectHasNewsFailed } from '../../store/selectors/newsStatusSelectors';
+import { selectIsOnline } from '../../store/selectors/runtimeSelectors';
 import { selectFirstProvisionalTheater } from '../../store/selectors/theaterSelectors';
+import { NewsUnavailableBanner } from './NewsUnavailableBanner';
 import { CoverageNotice } from './CoverageNotice';
 
 /** A regional feed can leave one theater provisional while the world's coverage is complete. */
@@ -21,8 +25,16 @@ const TheaterCoverageNotice = () => {
 /** The coverage notice of a screen that shows every theater. */
 export const ScoreCoverageNotice = () => {
   const coverage = useAppSelector(selectWorldCoverage);
-  return coverage.isProvisional ? (
-    <CoverageNotice coverage={coverage} />
+  const hasNewsFailed = useAppSelector(
+    state => selectIsOnline(state) && selectHasNewsFailed(state),
+  );
+  if (coverage.isProvisional) {
+    return <CoverageNotice coverage={coverage} />;
+  }
+  return hasNewsFailed ? (
+    <Surface>
+      <NewsUnavailableBanner />
+    </Surface>
   ) : (
     <TheaterCoverageNotice />
   );

@@ -4,7 +4,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { FeedList } from './list/FeedList';
 import { FeedToolbar } from './list/FeedToolbar';
-import { NewsUnavailableBanner } from './list/NewsUnavailableBanner';
+import { NewsUnavailableBanner } from '../coverage/NewsUnavailableBanner';
 
 export const FeedScreen = () => {
   const { t } = useTranslation();

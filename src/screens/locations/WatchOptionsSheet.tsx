@@ -1,4 +1,4 @@
-import { ModalSheet } from '../../components/maps/ModalSheet';
+import { ModalSheet } from '../common/ModalSheet';
 import type { LocationRef } from '../../types/location.types';
 import { WatchOptionsForm } from './WatchOptionsForm';
 

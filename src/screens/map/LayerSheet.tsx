@@ -5,7 +5,7 @@ import { TextButton } from '../../components/common/TextButton';
 import { formatCoverage } from '../../components/coverage/formatCoverage';
 import { LayerRow } from '../../components/maps/LayerRow';
 import { MapKey } from '../../components/maps/MapKey';
-import { ModalSheet } from '../../components/maps/ModalSheet';
+import { ModalSheet } from '../common/ModalSheet';
 import { SheetHeader } from '../../components/maps/sheetParts';
 import { TIME_WINDOW_MS } from '../../config/events';
 import { MAP_LAYERS } from '../../config/mapLayers';

@@ -43,7 +43,7 @@ export const StoryMiniMap = ({ stories, area, name }: StoryMiniMapProps) => {
       height={MAP_HEIGHT}
       label={t('map.detail.mapLabel', { name })}
       caption={
-        countryOnlyCount > 0
+        isLocation && area.kind === 'country' && countryOnlyCount > 0
           ? t('map.miniMap.countryOnly', { count: countryOnlyCount })
           : t('map.miniMap.caption')
       }

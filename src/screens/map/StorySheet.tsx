@@ -11,7 +11,7 @@ import { isStoryFeature } from '../../domain/map/featureKinds';
 import { useOpenLocation } from '../../hooks/useOpenLocation';
 import { spacing } from '../../theme/metrics';
 import type { TimeWindow } from '../../types/event.types';
-import type { LocationRef } from '../../types/location.types';
+import type { CityRef, LocationRef } from '../../types/location.types';
 import type { MapFeature } from '../../types/map.types';
 import { WatchButton } from '../locations/WatchButton';
 import { FeatureListSheet } from './FeatureListSheet';
@@ -33,6 +33,20 @@ const CountryLink = ({
         aria-label={t('map.stories.openCountry', { country })}
         trailingIcon="chevron-right"
         onPress={() => openLocation(createCountryRef(countryCode))}
+      />
+    </View>
+  );
+};
+
+const CityLink = ({ city }: { city: CityRef }) => {
+  const { t } = useTranslation();
+  const openLocation = useOpenLocation();
+  return (
+    <View style={styles.link}>
+      <TextButton
+        label={t('map.stories.cityPage')}
+        trailingIcon="chevron-right"
+        onPress={() => openLocation(city)}
       />
     </View>
   );
@@ -69,6 +83,7 @@ export const StorySheet = ({
               ? t('map.stories.count', { count, window })
               : t('map.stories.none', { window })}
           </AppText>
+          {location?.kind === 'city' && <CityLink city={location} />}
           {location && (
             <CountryLink
               countryCode={location.countryCode}

@@ -14,15 +14,37 @@ import type { Story } from '../../types/story.types';
 import { StoryRow } from '../common/StoryRow';
 import { EmptyNews } from './EmptyNews';
 
+/** `markIndex` is -1 for a story after the last price. */
+const LinkedStoryRow = ({
+  story,
+  markIndex,
+}: {
+  story: Story;
+  markIndex: number;
+}) => {
+  const { t } = useTranslation();
+  return markIndex < 0 ? (
+    <StoryRow story={story} />
+  ) : (
+    <StoryRow
+      story={story}
+      leadingLabel={t('markets.news.mark', { value: markIndex + 1 })}
+      leading={<NumberTile value={String(markIndex + 1)} hue="red" />}
+    />
+  );
+};
+
 interface LinkedNewsProps {
-  /** In the order of the chart's marks. */
   stories: readonly Story[];
+  /** Those of `stories` up to the last price, in the order of the chart's marks. */
+  markedStories: readonly Story[];
   startTime: number;
   isCommodity: boolean;
 }
 
 export const LinkedNews = ({
   stories,
+  markedStories,
   startTime,
   isCommodity,
 }: LinkedNewsProps) => {
@@ -52,12 +74,11 @@ export const LinkedNews = ({
         <EmptyNews message={t(`markets.news.${scope}.empty`)} />
       ) : (
         <RowGroup>
-          {stories.map((story, index) => (
-            <StoryRow
+          {stories.map(story => (
+            <LinkedStoryRow
               key={story.id}
               story={story}
-              leadingLabel={t('markets.news.mark', { value: index + 1 })}
-              leading={<NumberTile value={String(index + 1)} hue="red" />}
+              markIndex={markedStories.indexOf(story)}
             />
           ))}
         </RowGroup>

@@ -51,6 +51,9 @@ export const QuoteDetail = ({ instrument, state }: QuoteDetailProps) => {
   );
 
   const hasChart = series.length >= MIN_CHART_POINT_COUNT;
+  const markedStories = stories.filter(
+    ({ lead }) => lead.publishedAt <= series[series.length - 1].t,
+  );
   const statusProps = {
     status,
     sourceName: API_SOURCES[quote.sourceId].name,
@@ -58,7 +61,7 @@ export const QuoteDetail = ({ instrument, state }: QuoteDetailProps) => {
   };
   const chartNotes = hasChart && (
     <>
-      {stories.length > 0 && (
+      {markedStories.length > 0 && (
         <Footnote
           icon="numeric-1-circle-outline"
           text={t('markets.news.causality')}
@@ -91,7 +94,7 @@ export const QuoteDetail = ({ instrument, state }: QuoteDetailProps) => {
             range={range}
             hue={getChangeHue(change.changePct)}
             baselinePrice={range === '1D' ? estimateBasisPrice(quote) : null}
-            markTimes={stories.map(({ lead }) => lead.publishedAt)}
+            markTimes={markedStories.map(({ lead }) => lead.publishedAt)}
           />
         ) : (
           <HistoryFallback {...statusProps} />
@@ -102,6 +105,7 @@ export const QuoteDetail = ({ instrument, state }: QuoteDetailProps) => {
         <LinkedNews
           isCommodity={instrument.group === 'commodity'}
           stories={stories}
+          markedStories={markedStories}
           startTime={series[0].t}
         />
       )}

@@ -1,4 +1,5 @@
 import { AppText } from '../../components/common/AppText';
+import { Footnote } from '../../components/common/Footnote';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Section } from '../../components/common/Section';
 import { BreakdownCard } from '../../components/theaters/BreakdownCard';
@@ -9,7 +10,9 @@ import { useFormatters } from '../../contexts/FormattersContext';
 import { useTranslation } from '../../contexts/TranslationContext';
 import { createCountryRef } from '../../domain/locations/locationRefs';
 import { useAppNavigation, useOpenFeed } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppStore';
 import { useLinks } from '../../hooks/useLinks';
+import { selectSourceHealth } from '../../store/selectors/sourceSelectors';
 import type { TheaterDetail } from '../../store/selectors/theaterDetailSelectors';
 import { formatGroupCounts } from '../brief/formatSummary';
 import { DeferredContent } from '../common/DeferredContent';
@@ -103,6 +106,9 @@ export const TheaterSections = ({ detail }: SectionProps) => {
   const { t } = useTranslation();
   const { openUrl } = useLinks();
   const { theater } = detail;
+  const isTrackerCurrent = useAppSelector(
+    state => selectSourceHealth(state, 'usni')?.state === 'ok',
+  );
   return (
     <>
       <TheaterFigures theater={theater} />
@@ -125,6 +131,12 @@ export const TheaterSections = ({ detail }: SectionProps) => {
             evaluatedAt={theater.updatedAt}
             onOpenSource={openUrl}
           />
+          {!isTrackerCurrent && (
+            <Footnote
+              icon="clock-alert-outline"
+              text={t('theaters.deployments.trackerUnavailable')}
+            />
+          )}
         </Section>
         <Breakdown detail={detail} />
       </DeferredContent>

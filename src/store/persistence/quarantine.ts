@@ -1,4 +1,7 @@
-import { RECOVERABLE_SLICE_NAMES, type RecoverableSliceName } from '../../types/backup.types';
+import {
+  RECOVERABLE_SLICE_NAMES,
+  type RecoverableSliceName,
+} from '../../types/backup.types';
 import type { KeyValueStorage } from '../../types/dependencies.types';
 import {
   readRemainingChunks,
@@ -18,13 +21,20 @@ export const removeQuarantinedText = (
   sliceName: string,
 ) => removeChunkedValue(storage, KEY_PREFIX + sliceName);
 
-export const isRecoverableSlice = (sliceName: string): sliceName is RecoverableSliceName =>
+export const isRecoverableSlice = (
+  sliceName: string,
+): sliceName is RecoverableSliceName =>
   RECOVERABLE_SLICE_NAMES.some(name => name === sliceName);
 
 /** Returns those of `sliceNames` that have a quarantined value. */
-export const listQuarantinedSlices = async (storage: KeyValueStorage, sliceNames: string[]): Promise<RecoverableSliceName[]> => {
+export const listQuarantinedSlices = async (
+  storage: KeyValueStorage,
+  sliceNames: string[],
+): Promise<RecoverableSliceName[]> => {
   const keys = await storage.getAllKeys();
-  return sliceNames.filter(isRecoverableSlice).filter(name => keys.includes(KEY_PREFIX + name));
+  return sliceNames
+    .filter(isRecoverableSlice)
+    .filter(name => keys.includes(KEY_PREFIX + name));
 };
 
 /** Moves a corrupt value to another key, so that the slice can store new records without overwriting it. */

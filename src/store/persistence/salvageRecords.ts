@@ -1,4 +1,7 @@
-import { parseSettings, RECORD_PARSERS } from '../../domain/backup/recordParsers';
+import {
+  parseSettings,
+  RECORD_PARSERS,
+} from '../../domain/backup/recordParsers';
 import type { Backup, CollectionName } from '../../types/backup.types';
 import { migrateState, STORAGE_VERSION } from './migrations';
 import type { StoredState } from './migrateToFormat2';
@@ -11,7 +14,11 @@ const findObjectEnd = (text: string, start: number): number => {
   tokenPattern.lastIndex = start;
   let depth = 0;
   let isInString = false;
-  for (let match = tokenPattern.exec(text); match; match = tokenPattern.exec(text)) {
+  for (
+    let match = tokenPattern.exec(text);
+    match;
+    match = tokenPattern.exec(text)
+  ) {
     if (match[0] === '"') {
       isInString = !isInString;
     } else if (!isInString && match[0] === '{') {
@@ -61,7 +68,9 @@ export const salvageRecords = async (
   yieldToEventLoop: () => Promise<void>,
 ): Promise<Backup> => {
   /** The version is part of the damaged text, so each format is tried, newest first. */
-  const extractInAnyFormat = <Value>(parseObject: (object: StoredState, version: number) => Value | null) =>
+  const extractInAnyFormat = <Value>(
+    parseObject: (object: StoredState, version: number) => Value | null,
+  ) =>
     extractObjects(
       text,
       object => {
@@ -84,7 +93,9 @@ export const salvageRecords = async (
 
   const isPreferences = sliceName === 'preferences';
   const [settings = null] = isPreferences
-    ? await extractInAnyFormat((state, version) => parseSettings(migrateState(sliceName, state, version)))
+    ? await extractInAnyFormat((state, version) =>
+        parseSettings(migrateState(sliceName, state, version)),
+      )
     : [];
   return {
     settings,
@@ -93,7 +104,9 @@ export const salvageRecords = async (
       savedSearches: await extractItems('savedSearches'),
       watchlist: await extractItems('watchlist'),
       pins: await extractItems('pins'),
-      customFeeds: isPreferences ? await extractInAnyFormat(RECORD_PARSERS.customFeeds) : [],
+      customFeeds: isPreferences
+        ? await extractInAnyFormat(RECORD_PARSERS.customFeeds)
+        : [],
     },
   };
 };

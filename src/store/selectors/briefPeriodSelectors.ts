@@ -12,7 +12,6 @@ import type { RootState } from '../store.types';
 import { selectPeriodCoverage } from './coverageSelectors';
 import { createAppSelector } from './createAppSelector';
 import { selectCacheStartedAt } from './feedSelectors';
-import { selectWindowEndTime } from './newsStatusSelectors';
 import { selectNow } from './runtimeSelectors';
 import { selectAllSourceHealth } from './sourceSelectors';
 import { selectStories } from './storySelectors';
@@ -29,12 +28,12 @@ export const selectBriefPeriod = (
   state: RootState,
   periodName: BriefPeriodName,
 ): Period => {
-  if (periodName === 'lastVisit') {
-    const startedAt = selectPreviousVisitEndedAt(state) ?? 0;
-    return { startedAt, endedAt: selectNow(state) };
-  }
-  const endedAt = selectWindowEndTime(state);
-  return { startedAt: endedAt - TIME_WINDOW_MS[periodName], endedAt };
+  const endedAt = selectNow(state);
+  const startedAt =
+    periodName === 'lastVisit'
+      ? (selectPreviousVisitEndedAt(state) ?? 0)
+      : endedAt - TIME_WINDOW_MS[periodName];
+  return { startedAt, endedAt };
 };
 
 /** Compare results with `shallowEqual`. */

@@ -13,8 +13,7 @@ import type { Coverage, Period } from '../../types/coverage.types';
 import { HOUR_MS } from '../../utils/time';
 import type { RootState } from '../store.types';
 import { createAppSelector } from './createAppSelector';
-import { selectWindowEndTime } from './newsStatusSelectors';
-import { selectPendingSourceIds } from './runtimeSelectors';
+import { selectPendingSourceIds, selectNow } from './runtimeSelectors';
 import {
   selectAllSourceHealth,
   selectCollectionStartedAt,
@@ -51,7 +50,7 @@ export const selectWindowCoverage = (
   state: RootState,
   durationMs: number,
 ): Coverage => {
-  const endedAt = selectWindowEndTime(state);
+  const endedAt = selectNow(state);
   return selectPeriodCoverage(state, {
     startedAt: endedAt - durationMs,
     endedAt,
@@ -60,7 +59,7 @@ export const selectWindowCoverage = (
 
 /** The coverage of the whole world's news in the score window. */
 export const selectWorldCoverage = createAppSelector(
-  [selectCoverageFeeds, selectWindowEndTime],
+  [selectCoverageFeeds, selectNow],
   (feeds, endedAt) => computeCoverage(feeds, getScoreWindow(endedAt)),
   { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
@@ -69,7 +68,7 @@ export const selectWorldCoverage = createAppSelector(
 export const selectCountryCoverage = (
   state: RootState,
   countryCode: string,
-  period: Period = getScoreWindow(selectWindowEndTime(state)),
+  period: Period = getScoreWindow(selectNow(state)),
 ): Coverage =>
   computeCoverage(
     selectCoverageFeeds(state).filter(feed =>
@@ -80,7 +79,7 @@ export const selectCountryCoverage = (
 
 /** The whole hours of the last 7 days that the world feeds have covered. */
 export const selectCoveredHours = createAppSelector(
-  [selectCoverageFeeds, selectWindowEndTime],
+  [selectCoverageFeeds, selectNow],
   (feeds, endedAt) =>
     Math.round(
       computeCoveredDurationMs(

@@ -12,6 +12,7 @@ import {
 import { createAppSelector } from './createAppSelector';
 import { selectEvents } from './eventSelectors';
 import { selectWindowEndTime } from './newsStatusSelectors';
+import { selectNow } from './runtimeSelectors';
 
 export const selectFeedFilters = (state: RootState) =>
   state.feedFilters.filters;
@@ -51,7 +52,7 @@ export const selectSearchCandidates = (state: RootState) =>
 export const selectFeedCoverage = (state: RootState): Coverage => {
   const { regionId, window } = selectFeedFilters(state);
   const countryCode = getRegionCountryCode(regionId);
-  const endedAt = selectWindowEndTime(state);
+  const endedAt = selectNow(state);
   const period = { startedAt: endedAt - TIME_WINDOW_MS[window], endedAt };
   return countryCode === null
     ? selectPeriodCoverage(state, period)

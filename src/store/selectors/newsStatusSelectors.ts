@@ -3,7 +3,7 @@ import { createAppSelector } from './createAppSelector';
 import { selectIsOnline, selectNow } from './runtimeSelectors';
 import { selectAllSourceHealth, selectLastUpdatedAt } from './sourceSelectors';
 
-/** Offline, a time window counts back from the last update, so that cached data stays visible. */
+/** Offline, the Feed's and the Map's window counts back from the last update, so that cached data stays visible. */
 export const selectWindowEndTime = (state: RootState): number =>
   selectIsOnline(state)
     ? selectNow(state)

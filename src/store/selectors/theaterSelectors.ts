@@ -7,8 +7,7 @@ import type { RootState } from '../store.types';
 import { selectCoverageFeeds, selectWorldCoverage } from './coverageSelectors';
 import { createAppSelector } from './createAppSelector';
 import { selectEvents } from './eventSelectors';
-import { selectWindowEndTime } from './newsStatusSelectors';
-import { selectIsLoading } from './runtimeSelectors';
+import { selectIsLoading, selectNow } from './runtimeSelectors';
 import { selectEvaluatedAt } from './sourceSelectors';
 import { selectPinnedTheaterIds } from './userSelectors';
 
@@ -31,12 +30,7 @@ const selectTheaterTotals = createAppSelector(
 
 /** Sorted by uncapped score, highest first. Null until a source has supplied news. */
 export const selectTheaters = createAppSelector(
-  [
-    selectTheaterTotals,
-    selectCoverageFeeds,
-    selectEvaluatedAt,
-    selectWindowEndTime,
-  ],
+  [selectTheaterTotals, selectCoverageFeeds, selectEvaluatedAt, selectNow],
   (totals, feeds, evaluatedAt, windowEndedAt): Theater[] | null =>
     evaluatedAt === null
       ? null

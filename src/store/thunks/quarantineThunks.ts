@@ -1,5 +1,8 @@
 import type { Backup } from '../../types/backup.types';
-import { readQuarantinedText, removeQuarantinedText } from '../persistence/quarantine';
+import {
+  readQuarantinedText,
+  removeQuarantinedText,
+} from '../persistence/quarantine';
 import { salvageRecords } from '../persistence/salvageRecords';
 import { quarantineRemoved } from '../slices/storageSlice';
 import type { AppThunk } from '../store.types';
@@ -13,7 +16,10 @@ export const readQuarantine =
   (sliceName: string): AppThunk<Promise<QuarantinedValue>> =>
   async (_dispatch, _getState, { userStorage, yieldToEventLoop }) => {
     const text = await readQuarantinedText(userStorage, sliceName);
-    return { text, intactContents: await salvageRecords(sliceName, text, yieldToEventLoop) };
+    return {
+      text,
+      intactContents: await salvageRecords(sliceName, text, yieldToEventLoop),
+    };
   };
 
 export const discardQuarantine =

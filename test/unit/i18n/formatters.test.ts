@@ -171,3 +171,9 @@ describe('formatUtcTimestamp', () => {
     );
   });
 });
+
+it('translates the name of a sea', () => {
+  const location = { locationName: 'Red Sea', countryCode: null };
+
+  expect(getFormatters('de').formatLocation(location)).toBe('Rotes Meer');
+});

@@ -5,7 +5,7 @@ import type { MapMarker } from '../../../types/mapView.types';
 
 const BADGE = { shape: 'badge', width: 14, height: 14 } as const;
 /** A badge nearer to the center of an incident's marker would hide its count. */
-const MIN_BADGE_DISTANCE_PX = 9;
+const MIN_BADGE_DISTANCE_PX = 13;
 const MAX_BADGE_DISTANCE_PX = 22;
 
 /**

@@ -1,3 +1,4 @@
+import type { Formatters } from '../../../i18n/formatters';
 import type { Box, MapMarker, Viewport } from '../../../types/mapView.types';
 import { listCountryCandidates } from './countryNames';
 import type { LabelCandidate } from './labelCandidate';
@@ -17,14 +18,17 @@ export interface MapLabel extends Pick<LabelCandidate, 'kind' | 'text'> {
 export const layOutLabels = (
   viewport: Viewport,
   markers: readonly MapMarker[],
-  formatCountry: (countryCode: string) => string,
+  {
+    formatCountry,
+    formatAreaName,
+  }: Pick<Formatters, 'formatCountry' | 'formatAreaName'>,
 ): MapLabel[] => {
   const area = createOccupiedArea(viewport, markers);
   const labelsByName = new Map<string, MapLabel>();
   [
-    ...listSiteCandidates(viewport, markers),
+    ...listSiteCandidates(viewport, markers, formatAreaName),
     ...listCountryCandidates(viewport, markers, formatCountry),
-    ...listSeaCandidates(viewport),
+    ...listSeaCandidates(viewport, formatAreaName),
     ...listCityCandidates(viewport),
   ].forEach(({ kind, text, origin, size, offsets }) => {
     const name = text.replace('\n', ' ');

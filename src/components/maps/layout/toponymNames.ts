@@ -55,6 +55,7 @@ const isMostlyAtLeadSite = ({ lead, features }: MapMarker): boolean => {
 export const listSiteCandidates = (
   viewport: Viewport,
   markers: readonly MapMarker[],
+  formatAreaName: (name: string) => string,
 ): LabelCandidate[] =>
   (viewport.zoom < MIN_CITY_ZOOM ? [] : markers).flatMap(marker => {
     const report = isStoryFeature(marker.lead) ? marker.lead.report : null;
@@ -66,12 +67,13 @@ export const listSiteCandidates = (
     ) {
       return [];
     }
-    const size = measureLines([report.locationName]);
+    const text = formatAreaName(report.locationName);
+    const size = measureLines([text]);
     const x = (marker.width + size.width) / 2 + 1;
     const y = (marker.height + size.height) / 2 + MARKER_GAP_PX;
     return {
       kind: 'site',
-      text: report.locationName,
+      text,
       size,
       origin: toScreenPoint(marker, viewport),
       offsets: [
@@ -83,12 +85,15 @@ export const listSiteCandidates = (
     };
   });
 
-export const listSeaCandidates = (viewport: Viewport): LabelCandidate[] => {
+export const listSeaCandidates = (
+  viewport: Viewport,
+  formatAreaName: (name: string) => string,
+): LabelCandidate[] => {
   const viewBox = getViewBox(viewport);
   return loadSeas()
     .filter(sea => sea.minZoom <= viewport.zoom && isPointInBox(sea, viewBox))
     .map(sea => {
-      const lines = splitLines(sea.name);
+      const lines = splitLines(formatAreaName(sea.name));
       return {
         kind: 'sea',
         text: lines.join('\n'),

@@ -101,6 +101,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.xs,
   },
   name: { flexShrink: 1 },

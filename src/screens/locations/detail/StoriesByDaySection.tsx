@@ -12,7 +12,7 @@ import { useTranslation } from '../../../contexts/TranslationContext';
 import { countStoriesByDay } from '../../../domain/locations/countStoriesByDay';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { selectCountryCoverage } from '../../../store/selectors/coverageSelectors';
-import { selectWindowEndTime } from '../../../store/selectors/newsStatusSelectors';
+import { selectNow } from '../../../store/selectors/runtimeSelectors';
 import type { Hue } from '../../../theme/colors';
 import { radius, spacing } from '../../../theme/metrics';
 import type { Story } from '../../../types/story.types';
@@ -43,7 +43,7 @@ export const StoriesByDaySection = ({
 }: StoriesByDaySectionProps) => {
   const { t } = useTranslation();
   const { formatWeekday } = useFormatters();
-  const endTime = useAppSelector(selectWindowEndTime);
+  const endTime = useAppSelector(selectNow);
   const days = useMemo(
     () => countStoriesByDay(stories, endTime),
     [stories, endTime],

@@ -1,5 +1,6 @@
 import { composeBrief } from '../../../../src/domain/brief/composeBrief';
 import { groupByCountry } from '../../../../src/domain/brief/groupByCountry';
+import { DAY_MS } from '../../../../src/utils/time';
 import { buildStory, NOW } from '../../../builders';
 
 const SUDAN = { kind: 'country', countryCode: 'SD' };
@@ -72,4 +73,19 @@ it('groups by country, with serious stories first and no country last', () => {
     'FR',
     null,
   ]);
+});
+
+it('adds the deadliest serious stories that lack prominence to the top stories', () => {
+  const recentStories = Array.from({ length: 12 }, () =>
+    buildStory({ severity: 4 }),
+  );
+  const deadliest = buildStory({
+    severity: 5,
+    deathCount: 150,
+    publishedAt: NOW - 6 * DAY_MS,
+  });
+
+  expect(composeAtNow([...recentStories, deadliest]).topStories).toContain(
+    deadliest,
+  );
 });

@@ -121,3 +121,18 @@ describe('createStoryIndex', () => {
     );
   });
 });
+
+describe('a report that also gives the city as a site', () => {
+  const story = buildStory({
+    ...IN_TYRE,
+    otherCities: [{ lat: BEIRUT.lat, lon: BEIRUT.lon }],
+  });
+
+  it('is in the city', () => {
+    expect(isEventInLocation(story.lead, BEIRUT)).toBe(true);
+  });
+
+  it('is indexed under the city', () => {
+    expect(createStoryIndex([story]).findStories(BEIRUT)).toEqual([story]);
+  });
+});

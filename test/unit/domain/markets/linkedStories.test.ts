@@ -18,10 +18,15 @@ const findLeadsOfLastDay = (events: WorldEvent[], symbol = '^VIX') =>
 
 it.each([
   ['before the first point', buildEvent({ publishedAt: NOW - 25 * HOUR_MS })],
-  ['after the last point', buildEvent({ publishedAt: NOW + 1 })],
   ['of another category', buildEvent({ category: 'unrest' })],
 ])('omits an event %s', (_description, event) => {
   expect(findLeadsOfLastDay([event])).toEqual([]);
+});
+
+it('includes an event after the last point, when the market is closed', () => {
+  const event = buildEvent({ publishedAt: NOW + 1 });
+
+  expect(findLeadsOfLastDay([event])).toEqual([event]);
 });
 
 it('counts the reports of one story once', () => {

@@ -17,6 +17,7 @@ it.each([
   ['a fall that a gap explains', null, [40, 1], [30, 0.75], PROVISIONAL],
   ['a fall beyond a gap', 'down', [40, 1], [20, 0.75], PROVISIONAL],
   ['a fall while most feeds are out of date', null, [40, 1], [20, 0.75], OUTDATED],
+  ['a rise while most feeds are out of date', null, [20, 1], [60, 0.75], OUTDATED],
   ['no change with complete coverage', 'flat', [20, 0.9], [21, 1], COMPLETE],
   ['no change with provisional coverage', null, [0, 0.3], [0, 0.5], PROVISIONAL],
 ])('rates %s as %s', (_description, expectedTrend, previous, current, coverage) => {

@@ -89,6 +89,25 @@ it('notices a revoked permission', async () => {
   expect(screen.getByText('Notifications are blocked')).toBeVisible();
 });
 
+it('warns on switching an alert on while notifications are denied', async () => {
+  const { notifications } = await openScreen('AlertOptions', {
+    preferences: { isWorldAlertEnabled: false },
+  });
+  notifications.setPermission('denied');
+
+  await pressByRole('switch', /^Major world events/);
+
+  expect(
+    screen.getByRole('button', { name: 'Open phone settings' }),
+  ).toBeVisible();
+});
+
+it('shows in the options that alerts are paused', async () => {
+  await openScreen('AlertOptions', { preferences: { areAlertsPaused: true } });
+
+  expect(screen.getByRole('switch', { name: /^Alerts are off/ })).toBeVisible();
+});
+
 it('warns when the system restricts background activity', async () => {
   await openScreen('Alerts', {
     overrides: { backgroundTasks: createFakeBackgroundTasks(true) },

@@ -114,6 +114,12 @@ describe('recovery', () => {
     expect(app.getBookmarks()).toHaveLength(4);
   });
 
+  it('offers to delete the damaged copy after restoring', async () => {
+    await pressButton('Restore 4 records');
+
+    expect(screen.getByText('Delete the damaged copy?')).toBeVisible();
+  });
+
   it('shares the damaged text', async () => {
     await pressButton(/^Save the damaged text/);
 

@@ -23,7 +23,7 @@ const listLabels = (viewport: Viewport, incidents: MapFeature[] = []) =>
   layOutLabels(
     viewport,
     buildEnglishOverlays({ incidents }, viewport).markers,
-    formatCountry,
+    { formatCountry, formatAreaName: name => name },
   );
 
 const listTexts = (center: Position, zoom: number, incidents?: MapFeature[]) =>

@@ -1,11 +1,11 @@
-import { Banner } from '../../../components/common/Banner';
-import { useFormatters } from '../../../contexts/FormattersContext';
-import { useTranslation } from '../../../contexts/TranslationContext';
-import { useAppSelector } from '../../../hooks/useAppStore';
-import { useTimeLabel } from '../../../hooks/useTimeLabel';
-import { selectHasNewsFailed } from '../../../store/selectors/newsStatusSelectors';
-import { selectIsOnline } from '../../../store/selectors/runtimeSelectors';
-import { selectEvaluatedAt } from '../../../store/selectors/sourceSelectors';
+import { Banner } from '../../components/common/Banner';
+import { useFormatters } from '../../contexts/FormattersContext';
+import { useTranslation } from '../../contexts/TranslationContext';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useTimeLabel } from '../../hooks/useTimeLabel';
+import { selectHasNewsFailed } from '../../store/selectors/newsStatusSelectors';
+import { selectIsOnline } from '../../store/selectors/runtimeSelectors';
+import { selectEvaluatedAt } from '../../store/selectors/sourceSelectors';
 
 /** Shows the time of the cached news while the phone is online and every news source fails. */
 export const NewsUnavailableBanner = () => {

@@ -4,8 +4,8 @@ import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../../hooks/useBackButton';
 import { spacing } from '../../theme/metrics';
-import { hideToast } from '../common/ToastHost';
-import { SHEET_PROPS, SheetBackdrop } from './sheetParts';
+import { hideToast } from '../../components/common/ToastHost';
+import { SHEET_PROPS, SheetBackdrop } from '../../components/maps/sheetParts';
 
 interface ModalSheetProps {
   renderContent(closeSheet: () => void): ReactNode;

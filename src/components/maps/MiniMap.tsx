@@ -15,7 +15,7 @@ import { MapDrawing } from './MapDrawing';
 import { MapLabels } from './MapLabels';
 import { MarkerSymbol } from './MarkerSymbol';
 import { useLayoutSize } from './useLayoutSize';
-import { useNextFrameValue } from './useNextFrameValue';
+import { useNextFrameValue } from '../common/useNextFrameValue';
 import { useOverlays } from './useOverlays';
 
 interface ContentProps {

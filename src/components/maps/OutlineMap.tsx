@@ -19,7 +19,7 @@ import { MapLabels, type MapLabelsProps } from './MapLabels';
 import { OutlineMarkers } from './OutlineMarkers';
 import { useBackdropViewport } from './useBackdropViewport';
 import { useCameraGestures } from './useCameraGestures';
-import { useNextFrameValue } from './useNextFrameValue';
+import { useNextFrameValue } from '../common/useNextFrameValue';
 
 // Android renders each SVG into a bitmap of its full size. So the sharp drawing
 // has only a small margin, and a magnified backdrop covers longer gestures.

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Skeleton, SkeletonBlock } from '../../components/common/Skeleton';
 import { Touchable } from '../../components/common/Touchable';
+import { useNextFrameValue } from '../../components/common/useNextFrameValue';
 import { DottedWorld } from '../../components/theaters/DottedWorld';
 import { PostureHeading } from '../../components/theaters/PostureHeading';
 import { VIEW_BOX } from '../../components/theaters/worldDots';
@@ -60,31 +61,29 @@ const ThreatLevel = ({ isLoading }: LoadingProps) => {
 const World = () => {
   const { t } = useTranslation();
   const openTab = useOpenTab();
+  const theaters = useNextFrameValue(useAllTheaterFigures());
   return (
     <Touchable
       aria-label={t('overview.worldMap')}
       onPress={() => openTab('Theaters')}
       style={styles.world}
     >
-      <DottedWorld theaters={useAllTheaterFigures()} />
+      <DottedWorld theaters={theaters} />
     </Touchable>
   );
 };
 
+const LeadSkeleton = () => (
+  <Skeleton style={styles.leadSkeleton}>
+    <SkeletonBlock width="40%" color="heroControl" />
+    <SkeletonBlock height={18} color="heroControl" />
+    <SkeletonBlock width="70%" height={18} color="heroControl" />
+  </Skeleton>
+);
+
 const Lead = ({ isLoading }: LoadingProps) => {
   const story = useAppSelector(selectLeadStory);
-  if (story) {
-    return <LeadStory story={story} />;
-  }
-  return (
-    isLoading && (
-      <Skeleton style={styles.leadSkeleton}>
-        <SkeletonBlock width="40%" color="heroControl" />
-        <SkeletonBlock height={18} color="heroControl" />
-        <SkeletonBlock width="70%" height={18} color="heroControl" />
-      </Skeleton>
-    )
-  );
+  return story ? <LeadStory story={story} /> : isLoading && <LeadSkeleton />;
 };
 
 export const OverviewHero = ({ isLoading }: LoadingProps) => (
@@ -99,7 +98,9 @@ export const OverviewHero = ({ isLoading }: LoadingProps) => (
         </View>
       </DeferredContent>
     </View>
-    <Lead isLoading={isLoading} />
+    <DeferredContent fallback={<LeadSkeleton />}>
+      <Lead isLoading={isLoading} />
+    </DeferredContent>
   </>
 );
 

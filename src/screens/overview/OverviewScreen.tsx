@@ -1,3 +1,4 @@
+import { Divider } from '../../components/common/Divider';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Section } from '../../components/common/Section';
 import { FigureRowSkeleton } from '../../components/theaters/FigureRowSkeleton';
@@ -36,8 +37,13 @@ export const OverviewScreen = () => {
         <RowGroup>
           {isLoading && <FigureRowSkeleton />}
           {status === 'noData' && <NoDataMessage />}
-          {status === 'ready' && <OverviewFigures />}
-          {status === 'ready' && <BriefTeaser />}
+          {status === 'ready' && (
+            <DeferredContent fallback={<FigureRowSkeleton />}>
+              <OverviewFigures />
+              <Divider />
+              <BriefTeaser />
+            </DeferredContent>
+          )}
         </RowGroup>
         {status === 'ready' && <ScoreCoverageNotice />}
         <DeferredContent>

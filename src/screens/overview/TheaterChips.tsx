@@ -2,23 +2,28 @@ import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { Skeleton } from '../../components/common/Skeleton';
+import { useNextFrameValue } from '../../components/common/useNextFrameValue';
 import {
   TheaterChip,
   TheaterChipPlaceholder,
 } from '../../components/theaters/TheaterChip';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useTheaterFigures } from '../../hooks/useTheaterFigures';
+import { useAllTheaterFigures } from '../../hooks/useTheaterFigures';
 import { selectOrderedTheaterIds } from '../../store/selectors/theaterSelectors';
 import { selectIsPinned } from '../../store/selectors/userSelectors';
 import { spacing } from '../../theme/metrics';
-import type { TheaterId } from '../../types/theater.types';
+import type { Theater, TheaterId } from '../../types/theater.types';
 
 const ROW_COUNT = 2;
 
-const ConnectedChip = memo(({ theaterId }: { theaterId: TheaterId }) => {
+interface ConnectedChipProps {
+  theaterId: TheaterId;
+  theater: Theater | null;
+}
+
+const ConnectedChip = memo(({ theaterId, theater }: ConnectedChipProps) => {
   const navigation = useAppNavigation();
-  const theater = useTheaterFigures(theaterId);
   const isPinned = useAppSelector(state =>
     selectIsPinned(state, 'theater', theaterId),
   );
@@ -52,7 +57,11 @@ const ChipGrid = ({ children }: { children: ReactNode[] }) => (
 );
 
 export const TheaterChips = ({ isLoading }: { isLoading: boolean }) => {
-  const theaterIds = useAppSelector(selectOrderedTheaterIds, shallowEqual);
+  // A refresh changes most chips, so they render a frame after the hero.
+  const theaterIds = useNextFrameValue(
+    useAppSelector(selectOrderedTheaterIds, shallowEqual),
+  );
+  const theaters = useNextFrameValue(useAllTheaterFigures());
   return isLoading ? (
     <Skeleton>
       <ChipGrid>
@@ -65,7 +74,11 @@ export const TheaterChips = ({ isLoading }: { isLoading: boolean }) => {
     <ChipGrid>
       {/* With its id as the key, a chip that changes its column would be mounted again. */}
       {theaterIds.map((id, index) => (
-        <ConnectedChip key={index} theaterId={id} />
+        <ConnectedChip
+          key={index}
+          theaterId={id}
+          theater={theaters.find(theater => theater.id === id) ?? null}
+        />
       ))}
     </ChipGrid>
   );

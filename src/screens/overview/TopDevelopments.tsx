@@ -2,6 +2,7 @@ import { shallowEqual } from 'react-redux';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Section } from '../../components/common/Section';
+import { useNextFrameValue } from '../../components/common/useNextFrameValue';
 import { EventListSkeleton } from '../../components/events/EventListSkeleton';
 import { useTranslation } from '../../contexts/TranslationContext';
 import { useOpenFeed } from '../../hooks/useAppNavigation';
@@ -16,6 +17,7 @@ export const TopDevelopments = () => {
   const openFeed = useOpenFeed();
   const status = useAppSelector(selectEvaluationStatus);
   const stories = useAppSelector(selectTopStories, shallowEqual);
+  const renderedStories = useNextFrameValue(stories);
   const emptyKey = useAppSelector(state =>
     selectIsBriefComplete(state, '7d') ? 'title' : 'provisionalTitle',
   );
@@ -29,7 +31,7 @@ export const TopDevelopments = () => {
     };
     return (
       <Section title={title} link={link}>
-        <StoryList stories={stories} />
+        <StoryList stories={renderedStories} />
       </Section>
     );
   }

@@ -40,8 +40,12 @@ export interface StoryFeature extends MapFeature {
   report: WorldEvent;
 }
 
-/** `countryLabel` is a country's name with the count of the incidents that have no closer location. */
-export type MarkerShape = 'dot' | 'badge' | 'disc' | 'capsule' | 'countryLabel';
+/**
+ * `countryLabel` is a country's name with the count of the incidents that have no closer location.
+ * A pin is a badge on a stem, which leads up or down from the marker's position.
+ */
+export type MarkerShape =
+  'dot' | 'badge' | 'pinUp' | 'pinDown' | 'disc' | 'capsule' | 'countryLabel';
 
 /** One point feature, or a cluster of one layer. Its size is that of the visible symbol. */
 export interface MapMarker extends Point, Size {

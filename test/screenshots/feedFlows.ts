@@ -75,8 +75,8 @@ const screenshotBookmarks = async (app: Driver) => {
   await app.pressKey('feed.bookmarks.title');
   await app.takeScreenshot('bookmarks-empty');
   await app.goBack();
-  await app.pressLabel(/Odesa/);
-  await app.takeScreenshot('item-detail');
+  await app.fillField('feed.search.label', 'Odesa port');
+  await app.pressLabel(/Odesa port/);
   await app.pressKey('feed.note.add');
   await app.fillField(
     'feed.note.label',

@@ -17,6 +17,7 @@ import { fonts } from '../../theme/typography';
 import type { MapFeature } from '../../types/map.types';
 import type { MapMarker } from '../../types/mapView.types';
 import { COUNTRY_LABEL_FONT_RATIO } from './layout/countryCounts';
+import { isPin } from './layout/markers';
 
 export const SELECTED_HALO_WIDTH = 10;
 const SERIOUS_HALO_WIDTH = 4;
@@ -142,12 +143,38 @@ const PointSymbol = ({ marker, isSelected }: MarkerSymbolProps) => {
   );
 };
 
-export const MarkerSymbol = (props: MarkerSymbolProps) =>
-  props.marker.shape === 'countryLabel' ? (
-    <CountryLabel {...props} />
+const PinSymbol = ({ marker, isSelected }: MarkerSymbolProps) => {
+  const { lead, shape, width, height } = marker;
+  const backgroundColor = useAppTheme().hues[getFeatureSymbol(lead).hue].fill;
+  return (
+    <View
+      style={[
+        styles.pin,
+        shape === 'pinDown' && styles.pinDown,
+        { width, height },
+      ]}
+    >
+      <PointSymbol
+        marker={{ ...marker, shape: 'badge', height: width }}
+        isSelected={isSelected}
+      />
+      <View
+        style={[styles.stem, { height: height / 2 - width, backgroundColor }]}
+      />
+    </View>
+  );
+};
+
+export const MarkerSymbol = (props: MarkerSymbolProps) => {
+  if (props.marker.shape === 'countryLabel') {
+    return <CountryLabel {...props} />;
+  }
+  return isPin(props.marker) ? (
+    <PinSymbol {...props} />
   ) : (
     <PointSymbol {...props} />
   );
+};
 
 const styles = StyleSheet.create({
   halo: { borderRadius: radius.pill },
@@ -159,6 +186,9 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     borderWidth: 1.5,
   },
+  pin: { alignItems: 'center' },
+  pinDown: { flexDirection: 'column-reverse' },
+  stem: { width: 2 },
   count: { fontFamily: fonts.bold },
   figure: { fontFamily: fonts.medium },
   label: {

@@ -27,14 +27,12 @@ const CountryLink = ({
   const openLocation = useOpenLocation();
   const country = useFormatters().formatCountry(countryCode);
   return (
-    <View style={styles.link}>
-      <TextButton
-        label={country === title ? t('map.stories.countryPage') : country}
-        aria-label={t('map.stories.openCountry', { country })}
-        trailingIcon="chevron-right"
-        onPress={() => openLocation(createCountryRef(countryCode))}
-      />
-    </View>
+    <TextButton
+      label={country === title ? t('map.stories.countryPage') : country}
+      aria-label={t('map.stories.openCountry', { country })}
+      trailingIcon="chevron-right"
+      onPress={() => openLocation(createCountryRef(countryCode))}
+    />
   );
 };
 
@@ -42,13 +40,11 @@ const CityLink = ({ city }: { city: CityRef }) => {
   const { t } = useTranslation();
   const openLocation = useOpenLocation();
   return (
-    <View style={styles.link}>
-      <TextButton
-        label={t('map.stories.cityPage')}
-        trailingIcon="chevron-right"
-        onPress={() => openLocation(city)}
-      />
-    </View>
+    <TextButton
+      label={t('map.stories.cityPage')}
+      trailingIcon="chevron-right"
+      onPress={() => openLocation(city)}
+    />
   );
 };
 
@@ -83,12 +79,14 @@ export const StorySheet = ({
               ? t('map.stories.count', { count, window })
               : t('map.stories.none', { window })}
           </AppText>
-          {location?.kind === 'city' && <CityLink city={location} />}
           {location && (
-            <CountryLink
-              countryCode={location.countryCode}
-              title={sheetProps.title}
-            />
+            <View style={styles.links}>
+              {location.kind === 'city' && <CityLink city={location} />}
+              <CountryLink
+                countryCode={location.countryCode}
+                title={sheetProps.title}
+              />
+            </View>
           )}
         </View>
       }
@@ -105,6 +103,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  // The link keeps its touch size without adding to the height of the line.
-  link: { flexShrink: 1, marginVertical: -spacing.md },
+  // The links keep their touch size without adding to the height of the line.
+  links: {
+    flexDirection: 'row',
+    columnGap: spacing.md,
+    flexShrink: 1,
+    marginVertical: -spacing.md,
+  },
 });

@@ -26,12 +26,17 @@ export const containsFeature = (
 ): boolean =>
   featureId !== null && marker.features.some(({ id }) => id === featureId);
 
-/** Orders markers by severity, above bases and below badges. It does not depend on the selection. */
+export const isPin = ({ shape }: Pick<MapMarker, 'shape'>): boolean =>
+  shape === 'pinUp' || shape === 'pinDown';
+
+/** Orders markers by severity, above bases and pins, and below badges. It does not depend on the selection. */
 export const getZIndex = ({ lead, shape }: MapMarker): number => {
   if (shape === 'badge') {
     return BADGE_Z_INDEX;
   }
-  return lead.layer === 'bases' ? 0 : getFeatureSeverity(lead);
+  return lead.layer === 'bases' || isPin({ shape })
+    ? 0
+    : getFeatureSeverity(lead);
 };
 
 /** True if the highest zoom separates the members of a cluster. */

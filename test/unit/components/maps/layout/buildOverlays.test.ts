@@ -148,22 +148,29 @@ it.each([
   },
 );
 
-it('shrinks a marker that an incident would hide to a badge at its coordinates', () => {
-  const featuresByLayer = {
-    outages: [buildOutage({ coordinates: [[30, 15]] })],
-    incidents: [buildIncident({ lon: 31.3, lat: 15 })],
-  };
+it.each([
+  ['badge', { lon: 31.3, lat: 15 }],
+  ['pinUp', { lon: 30, lat: 14.8 }],
+  ['pinDown', { lon: 30, lat: 15.2 }],
+])(
+  'shrinks a marker that an incident would hide to a %s at its coordinates',
+  (shape, incidentPosition) => {
+    const featuresByLayer = {
+      outages: [buildOutage({ coordinates: [[30, 15]] })],
+      incidents: [buildIncident(incidentPosition)],
+    };
 
-  const { markers } = buildEnglishOverlays(
-    featuresByLayer,
-    buildViewport([30, 15], 4),
-  );
+    const { markers } = buildEnglishOverlays(
+      featuresByLayer,
+      buildViewport([30, 15], 4),
+    );
 
-  expect(markers[0]).toMatchObject({
-    shape: 'badge',
-    ...projectPosition([30, 15]),
-  });
-});
+    expect(markers[0]).toMatchObject({
+      shape,
+      ...projectPosition([30, 15]),
+    });
+  },
+);
 
 it('draws a more severe incident larger', () => {
   const incidents = [

@@ -45,7 +45,7 @@ export const CLAIM_RULES: readonly ClaimRule[] = [
     type: 'deaths',
     quantityPosition: 'eitherSide',
     quantified: 'count',
-    terms: 'found dead, suffocate+, suffocated, confirmed dead so far',
+    terms: 'found dead, suffocate+, suffocated',
   },
   {
     type: 'deaths',
@@ -56,7 +56,7 @@ export const CLAIM_RULES: readonly ClaimRule[] = [
       killed, dead, die, dies, died, drown, drowns, drowned, slain, massacred, slaughtered, beheaded
       perish*, gunned down, martyred, lynched, executed, electrocuted, assassinated, gassed, may/might dead/died/killed/drowned
       die/dies/died/succumb+ of/from/to wounds/injuries
-      feared/presumed/believed dead/killed/drowned, feared/believed/thought to died/drowned/killed
+      feared/presumed/believed dead/killed/drowned, feared/believed/thought/known/said/reported/confirmed to died/drowned/killed
       lose/loses/lost lives/life, fatally shot/stabbed
       trampled/crushed/burned/burnt/burn/hacked/stabbed/beaten/shot/frozen/freeze to death
       burned/burnt alive, deaths/fatalities feared/reported/confirmed

@@ -15,7 +15,7 @@ export const CUE_TERMS = {
   `,
   refutation: `
     hoax+, untrue, fabricated, baseless, unfounded, disinformation, fake/false/denied ,/., denied/dismissed/refuted by
-    false alarm, not true, fact check*, found alive
+    false alarm, turn+/turned out to, not true, fact check*, found alive
   `,
   infinitive: 'to',
   modal: `
@@ -109,7 +109,7 @@ export const CUE_TERMS = {
     kill*/injure* nobody/none, kill*/injure* no #1
   `,
   period: `
-    since, so far, to date, this/last/per/every/each year, in total, cumulative, yearly, annually
+    since, so far in, to date, this/last/per/every/each year, in total, cumulative, yearly, annually
     monthly, on average, per/every/each day, in month/decade/year, last/this month, in/since #year
     year+/months into, in/within/over/past #2/#10 weeks/months/years
     excess deaths, this/last summer/winter/season, times in, deadliest/worst/bloodiest year/month

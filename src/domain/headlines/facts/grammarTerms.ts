@@ -7,6 +7,7 @@ const FILLER_TERMS: TermList = `
   completely, potentially, partly, partially, allegedly, suddenly, at least, more than, nearly
   almost, some, around, approximately, roughly, estimated, as many as
   say/says/said/claim/claims/confirms/announces/admits it/they, claim/claims/appears to have
+  say/says/announce/announces on state/national tv/television/radio it/they
 `;
 
 /** Terms and the symbols that replace them. News omits articles, so one that opens a sentence stays as a cue. */

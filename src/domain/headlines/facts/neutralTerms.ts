@@ -1,5 +1,5 @@
 import type { TermList } from '../text/termList';
-import { DISEASE } from './wordClasses';
+import { ANIMALS, DISEASE, NUMBER } from './wordClasses';
 
 /** Figurative and unrelated senses. Each hides the shorter claim terms and cues inside it. */
 export const NEUTRAL_TERMS: TermList = `
@@ -23,7 +23,7 @@ export const NEUTRAL_TERMS: TermList = `
   cost of living, displaced families/people/children/@demonym, rally* behind
   return*/hand*/exchange*/swap+/receive*/repatriate* bodies
   to level, attempt*/try* to seize/overthrow/topple/oust
-  animals/bears/birds/cattle/dogs/elephants/fish/whales/wolves killed/dead/die/died
+  ${ANIMALS} killed/dead/die/died, kill* ${ANIMALS}, kill* ${NUMBER}/many ${ANIMALS}
   . the who, still/including/remain missing, missing #100000
   kill/kills more
   dies ,/., death toll/count as

@@ -30,3 +30,5 @@ export const STORM =
 export const HAZARD = `${QUAKE}/${STORM}/tsunami/flood+/flooding/landslide+/mudslide+/avalanche/wildfire+/bushfire+/eruption/volcano/glacier`;
 export const DISEASE =
   'ebola/cholera/measles/mpox/monkeypox/dengue/malaria/diphtheria/covid/coronavirus/flu/marburg/zika/polio/meningitis';
+export const ANIMALS =
+  'animals/bears/birds/cattle/chickens/cows/dogs/elephants/fish/livestock/pigs/sheep/whales/wolves';

@@ -33,3 +33,13 @@ it.each([
     expectedSeverity,
   );
 });
+
+// prettier-ignore
+it.each([
+  ['Mine floods in Peru, 31 dead so far', 31],
+  ['Twelve people known to have died in Lagos market fire', 12],
+  ['400 killed so far this year in Haiti gang violence', null],
+  ['Blizzard kills 900 sheep in Mongolia', null],
+])('reads in "%s" a death count of %s', (title, expectedCount) => {
+  expect(analyzeHeadline({ title, summary: '' }).deathCount).toBe(expectedCount);
+});

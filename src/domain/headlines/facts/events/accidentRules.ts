@@ -19,7 +19,7 @@ export const ACCIDENT_RULES: readonly EventRule[] = [
         DAM,
         `
           burst+, collapses, collapsed, breaks, broke, fails, failed, breached, breaches, ruptures
-          ruptured, give+/gave way, destroyed, blown up, washed/swept away
+          ruptured, crumbles, give+/gave way, destroyed, blown up, washed/swept away
         `,
       ),
       defineStatement(

@@ -3,7 +3,7 @@ import { defineStatement, type EventRule } from './eventRule';
 
 const HEALTH_EMERGENCY = `
   pandemic, global/international/world emergency, global/international/world health emergency
-  global/international public health emergency, emergency of international concern
+  global/international public health emergency, emergency of international concern, pheic
   highest alert/alarm, highest level
 `;
 

@@ -23,7 +23,7 @@ export const COUP_RULES: readonly EventRule[] = [
         MILITARY,
         `
           seize*/${TAKE}/grab+/grabbed/assume* power
-          seize*/${TAKE}/assume* control/charge ./,/in/after/as/and
+          seize*/${TAKE}/assume* control/charge ./,/in/after/as/and, in charge ./,/after/as
           seize*/${TAKE}/assume*/in control/charge of country/government/nation/state/${COUNTRY}
           ${TAKE} over country/government/${COUNTRY}/./in/after, suspend* constitution
           claim*/declare* total/full control of country
@@ -83,6 +83,12 @@ export const COUP_RULES: readonly EventRule[] = [
           military/army/attempted/apparent/suspected coup/mutiny, military/army takeover
           coup attempt/bid/d'etat
         `,
+      ),
+      defineStatement(
+        'Gunfire in Lome amid apparent coup',
+        0,
+        'amid/in apparent/suspected/reported',
+        'coup, putsch, mutiny',
       ),
       defineReference(
         'Mutinous soldiers close airport',

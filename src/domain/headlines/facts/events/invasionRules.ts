@@ -144,6 +144,12 @@ export const INVASION_RULES: readonly EventRule[] = [
         '@region',
       ),
       defineStatement(
+        'Eritrean army pours over border',
+        0,
+        INVADER,
+        'pour*/surge*/stream* over/across border',
+      ),
+      defineStatement(
         'Premier orders army into Tigray',
         0,
         'order* army/troops/tanks/military into',
@@ -176,6 +182,20 @@ export const INVASION_RULES: readonly EventRule[] = [
         INVADER,
         'deep/miles/km inside, advance* on',
         `${TERRITORY}, @capital`,
+      ),
+      defineStatement(
+        'Belarusian tanks roll into Vilnius',
+        0,
+        INVADER,
+        'roll*/pour*/sweep+/swept into',
+        '@city/@capital',
+      ),
+      defineStatement(
+        'Guyana says Venezuelan troops have entered its territory',
+        1,
+        `${COUNTRY} says`,
+        INVADER,
+        'enter*/invade* territory, cross* border, cross* into territory',
       ),
       defineStatement(
         'Chinese marines land on Taiwan',

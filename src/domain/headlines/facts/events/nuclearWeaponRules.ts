@@ -17,7 +17,7 @@ const UNCONVENTIONAL_ATTACK = `
 `;
 const NUCLEAR_TEST = `
   nuclear/atomic/nuke/thermonuclear test+, nuclear/hydrogen/h/atomic bomb/weapon+ test
-  underground nuclear explosion/blast
+  underground nuclear explosion/blast, hydrogen/atomic bomb blast
 `;
 
 export const NUCLEAR_WEAPON_RULES: readonly EventRule[] = [
@@ -54,7 +54,7 @@ export const NUCLEAR_WEAPON_RULES: readonly EventRule[] = [
       defineReference(
         'Suspected nuclear test in North Korea',
         0,
-        'suspected/apparent/successful',
+        'suspected/apparent/successful, world with',
         NUCLEAR_TEST,
       ),
       defineStatement(
@@ -70,7 +70,7 @@ export const NUCLEAR_WEAPON_RULES: readonly EventRule[] = [
       ),
     ],
     excludes: `
-      test site/ban/treaty/veterans/victims/preparations, preparations, capable, missile, moratorium
+      test site/ban/treaty/veterans/victims/preparations, preparations, capable, missile, test moratorium
     `,
   },
   {

@@ -30,7 +30,7 @@ export const TRANSPORT_RULES: readonly EventRule[] = [
           crashes, crashed, goes/went/gone down/missing, vanishes, vanished, disappears, disappeared
           missing with/over/off/after/en/in/., plunges/plunged into, shot/brought down, downed
           collides, breaks/broke apart/up, explodes, loses/lost contact, drops off radar
-          burst+ into flames, engulfed in flames, slams into, crash/belly lands/landing, comes/came down, collide
+          burst+ into flames, engulfed in flames, slams into, crash/belly lands/landing, come/comes/came down, collide
           crash into, ditches, nosedives, plummets, falls/fell from sky
         `,
       ),
@@ -90,7 +90,7 @@ export const TRANSPORT_RULES: readonly EventRule[] = [
         PASSENGER_SHIP,
         `
           sinks, sank, sunk, sinking with/off/,/near/after/., capsizes, capsized, overturns
-          keels over, torpedoed, goes/going/went down/missing, missing with, vanishes, disappears
+          keels/rolls over, torpedoed, goes/going/went down/missing, missing with, vanishes, disappears
         `,
       ),
       defineStatement(

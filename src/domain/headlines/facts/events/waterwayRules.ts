@@ -16,7 +16,7 @@ export const WATERWAY_RULES: readonly EventRule[] = [
       defineStatement(
         'Iran closes Strait of Hormuz',
         1,
-        'close*, shut+, shutting, block*, blockades, seal*, mines, mined, choke+ off',
+        'close*, shut+, shutting, block*, blockades, blockaded, seal*, mines, mined, choke+ off',
         WATERWAY,
       ),
       defineStatement(

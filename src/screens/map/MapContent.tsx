@@ -23,6 +23,7 @@ import type { Bounds } from '../../types/geo.types';
 import type { LocationRef } from '../../types/location.types';
 import type { Size } from '../../types/mapView.types';
 import type { TabParamList } from '../../types/navigation.types';
+import { DeferredContent } from '../common/DeferredContent';
 import { LayerSheet } from './LayerSheet';
 import { MapNotices } from './MapNotices';
 import { MapSearch } from './MapSearch';
@@ -117,40 +118,42 @@ export const MapContent = ({
           onMapPress={selection.handleMapPress}
           onBaseMapLoad={baseMap.handleLoad}
         />
-        <View style={[styles.overlay, styles.controls]}>
-          <View style={styles.controlRow}>
-            <TimeWindowControl
-              timeWindow={timeWindow}
-              onSelect={setTimeWindow}
-            />
-            <LayersButton
-              activeLayerCount={activeLayers.length}
-              warning={layerWarning}
-              onPress={openLayerSheet}
+        <DeferredContent>
+          <View style={[styles.overlay, styles.controls]}>
+            <View style={styles.controlRow}>
+              <TimeWindowControl
+                timeWindow={timeWindow}
+                onSelect={setTimeWindow}
+              />
+              <LayersButton
+                activeLayerCount={activeLayers.length}
+                warning={layerWarning}
+                onPress={openLayerSheet}
+              />
+            </View>
+            <View style={styles.controlRow}>
+              <ScaleBar camera={viewport} />
+              <MapButtons
+                canZoomIn={view.canZoom(1)}
+                canZoomOut={view.canZoom(-1)}
+                onZoom={view.changeZoom}
+                onShowList={selection.selectView}
+              />
+            </View>
+          </View>
+          <View
+            style={[
+              styles.overlay,
+              TileMap ? styles.tileNotices : styles.notices,
+            ]}
+          >
+            <MapNotices
+              activeLayers={activeLayers}
+              baseMapStatus={baseMap.status}
+              onRetryBaseMap={baseMap.retryLoad}
             />
           </View>
-          <View style={styles.controlRow}>
-            <ScaleBar camera={viewport} />
-            <MapButtons
-              canZoomIn={view.canZoom(1)}
-              canZoomOut={view.canZoom(-1)}
-              onZoom={view.changeZoom}
-              onShowList={selection.selectView}
-            />
-          </View>
-        </View>
-        <View
-          style={[
-            styles.overlay,
-            TileMap ? styles.tileNotices : styles.notices,
-          ]}
-        >
-          <MapNotices
-            activeLayers={activeLayers}
-            baseMapStatus={baseMap.status}
-            onRetryBaseMap={baseMap.retryLoad}
-          />
-        </View>
+        </DeferredContent>
         <SelectionSheet
           selection={selection}
           overlays={overlays}

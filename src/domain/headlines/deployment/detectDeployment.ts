@@ -1,7 +1,7 @@
 import type { ResolvedLocation } from '../../../types/geo.types';
 import type { AssetType } from '../../../types/deployment.types';
 import { WAR_ZONE_COUNTRIES } from '../location/countryGroups';
-import type { Headline } from '../parseHeadline';
+import type { ParsedText } from '../parseHeadline';
 import { findMainClauseEnd } from '../text/mainClause';
 import { GROUND_ASSETS } from './deploymentTerms';
 import { findDestination } from './findDestination';
@@ -33,7 +33,7 @@ const isGroundAssault = (
   WAR_ZONE_COUNTRIES.has(countryCode);
 
 const detectInClause = (
-  headline: Headline,
+  headline: ParsedText,
   start: number,
   end: number,
 ): ReportedDeployment | null => {
@@ -66,7 +66,7 @@ const detectInClause = (
 
 /** Returns the military asset that a headline reports as sent to, or present in, a named location. */
 export const detectDeployment = (
-  headline: Headline,
+  headline: ParsedText,
 ): ReportedDeployment | null => {
   const { words } = headline;
   // "Why" takes the movement as a fact. Any other question leaves it open.

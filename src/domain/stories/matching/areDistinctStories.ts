@@ -115,6 +115,11 @@ const areAttacksOnDifferentCountries = (
       isIncident(event),
   );
 
+const haveDifferentOperators = (
+  { operatorCode: first }: ReportProfile,
+  { operatorCode: second }: ReportProfile,
+): boolean => first !== null && second !== null && first !== second;
+
 /** True if two titles show different stories, however similar their words. */
 export const areDistinctStories = (
   earlier: ReportProfile,
@@ -122,6 +127,7 @@ export const areDistinctStories = (
 ): boolean =>
   !shareSubject(earlier, later) ||
   areAttacksOnDifferentCountries(earlier, later) ||
+  haveDifferentOperators(earlier, later) ||
   areDailyStrikes(earlier, later) ||
   areSeriesInstallments(earlier, later) ||
   areDifferentDisasters(earlier, later) ||

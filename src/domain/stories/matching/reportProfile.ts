@@ -3,6 +3,7 @@ import type { WorldEvent } from '../../../types/event.types';
 import { memoizeByObject } from '../../../utils/memoizeByObject';
 import { memoizeByText } from '../../../utils/memoizeByText';
 import { hasRareEventType } from '../../events/eventPredicates';
+import { detectDeployment } from '../../headlines/deployment/detectDeployment';
 import { MAJOR_WAR_COUNTRIES } from '../../headlines/location/countryGroups';
 import { parseSummary, parseTitle } from '../../headlines/parseHeadline';
 import { findMainClauseEnd } from '../../headlines/text/mainClause';
@@ -24,6 +25,8 @@ export interface ReportProfile {
   numbers: number[];
   countryTerms: string[];
   isWarReport: boolean;
+  /** Whose forces a reported deployment moves. */
+  operatorCode: string | null;
   /** Keys of `DISASTER_KINDS`. Empty outside `disaster`. */
   disasterKinds: string[];
 }
@@ -62,6 +65,7 @@ export const getReportProfile = memoizeByObject(
       isWarReport:
         event.category === 'conflict' &&
         MAJOR_WAR_COUNTRIES.has(event.countryCode),
+      operatorCode: detectDeployment(title)?.operatorCode ?? null,
       disasterKinds:
         event.category === 'disaster'
           ? title.words.flatMap(word => disasterKinds.get(word) ?? [])

@@ -24,6 +24,7 @@ it.each([
   ['cities', 'Drone strike hits power plant in Odesa', 'Drone strike hits power plant in Kharkiv'],
   ['countries', 'Flash floods kill five in Peru', 'Flash floods kill five in Nepal'],
   ['incidents of one war', 'Russian strike hits Kyiv school', 'Kyiv says prisoner swap with Russia is complete'],
+  ['operators of a deployment', 'US sends warships to Taiwan Strait', 'China sends warships to Taiwan Strait'],
   ['kinds of disaster', 'Stampede kills 11 in India', 'Factory blast kills 12 in India'],
   ['categories with one death count', 'Bus crash kills 25 in Nigeria', 'Gunmen kill 25 in Nigeria'],
   ['subjects with the same parties', 'Houthis threaten Saudi Arabia', 'Saudi Arabia sanctions Houthis'],

@@ -76,6 +76,7 @@ describe('default map layers', () => {
     await restartApp(dependencies);
 
     await openTab('Map');
+    await advanceTime();
     await pressButton(/Layers/);
     expect(screen.getByRole('switch', { name: /Pipelines/ })).toBeChecked();
   });

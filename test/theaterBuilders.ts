@@ -79,7 +79,7 @@ export const evaluateAtNow = (
       }),
     ],
     evaluatedAt: NOW,
-    windowEndedAt: NOW,
+    now: NOW,
   });
 
 export const evaluateEasternEurope = (

@@ -129,15 +129,16 @@ const readSections = (item: XmlElement): string[] =>
     .filter(label => label !== '');
 
 /** A field can hold only an image or an empty CDATA section. */
-const readFirstDescription = (item: XmlElement): string =>
-  DESCRIPTION_FIELDS.reduce(
-    (text, name) =>
-      text ||
-      (item[name]
-        ? readDescription(readHtml(findChildWithText(item, [name])))
-        : ''),
-    '',
-  );
+const readFirstDescription = (item: XmlElement): string => {
+  for (const name of DESCRIPTION_FIELDS) {
+    const field = findChildWithText(item, [name]);
+    const description = field && readDescription(readHtml(field));
+    if (description) {
+      return description;
+    }
+  }
+  return '';
+};
 
 const readItem = (itemXml: string, feedScope: Scope): FeedItem => {
   const item = parseXmlElement(itemXml);

@@ -3,7 +3,7 @@ import type { Article, IngestContext } from '../../types/ingest.types';
 import type { NewsRecord } from '../../types/source.types';
 import type { Steps } from '../../utils/steps';
 import { HEADLINE_INDEX_LOADERS } from '../headlines/indexLoaders';
-import { getLocationId } from '../locations/locationRefs';
+import { getLocationAreaKey } from '../locations/locationRefs';
 import { getStoryVocabulary } from '../stories/matching/extractTerms';
 import { createArticle } from './createArticle';
 import { hashText } from './deduplicationKeys';
@@ -47,14 +47,7 @@ export function* analyzeChangedRecords(
   const { now, watchlist = [], seenRecords = {} } = context;
   // A record that was dropped can be kept for a location that is watched later.
   const watchlistKey = hashText(
-    watchlist
-      .map(location =>
-        location.kind === 'city'
-          ? `${getLocationId(location)}:${location.radiusKm}`
-          : getLocationId(location),
-      )
-      .sort()
-      .join(),
+    watchlist.map(getLocationAreaKey).sort().join(),
   );
   const articles = new Map<string, Article>();
   const unchangedRecords: SeenRecords = {};

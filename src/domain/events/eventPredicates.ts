@@ -16,8 +16,9 @@ const isScoredSource = (sourceId: string): boolean =>
   !UNSCORED_SOURCE_IDS.has(sourceId);
 
 /** False for a development, such as talks or a warning, and for commentary. */
-export const isIncident = ({ severity }: WorldEvent): boolean =>
-  severity >= MIN_INCIDENT_SEVERITY;
+export const isIncident = ({
+  severity,
+}: Pick<WorldEvent, 'severity'>): boolean => severity >= MIN_INCIDENT_SEVERITY;
 
 export const isSerious = ({
   severity,

@@ -17,6 +17,12 @@ export const getLocationId = (location: LocationRef): string =>
     ? `country:${location.countryCode}`
     : `city:${location.countryCode}:${location.name}`;
 
+/** Identifies the area of `location`, so it includes a city's radius. */
+export const getLocationAreaKey = (location: LocationRef): string =>
+  location.kind === 'city'
+    ? `${getLocationId(location)}:${location.radiusKm}`
+    : getLocationId(location);
+
 /** Keeps the position of each location's first occurrence. */
 export const deduplicateLocations = (
   locations: readonly LocationRef[],

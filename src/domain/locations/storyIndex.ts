@@ -4,7 +4,7 @@ import type { Story } from '../../types/story.types';
 import { groupBy } from '../../utils/collections';
 import { createLazyGetter } from '../../utils/createLazyGetter';
 import { KM_PER_DEGREE } from '../geo/distance';
-import { getLocationId } from './locationRefs';
+import { getLocationAreaKey } from './locationRefs';
 import { hasOwnCoordinates, isWithinRadius } from './matchLocation';
 
 const NO_STORIES: Story[] = [];
@@ -100,7 +100,7 @@ export const createStoryIndex = (stories: readonly Story[]) => {
     if (location.kind === 'country') {
       return storiesByCountry.get(location.countryCode) ?? NO_STORIES;
     }
-    const key = `${getLocationId(location)}:${location.radiusKm}`;
+    const key = getLocationAreaKey(location);
     const cityStories = cachedCityStories.get(key) ?? findCityStories(location);
     cachedCityStories.set(key, cityStories);
     return cityStories;

@@ -16,13 +16,13 @@ interface EvaluationContext {
   feeds: readonly CoverageFeed[];
   evaluatedAt: number;
   /** Later than `evaluatedAt` while no news arrives, which makes the scores provisional. */
-  windowEndedAt: number;
+  now: number;
 }
 
 const createTheater = (
   definition: TheaterDefinition,
   totals: TheaterTotals,
-  { feeds, evaluatedAt, windowEndedAt }: EvaluationContext,
+  { feeds, evaluatedAt, now }: EvaluationContext,
 ): Theater => {
   const theaterFeeds = feeds.filter(feed =>
     reportsOnTheater(feed, definition.id),
@@ -39,7 +39,7 @@ const createTheater = (
       totals.previousWeight,
       evaluatedAt - TREND_INTERVAL_MS,
     ),
-    coverage: computeCoverageAt(windowEndedAt),
+    coverage: computeCoverageAt(now),
   };
   const riskScore = capScore(scores.current.score);
   return {

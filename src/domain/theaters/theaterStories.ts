@@ -1,17 +1,13 @@
 import type { Story } from '../../types/story.types';
 import { HOUR_MS } from '../../utils/time';
-import { isHazard, isSerious } from '../events/eventPredicates';
+import { isHazard, isIncident, isSerious } from '../events/eventPredicates';
 import {
   rankByProminence,
   type ProminenceContext,
 } from '../stories/prominence';
 
-const MIN_INCIDENT_SEVERITY = 3;
 const MIN_CATASTROPHE_DEATH_COUNT = 100;
 const LEAD_HALF_LIFE_MS = 48 * HOUR_MS;
-
-const isIncident = ({ severity }: Story): boolean =>
-  severity >= MIN_INCIDENT_SEVERITY;
 
 const isCatastrophe = ({ lead, deathCount }: Story): boolean =>
   (deathCount ?? 0) >= MIN_CATASTROPHE_DEATH_COUNT ||

@@ -3,18 +3,16 @@ import { useFormatters } from '../../contexts/FormattersContext';
 import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useTimeLabel } from '../../hooks/useTimeLabel';
-import { selectHasNewsFailed } from '../../store/selectors/newsStatusSelectors';
-import { selectIsOnline } from '../../store/selectors/runtimeSelectors';
+import { selectIsNewsUnavailable } from '../../store/selectors/newsStatusSelectors';
 import { selectEvaluatedAt } from '../../store/selectors/sourceSelectors';
 
 /** Shows the time of the cached news while the phone is online and every news source fails. */
 export const NewsUnavailableBanner = () => {
   const { t } = useTranslation();
-  const isOnline = useAppSelector(selectIsOnline);
-  const hasNewsFailed = useAppSelector(selectHasNewsFailed);
+  const isNewsUnavailable = useAppSelector(selectIsNewsUnavailable);
   const refreshedAt = useAppSelector(selectEvaluatedAt);
   const time = useTimeLabel(refreshedAt, useFormatters().formatTimestamp);
-  if (!isOnline || !hasNewsFailed || refreshedAt === null) {
+  if (!isNewsUnavailable || refreshedAt === null) {
     return null;
   }
   return (

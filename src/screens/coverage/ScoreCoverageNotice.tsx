@@ -2,8 +2,7 @@ import { Surface } from '../../components/common/Surface';
 import { useTranslation } from '../../contexts/TranslationContext';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectWorldCoverage } from '../../store/selectors/coverageSelectors';
-import { selectHasNewsFailed } from '../../store/selectors/newsStatusSelectors';
-import { selectIsOnline } from '../../store/selectors/runtimeSelectors';
+import { selectIsNewsUnavailable } from '../../store/selectors/newsStatusSelectors';
 import { selectFirstProvisionalTheater } from '../../store/selectors/theaterSelectors';
 import { NewsUnavailableBanner } from './NewsUnavailableBanner';
 import { CoverageNotice } from './CoverageNotice';
@@ -25,13 +24,11 @@ const TheaterCoverageNotice = () => {
 /** The coverage notice of a screen that shows every theater. */
 export const ScoreCoverageNotice = () => {
   const coverage = useAppSelector(selectWorldCoverage);
-  const hasNewsFailed = useAppSelector(
-    state => selectIsOnline(state) && selectHasNewsFailed(state),
-  );
+  const isNewsUnavailable = useAppSelector(selectIsNewsUnavailable);
   if (coverage.isProvisional) {
     return <CoverageNotice coverage={coverage} />;
   }
-  return hasNewsFailed ? (
+  return isNewsUnavailable ? (
     <Surface>
       <NewsUnavailableBanner />
     </Surface>

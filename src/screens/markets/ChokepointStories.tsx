@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { Section } from '../../components/common/Section';
 import { EVENT_RETENTION_MS } from '../../config/events';
@@ -19,18 +20,16 @@ const HALF_LIFE_MS = 2 * DAY_MS;
 /** The week's stories about a chokepoint, the most prominent first. */
 export const ChokepointStories = ({ stories }: { stories: Story[] }) => {
   const { t } = useTranslation();
-  const rankedStories = useAppSelector(
-    state =>
-      rankByProminence(
-        stories,
-        {
-          now: selectNow(state),
-          developingStoryIds: selectDevelopingStoryIds(state),
-          halfLifeMs: HALF_LIFE_MS,
-        },
-        stories.length,
-      ),
-    shallowEqual,
+  const now = useAppSelector(selectNow);
+  const developingStoryIds = useAppSelector(selectDevelopingStoryIds);
+  const rankedStories = useMemo(
+    () =>
+      rankByProminence(stories, {
+        now,
+        developingStoryIds,
+        halfLifeMs: HALF_LIFE_MS,
+      }),
+    [stories, now, developingStoryIds],
   );
   const coverage = useAppSelector(
     state => selectWindowCoverage(state, EVENT_RETENTION_MS),

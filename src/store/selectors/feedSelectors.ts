@@ -11,8 +11,8 @@ import {
 } from './coverageSelectors';
 import { createAppSelector } from './createAppSelector';
 import { selectEvents } from './eventSelectors';
-import { selectWindowEndTime } from './newsStatusSelectors';
-import { selectNow } from './runtimeSelectors';
+import { selectIsOnline, selectNow } from './runtimeSelectors';
+import { selectLastUpdatedAt } from './sourceSelectors';
 
 export const selectFeedFilters = (state: RootState) =>
   state.feedFilters.filters;
@@ -22,6 +22,12 @@ export const selectCacheStartedAt = createAppSelector(
   [selectEvents],
   events => min(events, event => event.fetchedAt) ?? null,
 );
+
+/** Offline, a time window counts back from the last update, so that cached events stay visible. */
+const selectWindowEndTime = (state: RootState): number =>
+  selectIsOnline(state)
+    ? selectNow(state)
+    : (selectLastUpdatedAt(state) ?? selectNow(state));
 
 /** The selected list keeps its identity across clock ticks until an event leaves the window. */
 const createWindowSelector = (window: TimeWindow) => {

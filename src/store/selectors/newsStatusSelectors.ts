@@ -1,13 +1,7 @@
 import type { RootState } from '../store.types';
 import { createAppSelector } from './createAppSelector';
-import { selectIsOnline, selectNow } from './runtimeSelectors';
-import { selectAllSourceHealth, selectLastUpdatedAt } from './sourceSelectors';
-
-/** Offline, the Feed's and the Map's window counts back from the last update, so that cached data stays visible. */
-export const selectWindowEndTime = (state: RootState): number =>
-  selectIsOnline(state)
-    ? selectNow(state)
-    : (selectLastUpdatedAt(state) ?? selectNow(state));
+import { selectIsOnline } from './runtimeSelectors';
+import { selectAllSourceHealth } from './sourceSelectors';
 
 /** True if every enabled world and regional feed failed its last request. Ignores feeds not yet requested. */
 export const selectHasNewsFailed = createAppSelector(
@@ -22,3 +16,7 @@ export const selectHasNewsFailed = createAppSelector(
     );
   },
 );
+
+/** False offline, where the offline banner names the cause. */
+export const selectIsNewsUnavailable = (state: RootState): boolean =>
+  selectIsOnline(state) && selectHasNewsFailed(state);

@@ -31,10 +31,10 @@ const selectTheaterTotals = createAppSelector(
 /** Sorted by uncapped score, highest first. Null until a source has supplied news. */
 export const selectTheaters = createAppSelector(
   [selectTheaterTotals, selectCoverageFeeds, selectEvaluatedAt, selectNow],
-  (totals, feeds, evaluatedAt, windowEndedAt): Theater[] | null =>
+  (totals, feeds, evaluatedAt, now): Theater[] | null =>
     evaluatedAt === null
       ? null
-      : evaluateTheaters(totals, { feeds, evaluatedAt, windowEndedAt }),
+      : evaluateTheaters(totals, { feeds, evaluatedAt, now }),
   COMPARE_BY_VALUE,
 );
 
